@@ -1,0 +1,79 @@
+import { decodeUid } from "./cardList/encodings.js";
+import { detectLayout } from "./cardList/layout.js";
+import { labelSchema } from "./schemas/fields.js";
+import { isRandomUid, normalizeUid } from "./uid.js";
+
+export const MAX_CARD_LIST_BYTES = 20 * 1024 * 1024;
+export const MAX_CARD_LIST_ROWS = 200_000;
+
+// A spreadsheet keeps 15 significant digits of a number and replaces the rest with zeros.
+const SPREADSHEET_DIGIT_COUNT = 15;
+
+// Decoding UTF-16 or a Windows code page as UTF-8 produces these characters.
+const WRONG_ENCODING = /[\0\uFFFD]/;
+
+function getFileErrorCode(text) {
+  if (text.length > MAX_CARD_LIST_BYTES) return "file_too_large";
+  if (text.trim().split(/[\r\n]+/, MAX_CARD_LIST_ROWS + 1).length > MAX_CARD_LIST_ROWS) {
+    return "too_many_rows";
+  }
+  return WRONG_ENCODING.test(text) ? "invalid_encoding" : null;
+}
+
+/** One rounded value can be a real UID. A whole column of them cannot. */
+function isColumnRounded({ cardRows, uidColumnIndex, encoding }) {
+  if (encoding.radix !== 10) return false;
+  const extraDigits = cardRows
+    .map(({ cells }) => cells[uidColumnIndex]?.slice(SPREADSHEET_DIGIT_COUNT))
+    .filter(Boolean);
+  return extraDigits.length >= 4 && extraDigits.every((digits) => /^0+$/.test(digits));
+}
+
+/** Returns `{ layout }` for `readCards`, or `{ errorCode }` when the whole file is unusable. */
+export function analyzeCardList({ text, sampleUid }) {
+  const fileErrorCode = getFileErrorCode(text);
+  if (fileErrorCode) return { errorCode: fileErrorCode };
+  const uid = normalizeUid(sampleUid);
+  const layout = uid && detectLayout({ text, sampleUid: uid });
+  if (!layout) return { errorCode: "sample_not_found" };
+  if (layout.isAmbiguous) return { errorCode: "ambiguous_sample" };
+  if (isColumnRounded(layout)) return { errorCode: "rounded_uids" };
+  return { layout: { ...layout, uidLength: uid.length } };
+}
+
+function getRowErrorCode({ uid, label }, cardsByUid) {
+  if (uid === null) return "invalid_uid";
+  if (isRandomUid(uid)) return "random_uid";
+  // A line break in a label means that an unclosed quote has absorbed the next rows.
+  if (label?.includes("\n") || !labelSchema.safeParse(label).success) return "invalid_label";
+  if (cardsByUid.has(uid) && cardsByUid.get(uid).label !== label) return "duplicate_uid";
+  return null;
+}
+
+/** `labelColumnIndex` defaults to the first column besides the UID; null selects no labels. */
+export function readCards(layout, labelColumnIndex = layout.labelColumns[0]?.columnIndex) {
+  const cardsByUid = new Map();
+  const errors = [];
+  for (const { cells, lineNumber } of layout.cardRows) {
+    const card = {
+      uid: decodeUid(cells[layout.uidColumnIndex] ?? "", layout.encoding, layout.uidLength),
+      label: cells[labelColumnIndex] || null,
+    };
+    const code = getRowErrorCode(card, cardsByUid);
+    if (code) errors.push({ lineNumber, code });
+    else cardsByUid.set(card.uid, card);
+  }
+  return { cards: errors.length === 0 ? [...cardsByUid.values()] : [], errors };
+}
+
+/**
+ * Parses a supplier's card list. `sampleUid` is the UID of one card in the list.
+ *
+ * @returns `{ cards: [{ uid, label }], errors: [{ lineNumber, code }] }`. `cards` is empty when
+ *   there is any error. `lineNumber` is null for an error that concerns the whole file.
+ */
+export function parseCardList({ text, sampleUid, labelColumnIndex }) {
+  const { layout, errorCode } = analyzeCardList({ text, sampleUid });
+  if (errorCode) return { cards: [], errors: [{ lineNumber: null, code: errorCode }] };
+  return readCards(layout, labelColumnIndex);
+}

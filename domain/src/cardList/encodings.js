@@ -1,0 +1,31 @@
+import { normalizeDigits } from "../digits.js";
+import { normalizeUid, reverseUidBytes } from "../uid.js";
+
+/** The ways in which suppliers write a UID, in order of preference. */
+const UID_ENCODINGS = [
+  { radix: 16, isReversed: false },
+  { radix: 16, isReversed: true },
+  { radix: 10, isReversed: false },
+  { radix: 10, isReversed: true },
+];
+
+function convertDecimalToHex(cell, uidLength) {
+  const digits = normalizeDigits(cell);
+  if (!/^\d{1,30}$/.test(digits)) return null;
+  return BigInt(digits).toString(16).toUpperCase().padStart(uidLength, "0");
+}
+
+/** Returns the UID in `cell`, or null when the cell holds no UID of `uidLength` hex digits. */
+export function decodeUid(cell, { radix, isReversed }, uidLength) {
+  const uid = radix === 16 ? normalizeUid(cell) : convertDecimalToHex(cell, uidLength);
+  if (uid?.length !== uidLength) return null;
+  return isReversed ? reverseUidBytes(uid) : uid;
+}
+
+/** Returns every `{ columnIndex, encoding }` under which one of `cells` is `uid`. */
+export function findUidMatches(cells, uid) {
+  return UID_ENCODINGS.flatMap((encoding) => {
+    const columnIndex = cells.findIndex((cell) => decodeUid(cell, encoding, uid.length) === uid);
+    return columnIndex === -1 ? [] : [{ columnIndex, encoding }];
+  });
+}

@@ -1,0 +1,80 @@
+import Papa from "papaparse";
+import { stripUidFormatting } from "../uid.js";
+import { decodeUid, findUidMatches } from "./encodings.js";
+
+const DELIMITERS = [",", ";", "\t"];
+const SCIENTIFIC_NOTATION = /^\d([.,]\d+)?E[+-]?\d+$/i;
+
+/** Returns the non-empty rows of `text` as `{ cells, lineNumber }`. */
+function parseRows(text, delimiter) {
+  const { data } = Papa.parse(text.replace(/\r\n?/g, "\n"), { delimiter, newline: "\n" });
+  const rows = [];
+  let lineNumber = 1;
+  for (const rawCells of data) {
+    const cells = rawCells.map((cell) => cell.trim());
+    if (cells.some(Boolean)) rows.push({ cells, lineNumber });
+    // A quoted cell can span several lines.
+    lineNumber += rawCells.join("").split("\n").length;
+  }
+  return rows;
+}
+
+function resemblesUid(cell, sampleCell) {
+  const characters = stripUidFormatting(cell);
+  const hexDigitCount = characters.replace(/[^0-9A-F]/g, "").length;
+  const referenceLength = Math.max(characters.length, stripUidFormatting(sampleCell).length);
+  return SCIENTIFIC_NOTATION.test(cell) || hexDigitCount >= referenceLength * 0.75;
+}
+
+/** Distinguishes a damaged first card from a title or header row. */
+function resemblesCardRow({ cells }, sampleCells, uidColumnIndex) {
+  const maskDigits = (cell) => cell.replace(/\d/g, "0");
+  return cells.some((cell, columnIndex) => {
+    const sampleCell = sampleCells[columnIndex] ?? "";
+    if (columnIndex === uidColumnIndex) return resemblesUid(cell, sampleCell);
+    return /\d\d/.test(cell) && maskDigits(cell) === maskDigits(sampleCell);
+  });
+}
+
+/** Returns the columns that hold something other than the UID, each with an example value. */
+function findLabelColumns(cardRows, sampleCells, sampleUid) {
+  return sampleCells.flatMap((sampleCell, columnIndex) => {
+    if (findUidMatches([sampleCell], sampleUid).length > 0) return [];
+    const example =
+      sampleCell || cardRows.find(({ cells }) => cells[columnIndex])?.cells[columnIndex];
+    return example ? [{ columnIndex, example }] : [];
+  });
+}
+
+function describeLayout(rows, sampleCells, sampleUid) {
+  const matches = findUidMatches(sampleCells, sampleUid);
+  const [{ columnIndex: uidColumnIndex, encoding }] = matches;
+  const firstCardRowIndex = rows.findIndex(
+    (row) =>
+      decodeUid(row.cells[uidColumnIndex] ?? "", encoding, sampleUid.length) !== null ||
+      resemblesCardRow(row, sampleCells, uidColumnIndex),
+  );
+  // Concatenated exports repeat their title and header rows.
+  const headerLines = new Set(rows.slice(0, firstCardRowIndex).map(({ cells }) => cells.join()));
+  const cardRows = rows.filter(({ cells }) => !headerLines.has(cells.join()));
+  return {
+    cardRows,
+    uidColumnIndex,
+    encoding,
+    isAmbiguous: matches.filter(({ columnIndex }) => columnIndex === uidColumnIndex).length > 1,
+    labelColumns: findLabelColumns(cardRows, sampleCells, sampleUid),
+  };
+}
+
+/**
+ * Derives the delimiter, UID column and encoding from the cell that matches `sampleUid`.
+ * Returns null when no cell matches.
+ */
+export function detectLayout({ text, sampleUid }) {
+  for (const delimiter of DELIMITERS) {
+    const rows = parseRows(text, delimiter);
+    const sampleRow = rows.find(({ cells }) => findUidMatches(cells, sampleUid).length > 0);
+    if (sampleRow) return describeLayout(rows, sampleRow.cells, sampleUid);
+  }
+  return null;
+}

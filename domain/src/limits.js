@@ -1,0 +1,11 @@
+export const MAX_NAME_LENGTH = 60;
+export const MAX_LABEL_LENGTH = 60;
+export const MAX_NOTE_LENGTH = 200;
+export const MAX_REASON_LENGTH = 200;
+export const MAX_SLIP_REF_LENGTH = 64;
+export const MAX_TERMS_LENGTH = 4000;
+export const MAX_PASSWORD_LENGTH = 200;
+export const MAX_PRICE_COUNT = 24;
+export const MAX_CARDS_PER_REQUEST = 5000;
+export const MAX_OPERATIONS_PER_SYNC = 500;
+export const MIN_ENTRANCE_QUERY_LENGTH = 4;

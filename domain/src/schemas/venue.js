@@ -1,0 +1,38 @@
+import { z } from "zod";
+import { MAX_PASSWORD_LENGTH, MAX_PRICE_COUNT, MAX_TERMS_LENGTH } from "../limits.js";
+import { MAX_BASIS_POINTS } from "../settlement.js";
+import { amountSchema, createTextSchema, emailSchema, nameSchema, pinSchema } from "./fields.js";
+
+export const VENUE_TYPES = ["market", "night"];
+export const SELLING_STAND_KINDS = ["stand", "bar", "kitchen"];
+
+const termsSchema = createTextSchema({ maxLength: MAX_TERMS_LENGTH });
+
+export const credentialsSchema = z.object({
+  email: emailSchema,
+  password: z.string().min(1).max(MAX_PASSWORD_LENGTH),
+});
+
+export const venueSettingsSchema = z.object({
+  name: nameSchema,
+  type: z.enum(VENUE_TYPES),
+  festiveTheme: z.boolean(),
+  termsAr: termsSchema,
+  termsEn: termsSchema,
+  validityDays: z.int().min(1).max(3650),
+  splitPaymentAllowed: z.boolean(),
+  refundsAllowed: z.boolean(),
+  maxBalanceMinor: amountSchema,
+  dayStartHour: z.int().min(0).max(23),
+});
+
+export const standKindSchema = z.enum([...SELLING_STAND_KINDS, "entrance"]);
+export const firstStaffSchema = z.object({ name: nameSchema, pin: pinSchema });
+
+export const standSettingsSchema = z.object({
+  name: nameSchema,
+  commissionBasisPoints: z.int().min(0).max(MAX_BASIS_POINTS),
+});
+
+export const priceSchema = z.object({ name: nameSchema, amountMinor: amountSchema });
+export const priceListSchema = z.array(priceSchema).max(MAX_PRICE_COUNT);
