@@ -1,0 +1,32 @@
+import { normalizeUid } from "@naqra/domain/uid";
+
+// The text that the keys A-F produce under Arabic keyboard layouts.
+const HEX_DIGIT_BY_KEY_OUTPUT = {
+  "\u0634": "A", // sheen
+  "\u0644\u0627": "B", // lam, alef
+  "\uFEFB": "B", // lam-alef ligature
+  "\u0624": "C", // waw with hamza
+  "\u064A": "D", // yeh
+  "\u062B": "E", // theh
+  "\u0628": "F", // beh
+  // With Shift.
+  "\u0650": "A", // kasra
+  "\u0644\u0622": "B", // lam, alef with madda
+  "\uFEF5": "B", // lam-alef ligature with madda
+  "}": "C",
+  "]": "D",
+  "\u064F": "E", // damma
+  "[": "F",
+  // Apple's layout, where it differs.
+  "\u0632": "B", // zain
+  "\u0630": "C", // thal
+};
+
+/** Returns the UID that a keyboard-mode reader typed, or null when `text` is not a hexadecimal UID. */
+export function decodeKeyboardUid(text) {
+  let hex = text;
+  for (const [keyOutput, hexDigit] of Object.entries(HEX_DIGIT_BY_KEY_OUTPUT)) {
+    hex = hex.replaceAll(keyOutput, hexDigit);
+  }
+  return normalizeUid(hex);
+}
