@@ -1,3 +1,5 @@
+import { formatAmount } from "./amount.js";
+
 export const UNDO_WINDOW_MS = 60_000;
 
 const BALANCE_SIGN_BY_TYPE = {
@@ -29,4 +31,12 @@ export const MANAGER_COMPENSATION_TYPES = { charge: "reversal", topup: "topup_vo
 /** Returns the signed effect of a movement, or of a group of movements, on card balances. */
 export function getBalanceChangeMinor({ type, amountMinor }) {
   return BALANCE_SIGN_BY_TYPE[type] * amountMinor;
+}
+
+/** Formats a movement's amount with the sign of its effect on the card, such as "−3.500". */
+export function formatMovementAmount(movement, currency) {
+  const amountText = formatAmount(movement.amountMinor, currency);
+  const balanceChangeMinor = getBalanceChangeMinor(movement);
+  if (balanceChangeMinor === 0) return amountText;
+  return `${balanceChangeMinor > 0 ? "+" : "−"}${amountText}`;
 }

@@ -1,0 +1,36 @@
+import pg from "pg";
+
+const DEFAULT_DATABASE_URL = "postgres://postgres:postgres@localhost:5432/naqra_dev";
+
+/** Returns DATABASE_URL or its default, optionally for another database on the same server. */
+export function getDatabaseUrl(databaseName) {
+  const url = new URL(process.env.DATABASE_URL || DEFAULT_DATABASE_URL);
+  if (databaseName) url.pathname = databaseName;
+  return url.href;
+}
+
+/** Runs one statement on the server's maintenance database. */
+export async function queryMaintenanceDatabase(text, values) {
+  const client = new pg.Client({
+    connectionString: getDatabaseUrl("postgres"),
+    connectionTimeoutMillis: 10_000,
+  });
+  await client.connect();
+  try {
+    return await client.query(text, values);
+  } finally {
+    await client.end();
+  }
+}
+
+export function createDatabase(databaseName) {
+  return queryMaintenanceDatabase(
+    `CREATE DATABASE ${pg.escapeIdentifier(databaseName)} ENCODING 'UTF8' TEMPLATE template0`,
+  );
+}
+
+export function dropDatabase(databaseName) {
+  return queryMaintenanceDatabase(
+    `DROP DATABASE IF EXISTS ${pg.escapeIdentifier(databaseName)} WITH (FORCE)`,
+  );
+}

@@ -1,0 +1,38 @@
+// Names that the app and the guest balance page share. Hermes takes Intl data from the operating
+// system, whose Arabic month names and digits vary, so they are fixed here.
+
+const MONTH_NAMES = {
+  ar: "كانون الثاني,شباط,آذار,نيسان,أيار,حزيران,تموز,آب,أيلول,تشرين الأول,تشرين الثاني,كانون الأول",
+  en: "January,February,March,April,May,June,July,August,September,October,November,December",
+};
+
+const WEEKDAY_NAMES = {
+  ar: "الأحد,الاثنين,الثلاثاء,الأربعاء,الخميس,الجمعة,السبت",
+  en: "Sunday,Monday,Tuesday,Wednesday,Thursday,Friday,Saturday",
+};
+
+const CURRENCY_SYMBOLS = {
+  ar: { JOD: "د.أ", ILS: "₪" },
+  en: { JOD: "JD", ILS: "₪" },
+};
+
+export function getCurrencySymbol(currency, language) {
+  return CURRENCY_SYMBOLS[language][currency];
+}
+
+/** Formats "2027-02-06" as "6 February". */
+export function formatDayAndMonth(date, language) {
+  const [, month, day] = date.split("-").map(Number);
+  return `${day} ${MONTH_NAMES[language].split(",")[month - 1]}`;
+}
+
+/** Formats "2027-02-06" as "6 February 2027". */
+export function formatFullDate(date, language) {
+  return `${formatDayAndMonth(date, language)} ${date.slice(0, 4)}`;
+}
+
+/** Formats "2027-02-06" as "Saturday 6 February". */
+export function formatWeekdayDate(date, language) {
+  const weekday = WEEKDAY_NAMES[language].split(",")[new Date(date).getUTCDay()];
+  return `${weekday} ${formatDayAndMonth(date, language)}`;
+}

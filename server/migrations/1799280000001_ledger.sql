@@ -1,0 +1,170 @@
+-- Up Migration
+
+-- Read under the venue lock, so a venue's version order is its commit order.
+CREATE SEQUENCE card_versions;
+
+CREATE TABLE cards (
+  id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
+  sequence bigint GENERATED ALWAYS AS IDENTITY,
+  venue_id uuid NOT NULL REFERENCES venues,
+  uid text COLLATE "C" NOT NULL CHECK (length(uid) IN (8, 14, 16, 20)),
+  uid_hash text NOT NULL,
+  label text,
+  -- The label in lower case, with Arabic-Indic and Persian digits as 0-9.
+  search_label text GENERATED ALWAYS AS (
+    translate(lower(label), '٠١٢٣٤٥٦٧٨٩۰۱۲۳۴۵۶۷۸۹', '01234567890123456789')
+  ) STORED,
+  status text NOT NULL DEFAULT 'spare' CHECK (status IN ('spare', 'active', 'hold', 'replaced')),
+  balance_minor bigint NOT NULL DEFAULT 0,
+  valid_until date,
+  terms_answer text NOT NULL DEFAULT 'none'
+    CHECK (terms_answer IN ('none', 'accepted', 'declined')),
+  terms_lang text CHECK (terms_lang IN ('ar', 'en')),
+  terms_at timestamptz,
+  replaced_by uuid REFERENCES cards,
+  version bigint NOT NULL DEFAULT nextval('card_versions'),
+  UNIQUE (venue_id, uid),
+  CHECK ((status = 'replaced') = (replaced_by IS NOT NULL)),
+  CHECK ((status = 'spare') = (terms_answer <> 'accepted'))
+);
+
+CREATE INDEX cards_by_version ON cards (venue_id, version);
+
+CREATE TABLE balance_links (
+  token text PRIMARY KEY,
+  card_id uuid NOT NULL UNIQUE REFERENCES cards
+);
+
+CREATE TABLE days (
+  id uuid PRIMARY KEY,
+  sequence bigint GENERATED ALWAYS AS IDENTITY,
+  venue_id uuid NOT NULL REFERENCES venues,
+  date date NOT NULL,
+  status text NOT NULL DEFAULT 'open' CHECK (status IN ('open', 'closed')),
+  -- The remaining columns are set when the day closes.
+  cash_expected_minor bigint,
+  cash_counted_minor bigint,
+  card_balance_change_minor bigint,
+  -- The unsynced devices that an override skipped.
+  skipped_devices jsonb,
+  closed_at timestamptz,
+  closed_by uuid REFERENCES staff,
+  CHECK (
+    num_nonnulls(
+      cash_expected_minor, cash_counted_minor, card_balance_change_minor,
+      skipped_devices, closed_at, closed_by
+    ) = CASE status WHEN 'closed' THEN 6 ELSE 0 END
+  )
+);
+
+CREATE INDEX days_by_date ON days (venue_id, date);
+CREATE UNIQUE INDEX days_one_open_per_date ON days (venue_id, date) WHERE status = 'open';
+
+CREATE TABLE movements (
+  venue_id uuid NOT NULL,
+  id uuid NOT NULL,
+  sequence bigint GENERATED ALWAYS AS IDENTITY,
+  day_id uuid NOT NULL,
+  card_id uuid NOT NULL REFERENCES cards,
+  stand_id uuid NOT NULL,
+  staff_id uuid NOT NULL,
+  device_id uuid NOT NULL REFERENCES devices,
+  type text NOT NULL CHECK (type IN (
+    'topup', 'charge', 'undo', 'reversal', 'cash_part', 'transfer_out', 'transfer_in',
+    'refund', 'topup_void', 'cash_part_void', 'refund_void'
+  )),
+  amount_minor bigint NOT NULL CHECK (amount_minor > 0),
+  method text CHECK (method IN ('cash', 'terminal', 'card')),
+  slip_ref text,
+  note text,
+  reason text,
+  ref_movement_id uuid,
+  created_at_device timestamptz NOT NULL,
+  -- The server's time for an online request; the clamped device time for a queued one.
+  occurred_at timestamptz NOT NULL,
+  received_at timestamptz NOT NULL,
+  offline boolean NOT NULL,
+  is_received_after_close boolean NOT NULL,
+  review text NOT NULL CHECK (review IN ('none', 'pending', 'accepted', 'reversed')),
+  review_reason text,
+  -- Totals count a compensating movement under its target's staff member and time.
+  reporting_staff_id uuid NOT NULL,
+  reporting_time timestamptz NOT NULL,
+  -- A hash of the submitted operation; NULL for a movement that the server derived.
+  fingerprint text,
+  PRIMARY KEY (venue_id, id),
+  FOREIGN KEY (venue_id, ref_movement_id) REFERENCES movements (venue_id, id),
+  CHECK (
+    (ref_movement_id IS NULL)
+    = (type IN ('topup', 'charge', 'refund', 'transfer_out', 'transfer_in'))
+  )
+);
+
+-- A movement has at most one compensation, and a charge at most one cash part.
+CREATE UNIQUE INDEX movements_compensated_once
+  ON movements (venue_id, ref_movement_id, (type = 'cash_part'))
+  WHERE ref_movement_id IS NOT NULL;
+
+CREATE INDEX movements_by_venue ON movements (venue_id, sequence);
+CREATE INDEX movements_by_day ON movements (day_id, sequence);
+CREATE INDEX movements_by_stand ON movements (stand_id, sequence);
+CREATE INDEX movements_by_card ON movements (card_id, sequence);
+CREATE INDEX movements_by_type ON movements (venue_id, type, sequence) WHERE type <> 'charge';
+CREATE INDEX movements_by_review ON movements (venue_id, review, sequence) WHERE review <> 'none';
+
+-- The movements table grouped by the columns of the primary key; a trigger maintains it.
+-- Every movement has a row here, so these foreign keys also cover the movements table.
+CREATE TABLE day_totals (
+  day_id uuid NOT NULL REFERENCES days,
+  stand_id uuid NOT NULL REFERENCES stands,
+  staff_id uuid NOT NULL REFERENCES staff,
+  reporting_staff_id uuid NOT NULL REFERENCES staff,
+  reporting_hour timestamptz NOT NULL,
+  type text NOT NULL,
+  method text NOT NULL,
+  is_received_after_close boolean NOT NULL,
+  is_cancel boolean NOT NULL,
+  movement_count integer NOT NULL,
+  amount_minor bigint NOT NULL,
+  PRIMARY KEY (
+    day_id, stand_id, staff_id, reporting_staff_id, reporting_hour,
+    type, method, is_received_after_close, is_cancel
+  )
+) WITH (fillfactor = 70);
+
+-- Each stand's commission at the moment a day closed.
+CREATE TABLE day_commissions (
+  day_id uuid NOT NULL REFERENCES days,
+  stand_id uuid NOT NULL REFERENCES stands,
+  commission_basis_points integer NOT NULL,
+  PRIMARY KEY (day_id, stand_id)
+);
+
+-- Operation ids that were refused, or cancelled before they arrived.
+CREATE TABLE refusals (
+  venue_id uuid NOT NULL REFERENCES venues,
+  id uuid NOT NULL,
+  device_id uuid NOT NULL REFERENCES devices,
+  fingerprint text,
+  code text NOT NULL,
+  is_final boolean NOT NULL,
+  PRIMARY KEY (venue_id, id)
+);
+
+CREATE TABLE sync_failures (
+  id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
+  sequence bigint GENERATED ALWAYS AS IDENTITY,
+  venue_id uuid NOT NULL REFERENCES venues,
+  device_id uuid NOT NULL REFERENCES devices,
+  status text NOT NULL CHECK (status IN ('rejected', 'ignored')),
+  code text NOT NULL,
+  -- json, not jsonb: a malformed operation may hold escapes that jsonb refuses.
+  operation json NOT NULL,
+  operation_hash text NOT NULL,
+  received_at timestamptz NOT NULL,
+  dismissed_at timestamptz,
+  UNIQUE (device_id, operation_hash)
+);
+
+CREATE INDEX sync_failures_by_venue ON sync_failures (venue_id, sequence)
+  WHERE dismissed_at IS NULL;

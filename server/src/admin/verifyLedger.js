@@ -1,0 +1,77 @@
+import { getCashExpectedMinor, sumBalanceChanges, sumDayTotals } from "@naqra/domain/dayTotals";
+import { getBalanceChangeMinor, MOVEMENT_TYPES } from "@naqra/domain/movementTypes";
+import { queryRows, readSnapshot } from "../database/query.js";
+import { groupBy } from "../lib/groupBy.js";
+
+async function findBalanceMismatches(client) {
+  const signs = MOVEMENT_TYPES.map((type) => getBalanceChangeMinor({ type, amountMinor: 1 }));
+  const rows = await queryRows(
+    client,
+    `SELECT id, balance_minor, coalesce(movement_sum, 0)::bigint AS movement_sum
+     FROM cards LEFT JOIN (
+       SELECT card_id, sum(amount_minor * sign) AS movement_sum
+       FROM movements JOIN unnest($1::text[], $2::int[]) AS signs (type, sign) USING (type)
+       GROUP BY card_id
+     ) AS sums ON card_id = id
+     WHERE balance_minor <> coalesce(movement_sum, 0)`,
+    [MOVEMENT_TYPES, signs],
+  );
+  return rows.map(
+    ({ id, balanceMinor, movementSum }) =>
+      `Card ${id}: balanceMinor is ${balanceMinor}, its movements sum to ${movementSum}`,
+  );
+}
+
+async function findTotalMismatches(client) {
+  const rows = await queryRows(
+    client,
+    `SELECT DISTINCT day_id, stand_id, type
+     FROM (
+       SELECT day_id, stand_id, staff_id, reporting_staff_id, reporting_hour, type, method,
+         is_received_after_close, movement_count, amount_minor
+       FROM day_totals
+       UNION ALL
+       SELECT day_id, stand_id, staff_id, reporting_staff_id,
+         date_trunc('hour', reporting_time, 'UTC'), type, coalesce(method, 'none'),
+         is_received_after_close, -1, -amount_minor
+       FROM movements
+     ) AS terms
+     GROUP BY day_id, stand_id, staff_id, reporting_staff_id, reporting_hour, type, method,
+       is_received_after_close
+     HAVING sum(movement_count) <> 0 OR sum(amount_minor) <> 0`,
+  );
+  return rows.map(
+    ({ dayId, standId, type }) =>
+      `Day ${dayId}: the ${type} total of stand ${standId} differs from its movements`,
+  );
+}
+
+async function findClosedDayMismatches(client) {
+  const days = await queryRows(client, "SELECT * FROM days WHERE status = 'closed'");
+  const groups = await queryRows(
+    client,
+    `SELECT day_id, type, method, is_received_after_close,
+       count(*) AS movement_count, sum(amount_minor)::bigint AS amount_minor
+     FROM movements GROUP BY 1, 2, 3, 4`,
+  );
+  const groupsByDayId = groupBy(groups, "dayId");
+  return days.flatMap((day) => {
+    const dayGroups = groupsByDayId.get(day.id) ?? [];
+    const expectedFigures = {
+      cashExpectedMinor: getCashExpectedMinor(sumDayTotals(dayGroups)),
+      cardBalanceChangeMinor: sumBalanceChanges(dayGroups),
+    };
+    return Object.entries(expectedFigures)
+      .filter(([field, sum]) => day[field] !== sum)
+      .map(([field, sum]) => `Day ${day.id}: ${field} is ${day[field]}, its movements give ${sum}`);
+  });
+}
+
+/** Recomputes every balance and day total from the movements. Returns one line per mismatch. */
+export function verifyLedger(pool) {
+  return readSnapshot(pool, async (client) => [
+    ...(await findBalanceMismatches(client)),
+    ...(await findTotalMismatches(client)),
+    ...(await findClosedDayMismatches(client)),
+  ]);
+}

@@ -1,0 +1,75 @@
+import fastifyCompress from "@fastify/compress";
+import fastifyHelmet from "@fastify/helmet";
+import fastifySwagger from "@fastify/swagger";
+import fastifyWebsocket from "@fastify/websocket";
+import Fastify, { LogController } from "fastify";
+import { jsonSchemaTransform, validatorCompiler } from "fastify-type-provider-zod";
+import { createLedgerWriter } from "./ledger/ledgerWriter.js";
+import { logSerializers } from "./lib/logSerializers.js";
+import registerActivityRoutes from "./modules/activity/routes.js";
+import registerAuthRoutes from "./modules/auth/routes.js";
+import registerBalancePageRoutes from "./modules/balancePage/routes.js";
+import registerCardRoutes from "./modules/cards/routes.js";
+import registerDashboardRoutes from "./modules/dashboard/routes.js";
+import registerDayRoutes from "./modules/days/routes.js";
+import registerDeviceRoutes from "./modules/devices/routes.js";
+import registerHealthRoutes from "./modules/health/routes.js";
+import registerMovementRoutes from "./modules/movements/routes.js";
+import registerPairingRoutes from "./modules/pairing/routes.js";
+import registerSettlementRoutes from "./modules/settlement/routes.js";
+import registerStaffRoutes from "./modules/staff/routes.js";
+import registerStandRoutes from "./modules/stands/routes.js";
+import registerSyncRoutes from "./modules/sync/routes.js";
+import registerVenueRoutes from "./modules/venues/routes.js";
+import authentication from "./plugins/authentication.js";
+import errorMapping, { sendError } from "./plugins/errorMapping.js";
+import rateLimits from "./plugins/rateLimits.js";
+
+const DEFAULT_BODY_LIMIT_BYTES = 64 * 1024;
+const SOCKET_IDLE_TIMEOUT_MS = 60_000;
+
+const ROUTE_PLUGINS = [
+  registerActivityRoutes,
+  registerAuthRoutes,
+  registerBalancePageRoutes,
+  registerCardRoutes,
+  registerDashboardRoutes,
+  registerDayRoutes,
+  registerDeviceRoutes,
+  registerHealthRoutes,
+  registerMovementRoutes,
+  registerPairingRoutes,
+  registerSettlementRoutes,
+  registerStaffRoutes,
+  registerStandRoutes,
+  registerSyncRoutes,
+  registerVenueRoutes,
+];
+
+/** `clock.now()` returns the time in milliseconds. The caller owns `pool` and closes it. */
+export async function buildApp({ pool, config, clock }) {
+  const app = Fastify({
+    logger: { level: config.logLevel, serializers: logSerializers },
+    logController: new LogController({ disableRequestLogging: config.logLevel !== "debug" }),
+    trustProxy: config.trustProxy,
+    bodyLimit: DEFAULT_BODY_LIMIT_BYTES,
+    connectionTimeout: SOCKET_IDLE_TIMEOUT_MS,
+    requestTimeout: SOCKET_IDLE_TIMEOUT_MS,
+    frameworkErrors: sendError,
+  });
+  const context = { pool, config, clock, ledgerWriter: createLedgerWriter({ pool, clock }) };
+
+  app.setValidatorCompiler(validatorCompiler);
+  await app.register(errorMapping);
+  await app.register(fastifyHelmet);
+  await app.register(fastifyCompress, { encodings: ["gzip"], globalDecompression: false });
+  await app.register(fastifyWebsocket, { options: { maxPayload: 1024 } });
+  await app.register(fastifySwagger, {
+    openapi: { info: { title: "Naqra API", version: "1.0.0" } },
+    transform: jsonSchemaTransform,
+  });
+  await app.register(authentication, context);
+  await app.register(rateLimits);
+  for (const routePlugin of ROUTE_PLUGINS) app.register(routePlugin, context);
+  return app;
+}

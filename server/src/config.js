@@ -1,0 +1,44 @@
+import { z } from "zod";
+
+const databaseSchema = z.object({
+  DATABASE_URL: z
+    .string("must be set to PostgreSQL's address")
+    .regex(/^postgres(ql)?:\/\//, "must start with postgres://"),
+});
+
+const serverSchema = databaseSchema.extend({
+  JWT_SECRET: z.string("must be set").min(32, "must have 32 characters or more"),
+  PORT: z.coerce.number().int().min(0).max(65535).default(3000),
+  HOST: z.string().default("127.0.0.1"),
+  PUBLIC_URL: z.url({ protocol: /^https?$/ }).optional(),
+  // A boolean, or a comma-separated list of proxy addresses and CIDR ranges.
+  TRUST_PROXY: z.union([z.stringbool(), z.string()]).default(false),
+  LOG_LEVEL: z.enum(["silent", "error", "warn", "info", "debug"]).default("info"),
+});
+
+function parseEnvironment(schema, environment) {
+  const nonEmptyEntries = Object.entries(environment).filter(([, value]) => value !== "");
+  const { data, error } = schema.safeParse(Object.fromEntries(nonEmptyEntries));
+  if (error) {
+    const problems = error.issues.map(({ path, message }) => `${path.join(".")}: ${message}`);
+    throw new Error(`Invalid configuration. ${problems.join("; ")}`);
+  }
+  return data;
+}
+
+export function readDatabaseUrl(environment) {
+  return parseEnvironment(databaseSchema, environment).DATABASE_URL;
+}
+
+export function readConfig(environment) {
+  const variables = parseEnvironment(serverSchema, environment);
+  return {
+    databaseUrl: variables.DATABASE_URL,
+    jwtSecret: variables.JWT_SECRET,
+    port: variables.PORT,
+    host: variables.HOST,
+    publicUrl: variables.PUBLIC_URL?.replace(/\/+$/, "") ?? null,
+    trustProxy: variables.TRUST_PROXY,
+    logLevel: variables.LOG_LEVEL,
+  };
+}

@@ -1,0 +1,33 @@
+import pg from "pg";
+
+const { builtins, getTypeParser } = pg.types;
+const parseTimestamp = getTypeParser(builtins.TIMESTAMPTZ);
+
+const types = new pg.TypeOverrides();
+// Every bigint column holds a safe integer, and dates and times travel as ISO 8601 strings.
+types.setTypeParser(builtins.INT8, Number);
+types.setTypeParser(builtins.DATE, (text) => text);
+types.setTypeParser(builtins.TIMESTAMPTZ, (text) => parseTimestamp(text).toISOString());
+
+// A lost connection also rejects its queries, and they report the error. Without a listener,
+// the "error" event would terminate the process.
+function ignoreConnectionError() {}
+
+/** A `queryTimeoutMs` of 0 disables the timeouts, for migrations and maintenance commands. */
+export function createPool(databaseUrl, { queryTimeoutMs = 15_000 } = {}) {
+  const pool = new pg.Pool({
+    connectionString: databaseUrl,
+    types,
+    max: 10,
+    // Concurrent queries on one client share a round trip and run in the order of the calls.
+    pipeline: true,
+    keepAlive: true,
+    connectionTimeoutMillis: 5000,
+    query_timeout: queryTimeoutMs,
+    // Releases the venue lock if this process stops responding inside a transaction.
+    idle_in_transaction_session_timeout: queryTimeoutMs,
+  });
+  pool.on("error", ignoreConnectionError);
+  pool.on("connect", (client) => client.on("error", ignoreConnectionError));
+  return pool;
+}

@@ -1,0 +1,66 @@
+/** Every error code of the API, as [HTTP status, default message]. */
+export const API_ERRORS = {
+  invalid_input: [400, "The request is invalid"],
+  reason_required: [400, "reason is required from a manager device"],
+
+  invalid_token: [401, "The bearer token is missing, invalid, expired or revoked"],
+  invalid_credentials: [401, "email or password is incorrect"],
+  invalid_pairing_code: [401, "code is unknown, used, revoked or expired"],
+
+  no_venue: [403, "The account is not linked to a venue"],
+  wrong_role: [403, "The token's role does not permit this request"],
+  wrong_stand: [403, "The device is bound to another stand"],
+  wrong_staff: [403, "The staff id is missing or does not belong to the device's stand"],
+  wrong_device: [403, "refMovementId names a movement of another device"],
+  staff_disabled: [403, "The staff member is disabled"],
+
+  not_found: [404, "No such route, or no such record in this venue"],
+
+  unknown_card: [409, "The UID is not registered in this venue"],
+  card_replaced: [409, "The card has been replaced"],
+  card_on_hold: [409, "The card is on hold"],
+  card_not_activated: [409, "The terms have not been accepted for this card"],
+  card_expired: [409, "The card's validUntil is before the business date"],
+  card_not_spare: [409, "The card's status is not spare"],
+  short_balance: [409, "amountMinor exceeds the card's balance"],
+  max_balance_exceeded: [409, "The balance would exceed the venue's maxBalanceMinor"],
+  balance_changed: [409, "amountMinor of a split must equal the card's balance"],
+  split_not_allowed: [409, "cashPart needs a night venue with splitPaymentAllowed"],
+  refunds_not_allowed: [409, "The venue's refundsAllowed is false"],
+  unknown_movement: [409, "refMovementId names no movement in this venue"],
+  not_reversible: [409, "The operation's type cannot compensate the target's type"],
+  already_compensated: [409, "The target movement is already compensated"],
+  undo_expired: [409, "The 60 s undo window has passed"],
+  id_conflict: [409, "id is in use with different fields or by another device"],
+  request_cancelled: [409, "The device cancelled this operation id"],
+  review_not_pending: [409, "The movement's review is not pending"],
+  duplicate_pin: [409, "pin is in use by another staff member of the stand"],
+  last_manager: [409, "The last active manager cannot be disabled"],
+  day_closed: [409, "The day is closed"],
+  pending_reviews: [409, "The day has movements with a pending review"],
+  devices_unsynced: [409, "A device is not synced and overrideUnsynced is false"],
+  totals_changed: [409, "cashExpectedMinor differs from the day's current expected cash"],
+
+  too_large: [413, "The request body exceeds the size limit"],
+  rate_limited: [429, "The request rate exceeds the limit"],
+  write_queue_full: [429, "The venue's write queue is full"],
+  internal_error: [500, "Unexpected server error"],
+  database_unavailable: [503, "The database is unavailable"],
+};
+
+export class ApiError extends Error {
+  constructor(code, { statusCode, message, card, cause } = {}) {
+    const [defaultStatusCode, defaultMessage] = API_ERRORS[code];
+    super(message ?? defaultMessage, { cause });
+    this.name = "ApiError";
+    this.code = code;
+    this.statusCode = statusCode ?? defaultStatusCode;
+    this.card = card;
+  }
+}
+
+/** Returns `record`, or throws `not_found` when a lookup returned nothing. */
+export function requireRecord(record) {
+  if (!record) throw new ApiError("not_found");
+  return record;
+}

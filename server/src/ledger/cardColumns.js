@@ -1,0 +1,4 @@
+/** The columns of a card as the API and the ledger rules see it. */
+export const CARD_COLUMNS = `
+  id, venue_id, uid, uid_hash, label, status, balance_minor, valid_until,
+  terms_answer, terms_lang, terms_at, replaced_by, version`;

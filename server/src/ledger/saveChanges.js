@@ -1,0 +1,85 @@
+import { executeStatement, queryRows } from "../database/query.js";
+
+function insertDays(client, venueId, days) {
+  return executeStatement(
+    client,
+    `INSERT INTO days (venue_id, id, date)
+     SELECT $1, * FROM json_to_recordset($2) AS day (id uuid, date date)`,
+    [venueId, JSON.stringify(days)],
+  );
+}
+
+/** The table's trigger adds the movements to day_totals. */
+function insertMovements(client, venueId, movements) {
+  return executeStatement(
+    client,
+    `INSERT INTO movements (
+       venue_id, id, day_id, card_id, stand_id, staff_id, device_id,
+       type, amount_minor, method, slip_ref, note, reason, ref_movement_id,
+       created_at_device, occurred_at, received_at, offline, is_received_after_close,
+       review, review_reason, reporting_staff_id, reporting_time, fingerprint
+     )
+     SELECT $1, * FROM json_to_recordset($2) AS movement (
+       id uuid, "dayId" uuid, "cardId" uuid, "standId" uuid, "staffId" uuid, "deviceId" uuid,
+       type text, "amountMinor" bigint, method text, "slipRef" text, note text, reason text,
+       "refMovementId" uuid, "createdAtDevice" timestamptz, "occurredAt" timestamptz,
+       "receivedAt" timestamptz, offline boolean, "isReceivedAfterClose" boolean, review text,
+       "reviewReason" text, "reportingStaffId" uuid, "reportingTime" timestamptz, fingerprint text
+     )`,
+    [venueId, JSON.stringify(movements)],
+  );
+}
+
+/** Also assigns each card object its new `version`. */
+async function updateCards(client, cards) {
+  const rows = await queryRows(
+    client,
+    `UPDATE cards SET
+       balance_minor = card."balanceMinor", valid_until = card."validUntil", status = card.status,
+       terms_answer = card."termsAnswer", terms_lang = card."termsLang", terms_at = card."termsAt",
+       replaced_by = card."replacedBy", version = nextval('card_versions')
+     FROM json_to_recordset($1) AS card (
+       id uuid, "balanceMinor" bigint, "validUntil" date, status text,
+       "termsAnswer" text, "termsLang" text, "termsAt" timestamptz, "replacedBy" uuid
+     )
+     WHERE cards.id = card.id AND cards.id = ANY($2)
+     RETURNING cards.id, cards.version`,
+    [JSON.stringify(cards), cards.map((card) => card.id)],
+  );
+  const versionsById = new Map(rows.map(({ id, version }) => [id, version]));
+  for (const card of cards) card.version = versionsById.get(card.id);
+}
+
+function upsertRefusals(client, venueId, refusals) {
+  return executeStatement(
+    client,
+    `INSERT INTO refusals (venue_id, id, device_id, fingerprint, code, is_final)
+     SELECT $1, * FROM json_to_recordset($2) AS refusal (
+       id uuid, "deviceId" uuid, fingerprint text, code text, "isFinal" boolean
+     )
+     ON CONFLICT (venue_id, id) DO UPDATE SET
+       fingerprint = excluded.fingerprint, code = excluded.code, is_final = excluded.is_final`,
+    [venueId, JSON.stringify(refusals)],
+  );
+}
+
+/** Sets `review` on those of `movementIds` whose review is pending. */
+export function resolveReviews(client, venueId, movementIds, review) {
+  return executeStatement(
+    client,
+    "UPDATE movements SET review = $3 WHERE venue_id = $1 AND id = ANY($2) AND review = 'pending'",
+    [venueId, movementIds, review],
+  );
+}
+
+/** Writes `ledger.changes` in one round trip. The statements run in the order listed. */
+export async function saveChanges(client, { venue, changes }) {
+  const { days, movements, cards, reversedReviewIds, refusalsById } = changes;
+  await Promise.all([
+    days.length > 0 && insertDays(client, venue.id, days),
+    movements.length > 0 && insertMovements(client, venue.id, movements),
+    cards.size > 0 && updateCards(client, [...cards]),
+    reversedReviewIds.length > 0 && resolveReviews(client, venue.id, reversedReviewIds, "reversed"),
+    refusalsById.size > 0 && upsertRefusals(client, venue.id, [...refusalsById.values()]),
+  ]);
+}

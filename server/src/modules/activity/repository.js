@@ -1,0 +1,47 @@
+import { executeStatement, queryRows } from "../../database/query.js";
+import { PAGE_SIZE } from "../../lib/pagination.js";
+
+export function insertActivityEntry(database, { venueId, staffId }, { action, details, timeMs }) {
+  return executeStatement(
+    database,
+    `INSERT INTO activity_entries (venue_id, staff_id, action, details, created_at)
+     VALUES ($1, $2, $3, $4, $5)`,
+    [venueId, staffId, action, JSON.stringify(details), new Date(timeMs)],
+  );
+}
+
+export function listActivityEntries(database, venueId, beforeSequence) {
+  return queryRows(
+    database,
+    `SELECT entry.sequence, action, details, created_at, staff_id, staff.name AS staff_name
+     FROM activity_entries AS entry LEFT JOIN staff ON staff.id = staff_id
+     WHERE entry.venue_id = $1 AND ($2::bigint IS NULL OR entry.sequence < $2)
+     ORDER BY entry.sequence DESC LIMIT $3`,
+    [venueId, beforeSequence, PAGE_SIZE + 1],
+  );
+}
+
+/** Returns one row per business date and staff member, with a total for each correction kind. */
+export function listStaffCorrections(database, venueId, offset) {
+  return queryRows(
+    database,
+    `WITH totals AS (
+       SELECT
+         date, staff_id, CASE WHEN is_cancel THEN 'cancel' ELSE type END AS kind,
+         sum(movement_count) AS count, sum(amount_minor) AS amount_minor
+       FROM day_totals JOIN days ON days.id = day_id
+       WHERE venue_id = $1 AND type IN ('undo', 'reversal', 'topup_void', 'refund', 'refund_void')
+       GROUP BY 1, 2, 3
+     )
+     SELECT
+       date, staff.id AS staff_id, staff.name AS staff_name, stands.name AS stand_name,
+       json_agg(
+         json_build_object('kind', totals.kind, 'count', count, 'amountMinor', amount_minor)
+         ORDER BY totals.kind DESC
+       ) AS totals
+     FROM totals JOIN staff ON staff.id = staff_id LEFT JOIN stands ON stands.id = staff.stand_id
+     GROUP BY date, staff.id, stands.name
+     ORDER BY date DESC, staff.sequence OFFSET $2 LIMIT $3`,
+    [venueId, offset, PAGE_SIZE + 1],
+  );
+}

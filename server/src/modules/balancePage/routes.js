@@ -1,0 +1,35 @@
+import { z } from "zod";
+import { idParamsSchema } from "../../lib/routeOptions.js";
+import { renderBalancePage, renderNotFoundPage } from "./page.js";
+import { findBalanceContent, getBalanceUrl } from "./service.js";
+
+export default async function registerBalancePageRoutes(app, context) {
+  app.post("/cards/:id/balance-link", {
+    config: { roles: ["entrance", "manager"] },
+    schema: { params: idParamsSchema },
+    async handler({ caller, params }) {
+      return { url: await getBalanceUrl(context, caller, params.id) };
+    },
+  });
+
+  app.get("/balance/:token", {
+    config: { roles: ["anyone"] },
+    schema: {
+      params: z.object({ token: z.string() }),
+      querystring: z.object({ lang: z.enum(["ar", "en"]).optional() }),
+    },
+    helmet: {
+      contentSecurityPolicy: {
+        useDefaults: false,
+        directives: { defaultSrc: ["'none'"], styleSrc: ["'unsafe-inline'"] },
+      },
+    },
+    async handler({ params, query }, reply) {
+      const content = await findBalanceContent(context, params.token);
+      const language = query.lang ?? content?.card.termsLang ?? "ar";
+      reply.type("text/html; charset=utf-8").header("Cache-Control", "no-store");
+      if (!content) return reply.code(404).send(renderNotFoundPage(language));
+      return renderBalancePage(content, language);
+    },
+  });
+}

@@ -1,0 +1,83 @@
+import { MAX_CARDS_PER_REQUEST, MAX_LABEL_LENGTH } from "@naqra/domain/limits";
+import {
+  createTextSchema,
+  labelSchema,
+  registrableUidSchema,
+  uidSchema,
+} from "@naqra/domain/schemas/fields";
+import { z } from "zod";
+import { cursorSchema } from "../../lib/pagination.js";
+import { DEVICE_ROLES, idParamsSchema } from "../../lib/routeOptions.js";
+import {
+  changeCard,
+  findMatchingCards,
+  lookUpCard,
+  recordTermsAnswer,
+  registerCards,
+  replaceLostCard,
+} from "./service.js";
+
+const REGISTRATION_BODY_LIMIT_BYTES = 2 * 1024 * 1024;
+
+const searchSchema = z.object({
+  query: createTextSchema({ minLength: 0, maxLength: MAX_LABEL_LENGTH }).default(""),
+  cursor: cursorSchema,
+});
+
+const newCardSchema = z.object({ uid: registrableUidSchema, label: labelSchema.optional() });
+
+const cardChangesSchema = z
+  .strictObject({ status: z.enum(["hold", "active"]), label: labelSchema })
+  .partial();
+
+const termsAnswerSchema = z.object({
+  termsAnswer: z.enum(["accepted", "declined"]),
+  termsLang: z.enum(["ar", "en"]),
+});
+
+export default async function registerCardRoutes(app, context) {
+  app.get("/cards/:uid", {
+    config: { roles: DEVICE_ROLES },
+    schema: { params: z.object({ uid: uidSchema }) },
+    handler: ({ caller, params }) => lookUpCard(context, caller, params.uid),
+  });
+
+  app.get("/cards", {
+    config: { roles: ["entrance", "manager"] },
+    schema: { querystring: searchSchema },
+    handler: ({ caller, query }) => findMatchingCards(context, caller, query),
+  });
+
+  app.post("/cards", {
+    config: { roles: ["manager"] },
+    bodyLimit: REGISTRATION_BODY_LIMIT_BYTES,
+    schema: { body: z.object({ cards: z.array(newCardSchema).min(1).max(MAX_CARDS_PER_REQUEST) }) },
+    async handler({ caller, body }, reply) {
+      const counts = await registerCards(context, caller, body.cards);
+      return reply.code(201).send(counts);
+    },
+  });
+
+  app.patch("/cards/:id", {
+    config: { roles: ["manager"] },
+    schema: { params: idParamsSchema, body: cardChangesSchema },
+    async handler({ caller, params, body }) {
+      return { card: await changeCard(context, caller, params.id, body) };
+    },
+  });
+
+  app.post("/cards/:id/terms", {
+    config: { roles: ["entrance"] },
+    schema: { params: idParamsSchema, body: termsAnswerSchema },
+    async handler({ caller, params, body }) {
+      return { card: await recordTermsAnswer(context, caller, params.id, body) };
+    },
+  });
+
+  app.post("/cards/:id/replace", {
+    config: { roles: ["entrance"] },
+    schema: { params: idParamsSchema, body: z.object({ newUid: uidSchema }) },
+    handler: ({ caller, params, body }) =>
+      replaceLostCard(context, caller, { oldCardId: params.id, newUid: body.newUid }),
+  });
+}

@@ -1,0 +1,29 @@
+import { createLiveDashboards } from "./liveDashboards.js";
+import { getDashboard } from "./service.js";
+import { listenForVenueChanges } from "./venueListener.js";
+
+const HEARTBEAT_INTERVAL_MS = 15_000;
+
+export default async function registerDashboardRoutes(app, context) {
+  const liveDashboards = createLiveDashboards(context, app.log);
+  const heartbeatTimer = setInterval(liveDashboards.sendHeartbeats, HEARTBEAT_INTERVAL_MS);
+  const stopListening = listenForVenueChanges({
+    databaseUrl: context.config.databaseUrl,
+    log: app.log,
+    onChange: liveDashboards.requestPush,
+    onConnect: liveDashboards.requestPushForAll,
+  });
+
+  app.addHook("onClose", async () => {
+    clearInterval(heartbeatTimer);
+    await stopListening();
+  });
+
+  app.get("/dashboard", { config: { roles: ["manager"] } }, ({ caller }) =>
+    getDashboard(context, caller.venueId),
+  );
+
+  app.get("/live", { config: { roles: ["manager"] }, websocket: true }, (socket, { caller }) =>
+    liveDashboards.addSubscriber(socket, caller.device),
+  );
+}

@@ -1,0 +1,64 @@
+import { sumBy, sumDayTotals, sumNet } from "@naqra/domain/dayTotals";
+import { readSnapshot } from "../../database/query.js";
+import { groupBy } from "../../lib/groupBy.js";
+import { getVenueBusinessDate } from "../../lib/venueTime.js";
+import { hasAnyCard } from "../cards/repository.js";
+import { listDayIdsOfDate, listOpenDays } from "../days/repository.js";
+import { listStandTotals } from "../days/standTotals.js";
+import { listTotalGroups, sumCardBalances } from "../days/totalsRepository.js";
+import { countPendingReviews, listLatestMovements } from "../movements/repository.js";
+import { toDeviceMovement } from "../movements/views.js";
+import { listStands } from "../stands/repository.js";
+import { countSyncFailures } from "../sync/repository.js";
+import { findVenue } from "../venues/repository.js";
+
+const LATEST_MOVEMENT_COUNT = 20;
+
+function listHourlyCharges(hourGroups) {
+  return [...groupBy(hourGroups, "reportingHour")]
+    .map(([hourStart, groups]) => ({ hourStart, chargedMinor: sumNet(groups, "charge") }))
+    .filter(({ chargedMinor }) => chargedMinor !== 0)
+    .sort((first, second) => first.hourStart.localeCompare(second.hourStart));
+}
+
+async function getTodayFigures(client, venueId, businessDate) {
+  const dayIds = await listDayIdsOfDate(client, venueId, businessDate);
+  const [standGroups, hourGroups, stands, movements] = await Promise.all([
+    listTotalGroups(client, { dayIds, groupColumns: ["stand_id"] }),
+    listTotalGroups(client, { dayIds, groupColumns: ["reporting_hour"] }),
+    listStands(client, venueId),
+    listLatestMovements(client, { dayIds, limit: LATEST_MOVEMENT_COUNT }),
+  ]);
+  const lateGroups = standGroups.filter((group) => group.isReceivedAfterClose);
+  return {
+    totals: sumDayTotals(standGroups),
+    stands: listStandTotals(stands, standGroups),
+    movements: movements.map((movement) => toDeviceMovement(movement, { role: "manager" })),
+    hourlyCharges: listHourlyCharges(hourGroups),
+    lateMovementCount: sumBy(lateGroups, (group) => group.movementCount),
+  };
+}
+
+export function getDashboard({ pool, clock }, venueId) {
+  return readSnapshot(pool, async (client) => {
+    const businessDate = getVenueBusinessDate(await findVenue(client, venueId), clock.now());
+    const [figures, openDays, pendingReviewCount, syncFailureCount, cardBalanceMinor, hasCards] =
+      await Promise.all([
+        getTodayFigures(client, venueId, businessDate),
+        listOpenDays(client, venueId),
+        countPendingReviews(client, venueId),
+        countSyncFailures(client, venueId),
+        sumCardBalances(client, venueId),
+        hasAnyCard(client, venueId),
+      ]);
+    return {
+      businessDate,
+      ...figures,
+      openDays,
+      pendingReviewCount,
+      syncFailureCount,
+      cardBalanceMinor,
+      hasCards,
+    };
+  });
+}

@@ -1,0 +1,46 @@
+import { formatPlainAmount } from "@naqra/domain/amount";
+import { formatCardName } from "@naqra/domain/uid";
+import { requireRecord } from "../../errors.js";
+import { formatVenueTime } from "../../lib/venueTime.js";
+import { findVenue } from "../venues/repository.js";
+import { findDay, listReportRows } from "./repository.js";
+
+const HEADER = ["time", "stand", "staff", "card", "type", "method", "amount", "slipRef", "reason"];
+const BATCH_ROW_COUNT = 500;
+
+function toCsvRow(venue, row) {
+  return [
+    formatVenueTime(venue, row.occurredAt),
+    row.standName,
+    row.staffName,
+    formatCardName(row),
+    row.type,
+    row.method,
+    formatPlainAmount(row.amountMinor, venue.currency),
+    row.slipRef,
+    row.reason,
+  ];
+}
+
+/**
+ * Each batch is a separate query, so a slow download holds no database connection. A venue's
+ * movements commit in sequence order, so no row is skipped.
+ */
+async function* generateRowBatches(pool, venue, dayId) {
+  const limit = BATCH_ROW_COUNT;
+  let rows = await listReportRows(pool, dayId, { afterSequence: 0, limit });
+  while (rows.length > 0) {
+    yield rows.map((row) => toCsvRow(venue, row));
+    rows = await listReportRows(pool, dayId, { afterSequence: rows.at(-1).sequence, limit });
+  }
+}
+
+export async function createDayReport({ pool }, { venueId }, dayId) {
+  const day = requireRecord(await findDay(pool, venueId, dayId));
+  const venue = await findVenue(pool, venueId);
+  return {
+    fileName: `naqra-day-${day.date}.csv`,
+    header: HEADER,
+    rowBatches: generateRowBatches(pool, venue, dayId),
+  };
+}

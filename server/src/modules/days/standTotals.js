@@ -1,0 +1,11 @@
+import { sumStandTotals } from "@naqra/domain/dayTotals";
+import { groupBy } from "../../lib/groupBy.js";
+
+/** Returns the totals of every selling stand, highest first. `groups` have a `standId`. */
+export function listStandTotals(stands, groups) {
+  const groupsByStandId = groupBy(groups, "standId");
+  return stands
+    .filter((stand) => stand.kind !== "entrance")
+    .map(({ id, name }) => ({ id, name, ...sumStandTotals(groupsByStandId.get(id) ?? []) }))
+    .sort((first, second) => second.chargedMinor - first.chargedMinor);
+}

@@ -1,0 +1,38 @@
+import { sumBalanceChanges } from "@naqra/domain/dayTotals";
+import { queryRow, queryRows } from "../../database/query.js";
+
+/**
+ * Returns the totals of `dayIds` as groups for the functions of `@naqra/domain/dayTotals`.
+ * `groupColumns` holds day_totals column names and never comes from a request.
+ */
+export function listTotalGroups(database, { dayIds, standId, groupColumns }) {
+  const columns = [...groupColumns, "type", "method", "is_received_after_close"].join(", ");
+  return queryRows(
+    database,
+    `SELECT
+       ${columns},
+       sum(movement_count) AS movement_count, sum(amount_minor)::bigint AS amount_minor
+     FROM day_totals WHERE day_id = ANY($1) AND ($2::uuid IS NULL OR stand_id = $2)
+     GROUP BY ${columns}`,
+    [dayIds, standId],
+  );
+}
+
+/** Returns the sum of all card balances after the days dated before `beforeDate`. */
+export async function sumCardBalances(database, venueId, beforeDate = "infinity") {
+  // One statement, so a day that closes concurrently is counted exactly once.
+  const { closedDaysMinor, openDayGroups } = await queryRow(
+    database,
+    `WITH included_days AS (SELECT * FROM days WHERE venue_id = $1 AND date < $2)
+     SELECT
+       (SELECT coalesce(sum(card_balance_change_minor), 0)::bigint FROM included_days)
+         AS closed_days_minor,
+       (SELECT coalesce(json_agg(type_total), '[]') FROM (
+         SELECT type, sum(amount_minor) AS "amountMinor" FROM day_totals
+         WHERE day_id = ANY(ARRAY(SELECT id FROM included_days WHERE status = 'open'))
+         GROUP BY type
+       ) AS type_total) AS open_day_groups`,
+    [venueId, beforeDate],
+  );
+  return closedDaysMinor + sumBalanceChanges(openDayGroups);
+}

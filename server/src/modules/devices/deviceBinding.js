@@ -1,0 +1,19 @@
+import { getDeviceRole } from "@naqra/domain/roles";
+import { ApiError } from "../../errors.js";
+import { insertActivityEntry } from "../activity/repository.js";
+import { requireStandOfRole } from "../stands/standReference.js";
+import { upsertDevice } from "./repository.js";
+
+/** Binds or rebinds a device in the caller's transaction, and logs it as `action`. */
+export async function saveDeviceBinding(client, binding, action) {
+  const stand = await requireStandOfRole(client, binding, getDeviceRole);
+  const device = await upsertDevice(client, binding);
+  if (!device) throw new ApiError("id_conflict");
+  const details = { name: device.label, role: device.role, standName: stand?.name ?? null };
+  await insertActivityEntry(
+    client,
+    { venueId: binding.venueId, staffId: null },
+    { action, details, timeMs: binding.timeMs },
+  );
+  return device;
+}

@@ -1,0 +1,59 @@
+import { executeStatement, queryRow, queryRows } from "../../database/query.js";
+
+export function findActiveDevices(database, deviceIds) {
+  return queryRows(
+    database,
+    `SELECT id, venue_id, stand_id, role, token_version, first_bound_at
+     FROM devices WHERE id = ANY($1) AND revoked_at IS NULL`,
+    [deviceIds],
+  );
+}
+
+export function findDevice(database, venueId, deviceId) {
+  return queryRow(database, "SELECT * FROM devices WHERE venue_id = $1 AND id = $2", [
+    venueId,
+    deviceId,
+  ]);
+}
+
+export function listActiveDevices(database, venueId) {
+  return queryRows(
+    database,
+    `SELECT *, (SELECT name FROM stands WHERE id = stand_id) AS stand_name
+     FROM devices WHERE venue_id = $1 AND revoked_at IS NULL
+     ORDER BY stand_name NULLS FIRST, first_bound_at, id`,
+    [venueId],
+  );
+}
+
+/** Invalidates the device's earlier tokens. Returns undefined when another venue has `id`. */
+export function upsertDevice(database, { id, venueId, standId, role, label, appVersion, timeMs }) {
+  return queryRow(
+    database,
+    `INSERT INTO devices (id, venue_id, stand_id, role, label, app_version, first_bound_at)
+     VALUES ($1, $2, $3, $4, $5, $6, $7)
+     ON CONFLICT (id) DO UPDATE SET
+       stand_id = $3, role = $4, label = $5, app_version = $6,
+       token_version = devices.token_version + 1, revoked_at = NULL
+     WHERE devices.venue_id = $2
+     RETURNING *`,
+    [id, venueId, standId, role, label, appVersion, new Date(timeMs)],
+  );
+}
+
+export function markDeviceRevoked(database, deviceId, timeMs) {
+  return executeStatement(database, "UPDATE devices SET revoked_at = $2 WHERE id = $1", [
+    deviceId,
+    new Date(timeMs),
+  ]);
+}
+
+export function markDeviceSynced(database, deviceId, { timeMs, queuedOperationCount, appVersion }) {
+  return executeStatement(
+    database,
+    `UPDATE devices SET
+       last_sync_at = $2, queued_operation_count = $3, app_version = coalesce($4, app_version)
+     WHERE id = $1`,
+    [deviceId, new Date(timeMs), queuedOperationCount, appVersion],
+  );
+}

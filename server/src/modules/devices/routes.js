@@ -1,0 +1,49 @@
+import { appVersionSchema, idSchema, nameSchema } from "@naqra/domain/schemas/fields";
+import { z } from "zod";
+import { DEVICE_ROLES, idParamsSchema } from "../../lib/routeOptions.js";
+import { signDeviceToken } from "../../lib/tokens.js";
+import { listActiveDevices } from "./repository.js";
+import { bindDevice, revokeDevice } from "./service.js";
+
+const bindingSchema = z.object({
+  role: z.enum(DEVICE_ROLES),
+  standId: idSchema.nullable().default(null),
+  label: nameSchema,
+  appVersion: appVersionSchema,
+});
+
+export default async function registerDeviceRoutes(app, context) {
+  app.get("/devices", {
+    config: { roles: ["manager"] },
+    async handler({ caller }) {
+      return { devices: await listActiveDevices(context.pool, caller.venueId) };
+    },
+  });
+
+  app.put("/devices/:id", {
+    config: { roles: ["account"] },
+    schema: { params: idParamsSchema, body: bindingSchema },
+    async handler({ caller, params, body }) {
+      const device = await bindDevice(context, caller, { ...body, id: params.id });
+      return { device, token: signDeviceToken(app.jwt, device) };
+    },
+  });
+
+  app.delete("/devices/:id", {
+    config: { roles: ["manager"] },
+    schema: { params: idParamsSchema },
+    async handler({ caller, params }, reply) {
+      await revokeDevice(context, caller, params.id);
+      return reply.code(204).send();
+    },
+  });
+
+  // A signed-out device revokes itself, so that it does not block closing the day.
+  app.post("/auth/logout", {
+    config: { roles: DEVICE_ROLES },
+    async handler({ caller }, reply) {
+      await revokeDevice(context, caller, caller.device.id);
+      return reply.code(204).send();
+    },
+  });
+}

@@ -1,0 +1,26 @@
+import { requireRecord } from "../../errors.js";
+import { runWithVenueLock } from "../../ledger/venueLock.js";
+import { insertActivityEntry } from "../activity/repository.js";
+import { saveDeviceBinding } from "./deviceBinding.js";
+import { findDevice, markDeviceRevoked } from "./repository.js";
+
+// The venue lock's notification makes every process recheck its open WebSockets.
+
+export function bindDevice({ pool, clock }, { venueId }, fields) {
+  return runWithVenueLock(pool, venueId, (client) =>
+    saveDeviceBinding(client, { ...fields, venueId, timeMs: clock.now() }, "device_bound"),
+  );
+}
+
+export function revokeDevice({ pool, clock }, caller, deviceId) {
+  return runWithVenueLock(pool, caller.venueId, async (client) => {
+    const device = requireRecord(await findDevice(client, caller.venueId, deviceId));
+    if (device.revokedAt) return;
+    await markDeviceRevoked(client, deviceId, clock.now());
+    await insertActivityEntry(client, caller, {
+      action: deviceId === caller.device.id ? "device_signed_out" : "device_revoked",
+      details: { name: device.label },
+      timeMs: clock.now(),
+    });
+  });
+}

@@ -1,0 +1,57 @@
+import { MOVEMENT_TYPES } from "@naqra/domain/movementTypes";
+import { idSchema } from "@naqra/domain/schemas/fields";
+import { operationSchema } from "@naqra/domain/schemas/operation";
+import { z } from "zod";
+import { ApiError } from "../../errors.js";
+import { cursorSchema } from "../../lib/pagination.js";
+import { createOptionalParameter, DEVICE_ROLES, idParamsSchema } from "../../lib/routeOptions.js";
+import { acceptMovement, getMovementDetails, getMovementPage } from "./service.js";
+import { toPublicMovement } from "./views.js";
+
+const filtersSchema = z.object({
+  review: createOptionalParameter(z.enum(["none", "pending", "accepted", "reversed"])),
+  standId: createOptionalParameter(idSchema),
+  dayId: createOptionalParameter(idSchema),
+  type: createOptionalParameter(z.enum(MOVEMENT_TYPES)),
+  cursor: cursorSchema,
+});
+
+export default async function registerMovementRoutes(app, context) {
+  const { ledgerWriter } = context;
+
+  app.post("/movements", {
+    // The ledger checks the staff member after deduplication, so a replay always succeeds.
+    config: { roles: DEVICE_ROLES, skipStaffCheck: true },
+    compress: false,
+    schema: { body: operationSchema },
+    async handler({ caller, body }, reply) {
+      const [result] = await ledgerWriter.submitOperations(caller, [body], { isQueued: false });
+      const { status, code, movement, card } = result;
+      if (!movement) throw new ApiError(code, { card });
+      reply.code(status === "applied" ? 201 : 200);
+      return { movement: toPublicMovement(movement), card };
+    },
+  });
+
+  app.get("/movements", {
+    config: { roles: ["manager"] },
+    schema: { querystring: filtersSchema },
+    handler: ({ caller, query }) => getMovementPage(context, caller, query),
+  });
+
+  app.get("/movements/:id", {
+    config: { roles: ["manager"] },
+    schema: { params: idParamsSchema },
+    async handler({ caller, params }) {
+      return { movement: await getMovementDetails(context, caller, params.id) };
+    },
+  });
+
+  app.post("/movements/:id/accept", {
+    config: { roles: ["manager"] },
+    schema: { params: idParamsSchema },
+    async handler({ caller, params }) {
+      return { movement: await acceptMovement(context, caller, params.id) };
+    },
+  });
+}

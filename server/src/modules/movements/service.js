@@ -1,0 +1,55 @@
+import { MANAGER_COMPENSATION_TYPES } from "@naqra/domain/movementTypes";
+import { ApiError, requireRecord } from "../../errors.js";
+import { resolveReviews } from "../../ledger/saveChanges.js";
+import { runWithVenueLock } from "../../ledger/venueLock.js";
+import { createPage, PAGE_SIZE } from "../../lib/pagination.js";
+import { listCurrentCards } from "../cards/repository.js";
+import { listOpenDays } from "../days/repository.js";
+import { findMovement, listMovements, listReferringMovements } from "./repository.js";
+import { toDeviceMovement } from "./views.js";
+
+/** Adds what a manager needs to decide on each movement. */
+async function addManagerDetails(database, { venueId, device }, rows) {
+  const movementIds = rows.map((row) => row.id);
+  const cardIds = rows.map((row) => row.cardId);
+  const [referringMovements, currentCards, openDays] = await Promise.all([
+    listReferringMovements(database, venueId, movementIds),
+    listCurrentCards(database, cardIds),
+    listOpenDays(database, venueId),
+  ]);
+
+  return rows.map((row) => {
+    const references = referringMovements.filter(({ refMovementId }) => refMovementId === row.id);
+    const compensation = references.find(({ type }) => type !== "cash_part");
+    const isDayOpen = openDays.some((day) => day.id === row.dayId);
+    return {
+      ...toDeviceMovement(row, device),
+      cardBalanceMinor: currentCards.find((card) => card.originalId === row.cardId).balanceMinor,
+      cashPartMinor: references.find(({ type }) => type === "cash_part")?.amountMinor ?? 0,
+      compensationId: compensation?.id ?? null,
+      isDayOpen,
+      isReversible: row.type in MANAGER_COMPENSATION_TYPES && !compensation && isDayOpen,
+    };
+  });
+}
+
+export async function getMovementPage({ pool }, caller, filters) {
+  const rows = await listMovements(pool, caller.venueId, { ...filters, limit: PAGE_SIZE + 1 });
+  const { items, nextCursor } = createPage(rows);
+  return { movements: await addManagerDetails(pool, caller, items), nextCursor };
+}
+
+export async function getMovementDetails({ pool }, caller, movementId) {
+  const row = requireRecord(await findMovement(pool, caller.venueId, movementId));
+  const [movement] = await addManagerDetails(pool, caller, [row]);
+  return movement;
+}
+
+export async function acceptMovement(context, caller, movementId) {
+  await runWithVenueLock(context.pool, caller.venueId, (client) =>
+    resolveReviews(client, caller.venueId, [movementId], "accepted"),
+  );
+  const movement = await getMovementDetails(context, caller, movementId);
+  if (movement.review !== "accepted") throw new ApiError("review_not_pending");
+  return movement;
+}

@@ -1,0 +1,77 @@
+import {
+  appVersionSchema,
+  idSchema,
+  nameSchema,
+  pairingCodeSchema,
+} from "@naqra/domain/schemas/fields";
+import { z } from "zod";
+import { requireRecord } from "../../errors.js";
+import { idParamsSchema } from "../../lib/routeOptions.js";
+import { signDeviceToken } from "../../lib/tokens.js";
+import { createFailureLimitHooks } from "../../plugins/rateLimits.js";
+import { newStandSchema } from "../stands/standSetup.js";
+import { listUnusedPairingCodes, markPairingCodeRevoked } from "./repository.js";
+import { createPairingCode, lookUpPairingCode, redeemPairingCode } from "./service.js";
+
+const MAX_FAILURES_PER_ADDRESS = 30;
+
+const newPairingCodeSchema = z.object({
+  id: idSchema,
+  role: z.enum(["stand", "entrance"]),
+  standId: idSchema.nullable().default(null),
+});
+
+const redemptionSchema = z.object({
+  code: pairingCodeSchema,
+  deviceId: idSchema,
+  label: nameSchema,
+  appVersion: appVersionSchema,
+  newStand: newStandSchema.optional(),
+});
+
+export default async function registerPairingRoutes(app, context) {
+  const { pool, clock } = context;
+  const failureLimitHooks = createFailureLimitHooks(app, [{ max: MAX_FAILURES_PER_ADDRESS }]);
+
+  app.get("/pairing-codes", {
+    config: { roles: ["manager"] },
+    async handler({ caller }) {
+      return { pairingCodes: await listUnusedPairingCodes(pool, caller.venueId, clock.now()) };
+    },
+  });
+
+  app.post("/pairing-codes", {
+    config: { roles: ["manager"] },
+    schema: { body: newPairingCodeSchema },
+    async handler({ caller, body }, reply) {
+      const { pairingCode, code } = await createPairingCode(context, caller, body);
+      return reply.code(201).send({ pairingCode, code });
+    },
+  });
+
+  app.delete("/pairing-codes/:id", {
+    config: { roles: ["manager"] },
+    schema: { params: idParamsSchema },
+    async handler({ caller, params }, reply) {
+      requireRecord(await markPairingCodeRevoked(pool, caller.venueId, params.id, clock.now()));
+      return reply.code(204).send();
+    },
+  });
+
+  app.post("/pairing-codes/lookup", {
+    config: { roles: ["anyone"] },
+    schema: { body: z.object({ code: pairingCodeSchema }) },
+    ...failureLimitHooks,
+    handler: ({ body }) => lookUpPairingCode(context, body.code),
+  });
+
+  app.post("/pairing-codes/redeem", {
+    config: { roles: ["anyone"] },
+    schema: { body: redemptionSchema },
+    ...failureLimitHooks,
+    async handler({ body }) {
+      const device = await redeemPairingCode(context, body);
+      return { device, token: signDeviceToken(app.jwt, device) };
+    },
+  });
+}

@@ -1,0 +1,85 @@
+import { addDaysToDate } from "@naqra/domain/businessDate";
+import { sumBalanceChanges, sumBy, sumNet } from "@naqra/domain/dayTotals";
+import { settleStandDay } from "@naqra/domain/settlement";
+import { readSnapshot } from "../../database/query.js";
+import { groupBy } from "../../lib/groupBy.js";
+import { getVenueBusinessDate } from "../../lib/venueTime.js";
+import { listTotalGroups, sumCardBalances } from "../days/totalsRepository.js";
+import { findVenue } from "../venues/repository.js";
+import { listDayCommissions, listDaysInRange, sumUnspendableBalances } from "./repository.js";
+
+function sumSettlements(settlements) {
+  const sumField = (field) => sumBy(settlements, (settlement) => settlement[field]);
+  return {
+    chargedMinor: sumField("chargedMinor"),
+    chargeCount: sumField("chargeCount"),
+    commissionMinor: sumField("commissionMinor"),
+    cashPartMinor: sumField("cashPartMinor"),
+    payableMinor: sumField("payableMinor"),
+  };
+}
+
+/** `commissions` has one row per closed day. Days on which the stand had no movement are omitted. */
+function settleStand(commissions, standGroups) {
+  const [{ standId, standName }] = commissions;
+  const groupsByDayId = groupBy(standGroups, "dayId");
+  const days = commissions
+    .filter(({ dayId }) => groupsByDayId.has(dayId))
+    .map(({ dayId, date, commissionBasisPoints }) => ({
+      dayId,
+      date,
+      ...settleStandDay({ groups: groupsByDayId.get(dayId), commissionBasisPoints }),
+    }));
+  return { id: standId, name: standName, ...sumSettlements(days), days };
+}
+
+function settleStands(commissions, groups) {
+  const groupsByStandId = groupBy(groups, "standId");
+  return [...groupBy(commissions, "standId")]
+    .filter(([standId]) => groupsByStandId.has(standId))
+    .map(([standId, rows]) => settleStand(rows, groupsByStandId.get(standId)));
+}
+
+/** opening + top-ups − charges − refunds + the change of open days in the range = closing. */
+async function reconcileBalances(client, venueId, { range, closedGroups, openDayIds }) {
+  const [openingBalanceMinor, closingBalanceMinor, openGroups] = await Promise.all([
+    sumCardBalances(client, venueId, range.from),
+    sumCardBalances(client, venueId, addDaysToDate(range.to, 1)),
+    listTotalGroups(client, { dayIds: openDayIds, groupColumns: [] }),
+  ]);
+  return {
+    openingBalanceMinor,
+    topupMinor: sumNet(closedGroups, "topup"),
+    chargedMinor: sumNet(closedGroups, "charge"),
+    refundMinor: sumNet(closedGroups, "refund"),
+    openDayChangeMinor: sumBalanceChanges(openGroups),
+    closingBalanceMinor,
+  };
+}
+
+/** Settles the closed days whose business date is from `range.from` to `range.to`, inclusive. */
+export function getSettlement({ pool, clock }, { venueId }, range) {
+  return readSnapshot(pool, async (client) => {
+    const venue = await findVenue(client, venueId);
+    const days = await listDaysInRange(client, venueId, range);
+    const listDayIds = (status) => days.filter((day) => day.status === status).map(({ id }) => id);
+    const closedDayIds = listDayIds("closed");
+    const openDayIds = listDayIds("open");
+    const [closedGroups, commissions, currentBalances] = await Promise.all([
+      listTotalGroups(client, { dayIds: closedDayIds, groupColumns: ["day_id", "stand_id"] }),
+      listDayCommissions(client, closedDayIds),
+      sumUnspendableBalances(client, venueId, getVenueBusinessDate(venue, clock.now())),
+    ]);
+    const stands = settleStands(commissions, closedGroups);
+    return {
+      ...range,
+      currency: venue.currency,
+      closedDayCount: closedDayIds.length,
+      openDayCount: openDayIds.length,
+      stands,
+      totals: sumSettlements(stands),
+      reconciliation: await reconcileBalances(client, venueId, { range, closedGroups, openDayIds }),
+      ...currentBalances,
+    };
+  });
+}

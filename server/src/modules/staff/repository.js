@@ -1,0 +1,73 @@
+import { queryRow, queryRows } from "../../database/query.js";
+import { ApiError } from "../../errors.js";
+
+const STAFF_COLUMNS = "id, venue_id, stand_id, name, role, active";
+
+function throwTranslatedError(error) {
+  throw error.constraint === "staff_pin_is_unique" ? new ApiError("duplicate_pin") : error;
+}
+
+export function findStaffMember(database, venueId, staffId) {
+  return queryRow(database, `SELECT ${STAFF_COLUMNS} FROM staff WHERE venue_id = $1 AND id = $2`, [
+    venueId,
+    staffId,
+  ]);
+}
+
+export function listStaff(database, venueId) {
+  return queryRows(
+    database,
+    `SELECT ${STAFF_COLUMNS}, (SELECT name FROM stands WHERE id = stand_id) AS stand_name
+     FROM staff WHERE venue_id = $1 ORDER BY stand_name NULLS FIRST, sequence`,
+    [venueId],
+  );
+}
+
+/** Returns the active staff members who can unlock `device`, with their PIN hashes. */
+export function listDeviceStaff(database, { venueId, standId }) {
+  return queryRows(
+    database,
+    `SELECT id, stand_id, name, role, active, pin_hash FROM staff
+     WHERE venue_id = $1 AND stand_id IS NOT DISTINCT FROM $2 AND active ORDER BY sequence`,
+    [venueId, standId],
+  );
+}
+
+export async function countActiveManagers(database, venueId) {
+  const { count } = await queryRow(
+    database,
+    "SELECT count(*) FROM staff WHERE venue_id = $1 AND role = 'manager' AND active",
+    [venueId],
+  );
+  return count;
+}
+
+/** Returns undefined when `id` is in use. */
+export function insertStaffMember(database, { id, venueId, standId, name, role, pinHash }) {
+  return queryRow(
+    database,
+    `INSERT INTO staff (id, venue_id, stand_id, name, role, pin_hash)
+     VALUES ($1, $2, $3, $4, $5, $6) ON CONFLICT (id) DO NOTHING RETURNING ${STAFF_COLUMNS}`,
+    [id, venueId, standId, name, role, pinHash],
+  ).catch(throwTranslatedError);
+}
+
+/** Returns the staff member that an earlier request with exactly these fields created. */
+export function findIdenticalStaffMember(database, { id, venueId, name, pinHash }) {
+  return queryRow(
+    database,
+    `SELECT ${STAFF_COLUMNS} FROM staff
+     WHERE venue_id = $1 AND name = $2 AND pin_hash = $3 AND ($4::uuid IS NULL OR id = $4)`,
+    [venueId, name, pinHash, id],
+  );
+}
+
+export function updateStaffMember(database, staffId, { name, active, pinHash }) {
+  return queryRow(
+    database,
+    `UPDATE staff SET
+       name = coalesce($2, name), active = coalesce($3, active), pin_hash = coalesce($4, pin_hash)
+     WHERE id = $1 RETURNING ${STAFF_COLUMNS}`,
+    [staffId, name, active, pinHash],
+  ).catch(throwTranslatedError);
+}

@@ -1,0 +1,43 @@
+import { idSchema, nameSchema, pinSchema } from "@naqra/domain/schemas/fields";
+import { z } from "zod";
+import { idParamsSchema } from "../../lib/routeOptions.js";
+import { listStaff } from "./repository.js";
+import { changeStaffMember, createStaffMember } from "./service.js";
+
+const newStaffMemberSchema = z.object({
+  id: idSchema,
+  name: nameSchema,
+  role: z.enum(["manager", "entrance", "seller"]),
+  standId: idSchema.nullable().default(null),
+  pin: pinSchema,
+});
+
+const staffChangesSchema = z
+  .strictObject({ name: nameSchema, pin: pinSchema, active: z.boolean() })
+  .partial();
+
+export default async function registerStaffRoutes(app, context) {
+  app.get("/staff", {
+    config: { roles: ["account", "manager"] },
+    async handler({ caller }) {
+      return { staff: await listStaff(context.pool, caller.venueId) };
+    },
+  });
+
+  app.post("/staff", {
+    config: { roles: ["account", "manager"] },
+    schema: { body: newStaffMemberSchema },
+    async handler({ caller, body }, reply) {
+      const staffMember = await createStaffMember(context, caller, body);
+      return reply.code(201).send({ staffMember });
+    },
+  });
+
+  app.patch("/staff/:id", {
+    config: { roles: ["account", "manager"] },
+    schema: { params: idParamsSchema, body: staffChangesSchema },
+    async handler({ caller, params, body }) {
+      return { staffMember: await changeStaffMember(context, caller, params.id, body) };
+    },
+  });
+}

@@ -1,0 +1,68 @@
+import { getStaffRole } from "@naqra/domain/roles";
+import { runTransaction } from "../../database/query.js";
+import { ApiError, requireRecord } from "../../errors.js";
+import { runWithVenueLock } from "../../ledger/venueLock.js";
+import { insertActivityEntry } from "../activity/repository.js";
+import { requireStandOfRole } from "../stands/standReference.js";
+import { hashStaffPin } from "./pinHash.js";
+import {
+  countActiveManagers,
+  findIdenticalStaffMember,
+  findStaffMember,
+  insertStaffMember,
+  updateStaffMember,
+} from "./repository.js";
+
+export async function createStaffMember({ pool, clock }, caller, { pin, ...fields }) {
+  const { venueId } = caller;
+  await requireStandOfRole(pool, { ...fields, venueId }, getStaffRole);
+  const pinHash = await hashStaffPin({ venueId, standId: fields.standId, pin });
+  const record = { ...fields, venueId, pinHash };
+
+  return runTransaction(pool, async (client) => {
+    const staffMember = await insertStaffMember(client, record);
+    if (!staffMember) {
+      const existingStaffMember = await findIdenticalStaffMember(client, record);
+      if (!existingStaffMember) throw new ApiError("id_conflict");
+      return existingStaffMember;
+    }
+    await insertActivityEntry(client, caller, {
+      action: "staff_added",
+      details: { name: staffMember.name },
+      timeMs: clock.now(),
+    });
+    return staffMember;
+  });
+}
+
+function listStaffActions(staffMember, { name, pin, active }) {
+  return [
+    name !== undefined && name !== staffMember.name && "staff_renamed",
+    pin !== undefined && "pin_reset",
+    active === true && !staffMember.active && "staff_enabled",
+    active === false && staffMember.active && "staff_disabled",
+  ].filter(Boolean);
+}
+
+export async function changeStaffMember({ pool, clock }, caller, staffId, changes) {
+  const { venueId } = caller;
+  const { name, pin, active } = changes;
+  const staffMember = requireRecord(await findStaffMember(pool, venueId, staffId));
+  const isManagerPinReset =
+    staffMember.role === "manager" && name === undefined && active === undefined;
+  if (caller.role === "account" && !isManagerPinReset) throw new ApiError("wrong_role");
+  const pinHash = pin && (await hashStaffPin({ venueId, standId: staffMember.standId, pin }));
+
+  // The lock keeps two managers from disabling each other concurrently.
+  return runWithVenueLock(pool, venueId, async (client) => {
+    const updatedStaffMember = await updateStaffMember(client, staffId, { name, active, pinHash });
+    if (staffMember.role === "manager" && (await countActiveManagers(client, venueId)) === 0) {
+      throw new ApiError("last_manager");
+    }
+    for (const action of listStaffActions(staffMember, changes)) {
+      const details = { name: updatedStaffMember.name, oldName: staffMember.name };
+      await insertActivityEntry(client, caller, { action, details, timeMs: clock.now() });
+    }
+    return updatedStaffMember;
+  });
+}

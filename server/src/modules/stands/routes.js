@@ -1,0 +1,46 @@
+import { priceListSchema, standSettingsSchema } from "@naqra/domain/schemas/venue";
+import { z } from "zod";
+import { idParamsSchema } from "../../lib/routeOptions.js";
+import { listStands } from "./repository.js";
+import { changeStandPrices, changeStandSettings, createStand, getStandDay } from "./service.js";
+import { newStandSchema } from "./standSetup.js";
+
+export default async function registerStandRoutes(app, context) {
+  app.get("/stands", {
+    config: { roles: ["account", "manager"] },
+    async handler({ caller }) {
+      return { stands: await listStands(context.pool, caller.venueId) };
+    },
+  });
+
+  app.post("/stands", {
+    config: { roles: ["account", "manager"] },
+    schema: { body: newStandSchema },
+    async handler({ caller, body }, reply) {
+      const { stand, staffMember } = await createStand(context, caller, body);
+      return reply.code(201).send({ stand, staffMember });
+    },
+  });
+
+  app.patch("/stands/:id", {
+    config: { roles: ["manager"] },
+    schema: { params: idParamsSchema, body: standSettingsSchema.partial().strict() },
+    async handler({ caller, params, body }) {
+      return { stand: await changeStandSettings(context, caller, params.id, body) };
+    },
+  });
+
+  app.put("/stands/:id/prices", {
+    config: { roles: ["stand", "manager"] },
+    schema: { params: idParamsSchema, body: z.object({ prices: priceListSchema }) },
+    async handler({ caller, params, body }) {
+      return { stand: await changeStandPrices(context, caller, params.id, body.prices) };
+    },
+  });
+
+  app.get("/stands/:id/today", {
+    config: { roles: ["stand", "manager"] },
+    schema: { params: idParamsSchema },
+    handler: ({ caller, params }) => getStandDay(context, caller, params.id),
+  });
+}

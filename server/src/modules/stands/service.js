@@ -1,0 +1,65 @@
+import { sumStandTotals } from "@naqra/domain/dayTotals";
+import { runTransaction } from "../../database/query.js";
+import { ApiError, requireRecord } from "../../errors.js";
+import { runWithVenueLock } from "../../ledger/venueLock.js";
+import { getVenueBusinessDate } from "../../lib/venueTime.js";
+import { listChanges } from "../activity/changes.js";
+import { insertActivityEntry } from "../activity/repository.js";
+import { listDayIdsOfDate } from "../days/repository.js";
+import { listTotalGroups } from "../days/totalsRepository.js";
+import { listLatestMovements } from "../movements/repository.js";
+import { toDeviceMovement } from "../movements/views.js";
+import { findVenue } from "../venues/repository.js";
+import { findStand, updateStand } from "./repository.js";
+import { insertStandWithStaff } from "./standSetup.js";
+
+const LATEST_MOVEMENT_COUNT = 20;
+
+async function requireAccessibleStand(database, caller, standId) {
+  const stand = requireRecord(await findStand(database, caller.venueId, standId));
+  if (caller.role !== "manager" && caller.device.standId !== standId) {
+    throw new ApiError("wrong_stand");
+  }
+  return stand;
+}
+
+export function createStand({ pool, clock }, { venueId }, newStand) {
+  return runWithVenueLock(pool, venueId, (client) =>
+    insertStandWithStaff(client, { ...newStand, venueId, timeMs: clock.now() }),
+  );
+}
+
+export function changeStandSettings({ pool, clock }, caller, standId, settings) {
+  return runTransaction(pool, async (client) => {
+    const stand = await requireAccessibleStand(client, caller, standId);
+    const changes = listChanges(stand, settings);
+    if (changes.length === 0) return stand;
+    await insertActivityEntry(client, caller, {
+      action: "stand_changed",
+      details: { name: stand.name, changes },
+      timeMs: clock.now(),
+    });
+    return updateStand(client, caller.venueId, standId, settings);
+  });
+}
+
+export async function changeStandPrices({ pool }, caller, standId, prices) {
+  await requireAccessibleStand(pool, caller, standId);
+  return updateStand(pool, caller.venueId, standId, { prices });
+}
+
+export async function getStandDay({ pool, clock }, caller, standId) {
+  const { venueId } = caller;
+  await requireAccessibleStand(pool, caller, standId);
+  const businessDate = getVenueBusinessDate(await findVenue(pool, venueId), clock.now());
+  const dayIds = await listDayIdsOfDate(pool, venueId, businessDate);
+  const [groups, movements] = await Promise.all([
+    listTotalGroups(pool, { dayIds, standId, groupColumns: ["stand_id"] }),
+    listLatestMovements(pool, { dayIds, standId, limit: LATEST_MOVEMENT_COUNT }),
+  ]);
+  return {
+    businessDate,
+    ...sumStandTotals(groups),
+    movements: movements.map((movement) => toDeviceMovement(movement, caller.device)),
+  };
+}

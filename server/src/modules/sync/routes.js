@@ -1,0 +1,40 @@
+import { MAX_OPERATIONS_PER_SYNC } from "@naqra/domain/limits";
+import { appVersionSchema } from "@naqra/domain/schemas/fields";
+import { z } from "zod";
+import { pageQuerySchema } from "../../lib/pagination.js";
+import { DEVICE_ROLES, idParamsSchema } from "../../lib/routeOptions.js";
+import { dismissFailure, getSyncFailurePage, syncDevice } from "./service.js";
+
+const SYNC_BODY_LIMIT_BYTES = 1024 * 1024;
+
+const syncRequestSchema = z.object({
+  operations: z.array(z.unknown()).max(MAX_OPERATIONS_PER_SYNC),
+  remainingOperationCount: z.int32().min(0).default(0),
+  cardCursor: z.int().min(0).nullable().default(null),
+  profileHash: z.string().nullish(),
+  appVersion: appVersionSchema.optional(),
+});
+
+export default async function registerSyncRoutes(app, context) {
+  app.post("/sync", {
+    config: { roles: DEVICE_ROLES, skipStaffCheck: true },
+    bodyLimit: SYNC_BODY_LIMIT_BYTES,
+    schema: { body: syncRequestSchema },
+    handler: ({ caller, body }) => syncDevice(context, caller, body),
+  });
+
+  app.get("/sync-failures", {
+    config: { roles: ["manager"] },
+    schema: { querystring: pageQuerySchema },
+    handler: ({ caller, query }) => getSyncFailurePage(context, caller, query.cursor),
+  });
+
+  app.post("/sync-failures/:id/dismiss", {
+    config: { roles: ["manager"] },
+    schema: { params: idParamsSchema },
+    async handler({ caller, params }, reply) {
+      await dismissFailure(context, caller, params.id);
+      return reply.code(204).send();
+    },
+  });
+}

@@ -1,0 +1,86 @@
+import { fromCacheRow, toCacheRow } from "@naqra/domain/cacheRow";
+import { amountSchema, idSchema } from "@naqra/domain/schemas/fields";
+import { requireRecord } from "../../errors.js";
+import { runWithVenueLock } from "../../ledger/venueLock.js";
+import { createPage } from "../../lib/pagination.js";
+import { computeFingerprint } from "../../lib/sha256.js";
+import { getUtcOffsetMinutes } from "../../lib/venueTime.js";
+import { listCacheRows } from "../cards/repository.js";
+import { markDeviceSynced } from "../devices/repository.js";
+import { listDeviceStaff } from "../staff/repository.js";
+import { findStand } from "../stands/repository.js";
+import { findVenue } from "../venues/repository.js";
+import { bookQueuedOperations } from "./queuedOperations.js";
+import { dismissSyncFailure, listMovementAmounts, listSyncFailures } from "./repository.js";
+
+const CARD_PAGE_SIZE = 5000;
+
+async function getCardPage(pool, { venueId, role }, { cardCursor, touchedCards }) {
+  if (role === "manager") return { cards: [], cardCursor, hasMoreCards: false };
+
+  const afterVersion = cardCursor ?? 0;
+  const rows = await listCacheRows(pool, venueId, { afterVersion, limit: CARD_PAGE_SIZE + 1 });
+  const pageRows = rows.slice(0, CARD_PAGE_SIZE);
+  const pageUidHashes = new Set(pageRows.map(([uidHash]) => uidHash));
+  const extraCards = touchedCards.filter((card) => !pageUidHashes.has(card.uidHash));
+  return {
+    cards: [...pageRows, ...extraCards.map(toCacheRow)],
+    cardCursor: pageRows.length > 0 ? fromCacheRow(pageRows.at(-1)).version : afterVersion,
+    hasMoreCards: rows.length > CARD_PAGE_SIZE,
+  };
+}
+
+/** Returns the device's venue, stand and staff, or only their hash when the device has them. */
+async function getProfile(pool, { device, venue, knownProfileHash }) {
+  const [stand = null, staff] = await Promise.all([
+    findStand(pool, device.venueId, device.standId),
+    listDeviceStaff(pool, device),
+  ]);
+  const profile = { venue, stand, staff };
+  const profileHash = computeFingerprint(JSON.stringify(profile));
+  return profileHash === knownProfileHash ? { profileHash } : { ...profile, profileHash };
+}
+
+export async function syncDevice(context, caller, request) {
+  const { pool, clock } = context;
+  const { device } = caller;
+  const { results, touchedCards } = await bookQueuedOperations(context, caller, request.operations);
+
+  const venue = await findVenue(pool, caller.venueId);
+  const [cardPage, profile] = await Promise.all([
+    getCardPage(pool, caller, { cardCursor: request.cardCursor, touchedCards }),
+    getProfile(pool, { device, venue, knownProfileHash: request.profileHash }),
+  ]);
+  const timeMs = clock.now();
+  await markDeviceSynced(pool, device.id, {
+    timeMs,
+    queuedOperationCount: request.remainingOperationCount,
+    appVersion: request.appVersion,
+  });
+  return {
+    results,
+    ...cardPage,
+    ...profile,
+    serverTime: new Date(timeMs).toISOString(),
+    utcOffsetMinutes: getUtcOffsetMinutes(venue, timeMs),
+  };
+}
+
+/** Each failure has `amountMinor`: its own, its target's, or null when neither is known. */
+export async function getSyncFailurePage({ pool }, { venueId }, cursor) {
+  const { items, nextCursor } = createPage(await listSyncFailures(pool, venueId, cursor));
+  const targetIds = items.map(({ operation }) => idSchema.safeParse(operation?.refMovementId).data);
+  const targets = await listMovementAmounts(pool, venueId, targetIds);
+  const syncFailures = items.map(({ sequence, ...failure }, index) => {
+    const ownAmountMinor = amountSchema.safeParse(failure.operation?.amountMinor).data;
+    const target = targets.find(({ id }) => id === targetIds[index]);
+    return { ...failure, amountMinor: ownAmountMinor ?? target?.amountMinor ?? null };
+  });
+  return { syncFailures, nextCursor };
+}
+
+export function dismissFailure({ pool, clock }, { venueId }, failureId) {
+  return runWithVenueLock(pool, venueId, async (client) => {
+    requireRecord(await dismissSyncFailure(client, venueId, failureId, clock.now()));
+  });
+}
