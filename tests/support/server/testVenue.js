@@ -1,0 +1,147 @@
+import { randomBytes, randomUUID } from "node:crypto";
+import { signAccountToken } from "@naqra/server/lib/tokens";
+import { findAccountByEmail } from "@naqra/server/modules/auth/repository";
+import { createVenueAccount } from "@naqra/server/modules/venues/service";
+import { createApiClient, requireSuccess } from "./apiClient.js";
+import { createTestDevice } from "./testDevice.js";
+
+export const TEST_PASSWORD = "test-venue-password";
+export const TEST_PIN = "739153";
+
+export function generateUid() {
+  return `04${randomBytes(6).toString("hex").toUpperCase()}`;
+}
+
+/** Returns the body of `POST /stands`. */
+export function buildNewStand(fields) {
+  const firstStaff = { name: "Samir", pin: TEST_PIN };
+  return { id: randomUUID(), name: "Mulled Drinks", kind: "stand", firstStaff, ...fields };
+}
+
+/** Returns the body of `POST /staff`. */
+export function buildNewStaffMember(fields) {
+  return { id: randomUUID(), name: "Nour", role: "manager", pin: "246802", ...fields };
+}
+
+/** Returns the body of `PUT /devices/:id`. */
+export function buildBinding({ role, standId = null }) {
+  return { role, standId, label: `Test ${role} device`, appVersion: "1.0.0" };
+}
+
+function createSetupActions(server, accountRow) {
+  /** Signs the token directly, which saves each test a password verification. */
+  function getAccountClient() {
+    const token = signAccountToken(server.app.jwt, accountRow, server.clock.now());
+    return { ...createApiClient(server, { token }), token };
+  }
+
+  /** Binds a new device with the role, stand and signed-in staff member of the argument. */
+  async function addDevice({ role, standId = null, staffId }) {
+    const id = randomUUID();
+    const binding = buildBinding({ role, standId });
+    const { token } = await requireSuccess(getAccountClient().put(`/devices/${id}`, binding));
+    return createTestDevice(server, { id, role, standId, staffId, token });
+  }
+
+  /** Creates a stand and its first staff member, and resolves with a device bound to it. */
+  async function addStand(fields) {
+    const response = getAccountClient().post("/stands", buildNewStand(fields));
+    const { stand, staffMember } = await requireSuccess(response);
+    const role = stand.kind === "entrance" ? "entrance" : "stand";
+    return addDevice({ role, standId: stand.id, staffId: staffMember.id });
+  }
+
+  async function addStaffMember(fields) {
+    const response = getAccountClient().post("/staff", buildNewStaffMember(fields));
+    return (await requireSuccess(response)).staffMember;
+  }
+
+  return { getAccountClient, addDevice, addStand, addStaffMember };
+}
+
+function createCardActions({ manager, entrance }) {
+  const requireCard = async (response) => (await requireSuccess(response)).card;
+  const getCard = ({ uid }) => requireCard(manager.get(`/cards/${uid}`));
+
+  async function addSpareCard({ uid = generateUid(), label } = {}) {
+    await requireSuccess(manager.post("/cards", { cards: [{ uid, label }] }));
+    return getCard({ uid });
+  }
+
+  return {
+    getCard,
+    addSpareCard,
+    getBalance: async (card) => (await getCard(card)).balanceMinor,
+    holdCard: (card) => requireCard(manager.patch(`/cards/${card.id}`, { status: "hold" })),
+    /** Registers a card, accepts the terms and tops it up in cash. */
+    async addActiveCard({ balanceMinor = 0, ...fields } = {}) {
+      const { id } = await addSpareCard(fields);
+      const terms = { termsAnswer: "accepted", termsLang: "ar" };
+      const card = await requireCard(entrance.post(`/cards/${id}/terms`, terms));
+      return balanceMinor > 0 ? requireCard(entrance.sendTopup(card, balanceMinor)) : card;
+    },
+    /** Resolves with the new card. */
+    async replaceCard(card) {
+      const { uid } = await addSpareCard();
+      return requireCard(entrance.post(`/cards/${card.id}/replace`, { newUid: uid }));
+    },
+  };
+}
+
+function createManagerActions(manager) {
+  const getBody = (url) => requireSuccess(manager.get(url));
+  const getDay = (dayId) => getBody(`/days/${dayId}`);
+  return {
+    getDay,
+    getDashboard: () => getBody("/dashboard"),
+    getMovement: async ({ id }) => (await getBody(`/movements/${id}`)).movement,
+    listMovements: async (query = "") => (await getBody(`/movements?${query}`)).movements,
+    listSyncFailures: async () => (await getBody("/sync-failures")).syncFailures,
+    changeSettings: (settings) => requireSuccess(manager.patch("/venue", settings)),
+    disableStaffMember: (id) => requireSuccess(manager.patch(`/staff/${id}`, { active: false })),
+    /** Closes a day with the expected cash counted, overriding any unsynced device. */
+    async closeDay(dayId) {
+      const { cashExpectedMinor } = (await getDay(dayId)).day;
+      const cashCountedMinor = Math.max(cashExpectedMinor, 0);
+      const request = { cashExpectedMinor, cashCountedMinor, overrideUnsynced: true };
+      return (await requireSuccess(manager.post(`/days/${dayId}/close`, request))).day;
+    },
+  };
+}
+
+/**
+ * Creates a venue with three bound devices: `manager` (Maha), `entrance` (Elias, at Main Gate)
+ * and `stand` (Samir, at Mulled Drinks). Every PIN is TEST_PIN.
+ */
+export async function createTestVenue(server, fields) {
+  const credentials = { email: `${randomUUID()}@naqra.test`, password: TEST_PASSWORD };
+  const defaultFields = { name: "Winter Market", type: "market", currency: "JOD" };
+  const record = await createVenueAccount(server, { ...defaultFields, ...fields, ...credentials });
+  const setup = createSetupActions(
+    server,
+    await findAccountByEmail(server.pool, credentials.email),
+  );
+
+  const staffMember = await setup.addStaffMember({ name: "Maha", pin: TEST_PIN });
+  const manager = await setup.addDevice({ role: "manager", staffId: staffMember.id });
+  const firstStaff = { name: "Elias", pin: TEST_PIN };
+  const entrance = await setup.addStand({ name: "Main Gate", kind: "entrance", firstStaff });
+  const stand = await setup.addStand();
+  return {
+    ...record,
+    ...credentials,
+    ...setup,
+    ...createCardActions({ manager, entrance }),
+    ...createManagerActions(manager),
+    manager,
+    entrance,
+    stand,
+  };
+}
+
+/** Creates a test venue and one active card, which holds 10,000 minor units by default. */
+export async function createVenueWithCard(server, { balanceMinor = 10_000, ...fields } = {}) {
+  const venue = await createTestVenue(server, fields);
+  const { manager, entrance, stand } = venue;
+  return { venue, manager, entrance, stand, card: await venue.addActiveCard({ balanceMinor }) };
+}
