@@ -1,0 +1,91 @@
+import { fromCacheRow } from "@naqra/domain/cacheRow";
+import { openRecordDirectory } from "./recordDirectory.js";
+
+const UID_HASH_INDEX = 0;
+const VERSION_INDEX = 4;
+
+const MAX_SEGMENT_COUNT = 200;
+const COMPACTION_ROW_COUNT = 5000;
+const COMPACTION_SEGMENT_COUNT = 20;
+
+/**
+ * Opens the cache of every card of the venue. On disk it is a log of segments, each
+ * `{ rows, cursor }`, so an update writes only the cards that changed. The higher version wins.
+ */
+export function openCardCache(fileStorage) {
+  const { records, appendRecord, deleteRecord } = openRecordDirectory(fileStorage, "cards");
+  const rowsByUidHash = new Map();
+  const segments = [];
+  let cursor = null;
+
+  function isNewerRow(row) {
+    return row[VERSION_INDEX] > (rowsByUidHash.get(row[UID_HASH_INDEX])?.[VERSION_INDEX] ?? -1);
+  }
+
+  function loadSegment(sequence, segment) {
+    for (const row of segment.rows) rowsByUidHash.set(row[UID_HASH_INDEX], row);
+    segments.push({ sequence, rows: segment.rows });
+    cursor = segment.cursor;
+  }
+
+  function appendSegment(segment) {
+    loadSegment(appendRecord(segment), segment);
+  }
+
+  function deleteOldestSegments(segmentCount) {
+    for (const { sequence } of segments.splice(0, segmentCount)) deleteRecord(sequence);
+  }
+
+  function needsCompaction() {
+    const storedRowCount = segments.reduce((sum, { rows }) => sum + rows.length, 0);
+    const maxStoredRowCount = 2 * rowsByUidHash.size + COMPACTION_ROW_COUNT;
+    return segments.length > MAX_SEGMENT_COUNT || storedRowCount > maxStoredRowCount;
+  }
+
+  for (const { sequence, value } of records) if (value) loadSegment(sequence, value);
+  // The rows of a damaged segment are unknown, so the next sync starts from the first card.
+  const damagedSequences = records.filter(({ value }) => !value).map(({ sequence }) => sequence);
+  if (damagedSequences.length > 0) cursor = null;
+
+  function deleteDamagedSegments() {
+    for (const sequence of damagedSequences.splice(0)) deleteRecord(sequence);
+  }
+
+  return {
+    getCursor: () => cursor,
+
+    findCard(uidHash) {
+      const row = rowsByUidHash.get(uidHash);
+      return row ? fromCacheRow(row) : null;
+    },
+
+    /** Throws, and leaves the cache unchanged, when the write fails. */
+    saveRows(rows, newCursor = cursor) {
+      const newerRows = rows.filter(isNewerRow);
+      if (newerRows.length === 0 && newCursor === cursor) return;
+      appendSegment({ rows: newerRows, cursor: newCursor });
+      deleteDamagedSegments();
+    },
+
+    /** Rewrites the current rows of the oldest segments. Each call does a bounded amount of work. */
+    compactSegments() {
+      if (!needsCompaction()) return;
+      const currentRows = [];
+      let segmentCount = 0;
+      for (const { rows } of segments.slice(0, COMPACTION_SEGMENT_COUNT)) {
+        if (currentRows.length >= COMPACTION_ROW_COUNT) break;
+        currentRows.push(...rows.filter((row) => rowsByUidHash.get(row[UID_HASH_INDEX]) === row));
+        segmentCount += 1;
+      }
+      appendSegment({ rows: currentRows, cursor });
+      deleteOldestSegments(segmentCount);
+    },
+
+    clearCache() {
+      // The null cursor is saved first, so an interrupted clear leaves no cursor past missing rows.
+      appendSegment({ rows: [], cursor: null });
+      deleteOldestSegments(segments.length - 1);
+      rowsByUidHash.clear();
+    },
+  };
+}

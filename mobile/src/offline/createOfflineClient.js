@@ -1,0 +1,137 @@
+import { hashUid } from "@naqra/domain/uid";
+import { RequestError } from "../lib/requestError.js";
+import { openCardCache } from "./cardCache.js";
+import { createConnectivity } from "./connectivity.js";
+import { findLocalCard, listQueuedMovements } from "./localCard.js";
+import { openOperationQueue } from "./operationQueue.js";
+import { openPendingRequest } from "./pendingRequest.js";
+import { openServerClock } from "./serverClock.js";
+import { openStoredValue } from "./storedValue.js";
+import { cacheCard, submitRequest } from "./submitRequest.js";
+import { syncOnce } from "./syncOnce.js";
+import { createSyncScheduler } from "./syncScheduler.js";
+
+function openOfflineState({ fileStorage, clock }) {
+  const queue = openOperationQueue(fileStorage);
+  return {
+    queue,
+    pendingRequest: openPendingRequest(fileStorage, queue),
+    cardCache: openCardCache(fileStorage),
+    serverClock: openServerClock(fileStorage, clock),
+    /** `{ venue, stand, staff, profileHash }` from the last sync. */
+    profile: openStoredValue(fileStorage, "profile"),
+    connectivity: createConnectivity(queue),
+  };
+}
+
+/**
+ * The app's interface to everything that works without a connection. `onChange(status)` receives
+ * the result of `getStatus` after each change.
+ */
+export function createOfflineClient({ adapters, services, getDeviceId, onChange }) {
+  const { crypto, appVersion, crashReporter } = adapters;
+  const { cardApi, movementApi, syncApi } = services;
+  const state = openOfflineState(adapters);
+  const { queue, pendingRequest, cardCache, serverClock, profile, connectivity } = state;
+  let isSubmitting = false;
+
+  function getStatus() {
+    return {
+      isOffline: connectivity.isOffline(),
+      queuedOperationCount: queue.getEntryCount(),
+      profile: profile.getValue(),
+    };
+  }
+
+  function markOffline() {
+    connectivity.markUnreachable();
+    onChange(getStatus());
+  }
+
+  async function getCardKey(uid) {
+    const venueId = profile.getValue().venue.id;
+    return { uid, uidHash: await hashUid({ venueId, uid, sha256: crypto.sha256 }) };
+  }
+
+  /** Adds `id` and `createdAtDevice` to the fields of an operation. */
+  function createOperation(fields) {
+    const createdAtDevice = new Date(serverClock.getTimeMs()).toISOString();
+    return { ...fields, id: crypto.createUuid(), createdAtDevice };
+  }
+
+  /** `target` is the operation that an undo or void compensates. Resolves with the result. */
+  async function submitOperation(operation, target = null) {
+    if (isSubmitting) throw new Error("submitOperation was called during another submission");
+    isSubmitting = true;
+    try {
+      const request = { operation, target, cancelId: crypto.createUuid() };
+      const cardKey = await getCardKey((target ?? operation).cardUid);
+      return await submitRequest(state, movementApi, { request, cardKey });
+    } finally {
+      isSubmitting = false;
+      onChange(getStatus());
+    }
+  }
+
+  async function lookUpLocalCard(uid) {
+    const card = findLocalCard(state, await getCardKey(uid));
+    if (!card) throw new RequestError("card_not_cached");
+    const movements = listQueuedMovements(state).filter((movement) => movement.cardUid === uid);
+    return { card, movements, isOffline: true };
+  }
+
+  async function lookUpCard(uid) {
+    if (connectivity.isOffline()) return lookUpLocalCard(uid);
+    try {
+      const { card, movements } = await cardApi.lookUpCard(uid);
+      if (!card) throw new RequestError("no_connection");
+      cacheCard(state, card);
+      return { card, movements, isOffline: false };
+    } catch (error) {
+      if (error.isRefusal) throw error;
+      markOffline();
+      return lookUpLocalCard(uid);
+    }
+  }
+
+  function hasUnsentOperations() {
+    return queue.getEntryCount() > 0 || pendingRequest.isUnresolved();
+  }
+
+  /** Deletes the venue's data from the device. */
+  function clearVenueData() {
+    if (hasUnsentOperations()) throw new RequestError("queue_not_empty");
+    pendingRequest.dismissResult(pendingRequest.getResult()?.operation.id);
+    profile.clearValue();
+    cardCache.clearCache();
+    onChange(getStatus());
+  }
+
+  const syncScheduler = createSyncScheduler({
+    async runSync() {
+      const hasMore = await syncOnce(state, { syncApi, appVersion, getDeviceId });
+      onChange(getStatus());
+      return hasMore;
+    },
+    onFailure(error) {
+      if (!(error instanceof RequestError)) crashReporter.captureException(error);
+      markOffline();
+    },
+  });
+
+  return {
+    ...syncScheduler,
+    serverClock,
+    getStatus,
+    markOffline,
+    createOperation,
+    submitOperation,
+    lookUpCard,
+    hasUnsentOperations,
+    clearVenueData,
+    getPendingResult: pendingRequest.getResult,
+    dismissResult: pendingRequest.dismissResult,
+    cacheCard: (card) => cacheCard(state, card),
+    listQueuedMovements: () => listQueuedMovements(state),
+  };
+}

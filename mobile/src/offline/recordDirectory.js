@@ -1,0 +1,52 @@
+const RECORD_FILE_NAME = /^(\d+)\.json$/;
+const SEQUENCE_DIGIT_COUNT = 12;
+
+function parseRecord(text) {
+  try {
+    return JSON.parse(text);
+  } catch {
+    return undefined;
+  }
+}
+
+/**
+ * Opens a directory of immutable JSON files, ordered by the sequence number in their names.
+ *
+ * `records` holds the files found at opening as `{ sequence, value }`. A file that a power loss
+ * truncated has no `value`, and its content is in `damagedText`.
+ */
+export function openRecordDirectory(fileStorage, directory) {
+  function getPath(sequence) {
+    return `${directory}/${String(sequence).padStart(SEQUENCE_DIGIT_COUNT, "0")}.json`;
+  }
+
+  function readRecord(sequence) {
+    const text = fileStorage.readFile(getPath(sequence));
+    const value = parseRecord(text);
+    return value ? { sequence, value } : { sequence, damagedText: text };
+  }
+
+  const sequences = fileStorage
+    .listFiles(directory)
+    .filter((fileName) => RECORD_FILE_NAME.test(fileName))
+    .map((fileName) => Number.parseInt(fileName, 10))
+    .sort((first, second) => first - second);
+  let lastSequence = sequences.at(-1) ?? 0;
+
+  return {
+    records: sequences.map(readRecord),
+
+    /** Returns the record's sequence number. The rename makes the write atomic. */
+    appendRecord(value) {
+      const temporaryPath = `${directory}/record.tmp`;
+      fileStorage.writeFile(temporaryPath, JSON.stringify(value));
+      fileStorage.renameFile(temporaryPath, getPath(lastSequence + 1));
+      lastSequence += 1;
+      return lastSequence;
+    },
+
+    deleteRecord(sequence) {
+      fileStorage.deleteFile(getPath(sequence));
+    },
+  };
+}

@@ -1,0 +1,9 @@
+export function createStandApi(client) {
+  return {
+    listStands: () => client.get("/stands"),
+    createStand: (stand) => client.post("/stands", stand),
+    updateStand: (standId, settings) => client.patch(`/stands/${standId}`, settings),
+    updatePrices: (standId, prices) => client.put(`/stands/${standId}/prices`, { prices }),
+    getStandDay: (standId) => client.get(`/stands/${standId}/today`),
+  };
+}

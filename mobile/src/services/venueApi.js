@@ -1,0 +1,7 @@
+export function createVenueApi(client) {
+  return {
+    getVenue: () => client.get("/venue"),
+    updateVenue: (settings) => client.patch("/venue", settings),
+    getDashboard: () => client.get("/dashboard"),
+  };
+}
