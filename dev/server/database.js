@@ -9,6 +9,10 @@ export function getDatabaseUrl(databaseName) {
   return url.href;
 }
 
+export function getDatabaseName() {
+  return decodeURIComponent(new URL(getDatabaseUrl()).pathname.slice(1));
+}
+
 /** Runs one statement on the server's maintenance database. */
 export async function queryMaintenanceDatabase(text, values) {
   const client = new pg.Client({
@@ -21,6 +25,14 @@ export async function queryMaintenanceDatabase(text, values) {
   } finally {
     await client.end();
   }
+}
+
+export async function hasDatabase(databaseName) {
+  const { rowCount } = await queryMaintenanceDatabase(
+    "SELECT FROM pg_database WHERE datname = $1",
+    [databaseName],
+  );
+  return rowCount > 0;
 }
 
 export function createDatabase(databaseName) {
