@@ -1,0 +1,10 @@
+export function createFakeCrashReporter() {
+  const errors = [];
+
+  return {
+    captureException(error) {
+      errors.push(error);
+    },
+    errors,
+  };
+}

@@ -1,0 +1,13 @@
+export function createFakeKeepAwake() {
+  let isActive = false;
+
+  return {
+    async activate() {
+      isActive = true;
+    },
+    async deactivate() {
+      isActive = false;
+    },
+    isActive: () => isActive,
+  };
+}

@@ -1,0 +1,43 @@
+import axios from "axios";
+import Constants from "expo-constants";
+import { createFakeAdapters } from "../fakes/createFakeAdapters.js";
+import { confineModalsToFrame } from "./confineModalsToFrame.js";
+import { createBrowserDocumentPicker } from "./createBrowserDocumentPicker.js";
+import { createBrowserSharing } from "./createBrowserSharing.js";
+import { createSessionStorageMap } from "./createSessionStorageMap.js";
+
+/** A browser cannot set WebSocket headers, so the development server reads a query parameter. */
+function createWebSocket({ url, token }) {
+  const socketUrl = new URL(url);
+  socketUrl.searchParams.set("token", token);
+  return new WebSocket(socketUrl);
+}
+
+/** The page accepts `?panel=off`, which hides the panel, and `?apiPort=`, which selects a server. */
+export function createBrowserDevice({ apiPort }) {
+  const parameters = new URLSearchParams(location.search);
+  const controlStorage = createSessionStorageMap("controls");
+
+  const { adapters, controls } = createFakeAdapters({
+    apiUrl: `http://${location.hostname}:${Number(parameters.get("apiPort") ?? apiPort)}`,
+    createHttpClient: (config) => axios.create(config),
+    createWebSocket,
+    files: createSessionStorageMap("files"),
+    secureItems: createSessionStorageMap("secureItems"),
+    systemPicker: createBrowserDocumentPicker(),
+    settings: JSON.parse(controlStorage.get("settings") ?? "{}"),
+    appVersion: Constants.expoConfig.version,
+    sharing: createBrowserSharing(),
+    restartApp: async () => location.reload(),
+  });
+  controls.subscribeToSettings((settings) =>
+    controlStorage.set("settings", JSON.stringify(settings)),
+  );
+
+  return {
+    adapters,
+    controls,
+    isPanelVisible: parameters.get("panel") !== "off",
+    onFrameChange: confineModalsToFrame,
+  };
+}
