@@ -21,8 +21,16 @@ function toRequestError(response) {
 /**
  * Returns an axios instance whose calls resolve with the response body or reject with a
  * RequestError. `onError(error, token)` sees every failure, with the token of its request.
+ * `timers` provides `setTimeout` and `clearTimeout`.
  */
-export function createApiClient({ createHttpClient, apiUrl, getToken, getStaffId, onError }) {
+export function createApiClient({
+  createHttpClient,
+  apiUrl,
+  getToken,
+  getStaffId,
+  onError,
+  timers = globalThis,
+}) {
   const client = createHttpClient({
     baseURL: apiUrl,
     timeout: REQUEST_TIMEOUT_MS,
@@ -36,12 +44,12 @@ export function createApiClient({ createHttpClient, apiUrl, getToken, getStaffId
     if (staffId) config.headers.set("X-Staff-Id", staffId);
     // On iOS `timeout` limits idle time only, so an abort enforces the deadline.
     const abortController = new AbortController();
-    const deadlineTimer = setTimeout(() => abortController.abort(), config.timeout);
+    const deadlineTimer = timers.setTimeout(() => abortController.abort(), config.timeout);
     return { ...config, signal: abortController.signal, requestState: { token, deadlineTimer } };
   }
 
   function settleRequest({ requestState }, response) {
-    clearTimeout(requestState.deadlineTimer);
+    timers.clearTimeout(requestState.deadlineTimer);
     if (response && isApiSuccess(response)) return response.data;
     const error = toRequestError(response);
     onError(error, requestState.token);

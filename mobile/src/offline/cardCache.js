@@ -8,15 +8,20 @@ const MAX_SEGMENT_COUNT = 200;
 const COMPACTION_ROW_COUNT = 5000;
 const COMPACTION_SEGMENT_COUNT = 20;
 
+const INITIAL_CHECKPOINT = { cursor: null, lastOperationId: null };
+
 /**
  * Opens the cache of every card of the venue. On disk it is a log of segments, each
- * `{ rows, cursor }`, so an update writes only the cards that changed. The higher version wins.
+ * `{ rows, checkpoint }`, so an update writes only the cards that changed. The higher version wins.
+ *
+ * A checkpoint holds the sync `cursor` and `lastOperationId`, the last queued operation whose
+ * effect the rows include.
  */
 export function openCardCache(fileStorage) {
   const { records, appendRecord, deleteRecord } = openRecordDirectory(fileStorage, "cards");
   const rowsByUidHash = new Map();
   const segments = [];
-  let cursor = null;
+  let checkpoint = INITIAL_CHECKPOINT;
 
   function isNewerRow(row) {
     return row[VERSION_INDEX] > (rowsByUidHash.get(row[UID_HASH_INDEX])?.[VERSION_INDEX] ?? -1);
@@ -25,7 +30,7 @@ export function openCardCache(fileStorage) {
   function loadSegment(sequence, segment) {
     for (const row of segment.rows) rowsByUidHash.set(row[UID_HASH_INDEX], row);
     segments.push({ sequence, rows: segment.rows });
-    cursor = segment.cursor;
+    checkpoint = segment.checkpoint;
   }
 
   function appendSegment(segment) {
@@ -45,14 +50,14 @@ export function openCardCache(fileStorage) {
   for (const { sequence, value } of records) if (value) loadSegment(sequence, value);
   // The rows of a damaged segment are unknown, so the next sync starts from the first card.
   const damagedSequences = records.filter(({ value }) => !value).map(({ sequence }) => sequence);
-  if (damagedSequences.length > 0) cursor = null;
+  if (damagedSequences.length > 0) checkpoint = INITIAL_CHECKPOINT;
 
   function deleteDamagedSegments() {
     for (const sequence of damagedSequences.splice(0)) deleteRecord(sequence);
   }
 
   return {
-    getCursor: () => cursor,
+    getCheckpoint: () => checkpoint,
 
     findCard(uidHash) {
       const row = rowsByUidHash.get(uidHash);
@@ -60,10 +65,10 @@ export function openCardCache(fileStorage) {
     },
 
     /** Throws, and leaves the cache unchanged, when the write fails. */
-    saveRows(rows, newCursor = cursor) {
+    saveRows(rows, newCheckpoint = checkpoint) {
       const newerRows = rows.filter(isNewerRow);
-      if (newerRows.length === 0 && newCursor === cursor) return;
-      appendSegment({ rows: newerRows, cursor: newCursor });
+      if (newerRows.length === 0 && newCheckpoint.cursor === checkpoint.cursor) return;
+      appendSegment({ rows: newerRows, checkpoint: newCheckpoint });
       deleteDamagedSegments();
     },
 
@@ -77,15 +82,15 @@ export function openCardCache(fileStorage) {
         currentRows.push(...rows.filter((row) => rowsByUidHash.get(row[UID_HASH_INDEX]) === row));
         segmentCount += 1;
       }
-      appendSegment({ rows: currentRows, cursor });
+      appendSegment({ rows: currentRows, checkpoint });
       deleteOldestSegments(segmentCount);
     },
 
     clearCache() {
-      // The null cursor is saved first, so an interrupted clear leaves no cursor past missing rows.
-      appendSegment({ rows: [], cursor: null });
-      deleteOldestSegments(segments.length - 1);
+      deleteOldestSegments(segments.length);
+      deleteDamagedSegments();
       rowsByUidHash.clear();
+      checkpoint = INITIAL_CHECKPOINT;
     },
   };
 }

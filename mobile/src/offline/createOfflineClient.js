@@ -1,44 +1,32 @@
 import { hashUid } from "@naqra/domain/uid";
 import { RequestError } from "../lib/requestError.js";
-import { openCardCache } from "./cardCache.js";
-import { createConnectivity } from "./connectivity.js";
 import { findLocalCard, listQueuedMovements } from "./localCard.js";
-import { openOperationQueue } from "./operationQueue.js";
-import { openPendingRequest } from "./pendingRequest.js";
-import { openServerClock } from "./serverClock.js";
-import { openStoredValue } from "./storedValue.js";
+import { openOfflineState } from "./offlineState.js";
 import { cacheCard, submitRequest } from "./submitRequest.js";
 import { syncOnce } from "./syncOnce.js";
 import { createSyncScheduler } from "./syncScheduler.js";
 
-function openOfflineState({ fileStorage, clock }) {
-  const queue = openOperationQueue(fileStorage);
-  return {
-    queue,
-    pendingRequest: openPendingRequest(fileStorage, queue),
-    cardCache: openCardCache(fileStorage),
-    serverClock: openServerClock(fileStorage, clock),
-    /** `{ venue, stand, staff, profileHash }` from the last sync. */
-    profile: openStoredValue(fileStorage, "profile"),
-    connectivity: createConnectivity(queue),
-  };
-}
-
 /**
  * The app's interface to everything that works without a connection. `onChange(status)` receives
- * the result of `getStatus` after each change.
+ * the result of `getStatus` after each change. `timers` provides `setTimeout` and `clearTimeout`.
  */
-export function createOfflineClient({ adapters, services, getDeviceId, onChange }) {
+export function createOfflineClient({
+  adapters,
+  services,
+  getDeviceId,
+  onChange,
+  timers = globalThis,
+}) {
   const { crypto, appVersion, crashReporter } = adapters;
   const { cardApi, movementApi, syncApi } = services;
   const state = openOfflineState(adapters);
-  const { queue, pendingRequest, cardCache, serverClock, profile, connectivity } = state;
+  const { pendingRequest, cardCache, serverClock, profile, connectivity } = state;
   let isSubmitting = false;
 
   function getStatus() {
     return {
       isOffline: connectivity.isOffline(),
-      queuedOperationCount: queue.getEntryCount(),
+      queuedOperationCount: state.listUnsentEntries().length,
       profile: profile.getValue(),
     };
   }
@@ -95,19 +83,21 @@ export function createOfflineClient({ adapters, services, getDeviceId, onChange 
   }
 
   function hasUnsentOperations() {
-    return queue.getEntryCount() > 0 || pendingRequest.isUnresolved();
+    return isSubmitting || state.listUnsentEntries().length > 0;
   }
 
   /** Deletes the venue's data from the device. */
   function clearVenueData() {
     if (hasUnsentOperations()) throw new RequestError("queue_not_empty");
     pendingRequest.dismissResult(pendingRequest.getResult()?.operation.id);
+    // The profile is deleted first: without it, a sync ignores the cursor of a partly deleted cache.
     profile.clearValue();
     cardCache.clearCache();
     onChange(getStatus());
   }
 
   const syncScheduler = createSyncScheduler({
+    timers,
     async runSync() {
       const hasMore = await syncOnce(state, { syncApi, appVersion, getDeviceId });
       onChange(getStatus());

@@ -6,7 +6,7 @@ import {
 } from "@naqra/domain/cardChecks";
 import { getBalanceChangeMinor } from "@naqra/domain/movementTypes";
 
-// `state` is the offline state that createOfflineClient opens. An entry is `{ operation, target }`.
+// `state` is the offline state that openOfflineState returns. An entry is `{ operation, target }`.
 
 function getOperationDate({ serverClock, profile }, operation) {
   const { venue } = profile.getValue();
@@ -30,8 +30,8 @@ export function applyEntryToCard(state, card, { operation, target }) {
 export function findLocalCard(state, { uid, uidHash }) {
   const cachedCard = state.cardCache.findCard(uidHash);
   if (!cachedCard) return null;
-  return state.queue
-    .listEntries()
+  return state
+    .listUnsentEntries()
     .filter(({ operation, target }) => (target ?? operation).cardUid === uid)
     .reduce((card, entry) => applyEntryToCard(state, card, entry), { ...cachedCard, uid });
 }
@@ -49,8 +49,8 @@ export function evaluateLocally(state, card, { operation, target }) {
 
 /** Returns the queued operations that move money, as movements for display, newest first. */
 export function listQueuedMovements(state) {
-  return state.queue
-    .listEntries()
+  return state
+    .listUnsentEntries()
     .filter(({ operation, target }) => (target ?? operation).cardUid)
     .map(({ operation, target }) => ({
       ...target,

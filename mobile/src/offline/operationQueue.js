@@ -16,23 +16,32 @@ export function openOperationQueue(fileStorage) {
     sequence: record.sequence,
   }));
 
-  return {
-    getEntryCount: () => entries.length,
+  function findEntryIndex(operationId) {
+    return entries.findIndex(({ operation }) => operation.id === operationId);
+  }
 
-    /** Returns up to `limit` entries, oldest first. */
-    listEntries: (limit) => entries.slice(0, limit),
+  function deleteOldestEntries(entryCount) {
+    for (const { sequence } of entries.slice(0, entryCount)) {
+      deleteRecord(sequence);
+      entries.shift();
+    }
+  }
+
+  return {
+    deleteOldestEntries,
+
+    /** Returns the entries, oldest first. */
+    listEntries: () => [...entries],
 
     /** Does nothing when the operation is already queued. Throws when the write fails. */
     enqueueEntry(entry) {
-      if (entries.some(({ operation }) => operation.id === entry.operation.id)) return;
+      if (findEntryIndex(entry.operation.id) !== -1) return;
       entries.push({ ...entry, sequence: appendRecord(entry) });
     },
 
-    deleteOldestEntries(entryCount) {
-      for (const { sequence } of entries.slice(0, entryCount)) {
-        deleteRecord(sequence);
-        entries.shift();
-      }
+    /** Deletes the entry of `operationId`, if it is queued, and every older entry. */
+    deleteEntriesThrough(operationId) {
+      deleteOldestEntries(findEntryIndex(operationId) + 1);
     },
   };
 }

@@ -52,11 +52,12 @@ export function openPendingRequest(fileStorage, queue) {
       storedRecord.saveValue({ request, ...decision });
       record = storedRecord.getValue();
     } catch {
-      if (!decision.queueEntry) {
-        // Left on disk without its result, the request would be cancelled at the next start.
+      if (decision.result.errorCode && !decision.queueEntry) {
+        // Nothing was booked, so a restart has nothing to resolve.
         deleteRecord();
         return decision.result;
       }
+      // The disk holds the request alone, so the result must be the one that a restart would show.
       record = { request, ...createInterruptedDecision(request, "storage_failed") };
     }
     flushQueueEntry();
@@ -71,11 +72,13 @@ export function openPendingRequest(fileStorage, queue) {
     flushQueueEntry,
     getResult: () => record?.result ?? null,
 
-    /** True while the request is in flight, or its queue entry is not yet in the queue. */
-    isUnresolved: () => record !== null && record.queueEntry !== null,
+    /** Returns the entry that could not be written to the queue, or null. */
+    getUnflushedEntry: () => record?.queueEntry ?? null,
+
+    isInFlight: () => record !== null && !record.result,
 
     dismissResult(operationId) {
-      if (record?.result?.operation.id === operationId) deleteRecord();
+      if (record?.result && record.result.operation.id === operationId) deleteRecord();
     },
   };
 }

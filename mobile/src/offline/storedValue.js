@@ -6,23 +6,30 @@ import { openRecordDirectory } from "./recordDirectory.js";
  */
 export function openStoredValue(fileStorage, directory) {
   const { records, appendRecord, deleteRecord } = openRecordDirectory(fileStorage, directory);
+  let currentRecord = records.findLast((record) => record.value) ?? null;
+  const obsoleteRecords = records.filter((record) => record !== currentRecord);
 
-  function deleteOldestRecords(remainingCount) {
-    while (records.length > remainingCount) {
-      deleteRecord(records[0].sequence);
-      records.shift();
-    }
+  function deleteObsoleteRecords() {
+    for (const { sequence } of obsoleteRecords) deleteRecord(sequence);
+    obsoleteRecords.length = 0;
   }
 
   return {
-    getValue: () => records.findLast((record) => record.value)?.value ?? null,
+    getValue: () => currentRecord?.value ?? null,
 
     /** Throws, and leaves the value unchanged, when the write fails. */
     saveValue(value) {
-      deleteOldestRecords(1);
-      records.push({ sequence: appendRecord(value), value });
+      deleteObsoleteRecords();
+      const sequence = appendRecord(value);
+      if (currentRecord) obsoleteRecords.push(currentRecord);
+      currentRecord = { sequence, value };
     },
 
-    clearValue: () => deleteOldestRecords(0),
+    /** The current record is deleted last, so an interrupted call restores no earlier value. */
+    clearValue() {
+      deleteObsoleteRecords();
+      if (currentRecord) deleteRecord(currentRecord.sequence);
+      currentRecord = null;
+    },
   };
 }

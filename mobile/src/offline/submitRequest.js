@@ -1,5 +1,6 @@
 import { toCacheRow } from "@naqra/domain/cacheRow";
 import { APPROVED } from "@naqra/domain/cardChecks";
+import { UNDO_WINDOW_MS } from "@naqra/domain/movementTypes";
 import { createCancelledDecision, createFinalDecision, createQueuedDecision } from "./decisions.js";
 import { applyEntryToCard, evaluateLocally, findLocalCard } from "./localCard.js";
 
@@ -36,13 +37,23 @@ function decideOffline(state, request, { card, wasSent }) {
     : createFinalDecision(request, { errorCode: outcome, card, isOffline: true });
 }
 
+/** The server books a queued undo or void whatever its age, so the device enforces the window. */
+function isUndoExpired({ operation, target }) {
+  const delayMs = Date.parse(operation.createdAtDevice) - Date.parse(target.createdAtDevice);
+  return Math.abs(delayMs) > UNDO_WINDOW_MS;
+}
+
 /** Saves the request, sends it unless the device is offline, and returns the result to show. */
 export async function submitRequest(state, movementApi, { request, cardKey }) {
   const { pendingRequest, connectivity } = state;
+  if (request.target && isUndoExpired(request)) {
+    pendingRequest.dismissResult(request.target.id);
+    return createFinalDecision(request, { errorCode: "undo_expired" }).result;
+  }
   if (!pendingRequest.saveRequest(request)) {
     return createFinalDecision(request, { errorCode: "storage_failed" }).result;
   }
-  // Read before sending: a sync during the request could cache the effect of this operation.
+  // Read before sending: a lookup during the request could cache the effect of this operation.
   const card = findLocalCard(state, cardKey);
   if (connectivity.isOffline()) {
     return pendingRequest.saveDecision(decideOffline(state, request, { card, wasSent: false }));

@@ -7,7 +7,7 @@ export const MAX_RETRY_DELAY_MS = 60_000;
  * Runs `runSync` every SYNC_INTERVAL_MS, one call at a time, with backoff after a failure.
  * `runSync` resolves with true when it must run again at once.
  */
-export function createSyncScheduler({ runSync, onFailure }) {
+export function createSyncScheduler({ runSync, onFailure, timers }) {
   let isStarted = false;
   let isSyncRequested = false;
   let activeRun = null;
@@ -35,13 +35,13 @@ export function createSyncScheduler({ runSync, onFailure }) {
       }
     }
     activeRun = null;
-    if (isStarted) timer = setTimeout(requestSync, getDelayMs());
+    if (isStarted) timer = timers.setTimeout(requestSync, getDelayMs());
   }
 
   /** Resolves, and never rejects, once a sync that started after this call has ended. */
   async function requestSync() {
     if (!isStarted) return;
-    clearTimeout(timer);
+    timers.clearTimeout(timer);
     isSyncRequested = true;
     activeRun ??= runRequestedSyncs();
     await activeRun;
@@ -55,7 +55,7 @@ export function createSyncScheduler({ runSync, onFailure }) {
     },
     stopSync() {
       isStarted = false;
-      clearTimeout(timer);
+      timers.clearTimeout(timer);
     },
   };
 }
