@@ -1,0 +1,87 @@
+import { toCacheRow } from "@naqra/domain/cacheRow";
+import { isSyncFailure } from "@naqra/domain/ledger/applyOperation";
+import { operationSchema } from "@naqra/domain/schemas/operation";
+import { UTC_OFFSET_MINUTES } from "./venueState.js";
+
+const CARD_PAGE_SIZE = 5000;
+const CARD_HISTORY_LENGTH = 10;
+
+function createErrorResponse(status, code, card) {
+  return { status, body: { code, message: `The request was refused with ${code}`, card } };
+}
+
+function postMovement(state, caller, body) {
+  const operation = operationSchema.safeParse(body).data;
+  if (!operation) return createErrorResponse(400, "invalid_input");
+  const result = state.bookOperation(operation, { ...caller, isQueued: false });
+  const { movement, card } = result;
+  if (!movement) return createErrorResponse(409, result.code, card);
+  return { status: result.status === "applied" ? 201 : 200, body: { movement, card } };
+}
+
+function getCard({ ledger, movements }, uid) {
+  const card = ledger.cardsByUid.get(uid);
+  if (!card) return createErrorResponse(404, "unknown_card");
+  const history = movements.filter(({ cardId }) => cardId === card.id).slice(-CARD_HISTORY_LENGTH);
+  return { status: 200, body: { card, movements: history.reverse() } };
+}
+
+function bookQueuedOperation(state, device, operation) {
+  const parsedOperation = operationSchema.safeParse(operation).data;
+  const result = parsedOperation
+    ? state.bookOperation(parsedOperation, { device, isQueued: true })
+    : { status: "rejected", code: "invalid_input" };
+  if (isSyncFailure(operation, result)) {
+    const failure = { operation, status: result.status, code: result.code };
+    state.syncFailuresByKey.set(JSON.stringify([device.id, operation]), failure);
+  }
+  return result;
+}
+
+function getCardPage({ ledger }, afterVersion, touchedCards) {
+  const changedCards = [...ledger.cardsById.values()]
+    .filter((card) => card.version > afterVersion)
+    .sort((first, second) => first.version - second.version);
+  const pageCards = changedCards.slice(0, CARD_PAGE_SIZE);
+  return {
+    cards: [...new Set([...pageCards, ...touchedCards])].map(toCacheRow),
+    cardCursor: pageCards.at(-1)?.version ?? afterVersion,
+    hasMoreCards: changedCards.length > CARD_PAGE_SIZE,
+  };
+}
+
+function getProfile({ ledger }, { stand }, knownProfileHash) {
+  const staff = [...ledger.staffById.values()].filter(({ standId }) => standId === stand.id);
+  const profile = { venue: ledger.venue, stand, staff };
+  // A device only compares and returns profileHash, so the unhashed text serves.
+  const profileHash = JSON.stringify(profile);
+  return profileHash === knownProfileHash ? { profileHash } : { ...profile, profileHash };
+}
+
+function postSync(state, { device }, { operations, cardCursor, profileHash }) {
+  const results = operations.map((operation) => bookQueuedOperation(state, device, operation));
+  const touchedCards = results.map(({ card }) => card).filter(Boolean);
+  const body = {
+    results: results.map(({ status }, index) => ({ id: operations[index].id, status })),
+    ...getCardPage(state, cardCursor ?? 0, touchedCards),
+    ...getProfile(state, device, profileHash),
+    serverTime: new Date(state.clock.now()).toISOString(),
+    utcOffsetMinutes: UTC_OFFSET_MINUTES,
+  };
+  return { status: 200, body };
+}
+
+/** Returns `{ status, body }`. The names in `headers` are lower-case. */
+export function routeRequest(state, { method, url, headers, body }) {
+  const device = [...state.devicesById.values()].find(
+    ({ token }) => token && headers.authorization === `Bearer ${token}`,
+  );
+  if (!device) return createErrorResponse(401, "invalid_token");
+
+  const caller = { device, signedInStaffId: headers["x-staff-id"] };
+  const route = `${method} ${url}`;
+  if (route === "POST /movements") return postMovement(state, caller, body);
+  if (route === "POST /sync") return postSync(state, caller, body);
+  if (route.startsWith("GET /cards/")) return getCard(state, url.split("/").at(-1));
+  return createErrorResponse(404, "not_found");
+}

@@ -1,0 +1,66 @@
+import { getBusinessDate } from "@naqra/domain/businessDate";
+import { applyOperation } from "@naqra/domain/ledger/applyOperation";
+import { createEmptyChanges, createLedgerState } from "@naqra/domain/ledger/state";
+import { serializeOperation } from "@naqra/domain/schemas/operation";
+
+/** Asia/Amman, which has no daylight saving time. */
+export const UTC_OFFSET_MINUTES = 180;
+
+const DEFAULT_VENUE = {
+  name: "Winter Market",
+  type: "market",
+  currency: "JOD",
+  dayStartHour: 6,
+  validityDays: 30,
+  maxBalanceMinor: 1_000_000,
+  splitPaymentAllowed: true,
+  refundsAllowed: true,
+};
+
+/** Holds the records of one venue, as the database does for the real server. */
+export function createVenueState({ clock, crypto, venue: venueFields }) {
+  const venue = { id: crypto.createUuid(), ...DEFAULT_VENUE, ...venueFields };
+  const { dayStartHour } = venue;
+  const ledger = createLedgerState({
+    venue,
+    createId: crypto.createUuid,
+    getBusinessDate: (timeMs) =>
+      getBusinessDate({ timeMs, utcOffsetMinutes: UTC_OFFSET_MINUTES, dayStartHour }),
+  });
+  const movements = [];
+  let lastCardVersion = 0;
+
+  function saveCard(card) {
+    lastCardVersion += 1;
+    card.version = lastCardVersion;
+    ledger.cardsById.set(card.id, card);
+    ledger.cardsByUid.set(card.uid, card);
+  }
+
+  function commitChanges() {
+    for (const card of ledger.changes.cards) saveCard(card);
+    movements.push(...ledger.changes.movements);
+    ledger.changes = createEmptyChanges();
+  }
+
+  /** `caller` is `{ device, isQueued, signedInStaffId }`. Returns the result of applyOperation. */
+  function bookOperation(operation, caller) {
+    const fingerprint = serializeOperation(operation, caller.device.id);
+    const request = { ...caller, operation, fingerprint, receivedAtMs: clock.now() };
+    const result = applyOperation(ledger, request);
+    commitChanges();
+    return result;
+  }
+
+  return {
+    clock,
+    crypto,
+    ledger,
+    movements,
+    devicesById: new Map(),
+    syncFailuresByKey: new Map(),
+    saveCard,
+    commitChanges,
+    bookOperation,
+  };
+}
