@@ -1,4 +1,4 @@
-import { decodeUid } from "./cardList/encodings.js";
+import { decodeUid, stripNumberFormatting } from "./cardList/encodings.js";
 import { detectLayout } from "./cardList/layout.js";
 import { labelSchema } from "./schemas/fields.js";
 import { isRandomUid, normalizeUid } from "./uid.js";
@@ -8,6 +8,8 @@ export const MAX_CARD_LIST_ROWS = 200_000;
 
 // A spreadsheet keeps 15 significant digits of a number and replaces the rest with zeros.
 const SPREADSHEET_DIGIT_COUNT = 15;
+
+const MAX_COUNT_DIGIT_COUNT = String(MAX_CARD_LIST_ROWS).length;
 
 // Decoding UTF-16 or a Windows code page as UTF-8 produces these characters.
 const WRONG_ENCODING = /[\0\uFFFD]/;
@@ -24,7 +26,8 @@ function getFileErrorCode(text) {
 function isColumnRounded({ cardRows, uidColumnIndex, encoding }) {
   if (encoding.radix !== 10) return false;
   const extraDigits = cardRows
-    .map(({ cells }) => cells[uidColumnIndex]?.slice(SPREADSHEET_DIGIT_COUNT))
+    .map(({ cells }) => stripNumberFormatting(cells[uidColumnIndex] ?? ""))
+    .map((digits) => digits.slice(SPREADSHEET_DIGIT_COUNT))
     .filter(Boolean);
   return extraDigits.length >= 4 && extraDigits.every((digits) => /^0+$/.test(digits));
 }
@@ -41,11 +44,25 @@ export function analyzeCardList({ text, sampleUid }) {
   return { layout: { ...layout, uidLength: uid.length } };
 }
 
-function getRowErrorCode({ uid, label }, cardsByUid) {
+/**
+ * A number as short as a card count, as in a "Total,500" row, is not a decimal UID. The exception
+ * is a 4-byte UID between two other cards, because a large batch holds a few such values.
+ */
+function readUid({ cardRows, uidColumnIndex, encoding, uidLength }, rowIndex) {
+  const cell = cardRows[rowIndex].cells[uidColumnIndex] ?? "";
+  const isInnerRow = rowIndex > 0 && rowIndex < cardRows.length - 1;
+  const isShortNumber =
+    encoding.radix === 10 && stripNumberFormatting(cell).length <= MAX_COUNT_DIGIT_COUNT;
+  if (isShortNumber && !(uidLength === 8 && isInnerRow)) return null;
+  return decodeUid(cell, encoding, uidLength);
+}
+
+function getRowErrorCode({ uid, label }, cells, cardsByUid) {
   if (uid === null) return "invalid_uid";
   if (isRandomUid(uid)) return "random_uid";
-  // A line break in a label means that an unclosed quote has absorbed the next rows.
-  if (label?.includes("\n") || !labelSchema.safeParse(label).success) return "invalid_label";
+  // A line break in any cell can mean that an unclosed quote has absorbed the next rows.
+  if (cells.some((cell) => cell.includes("\n"))) return "invalid_label";
+  if (!labelSchema.safeParse(label).success) return "invalid_label";
   if (cardsByUid.has(uid) && cardsByUid.get(uid).label !== label) return "duplicate_uid";
   return null;
 }
@@ -54,12 +71,12 @@ function getRowErrorCode({ uid, label }, cardsByUid) {
 export function readCards(layout, labelColumnIndex = layout.labelColumns[0]?.columnIndex) {
   const cardsByUid = new Map();
   const errors = [];
-  for (const { cells, lineNumber } of layout.cardRows) {
+  for (const [rowIndex, { cells, lineNumber }] of layout.cardRows.entries()) {
     const card = {
-      uid: decodeUid(cells[layout.uidColumnIndex] ?? "", layout.encoding, layout.uidLength),
+      uid: readUid(layout, rowIndex),
       label: cells[labelColumnIndex] || null,
     };
-    const code = getRowErrorCode(card, cardsByUid);
+    const code = getRowErrorCode(card, cells, cardsByUid);
     if (code) errors.push({ lineNumber, code });
     else cardsByUid.set(card.uid, card);
   }

@@ -9,8 +9,18 @@ const UID_ENCODINGS = [
   { radix: 10, isReversed: true },
 ];
 
+const GROUPED_DIGITS = /^\d{1,3}([,.\s]\d{3})+$/;
+// Beyond 15 digits, a floating-point value may have been rounded.
+const WHOLE_FLOAT = /^(\d{1,15})[.,]00?$/;
+
+/** Removes the group separators or the ".0" that a spreadsheet adds to a whole number. */
+export function stripNumberFormatting(cell) {
+  const text = normalizeDigits(cell);
+  return GROUPED_DIGITS.test(text) ? text.replace(/\D/g, "") : text.replace(WHOLE_FLOAT, "$1");
+}
+
 function convertDecimalToHex(cell, uidLength) {
-  const digits = normalizeDigits(cell);
+  const digits = stripNumberFormatting(cell);
   if (!/^\d{1,30}$/.test(digits)) return null;
   return BigInt(digits).toString(16).toUpperCase().padStart(uidLength, "0");
 }

@@ -1,9 +1,18 @@
 import Papa from "papaparse";
 import { stripUidFormatting } from "../uid.js";
-import { decodeUid, findUidMatches } from "./encodings.js";
+import { decodeUid, findUidMatches, stripNumberFormatting } from "./encodings.js";
 
-const DELIMITERS = [",", ";", "\t"];
+// Tab is first: under another delimiter, trimming a cell would hide a tab beside the sample UID.
+const DELIMITERS = ["\t", ";", ","];
 const SCIENTIFIC_NOTATION = /^\d([.,]\d+)?E[+-]?\d+$/i;
+
+/** Removes direction marks, outer spaces, and the ="…" that protects text in a spreadsheet. */
+function cleanCell(cell) {
+  return cell
+    .replace(/[\u200E\u200F\u202A-\u202E]/g, "")
+    .trim()
+    .replace(/^="(.*)"$/, "$1");
+}
 
 /** Returns the non-empty rows of `text` as `{ cells, lineNumber }`. */
 function parseRows(text, delimiter) {
@@ -11,7 +20,7 @@ function parseRows(text, delimiter) {
   const rows = [];
   let lineNumber = 1;
   for (const rawCells of data) {
-    const cells = rawCells.map((cell) => cell.trim());
+    const cells = rawCells.map(cleanCell);
     if (cells.some(Boolean)) rows.push({ cells, lineNumber });
     // A quoted cell can span several lines.
     lineNumber += rawCells.join("").split("\n").length;
@@ -20,9 +29,10 @@ function parseRows(text, delimiter) {
 }
 
 function resemblesUid(cell, sampleCell) {
-  const characters = stripUidFormatting(cell);
+  const stripFormatting = (text) => stripUidFormatting(stripNumberFormatting(text));
+  const characters = stripFormatting(cell);
   const hexDigitCount = characters.replace(/[^0-9A-F]/g, "").length;
-  const referenceLength = Math.max(characters.length, stripUidFormatting(sampleCell).length);
+  const referenceLength = Math.max(characters.length, stripFormatting(sampleCell).length);
   return SCIENTIFIC_NOTATION.test(cell) || hexDigitCount >= referenceLength * 0.75;
 }
 
@@ -46,14 +56,24 @@ function findLabelColumns(cardRows, sampleCells, sampleUid) {
   });
 }
 
+function findFirstCardRowIndex(rows, { sampleCells, uidColumnIndex, encoding, uidLength }) {
+  const hasUid = ({ cells }) =>
+    decodeUid(cells[uidColumnIndex] ?? "", encoding, uidLength) !== null;
+  let rowIndex = rows.findIndex((row) => resemblesCardRow(row, sampleCells, uidColumnIndex));
+  // Any short number decodes as a decimal UID. It is part of a title unless it adjoins the cards.
+  while (rowIndex > 0 && hasUid(rows[rowIndex - 1])) rowIndex -= 1;
+  return rowIndex;
+}
+
 function describeLayout(rows, sampleCells, sampleUid) {
   const matches = findUidMatches(sampleCells, sampleUid);
   const [{ columnIndex: uidColumnIndex, encoding }] = matches;
-  const firstCardRowIndex = rows.findIndex(
-    (row) =>
-      decodeUid(row.cells[uidColumnIndex] ?? "", encoding, sampleUid.length) !== null ||
-      resemblesCardRow(row, sampleCells, uidColumnIndex),
-  );
+  const firstCardRowIndex = findFirstCardRowIndex(rows, {
+    sampleCells,
+    uidColumnIndex,
+    encoding,
+    uidLength: sampleUid.length,
+  });
   // Concatenated exports repeat their title and header rows.
   const headerLines = new Set(rows.slice(0, firstCardRowIndex).map(({ cells }) => cells.join()));
   const cardRows = rows.filter(({ cells }) => !headerLines.has(cells.join()));
@@ -71,7 +91,11 @@ function describeLayout(rows, sampleCells, sampleUid) {
  * Returns null when no cell matches.
  */
 export function detectLayout({ text, sampleUid }) {
-  for (const delimiter of DELIMITERS) {
+  // The comma is always tried, because a list of one column has no delimiter.
+  const delimiters = DELIMITERS.filter(
+    (delimiter) => delimiter === "," || text.includes(delimiter),
+  );
+  for (const delimiter of delimiters) {
     const rows = parseRows(text, delimiter);
     const sampleRow = rows.find(({ cells }) => findUidMatches(cells, sampleUid).length > 0);
     if (sampleRow) return describeLayout(rows, sampleRow.cells, sampleUid);
