@@ -10,10 +10,8 @@ CREATE TABLE cards (
   uid text COLLATE "C" NOT NULL CHECK (length(uid) IN (8, 14, 16, 20)),
   uid_hash text NOT NULL,
   label text,
-  -- The label in lower case, with Arabic-Indic and Persian digits as 0-9.
-  search_label text GENERATED ALWAYS AS (
-    translate(lower(label), '٠١٢٣٤٥٦٧٨٩۰۱۲۳۴۵۶۷۸۹', '01234567890123456789')
-  ) STORED,
+  -- The server normalizes the label, because SQL's text functions vary with encoding and locale.
+  search_label text,
   status text NOT NULL DEFAULT 'spare' CHECK (status IN ('spare', 'active', 'hold', 'replaced')),
   balance_minor bigint NOT NULL DEFAULT 0,
   valid_until date,

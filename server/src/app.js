@@ -26,6 +26,7 @@ import errorMapping, { sendError } from "./plugins/errorMapping.js";
 import rateLimits from "./plugins/rateLimits.js";
 
 const DEFAULT_BODY_LIMIT_BYTES = 64 * 1024;
+const MAX_REQUESTS_PER_MINUTE_PER_DEVICE = 60_000;
 const SOCKET_IDLE_TIMEOUT_MS = 60_000;
 
 const ROUTE_PLUGINS = [
@@ -69,7 +70,7 @@ export async function buildApp({ pool, config, clock }) {
     transform: jsonSchemaTransform,
   });
   await app.register(authentication, context);
-  await app.register(rateLimits);
+  await app.register(rateLimits, { maxRequestsPerDevice: MAX_REQUESTS_PER_MINUTE_PER_DEVICE });
   for (const routePlugin of ROUTE_PLUGINS) app.register(routePlugin, context);
   return app;
 }

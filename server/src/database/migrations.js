@@ -5,8 +5,22 @@ import { acquireClient, queryRow, queryRows } from "./query.js";
 
 const MIGRATIONS_DIRECTORY = fileURLToPath(new URL("../../migrations", import.meta.url));
 
+// SQL_ASCII stores UTF-8 bytes unchanged. Every other encoding lacks characters that users type.
+const SUPPORTED_ENCODINGS = ["UTF8", "SQL_ASCII"];
+
+async function assertSupportedEncoding(pool) {
+  const { serverEncoding } = await queryRow(pool, "SHOW server_encoding");
+  if (!SUPPORTED_ENCODINGS.includes(serverEncoding)) {
+    throw new Error(
+      `The database's encoding must be UTF8, received ${serverEncoding}. ` +
+        'Create it with "createdb --encoding=UTF8 --locale=C --template=template0".',
+    );
+  }
+}
+
 /** Applies the pending migrations in one transaction and returns their names. */
 export async function applyMigrations(pool) {
+  await assertSupportedEncoding(pool);
   const client = await acquireClient(pool);
   try {
     const migrations = await runner({
@@ -24,6 +38,7 @@ export async function applyMigrations(pool) {
 }
 
 export async function assertMigrated(pool) {
+  await assertSupportedEncoding(pool);
   const { tableName } = await queryRow(pool, "SELECT to_regclass('migrations') AS table_name");
   const appliedMigrations = tableName ? await queryRows(pool, "SELECT name FROM migrations") : [];
   const appliedFileNames = appliedMigrations.map(({ name }) => `${name}.sql`);

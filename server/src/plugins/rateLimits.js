@@ -2,8 +2,6 @@ import fastifyRateLimit from "@fastify/rate-limit";
 import fastifyPlugin from "fastify-plugin";
 import { ApiError } from "../errors.js";
 
-const MAX_REQUESTS_PER_MINUTE_PER_DEVICE = 60_000;
-
 function assertWithinLimit({ isExceeded, ttlInSeconds }, reply) {
   if (!isExceeded) return;
   reply.header("Retry-After", ttlInSeconds);
@@ -28,10 +26,10 @@ export function createFailureLimitHooks(app, limits) {
   };
 }
 
-export default fastifyPlugin(async function registerRateLimits(app) {
+export default fastifyPlugin(async function registerRateLimits(app, { maxRequestsPerDevice }) {
   await app.register(fastifyRateLimit, { global: false, timeWindow: "1 minute" });
   const applyDeviceLimit = app.createRateLimit({
-    max: MAX_REQUESTS_PER_MINUTE_PER_DEVICE,
+    max: maxRequestsPerDevice,
     keyGenerator: ({ caller }) => caller.device?.id ?? caller.venueId,
   });
 

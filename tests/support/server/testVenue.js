@@ -1,12 +1,10 @@
 import { randomBytes, randomUUID } from "node:crypto";
 import { signAccountToken } from "@naqra/server/lib/tokens";
-import { findAccountByEmail } from "@naqra/server/modules/auth/repository";
-import { createVenueAccount } from "@naqra/server/modules/venues/service";
 import { createApiClient, requireSuccess } from "./apiClient.js";
+import { seedVenue, TEST_PASSWORD, TEST_PIN } from "./seedVenue.js";
 import { createTestDevice } from "./testDevice.js";
 
-export const TEST_PASSWORD = "test-venue-password";
-export const TEST_PIN = "739153";
+export { TEST_PASSWORD, TEST_PIN };
 
 export function generateUid() {
   return `04${randomBytes(6).toString("hex").toUpperCase()}`;
@@ -114,23 +112,13 @@ function createManagerActions(manager) {
  * and `stand` (Samir, at Mulled Drinks). Every PIN is TEST_PIN.
  */
 export async function createTestVenue(server, fields) {
-  const credentials = { email: `${randomUUID()}@naqra.test`, password: TEST_PASSWORD };
-  const defaultFields = { name: "Winter Market", type: "market", currency: "JOD" };
-  const record = await createVenueAccount(server, { ...defaultFields, ...fields, ...credentials });
-  const setup = createSetupActions(
-    server,
-    await findAccountByEmail(server.pool, credentials.email),
-  );
-
-  const staffMember = await setup.addStaffMember({ name: "Maha", pin: TEST_PIN });
-  const manager = await setup.addDevice({ role: "manager", staffId: staffMember.id });
-  const firstStaff = { name: "Elias", pin: TEST_PIN };
-  const entrance = await setup.addStand({ name: "Main Gate", kind: "entrance", firstStaff });
-  const stand = await setup.addStand();
+  const { record, accountRow, bindings } = await seedVenue(server, fields);
+  const [manager, entrance, stand] = bindings.map((binding) => createTestDevice(server, binding));
   return {
     ...record,
-    ...credentials,
-    ...setup,
+    email: accountRow.email,
+    password: TEST_PASSWORD,
+    ...createSetupActions(server, accountRow),
     ...createCardActions({ manager, entrance }),
     ...createManagerActions(manager),
     manager,

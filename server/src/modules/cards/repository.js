@@ -1,6 +1,12 @@
+import { normalizeDigits } from "@naqra/domain/digits";
 import { executeStatement, queryRow, queryRows } from "../../database/query.js";
 import { CARD_COLUMNS } from "../../ledger/cardColumns.js";
 import { PAGE_SIZE } from "../../lib/pagination.js";
+
+/** Makes a label comparable regardless of case, digit script and Unicode form. */
+function toSearchLabel(label) {
+  return label && normalizeDigits(label.normalize("NFKC")).toLowerCase();
+}
 
 export function findCard(database, venueId, cardId) {
   return queryRow(database, `SELECT ${CARD_COLUMNS} FROM cards WHERE venue_id = $1 AND id = $2`, [
@@ -44,24 +50,26 @@ export function searchCards(database, venueId, { labelPart, uidPart, offset }) {
   return queryRows(
     database,
     `SELECT ${CARD_COLUMNS} FROM cards
-     WHERE venue_id = $1 AND (strpos(search_label, lower($2)) > 0 OR strpos(uid, $3) > 0)
+     WHERE venue_id = $1 AND (strpos(search_label, $2) > 0 OR strpos(uid, $3) > 0)
      ORDER BY
-       (search_label = lower($2)) IS TRUE DESC,
+       (search_label = $2) IS TRUE DESC,
        (right(uid, length($3)) = $3) IS TRUE DESC,
        sequence DESC
      OFFSET $4 LIMIT $5`,
-    [venueId, labelPart, uidPart, offset, PAGE_SIZE + 1],
+    [venueId, toSearchLabel(labelPart), uidPart, offset, PAGE_SIZE + 1],
   );
 }
 
 /** Skips each UID that is already registered, and returns the number of inserted cards. */
 export async function insertCards(database, venueId, cards) {
+  const rows = cards.map((card) => ({ ...card, searchLabel: toSearchLabel(card.label) }));
   const { rowCount } = await executeStatement(
     database,
-    `INSERT INTO cards (venue_id, uid, uid_hash, label)
-     SELECT $1, * FROM json_to_recordset($2) AS card (uid text, "uidHash" text, label text)
+    `INSERT INTO cards (venue_id, uid, uid_hash, label, search_label)
+     SELECT $1, * FROM json_to_recordset($2)
+       AS card (uid text, "uidHash" text, label text, "searchLabel" text)
      ON CONFLICT (venue_id, uid) DO NOTHING`,
-    [venueId, JSON.stringify(cards)],
+    [venueId, JSON.stringify(rows)],
   );
   return rowCount;
 }
@@ -72,9 +80,9 @@ export function updateCard(database, { id, label, status, termsAnswer, termsLang
     database,
     `UPDATE cards SET
        label = $2, status = $3, terms_answer = $4, terms_lang = $5, terms_at = $6,
-       version = nextval('card_versions')
+       search_label = $7, version = nextval('card_versions')
      WHERE id = $1 RETURNING ${CARD_COLUMNS}`,
-    [id, label, status, termsAnswer, termsLang, termsAt],
+    [id, label, status, termsAnswer, termsLang, termsAt, toSearchLabel(label)],
   );
 }
 

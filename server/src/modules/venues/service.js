@@ -14,9 +14,8 @@ const DEFAULT_TERMS = {
     "The card works here only, and whoever holds it can pay with it. If you lose it, tell the entrance at once: we stop it and move its balance to a new card.",
 };
 
-export async function createVenueAccount({ pool, clock }, { email, password, ...fields }) {
+export function insertVenueWithAccount({ pool, clock }, { email, passwordHash, ...fields }) {
   const { defaultTimeZone, defaultMaxBalanceMinor } = CURRENCIES[fields.currency];
-  const passwordHash = await hashPassword(password);
   return runTransaction(pool, async (client) => {
     const venue = await insertVenue(client, {
       ...DEFAULT_TERMS,
@@ -29,6 +28,10 @@ export async function createVenueAccount({ pool, clock }, { email, password, ...
     if (!account) throw new Error(`An account with email ${email} already exists`);
     return venue;
   });
+}
+
+export async function createVenueAccount(context, { password, ...fields }) {
+  return insertVenueWithAccount(context, { ...fields, passwordHash: await hashPassword(password) });
 }
 
 export function changeVenueSettings({ pool, clock }, caller, settings) {
