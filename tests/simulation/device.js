@@ -1,0 +1,86 @@
+import { createDisk } from "./disk.js";
+import { connectOfflineClient, createNodeCrypto } from "./support/connectOfflineClient.js";
+import { createHttpClientFactory } from "./support/httpTransport.js";
+import { createManualTimers } from "./support/manualTimers.js";
+
+/**
+ * A stand or entrance device that runs the app's offline client. JavaScript cannot stop a running
+ * function, so a killed app process continues without any effect on disk, network or screen.
+ */
+export function createDevice({ clock, network, random, screenRecord, errors }, name, binding) {
+  const device = {
+    name,
+    binding,
+    disk: createDisk(),
+    linkState: "reliable",
+    clockOffsetMs: 0,
+    /** The running app process. */
+    app: null,
+    /** The last charge or top-up that the screen displayed as successful. */
+    undoTarget: null,
+    startApp,
+    submitOperation,
+  };
+
+  function createAdapters(app) {
+    return {
+      fileStorage: device.disk.openFileStorage(app),
+      clock: { now: () => clock.now() + device.clockOffsetMs },
+      crypto: createNodeCrypto(random.createUuid),
+      createHttpClient: createHttpClientFactory(async (request) =>
+        app.isKilled ? null : network.sendRequest(request, device.linkState),
+      ),
+      crashReporter: {
+        captureException(error) {
+          if (!error.message.startsWith("No space left")) errors.push(error);
+        },
+      },
+    };
+  }
+
+  function displayResult(app, result) {
+    if (app.isKilled) return;
+    screenRecord.recordResult(result);
+    const isUndoable = !result.errorCode && ["charge", "topup"].includes(result.operation.type);
+    device.undoTarget = isUndoable ? result.operation : null;
+  }
+
+  function startApp() {
+    const app = {
+      isKilled: false,
+      isSubmitting: false,
+      isSignInOpen: false,
+      requestTimers: createManualTimers(),
+      syncTimers: createManualTimers(),
+    };
+    device.app = app;
+    app.client = connectOfflineClient({
+      adapters: createAdapters(app),
+      binding,
+      requestTimers: app.requestTimers,
+      syncTimers: app.syncTimers,
+      onInvalidToken() {
+        app.isSignInOpen = true;
+      },
+    });
+    const pendingResult = app.client.getPendingResult();
+    if (pendingResult) displayResult(app, pendingResult);
+    app.client.startSync();
+  }
+
+  /** Resolves when the result is displayed, which can be many steps later. Never rejects. */
+  async function submitOperation(fields, target = null) {
+    const { app } = device;
+    const operation = app.client.createOperation({ ...fields, staffId: binding.staffId });
+    screenRecord.recordSubmission({ device, operation, target });
+    app.isSubmitting = true;
+    try {
+      displayResult(app, await app.client.submitOperation(operation, target));
+    } catch (error) {
+      errors.push(error);
+    }
+    app.isSubmitting = false;
+  }
+
+  return device;
+}

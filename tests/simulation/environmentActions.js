@@ -1,0 +1,54 @@
+import { millisecondsInHour } from "date-fns/constants";
+import { LINK_STATES } from "./network.js";
+
+// More than the number of writes, renames and deletions of one submission.
+const MAX_STORAGE_STEP_COUNT = 14;
+
+export function fireSyncTimer(simulation, { app }) {
+  app.syncTimers.firePendingTimers();
+}
+
+export function fireRequestTimeouts(simulation, { app }) {
+  app.requestTimers.firePendingTimers();
+}
+
+export async function deliverDelayedMessage({ network }) {
+  if (network.hasDelayedMessages()) await network.deliverDelayedMessage();
+}
+
+export function changeLinkState({ random }, device) {
+  device.linkState = random.getBoolean() ? "lossy" : random.pickItem(LINK_STATES);
+  const isReportedByNetInfo = random.getBoolean();
+  if (!isReportedByNetInfo) return;
+  if (device.linkState === "disconnected") device.app.client.markOffline();
+  else device.app.client.requestSync();
+}
+
+export function killApp(simulation, device) {
+  simulation.log(`  ${device.name} is killed`);
+  device.app.isKilled = true;
+}
+
+export function scheduleKill(simulation, device) {
+  const stepCount = simulation.random.getInteger(1, MAX_STORAGE_STEP_COUNT);
+  device.disk.scheduleFault(stepCount, () => killApp(simulation, device));
+}
+
+export function scheduleFullDisk({ random }, { disk }) {
+  disk.scheduleFault(random.getInteger(1, MAX_STORAGE_STEP_COUNT), () => disk.setDiskFull(true));
+}
+
+export function freeDiskSpace(simulation, { disk }) {
+  disk.setDiskFull(false);
+}
+
+export function changeDeviceClock({ random, clock }, device) {
+  const offsetTo1970Ms = -clock.now();
+  const offsetsMs = [0, millisecondsInHour, -millisecondsInHour, offsetTo1970Ms];
+  device.clockOffsetMs = random.pickItem(offsetsMs);
+}
+
+/** Crosses business dates and lets cards expire. */
+export function skipHours({ random, clock }) {
+  clock.advanceTime(random.getInteger(1, 24) * millisecondsInHour);
+}

@@ -1,0 +1,39 @@
+import assert from "node:assert/strict";
+
+/** Records what staff and the manager saw. It reads neither a device's files nor the ledger. */
+export function createScreenRecord({ clock, log }) {
+  /** Each is `{ device, operation, target, submittedAtMs, result }`. `result` may stay null. */
+  const submissionsById = new Map();
+
+  return {
+    /** The ids of the movements that the manager reversed. */
+    reversedIds: new Set(),
+    newUidsByOldUid: new Map(),
+    /** The figures of each day, as displayed when it was closed. */
+    closedDays: [],
+
+    listSubmissions: () => [...submissionsById.values()],
+
+    recordSubmission(submission) {
+      const { device, operation } = submission;
+      log(`  ${device.name} submits ${operation.type} ${operation.id}`);
+      submissionsById.set(operation.id, {
+        ...submission,
+        submittedAtMs: clock.now(),
+        result: null,
+      });
+    },
+
+    recordResult(result) {
+      const { operation, errorCode, card } = result;
+      const submission = submissionsById.get(operation.id);
+      const outcome = `${errorCode ?? "success"}, balance ${card?.balanceMinor ?? "unknown"}`;
+      log(`  ${submission.device.name} displays ${operation.id}: ${outcome}`);
+      if (submission.result) {
+        const message = `Operation ${operation.id} was displayed as a success and as a failure`;
+        assert.equal(errorCode === null, submission.result.errorCode === null, message);
+      }
+      submission.result = result;
+    },
+  };
+}

@@ -1,0 +1,64 @@
+import assert from "node:assert/strict";
+import { after, test } from "node:test";
+import { startMemoryBackend, startPostgresBackend } from "./backends.js";
+import { listReachedCases } from "./coverage.js";
+import { runSimulation } from "./runSimulation.js";
+
+const MEMORY_SEED_COUNT = 120;
+const POSTGRES_SEEDS = [1, 2, 3];
+
+const REQUIRED_CASES = [
+  "cancel booked as refund_void",
+  "cancel booked as topup_void",
+  "cancel booked as undo",
+  "ignored undo",
+  "late topup",
+  "online reversal",
+  "online transfer_in",
+  "queued cash_part_void",
+  "result card_expired",
+  "result interrupted",
+  "result invalid_token",
+  "result storage_failed",
+  "review card_on_hold",
+  "review card_replaced",
+  "review negative_balance",
+  "review short_balance",
+];
+
+const memoryBackend = startMemoryBackend();
+const postgresBackend = await startPostgresBackend();
+after(() => postgresBackend.close());
+
+async function recordTrace(backend, seed) {
+  const lines = [];
+  await runSimulation(backend, seed, (line) => lines.push(line));
+  return lines;
+}
+
+test("the ledger agrees with every screen on the in-memory server", async () => {
+  for (let seed = 1; seed <= MEMORY_SEED_COUNT; seed += 1) await runSimulation(memoryBackend, seed);
+});
+
+test("the fixed seeds reach every required case", async () => {
+  const missingCases = new Set(REQUIRED_CASES);
+
+  for (let seed = 1; seed <= MEMORY_SEED_COUNT && missingCases.size > 0; seed += 1) {
+    const reachedCases = listReachedCases(await runSimulation(memoryBackend, seed));
+    for (const name of reachedCases) missingCases.delete(name);
+  }
+
+  assert.deepEqual([...missingCases], []);
+});
+
+test("a seed replays with the same trace", async () => {
+  assert.deepEqual(await recordTrace(memoryBackend, 1), await recordTrace(memoryBackend, 1));
+});
+
+for (const seed of POSTGRES_SEEDS) {
+  test(`seed ${seed} passes on the real server with the in-memory server's trace`, async () => {
+    const expectedTrace = await recordTrace(memoryBackend, seed);
+
+    assert.deepEqual(await recordTrace(postgresBackend, seed), expectedTrace);
+  });
+}

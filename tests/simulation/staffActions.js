@@ -1,0 +1,83 @@
+const AMOUNT_STEP_MINOR = 250;
+
+function buildCardFields({ random, issuedCards }, maxStepCount) {
+  return {
+    cardUid: random.pickItem(issuedCards).uid,
+    amountMinor: AMOUNT_STEP_MINOR * random.getInteger(1, maxStepCount),
+  };
+}
+
+function buildPaymentFields({ random }) {
+  return random.getBoolean(0.7) ? { method: "cash" } : { method: "terminal", slipRef: "A123" };
+}
+
+function charge(simulation, device) {
+  device.submitOperation({ type: "charge", ...buildCardFields(simulation, 40) });
+}
+
+function topUp(simulation, device) {
+  const fields = { ...buildCardFields(simulation, 80), ...buildPaymentFields(simulation) };
+  device.submitOperation({ type: "topup", ...fields });
+}
+
+function refund(simulation, device) {
+  const fields = { ...buildCardFields(simulation, 20), ...buildPaymentFields(simulation) };
+  device.submitOperation({ type: "refund", ...fields });
+}
+
+function undo(simulation, device) {
+  const target = device.undoTarget;
+  if (!target) return;
+  const type = target.type === "charge" ? "undo" : "topup_void";
+  device.submitOperation({ type, refMovementId: target.id }, target);
+}
+
+function checkCard({ random, issuedCards, errors }, device) {
+  device.app.client.lookUpCard(random.pickItem(issuedCards).uid).catch((error) => {
+    if (error.code !== "invalid_token") errors.push(error);
+  });
+}
+
+function isSplitOffered({ operation, errorCode, card }) {
+  return operation.type === "charge" && errorCode === "short_balance" && card.balanceMinor > 0;
+}
+
+function splitCharge({ random }, device, { operation, card }) {
+  const cashPartMinor = operation.amountMinor - card.balanceMinor;
+  device.submitOperation({
+    type: "charge",
+    cardUid: operation.cardUid,
+    amountMinor: card.balanceMinor,
+    cashPart: { id: random.createUuid(), amountMinor: cashPartMinor },
+  });
+}
+
+const ACTIONS_BY_ROLE = {
+  stand: [
+    [7, charge],
+    [3, undo],
+    [1, checkCard],
+  ],
+  entrance: [
+    [6, topUp],
+    [2, refund],
+    [3, undo],
+    [1, checkCard],
+  ],
+};
+
+/** Does what a staff member can do next on the device's current screen. */
+export function serveGuest(simulation, device) {
+  const { random } = simulation;
+  const { client, isSubmitting, isSignInOpen } = device.app;
+  if (isSubmitting || isSignInOpen) return;
+
+  const result = client.getPendingResult();
+  if (result && isSplitOffered(result)) {
+    splitCharge(simulation, device, result);
+    return;
+  }
+  if (result && random.getBoolean()) client.dismissResult(result.operation.id);
+  const runAction = random.pickWeighted(ACTIONS_BY_ROLE[device.binding.role]);
+  runAction(simulation, device);
+}
