@@ -1,0 +1,3 @@
+export * from "./testDevice.js";
+export * from "./testVenue.js";
+export * from "./transports.js";
