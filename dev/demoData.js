@@ -12,7 +12,7 @@ export const DEMO_CARDS = {
   negativeBalance: { uid: "04A4F6815EA480", label: "0004", title: "Negative" },
   spare: { uid: "04A507926FB580", label: "0005", title: "Spare" },
   secondSpare: { uid: "04A618A370C680", label: "0006", title: "Second spare" },
-  declined: { uid: "04A729B481D780", label: "0007", title: "Declined terms" },
+  declined: { uid: "04A729B481D780", label: "0007", title: "Declined" },
   expired: { uid: "04A83AC592E880", label: "0008", title: "Expired" },
   onHold: { uid: "04A94BD6A3F980", label: "0009", title: "On hold" },
   replaced: { uid: "04AA5CE7B40A80", label: "0010", title: "Replaced" },
