@@ -39,6 +39,12 @@ export function createTestDevice(server, binding) {
     return movement;
   }
 
+  /** Sends `operations` as the device's queue, and resolves with the response body. */
+  function syncOperations(operations = [], fields = {}) {
+    const request = { operations, remainingOperationCount: 0, cardCursor: null, ...fields };
+    return requireSuccess(client.post("/sync", request));
+  }
+
   return {
     ...binding,
     ...client,
@@ -53,10 +59,11 @@ export function createTestDevice(server, binding) {
     bookTopup: (...args) => bookOperation(builders.buildTopup(...args)),
     bookRefund: (...args) => bookOperation(builders.buildRefund(...args)),
     bookCompensation: (...args) => bookOperation(builders.buildCompensation(...args)),
-    /** Sends `operations` as the device's queue, and resolves with the response body. */
-    syncOperations(operations = [], fields = {}) {
-      const request = { operations, remainingOperationCount: 0, cardCursor: null, ...fields };
-      return requireSuccess(client.post("/sync", request));
+    syncOperations,
+    /** Syncs `operations` and resolves with the status of each. */
+    async flushQueue(operations) {
+      const { results } = await syncOperations(operations);
+      return results.map(({ status }) => status);
     },
   };
 }

@@ -10,6 +10,11 @@ export function generateUid() {
   return `04${randomBytes(6).toString("hex").toUpperCase()}`;
 }
 
+/** Returns the `cards` of `POST /cards`. */
+export function buildNewCards(cardCount) {
+  return Array.from({ length: cardCount }, () => ({ uid: generateUid() }));
+}
+
 /** Returns the body of `POST /stands`. */
 export function buildNewStand(fields) {
   const firstStaff = { name: "Samir", pin: TEST_PIN };
@@ -33,12 +38,15 @@ function createSetupActions(server, accountRow) {
     return { ...createApiClient(server, { token }), token };
   }
 
-  /** Binds a new device with the role, stand and signed-in staff member of the argument. */
-  async function addDevice({ role, standId = null, staffId }) {
-    const id = randomUUID();
+  async function bindDevice({ id, role, standId = null, staffId }) {
     const binding = buildBinding({ role, standId });
     const { token } = await requireSuccess(getAccountClient().put(`/devices/${id}`, binding));
     return createTestDevice(server, { id, role, standId, staffId, token });
+  }
+
+  /** Binds a new device with the role, stand and signed-in staff member of `device`. */
+  function addDevice(device) {
+    return bindDevice({ ...device, id: randomUUID() });
   }
 
   /** Creates a stand and its first staff member, and resolves with a device bound to it. */
@@ -54,7 +62,7 @@ function createSetupActions(server, accountRow) {
     return (await requireSuccess(response)).staffMember;
   }
 
-  return { getAccountClient, addDevice, addStand, addStaffMember };
+  return { getAccountClient, bindDevice, addDevice, addStand, addStaffMember };
 }
 
 function createCardActions({ manager, entrance }) {
@@ -127,9 +135,26 @@ export async function createTestVenue(server, fields) {
   };
 }
 
-/** Creates a test venue and one active card, which holds 10,000 minor units by default. */
+/** Creates a test venue and one active card. `dayId` is the day of the card's cash top-up. */
 export async function createVenueWithCard(server, { balanceMinor = 10_000, ...fields } = {}) {
   const venue = await createTestVenue(server, fields);
   const { manager, entrance, stand } = venue;
-  return { venue, manager, entrance, stand, card: await venue.addActiveCard({ balanceMinor }) };
+  const card = await venue.addActiveCard({ balanceMinor });
+  const { rows } = await server.pool.query("SELECT id FROM days WHERE venue_id = $1", [venue.id]);
+  return { venue, manager, entrance, stand, card, dayId: rows[0]?.id };
+}
+
+/** Adds an online `charge` of 3500 to `createVenueWithCard`, which leaves 6500 on the card. */
+export async function createVenueWithCharge(server) {
+  const fixture = await createVenueWithCard(server);
+  const operation = fixture.stand.buildCharge(fixture.card, 3500);
+  return { ...fixture, operation, charge: await fixture.stand.bookOperation(operation) };
+}
+
+/** Adds a queued `charge` of 12,000 to `createVenueWithCard`, which leaves a pending review. */
+export async function createVenueWithOverdraft(server) {
+  const fixture = await createVenueWithCard(server);
+  const charge = fixture.stand.buildCharge(fixture.card, 12_000);
+  await fixture.stand.syncOperations([charge]);
+  return { ...fixture, charge };
 }

@@ -29,13 +29,18 @@ function renderDocument({ language, heading, bodyHtml }) {
 </html>`;
 }
 
+/** Some suppliers print the UID in the label, and the page must not reveal a UID. */
+function isUidInLabel({ label, uid }) {
+  const hexRuns = label.match(/[\da-f]+/gi) ?? [];
+  return findUidMatches([label, ...label.split(/\s+/), ...hexRuns], uid).length > 0;
+}
+
 function renderBalance({ venue, card, businessDate }, language) {
   const text = PAGE_TEXT[language];
   const detailsHtml = [
     card.validUntil && `<p>${text.validUntil} ${formatFullDate(card.validUntil, language)}</p>`,
-    // Some suppliers print the UID as the label, and the page must not reveal a UID.
     card.label &&
-      findUidMatches([card.label], card.uid).length === 0 &&
+      !isUidInLabel(card) &&
       `<small>${text.card} <bdi>${escapeHtml(card.label)}</bdi></small>`,
     card.status === "hold" && `<p class="warning">${text.onHold}</p>`,
     isCardExpired(card, businessDate) && `<p class="warning">${text.expired}</p>`,

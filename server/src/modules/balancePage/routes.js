@@ -16,7 +16,7 @@ export default async function registerBalancePageRoutes(app, context) {
     config: { roles: ["anyone"] },
     schema: {
       params: z.object({ token: z.string() }),
-      querystring: z.object({ lang: z.enum(["ar", "en"]).optional() }),
+      querystring: z.object({ lang: z.enum(["ar", "en"]).optional().catch(undefined) }),
     },
     helmet: {
       contentSecurityPolicy: {
