@@ -14,7 +14,7 @@ const MAX_COUNT_DIGIT_COUNT = String(MAX_CARD_LIST_ROWS).length;
 // Decoding UTF-16 or a Windows code page as UTF-8 produces these characters.
 const WRONG_ENCODING = /[\0\uFFFD]/;
 
-function getFileErrorCode(text) {
+export function getFileErrorCode(text) {
   if (text.length > MAX_CARD_LIST_BYTES) return "file_too_large";
   if (text.trim().split(/[\r\n]+/, MAX_CARD_LIST_ROWS + 1).length > MAX_CARD_LIST_ROWS) {
     return "too_many_rows";

@@ -1,0 +1,30 @@
+import { createStore } from "zustand";
+
+/** Holds the state of what the app renders once, above every screen. */
+export function createOverlayStore() {
+  return createStore((set, get) => ({
+    /** `{ message, tone }` */
+    toast: null,
+    /** `{ title, message, confirmLabel, isDestructive, resolve }` */
+    confirmation: null,
+    /** While a text field has the focus, a keyboard-mode reader must not take it. */
+    focusedFieldId: null,
+
+    showToast: (message, tone = "primary") => set({ toast: { message, tone } }),
+    hideToast: () => set({ toast: null }),
+
+    requestConfirmation(options) {
+      get().answerConfirmation(false);
+      return new Promise((resolve) => set({ confirmation: { ...options, resolve } }));
+    },
+    answerConfirmation(isConfirmed) {
+      get().confirmation?.resolve(isConfirmed);
+      set({ confirmation: null });
+    },
+
+    focusField: (focusedFieldId) => set({ focusedFieldId }),
+    blurField(fieldId) {
+      if (get().focusedFieldId === fieldId) set({ focusedFieldId: null });
+    },
+  }));
+}
