@@ -1,0 +1,72 @@
+import CalendarCheckIcon from "lucide-react-native/icons/calendar-check";
+import CreditCardIcon from "lucide-react-native/icons/credit-card";
+import KeyRoundIcon from "lucide-react-native/icons/key-round";
+import LockIcon from "lucide-react-native/icons/lock";
+import SettingsIcon from "lucide-react-native/icons/settings";
+import SmartphoneIcon from "lucide-react-native/icons/smartphone";
+import StoreIcon from "lucide-react-native/icons/store";
+import TriangleAlertIcon from "lucide-react-native/icons/triangle-alert";
+import UserIcon from "lucide-react-native/icons/user";
+import { useActivityEntries } from "../../hooks/activityHooks.js";
+import { useFormatters } from "../../hooks/useFormatters.js";
+import { useLocale } from "../../hooks/useLocale.js";
+import DeviceRow from "../team/DeviceRow.js";
+import ListRow from "../ui/ListRow.js";
+import RecordList from "../ui/RecordList.js";
+import SettingChange from "./SettingChange.js";
+
+const ICONS_BY_SUBJECT = {
+  card: CreditCardIcon,
+  staff: UserIcon,
+  pin: LockIcon,
+  device: SmartphoneIcon,
+  pairing: KeyRoundIcon,
+  settings: SettingsIcon,
+  stand: StoreIcon,
+  day: CalendarCheckIcon,
+  close: TriangleAlertIcon,
+};
+
+export default function ActivityEntryList() {
+  const { t } = useLocale();
+  const { formatTime, formatDay, joinParts } = useFormatters();
+  const query = useActivityEntries();
+
+  function renderEntry({ action, details, staffName, createdAt }) {
+    const { name, oldName, role, standName, date, changes = [], skippedDevices = [] } = details;
+    const [subject] = action.split("_");
+    const actorName =
+      staffName ??
+      (action === "device_paired" ? t("signIn.pairingCode") : t("activity.venueAccount"));
+    const target = standName ?? (role && t(`pairing.newTargets.${role}`));
+    return (
+      <>
+        <ListRow
+          icon={ICONS_BY_SUBJECT[subject]}
+          tone={action === "close_overridden" ? "warning" : "neutral"}
+          title={t(`activity.actions.${action}`, {
+            name,
+            oldName,
+            target,
+            date: date && formatDay(date),
+          })}
+          subtitle={joinParts(actorName, formatTime(createdAt))}
+        />
+        {changes.map((change) => (
+          <SettingChange key={change.field} {...change} />
+        ))}
+        {skippedDevices.map((device) => (
+          <DeviceRow key={device.id} device={device} />
+        ))}
+      </>
+    );
+  }
+
+  return (
+    <RecordList
+      query={query}
+      getKey={(entry) => String(entry.sequence)}
+      renderRecord={renderEntry}
+    />
+  );
+}

@@ -1,0 +1,39 @@
+import { StyleSheet, View } from "react-native";
+import { theme } from "../../constants/theme.js";
+import { useFormatters } from "../../hooks/useFormatters.js";
+import { useLocale } from "../../hooks/useLocale.js";
+import { formatPercent } from "../../utils/percent.js";
+import Typography from "../ui/Typography.js";
+
+export default function SettingChange({ field, oldValue, newValue }) {
+  const { t } = useLocale();
+  const { formatMoney } = useFormatters();
+
+  function formatValue(value) {
+    if (typeof value === "boolean") return value ? t("common.on") : t("common.off");
+    if (field === "type") return t(`venueTypes.${value}`);
+    if (field === "maxBalanceMinor") return formatMoney(value);
+    if (field === "commissionBasisPoints") return formatPercent(value);
+    return String(value);
+  }
+
+  return (
+    <View style={styles.change}>
+      <Typography variant="badge">{t(`settingNames.${field}`)}</Typography>
+      <Typography variant="caption">
+        {t("activity.before", { value: formatValue(oldValue) })}
+      </Typography>
+      <Typography variant="caption">
+        {t("activity.after", { value: formatValue(newValue) })}
+      </Typography>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  change: {
+    paddingVertical: theme.spacing.tight,
+    borderTopWidth: 1,
+    borderColor: theme.colors.muted,
+  },
+});

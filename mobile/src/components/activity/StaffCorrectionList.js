@@ -1,0 +1,46 @@
+import Undo2Icon from "lucide-react-native/icons/undo-2";
+import UserIcon from "lucide-react-native/icons/user";
+import { useStaffCorrections } from "../../hooks/activityHooks.js";
+import { useFormatters } from "../../hooks/useFormatters.js";
+import { useLocale } from "../../hooks/useLocale.js";
+import FigureRow from "../ui/FigureRow.js";
+import ListRow from "../ui/ListRow.js";
+import RecordList from "../ui/RecordList.js";
+
+export default function StaffCorrectionList() {
+  const { t } = useLocale();
+  const { formatDay, joinParts } = useFormatters();
+  const query = useStaffCorrections();
+
+  function renderCorrections({ date, staffName, standName, totals }) {
+    return (
+      <>
+        <ListRow
+          icon={UserIcon}
+          title={staffName}
+          subtitle={joinParts(formatDay(date), standName)}
+        />
+        {totals.map(({ kind, count, amountMinor }) => (
+          <FigureRow
+            key={kind}
+            label={t(`activity.kinds.${kind}`, { total: count })}
+            amountMinor={amountMinor}
+          />
+        ))}
+      </>
+    );
+  }
+
+  return (
+    <RecordList
+      query={query}
+      getKey={({ date, staffId }) => `${date} ${staffId}`}
+      renderRecord={renderCorrections}
+      emptyProps={{
+        icon: Undo2Icon,
+        title: t("activity.noCorrections"),
+        message: t("activity.noCorrectionsHint"),
+      }}
+    />
+  );
+}

@@ -1,0 +1,53 @@
+import { zodResolver } from "@hookform/resolvers/zod";
+import { MAX_LABEL_LENGTH } from "@naqra/domain/limits";
+import { labelSchema } from "@naqra/domain/schemas/fields";
+import { useForm } from "react-hook-form";
+import { z } from "zod";
+import { useCardUpdate } from "../../hooks/cardHooks.js";
+import { useToast } from "../../hooks/storeHooks.js";
+import { useDiscardGuard } from "../../hooks/useDiscardGuard.js";
+import { useLocale } from "../../hooks/useLocale.js";
+import FormField from "../ui/FormField.js";
+import Panel from "../ui/Panel.js";
+import PillButton from "../ui/PillButton.js";
+
+const formSchema = z.object({ label: labelSchema });
+
+export default function CardLabelForm({ card }) {
+  const { t } = useLocale();
+  const showToast = useToast();
+  const cardUpdate = useCardUpdate(card.id);
+  const {
+    control,
+    handleSubmit,
+    formState: { isDirty },
+  } = useForm({ resolver: zodResolver(formSchema), values: { label: card.label ?? "" } });
+  const submitForm = handleSubmit((changes) =>
+    cardUpdate.runAction(changes, () => showToast(t("common.saved"))),
+  );
+  useDiscardGuard(isDirty);
+
+  return (
+    <Panel>
+      <FormField
+        control={control}
+        name="label"
+        label={t("cards.label")}
+        hint={t("cards.uid", { uid: card.uid })}
+        errorText={t("validation.name")}
+        maxLength={MAX_LABEL_LENGTH}
+        autoCorrect={false}
+        enterKeyHint="done"
+        onSubmitEditing={submitForm}
+      />
+      {isDirty && (
+        <PillButton
+          variant="tint"
+          label={t("common.save")}
+          isLoading={cardUpdate.isPending}
+          onPress={submitForm}
+        />
+      )}
+    </Panel>
+  );
+}

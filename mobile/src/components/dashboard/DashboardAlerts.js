@@ -1,0 +1,61 @@
+import { useNavigation } from "@react-navigation/native";
+import CalendarIcon from "lucide-react-native/icons/calendar";
+import CircleAlertIcon from "lucide-react-native/icons/circle-alert";
+import ClockIcon from "lucide-react-native/icons/clock";
+import CreditCardIcon from "lucide-react-native/icons/credit-card";
+import { useFormatters } from "../../hooks/useFormatters.js";
+import { useLocale } from "../../hooks/useLocale.js";
+import Notice from "../ui/Notice.js";
+
+export default function DashboardAlerts({ dashboard }) {
+  const { t } = useLocale();
+  const { formatDay, formatMoney } = useFormatters();
+  const navigation = useNavigation();
+  const { pendingReviewCount, syncFailureCount, lateMovementCount, totals, hasCards } = dashboard;
+  const earlierDay = dashboard.openDays.find((day) => day.date < dashboard.businessDate);
+
+  return (
+    <>
+      {!hasCards && (
+        <Notice
+          tone="primary"
+          icon={CreditCardIcon}
+          message={t("dashboard.noCards")}
+          onPress={() => navigation.navigate("Cards")}
+        />
+      )}
+      {pendingReviewCount > 0 && (
+        <Notice
+          tone="warning"
+          message={t("review.pendingCount", { count: pendingReviewCount })}
+          onPress={() => navigation.navigate("OfflineReview")}
+        />
+      )}
+      {syncFailureCount > 0 && (
+        <Notice
+          tone="warning"
+          icon={CircleAlertIcon}
+          message={t("review.failureCount", { count: syncFailureCount })}
+          onPress={() => navigation.navigate("OfflineReview", { tab: "failures" })}
+        />
+      )}
+      {earlierDay && (
+        <Notice
+          tone="warning"
+          icon={CalendarIcon}
+          message={t("dashboard.earlierDayOpen", { date: formatDay(earlierDay.date) })}
+          onPress={() => navigation.navigate("Day", { dayId: earlierDay.id })}
+        />
+      )}
+      {lateMovementCount > 0 && (
+        <Notice
+          icon={ClockIcon}
+          message={t("dashboard.late", {
+            total: lateMovementCount,
+            amount: formatMoney(totals.lateCashMinor),
+          })}
+        />
+      )}
+    </>
+  );
+}

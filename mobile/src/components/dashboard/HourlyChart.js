@@ -1,0 +1,97 @@
+import { millisecondsInHour } from "date-fns/constants";
+import { useState } from "react";
+import { View } from "react-native";
+import { BarChart } from "react-native-chart-kit/v2";
+import { Rect } from "react-native-svg";
+import { theme } from "../../constants/theme.js";
+import { useFormatters } from "../../hooks/useFormatters.js";
+import { useLocale } from "../../hooks/useLocale.js";
+import Typography from "../ui/Typography.js";
+
+const CHART_HEIGHT = 120;
+const MIN_HOUR_COUNT = 6;
+const MAX_HOUR_COUNT = 25;
+
+/** Returns one entry per hour up to the last sale, including hours without sales. */
+function fillHours(hourlyCharges) {
+  const amountsByHourMs = new Map(
+    hourlyCharges.map(({ hourStart, chargedMinor }) => [Date.parse(hourStart), chargedMinor]),
+  );
+  const firstHourMs = Date.parse(hourlyCharges[0].hourStart);
+  const lastHourMs = Date.parse(hourlyCharges.at(-1).hourStart);
+  const tradedHourCount = (lastHourMs - firstHourMs) / millisecondsInHour + 1;
+  const hourCount = Math.min(MAX_HOUR_COUNT, Math.max(MIN_HOUR_COUNT, tradedHourCount));
+  return Array.from({ length: hourCount }, (_, index) => {
+    const hourMs = lastHourMs - (hourCount - 1 - index) * millisecondsInHour;
+    return {
+      hourStart: new Date(hourMs).toISOString(),
+      chargedMinor: Math.max(0, amountsByHourMs.get(hourMs) ?? 0),
+    };
+  });
+}
+
+export default function HourlyChart({ hourlyCharges }) {
+  const { t } = useLocale();
+  const { formatTime, formatMoney } = useFormatters();
+  const [width, setWidth] = useState(0);
+  const hours = fillHours(hourlyCharges).map((hour) => ({
+    ...hour,
+    label: formatTime(hour.hourStart).slice(-5),
+  }));
+  const peakHour = hours.reduce((peak, hour) =>
+    hour.chargedMinor >= peak.chargedMinor ? hour : peak,
+  );
+
+  function renderBar({ bar: { key, x, y, width: barWidth, height, dataIndex } }) {
+    const fill = hours[dataIndex] === peakHour ? theme.colors.accent : theme.colors.tintBorder;
+    return (
+      <Rect
+        key={key}
+        x={x}
+        y={y}
+        width={barWidth}
+        height={height}
+        rx={Math.min(8, barWidth / 3)}
+        fill={fill}
+      />
+    );
+  }
+
+  return (
+    <View>
+      <View
+        aria-hidden
+        style={{ direction: "ltr", height: CHART_HEIGHT }}
+        onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+      >
+        {width > 0 && (
+          <BarChart
+            data={hours}
+            xKey="label"
+            yKey="chargedMinor"
+            width={width}
+            height={CHART_HEIGHT}
+            showYAxisLabels={false}
+            showHorizontalGridLines={false}
+            barWidthRatio={0.82}
+            renderBar={renderBar}
+            theme={CHART_THEME}
+          />
+        )}
+      </View>
+      <Typography variant="caption">
+        {t("dashboard.peakHour", {
+          time: peakHour.label,
+          amount: formatMoney(peakHour.chargedMinor),
+        })}
+      </Typography>
+    </View>
+  );
+}
+
+const CHART_THEME = {
+  background: theme.colors.panel,
+  plotBackground: theme.colors.panel,
+  mutedText: theme.colors.secondary,
+  typography: { fontFamily: theme.fonts.latin.regular, axisLabelSize: 12 },
+};

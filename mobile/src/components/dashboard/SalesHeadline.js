@@ -1,0 +1,27 @@
+import { View } from "react-native";
+import { useFormatters } from "../../hooks/useFormatters.js";
+import { useLocale } from "../../hooks/useLocale.js";
+import Amount from "../ui/Amount.js";
+import Panel from "../ui/Panel.js";
+import Typography from "../ui/Typography.js";
+
+export default function SalesHeadline({ chargedMinor, chargeCount, cashPartMinor, children }) {
+  const { t } = useLocale();
+  const { joinParts, formatMoney } = useFormatters();
+  return (
+    <Panel>
+      <View accessible>
+        <Typography variant="label">
+          {joinParts(t("dashboard.charged"), t("common.saleCount", { count: chargeCount }))}
+        </Typography>
+        <Amount amountMinor={chargedMinor} size="headline" />
+        {cashPartMinor !== 0 && (
+          <Typography variant="caption">
+            {t("dashboard.plusSplitCash", { amount: formatMoney(cashPartMinor) })}
+          </Typography>
+        )}
+      </View>
+      {children}
+    </Panel>
+  );
+}

@@ -1,0 +1,43 @@
+import { useLocale } from "../../hooks/useLocale.js";
+import StandTotalsPanel from "../dashboard/StandTotalsPanel.js";
+import FigureRow from "../ui/FigureRow.js";
+import Panel from "../ui/Panel.js";
+
+export default function DayBreakdown({ details: { day, totals, stands, cashByStaff } }) {
+  const { t } = useLocale();
+  const standsWithCash = stands.filter((stand) => stand.cashPartMinor !== 0);
+  return (
+    <>
+      {cashByStaff.length > 0 && (
+        <Panel title={t("day.cashByStaff")} hasRows>
+          {cashByStaff.map(({ staffId, name, cashExpectedMinor }) => (
+            <FigureRow key={staffId} label={name} amountMinor={cashExpectedMinor} />
+          ))}
+        </Panel>
+      )}
+      <Panel title={t("day.notInDrawer")} hasRows>
+        <FigureRow label={t("totals.terminalTopups")} amountMinor={totals.terminalTopupMinor} />
+        <FigureRow label={t("totals.terminalRefunds")} amountMinor={-totals.terminalRefundMinor} />
+        <FigureRow
+          label={t("totals.terminalTotal")}
+          amountMinor={totals.terminalTopupMinor - totals.terminalRefundMinor}
+          isTotal
+        />
+        {totals.lateCashMinor !== 0 && (
+          <FigureRow label={t("totals.lateCash")} amountMinor={totals.lateCashMinor} />
+        )}
+      </Panel>
+      {standsWithCash.length > 0 && (
+        <Panel title={t("day.splitCash")} hasRows>
+          {standsWithCash.map(({ id, name, cashPartMinor }) => (
+            <FigureRow key={id} label={name} amountMinor={cashPartMinor} />
+          ))}
+        </Panel>
+      )}
+      <StandTotalsPanel
+        stands={stands.filter((stand) => stand.chargeCount !== 0 || stand.chargedMinor !== 0)}
+        dayId={day.id}
+      />
+    </>
+  );
+}

@@ -1,0 +1,90 @@
+import LockIcon from "lucide-react-native/icons/lock";
+import { useState } from "react";
+import { useDayClosing } from "../../hooks/dayHooks.js";
+import { useConfirmation } from "../../hooks/storeHooks.js";
+import { useFormatters } from "../../hooks/useFormatters.js";
+import { useLocale } from "../../hooks/useLocale.js";
+import ScreenLayout from "../shell/ScreenLayout.js";
+import AmountField from "../ui/AmountField.js";
+import PillButton from "../ui/PillButton.js";
+import Typography from "../ui/Typography.js";
+import CashDifference from "./CashDifference.js";
+import CloseReadiness from "./CloseReadiness.js";
+import DayBreakdown from "./DayBreakdown.js";
+import ExpectedCashPanel from "./ExpectedCashPanel.js";
+
+const MAX_CASH_INTEGER_DIGITS = 7;
+
+export default function OpenDay({ details, onRefresh }) {
+  const { day, totals, unsyncedDevices, pendingReviewCount } = details;
+  const { t } = useLocale();
+  const { formatDay, formatMoney } = useFormatters();
+  const requestConfirmation = useConfirmation();
+  const closing = useDayClosing(day.id);
+  const [cashCountedMinor, setCashCountedMinor] = useState(null);
+  const [isOverride, setIsOverride] = useState(false);
+  const { cashExpectedMinor } = day;
+
+  function getBlockingText() {
+    if (pendingReviewCount > 0) return t("errors.pending_reviews");
+    if (unsyncedDevices.length > 0 && !isOverride) return t("errors.devices_unsynced");
+    return cashCountedMinor === null ? t("day.enterCount") : null;
+  }
+
+  async function confirmClosing() {
+    const isConfirmed = await requestConfirmation({
+      title: t("day.confirmTitle", { date: formatDay(day.date) }),
+      message: t("day.confirmMessage", {
+        expected: formatMoney(cashExpectedMinor),
+        counted: formatMoney(cashCountedMinor),
+      }),
+      confirmLabel: t("day.confirm"),
+    });
+    if (isConfirmed)
+      closing.runAction({ cashExpectedMinor, cashCountedMinor, overrideUnsynced: isOverride });
+  }
+
+  const blockingText = getBlockingText();
+  const footer = (
+    <>
+      <Typography variant="caption" isCentered>
+        {blockingText ?? t("day.finalNotice")}
+      </Typography>
+      <PillButton
+        icon={LockIcon}
+        label={t("day.close")}
+        isDisabled={Boolean(blockingText)}
+        isLoading={closing.isPending}
+        onPress={confirmClosing}
+      />
+    </>
+  );
+
+  return (
+    <ScreenLayout
+      title={t("day.close")}
+      subtitle={formatDay(day.date)}
+      onRefresh={onRefresh}
+      footer={footer}
+    >
+      <CloseReadiness
+        unsyncedDevices={unsyncedDevices}
+        pendingReviewCount={pendingReviewCount}
+        isOverride={isOverride}
+        onOverrideChange={setIsOverride}
+      />
+      <ExpectedCashPanel day={day} totals={totals} />
+      <AmountField
+        label={t("day.countedCash")}
+        size="headline"
+        maxIntegerDigits={MAX_CASH_INTEGER_DIGITS}
+        amountMinor={cashCountedMinor}
+        onChange={setCashCountedMinor}
+      />
+      {cashCountedMinor !== null && (
+        <CashDifference cashExpectedMinor={cashExpectedMinor} cashCountedMinor={cashCountedMinor} />
+      )}
+      <DayBreakdown details={details} />
+    </ScreenLayout>
+  );
+}

@@ -1,0 +1,97 @@
+import CheckIcon from "lucide-react-native/icons/check";
+import LanguagesIcon from "lucide-react-native/icons/languages";
+import { ScrollView, StyleSheet, View } from "react-native";
+import QRCode from "react-native-qrcode-svg";
+import { theme } from "../../constants/theme.js";
+import { useBalanceUrl } from "../../hooks/cardHooks.js";
+import { useFormatters } from "../../hooks/useFormatters.js";
+import { useLocale } from "../../hooks/useLocale.js";
+import Amount from "../ui/Amount.js";
+import IconButton from "../ui/IconButton.js";
+import Typography from "../ui/Typography.js";
+
+const QR_CODE_SIZE = 112;
+
+/** Rotated 180°, so that it reads upright across the counter. */
+export default function GuestReceipt({ result: { operation, card, isOffline }, onToggleLanguage }) {
+  const { t, language } = useLocale();
+  const { formatDate, formatMoney } = useFormatters();
+  const balanceUrl = useBalanceUrl(isOffline ? null : card.id);
+  const { primary, secondaryStrong, inverse } = theme.colors;
+
+  return (
+    <View style={styles.receipt}>
+      <ScrollView contentContainerStyle={styles.content}>
+        <View style={styles.checkCircle}>
+          <CheckIcon size={32} strokeWidth={3} color={inverse} />
+        </View>
+        <Typography variant="title" color={primary} isCentered>
+          {t(`guest.done.${operation.type}`, { amount: formatMoney(operation.amountMinor) })}
+        </Typography>
+        <View style={styles.group} accessible>
+          <Typography variant="lead" color={secondaryStrong} isCentered>
+            {isOffline ? t("card.lastKnownBalance") : t("guest.balance")}
+          </Typography>
+          <Amount amountMinor={card.balanceMinor} size="hero" />
+        </View>
+        <View style={styles.group} accessible>
+          <Typography color={secondaryStrong}>{t("card.validUntil")}</Typography>
+          <Typography variant="title" isCentered>
+            {formatDate(card.validUntil)}
+          </Typography>
+        </View>
+        {balanceUrl && (
+          <View style={styles.link} accessible role="img" aria-label={t("guest.scan")}>
+            <QRCode value={`${balanceUrl}?lang=${language}`} size={QR_CODE_SIZE} ecl="L" />
+            <Typography variant="badge" color={secondaryStrong} style={styles.linkText}>
+              {t("guest.scan")}
+            </Typography>
+          </View>
+        )}
+      </ScrollView>
+      <View style={styles.language}>
+        <IconButton
+          icon={LanguagesIcon}
+          color={primary}
+          label={t("common.otherLanguage")}
+          onPress={onToggleLanguage}
+        />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  receipt: {
+    flex: 1,
+    borderWidth: 1,
+    borderColor: theme.colors.tintBorder,
+    borderRadius: theme.radii.panel,
+    backgroundColor: theme.colors.tint,
+    transform: [{ rotate: "180deg" }],
+  },
+  content: {
+    flexGrow: 1,
+    alignItems: "center",
+    justifyContent: "space-evenly",
+    gap: theme.spacing.tight,
+    padding: theme.spacing.gap,
+  },
+  checkCircle: {
+    padding: theme.spacing.screen,
+    borderRadius: theme.radii.round,
+    backgroundColor: theme.colors.accent,
+  },
+  group: { alignItems: "center" },
+  link: {
+    flexDirection: "row",
+    alignSelf: "stretch",
+    alignItems: "center",
+    gap: theme.spacing.screen,
+    padding: theme.spacing.screen,
+    borderRadius: theme.radii.tile,
+    backgroundColor: theme.colors.panel,
+  },
+  linkText: { flex: 1 },
+  language: { position: "absolute", top: 4, end: 4 },
+});

@@ -1,0 +1,71 @@
+import CalendarIcon from "lucide-react-native/icons/calendar";
+import WalletIcon from "lucide-react-native/icons/wallet";
+import WifiOffIcon from "lucide-react-native/icons/wifi-off";
+import { useTermsAnswer } from "../../hooks/cardHooks.js";
+import { useVenue } from "../../hooks/profileHooks.js";
+import { useQueueStatus } from "../../hooks/storeHooks.js";
+import { useLocale } from "../../hooks/useLocale.js";
+import ScreenLayout from "../shell/ScreenLayout.js";
+import ErrorNotice from "../ui/ErrorNotice.js";
+import FieldRow from "../ui/FieldRow.js";
+import LanguageControl from "../ui/LanguageControl.js";
+import ListRow from "../ui/ListRow.js";
+import Notice from "../ui/Notice.js";
+import Panel from "../ui/Panel.js";
+import PillButton from "../ui/PillButton.js";
+import Typography from "../ui/Typography.js";
+
+export default function TermsForm({ card, onToggleLanguage, onAnswered }) {
+  const { t, language } = useLocale();
+  const venue = useVenue();
+  const isOffline = useQueueStatus((status) => status.isOffline);
+  const { runAction, isPending, error, input } = useTermsAnswer(card.uid);
+
+  function getButtonProps(termsAnswer) {
+    return {
+      isDisabled: isPending,
+      isLoading: isPending && input.termsAnswer === termsAnswer,
+      onPress: () => runAction({ cardId: card.id, termsAnswer, termsLang: language }, onAnswered),
+    };
+  }
+
+  const footer = (
+    <>
+      {isOffline ? (
+        <Notice tone="warning" icon={WifiOffIcon} message={t("terms.needsConnection")} />
+      ) : (
+        <ErrorNotice error={error} />
+      )}
+      <FieldRow>
+        <PillButton
+          variant="outline"
+          isLarge
+          label={t("terms.decline")}
+          {...getButtonProps("declined")}
+        />
+        <PillButton label={t("terms.accept")} {...getButtonProps("accepted")} />
+      </FieldRow>
+    </>
+  );
+
+  return (
+    <ScreenLayout title={t("terms.title")} subtitle={venue.name} footer={footer}>
+      <LanguageControl onToggle={onToggleLanguage} />
+      <Panel hasRows>
+        <ListRow
+          icon={WalletIcon}
+          title={t("terms.holder", { name: venue.name })}
+          subtitle={t("terms.holderHint")}
+        />
+        <ListRow
+          icon={CalendarIcon}
+          title={t("terms.validity", { count: venue.validityDays })}
+          subtitle={t("terms.validityHint")}
+        />
+      </Panel>
+      <Panel>
+        <Typography>{language === "ar" ? venue.termsAr : venue.termsEn}</Typography>
+      </Panel>
+    </ScreenLayout>
+  );
+}

@@ -1,0 +1,62 @@
+import { formatMovementAmount, getBalanceChangeMinor } from "@naqra/domain/movementTypes";
+import ArrowLeftRightIcon from "lucide-react-native/icons/arrow-left-right";
+import BanknoteIcon from "lucide-react-native/icons/banknote";
+import HandCoinsIcon from "lucide-react-native/icons/hand-coins";
+import PlusIcon from "lucide-react-native/icons/plus";
+import ShoppingBagIcon from "lucide-react-native/icons/shopping-bag";
+import Undo2Icon from "lucide-react-native/icons/undo-2";
+import { theme } from "../../constants/theme.js";
+import { useDeviceRole, useVenue } from "../../hooks/profileHooks.js";
+import { useFormatters } from "../../hooks/useFormatters.js";
+import { useLocale } from "../../hooks/useLocale.js";
+import Amount from "../ui/Amount.js";
+import ListRow from "../ui/ListRow.js";
+import StatusPill from "../ui/StatusPill.js";
+
+const APPEARANCE_BY_TYPE = {
+  charge: { icon: ShoppingBagIcon, tone: "neutral" },
+  topup: { icon: PlusIcon, tone: "primary" },
+  refund: { icon: HandCoinsIcon, tone: "info" },
+  cash_part: { icon: BanknoteIcon, tone: "neutral" },
+  transfer_out: { icon: ArrowLeftRightIcon, tone: "violet" },
+  transfer_in: { icon: ArrowLeftRightIcon, tone: "violet" },
+};
+const COMPENSATION_APPEARANCE = { icon: Undo2Icon, tone: "warning" };
+
+function getBadge(movement) {
+  if (movement.isWaiting) return { key: "waiting", tone: "warning" };
+  if (movement.review === "pending") return { key: "pending", tone: "warning" };
+  if (movement.compensationId) return { key: "compensated", tone: "neutral" };
+  if (movement.isReceivedAfterClose) return { key: "late", tone: "info" };
+  return null;
+}
+
+export default function MovementRow({ movement, onPress }) {
+  const { t } = useLocale();
+  const { formatTime, joinParts } = useFormatters();
+  const { currency } = useVenue();
+  const role = useDeviceRole();
+  const { type, method, standName, note, occurredAt } = movement;
+  const badge = getBadge(movement);
+  const methodName = (type === "topup" || type === "refund") && method && t(`methods.${method}`);
+  const isCredit = getBalanceChangeMinor(movement) > 0;
+
+  return (
+    <ListRow
+      {...(APPEARANCE_BY_TYPE[type] ?? COMPENSATION_APPEARANCE)}
+      title={t(`movementTypes.${type}`)}
+      subtitle={joinParts(
+        formatTime(occurredAt),
+        methodName || (role === "manager" ? standName : note),
+      )}
+      badge={badge && <StatusPill tone={badge.tone} label={t(`movements.badges.${badge.key}`)} />}
+      endElement={
+        <Amount
+          text={formatMovementAmount(movement, currency)}
+          color={isCredit ? theme.colors.primary : theme.colors.text}
+        />
+      }
+      onPress={onPress}
+    />
+  );
+}

@@ -1,0 +1,36 @@
+import { useNavigation } from "@react-navigation/native";
+import { useDeviceRole } from "../../hooks/profileHooks.js";
+import { useLocale } from "../../hooks/useLocale.js";
+import Panel from "../ui/Panel.js";
+import Typography from "../ui/Typography.js";
+import MovementRow from "./MovementRow.js";
+
+/** On a manager's device, each row opens the movement's details. */
+export default function MovementsPanel({ movements }) {
+  const { t } = useLocale();
+  const navigation = useNavigation();
+  const isManager = useDeviceRole() === "manager";
+
+  if (movements.length === 0) {
+    return (
+      <Panel title={t("movements.latest")}>
+        <Typography variant="caption">{t("movements.empty")}</Typography>
+      </Panel>
+    );
+  }
+  return (
+    <Panel title={t("movements.latest")} hasRows>
+      {movements.map((movement) => (
+        <MovementRow
+          key={movement.id}
+          movement={movement}
+          onPress={
+            isManager
+              ? () => navigation.push("MovementDetail", { movementId: movement.id })
+              : undefined
+          }
+        />
+      ))}
+    </Panel>
+  );
+}

@@ -1,0 +1,89 @@
+import NfcIcon from "lucide-react-native/icons/nfc";
+import { StyleSheet, View } from "react-native";
+import { theme } from "../../constants/theme.js";
+import { useCardTaps, useReaderState } from "../../hooks/readerHooks.js";
+import { useLocale } from "../../hooks/useLocale.js";
+import Notice from "../ui/Notice.js";
+import PillButton from "../ui/PillButton.js";
+import { selectStyles } from "../ui/selectStyles.js";
+import Typography from "../ui/Typography.js";
+import ReaderProblemNotice from "./ReaderProblemNotice.js";
+import TapTarget from "./TapTarget.js";
+
+/**
+ * Waits for a card and calls `onCard(uid)`. On an iPhone it offers the button that opens the NFC
+ * sheet: `sessionMessage` is the sheet's text, `startsSession` opens it at once, and `isContinuous`
+ * keeps it open for many cards.
+ */
+export default function CardPrompt({
+  title,
+  onCard,
+  isBusy,
+  isCompact,
+  sessionMessage = title,
+  startsSession,
+  isContinuous,
+}) {
+  const { t } = useLocale();
+  const { externalStatus } = useReaderState();
+  const { errorCode, needsSession, startSession } = useCardTaps({
+    onCard,
+    isEnabled: !isBusy,
+    sessionMessage,
+    startsSession,
+    isContinuous,
+  });
+
+  function getHint() {
+    if (externalStatus === "ready") return t("reader.hints.external");
+    return needsSession ? t("reader.hints.session") : t("reader.hints.phone");
+  }
+
+  return (
+    <View style={selectStyles(styles, "prompt", { large: !isCompact })}>
+      <ReaderProblemNotice />
+      {isCompact ? (
+        <View style={styles.compactTitle}>
+          <NfcIcon size={20} color={theme.colors.accent} />
+          <Typography variant="caption" isCentered style={styles.compactText}>
+            {title}
+          </Typography>
+        </View>
+      ) : (
+        <>
+          <TapTarget isBusy={isBusy} />
+          <View>
+            <Typography variant="title" isCentered>
+              {isBusy ? t("common.oneMoment") : title}
+            </Typography>
+            <Typography color={theme.colors.secondary} isCentered>
+              {isBusy ? t("reader.cardRead") : getHint()}
+            </Typography>
+          </View>
+        </>
+      )}
+      {errorCode && <Notice tone="danger" message={t(`reader.readErrors.${errorCode}`)} />}
+      {needsSession && (
+        <PillButton
+          variant={isCompact ? "tint" : "primary"}
+          icon={NfcIcon}
+          label={t("reader.readCard")}
+          isDisabled={isBusy}
+          onPress={startSession}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  prompt: { gap: theme.spacing.gap },
+  large: { flexGrow: 1, justifyContent: "center" },
+  compactTitle: {
+    flexDirection: "row",
+    alignItems: "center",
+    justifyContent: "center",
+    gap: theme.spacing.tight,
+  },
+  compactText: { flexShrink: 1 },
+});

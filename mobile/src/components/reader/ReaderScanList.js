@@ -1,0 +1,59 @@
+import BluetoothIcon from "lucide-react-native/icons/bluetooth";
+import NfcIcon from "lucide-react-native/icons/nfc";
+import { ActivityIndicator } from "react-native";
+import { theme } from "../../constants/theme.js";
+import { useReaderState } from "../../hooks/readerHooks.js";
+import { useReaderScan } from "../../hooks/readerPairingHooks.js";
+import { useLocale } from "../../hooks/useLocale.js";
+import { useAdapters } from "../../hooks/useRuntime.js";
+import ListRow from "../ui/ListRow.js";
+import Notice from "../ui/Notice.js";
+import Panel from "../ui/Panel.js";
+import PillButton from "../ui/PillButton.js";
+
+export default function ReaderScanList({ onSelect, onUsePhoneNfc }) {
+  const { t } = useLocale();
+  const { cardReader } = useAdapters();
+  const { nfcStatus } = useReaderState();
+  const { readers, errorCode } = useReaderScan();
+
+  if (errorCode) {
+    return (
+      <>
+        <Notice tone="warning" message={t(`reader.scanErrors.${errorCode}`)} />
+        {errorCode === "bluetooth_denied" && (
+          <PillButton
+            variant="outline"
+            label={t("reader.openSettings")}
+            onPress={cardReader.openAppSettings}
+          />
+        )}
+        {nfcStatus !== "unsupported" && (
+          <PillButton
+            variant="tint"
+            icon={NfcIcon}
+            label={t("reader.usePhoneNfc")}
+            onPress={onUsePhoneNfc}
+          />
+        )}
+      </>
+    );
+  }
+  return (
+    <Panel hasRows>
+      <ListRow
+        title={t("reader.scanning")}
+        subtitle={t("reader.scanningHint")}
+        endElement={<ActivityIndicator color={theme.colors.accent} />}
+      />
+      {readers.map((reader) => (
+        <ListRow
+          key={reader.id}
+          icon={BluetoothIcon}
+          title={reader.name || t("reader.title")}
+          onPress={() => onSelect(reader)}
+        />
+      ))}
+    </Panel>
+  );
+}

@@ -1,0 +1,36 @@
+import { StyleSheet, View } from "react-native";
+import { theme } from "../../constants/theme.js";
+import { useReaderState } from "../../hooks/readerHooks.js";
+import { useReaderTest } from "../../hooks/readerPairingHooks.js";
+import { useLocale } from "../../hooks/useLocale.js";
+import ErrorNotice from "../ui/ErrorNotice.js";
+import Notice from "../ui/Notice.js";
+import Typography from "../ui/Typography.js";
+import TapTarget from "./TapTarget.js";
+
+export default function ReaderTest({ reader, onPaired }) {
+  const { t } = useLocale();
+  const { externalStatus } = useReaderState();
+  const { isPending, error } = useReaderTest(reader, onPaired);
+  const isReady = externalStatus === "ready";
+
+  return (
+    <View style={styles.test}>
+      {!isReady && externalStatus !== "none" && (
+        <Notice tone="warning" message={t(`reader.problems.${externalStatus}`)} />
+      )}
+      <TapTarget isBusy={isPending || !isReady} />
+      <Typography variant="heading" isCentered>
+        {t("reader.testTitle")}
+      </Typography>
+      <Typography color={theme.colors.secondary} isCentered>
+        {reader.profile === "keyboard" ? t("reader.keyboardTestHint") : t("reader.testHint")}
+      </Typography>
+      <ErrorNotice error={error} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  test: { flexGrow: 1, justifyContent: "center", gap: theme.spacing.gap },
+});

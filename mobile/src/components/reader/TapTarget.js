@@ -1,0 +1,38 @@
+import NfcIcon from "lucide-react-native/icons/nfc";
+import { ActivityIndicator, StyleSheet, useWindowDimensions, View } from "react-native";
+import Animated from "react-native-reanimated";
+import { theme } from "../../constants/theme.js";
+import { usePulseStyle } from "../../hooks/usePulseStyle.js";
+
+export default function TapTarget({ isBusy }) {
+  const { height } = useWindowDimensions();
+  const pulseStyle = usePulseStyle();
+  const diameter = Math.min(232, Math.round(height * 0.27));
+
+  return (
+    <View style={[styles.target, { width: diameter, height: diameter }]} aria-hidden>
+      <Animated.View style={[styles.circle, styles.outerRing, pulseStyle]} />
+      <View style={[styles.circle, styles.innerRing]} />
+      <View style={[styles.circle, styles.centre]}>
+        {isBusy ? (
+          <ActivityIndicator size="large" color={theme.colors.inverse} />
+        ) : (
+          <NfcIcon size={diameter / 4} color={theme.colors.inverse} />
+        )}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  target: { alignSelf: "center", alignItems: "center", justifyContent: "center" },
+  circle: {
+    position: "absolute",
+    alignItems: "center",
+    justifyContent: "center",
+    borderRadius: theme.radii.round,
+  },
+  outerRing: { width: "100%", height: "100%", backgroundColor: theme.colors.tint },
+  innerRing: { width: "75%", height: "75%", backgroundColor: theme.colors.tintBorder },
+  centre: { width: "50%", height: "50%", backgroundColor: theme.colors.accent },
+});

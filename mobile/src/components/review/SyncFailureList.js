@@ -1,0 +1,81 @@
+import { MOVEMENT_TYPES } from "@naqra/domain/movementTypes";
+import { uidSchema } from "@naqra/domain/schemas/fields";
+import { formatCardName } from "@naqra/domain/uid";
+import CircleAlertIcon from "lucide-react-native/icons/circle-alert";
+import CircleCheckIcon from "lucide-react-native/icons/circle-check";
+import { StyleSheet, View } from "react-native";
+import { theme } from "../../constants/theme.js";
+import { useSyncFailureDismissal, useSyncFailures } from "../../hooks/movementHooks.js";
+import { useConfirmation } from "../../hooks/storeHooks.js";
+import { useFormatters } from "../../hooks/useFormatters.js";
+import { useLocale } from "../../hooks/useLocale.js";
+import Amount from "../ui/Amount.js";
+import ListRow from "../ui/ListRow.js";
+import PillButton from "../ui/PillButton.js";
+import RecordList from "../ui/RecordList.js";
+import Typography from "../ui/Typography.js";
+
+export default function SyncFailureList() {
+  const { t } = useLocale();
+  const { formatTime, joinParts } = useFormatters();
+  const requestConfirmation = useConfirmation();
+  const query = useSyncFailures();
+  const dismissal = useSyncFailureDismissal();
+
+  async function confirmDismissal(failureId) {
+    const isConfirmed = await requestConfirmation({
+      title: t("review.dismissTitle"),
+      message: t("review.dismissMessage"),
+      confirmLabel: t("review.dismissConfirm"),
+    });
+    if (isConfirmed) dismissal.runAction(failureId);
+  }
+
+  function renderFailure({ id, code, operation, amountMinor, standName, deviceLabel, receivedAt }) {
+    // A rejected operation can have any shape.
+    const typeName = MOVEMENT_TYPES.includes(operation?.type)
+      ? t(`movementTypes.${operation.type}`)
+      : t("review.unknownOperation");
+    const { data: uid } = uidSchema.safeParse(operation?.cardUid);
+    return (
+      <View style={styles.failure}>
+        <ListRow
+          icon={CircleAlertIcon}
+          tone="danger"
+          title={typeName}
+          subtitle={joinParts(
+            standName ?? deviceLabel,
+            formatTime(receivedAt),
+            uid && t("card.name", { name: formatCardName({ uid }) }),
+          )}
+          endElement={amountMinor !== null && <Amount amountMinor={amountMinor} />}
+        />
+        <Typography>
+          {t([`review.failureReasons.${code}`, "review.failureReasons.other"])}
+        </Typography>
+        <PillButton
+          variant="outline"
+          label={t("review.dismiss")}
+          isLoading={dismissal.isPending && dismissal.input === id}
+          onPress={() => confirmDismissal(id)}
+        />
+      </View>
+    );
+  }
+
+  return (
+    <RecordList
+      query={query}
+      renderRecord={renderFailure}
+      emptyProps={{
+        icon: CircleCheckIcon,
+        title: t("review.noFailures"),
+        message: t("review.noFailuresHint"),
+      }}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  failure: { gap: theme.spacing.tight, paddingBottom: theme.spacing.gap },
+});

@@ -1,0 +1,46 @@
+import { memo } from "react";
+import { StyleSheet, View } from "react-native";
+import { theme } from "../../constants/theme.js";
+import { useFormatters } from "../../hooks/useFormatters.js";
+import Amount from "../ui/Amount.js";
+import { selectStyles } from "../ui/selectStyles.js";
+import Touchable from "../ui/Touchable.js";
+import Typography from "../ui/Typography.js";
+
+function PriceButton({ price, quantity, onAdd }) {
+  const { formatMoney } = useFormatters();
+  return (
+    <Touchable
+      label={`${price.name} ${formatMoney(price.amountMinor)}`}
+      onPress={() => onAdd(price)}
+      style={selectStyles(styles, "button", { selected: quantity > 0 })}
+    >
+      <Typography variant="strong" numberOfLines={2}>
+        {price.name}
+      </Typography>
+      <View style={styles.figures}>
+        <Amount amountMinor={price.amountMinor} color={theme.colors.primary} />
+        {quantity > 0 && <Amount text={`×${quantity}`} />}
+      </View>
+    </Touchable>
+  );
+}
+
+export default memo(PriceButton);
+
+const styles = StyleSheet.create({
+  button: {
+    flexGrow: 1,
+    flexBasis: "40%",
+    justifyContent: "space-between",
+    gap: 4,
+    minHeight: 76,
+    padding: theme.spacing.gap,
+    borderWidth: 1,
+    borderColor: theme.colors.border,
+    borderRadius: theme.radii.tile,
+    backgroundColor: theme.colors.panel,
+  },
+  selected: { borderColor: theme.colors.accent, backgroundColor: theme.colors.tint },
+  figures: { flexDirection: "row", justifyContent: "space-between" },
+});

@@ -1,0 +1,33 @@
+import { theme } from "../../constants/theme.js";
+import { useOverlay } from "../../hooks/storeHooks.js";
+import { useLocale } from "../../hooks/useLocale.js";
+import DialogFrame from "../ui/DialogFrame.js";
+import PillButton from "../ui/PillButton.js";
+import Typography from "../ui/Typography.js";
+
+/** Shows the question that `useConfirmation` asks. */
+export default function ConfirmDialog() {
+  const { t } = useLocale();
+  const confirmation = useOverlay((overlay) => overlay.confirmation);
+  const answerConfirmation = useOverlay((overlay) => overlay.answerConfirmation);
+  if (!confirmation) return null;
+
+  const { title, message, confirmLabel, isDestructive } = confirmation;
+  return (
+    <DialogFrame title={title} onClose={() => answerConfirmation(false)}>
+      <Typography isCentered color={theme.colors.secondaryStrong}>
+        {message}
+      </Typography>
+      <PillButton
+        variant={isDestructive ? "danger" : "primary"}
+        label={confirmLabel}
+        onPress={() => answerConfirmation(true)}
+      />
+      <PillButton
+        variant="outline"
+        label={t("common.goBack")}
+        onPress={() => answerConfirmation(false)}
+      />
+    </DialogFrame>
+  );
+}

@@ -1,0 +1,57 @@
+import WifiIcon from "lucide-react-native/icons/wifi";
+import WifiOffIcon from "lucide-react-native/icons/wifi-off";
+import { useEffect, useState } from "react";
+import { StyleSheet, View } from "react-native";
+import { theme } from "../../constants/theme.js";
+import { useDeviceRole } from "../../hooks/profileHooks.js";
+import { useQueueStatus } from "../../hooks/storeHooks.js";
+import { useLocale } from "../../hooks/useLocale.js";
+import Typography from "../ui/Typography.js";
+
+const BACK_ONLINE_DURATION_MS = 3000;
+
+function getOfflineMessage(t, { role, queuedOperationCount }) {
+  if (role === "manager") return t("connectivity.manager");
+  if (queuedOperationCount === 0) return t("connectivity.offline");
+  return t("connectivity.waiting", { count: queuedOperationCount });
+}
+
+export default function ConnectivityBar() {
+  const { t } = useLocale();
+  const role = useDeviceRole();
+  const isOffline = useQueueStatus((status) => status.isOffline);
+  const queuedOperationCount = useQueueStatus((status) => status.queuedOperationCount);
+  const [isVisible, setIsVisible] = useState(false);
+  if (isOffline && !isVisible) setIsVisible(true);
+
+  useEffect(() => {
+    if (isOffline || !isVisible) return undefined;
+    const timer = setTimeout(() => setIsVisible(false), BACK_ONLINE_DURATION_MS);
+    return () => clearTimeout(timer);
+  }, [isOffline, isVisible]);
+
+  if (!role || !isVisible) return null;
+  const { background, foreground } = isOffline ? theme.tones.warning : theme.tones.primary;
+  const Icon = isOffline ? WifiOffIcon : WifiIcon;
+  return (
+    <View style={[styles.bar, { backgroundColor: background }]} aria-live="polite">
+      <Icon size={16} color={foreground} />
+      <Typography variant="badge" color={foreground} style={styles.message}>
+        {isOffline
+          ? getOfflineMessage(t, { role, queuedOperationCount })
+          : t("connectivity.online")}
+      </Typography>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: theme.spacing.tight,
+    paddingVertical: 4,
+    paddingHorizontal: theme.spacing.screen,
+  },
+  message: { flex: 1 },
+});

@@ -1,0 +1,26 @@
+import CircleAlertIcon from "lucide-react-native/icons/circle-alert";
+import { StyleSheet, View } from "react-native";
+import { theme } from "../../constants/theme.js";
+import { useLocale } from "../../hooks/useLocale.js";
+import { useAdapters } from "../../hooks/useRuntime.js";
+import EmptyNotice from "../ui/EmptyNotice.js";
+
+export default function CrashNotice() {
+  const { t } = useLocale();
+  const { restartApp } = useAdapters();
+  return (
+    <View style={styles.screen}>
+      <EmptyNotice
+        icon={CircleAlertIcon}
+        title={t("crash.title")}
+        message={t("crash.message")}
+        actionLabel={t("crash.restart")}
+        onAction={restartApp}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, justifyContent: "center", backgroundColor: theme.colors.screen },
+});

@@ -1,0 +1,101 @@
+import { useNavigation } from "@react-navigation/native";
+import LanguagesIcon from "lucide-react-native/icons/languages";
+import LockIcon from "lucide-react-native/icons/lock";
+import XIcon from "lucide-react-native/icons/x";
+import { useEffect } from "react";
+import { ScrollView, StyleSheet, View } from "react-native";
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from "react-native-reanimated";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { MENU_LINKS_BY_ROLE } from "../../constants/menuLinks.js";
+import { theme } from "../../constants/theme.js";
+import { useDeviceRole, useSignedInStaff, useVenue } from "../../hooks/profileHooks.js";
+import { useSession } from "../../hooks/storeHooks.js";
+import { useLanguageToggle, useLocale } from "../../hooks/useLocale.js";
+import BrandMark from "../ui/BrandMark.js";
+import IconButton from "../ui/IconButton.js";
+import ListRow from "../ui/ListRow.js";
+import ModalLayer from "../ui/ModalLayer.js";
+import Typography from "../ui/Typography.js";
+
+const PANEL_WIDTH = 296;
+const SLIDE_DURATION_MS = 180;
+
+export default function MenuPanel({ onClose }) {
+  const { t, isRtl } = useLocale();
+  const navigation = useNavigation();
+  const insets = useSafeAreaInsets();
+  const venue = useVenue();
+  const staffMember = useSignedInStaff();
+  const role = useDeviceRole();
+  const lockDevice = useSession((session) => session.lockDevice);
+  const toggleLanguage = useLanguageToggle();
+  const offset = useSharedValue(isRtl ? PANEL_WIDTH : -PANEL_WIDTH);
+  const slideStyle = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));
+
+  useEffect(() => {
+    offset.set(withTiming(0, { duration: SLIDE_DURATION_MS }));
+  }, [offset]);
+
+  function renderItem(icon, title, onPress) {
+    function handlePress() {
+      onClose();
+      onPress();
+    }
+    return (
+      <ListRow key={title} icon={icon} title={title} onPress={handlePress} hasChevron={false} />
+    );
+  }
+
+  return (
+    <ModalLayer onClose={onClose}>
+      <Animated.View
+        style={[styles.panel, { paddingTop: insets.top, paddingBottom: insets.bottom }, slideStyle]}
+      >
+        <View style={styles.header}>
+          <BrandMark size={40} />
+          <View style={styles.names}>
+            <Typography variant="strong" numberOfLines={1}>
+              {venue.name}
+            </Typography>
+            <Typography variant="caption" numberOfLines={1}>
+              {staffMember.name}
+            </Typography>
+          </View>
+          <IconButton icon={XIcon} label={t("common.close")} onPress={onClose} />
+        </View>
+        <ScrollView contentContainerStyle={styles.items}>
+          {MENU_LINKS_BY_ROLE[role].map(({ screen, icon, titleKey }) =>
+            renderItem(icon, t(titleKey), () => navigation.navigate(screen)),
+          )}
+        </ScrollView>
+        <View style={[styles.items, styles.footer]}>
+          {renderItem(LanguagesIcon, t("common.otherLanguage"), toggleLanguage)}
+          {renderItem(LockIcon, t("menu.switchPerson"), lockDevice)}
+        </View>
+      </Animated.View>
+    </ModalLayer>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: {
+    flex: 1,
+    width: PANEL_WIDTH,
+    borderTopEndRadius: theme.radii.panel,
+    borderBottomEndRadius: theme.radii.panel,
+    backgroundColor: theme.colors.panel,
+  },
+  header: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: theme.spacing.gap,
+    paddingVertical: theme.spacing.tight,
+    paddingStart: theme.spacing.screen,
+    paddingEnd: 4,
+    borderBottomWidth: 1,
+    borderColor: theme.colors.muted,
+  },
+  names: { flex: 1 },
+  items: { paddingHorizontal: theme.spacing.screen, paddingVertical: 4 },
+  footer: { borderTopWidth: 1, borderColor: theme.colors.muted },
+});

@@ -1,0 +1,85 @@
+import { useIsFocused } from "@react-navigation/native";
+import { StatusBar } from "expo-status-bar";
+import ArrowLeftIcon from "lucide-react-native/icons/arrow-left";
+import ArrowRightIcon from "lucide-react-native/icons/arrow-right";
+import MenuIcon from "lucide-react-native/icons/menu";
+import TreePineIcon from "lucide-react-native/icons/tree-pine";
+import { useState } from "react";
+import { StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { theme } from "../../constants/theme.js";
+import { useVenue } from "../../hooks/profileHooks.js";
+import { useLocale } from "../../hooks/useLocale.js";
+import IconButton from "../ui/IconButton.js";
+import { selectStyles } from "../ui/selectStyles.js";
+import Typography from "../ui/Typography.js";
+import FestiveBackdrop from "./FestiveBackdrop.js";
+import MenuPanel from "./MenuPanel.js";
+
+/** Shows a menu button when `hasMenu` is true, and otherwise a back button when `onBack` is set. */
+export default function TitleBar({ title, subtitle, hasMenu, onBack, isBusy, endElement }) {
+  const { t, isRtl } = useLocale();
+  const insets = useSafeAreaInsets();
+  const isFocused = useIsFocused();
+  const isFestive = useVenue()?.festiveTheme;
+  const [isMenuOpen, setIsMenuOpen] = useState(false);
+  const color = isFestive ? theme.colors.inverse : undefined;
+
+  return (
+    <View style={[styles.bar, { paddingTop: insets.top + theme.spacing.tight }]}>
+      {isFocused && <StatusBar style={isFestive ? "light" : "dark"} />}
+      {isFestive && <FestiveBackdrop topInset={insets.top} />}
+      {hasMenu && (
+        <IconButton
+          icon={MenuIcon}
+          color={color}
+          label={t("menu.open")}
+          isDisabled={isBusy}
+          onPress={() => setIsMenuOpen(true)}
+        />
+      )}
+      {onBack && (
+        <IconButton
+          icon={isRtl ? ArrowRightIcon : ArrowLeftIcon}
+          color={color}
+          label={t("common.back")}
+          isDisabled={isBusy}
+          onPress={onBack}
+        />
+      )}
+      <View style={selectStyles(styles, "titles", { titlesAlone: !hasMenu && !onBack })}>
+        <Typography variant="heading" role="heading" color={color} numberOfLines={1}>
+          {title}
+        </Typography>
+        {subtitle && (
+          <Typography variant="caption" color={color} numberOfLines={1}>
+            {subtitle}
+          </Typography>
+        )}
+      </View>
+      {endElement}
+      {isFestive && !endElement && (
+        <View aria-hidden>
+          <TreePineIcon size={24} color={color} />
+        </View>
+      )}
+      {isMenuOpen && <MenuPanel onClose={() => setIsMenuOpen(false)} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: 4,
+    paddingStart: 4,
+    paddingEnd: theme.spacing.screen,
+    paddingBottom: 4,
+    borderBottomWidth: 1,
+    borderColor: theme.colors.border,
+    backgroundColor: theme.colors.panel,
+  },
+  titles: { flex: 1, justifyContent: "center", minHeight: theme.sizes.touchTarget },
+  titlesAlone: { paddingStart: theme.spacing.gap },
+});

@@ -1,0 +1,36 @@
+import SmartphoneIcon from "lucide-react-native/icons/smartphone";
+import { useFormatters } from "../../hooks/useFormatters.js";
+import { useLocale } from "../../hooks/useLocale.js";
+import ListRow from "../ui/ListRow.js";
+import StatusPill from "../ui/StatusPill.js";
+
+export default function DeviceRow({ device, endElement }) {
+  const { t } = useLocale();
+  const { formatTime, joinParts } = useFormatters();
+  const { role, label, standName, lastSyncAt, queuedOperationCount, appVersion } = device;
+  const title = standName ?? t("deviceRoles.manager");
+  const roleName = role && t(`deviceRoles.${role}`);
+  const syncText = lastSyncAt
+    ? t("team.lastSync", { time: formatTime(lastSyncAt) })
+    : t("team.neverSynced");
+  const detailText = joinParts(
+    roleName !== title && roleName,
+    label !== title && label,
+    appVersion && t("team.appVersion", { version: appVersion }),
+  );
+
+  return (
+    <ListRow
+      icon={SmartphoneIcon}
+      tone="neutral"
+      title={title}
+      subtitle={[detailText, syncText].filter(Boolean).join("\n")}
+      badge={
+        queuedOperationCount > 0 && (
+          <StatusPill tone="warning" label={t("team.queued", { total: queuedOperationCount })} />
+        )
+      }
+      endElement={endElement}
+    />
+  );
+}

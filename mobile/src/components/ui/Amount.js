@@ -1,0 +1,59 @@
+import { StyleSheet, Text, View } from "react-native";
+import { theme } from "../../constants/theme.js";
+import { useFormatters } from "../../hooks/useFormatters.js";
+import Typography from "./Typography.js";
+
+const FONT_SIZES = { row: 16, figure: 22, headline: 36, hero: 56 };
+
+// The number of characters that fit at full size on a 360-point screen. Longer amounts shrink.
+const MAX_CHARACTER_COUNTS = { row: 20, figure: 10, headline: 12, hero: 8 };
+
+/**
+ * Shows an amount in the venue's currency. `text` replaces the formatted `amountMinor`, and
+ * `untypedCount` trailing characters are dimmed while the amount is being typed.
+ */
+export default function Amount({
+  amountMinor,
+  text,
+  size = "row",
+  color = theme.colors.text,
+  hasSymbol = size === "headline" || size === "hero",
+  untypedCount = 0,
+}) {
+  const { formatNumber, currencySymbol } = useFormatters();
+  const amountText = text ?? formatNumber(amountMinor);
+  const typedLength = amountText.length - untypedCount;
+  const fontSize = Math.floor(
+    FONT_SIZES[size] * Math.min(1, MAX_CHARACTER_COUNTS[size] / amountText.length),
+  );
+  const symbolSize = Math.max(13, Math.round(fontSize * 0.36));
+  const maxFontScale = size === "row" ? theme.maxFontScale : 1;
+
+  return (
+    <View style={styles.row} accessible>
+      <Text
+        maxFontSizeMultiplier={maxFontScale}
+        style={[styles.digits, { color, fontSize, lineHeight: Math.round(fontSize * 1.2) }]}
+      >
+        {amountText.slice(0, typedLength)}
+        {untypedCount > 0 && <Text style={styles.untyped}>{amountText.slice(typedLength)}</Text>}
+      </Text>
+      {hasSymbol && (
+        <Typography
+          variant="strong"
+          color={color === theme.colors.text ? theme.colors.secondaryStrong : color}
+          maxFontSizeMultiplier={maxFontScale}
+          style={{ fontSize: symbolSize, lineHeight: Math.round(symbolSize * 1.5) }}
+        >
+          {currencySymbol}
+        </Typography>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: "row", alignItems: "baseline", gap: 4 },
+  digits: { fontFamily: theme.fonts.latin.display, writingDirection: "ltr" },
+  untyped: { color: theme.colors.secondary },
+});

@@ -1,0 +1,33 @@
+import { StyleSheet, View } from "react-native";
+import { theme } from "../../constants/theme.js";
+import Amount from "./Amount.js";
+import IconSquare from "./IconSquare.js";
+import Panel from "./Panel.js";
+import Typography from "./Typography.js";
+
+export default function MetricTile({ icon, tone, label, amountMinor }) {
+  return (
+    <Panel style={styles.tile}>
+      <View style={styles.header}>
+        <IconSquare icon={icon} tone={tone} />
+        <Typography variant="label" style={styles.label} maxFontSizeMultiplier={1.1}>
+          {label}
+        </Typography>
+      </View>
+      <Amount amountMinor={amountMinor} size="figure" />
+    </Panel>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: {
+    flexGrow: 1,
+    flexBasis: "40%",
+    justifyContent: "space-between",
+    paddingVertical: theme.spacing.gap,
+    paddingHorizontal: theme.spacing.gap,
+    borderRadius: theme.radii.tile,
+  },
+  header: { flexDirection: "row", alignItems: "center", gap: theme.spacing.tight },
+  label: { flex: 1 },
+});

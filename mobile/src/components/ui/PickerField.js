@@ -1,0 +1,55 @@
+import { Keyboard, StyleSheet, View } from "react-native";
+import { theme } from "../../constants/theme.js";
+import Touchable from "./Touchable.js";
+import Typography from "./Typography.js";
+
+/** Looks like a text field, and opens a dialog. `children` shows the current value. */
+export default function PickerField({
+  label,
+  valueText,
+  icon: Icon,
+  hint,
+  errorText,
+  onPress,
+  children,
+}) {
+  function handlePress() {
+    Keyboard.dismiss();
+    onPress();
+  }
+
+  return (
+    <View style={styles.field}>
+      <Typography variant="label">{label}</Typography>
+      <Touchable label={`${label}: ${valueText}`} onPress={handlePress} style={styles.frame}>
+        <View style={styles.value}>
+          {children ?? <Typography numberOfLines={1}>{valueText}</Typography>}
+        </View>
+        <Icon size={18} color={theme.colors.accent} />
+      </Touchable>
+      {errorText && (
+        <Typography variant="badge" role="alert" color={theme.colors.danger}>
+          {errorText}
+        </Typography>
+      )}
+      {hint && <Typography variant="caption">{hint}</Typography>}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { gap: 4 },
+  frame: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: 4,
+    minHeight: theme.sizes.touchTarget,
+    paddingVertical: theme.spacing.tight,
+    paddingHorizontal: theme.spacing.screen,
+    borderWidth: 1,
+    borderColor: theme.colors.border,
+    borderRadius: theme.radii.panel,
+    backgroundColor: theme.colors.panel,
+  },
+  value: { flex: 1 },
+});

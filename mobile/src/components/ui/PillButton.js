@@ -1,0 +1,74 @@
+import { ActivityIndicator, StyleSheet } from "react-native";
+import { theme } from "../../constants/theme.js";
+import { selectStyles } from "./selectStyles.js";
+import Touchable from "./Touchable.js";
+import Typography from "./Typography.js";
+
+const { colors, tones, sizes } = theme;
+
+const VARIANTS = {
+  primary: { background: colors.primary, border: colors.primary, foreground: colors.inverse },
+  danger: { background: colors.danger, border: colors.danger, foreground: colors.inverse },
+  outline: { background: colors.panel, border: colors.border, foreground: colors.text },
+  dangerOutline: {
+    background: colors.panel,
+    border: tones.danger.border,
+    foreground: colors.danger,
+  },
+  tint: tones.primary,
+};
+
+/** `palette` is `{ background, border, foreground }` and replaces the variant's colours. */
+export default function PillButton({
+  label,
+  icon: Icon,
+  variant = "primary",
+  palette = VARIANTS[variant],
+  isLarge = variant === "primary" || variant === "danger",
+  isLoading,
+  isDisabled,
+  onPress,
+  style,
+}) {
+  const { background, border, foreground } = palette;
+  return (
+    <Touchable
+      label={label}
+      aria-busy={isLoading}
+      isDisabled={isDisabled || isLoading}
+      onPress={onPress}
+      style={[
+        selectStyles(styles, "button", { large: isLarge }),
+        { backgroundColor: background, borderColor: border },
+        style,
+      ]}
+    >
+      {isLoading && <ActivityIndicator color={foreground} />}
+      {!isLoading && Icon && <Icon size={isLarge ? 20 : 18} color={foreground} />}
+      <Typography
+        variant={isLarge ? "lead" : "badge"}
+        color={foreground}
+        isCentered
+        style={styles.label}
+      >
+        {label}
+      </Typography>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    flexDirection: "row",
+    alignItems: "center",
+    justifyContent: "center",
+    gap: theme.spacing.tight,
+    minHeight: sizes.touchTarget,
+    paddingVertical: 4,
+    paddingHorizontal: theme.spacing.gap,
+    borderWidth: 1,
+    borderRadius: theme.radii.round,
+  },
+  large: { minHeight: sizes.mainAction, paddingHorizontal: theme.spacing.screen },
+  label: { flexShrink: 1 },
+});

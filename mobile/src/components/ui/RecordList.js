@@ -1,0 +1,62 @@
+import { FlashList } from "@shopify/flash-list";
+import { StyleSheet, View } from "react-native";
+import { theme } from "../../constants/theme.js";
+import { usePullToRefresh } from "../../hooks/usePullToRefresh.js";
+import EmptyNotice from "./EmptyNotice.js";
+import NextPageButton from "./NextPageButton.js";
+import Panel from "./Panel.js";
+import QueryView from "./QueryView.js";
+
+/**
+ * A virtualized list of the array in `query.data`, with loading, error and empty states.
+ * A paged query loads its next page at the end. `emptyProps` are the props of EmptyNotice.
+ */
+export default function RecordList({
+  query,
+  renderRecord,
+  getKey = (record) => record.id,
+  header,
+  emptyProps,
+}) {
+  const refreshProps = usePullToRefresh(query.refetch);
+
+  function loadNextPage() {
+    if (query.hasNextPage && !query.isFetchingNextPage) query.fetchNextPage();
+  }
+
+  return (
+    <>
+      {header && <View style={styles.header}>{header}</View>}
+      <FlashList
+        data={query.data}
+        keyExtractor={getKey}
+        renderItem={({ item }) => (
+          <Panel hasRows style={styles.record}>
+            {renderRecord(item)}
+          </Panel>
+        )}
+        ListEmptyComponent={
+          <QueryView query={query}>{() => emptyProps && <EmptyNotice {...emptyProps} />}</QueryView>
+        }
+        ListFooterComponent={<NextPageButton query={query} />}
+        onEndReached={loadNextPage}
+        // New records arrive at the top, where they must be visible.
+        maintainVisibleContentPosition={{ disabled: true }}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        contentContainerStyle={styles.content}
+        {...refreshProps}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    gap: theme.spacing.tight,
+    paddingTop: theme.spacing.gap,
+    paddingHorizontal: theme.spacing.screen,
+  },
+  content: { paddingVertical: theme.spacing.gap, paddingHorizontal: theme.spacing.screen },
+  record: { marginBottom: theme.spacing.tight, borderRadius: theme.radii.tile },
+});

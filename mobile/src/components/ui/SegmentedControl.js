@@ -1,0 +1,54 @@
+import { StyleSheet, View } from "react-native";
+import { theme } from "../../constants/theme.js";
+import { selectStyles } from "./selectStyles.js";
+import Touchable from "./Touchable.js";
+import Typography from "./Typography.js";
+
+/** Each of `options` is `{ value, label, icon }`. */
+export default function SegmentedControl({ label, options, value, onChange }) {
+  return (
+    <View style={styles.track} role="radiogroup" aria-label={label}>
+      {options.map(({ icon: Icon, ...option }) => {
+        const isSelected = option.value === value;
+        const color = isSelected ? theme.colors.primary : theme.colors.secondaryStrong;
+        return (
+          <Touchable
+            key={option.value}
+            role="radio"
+            aria-checked={isSelected}
+            label={option.label}
+            onPress={() => onChange(option.value)}
+            style={selectStyles(styles, "segment", { selected: isSelected })}
+          >
+            {Icon && <Icon size={18} color={color} />}
+            <Typography variant="strong" color={color} isCentered style={styles.label}>
+              {option.label}
+            </Typography>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  track: {
+    flexDirection: "row",
+    borderRadius: theme.radii.round,
+    backgroundColor: theme.colors.muted,
+  },
+  segment: {
+    flex: 1,
+    flexDirection: "row",
+    alignItems: "center",
+    justifyContent: "center",
+    gap: theme.spacing.tight,
+    minHeight: theme.sizes.touchTarget,
+    paddingHorizontal: theme.spacing.tight,
+    borderWidth: 1,
+    borderColor: theme.colors.muted,
+    borderRadius: theme.radii.round,
+  },
+  selected: { borderColor: theme.colors.accent, backgroundColor: theme.colors.panel },
+  label: { flexShrink: 1 },
+});

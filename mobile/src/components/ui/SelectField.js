@@ -1,0 +1,72 @@
+import CheckIcon from "lucide-react-native/icons/check";
+import ChevronDownIcon from "lucide-react-native/icons/chevron-down";
+import { useState } from "react";
+import { View } from "react-native";
+import { theme } from "../../constants/theme.js";
+import { useLocale } from "../../hooks/useLocale.js";
+import DialogFrame from "./DialogFrame.js";
+import ListRow from "./ListRow.js";
+import PickerField from "./PickerField.js";
+import PillButton from "./PillButton.js";
+import Touchable from "./Touchable.js";
+
+/** Each of `options` is `{ value, label }`. `listFooter` follows the options in the dialog. */
+export default function SelectField({
+  label,
+  hint,
+  errorText,
+  options,
+  value,
+  onChange,
+  listFooter,
+}) {
+  const { t } = useLocale();
+  const [isOpen, setIsOpen] = useState(false);
+  const selectedOption = options.find((option) => option.value === value);
+
+  function selectOption(option) {
+    setIsOpen(false);
+    onChange(option.value);
+  }
+
+  return (
+    <>
+      <PickerField
+        label={label}
+        hint={hint}
+        errorText={errorText}
+        valueText={selectedOption?.label ?? t("common.choose")}
+        icon={ChevronDownIcon}
+        onPress={() => setIsOpen(true)}
+      />
+      {isOpen && (
+        <DialogFrame title={label} onClose={() => setIsOpen(false)}>
+          <View role="radiogroup">
+            {options.map((option) => (
+              <Touchable
+                key={option.value}
+                role="radio"
+                aria-checked={option === selectedOption}
+                label={option.label}
+                onPress={() => selectOption(option)}
+              >
+                <ListRow
+                  title={option.label}
+                  endElement={
+                    option === selectedOption && <CheckIcon size={20} color={theme.colors.accent} />
+                  }
+                />
+              </Touchable>
+            ))}
+          </View>
+          {listFooter}
+          <PillButton
+            variant="outline"
+            label={t("common.cancel")}
+            onPress={() => setIsOpen(false)}
+          />
+        </DialogFrame>
+      )}
+    </>
+  );
+}

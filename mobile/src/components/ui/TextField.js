@@ -1,0 +1,82 @@
+import { StyleSheet, TextInput, View } from "react-native";
+import { theme } from "../../constants/theme.js";
+import { useFieldFocus } from "../../hooks/useFieldFocus.js";
+import { useLocale } from "../../hooks/useLocale.js";
+import { hasArabicLetters } from "../../utils/language.js";
+import { selectStyles } from "./selectStyles.js";
+import Typography from "./Typography.js";
+
+/** `isLtr` is for content that never reads right to left, such as an email address or a UID. */
+export default function TextField({
+  label,
+  isLabelHidden,
+  errorText,
+  hint,
+  isLtr,
+  endElement,
+  multiline,
+  onBlur,
+  ...inputProps
+}) {
+  const { isRtl } = useLocale();
+  const { isFocused, handleFocus, handleBlur } = useFieldFocus();
+  const isArabic = !isLtr && (inputProps.value ? hasArabicLetters(inputProps.value) : isRtl);
+  const inputStyle = {
+    fontFamily: theme.fonts[isArabic ? "arabic" : "latin"].regular,
+    // Unlike Text, TextInput aligns to the physical side.
+    textAlign: !isLtr && (isRtl || isArabic) ? "right" : "left",
+    writingDirection: isArabic ? "rtl" : "ltr",
+  };
+
+  return (
+    <View style={styles.field}>
+      {!isLabelHidden && <Typography variant="label">{label}</Typography>}
+      <View style={selectStyles(styles, "frame", { focused: isFocused, invalid: errorText })}>
+        <TextInput
+          aria-label={label}
+          multiline={multiline}
+          maxFontSizeMultiplier={theme.maxFontScale}
+          placeholderTextColor={theme.colors.secondary}
+          onFocus={handleFocus}
+          onBlur={() => {
+            handleBlur();
+            onBlur?.();
+          }}
+          {...inputProps}
+          style={[selectStyles(styles, "input", { multiline }), inputStyle]}
+        />
+        {endElement}
+      </View>
+      {errorText && (
+        <Typography variant="badge" role="alert" color={theme.colors.danger}>
+          {errorText}
+        </Typography>
+      )}
+      {!errorText && hint && <Typography variant="caption">{hint}</Typography>}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { gap: 4 },
+  frame: {
+    flexDirection: "row",
+    alignItems: "center",
+    borderWidth: 1,
+    borderColor: theme.colors.border,
+    borderRadius: theme.radii.panel + 1,
+    backgroundColor: theme.colors.panel,
+  },
+  focused: { borderColor: theme.colors.accent },
+  invalid: { borderColor: theme.colors.danger },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: theme.sizes.touchTarget,
+    paddingVertical: theme.spacing.tight,
+    paddingHorizontal: theme.spacing.screen,
+    color: theme.colors.text,
+    fontSize: 16,
+  },
+  multiline: { minHeight: 144, paddingVertical: theme.spacing.gap, verticalAlign: "top" },
+});

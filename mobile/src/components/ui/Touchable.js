@@ -1,0 +1,30 @@
+import { Pressable, StyleSheet } from "react-native";
+import { selectStyles } from "./selectStyles.js";
+
+/** A button that shows its pressed and disabled states. `onPress` receives no event. */
+export default function Touchable({
+  label,
+  onPress,
+  isDisabled,
+  style,
+  children,
+  ...pressableProps
+}) {
+  return (
+    <Pressable
+      role="button"
+      aria-label={label}
+      disabled={isDisabled}
+      onPress={() => onPress()}
+      style={({ pressed }) => [style, selectStyles(styles, { pressed, disabled: isDisabled })]}
+      {...pressableProps}
+    >
+      {children}
+    </Pressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  pressed: { opacity: 0.6 },
+  disabled: { opacity: 0.45 },
+});

@@ -1,0 +1,54 @@
+import { StyleSheet, Text } from "react-native";
+import { theme } from "../../constants/theme.js";
+import { useLocale } from "../../hooks/useLocale.js";
+import { hasArabicLetters } from "../../utils/language.js";
+
+const VARIANTS = {
+  label: { fontSize: 12, weight: "bold", color: theme.colors.secondary },
+  caption: { fontSize: 13, weight: "regular", color: theme.colors.secondary },
+  badge: { fontSize: 13, weight: "bold" },
+  body: { fontSize: 15, weight: "regular" },
+  strong: { fontSize: 15, weight: "bold" },
+  lead: { fontSize: 17, weight: "bold" },
+  heading: { fontSize: 19, weight: "display" },
+  title: { fontSize: 26, weight: "display" },
+  result: { fontSize: 40, weight: "display", maxFontScale: 1 },
+};
+
+export default function Typography({
+  variant = "body",
+  color,
+  isCentered,
+  style,
+  children,
+  ...textProps
+}) {
+  const { direction, isRtl } = useLocale();
+  const { fontSize, weight, color: variantColor, maxFontScale } = VARIANTS[variant];
+  const isArabic = typeof children === "string" ? hasArabicLetters(children) : isRtl;
+  const textStyle = {
+    color: color ?? variantColor ?? theme.colors.text,
+    fontFamily: theme.fonts[isArabic ? "arabic" : "latin"][weight],
+    fontSize,
+    lineHeight: Math.round(fontSize * (isArabic ? 1.5 : 1.35)),
+    // React Native treats "left" as the start side, and iOS mirrors only an explicit value.
+    textAlign: isCentered ? "center" : "left",
+    writingDirection: direction,
+  };
+  // Arabic has no upper case, and letter spacing breaks its joining.
+  const isLatinLabel = variant === "label" && !isArabic;
+
+  return (
+    <Text
+      maxFontSizeMultiplier={maxFontScale ?? theme.maxFontScale}
+      {...textProps}
+      style={[textStyle, isLatinLabel && styles.latinLabel, style]}
+    >
+      {children}
+    </Text>
+  );
+}
+
+const styles = StyleSheet.create({
+  latinLabel: { letterSpacing: 0.8, textTransform: "uppercase" },
+});

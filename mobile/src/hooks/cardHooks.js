@@ -1,0 +1,80 @@
+import { useQuery } from "@tanstack/react-query";
+import { useDeviceRole } from "./profileHooks.js";
+import { useAction } from "./useAction.js";
+import { usePagedQuery } from "./usePagedQuery.js";
+import { useRuntime } from "./useRuntime.js";
+
+function getLookupOptions(source, uid) {
+  // gcTime 0: a balance from an earlier visit of the guest is never shown.
+  return { queryKey: ["card", uid], queryFn: () => source.lookUpCard(uid), gcTime: 0 };
+}
+
+/** Returns a query for `{ card, movements, isOffline }`. It is idle while `uid` is null. */
+export function useCardLookup(uid) {
+  const { offlineClient, services } = useRuntime();
+  // A manager's device has no card cache.
+  const source = useDeviceRole() === "manager" ? services.cardApi : offlineClient;
+  return useQuery({ ...getLookupOptions(source, uid), enabled: Boolean(uid) });
+}
+
+/** Returns a function that refreshes a lookup and resolves with its data, or null on a failure. */
+export function useCardRefresh() {
+  const { offlineClient, queryClient } = useRuntime();
+  // The query of useCardLookup displays the error.
+  return (uid) => queryClient.fetchQuery(getLookupOptions(offlineClient, uid)).catch(() => null);
+}
+
+export function useCardSearch(query, { isEnabled }) {
+  const { cardApi } = useRuntime().services;
+  return usePagedQuery({
+    recordsKey: "cards",
+    fetchPage: cardApi.searchCards,
+    params: { query },
+    enabled: isEnabled,
+    gcTime: 0,
+  });
+}
+
+export function useCardUpdate(cardId) {
+  const { cardApi } = useRuntime().services;
+  return useAction((changes) => cardApi.updateCard(cardId, changes));
+}
+
+export function useTermsAnswer(uid) {
+  const {
+    services: { cardApi },
+    offlineClient,
+  } = useRuntime();
+  return useAction(
+    async ({ cardId, ...answer }) => {
+      // A card that was tapped offline has no id.
+      const id = cardId ?? (await cardApi.lookUpCard(uid)).card.id;
+      const { card } = await cardApi.recordTermsAnswer(id, answer);
+      offlineClient.cacheCard(card);
+      return card;
+    },
+    { isErrorInline: true },
+  );
+}
+
+export function useCardReplacement() {
+  const { services, offlineClient } = useRuntime();
+  return useAction(async ({ oldCardId, newUid }) => {
+    const { card, oldCard } = await services.cardApi.replaceCard(oldCardId, newUid);
+    offlineClient.cacheCard(oldCard);
+    offlineClient.cacheCard(card);
+    return card;
+  });
+}
+
+/** Returns the URL of the card's balance page, or nothing when there is none or no connection. */
+export function useBalanceUrl(cardId) {
+  const { cardApi } = useRuntime().services;
+  const { data } = useQuery({
+    queryKey: ["balanceLink", cardId],
+    queryFn: () => cardApi.getBalanceLink(cardId),
+    enabled: Boolean(cardId),
+    gcTime: 0,
+  });
+  return data?.url;
+}

@@ -1,0 +1,71 @@
+import { isRandomUid } from "@naqra/domain/uid";
+import { useIsFocused } from "@react-navigation/native";
+import { useEffect, useEffectEvent, useState, useSyncExternalStore } from "react";
+import { useAdapters } from "./useRuntime.js";
+
+const PROBLEM_BY_NFC_STATUS = { off: "nfc_off", unsupported: "nfc_unsupported" };
+
+export function useReaderState() {
+  const { cardReader } = useAdapters();
+  return useSyncExternalStore(cardReader.subscribeToState, cardReader.getState);
+}
+
+/**
+ * `status` is "ready" or the reason why the preferred reader cannot read.
+ * `needsSession` is true when cards are read through the iPhone's system sheet.
+ */
+export function useReaderStatus() {
+  const { nfcStatus, externalStatus, requiresSession } = useReaderState();
+  const nfcProblem = PROBLEM_BY_NFC_STATUS[nfcStatus];
+  return {
+    status: externalStatus === "none" ? (nfcProblem ?? "ready") : externalStatus,
+    needsSession: requiresSession && !nfcProblem && externalStatus !== "ready",
+  };
+}
+
+/** Calls `onRead(read)` for each read while the screen is focused and `isEnabled` is true. */
+export function useReads(onRead, isEnabled = true) {
+  const { cardReader } = useAdapters();
+  const isFocused = useIsFocused();
+  const handleRead = useEffectEvent(onRead);
+
+  useEffect(() => {
+    if (!isFocused || !isEnabled) return undefined;
+    const unsubscribe = cardReader.subscribeToReads((read) => handleRead(read));
+    return () => {
+      unsubscribe();
+      cardReader.stopSession();
+    };
+  }, [cardReader, isFocused, isEnabled]);
+}
+
+/** Waits for a venue card. `errorCode` describes the last read or session that gave no UID. */
+export function useCardTaps({ onCard, isEnabled, sessionMessage, startsSession, isContinuous }) {
+  const { cardReader, haptics } = useAdapters();
+  const { needsSession } = useReaderStatus();
+  const [errorCode, setErrorCode] = useState(null);
+
+  useReads((read) => {
+    const readErrorCode = read.errorCode ?? (isRandomUid(read.uid) ? "random_uid" : null);
+    setErrorCode(readErrorCode);
+    if (readErrorCode) haptics.vibrate("error");
+    else onCard(read.uid);
+  }, isEnabled);
+
+  function startSession() {
+    cardReader.startSession({ message: sessionMessage, isContinuous }).then((outcome) => {
+      if (outcome !== "completed" && outcome !== "cancelled") setErrorCode(outcome);
+    });
+  }
+
+  const startInitialSession = useEffectEvent(() => {
+    if (startsSession && needsSession) startSession();
+  });
+  useEffect(() => startInitialSession(), []);
+
+  useEffect(() => {
+    if (isContinuous) cardReader.setSessionMessage(sessionMessage);
+  }, [cardReader, isContinuous, sessionMessage]);
+
+  return { errorCode, needsSession, startSession };
+}

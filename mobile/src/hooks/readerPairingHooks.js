@@ -1,0 +1,65 @@
+import { reverseUidBytes } from "@naqra/domain/uid";
+import { useEffect, useState } from "react";
+import { RequestError } from "../lib/requestError.js";
+import { useReads } from "./readerHooks.js";
+import { useAction } from "./useAction.js";
+import { useAdapters, useRuntime } from "./useRuntime.js";
+
+/** Scans for Bluetooth readers while the component is mounted. */
+export function useReaderScan() {
+  const { cardReader } = useAdapters();
+  const [readers, setReaders] = useState([]);
+  const [errorCode, setErrorCode] = useState(null);
+
+  useEffect(() => {
+    function addReader(reader) {
+      setReaders((current) =>
+        current.some(({ id }) => id === reader.id) ? current : [...current, reader],
+      );
+    }
+    return cardReader.scanForReaders({ onReader: addReader, onError: setErrorCode });
+  }, [cardReader]);
+
+  return { readers, errorCode };
+}
+
+async function isCardRegistered(offlineClient, uid) {
+  try {
+    await offlineClient.lookUpCard(uid);
+    return true;
+  } catch (error) {
+    if (error.code === "unknown_card" || error.code === "card_not_cached") return false;
+    throw error;
+  }
+}
+
+/**
+ * Connects `reader` while the component is mounted, and saves it after it reads a registered card.
+ * The byte order under which the card is registered is the reader's byte order.
+ */
+export function useReaderTest(reader, onPaired) {
+  const { adapters, offlineClient, preferencesStore } = useRuntime();
+  const { cardReader } = adapters;
+
+  useEffect(() => {
+    cardReader.setExternalReader({ ...reader, isByteOrderReversed: false });
+    return () => cardReader.setExternalReader(preferencesStore.getState().externalReader);
+  }, [cardReader, preferencesStore, reader]);
+
+  const { runAction, isPending, error } = useAction(
+    async ({ uid, isExternal }) => {
+      if (!isExternal) throw new RequestError("read_by_phone");
+      if (!uid) throw new RequestError("reader_test_failed");
+      const isForwardMatch = await isCardRegistered(offlineClient, uid);
+      const isByteOrderReversed = await isCardRegistered(offlineClient, reverseUidBytes(uid));
+      if (isForwardMatch === isByteOrderReversed) throw new RequestError("reader_test_failed");
+      preferencesStore
+        .getState()
+        .savePreferences({ externalReader: { ...reader, isByteOrderReversed } });
+    },
+    { isErrorInline: true },
+  );
+  useReads((read) => runAction(read, onPaired));
+
+  return { isPending, error };
+}

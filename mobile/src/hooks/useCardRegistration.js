@@ -1,0 +1,38 @@
+import { useState } from "react";
+import { useRuntime } from "./useRuntime.js";
+
+/**
+ * Registers each tapped card at once, without blocking the next tap. `registrations` holds
+ * `{ uid, status }`, newest first, with status `pending`, `created`, `duplicate` or `failed`.
+ */
+export function useCardRegistration() {
+  const { services, adapters, queryClient } = useRuntime();
+  const [registrations, setRegistrations] = useState([]);
+
+  function setStatus(uid, status) {
+    setRegistrations((current) => [
+      { uid, status },
+      ...current.filter((other) => other.uid !== uid),
+    ]);
+  }
+
+  async function registerCard(uid) {
+    const status = registrations.find((registration) => registration.uid === uid)?.status;
+    if (status && status !== "failed") {
+      adapters.haptics.vibrate("warning");
+      return;
+    }
+    setStatus(uid, "pending");
+    try {
+      const { createdCount } = await services.cardApi.registerCards([{ uid }]);
+      setStatus(uid, createdCount === 1 ? "created" : "duplicate");
+      adapters.haptics.vibrate(createdCount === 1 ? "success" : "warning");
+      queryClient.invalidateQueries({ queryKey: ["cards"] });
+    } catch {
+      setStatus(uid, "failed");
+      adapters.haptics.vibrate("error");
+    }
+  }
+
+  return { registrations, registerCard };
+}

@@ -1,0 +1,29 @@
+import { useNavigation, usePreventRemove } from "@react-navigation/native";
+import { useRef } from "react";
+import { useConfirmation } from "./storeHooks.js";
+import { useLocale } from "./useLocale.js";
+
+/** Asks before the user leaves a form with changes. Returns a function that leaves without asking. */
+export function useDiscardGuard(hasChanges) {
+  const { t } = useLocale();
+  const navigation = useNavigation();
+  const requestConfirmation = useConfirmation();
+  const isSavedRef = useRef(false);
+
+  usePreventRemove(hasChanges, async ({ data }) => {
+    const mayLeave =
+      isSavedRef.current ||
+      (await requestConfirmation({
+        title: t("discard.title"),
+        message: t("discard.message"),
+        confirmLabel: t("discard.confirm"),
+        isDestructive: true,
+      }));
+    if (mayLeave) navigation.dispatch(data.action);
+  });
+
+  return function leaveAfterSave() {
+    isSavedRef.current = true;
+    navigation.goBack();
+  };
+}

@@ -1,0 +1,55 @@
+import { formatAmount } from "@naqra/domain/amount";
+import { formatLocalDateTime } from "@naqra/domain/businessDate";
+import {
+  formatDayAndMonth,
+  formatFullDate,
+  formatWeekdayDate,
+  getCurrencySymbol,
+} from "@naqra/domain/localeFormat";
+import { isolateText } from "../utils/language.js";
+import { useVenue } from "./profileHooks.js";
+import { useLocale } from "./useLocale.js";
+import { useRuntime } from "./useRuntime.js";
+
+/** Returns formatters for the current language and the venue's currency and time zone. */
+export function useFormatters() {
+  const { t, language } = useLocale();
+  const { serverClock } = useRuntime().offlineClient;
+  const currency = useVenue()?.currency;
+  const currencySymbol = getCurrencySymbol(currency, language);
+
+  function formatNumber(amountMinor) {
+    return formatAmount(amountMinor, currency).replace("-", "−");
+  }
+
+  function formatMoney(amountMinor) {
+    return `${isolateText(formatNumber(amountMinor), language)}\u00A0${currencySymbol}`;
+  }
+
+  /** Joins the non-empty `parts` of a subtitle. */
+  function joinParts(...parts) {
+    return parts
+      .filter(Boolean)
+      .map((part) => isolateText(part, language))
+      .join(" · ");
+  }
+
+  /** Includes the date unless it is the venue's current date. */
+  function formatTime(timestamp) {
+    const utcOffsetMinutes = serverClock.getUtcOffsetMinutes();
+    const [date, time] = formatLocalDateTime(Date.parse(timestamp), utcOffsetMinutes).split(" ");
+    const isToday = formatLocalDateTime(serverClock.getTimeMs(), utcOffsetMinutes).startsWith(date);
+    return isToday ? time.slice(0, 5) : `${formatDayAndMonth(date, language)} ${time.slice(0, 5)}`;
+  }
+
+  return {
+    currencySymbol,
+    formatNumber,
+    formatMoney,
+    formatTime,
+    joinParts,
+    formatDate: (date) => formatFullDate(date, language),
+    formatDay: (date) => formatWeekdayDate(date, language),
+    describeError: (errorCode) => t([`errors.${errorCode}`, "errors.internal_error"]),
+  };
+}

@@ -1,0 +1,12 @@
+import { useEffect } from "react";
+import { useAdapters } from "./useRuntime.js";
+
+export function useKeepAwake() {
+  const { keepAwake } = useAdapters();
+  useEffect(() => {
+    keepAwake.activate();
+    return () => {
+      keepAwake.deactivate();
+    };
+  }, [keepAwake]);
+}
