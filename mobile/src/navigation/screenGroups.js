@@ -1,0 +1,102 @@
+import DeviceRoleScreen from "../screens/auth/DeviceRoleScreen.js";
+import PairingCodeEntryScreen from "../screens/auth/PairingCodeEntryScreen.js";
+import PinLockScreen from "../screens/auth/PinLockScreen.js";
+import ResetPinScreen from "../screens/auth/ResetPinScreen.js";
+import SignInScreen from "../screens/auth/SignInScreen.js";
+import StandSetupScreen from "../screens/auth/StandSetupScreen.js";
+import EntranceHomeScreen from "../screens/entrance/EntranceHomeScreen.js";
+import FindLostCardScreen from "../screens/entrance/FindLostCardScreen.js";
+import PaymentScreen from "../screens/entrance/PaymentScreen.js";
+import ReplaceCardScreen from "../screens/entrance/ReplaceCardScreen.js";
+import ShowGuestScreen from "../screens/entrance/ShowGuestScreen.js";
+import TermsScreen from "../screens/entrance/TermsScreen.js";
+import ActivityLogScreen from "../screens/manager/ActivityLogScreen.js";
+import AddStaffScreen from "../screens/manager/AddStaffScreen.js";
+import CardDetailScreen from "../screens/manager/CardDetailScreen.js";
+import CardsScreen from "../screens/manager/CardsScreen.js";
+import DashboardScreen from "../screens/manager/DashboardScreen.js";
+import DayScreen from "../screens/manager/DayScreen.js";
+import DaysScreen from "../screens/manager/DaysScreen.js";
+import DevicesAndStaffScreen from "../screens/manager/DevicesAndStaffScreen.js";
+import ImportCardsScreen from "../screens/manager/ImportCardsScreen.js";
+import MovementDetailScreen from "../screens/manager/MovementDetailScreen.js";
+import MovementsScreen from "../screens/manager/MovementsScreen.js";
+import NewPairingCodeScreen from "../screens/manager/NewPairingCodeScreen.js";
+import OfflineReviewScreen from "../screens/manager/OfflineReviewScreen.js";
+import PairingCodesScreen from "../screens/manager/PairingCodesScreen.js";
+import RegisterCardsScreen from "../screens/manager/RegisterCardsScreen.js";
+import SettlementScreen from "../screens/manager/SettlementScreen.js";
+import StaffDetailScreen from "../screens/manager/StaffDetailScreen.js";
+import StandDetailScreen from "../screens/manager/StandDetailScreen.js";
+import StandsScreen from "../screens/manager/StandsScreen.js";
+import StandStatementScreen from "../screens/manager/StandStatementScreen.js";
+import ReaderPairingScreen from "../screens/settings/ReaderPairingScreen.js";
+import SettingsScreen from "../screens/settings/SettingsScreen.js";
+import TermsSettingsScreen from "../screens/settings/TermsSettingsScreen.js";
+import VenueSettingsScreen from "../screens/settings/VenueSettingsScreen.js";
+import ArmedScreen from "../screens/stand/ArmedScreen.js";
+import CheckCardScreen from "../screens/stand/CheckCardScreen.js";
+import KeypadScreen from "../screens/stand/KeypadScreen.js";
+import PriceFormScreen from "../screens/stand/PriceFormScreen.js";
+import PricesScreen from "../screens/stand/PricesScreen.js";
+import ResultScreen from "../screens/stand/ResultScreen.js";
+import StandDayScreen from "../screens/stand/StandDayScreen.js";
+
+const SETTINGS_SCREENS = { Settings: SettingsScreen, ReaderPairing: ReaderPairingScreen };
+
+/** The navigator holds one group at a time, and opens on the group's first screen. */
+export const SCREEN_GROUPS = {
+  setup: {
+    SignIn: SignInScreen,
+    PairingCodeEntry: PairingCodeEntryScreen,
+    DeviceRole: DeviceRoleScreen,
+    StandSetup: StandSetupScreen,
+  },
+  locked: { PinLock: PinLockScreen, ResetPin: ResetPinScreen },
+  stand: {
+    Keypad: KeypadScreen,
+    Armed: ArmedScreen,
+    Result: ResultScreen,
+    CheckCard: CheckCardScreen,
+    StandDay: StandDayScreen,
+    Prices: PricesScreen,
+    PriceForm: PriceFormScreen,
+    ...SETTINGS_SCREENS,
+  },
+  entrance: {
+    EntranceHome: EntranceHomeScreen,
+    Terms: TermsScreen,
+    Payment: PaymentScreen,
+    ShowGuest: ShowGuestScreen,
+    Result: ResultScreen,
+    CheckCard: CheckCardScreen,
+    FindLostCard: FindLostCardScreen,
+    ReplaceCard: ReplaceCardScreen,
+    ...SETTINGS_SCREENS,
+  },
+  manager: {
+    Dashboard: DashboardScreen,
+    Movements: MovementsScreen,
+    MovementDetail: MovementDetailScreen,
+    OfflineReview: OfflineReviewScreen,
+    Days: DaysScreen,
+    Day: DayScreen,
+    Cards: CardsScreen,
+    CardDetail: CardDetailScreen,
+    RegisterCards: RegisterCardsScreen,
+    ImportCards: ImportCardsScreen,
+    DevicesAndStaff: DevicesAndStaffScreen,
+    AddStaff: AddStaffScreen,
+    StaffDetail: StaffDetailScreen,
+    PairingCodes: PairingCodesScreen,
+    NewPairingCode: NewPairingCodeScreen,
+    Stands: StandsScreen,
+    StandDetail: StandDetailScreen,
+    Settlement: SettlementScreen,
+    StandStatement: StandStatementScreen,
+    ActivityLog: ActivityLogScreen,
+    VenueSettings: VenueSettingsScreen,
+    TermsSettings: TermsSettingsScreen,
+    ...SETTINGS_SCREENS,
+  },
+};

@@ -1,0 +1,80 @@
+import LanguagesIcon from "lucide-react-native/icons/languages";
+import UserIcon from "lucide-react-native/icons/user";
+import UsersIcon from "lucide-react-native/icons/users";
+import { useState } from "react";
+import PinEntry from "../../components/auth/PinEntry.js";
+import ScreenLayout from "../../components/shell/ScreenLayout.js";
+import ListPlaceholder from "../../components/skeletons/ListPlaceholder.js";
+import EmptyNotice from "../../components/ui/EmptyNotice.js";
+import IconButton from "../../components/ui/IconButton.js";
+import ListRow from "../../components/ui/ListRow.js";
+import Panel from "../../components/ui/Panel.js";
+import PillButton from "../../components/ui/PillButton.js";
+import { useSyncRequest } from "../../hooks/accountHooks.js";
+import { useDeviceRole } from "../../hooks/profileHooks.js";
+import { useQueueStatus } from "../../hooks/storeHooks.js";
+import { useLanguageToggle, useLocale } from "../../hooks/useLocale.js";
+
+export default function PinLockScreen({ navigation }) {
+  const { t } = useLocale();
+  const role = useDeviceRole();
+  const profile = useQueueStatus((status) => status.profile);
+  const isOffline = useQueueStatus((status) => status.isOffline);
+  const toggleLanguage = useLanguageToggle();
+  const requestSync = useSyncRequest();
+  const [selectedStaffId, setSelectedStaffId] = useState(null);
+  const staff = profile?.staff ?? [];
+  const staffMember =
+    staff.length === 1 ? staff[0] : staff.find(({ id }) => id === selectedStaffId);
+
+  function renderContent() {
+    if (staffMember) return <PinEntry key={staffMember.id} staffMember={staffMember} />;
+    if (!profile && !isOffline) return <ListPlaceholder />;
+    if (staff.length === 0) {
+      return (
+        <EmptyNotice
+          icon={UsersIcon}
+          title={profile ? t("pin.noStaff") : t("common.loadFailed")}
+          message={profile ? t("pin.noStaffHint") : t("errors.no_connection")}
+          actionLabel={t("common.retry")}
+          onAction={requestSync}
+        />
+      );
+    }
+    return (
+      <Panel title={t("pin.choosePerson")} hasRows>
+        {staff.map(({ id, name }) => (
+          <ListRow key={id} icon={UserIcon} title={name} onPress={() => setSelectedStaffId(id)} />
+        ))}
+      </Panel>
+    );
+  }
+
+  return (
+    <ScreenLayout
+      title={role === "stand" && profile ? profile.stand.name : t(`deviceRoles.${role}`)}
+      subtitle={profile?.venue.name}
+      onBack={staffMember && staff.length > 1 ? () => setSelectedStaffId(null) : undefined}
+      headerEnd={
+        <IconButton
+          isOutlined
+          icon={LanguagesIcon}
+          label={t("common.otherLanguage")}
+          onPress={toggleLanguage}
+        />
+      }
+      footer={
+        role === "manager" &&
+        staffMember && (
+          <PillButton
+            variant="outline"
+            label={t("pin.forgot")}
+            onPress={() => navigation.navigate("ResetPin", { staffMember })}
+          />
+        )
+      }
+    >
+      {renderContent()}
+    </ScreenLayout>
+  );
+}

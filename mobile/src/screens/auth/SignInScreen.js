@@ -1,0 +1,45 @@
+import { zodResolver } from "@hookform/resolvers/zod";
+import { credentialsSchema } from "@naqra/domain/schemas/venue";
+import { useForm } from "react-hook-form";
+import CredentialFields from "../../components/auth/CredentialFields.js";
+import SignInLayout from "../../components/auth/SignInLayout.js";
+import ErrorNotice from "../../components/ui/ErrorNotice.js";
+import PillButton from "../../components/ui/PillButton.js";
+import { useSignIn } from "../../hooks/setupHooks.js";
+import { useLocale } from "../../hooks/useLocale.js";
+import { getErrorCode } from "../../lib/requestError.js";
+
+export default function SignInScreen({ navigation }) {
+  const { t } = useLocale();
+  const signIn = useSignIn();
+  const form = useForm({
+    resolver: zodResolver(credentialsSchema),
+    defaultValues: { email: "", password: "" },
+  });
+
+  const submitForm = form.handleSubmit((credentials) =>
+    signIn.runAction(credentials, () => {
+      // The screen stays in the stack, where the next user could reveal the password.
+      form.resetField("password");
+      navigation.navigate("DeviceRole");
+    }),
+  );
+  const isRetry = getErrorCode(signIn.error) === "no_connection";
+
+  return (
+    <SignInLayout subtitle={t("signIn.subtitle")}>
+      <CredentialFields form={form} onSubmitEditing={submitForm} />
+      <ErrorNotice error={signIn.error} />
+      <PillButton
+        label={isRetry ? t("common.retry") : t("signIn.submit")}
+        isLoading={signIn.isPending}
+        onPress={submitForm}
+      />
+      <PillButton
+        variant="outline"
+        label={t("signIn.usePairingCode")}
+        onPress={() => navigation.navigate("PairingCodeEntry")}
+      />
+    </SignInLayout>
+  );
+}

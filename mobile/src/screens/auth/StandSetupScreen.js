@@ -1,0 +1,86 @@
+import { zodResolver } from "@hookform/resolvers/zod";
+import { nameSchema } from "@naqra/domain/schemas/fields";
+import { SELLING_STAND_KINDS } from "@naqra/domain/schemas/venue";
+import { useState } from "react";
+import { useForm } from "react-hook-form";
+import NewPinFields from "../../components/auth/NewPinFields.js";
+import ScreenLayout from "../../components/shell/ScreenLayout.js";
+import NameField from "../../components/ui/NameField.js";
+import Panel from "../../components/ui/Panel.js";
+import PillButton from "../../components/ui/PillButton.js";
+import SegmentedControl from "../../components/ui/SegmentedControl.js";
+import { useVenue } from "../../hooks/profileHooks.js";
+import { useAccountBinding, useNewStandPairing } from "../../hooks/setupHooks.js";
+import { useLocale } from "../../hooks/useLocale.js";
+import { createPinFormSchema, EMPTY_PIN_VALUES } from "../../utils/pinFormSchema.js";
+
+const formSchema = createPinFormSchema({ standName: nameSchema, staffName: nameSchema });
+
+function getDefaultKind(role, venue) {
+  if (role === "entrance") return "entrance";
+  return venue.type === "night" ? "bar" : "stand";
+}
+
+/** Creates the first staff member of a role, and the stand too when `stand` is null. */
+export default function StandSetupScreen({ route }) {
+  const { role, stand, pairingCode } = route.params;
+  const { t } = useLocale();
+  const venue = useVenue();
+  const accountBinding = useAccountBinding();
+  const standPairing = useNewStandPairing(pairingCode);
+  const binding = pairingCode ? standPairing : accountBinding;
+  const isNewStand = role !== "manager" && !stand;
+  const hasStandFields = isNewStand && role === "stand";
+  const [kind, setKind] = useState(() => getDefaultKind(role, venue));
+  const { control, handleSubmit } = useForm({
+    resolver: zodResolver(formSchema),
+    defaultValues: {
+      ...EMPTY_PIN_VALUES,
+      standName: hasStandFields ? "" : (stand?.name ?? t(`deviceRoles.${role}`)),
+      staffName: "",
+    },
+  });
+
+  const submitForm = handleSubmit(({ standName, staffName, pin }) =>
+    binding.runAction({
+      role,
+      label: standName,
+      standId: stand?.id ?? null,
+      newStand: isNewStand ? { name: standName, kind } : null,
+      firstStaff: { name: staffName, pin },
+    }),
+  );
+
+  return (
+    <ScreenLayout
+      title={t(`standSetup.titles.${role}`)}
+      subtitle={stand?.name ?? venue?.name}
+      footer={
+        <PillButton
+          label={role === "stand" ? t("standSetup.startSelling") : t("standSetup.start")}
+          isLoading={binding.isPending}
+          onPress={submitForm}
+        />
+      }
+    >
+      <Panel>
+        {hasStandFields && (
+          <NameField control={control} name="standName" label={t("stands.name")} />
+        )}
+        {hasStandFields && venue?.type === "night" && (
+          <SegmentedControl
+            label={t("standSetup.kind")}
+            options={SELLING_STAND_KINDS.map((value) => ({
+              value,
+              label: t(`standKinds.${value}`),
+            }))}
+            value={kind}
+            onChange={setKind}
+          />
+        )}
+        <NameField control={control} name="staffName" label={t(`standSetup.staffNames.${role}`)} />
+        <NewPinFields control={control} />
+      </Panel>
+    </ScreenLayout>
+  );
+}

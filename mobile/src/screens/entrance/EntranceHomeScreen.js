@@ -1,0 +1,111 @@
+import PlusIcon from "lucide-react-native/icons/plus";
+import CardOverview from "../../components/cards/CardOverview.js";
+import CardPrompt from "../../components/reader/CardPrompt.js";
+import UndoButton from "../../components/sale/UndoButton.js";
+import ScreenLayout from "../../components/shell/ScreenLayout.js";
+import ButtonRow from "../../components/ui/ButtonRow.js";
+import Notice from "../../components/ui/Notice.js";
+import PillButton from "../../components/ui/PillButton.js";
+import { useCardLookup, useCardRefresh } from "../../hooks/cardHooks.js";
+import { useOperationSubmission, usePendingResult } from "../../hooks/operationHooks.js";
+import { useSignedInStaff, useVenue } from "../../hooks/profileHooks.js";
+import { useSale } from "../../hooks/storeHooks.js";
+import { useFormatters } from "../../hooks/useFormatters.js";
+import { useKeepAwake } from "../../hooks/useKeepAwake.js";
+import { useLocale } from "../../hooks/useLocale.js";
+
+const MOVEMENT_COUNT = 3;
+
+export default function EntranceHomeScreen({ navigation }) {
+  const { t } = useLocale();
+  const { joinParts, describeError } = useFormatters();
+  const venue = useVenue();
+  const staffMember = useSignedInStaff();
+  const uid = useSale((sale) => sale.cardUid);
+  const selectCard = useSale((sale) => sale.selectCard);
+  const undoWindow = useSale((sale) => sale.undoWindow);
+  const { submitUndo, isPending } = useOperationSubmission();
+  const lookup = useCardLookup(uid);
+  const refreshCard = useCardRefresh();
+  useKeepAwake();
+  usePendingResult();
+
+  const card = lookup.data?.card;
+  const statusErrorCode = { hold: "card_on_hold", replaced: "card_replaced" }[card?.status];
+
+  async function handleCard(tappedUid) {
+    selectCard(tappedUid);
+    const tappedCard = (await refreshCard(tappedUid))?.card;
+    if (tappedCard?.status === "spare" && navigation.isFocused())
+      navigation.navigate("Terms", { card: tappedCard });
+  }
+
+  function startTopup() {
+    if (card.status === "spare") navigation.navigate("Terms", { card });
+    else navigation.navigate("Payment", { type: "topup", card });
+  }
+
+  const footer = (
+    <>
+      <ButtonRow>
+        <PillButton
+          variant="outline"
+          label={t("entrance.check")}
+          isDisabled={isPending}
+          onPress={() => navigation.navigate("CheckCard", { uid })}
+        />
+        <PillButton
+          variant="outline"
+          label={t("entrance.replace")}
+          isDisabled={isPending}
+          onPress={() => navigation.navigate("FindLostCard")}
+        />
+        {venue.refundsAllowed && (
+          <PillButton
+            variant="outline"
+            label={t("entrance.refund")}
+            isDisabled={card?.status !== "active" || card.balanceMinor <= 0}
+            onPress={() => navigation.navigate("Payment", { type: "refund", card })}
+          />
+        )}
+      </ButtonRow>
+      <PillButton
+        icon={PlusIcon}
+        label={t("payment.titles.topup")}
+        isDisabled={!card || Boolean(statusErrorCode)}
+        onPress={startTopup}
+      />
+    </>
+  );
+
+  return (
+    <ScreenLayout
+      hasMenu
+      title={t("deviceRoles.entrance")}
+      subtitle={joinParts(venue.name, staffMember.name)}
+      footer={footer}
+    >
+      {undoWindow && (
+        <UndoButton
+          key={undoWindow.operation.id}
+          undoWindow={undoWindow}
+          showsAmount
+          isLoading={isPending}
+          onPress={submitUndo}
+        />
+      )}
+      {uid && (
+        <CardOverview lookup={lookup} movementCount={MOVEMENT_COUNT}>
+          {statusErrorCode && <Notice tone="warning" message={describeError(statusErrorCode)} />}
+        </CardOverview>
+      )}
+      <CardPrompt
+        title={uid ? t("reader.tapAnother") : t("reader.tapCard")}
+        sessionMessage={t("reader.tapCard")}
+        isCompact={Boolean(uid)}
+        isBusy={isPending}
+        onCard={handleCard}
+      />
+    </ScreenLayout>
+  );
+}

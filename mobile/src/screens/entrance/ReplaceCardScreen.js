@@ -1,0 +1,68 @@
+import { evaluateReplacement, isCardReplaceable } from "@naqra/domain/cardChecks";
+import { formatCardName } from "@naqra/domain/uid";
+import WifiOffIcon from "lucide-react-native/icons/wifi-off";
+import CardOverview from "../../components/cards/CardOverview.js";
+import CardPrompt from "../../components/reader/CardPrompt.js";
+import ScreenLayout from "../../components/shell/ScreenLayout.js";
+import Notice from "../../components/ui/Notice.js";
+import Panel from "../../components/ui/Panel.js";
+import { useCardLookup, useCardReplacement } from "../../hooks/cardHooks.js";
+import { useConfirmation, useSale, useToast } from "../../hooks/storeHooks.js";
+import { useFormatters } from "../../hooks/useFormatters.js";
+import { useLocale } from "../../hooks/useLocale.js";
+
+export default function ReplaceCardScreen({ navigation, route }) {
+  const { t } = useLocale();
+  const { formatMoney, describeError } = useFormatters();
+  const showToast = useToast();
+  const requestConfirmation = useConfirmation();
+  const selectCard = useSale((sale) => sale.selectCard);
+  const lookup = useCardLookup(route.params.uid);
+  const replacement = useCardReplacement();
+  const oldCard = lookup.data?.card;
+
+  function handleReplaced(newCard) {
+    selectCard(newCard.uid);
+    showToast(t("replace.done"));
+    navigation.popToTop();
+  }
+
+  async function confirmReplacement(newUid) {
+    const isConfirmed = await requestConfirmation({
+      title: t("replace.confirmTitle", { amount: formatMoney(oldCard.balanceMinor) }),
+      message: t("replace.confirmMessage", {
+        oldName: formatCardName(oldCard),
+        newName: formatCardName({ uid: newUid }),
+      }),
+      confirmLabel: t("replace.confirm"),
+    });
+    if (isConfirmed) replacement.runAction({ oldCardId: oldCard.id, newUid }, handleReplaced);
+  }
+
+  function renderFooter() {
+    if (lookup.data.isOffline)
+      return <Notice tone="warning" icon={WifiOffIcon} message={t("replace.needsConnection")} />;
+    if (!isCardReplaceable(oldCard))
+      return <Notice tone="warning" message={describeError(evaluateReplacement({ oldCard }))} />;
+    return (
+      <Panel>
+        <CardPrompt
+          isCompact
+          title={t("replace.tapSpare")}
+          isBusy={replacement.isPending}
+          onCard={confirmReplacement}
+        />
+      </Panel>
+    );
+  }
+
+  return (
+    <ScreenLayout
+      title={t("replace.title")}
+      subtitle={t("replace.checkWithGuest")}
+      footer={oldCard && renderFooter()}
+    >
+      <CardOverview lookup={lookup} />
+    </ScreenLayout>
+  );
+}

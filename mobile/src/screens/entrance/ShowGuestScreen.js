@@ -1,0 +1,82 @@
+import { StatusBar } from "expo-status-bar";
+import HandCoinsIcon from "lucide-react-native/icons/hand-coins";
+import { StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import GuestLanguage from "../../components/guest/GuestLanguage.js";
+import GuestReceipt from "../../components/guest/GuestReceipt.js";
+import UndoButton from "../../components/sale/UndoButton.js";
+import Notice from "../../components/ui/Notice.js";
+import PillButton from "../../components/ui/PillButton.js";
+import Typography from "../../components/ui/Typography.js";
+import { theme } from "../../constants/theme.js";
+import { useOperationSubmission, useResultPresentation } from "../../hooks/operationHooks.js";
+import { useSale } from "../../hooks/storeHooks.js";
+import { useBackGuard } from "../../hooks/useBackGuard.js";
+import { useFormatters } from "../../hooks/useFormatters.js";
+import { useLocale } from "../../hooks/useLocale.js";
+
+export default function ShowGuestScreen({ navigation, route }) {
+  const { result } = route.params;
+  const { operation, card } = result;
+  const { t } = useLocale();
+  const { formatMoney } = useFormatters();
+  const insets = useSafeAreaInsets();
+  const undoWindow = useSale((sale) => sale.undoWindow);
+  const { submitUndo, isPending } = useOperationSubmission();
+  const amount = formatMoney(operation.amountMinor);
+  useBackGuard();
+  useResultPresentation(result, {
+    vibration: "success",
+    announcement: t(`guest.done.${operation.type}`, { amount }),
+  });
+
+  return (
+    <View style={[styles.screen, { paddingTop: insets.top, paddingBottom: insets.bottom }]}>
+      <StatusBar style="dark" />
+      <View style={styles.content}>
+        <GuestLanguage initialLanguage={card.termsLang}>
+          {(toggleLanguage) => <GuestReceipt result={result} onToggleLanguage={toggleLanguage} />}
+        </GuestLanguage>
+        {operation.type === "refund" ? (
+          <Notice
+            tone="warning"
+            icon={HandCoinsIcon}
+            message={t(`guest.payOut.${operation.method}`, { amount })}
+          />
+        ) : (
+          <Typography variant="caption" role="heading" isCentered>
+            {t("guest.title")}
+          </Typography>
+        )}
+        <View style={styles.actions}>
+          {undoWindow?.operation.id === operation.id && (
+            <UndoButton
+              undoWindow={undoWindow}
+              variant="outline"
+              isLoading={isPending}
+              onPress={submitUndo}
+            />
+          )}
+          <PillButton
+            label={t("common.done")}
+            isDisabled={isPending}
+            onPress={navigation.goBack}
+            style={styles.done}
+          />
+        </View>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, backgroundColor: theme.colors.panel },
+  content: {
+    flex: 1,
+    gap: theme.spacing.tight,
+    paddingVertical: theme.spacing.gap,
+    paddingHorizontal: theme.spacing.screen,
+  },
+  actions: { flexDirection: "row", gap: theme.spacing.tight },
+  done: { flex: 1 },
+});

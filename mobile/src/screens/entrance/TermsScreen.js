@@ -1,0 +1,30 @@
+import GuestLanguage from "../../components/guest/GuestLanguage.js";
+import TermsForm from "../../components/guest/TermsForm.js";
+import { useToast } from "../../hooks/storeHooks.js";
+import { useLocale } from "../../hooks/useLocale.js";
+
+export default function TermsScreen({ navigation, route }) {
+  const { t } = useLocale();
+  const showToast = useToast();
+
+  function handleAnswered(card) {
+    if (card.termsAnswer === "accepted") {
+      navigation.replace("Payment", { type: "topup", card });
+    } else {
+      showToast(t("terms.declined"), "warning");
+      navigation.goBack();
+    }
+  }
+
+  return (
+    <GuestLanguage initialLanguage="ar">
+      {(toggleLanguage) => (
+        <TermsForm
+          card={route.params.card}
+          onToggleLanguage={toggleLanguage}
+          onAnswered={handleAnswered}
+        />
+      )}
+    </GuestLanguage>
+  );
+}

@@ -1,0 +1,91 @@
+import { formatDayAndMonth } from "@naqra/domain/localeFormat";
+import LockIcon from "lucide-react-native/icons/lock";
+import WifiIcon from "lucide-react-native/icons/wifi";
+import WifiOffIcon from "lucide-react-native/icons/wifi-off";
+import DashboardAlerts from "../../components/dashboard/DashboardAlerts.js";
+import DashboardMetrics from "../../components/dashboard/DashboardMetrics.js";
+import HourlyChart from "../../components/dashboard/HourlyChart.js";
+import SalesHeadline from "../../components/dashboard/SalesHeadline.js";
+import StandTotalsPanel from "../../components/dashboard/StandTotalsPanel.js";
+import MovementsPanel from "../../components/movements/MovementsPanel.js";
+import ScreenLayout from "../../components/shell/ScreenLayout.js";
+import ListPlaceholder from "../../components/skeletons/ListPlaceholder.js";
+import ListRow from "../../components/ui/ListRow.js";
+import Panel from "../../components/ui/Panel.js";
+import PillButton from "../../components/ui/PillButton.js";
+import QueryView from "../../components/ui/QueryView.js";
+import StatusPill from "../../components/ui/StatusPill.js";
+import { MENU_LINKS_BY_ROLE } from "../../constants/menuLinks.js";
+import { useDashboard, useLiveUpdates } from "../../hooks/dashboardHooks.js";
+import { useVenue } from "../../hooks/profileHooks.js";
+import { useBusinessDate } from "../../hooks/useBusinessDate.js";
+import { useFormatters } from "../../hooks/useFormatters.js";
+import { useLocale } from "../../hooks/useLocale.js";
+
+const MOVEMENT_COUNT = 8;
+
+export default function DashboardScreen({ navigation }) {
+  const { t, language } = useLocale();
+  const { joinParts } = useFormatters();
+  const venue = useVenue();
+  const businessDate = useBusinessDate();
+  const query = useDashboard();
+  const isLive = useLiveUpdates();
+
+  function renderFigures(dashboard) {
+    const currentDay = dashboard.openDays.find((day) => day.date === dashboard.businessDate);
+    return (
+      <>
+        <DashboardAlerts dashboard={dashboard} />
+        <SalesHeadline {...dashboard.totals}>
+          {dashboard.hourlyCharges.length > 0 && (
+            <HourlyChart hourlyCharges={dashboard.hourlyCharges} />
+          )}
+        </SalesHeadline>
+        <DashboardMetrics totals={dashboard.totals} cardBalanceMinor={dashboard.cardBalanceMinor} />
+        <StandTotalsPanel stands={dashboard.stands} />
+        <MovementsPanel movements={dashboard.movements.slice(0, MOVEMENT_COUNT)} />
+        {currentDay && (
+          <PillButton
+            icon={LockIcon}
+            label={t("day.close")}
+            onPress={() => navigation.navigate("Day", { dayId: currentDay.id })}
+          />
+        )}
+      </>
+    );
+  }
+
+  return (
+    <ScreenLayout
+      hasMenu
+      title={venue.name}
+      subtitle={joinParts(
+        t("dashboard.day"),
+        formatDayAndMonth(query.data?.businessDate ?? businessDate, language),
+      )}
+      headerEnd={
+        <StatusPill
+          icon={isLive ? WifiIcon : WifiOffIcon}
+          tone={isLive ? "primary" : "warning"}
+          label={isLive ? t("dashboard.live") : t("dashboard.connecting")}
+        />
+      }
+      onRefresh={query.refetch}
+    >
+      <QueryView query={query} skeleton={<ListPlaceholder heights={[200, 92, 92, 180]} />}>
+        {renderFigures}
+      </QueryView>
+      <Panel title={t("dashboard.manage")} hasRows>
+        {MENU_LINKS_BY_ROLE.manager.map(({ screen, icon, titleKey }) => (
+          <ListRow
+            key={screen}
+            icon={icon}
+            title={t(titleKey)}
+            onPress={() => navigation.navigate(screen)}
+          />
+        ))}
+      </Panel>
+    </ScreenLayout>
+  );
+}

@@ -1,0 +1,22 @@
+import ClosedDay from "../../components/days/ClosedDay.js";
+import OpenDay from "../../components/days/OpenDay.js";
+import ScreenLayout from "../../components/shell/ScreenLayout.js";
+import ListPlaceholder from "../../components/skeletons/ListPlaceholder.js";
+import QueryError from "../../components/ui/QueryError.js";
+import { useDayDetails } from "../../hooks/dayHooks.js";
+import { useLocale } from "../../hooks/useLocale.js";
+
+export default function DayScreen({ route }) {
+  const { t } = useLocale();
+  const query = useDayDetails(route.params.dayId);
+  const details = query.data;
+
+  if (details?.day.status === "open")
+    return <OpenDay details={details} onRefresh={query.refetch} />;
+  if (details) return <ClosedDay details={details} />;
+  return (
+    <ScreenLayout title={t("days.title")}>
+      {query.isError ? <QueryError query={query} /> : <ListPlaceholder heights={[112, 148, 72]} />}
+    </ScreenLayout>
+  );
+}

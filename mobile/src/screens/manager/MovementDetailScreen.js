@@ -1,0 +1,97 @@
+import BanknoteIcon from "lucide-react-native/icons/banknote";
+import ClockIcon from "lucide-react-native/icons/clock";
+import CreditCardIcon from "lucide-react-native/icons/credit-card";
+import LockIcon from "lucide-react-native/icons/lock";
+import ReceiptTextIcon from "lucide-react-native/icons/receipt-text";
+import Undo2Icon from "lucide-react-native/icons/undo-2";
+import { useState } from "react";
+import MovementFacts from "../../components/movements/MovementFacts.js";
+import ReversalForm from "../../components/movements/ReversalForm.js";
+import ScreenLayout from "../../components/shell/ScreenLayout.js";
+import Amount from "../../components/ui/Amount.js";
+import ListRow from "../../components/ui/ListRow.js";
+import Notice from "../../components/ui/Notice.js";
+import Panel from "../../components/ui/Panel.js";
+import PillButton from "../../components/ui/PillButton.js";
+import QueryView from "../../components/ui/QueryView.js";
+import { useMovement } from "../../hooks/movementHooks.js";
+import { useFormatters } from "../../hooks/useFormatters.js";
+import { useLocale } from "../../hooks/useLocale.js";
+import { useReviewText } from "../../hooks/useReviewText.js";
+
+export default function MovementDetailScreen({ navigation, route }) {
+  const { t } = useLocale();
+  const { formatMoney } = useFormatters();
+  const { describePayback } = useReviewText();
+  const query = useMovement(route.params.movementId);
+  const [isReversing, setIsReversing] = useState(Boolean(route.params.startsReversal));
+
+  function openMovement(movementId) {
+    navigation.push("MovementDetail", { movementId });
+  }
+
+  function renderMovement(movement) {
+    const { type, compensationId, refMovementId, isDayOpen } = movement;
+    const paybackText = isReversing && compensationId && describePayback(movement);
+    return (
+      <>
+        <Panel title={t(`movementTypes.${type}`)}>
+          <Amount amountMinor={movement.amountMinor} size="headline" />
+        </Panel>
+        {paybackText && <Notice tone="warning" icon={BanknoteIcon} message={paybackText} />}
+        {!isDayOpen && <Notice icon={LockIcon} message={t("movement.dayClosed")} />}
+        {movement.isReceivedAfterClose && <Notice icon={ClockIcon} message={t("movement.late")} />}
+        <Panel hasRows>
+          <ListRow
+            icon={CreditCardIcon}
+            title={t("card.name", { name: movement.cardName })}
+            subtitle={t("payment.balance", { amount: formatMoney(movement.cardBalanceMinor) })}
+            onPress={() => navigation.push("CardDetail", { uid: movement.cardUid })}
+          />
+          {compensationId && (
+            <ListRow
+              icon={Undo2Icon}
+              tone="warning"
+              title={t("movement.compensated")}
+              subtitle={t("movement.openCompensation")}
+              onPress={() => openMovement(compensationId)}
+            />
+          )}
+          {refMovementId && (
+            <ListRow
+              icon={ReceiptTextIcon}
+              tone="neutral"
+              title={t("movement.openOriginal")}
+              onPress={() => openMovement(refMovementId)}
+            />
+          )}
+        </Panel>
+        <MovementFacts movement={movement} />
+      </>
+    );
+  }
+
+  function renderFooter() {
+    if (isReversing)
+      return <ReversalForm movement={query.data} onCancel={() => setIsReversing(false)} />;
+    return (
+      <PillButton
+        variant="dangerOutline"
+        isLarge
+        icon={Undo2Icon}
+        label={t("movement.reverse")}
+        onPress={() => setIsReversing(true)}
+      />
+    );
+  }
+
+  return (
+    <ScreenLayout
+      title={t("movement.title")}
+      onRefresh={query.refetch}
+      footer={query.data?.isReversible && renderFooter()}
+    >
+      <QueryView query={query}>{renderMovement}</QueryView>
+    </ScreenLayout>
+  );
+}

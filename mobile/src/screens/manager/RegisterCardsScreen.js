@@ -1,0 +1,71 @@
+import { formatCardName } from "@naqra/domain/uid";
+import CardPrompt from "../../components/reader/CardPrompt.js";
+import ScreenLayout from "../../components/shell/ScreenLayout.js";
+import ListRow from "../../components/ui/ListRow.js";
+import Panel from "../../components/ui/Panel.js";
+import PillButton from "../../components/ui/PillButton.js";
+import StatusPill from "../../components/ui/StatusPill.js";
+import { useCardRegistration } from "../../hooks/useCardRegistration.js";
+import { useLocale } from "../../hooks/useLocale.js";
+
+const RECENT_REGISTRATION_COUNT = 5;
+const TONES_BY_STATUS = {
+  pending: "neutral",
+  created: "primary",
+  duplicate: "warning",
+  failed: "danger",
+};
+
+export default function RegisterCardsScreen({ navigation }) {
+  const { t } = useLocale();
+  const { registrations, registerCard } = useCardRegistration();
+  const createdCount = registrations.filter(({ status }) => status === "created").length;
+  const countText = t("register.count", { count: createdCount });
+  // A failed card stays listed until it is registered.
+  const visibleRegistrations = registrations.filter(
+    ({ status }, index) => index < RECENT_REGISTRATION_COUNT || status === "failed",
+  );
+
+  return (
+    <ScreenLayout
+      title={t("register.title")}
+      subtitle={countText}
+      footer={
+        <PillButton
+          variant="outline"
+          isLarge
+          label={t("common.done")}
+          onPress={navigation.goBack}
+        />
+      }
+    >
+      <CardPrompt
+        title={t("register.prompt")}
+        sessionMessage={`${t("register.prompt")}\n${countText}`}
+        isContinuous
+        startsSession
+        onCard={registerCard}
+      />
+      {visibleRegistrations.length > 0 && (
+        <Panel hasRows>
+          {visibleRegistrations.map(({ uid, status }) => (
+            <ListRow
+              key={uid}
+              title={t("card.name", { name: formatCardName({ uid }) })}
+              endElement={
+                <StatusPill
+                  tone={TONES_BY_STATUS[status]}
+                  label={t(`register.statuses.${status}`)}
+                />
+              }
+              isDisabled={status === "pending"}
+              onPress={() =>
+                status === "failed" ? registerCard(uid) : navigation.navigate("CardDetail", { uid })
+              }
+            />
+          ))}
+        </Panel>
+      )}
+    </ScreenLayout>
+  );
+}

@@ -1,0 +1,78 @@
+import { nameSchema, pinSchema } from "@naqra/domain/schemas/fields";
+import BanIcon from "lucide-react-native/icons/ban";
+import CircleCheckIcon from "lucide-react-native/icons/circle-check";
+import { z } from "zod";
+import NewPinFields from "../../components/auth/NewPinFields.js";
+import ScreenLayout from "../../components/shell/ScreenLayout.js";
+import NameField from "../../components/ui/NameField.js";
+import Panel from "../../components/ui/Panel.js";
+import PillButton from "../../components/ui/PillButton.js";
+import Typography from "../../components/ui/Typography.js";
+import { useStaffUpdate } from "../../hooks/staffHooks.js";
+import { useConfirmation } from "../../hooks/storeHooks.js";
+import { useEditForm } from "../../hooks/useEditForm.js";
+import { useFormatters } from "../../hooks/useFormatters.js";
+import { useLocale } from "../../hooks/useLocale.js";
+import { createPinFormSchema, EMPTY_PIN_VALUES } from "../../utils/pinFormSchema.js";
+
+// Empty PIN fields keep the current PIN.
+const formSchema = createPinFormSchema({
+  name: nameSchema,
+  pin: pinSchema.or(z.literal("")),
+}).transform(({ name, pin }) => ({ name, pin }));
+
+export default function StaffDetailScreen({ route }) {
+  const { id, name, role, standName, active } = route.params.staffMember;
+  const { t } = useLocale();
+  const { joinParts } = useFormatters();
+  const requestConfirmation = useConfirmation();
+  const staffUpdate = useStaffUpdate(id);
+  const { form, handleSaved, saveButtonProps } = useEditForm({
+    schema: formSchema,
+    defaultValues: { ...EMPTY_PIN_VALUES, name },
+    action: staffUpdate,
+  });
+
+  async function confirmDisabling() {
+    const isConfirmed = await requestConfirmation({
+      title: t("staff.disableTitle", { name }),
+      message: t("staff.disableMessage"),
+      confirmLabel: t("staff.disableConfirm"),
+      isDestructive: true,
+    });
+    if (isConfirmed) staffUpdate.runAction({ active: false }, handleSaved);
+  }
+
+  return (
+    <ScreenLayout
+      title={name}
+      subtitle={joinParts(t(`staffRoles.${role}`), role === "seller" && standName)}
+      footer={<PillButton {...saveButtonProps} />}
+    >
+      <Panel>
+        <NameField control={form.control} label={t("staff.name")} />
+      </Panel>
+      <Panel>
+        <Typography variant="caption">{t("staff.pinHint")}</Typography>
+        <NewPinFields control={form.control} />
+      </Panel>
+      {active ? (
+        <PillButton
+          variant="dangerOutline"
+          icon={BanIcon}
+          label={t("staff.disable")}
+          isDisabled={staffUpdate.isPending}
+          onPress={confirmDisabling}
+        />
+      ) : (
+        <PillButton
+          variant="tint"
+          icon={CircleCheckIcon}
+          label={t("staff.enable")}
+          isDisabled={staffUpdate.isPending}
+          onPress={() => staffUpdate.runAction({ active: true }, handleSaved)}
+        />
+      )}
+    </ScreenLayout>
+  );
+}

@@ -1,0 +1,81 @@
+import LogOutIcon from "lucide-react-native/icons/log-out";
+import NfcIcon from "lucide-react-native/icons/nfc";
+import ScrollTextIcon from "lucide-react-native/icons/scroll-text";
+import StoreIcon from "lucide-react-native/icons/store";
+import ScreenLayout from "../../components/shell/ScreenLayout.js";
+import LanguageControl from "../../components/ui/LanguageControl.js";
+import ListRow from "../../components/ui/ListRow.js";
+import Notice from "../../components/ui/Notice.js";
+import Panel from "../../components/ui/Panel.js";
+import PillButton from "../../components/ui/PillButton.js";
+import Typography from "../../components/ui/Typography.js";
+import { useSignOut } from "../../hooks/accountHooks.js";
+import { useDeviceRole, useVenue } from "../../hooks/profileHooks.js";
+import { useConfirmation, useQueueStatus } from "../../hooks/storeHooks.js";
+import { useLanguageToggle, useLocale } from "../../hooks/useLocale.js";
+import { useAdapters } from "../../hooks/useRuntime.js";
+
+export default function SettingsScreen({ navigation }) {
+  const { t } = useLocale();
+  const { appVersion } = useAdapters();
+  const venue = useVenue();
+  const role = useDeviceRole();
+  const toggleLanguage = useLanguageToggle();
+  const requestConfirmation = useConfirmation();
+  const signOut = useSignOut();
+  const hasQueuedOperations = useQueueStatus((status) => status.queuedOperationCount > 0);
+
+  async function confirmSignOut() {
+    const isConfirmed = await requestConfirmation({
+      title: t("settings.signOutTitle"),
+      message: t("settings.signOutMessage"),
+      confirmLabel: t("settings.signOut"),
+      isDestructive: true,
+    });
+    if (isConfirmed) signOut.runAction();
+  }
+
+  return (
+    <ScreenLayout title={t("settings.title")} subtitle={venue.name}>
+      <Panel title={t("settings.language")}>
+        <LanguageControl onToggle={toggleLanguage} />
+      </Panel>
+      <Panel hasRows>
+        {role === "manager" && (
+          <ListRow
+            icon={StoreIcon}
+            title={t("venueSettings.title")}
+            subtitle={t("venueSettings.hint")}
+            onPress={() => navigation.navigate("VenueSettings")}
+          />
+        )}
+        {role === "manager" && (
+          <ListRow
+            icon={ScrollTextIcon}
+            title={t("terms.title")}
+            subtitle={t("termsSettings.hint")}
+            onPress={() => navigation.navigate("TermsSettings")}
+          />
+        )}
+        <ListRow
+          icon={NfcIcon}
+          title={t("reader.title")}
+          subtitle={t("reader.settingsHint")}
+          onPress={() => navigation.navigate("ReaderPairing")}
+        />
+      </Panel>
+      {hasQueuedOperations && <Notice tone="warning" message={t("settings.signOutBlocked")} />}
+      <PillButton
+        variant="dangerOutline"
+        icon={LogOutIcon}
+        label={t("settings.signOutDevice")}
+        isDisabled={hasQueuedOperations}
+        isLoading={signOut.isPending}
+        onPress={confirmSignOut}
+      />
+      <Typography variant="caption" isCentered>
+        {t("settings.version", { version: appVersion })}
+      </Typography>
+    </ScreenLayout>
+  );
+}

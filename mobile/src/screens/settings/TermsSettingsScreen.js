@@ -1,0 +1,36 @@
+import { MAX_TERMS_LENGTH } from "@naqra/domain/limits";
+import { venueSettingsSchema } from "@naqra/domain/schemas/venue";
+import ScreenLayout from "../../components/shell/ScreenLayout.js";
+import FormField from "../../components/ui/FormField.js";
+import Notice from "../../components/ui/Notice.js";
+import PillButton from "../../components/ui/PillButton.js";
+import { useVenue } from "../../hooks/profileHooks.js";
+import { useEditForm } from "../../hooks/useEditForm.js";
+import { useLocale } from "../../hooks/useLocale.js";
+import { useVenueUpdate } from "../../hooks/useVenueUpdate.js";
+
+const formSchema = venueSettingsSchema.pick({ termsAr: true, termsEn: true });
+
+export default function TermsSettingsScreen() {
+  const { t } = useLocale();
+  const { termsAr, termsEn } = useVenue();
+  const { form, saveButtonProps } = useEditForm({
+    schema: formSchema,
+    defaultValues: { termsAr, termsEn },
+    action: useVenueUpdate(),
+  });
+  const fieldProps = {
+    control: form.control,
+    errorText: t("validation.terms"),
+    maxLength: MAX_TERMS_LENGTH,
+    multiline: true,
+  };
+
+  return (
+    <ScreenLayout title={t("terms.title")} footer={<PillButton {...saveButtonProps} />}>
+      <Notice message={t("termsSettings.fixedPart")} />
+      <FormField {...fieldProps} name="termsAr" label={t("settingNames.termsAr")} />
+      <FormField {...fieldProps} name="termsEn" label={t("settingNames.termsEn")} isLtr />
+    </ScreenLayout>
+  );
+}

@@ -1,0 +1,99 @@
+import { normalizeDigits } from "@naqra/domain/digits";
+import { VENUE_TYPES, venueSettingsSchema } from "@naqra/domain/schemas/venue";
+import { useWatch } from "react-hook-form";
+import { z } from "zod";
+import ScreenLayout from "../../components/shell/ScreenLayout.js";
+import AmountField from "../../components/ui/AmountField.js";
+import FormField from "../../components/ui/FormField.js";
+import NameField from "../../components/ui/NameField.js";
+import Panel from "../../components/ui/Panel.js";
+import PillButton from "../../components/ui/PillButton.js";
+import SegmentedControl from "../../components/ui/SegmentedControl.js";
+import SelectField from "../../components/ui/SelectField.js";
+import SwitchRow from "../../components/ui/SwitchRow.js";
+import { useVenue } from "../../hooks/profileHooks.js";
+import { useEditForm } from "../../hooks/useEditForm.js";
+import { useLocale } from "../../hooks/useLocale.js";
+import { useVenueUpdate } from "../../hooks/useVenueUpdate.js";
+
+const formSchema = venueSettingsSchema.omit({ termsAr: true, termsEn: true }).extend({
+  validityDays: z
+    .string()
+    .transform((text) => Number(normalizeDigits(text)))
+    .pipe(venueSettingsSchema.shape.validityDays),
+});
+
+const HOUR_OPTIONS = Array.from({ length: 24 }, (_, hour) => ({
+  value: hour,
+  label: `${String(hour).padStart(2, "0")}:00`,
+}));
+
+export default function VenueSettingsScreen() {
+  const { t } = useLocale();
+  const venue = useVenue();
+  const { form, saveButtonProps } = useEditForm({
+    schema: formSchema,
+    defaultValues: { ...venue, validityDays: String(venue.validityDays) },
+    action: useVenueUpdate(),
+  });
+  const { control, setValue, formState } = form;
+  const values = useWatch({ control });
+
+  function getSetter(name) {
+    return (value) => setValue(name, value, { shouldDirty: true, shouldValidate: true });
+  }
+
+  function renderSwitch(name) {
+    return (
+      <SwitchRow
+        title={t(`settingNames.${name}`)}
+        subtitle={t(`venueSettings.hints.${name}`)}
+        value={values[name]}
+        onChange={getSetter(name)}
+      />
+    );
+  }
+
+  return (
+    <ScreenLayout title={t("venueSettings.title")} footer={<PillButton {...saveButtonProps} />}>
+      <Panel>
+        <NameField control={control} label={t("settingNames.name")} />
+        <SegmentedControl
+          label={t("settingNames.type")}
+          options={VENUE_TYPES.map((value) => ({ value, label: t(`venueTypes.${value}`) }))}
+          value={values.type}
+          onChange={getSetter("type")}
+        />
+      </Panel>
+      <Panel hasRows>
+        {renderSwitch("festiveTheme")}
+        {renderSwitch("refundsAllowed")}
+        {values.type === "night" && renderSwitch("splitPaymentAllowed")}
+      </Panel>
+      <Panel>
+        <FormField
+          control={control}
+          name="validityDays"
+          label={t("settingNames.validityDays")}
+          hint={t("venueSettings.hints.validityDays")}
+          errorText={t("validation.validityDays")}
+          inputMode="numeric"
+          maxLength={4}
+        />
+        <AmountField
+          label={t("settingNames.maxBalanceMinor")}
+          errorText={formState.errors.maxBalanceMinor && t("validation.amount")}
+          amountMinor={values.maxBalanceMinor}
+          onChange={getSetter("maxBalanceMinor")}
+        />
+        <SelectField
+          label={t("settingNames.dayStartHour")}
+          hint={t("venueSettings.hints.dayStartHour")}
+          options={HOUR_OPTIONS}
+          value={values.dayStartHour}
+          onChange={getSetter("dayStartHour")}
+        />
+      </Panel>
+    </ScreenLayout>
+  );
+}
