@@ -1,6 +1,6 @@
 import NetInfo from "@react-native-community/netinfo";
 
-/** Reports whether a network link exists. API responses determine whether the server is reachable. */
+/** Reports whether a network link exists. API responses determine server reachability. */
 export function createNetworkStatus() {
   // configure() discards existing listeners, so it precedes every subscription.
   NetInfo.configure({ reachabilityShouldRun: () => false });

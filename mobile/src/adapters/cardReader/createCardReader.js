@@ -22,8 +22,11 @@ import { createIosNfcReader } from "./nfc/createIosNfcReader.js";
  * @property {string} name
  * @property {boolean} [isByteOrderReversed]
  *
- * @typedef {{ uid: string } | { errorCode: "unreadable_card" }} CardRead `uid` is normalized and
- *   identical on every platform and reader. Random UIDs are included.
+ * @typedef {object} CardRead Has either `uid` or `errorCode`.
+ * @property {string} [uid] Normalized, and identical on every platform and reader. May be random.
+ * @property {"unreadable_card"} [errorCode]
+ * @property {boolean} isExternal False for phone NFC.
+ *
  * @typedef {"completed" | "cancelled" | "timeout" | "busy" | "failed"} SessionOutcome
  * @typedef {"bluetooth_denied" | "bluetooth_off" | "bluetooth_unsupported" | "location_off" |
  *   "scan_failed"} ScanErrorCode
@@ -90,9 +93,8 @@ export function createCardReader() {
   }
 
   function dispatchExternalRead(uid) {
-    dispatcher.dispatchDebouncedRead(
-      uid && correctByteOrder(uid, externalReader?.isByteOrderReversed),
-    );
+    const orderedUid = uid && correctByteOrder(uid, externalReader?.isByteOrderReversed);
+    dispatcher.dispatchDebouncedRead(orderedUid, { isExternal: true });
   }
 
   function setExternalReader(reader) {

@@ -12,8 +12,8 @@ export function createReadDispatcher() {
     };
   }
 
-  function dispatchRead(uid) {
-    const read = uid ? { uid } : { errorCode: "unreadable_card" };
+  function dispatchRead(uid, { isExternal = false } = {}) {
+    const read = uid ? { uid, isExternal } : { errorCode: "unreadable_card", isExternal };
     // Iterate over a copy, so that a listener added during dispatch does not receive this read.
     [...listeners].forEach((listener) => listener(read));
   }
@@ -22,7 +22,7 @@ export function createReadDispatcher() {
    * Only a delivered read starts a debounce interval. Each repeat extends it, so a card left on
    * the reader after one charge does not pay for the next.
    */
-  function dispatchDebouncedRead(uid) {
+  function dispatchDebouncedRead(uid, options) {
     const nowMs = performance.now();
     lastReadTimeByUid.forEach((readTimeMs, readUid) => {
       if (nowMs - readTimeMs >= DEBOUNCE_INTERVAL_MS) {
@@ -34,7 +34,7 @@ export function createReadDispatcher() {
       lastReadTimeByUid.set(uid, nowMs);
     } else if (listeners.size > 0) {
       lastReadTimeByUid.set(uid, nowMs);
-      dispatchRead(uid);
+      dispatchRead(uid, options);
     }
   }
 

@@ -22,7 +22,7 @@ const HEX_DIGIT_BY_KEY_OUTPUT = {
   "\u0630": "C", // thal
 };
 
-/** Returns the UID that a keyboard-mode reader typed, or null when `text` is not a hexadecimal UID. */
+/** Returns the UID that a keyboard reader typed, or null when `text` is not a hexadecimal UID. */
 export function decodeKeyboardUid(text) {
   let hex = text;
   for (const [keyOutput, hexDigit] of Object.entries(HEX_DIGIT_BY_KEY_OUTPUT)) {

@@ -59,7 +59,7 @@ export function createPacketCodec({ mtu }) {
     return packets;
   }
 
-  /** Returns the completed messages. A corrupt packet discards its message and the rest of `bytes`. */
+  /** Returns completed messages. A corrupt packet drops its message and the rest of `bytes`. */
   function decodeNotification(bytes) {
     const messages = [];
     let offset = 0;

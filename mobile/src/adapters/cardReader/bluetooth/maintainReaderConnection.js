@@ -17,7 +17,7 @@ async function getBluetoothState(bleManager) {
   return (await hasConnectPermission()) ? bleManager.state() : State.Unauthorized;
 }
 
-/** Connects to `reader` and reconnects after each failure, until the returned function is called. */
+/** Connects to `reader` and reconnects on failure, until the returned function is called. */
 export function maintainReaderConnection({ reader, onUid, onStatusChange }) {
   // The constructor returns a singleton.
   const bleManager = new BleManager();
