@@ -1,0 +1,134 @@
+import * as Sentry from "@sentry/react-native";
+import axios, { AxiosError } from "axios";
+import { Platform } from "react-native";
+import appJson from "../../../mobile/app.json";
+import { createCrashReporter } from "../../../mobile/src/adapters/crashReporter/createCrashReporter.js";
+
+// The real SDK runs with the adapter's options. Only its transport is replaced.
+const mockEnvelopes = [];
+jest.mock("@sentry/react-native", () => {
+  // The SDK starts cleanup intervals, which would keep Jest from exiting.
+  jest.spyOn(globalThis, "setInterval").mockReturnValue(0);
+  const actualSentry = jest.requireActual("@sentry/react-native");
+  const createTransport = () => ({
+    send: async (envelope) => mockEnvelopes.push(envelope),
+    flush: async () => true,
+  });
+  return {
+    ...actualSentry,
+    init: jest.fn((options) => actualSentry.init({ ...options, transport: createTransport })),
+  };
+});
+
+const DSN = "https://public@sentry.example.com/1";
+const UID = "04A1B2C3D4E5F6";
+const PIN = "918273";
+const AMOUNT_MINOR = 7654321;
+const TOKEN = "eyJhbGciOiJIUzI1NiJ9.eyJ2ZW51ZUlkIjoxfQ.c2lnbmF0dXJl";
+// Word boundaries prevent a match inside a random event id or a timestamp.
+const SENSITIVE_PATTERN = new RegExp(`${UID}|${TOKEN}|\\b(${PIN}|${AMOUNT_MINOR}|7654\\.321)\\b`);
+
+beforeEach(() => {
+  // Selects the release configuration. A debug build sends each stack trace to Metro first.
+  jest.replaceProperty(globalThis, "__DEV__", false);
+  mockEnvelopes.length = 0;
+  Sentry.init.mockClear();
+});
+
+function createRequestError(request, status) {
+  const client = axios.create({
+    baseURL: "https://api.example.com",
+    headers: { Authorization: `Bearer ${TOKEN}` },
+    async adapter(config) {
+      const response = { status, config, data: { uid: UID, balanceMinor: AMOUNT_MINOR } };
+      throw new AxiosError(
+        `Request failed with status code ${status}`,
+        AxiosError.ERR_BAD_RESPONSE,
+        config,
+        { responseURL: config.url },
+        response,
+      );
+    },
+  });
+  return client.request(request).catch((error) => error);
+}
+
+/** Returns the event and the serialised envelope that the SDK passed to its transport. */
+async function reportError(error) {
+  const crashReporter = createCrashReporter({ dsn: DSN, appConfig: appJson.expo });
+  Sentry.addBreadcrumb({ category: "xhr", data: { url: `/cards/${UID}` } });
+  Sentry.setExtra("pin", PIN);
+  Sentry.setUser({ id: TOKEN });
+  crashReporter.captureException(error);
+  await Sentry.flush();
+
+  expect(mockEnvelopes).toHaveLength(1);
+  const [, [[, event]]] = mockEnvelopes[0];
+  return { event, payload: JSON.stringify(mockEnvelopes) };
+}
+
+test("does not initialise Sentry without a DSN", () => {
+  createCrashReporter({ dsn: undefined, appConfig: appJson.expo }).captureException(new Error());
+
+  expect(Sentry.init).not.toHaveBeenCalled();
+});
+
+test("disables the native SDK, whose events bypass the filter", () => {
+  createCrashReporter({ dsn: DSN, appConfig: appJson.expo });
+
+  expect(Sentry.init).toHaveBeenCalledWith(expect.objectContaining({ enableNative: false }));
+});
+
+test.each([
+  ["a failed card lookup", () => createRequestError({ url: `/cards/${UID}` }, 500)],
+  [
+    "a failed charge",
+    () =>
+      createRequestError(
+        { method: "post", url: "/movements", data: { uid: UID, amountMinor: AMOUNT_MINOR } },
+        502,
+      ),
+  ],
+  ["a failed PIN entry", () => new RangeError(`No staff member has the PIN ${PIN}`)],
+  ["an amount in a message", () => new Error(`Cannot charge 7654.321 JD to ${UID}`)],
+  ["a nested cause", () => new Error("Sync failed", { cause: new Error(`Bearer ${TOKEN}`) })],
+  [
+    "a message that resembles stack frames",
+    () =>
+      new Error(
+        `Lookup failed\n    at ${UID} (https://api.example.com/cards/${UID}:1:2)\n/pins:${PIN}`,
+      ),
+  ],
+  ["a UID in the error name and code", () => Object.assign(new Error(), { name: UID, code: UID })],
+  ["a thrown object", () => ({ [UID]: AMOUNT_MINOR, pin: PIN })],
+  ["a thrown string", () => `Wrong PIN ${PIN}`],
+])("sends no UID, PIN, amount or token for %s", async (_description, createError) => {
+  const { payload } = await reportError(await createError());
+
+  expect(payload).not.toMatch(SENSITIVE_PATTERN);
+});
+
+test("keeps the exception type and stack positions", async () => {
+  const { event } = await reportError(new TypeError("card is undefined"));
+
+  const [exception] = event.exception.values;
+  expect(exception.type).toBe("TypeError");
+  expect(exception.stacktrace.frames.at(-1)).toMatchObject({
+    filename: expect.stringMatching(/^app:\/\/\//),
+    lineno: expect.any(Number),
+    colno: expect.any(Number),
+  });
+});
+
+test("tags a failed request with its error code and HTTP status", async () => {
+  const { event } = await reportError(await createRequestError({ url: `/cards/${UID}` }, 503));
+
+  expect(event.tags).toEqual({ error_code: "ERR_BAD_RESPONSE", http_status: "503" });
+});
+
+test("identifies the release and the platform", async () => {
+  const { event } = await reportError(new Error());
+
+  expect(event.release).toBe(`com.naqra.app@${appJson.expo.version}+${event.dist}`);
+  expect(event.contexts.os.name).toBe(Platform.OS);
+});
