@@ -5,6 +5,7 @@ import { confineModalsToFrame } from "./confineModalsToFrame.js";
 import { createBrowserDocumentPicker } from "./createBrowserDocumentPicker.js";
 import { createBrowserSharing } from "./createBrowserSharing.js";
 import { createSessionStorageMap } from "./createSessionStorageMap.js";
+import { matchNativeTextStyles } from "./matchNativeTextStyles.js";
 
 /** A browser cannot set WebSocket headers, so the development server reads a query parameter. */
 function createWebSocket({ url, token }) {
@@ -15,6 +16,7 @@ function createWebSocket({ url, token }) {
 
 /** The page accepts `?panel=off`, which hides the panel, and `?apiPort=`, which selects a server. */
 export function createBrowserDevice({ apiPort }) {
+  matchNativeTextStyles();
   const parameters = new URLSearchParams(location.search);
   const controlStorage = createSessionStorageMap("controls");
 

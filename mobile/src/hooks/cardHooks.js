@@ -1,4 +1,6 @@
+import { APPROVED, evaluateReplacement } from "@naqra/domain/cardChecks";
 import { useQuery } from "@tanstack/react-query";
+import { RequestError } from "../lib/requestError.js";
 import { useDeviceRole } from "./profileHooks.js";
 import { useAction } from "./useAction.js";
 import { usePagedQuery } from "./usePagedQuery.js";
@@ -55,6 +57,17 @@ export function useTermsAnswer(uid) {
     },
     { isErrorInline: true },
   );
+}
+
+/** Resolves with the card of `newUid` when it can replace `oldCard`. */
+export function useSpareCardCheck() {
+  const { cardApi } = useRuntime().services;
+  return useAction(async ({ oldCard, newUid }) => {
+    const { card: newCard } = await cardApi.lookUpCard(newUid);
+    const outcome = evaluateReplacement({ oldCard, newCard });
+    if (outcome !== APPROVED) throw new RequestError(outcome);
+    return newCard;
+  });
 }
 
 export function useCardReplacement() {

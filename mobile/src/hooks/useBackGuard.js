@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { useIsMutating } from "@tanstack/react-query";
 import { useEffect } from "react";
-import { BackHandler } from "react-native";
+import { BackHandler, Platform } from "react-native";
 
 /** Blocks the Android back button and the iOS swipe during a write. Returns true while it does. */
 export function useBackGuard() {
@@ -10,12 +10,12 @@ export function useBackGuard() {
 
   useEffect(() => {
     if (!isBusy) return undefined;
+    if (Platform.OS === "android") {
+      const subscription = BackHandler.addEventListener("hardwareBackPress", () => true);
+      return () => subscription.remove();
+    }
     navigation.setOptions({ gestureEnabled: false });
-    const subscription = BackHandler.addEventListener("hardwareBackPress", () => true);
-    return () => {
-      navigation.setOptions({ gestureEnabled: true });
-      subscription.remove();
-    };
+    return () => navigation.setOptions({ gestureEnabled: true });
   }, [isBusy, navigation]);
 
   return isBusy;

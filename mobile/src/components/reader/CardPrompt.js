@@ -45,7 +45,12 @@ export default function CardPrompt({
       {isCompact ? (
         <View style={styles.compactTitle}>
           <NfcIcon size={20} color={theme.colors.accent} />
-          <Typography variant="caption" isCentered style={styles.compactText}>
+          <Typography
+            variant="badge"
+            color={theme.colors.primary}
+            isCentered
+            style={styles.compactText}
+          >
             {title}
           </Typography>
         </View>

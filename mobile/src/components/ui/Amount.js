@@ -41,7 +41,7 @@ export default function Amount({
       {hasSymbol && (
         <Typography
           variant="strong"
-          color={color === theme.colors.text ? theme.colors.secondaryStrong : color}
+          color={color}
           maxFontSizeMultiplier={maxFontScale}
           style={{ fontSize: symbolSize, lineHeight: Math.round(symbolSize * 1.5) }}
         >

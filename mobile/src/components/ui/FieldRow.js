@@ -12,6 +12,6 @@ export default function FieldRow({ children: [firstField, secondField] }) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: "row", gap: theme.spacing.tight },
+  row: { flexDirection: "row", alignItems: "flex-end", gap: theme.spacing.tight },
   cell: { flex: 1 },
 });

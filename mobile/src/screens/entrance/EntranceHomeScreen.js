@@ -14,7 +14,7 @@ import { useFormatters } from "../../hooks/useFormatters.js";
 import { useKeepAwake } from "../../hooks/useKeepAwake.js";
 import { useLocale } from "../../hooks/useLocale.js";
 
-const MOVEMENT_COUNT = 3;
+const MOVEMENT_COUNT = 2;
 
 export default function EntranceHomeScreen({ navigation }) {
   const { t } = useLocale();

@@ -6,11 +6,13 @@ import { paymentSchema } from "@naqra/domain/schemas/operation";
 import { formatCardName } from "@naqra/domain/uid";
 import BanknoteIcon from "lucide-react-native/icons/banknote";
 import CreditCardIcon from "lucide-react-native/icons/credit-card";
+import { Fragment } from "react";
 import { useController, useForm } from "react-hook-form";
-import { Keyboard } from "react-native";
+import { Keyboard, useWindowDimensions } from "react-native";
 import PresetChips from "../../components/sale/PresetChips.js";
 import ScreenLayout from "../../components/shell/ScreenLayout.js";
 import AmountDisplay from "../../components/ui/AmountDisplay.js";
+import FieldRow from "../../components/ui/FieldRow.js";
 import FormField from "../../components/ui/FormField.js";
 import Notice from "../../components/ui/Notice.js";
 import NumberPad from "../../components/ui/NumberPad.js";
@@ -24,6 +26,7 @@ import { useBusinessDate } from "../../hooks/useBusinessDate.js";
 import { useFormatters } from "../../hooks/useFormatters.js";
 import { useLocale } from "../../hooks/useLocale.js";
 
+const SHORT_SCREEN_HEIGHT = 760;
 const TOPUP_PRESETS = { JOD: ["5", "10", "20", "50"], ILS: ["20", "50", "100", "200"] };
 
 /** Records a top-up or a refund, as `route.params.type` says, for the card that was tapped. */
@@ -31,6 +34,7 @@ export default function PaymentScreen({ route }) {
   const { type, card } = route.params;
   const { t } = useLocale();
   const { formatMoney, joinParts, describeError, currencySymbol } = useFormatters();
+  const { height } = useWindowDimensions();
   const venue = useVenue();
   const businessDate = useBusinessDate();
   const isOffline = useQueueStatus((status) => status.isOffline);
@@ -80,28 +84,33 @@ export default function PaymentScreen({ route }) {
     });
   });
 
+  const isTerminal = methodField.value === "terminal";
+  // A short screen has no room for another row below the keys.
+  const FooterFields = isTerminal && height < SHORT_SCREEN_HEIGHT ? FieldRow : Fragment;
   const footer = (
     <>
       {refusalText && <Notice tone="danger" message={refusalText} />}
-      {methodField.value === "terminal" && (
-        <FormField
-          control={control}
-          name="slipRef"
-          label={t("payment.slipRef")}
-          errorText={t("validation.slipRef")}
-          maxLength={MAX_SLIP_REF_LENGTH}
-          isLtr
-          autoCapitalize="characters"
-          autoCorrect={false}
-          enterKeyHint="done"
+      <FooterFields>
+        {isTerminal && (
+          <FormField
+            control={control}
+            name="slipRef"
+            label={t("payment.slipRef")}
+            errorText={t("validation.slipRef")}
+            maxLength={MAX_SLIP_REF_LENGTH}
+            isLtr
+            autoCapitalize="characters"
+            autoCorrect={false}
+            enterKeyHint="done"
+          />
+        )}
+        <PillButton
+          label={t("payment.confirm", { amount: formatMoney(amountMinor) })}
+          isDisabled={amountMinor === 0 || Boolean(refusalText)}
+          isLoading={isPending}
+          onPress={submitForm}
         />
-      )}
-      <PillButton
-        label={t("payment.confirm", { amount: formatMoney(amountMinor) })}
-        isDisabled={amountMinor === 0 || Boolean(refusalText)}
-        isLoading={isPending}
-        onPress={submitForm}
-      />
+      </FooterFields>
     </>
   );
 

@@ -1,12 +1,14 @@
 import { evaluateReplacement, isCardReplaceable } from "@naqra/domain/cardChecks";
 import { formatCardName } from "@naqra/domain/uid";
 import WifiOffIcon from "lucide-react-native/icons/wifi-off";
+import { StyleSheet } from "react-native";
 import CardOverview from "../../components/cards/CardOverview.js";
 import CardPrompt from "../../components/reader/CardPrompt.js";
 import ScreenLayout from "../../components/shell/ScreenLayout.js";
 import Notice from "../../components/ui/Notice.js";
 import Panel from "../../components/ui/Panel.js";
-import { useCardLookup, useCardReplacement } from "../../hooks/cardHooks.js";
+import { theme } from "../../constants/theme.js";
+import { useCardLookup, useCardReplacement, useSpareCardCheck } from "../../hooks/cardHooks.js";
 import { useConfirmation, useSale, useToast } from "../../hooks/storeHooks.js";
 import { useFormatters } from "../../hooks/useFormatters.js";
 import { useLocale } from "../../hooks/useLocale.js";
@@ -18,6 +20,7 @@ export default function ReplaceCardScreen({ navigation, route }) {
   const requestConfirmation = useConfirmation();
   const selectCard = useSale((sale) => sale.selectCard);
   const lookup = useCardLookup(route.params.uid);
+  const spareCheck = useSpareCardCheck();
   const replacement = useCardReplacement();
   const oldCard = lookup.data?.card;
 
@@ -27,16 +30,17 @@ export default function ReplaceCardScreen({ navigation, route }) {
     navigation.popToTop();
   }
 
-  async function confirmReplacement(newUid) {
+  async function confirmReplacement(newCard) {
     const isConfirmed = await requestConfirmation({
       title: t("replace.confirmTitle", { amount: formatMoney(oldCard.balanceMinor) }),
       message: t("replace.confirmMessage", {
         oldName: formatCardName(oldCard),
-        newName: formatCardName({ uid: newUid }),
+        newName: formatCardName(newCard),
       }),
       confirmLabel: t("replace.confirm"),
     });
-    if (isConfirmed) replacement.runAction({ oldCardId: oldCard.id, newUid }, handleReplaced);
+    if (isConfirmed)
+      replacement.runAction({ oldCardId: oldCard.id, newUid: newCard.uid }, handleReplaced);
   }
 
   function renderFooter() {
@@ -45,12 +49,12 @@ export default function ReplaceCardScreen({ navigation, route }) {
     if (!isCardReplaceable(oldCard))
       return <Notice tone="warning" message={describeError(evaluateReplacement({ oldCard }))} />;
     return (
-      <Panel>
+      <Panel style={styles.prompt}>
         <CardPrompt
           isCompact
           title={t("replace.tapSpare")}
           isBusy={replacement.isPending}
-          onCard={confirmReplacement}
+          onCard={(newUid) => spareCheck.runAction({ oldCard, newUid }, confirmReplacement)}
         />
       </Panel>
     );
@@ -66,3 +70,5 @@ export default function ReplaceCardScreen({ navigation, route }) {
     </ScreenLayout>
   );
 }
+
+const styles = StyleSheet.create({ prompt: { borderColor: theme.colors.accent } });

@@ -9,6 +9,7 @@ import { requireRecord } from "../../errors.js";
 import { idParamsSchema } from "../../lib/routeOptions.js";
 import { signDeviceToken } from "../../lib/tokens.js";
 import { createFailureLimitHooks } from "../../plugins/rateLimits.js";
+import { listDeviceStaff } from "../staff/repository.js";
 import { newStandSchema } from "../stands/standSetup.js";
 import { listUnusedPairingCodes, markPairingCodeRevoked } from "./repository.js";
 import { createPairingCode, lookUpPairingCode, redeemPairingCode } from "./service.js";
@@ -71,7 +72,8 @@ export default async function registerPairingRoutes(app, context) {
     ...failureLimitHooks,
     async handler({ body }) {
       const device = await redeemPairingCode(context, body);
-      return { device, token: signDeviceToken(app.jwt, device) };
+      const [firstStaff] = body.newStand ? await listDeviceStaff(pool, device) : [];
+      return { device, token: signDeviceToken(app.jwt, device), firstStaffId: firstStaff?.id };
     },
   });
 }

@@ -1,0 +1,12 @@
+/**
+ * React Native treats a Text's `textAlign: "left"` as the start side and draws no focus outline on
+ * a TextInput. This makes the browser do the same.
+ */
+export function matchNativeTextStyles() {
+  const styleElement = document.createElement("style");
+  styleElement.textContent = `
+    [style*="text-align: left"]:not(input, textarea) { text-align: start !important; }
+    input, textarea { outline: none; }
+  `;
+  document.head.append(styleElement);
+}
