@@ -44,6 +44,15 @@ CREATE TRIGGER day_commissions_require_open_day
   AFTER INSERT OR UPDATE OR DELETE ON day_commissions
   FOR EACH ROW EXECUTE FUNCTION require_open_day();
 
+-- TRUNCATE bypasses row triggers. Truncating days cascades to these tables, so it fails too.
+CREATE TRIGGER day_totals_refuse_truncate
+  BEFORE TRUNCATE ON day_totals
+  FOR EACH STATEMENT EXECUTE FUNCTION raise_immutable_error('closed days keep their figures');
+
+CREATE TRIGGER day_commissions_refuse_truncate
+  BEFORE TRUNCATE ON day_commissions
+  FOR EACH STATEMENT EXECUTE FUNCTION raise_immutable_error('closed days keep their figures');
+
 CREATE FUNCTION add_to_day_totals() RETURNS trigger LANGUAGE plpgsql AS $$
 BEGIN
   INSERT INTO day_totals

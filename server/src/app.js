@@ -23,11 +23,14 @@ import registerSyncRoutes from "./modules/sync/routes.js";
 import registerVenueRoutes from "./modules/venues/routes.js";
 import authentication from "./plugins/authentication.js";
 import errorMapping, { sendError } from "./plugins/errorMapping.js";
+import gracefulShutdown from "./plugins/gracefulShutdown.js";
 import rateLimits from "./plugins/rateLimits.js";
 
 const DEFAULT_BODY_LIMIT_BYTES = 64 * 1024;
 const MAX_REQUESTS_PER_MINUTE_PER_DEVICE = 60_000;
 const SOCKET_IDLE_TIMEOUT_MS = 60_000;
+// A client that never answers the closing handshake must not delay shutdown.
+const WEBSOCKET_CLOSE_TIMEOUT_MS = 1000;
 
 const ROUTE_PLUGINS = [
   registerActivityRoutes,
@@ -62,9 +65,12 @@ export async function buildApp({ pool, config, clock }) {
 
   app.setValidatorCompiler(validatorCompiler);
   await app.register(errorMapping);
+  await app.register(gracefulShutdown);
   await app.register(fastifyHelmet);
   await app.register(fastifyCompress, { encodings: ["gzip"], globalDecompression: false });
-  await app.register(fastifyWebsocket, { options: { maxPayload: 1024 } });
+  await app.register(fastifyWebsocket, {
+    options: { maxPayload: 1024, closeTimeout: WEBSOCKET_CLOSE_TIMEOUT_MS },
+  });
   await app.register(fastifySwagger, {
     openapi: { info: { title: "Naqra API", version: "1.0.0" } },
     transform: jsonSchemaTransform,

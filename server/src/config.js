@@ -6,13 +6,22 @@ const databaseSchema = z.object({
     .regex(/^postgres(ql)?:\/\//, "must start with postgres://"),
 });
 
+const proxyAddressSchema = z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()]);
+
+const proxyListSchema = z
+  .string()
+  .refine(
+    (text) =>
+      text.split(",").every((address) => proxyAddressSchema.safeParse(address.trim()).success),
+    "must be true, false, or a comma-separated list of IP addresses and CIDR ranges",
+  );
+
 const serverSchema = databaseSchema.extend({
   JWT_SECRET: z.string("must be set").min(32, "must have 32 characters or more"),
   PORT: z.coerce.number().int().min(0).max(65535).default(3000),
   HOST: z.string().default("127.0.0.1"),
   PUBLIC_URL: z.url({ protocol: /^https?$/ }).optional(),
-  // A boolean, or a comma-separated list of proxy addresses and CIDR ranges.
-  TRUST_PROXY: z.union([z.stringbool(), z.string()]).default(false),
+  TRUST_PROXY: z.union([z.stringbool(), proxyListSchema]).default(false),
   LOG_LEVEL: z.enum(["silent", "error", "warn", "info", "debug"]).default("info"),
 });
 

@@ -29,6 +29,8 @@ export async function applyMigrations(pool) {
       direction: "up",
       migrationsTable: "migrations",
       singleTransaction: true,
+      // Several hosts may run the migrations at once during a deployment.
+      advisoryLockMode: "wait",
       log: () => {},
     });
     return migrations.map((migration) => migration.name);

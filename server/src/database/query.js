@@ -1,9 +1,9 @@
 import pg from "pg";
 import { ApiError } from "../errors.js";
 
-// SQLSTATE classes and codes for a lost connection, exhausted resources, a shutdown, a read-only
-// standby and a transaction timeout.
-const UNAVAILABLE_SQLSTATE = /^(08|53|57|25006|25P03)/;
+// SQLSTATE classes and codes for a lost or refused connection, a missing database, exhausted
+// resources, a shutdown, a read-only standby and a transaction timeout.
+const UNAVAILABLE_SQLSTATE = /^(08|28|55000|3D|53|57|25006|25P03)/;
 
 /** The driver reports a network failure or a timeout as an error without a SQLSTATE. */
 function translateDriverError(error) {

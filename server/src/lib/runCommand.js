@@ -4,7 +4,11 @@ export async function runCommand(command) {
     await command();
   } catch (error) {
     const cause = error.cause?.message || error.cause?.code;
-    console.error(cause ? `${error.message}: ${cause}` : error.message);
+    const message =
+      error.code === "database_unavailable"
+        ? "Cannot use the database at DATABASE_URL"
+        : error.message;
+    console.error(cause ? `${message}: ${cause}` : message);
     process.exit(1);
   }
 }

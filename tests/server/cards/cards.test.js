@@ -51,12 +51,9 @@ describe("registration", () => {
 
   test("refuses a random UID", async () => {
     const { manager } = await createTestVenue(server);
+    const cards = [{ uid: "08A1B2C3" }];
 
-    assertError(
-      await manager.post("/cards", { cards: [{ uid: "08A1B2C3" }] }),
-      400,
-      "invalid_input",
-    );
+    assertError(await manager.post("/cards", { cards }), 400, "invalid_input");
   });
 });
 
@@ -146,12 +143,9 @@ describe("status change", () => {
 
   test("cannot set the balance", async () => {
     const { manager, card } = await createVenueWithCard(server);
+    const changes = { balanceMinor: 1 };
 
-    assertError(
-      await manager.patch(`/cards/${card.id}`, { balanceMinor: 1 }),
-      400,
-      "invalid_input",
-    );
+    assertError(await manager.patch(`/cards/${card.id}`, changes), 400, "invalid_input");
   });
 });
 

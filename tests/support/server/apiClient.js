@@ -14,6 +14,7 @@ export function createApiClient(server, credentials = {}) {
       method,
       url,
       payload,
+      remoteAddress: credentials.remoteAddress,
       headers: { ...createAuthHeaders(credentials), ...headers },
     });
     const isJson = response.body && response.headers["content-type"]?.includes("json");

@@ -1,19 +1,25 @@
 import { randomBytes } from "node:crypto";
 import { applyMigrations } from "@naqra/server/database/migrations";
 import { createPool } from "@naqra/server/database/pool";
-import { createDatabase, dropDatabase, getDatabaseUrl } from "../../../dev/server/database.js";
+import {
+  createDatabase,
+  dropDatabase,
+  getDatabaseUrl,
+  queryMaintenanceDatabase,
+} from "../../../dev/server/database.js";
 
-export function generateDatabaseName() {
-  return `naqra_test_${randomBytes(6).toString("hex")}`;
-}
-
-/** Creates a migrated database on the server at DATABASE_URL. The caller must call `drop()`. */
-export async function createTestDatabase() {
-  const name = generateDatabaseName();
-  await createDatabase(name);
+/** Creates a database on the server at DATABASE_URL. The caller must call `drop()`. */
+export async function createEmptyDatabase({ encoding } = {}) {
+  const name = `naqra_test_${randomBytes(6).toString("hex")}`;
+  if (encoding) {
+    await queryMaintenanceDatabase(
+      `CREATE DATABASE ${name} ENCODING '${encoding}' LOCALE 'C' TEMPLATE template0`,
+    );
+  } else {
+    await createDatabase(name);
+  }
   const url = getDatabaseUrl(name);
   const pool = createPool(url);
-  await applyMigrations(pool);
   return {
     name,
     url,
@@ -23,4 +29,11 @@ export async function createTestDatabase() {
       await dropDatabase(name);
     },
   };
+}
+
+/** Creates a migrated database. */
+export async function createTestDatabase(options) {
+  const database = await createEmptyDatabase(options);
+  await applyMigrations(database.pool);
+  return database;
 }

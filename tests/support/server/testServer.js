@@ -18,10 +18,10 @@ export function getServerEnvironment(database) {
 
 /**
  * Builds the real app on its own database, with a fake clock. `environment` overrides
- * configuration variables. The caller must call `close()`.
+ * configuration variables. The caller must call `close()`, which drops the database.
  */
-export async function startTestServer({ environment, clock = createFakeClock() } = {}) {
-  const database = await createTestDatabase();
+export async function startTestServer({ environment, clock = createFakeClock(), ...options } = {}) {
+  const database = options.database ?? (await createTestDatabase());
   const { pool } = database;
   const config = readConfig({ ...getServerEnvironment(database), ...environment });
   const app = await buildApp({ pool, config, clock });

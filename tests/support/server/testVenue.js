@@ -31,6 +31,11 @@ export function buildBinding({ role, standId = null }) {
   return { role, standId, label: `Test ${role} device`, appVersion: "1.0.0" };
 }
 
+/** Returns the body of `POST /pairing-codes/redeem`. */
+export function buildRedemption(code, fields) {
+  return { code, deviceId: randomUUID(), label: "Vendor device", appVersion: "1.0.0", ...fields };
+}
+
 function createSetupActions(server, accountRow) {
   /** Signs the token directly, which saves each test a password verification. */
   function getAccountClient() {

@@ -1,3 +1,4 @@
+import { ApiError } from "../../errors.js";
 import { createLiveDashboards } from "./liveDashboards.js";
 import { getDashboard } from "./service.js";
 import { listenForVenueChanges } from "./venueListener.js";
@@ -23,7 +24,11 @@ export default async function registerDashboardRoutes(app, context) {
     getDashboard(context, caller.venueId),
   );
 
-  app.get("/live", { config: { roles: ["manager"] }, websocket: true }, (socket, { caller }) =>
-    liveDashboards.addSubscriber(socket, caller.device),
-  );
+  app.get("/live", {
+    config: { roles: ["manager"] },
+    wsHandler: (socket, { caller }) => liveDashboards.addSubscriber(socket, caller.device),
+    handler() {
+      throw new ApiError("invalid_input", { message: "/live requires a WebSocket upgrade" });
+    },
+  });
 }

@@ -1,5 +1,4 @@
 import { getStaffRole } from "@naqra/domain/roles";
-import { runTransaction } from "../../database/query.js";
 import { ApiError, requireRecord } from "../../errors.js";
 import { runWithVenueLock } from "../../ledger/venueLock.js";
 import { insertActivityEntry } from "../activity/repository.js";
@@ -19,7 +18,8 @@ export async function createStaffMember({ pool, clock }, caller, { pin, ...field
   const pinHash = await hashStaffPin({ venueId, standId: fields.standId, pin });
   const record = { ...fields, venueId, pinHash };
 
-  return runTransaction(pool, async (client) => {
+  // Without the lock, a concurrent retry could fail on its own PIN instead of finding its id.
+  return runWithVenueLock(pool, venueId, async (client) => {
     const staffMember = await insertStaffMember(client, record);
     if (!staffMember) {
       const existingStaffMember = await findIdenticalStaffMember(client, record);

@@ -1,5 +1,4 @@
 import { sumStandTotals } from "@naqra/domain/dayTotals";
-import { runTransaction } from "../../database/query.js";
 import { ApiError, requireRecord } from "../../errors.js";
 import { runWithVenueLock } from "../../ledger/venueLock.js";
 import { getVenueBusinessDate } from "../../lib/venueTime.js";
@@ -30,7 +29,7 @@ export function createStand({ pool, clock }, { venueId }, newStand) {
 }
 
 export function changeStandSettings({ pool, clock }, caller, standId, settings) {
-  return runTransaction(pool, async (client) => {
+  return runWithVenueLock(pool, caller.venueId, async (client) => {
     const stand = await requireAccessibleStand(client, caller, standId);
     const changes = listChanges(stand, settings);
     if (changes.length === 0) return stand;

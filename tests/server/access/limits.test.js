@@ -1,0 +1,112 @@
+import assert from "node:assert/strict";
+import { describe, test } from "node:test";
+import { createLedgerWriter } from "@naqra/server/ledger/ledgerWriter";
+import errorMapping from "@naqra/server/plugins/errorMapping";
+import rateLimits from "@naqra/server/plugins/rateLimits";
+import Fastify from "fastify";
+import {
+  assertError,
+  assertRecords,
+  buildCashPart,
+  buildNewCards,
+  countStatuses,
+  createApiClient,
+  createTestVenue,
+  createVenueWithCard,
+  createVenueWithCharge,
+  holdVenueLock,
+  runConcurrently,
+  setUpTestServer,
+} from "../../support/server/index.js";
+
+const server = await setUpTestServer();
+
+for (const [url, limitKibibytes] of [
+  ["/movements", 64],
+  ["/sync", 1024],
+  ["/cards", 2048],
+]) {
+  test(`POST ${url} refuses a body over ${limitKibibytes} KiB`, async () => {
+    const { manager } = await createTestVenue(server);
+
+    assertError(
+      await manager.post(url, { note: "a".repeat(limitKibibytes * 1024) }),
+      413,
+      "too_large",
+    );
+  });
+}
+
+for (const [excessCount, expectedStatuses] of [
+  [0, { sync: 200, cards: 201 }],
+  [1, { sync: 400, cards: 400 }],
+]) {
+  test(`a sync of ${500 + excessCount} of the largest operations gets ${expectedStatuses.sync}`, async () => {
+    const { stand, card } = await createVenueWithCard(server);
+    const operations = Array.from({ length: 500 + excessCount }, () =>
+      stand.buildCharge(card, 1, { note: "₪".repeat(200), ...buildCashPart(1) }),
+    );
+
+    assert.equal((await stand.post("/sync", { operations })).status, expectedStatuses.sync);
+  });
+
+  test(`registering ${5000 + excessCount} cards with the longest label gets ${expectedStatuses.cards}`, async () => {
+    const { manager } = await createTestVenue(server);
+    const cards = buildNewCards(5000 + excessCount).map(({ uid }) => ({
+      uid,
+      label: "₪".repeat(60),
+    }));
+
+    assert.equal((await manager.post("/cards", { cards })).status, expectedStatuses.cards);
+  });
+}
+
+describe("with 20,000 operations waiting for a venue", () => {
+  /** Resolves with `submitReplays(fixture, count)`, which queues copies of `fixture.operation`. */
+  async function fillWriteQueue(context, fixture) {
+    const ledgerWriter = createLedgerWriter(server);
+
+    function submitReplays({ venue, stand, operation }, count) {
+      const caller = { venueId: venue.id, device: stand, staffId: stand.staffId };
+      return ledgerWriter.submitOperations(caller, Array(count).fill(operation), {
+        isQueued: false,
+      });
+    }
+
+    const lock = await holdVenueLock(server, fixture.venue);
+    const jobs = [submitReplays(fixture, 1), submitReplays(fixture, 20_000)];
+    context.after(() => Promise.all([lock.release(), ...jobs]));
+    return submitReplays;
+  }
+
+  test("its next operation is refused at once", async (context) => {
+    const fixture = await createVenueWithCharge(server);
+    const submitReplays = await fillWriteQueue(context, fixture);
+
+    await assert.rejects(submitReplays(fixture, 1), { statusCode: 429, code: "write_queue_full" });
+  });
+
+  test("another venue is still served", async (context) => {
+    const submitReplays = await fillWriteQueue(context, await createVenueWithCharge(server));
+
+    assertRecords(await submitReplays(await createVenueWithCharge(server), 1), [
+      { status: "duplicate" },
+    ]);
+  });
+});
+
+test("the request rate is limited per device, not per address", async () => {
+  const app = Fastify();
+  app.addHook("onRequest", async (request) => {
+    request.caller = { device: request.params };
+  });
+  await app.register(errorMapping);
+  await app.register(rateLimits, { maxRequestsPerDevice: 3 });
+  app.get("/:id", async () => ({}));
+  const client = createApiClient({ app });
+
+  const responses = await runConcurrently(5, () => client.get("/first-device"));
+
+  assert.deepEqual(countStatuses(responses), { 200: 3, 429: 2 });
+  assert.equal((await client.get("/second-device")).status, 200);
+});

@@ -1,0 +1,74 @@
+import assert from "node:assert/strict";
+import { createAuthHeaders } from "./apiClient.js";
+import { runConcurrently, waitUntil } from "./concurrency.js";
+
+const CLIENT_COUNT = 8;
+const MAX_CHARGE_COUNT = 20_000;
+
+/** Sends a request over HTTP. `status` is null when there is no complete response. */
+export async function fetchJson(url, device, body) {
+  try {
+    const response = await fetch(url, {
+      method: body ? "POST" : "GET",
+      headers: { ...createAuthHeaders(device), "content-type": "application/json" },
+      body: JSON.stringify(body),
+      signal: AbortSignal.timeout(10_000),
+    });
+    return { status: response.status, body: await response.json() };
+  } catch {
+    return { status: null };
+  }
+}
+
+/**
+ * Runs clients that each charge 1 minor unit at a time, and retry with the same id after a 5xx or
+ * no response. `getUrl(clientIndex)` selects the server of each attempt.
+ */
+export function startChargeLoad(context, { stand, cards, getUrl }) {
+  const acknowledgedIds = [];
+  const operations = [];
+  const responses = [];
+  let isStopping = false;
+
+  async function sendAttempt(url, operation) {
+    const { status } = await fetchJson(`${url}/movements`, stand, operation);
+    responses.push({ status });
+    return status < 500 && status;
+  }
+
+  async function runClient(clientIndex) {
+    while (!isStopping && acknowledgedIds.length < MAX_CHARGE_COUNT) {
+      const operation = stand.buildCharge(cards[clientIndex % cards.length], 1);
+      operations.push(operation);
+      const status = await waitUntil(() => sendAttempt(getUrl(clientIndex), operation));
+      assert.ok(status < 300, `status must be 200 or 201, received ${status}`);
+      acknowledgedIds.push(operation.id);
+    }
+  }
+
+  const completion = runConcurrently(CLIENT_COUNT, runClient);
+  context.after(() => {
+    isStopping = true;
+  });
+
+  return {
+    acknowledgedIds,
+    responses,
+    waitForCharges(chargeCount) {
+      const expectedCount = Math.min(acknowledgedIds.length + chargeCount, MAX_CHARGE_COUNT);
+      return waitUntil(() => acknowledgedIds.length >= expectedCount);
+    },
+    /** Sends every charge again, with its original id, to the server at `url`. */
+    repeatCharges(url) {
+      const remainingOperations = [...operations];
+      return runConcurrently(CLIENT_COUNT, async () => {
+        while (remainingOperations.length > 0) await sendAttempt(url, remainingOperations.pop());
+      });
+    },
+    /** Starts no further charge, and resolves when those in flight are acknowledged. */
+    stopClients() {
+      isStopping = true;
+      return completion;
+    },
+  };
+}
