@@ -2,6 +2,7 @@ import { hashUid } from "@naqra/domain/uid";
 import { RequestError } from "../lib/requestError.js";
 import { findLocalCard, listQueuedMovements } from "./localCard.js";
 import { openOfflineState } from "./offlineState.js";
+import { getEntryCardUid } from "./operationQueue.js";
 import { cacheCard, submitRequest } from "./submitRequest.js";
 import { syncOnce } from "./syncOnce.js";
 import { createSyncScheduler } from "./syncScheduler.js";
@@ -53,7 +54,7 @@ export function createOfflineClient({
     isSubmitting = true;
     try {
       const request = { operation, target, cancelId: crypto.createUuid() };
-      const cardKey = await getCardKey((target ?? operation).cardUid);
+      const cardKey = await getCardKey(getEntryCardUid(request));
       return await submitRequest(state, movementApi, { request, cardKey });
     } finally {
       isSubmitting = false;

@@ -5,6 +5,7 @@ import {
   extendValidUntil,
 } from "@naqra/domain/cardChecks";
 import { getBalanceChangeMinor } from "@naqra/domain/movementTypes";
+import { getEntryCardUid } from "./operationQueue.js";
 
 // `state` is the offline state that openOfflineState returns. An entry is `{ operation, target }`.
 
@@ -26,14 +27,21 @@ export function applyEntryToCard(state, card, { operation, target }) {
   return { ...card, balanceMinor, validUntil };
 }
 
+function listUnsentCardEntries({ queue, pendingRequest }, uid) {
+  const entries = queue.listCardEntries(uid);
+  const unflushedEntry = pendingRequest.getUnflushedEntry();
+  if (unflushedEntry && getEntryCardUid(unflushedEntry) === uid) entries.push(unflushedEntry);
+  return entries;
+}
+
 /** Returns the cached card with this device's queued operations applied, or null. */
 export function findLocalCard(state, { uid, uidHash }) {
   const cachedCard = state.cardCache.findCard(uidHash);
   if (!cachedCard) return null;
-  return state
-    .listUnsentEntries()
-    .filter(({ operation, target }) => (target ?? operation).cardUid === uid)
-    .reduce((card, entry) => applyEntryToCard(state, card, entry), { ...cachedCard, uid });
+  return listUnsentCardEntries(state, uid).reduce(
+    (card, entry) => applyEntryToCard(state, card, entry),
+    { ...cachedCard, uid },
+  );
 }
 
 /** Applies the server's checks to a local card. Returns APPROVED or an error code. */
@@ -51,7 +59,7 @@ export function evaluateLocally(state, card, { operation, target }) {
 export function listQueuedMovements(state) {
   return state
     .listUnsentEntries()
-    .filter(({ operation, target }) => (target ?? operation).cardUid)
+    .filter(getEntryCardUid)
     .map(({ operation, target }) => ({
       ...target,
       ...operation,

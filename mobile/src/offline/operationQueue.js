@@ -1,5 +1,10 @@
 import { openRecordDirectory } from "./recordDirectory.js";
 
+/** Returns the UID of the card that an entry changes. A cancel has none. */
+export function getEntryCardUid({ operation, target }) {
+  return (target ?? operation).cardUid;
+}
+
 /** The server rejects this operation and lists it for the manager, so the file is not lost. */
 function createDamagedEntry({ sequence, damagedText }) {
   return { operation: { id: null, type: "damaged", sequence, text: damagedText }, target: null };
@@ -11,13 +16,17 @@ function createDamagedEntry({ sequence, damagedText }) {
  */
 export function openOperationQueue(fileStorage) {
   const { records, appendRecord, deleteRecord } = openRecordDirectory(fileStorage, "queue");
-  const entries = records.map((record) => ({
-    ...(record.value ?? createDamagedEntry(record)),
-    sequence: record.sequence,
-  }));
+  const entries = [];
+
+  // `operationId` and `cardUid` are copied out because each tap scans the whole queue for them.
+  function addEntry(entry, sequence) {
+    const { operation, target } = entry;
+    const cardUid = getEntryCardUid(entry);
+    entries.push({ operation, target, sequence, operationId: operation.id, cardUid });
+  }
 
   function findEntryIndex(operationId) {
-    return entries.findIndex(({ operation }) => operation.id === operationId);
+    return entries.findIndex((entry) => entry.operationId === operationId);
   }
 
   function deleteOldestEntries(entryCount) {
@@ -27,16 +36,21 @@ export function openOperationQueue(fileStorage) {
     }
   }
 
+  for (const record of records) {
+    addEntry(record.value ?? createDamagedEntry(record), record.sequence);
+  }
+
   return {
     deleteOldestEntries,
 
     /** Returns the entries, oldest first. */
-    listEntries: () => [...entries],
+    listEntries: () => entries.slice(),
+
+    listCardEntries: (cardUid) => entries.filter((entry) => entry.cardUid === cardUid),
 
     /** Does nothing when the operation is already queued. Throws when the write fails. */
     enqueueEntry(entry) {
-      if (findEntryIndex(entry.operation.id) !== -1) return;
-      entries.push({ ...entry, sequence: appendRecord(entry) });
+      if (findEntryIndex(entry.operation.id) === -1) addEntry(entry, appendRecord(entry));
     },
 
     /** Deletes the entry of `operationId`, if it is queued, and every older entry. */
