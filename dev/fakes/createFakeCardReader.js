@@ -21,6 +21,7 @@ export function createFakeCardReader({ requiresSession = false } = {}) {
     nfcStatus: "ready",
     requiresSession,
     externalStatus: "none",
+    isKeyboardMode: false,
   }));
   const dispatcher = createReadDispatcher();
   const session = createFakeNfcSession();
@@ -42,6 +43,7 @@ export function createFakeCardReader({ requiresSession = false } = {}) {
   function dispatchExternalRead(uid) {
     dispatcher.dispatchRead(
       uid && externalReader?.isByteOrderReversed ? reverseUidBytes(uid) : uid,
+      { isExternal: true },
     );
   }
 
@@ -87,6 +89,7 @@ export function createFakeCardReader({ requiresSession = false } = {}) {
     scanForReaders,
     setExternalReader(reader) {
       externalReader = reader;
+      setStateField("isKeyboardMode", reader?.profile === "keyboard");
       setStateField("externalStatus", getExternalStatus());
     },
     submitKeyboardInput(text) {

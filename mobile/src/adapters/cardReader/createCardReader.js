@@ -15,6 +15,7 @@ import { createIosNfcReader } from "./nfc/createIosNfcReader.js";
  * @property {boolean} requiresSession True on iOS, where NFC reads only during `startSession`.
  * @property {"none" | "connecting" | "ready" | "lost" | "bluetooth_off" | "bluetooth_denied"}
  *   externalStatus "lost" lasts through reconnect attempts. A keyboard reader is always "ready".
+ * @property {boolean} isKeyboardMode True while the app must capture a reader's keystrokes.
  *
  * @typedef {object} ExternalReader
  * @property {"nordic_uart" | "acr1555u" | "keyboard"} profile
@@ -69,6 +70,7 @@ export function createCardReader() {
     nfcStatus: "ready",
     requiresSession,
     externalStatus: "none",
+    isKeyboardMode: false,
   }));
   const dispatcher = createReadDispatcher();
   const nfcReader = requiresSession
@@ -80,16 +82,16 @@ export function createCardReader() {
   let externalReader = null;
   let disconnectReader = null;
 
+  function setStateField(field, value) {
+    if (store.getState()[field] !== value) store.setState({ [field]: value });
+  }
+
   function setNfcStatus(nfcStatus) {
-    if (nfcStatus !== store.getState().nfcStatus) {
-      store.setState({ nfcStatus });
-    }
+    setStateField("nfcStatus", nfcStatus);
   }
 
   function setExternalStatus(externalStatus) {
-    if (externalStatus !== store.getState().externalStatus) {
-      store.setState({ externalStatus });
-    }
+    setStateField("externalStatus", externalStatus);
   }
 
   function dispatchExternalRead(uid) {
@@ -107,6 +109,7 @@ export function createCardReader() {
 
     disconnectReader?.();
     disconnectReader = null;
+    setStateField("isKeyboardMode", reader?.profile === "keyboard");
     if (!reader) {
       setExternalStatus("none");
     } else if (reader.profile === "keyboard") {

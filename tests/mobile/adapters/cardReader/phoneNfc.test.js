@@ -27,6 +27,7 @@ test("starts ready, requiring a session only on iOS", async () => {
     nfcStatus: "ready",
     requiresSession: Platform.OS === "ios",
     externalStatus: "none",
+    isKeyboardMode: false,
   });
 });
 
