@@ -30,7 +30,11 @@ export function selectBookingDay(ledger, request, target) {
     );
 
   if (target && isDayOpen(ledger, target.dayId)) {
-    return { dayId: target.dayId, isReceivedAfterClose };
+    // The cash of a target that is not late is in this day's expected cash, and must leave it.
+    return {
+      dayId: target.dayId,
+      isReceivedAfterClose: isReceivedAfterClose && target.isReceivedAfterClose,
+    };
   }
   const date = isReceivedAfterClose ? ledger.getBusinessDate(request.receivedAtMs) : businessDate;
   return { dayId: getOrCreateOpenDay(ledger, date).id, isReceivedAfterClose };
