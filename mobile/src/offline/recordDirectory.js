@@ -1,6 +1,14 @@
 const RECORD_FILE_NAME = /^(\d+)\.json$/;
 const SEQUENCE_DIGIT_COUNT = 12;
 
+/** Escapes non-ASCII text. iOS refuses to read a file that is truncated inside a character. */
+function serializeRecord(value) {
+  return JSON.stringify(value).replace(
+    /[\u0080-\uFFFF]/g,
+    (character) => `\\u${character.charCodeAt(0).toString(16).padStart(4, "0")}`,
+  );
+}
+
 function parseRecord(text) {
   try {
     return JSON.parse(text);
@@ -39,7 +47,7 @@ export function openRecordDirectory(fileStorage, directory) {
     /** Returns the record's sequence number. The rename makes the write atomic. */
     appendRecord(value) {
       const temporaryPath = `${directory}/record.tmp`;
-      fileStorage.writeFile(temporaryPath, JSON.stringify(value));
+      fileStorage.writeFile(temporaryPath, serializeRecord(value));
       fileStorage.renameFile(temporaryPath, getPath(lastSequence + 1));
       lastSequence += 1;
       return lastSequence;

@@ -24,6 +24,15 @@ test("keeps two files at most", () => {
   expect(files.size).toBe(2);
 });
 
+test("stores Arabic text as ASCII, so that a truncated file is still valid UTF-8", () => {
+  const { files, openValue } = saveRevisions(0);
+
+  openValue().saveValue({ name: "نقرة 🎄" });
+
+  expect([...files.values()].join()).toMatch(/^[ -~]+$/);
+  expect(openValue().getValue()).toEqual({ name: "نقرة 🎄" });
+});
+
 test("falls back to the previous value when the last file is truncated", () => {
   const { files, openValue } = saveRevisions(2);
 

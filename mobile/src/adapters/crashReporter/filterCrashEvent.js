@@ -36,8 +36,6 @@ export function filterCrashEvent(event, hint) {
   if (!event.exception?.values) {
     return null;
   }
-  const error = hint.originalException;
-  const httpStatus = error?.response?.status;
 
   return {
     event_id: event.event_id,
@@ -50,10 +48,7 @@ export function filterCrashEvent(event, hint) {
     sdk: event.sdk,
     debug_meta: event.debug_meta,
     contexts: { os: event.contexts?.os },
-    tags: {
-      error_code: allowMatch(error?.code, SYMBOL_PATTERN),
-      http_status: Number.isInteger(httpStatus) ? httpStatus : undefined,
-    },
+    tags: { error_code: allowMatch(hint.originalException?.code, SYMBOL_PATTERN) },
     exception: { values: event.exception.values.map(filterException) },
   };
 }
