@@ -16,10 +16,9 @@ function showResult(navigation, result) {
   navigation.reset({ index: 1, routes: [homeRoute, resultRoute] });
 }
 
-/** Submits a stand's or the entrance's operation, online or offline, and shows its result. */
+/** Submits a stand's or the entrance's operation, online or offline. */
 export function useOperationSubmission() {
   const { adapters, offlineClient, sessionStore, saleStore } = useRuntime();
-  const navigation = useNavigation();
 
   const { runAction, isPending } = useAction(async ({ fields, target }) => {
     const createdAtMs = adapters.clock.now();
@@ -27,9 +26,6 @@ export function useOperationSubmission() {
     const operation = offlineClient.createOperation({ ...fields, staffId });
     const result = await offlineClient.submitOperation(operation, target);
     saleStore.getState().recordResult(result, createdAtMs);
-    // The result is shown even if the submitting screen has closed. After a lock or a sign-out it
-    // stays pending, and the home screen shows it.
-    if (sessionStore.getState().staffId === staffId) showResult(navigation, result);
   });
 
   function submitOperation(fields, target) {
@@ -63,14 +59,20 @@ export function useOperationSubmission() {
   return { submitOperation, submitUndo, submitSplit, isPending };
 }
 
-/** Shows the result that a restart or a lock left undismissed. A home screen calls it. */
-export function usePendingResult() {
-  const { offlineClient } = useRuntime();
+/**
+ * Shows each new result, and one that a restart or a lock left undismissed. A home screen calls
+ * it, because the screen that submitted the operation can close before the response arrives.
+ */
+export function useResultNavigation() {
+  const { offlineClient, saleStore } = useRuntime();
   const navigation = useNavigation();
   useEffect(() => {
-    const result = offlineClient.getPendingResult();
-    if (result) showResult(navigation, result);
-  }, [offlineClient, navigation]);
+    const pendingResult = offlineClient.getPendingResult();
+    if (pendingResult) showResult(navigation, pendingResult);
+    return saleStore.subscribe(({ lastResult }, previousSale) => {
+      if (lastResult !== previousSale.lastResult) showResult(navigation, lastResult);
+    });
+  }, [offlineClient, saleStore, navigation]);
 }
 
 /** Vibrates and announces a result once, and deletes its saved record when the user leaves it. */

@@ -40,7 +40,14 @@ export function useReads(onRead, isEnabled = true) {
 }
 
 /** Waits for a venue card. `errorCode` describes the last read or session that gave no UID. */
-export function useCardTaps({ onCard, isEnabled, sessionMessage, startsSession, isContinuous }) {
+export function useCardTaps({
+  onCard,
+  onReadError,
+  isEnabled,
+  sessionMessage,
+  startsSession,
+  isContinuous,
+}) {
   const { cardReader, haptics } = useAdapters();
   const { needsSession } = useReaderStatus();
   const [errorCode, setErrorCode] = useState(null);
@@ -48,13 +55,19 @@ export function useCardTaps({ onCard, isEnabled, sessionMessage, startsSession, 
   useReads((read) => {
     const readErrorCode = read.errorCode ?? (isRandomUid(read.uid) ? "random_uid" : null);
     setErrorCode(readErrorCode);
-    if (readErrorCode) haptics.vibrate("error");
-    else onCard(read.uid);
+    if (readErrorCode) {
+      haptics.vibrate("error");
+      onReadError?.();
+    } else {
+      onCard(read.uid);
+    }
   }, isEnabled);
 
   function startSession() {
     cardReader.startSession({ message: sessionMessage, isContinuous }).then((outcome) => {
-      if (outcome !== "completed" && outcome !== "cancelled") setErrorCode(outcome);
+      if (outcome === "completed" || outcome === "cancelled") return;
+      setErrorCode(outcome);
+      onReadError?.();
     });
   }
 

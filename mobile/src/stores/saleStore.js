@@ -4,6 +4,7 @@ import { applyAmountKey, BACKSPACE_KEY } from "../utils/amountInput.js";
 
 const EMPTY_DRAFT = { amountText: "", items: [], note: "" };
 const EMPTY_SALE = { draft: EMPTY_DRAFT, isDraftRefused: false, armedCharge: null, cardUid: null };
+const FINAL_UNDO_ERROR_CODES = ["already_compensated", "undo_expired"];
 
 /** Holds the sale in progress: a stand's amount, or the card that the entrance is serving. */
 export function createSaleStore() {
@@ -18,6 +19,8 @@ export function createSaleStore() {
       ...EMPTY_SALE,
       /** `{ operation, expiresAtMs }` of the last charge or top-up, by the device's clock. */
       undoWindow: null,
+      /** The home screen opens the result screen when this changes. */
+      lastResult: null,
 
       pressKey: (key, fractionDigits) =>
         editDraft(({ amountText, items }) =>
@@ -39,9 +42,11 @@ export function createSaleStore() {
         return armedCharge;
       },
 
-      recordResult({ operation, errorCode }, createdAtMs) {
+      recordResult(result, createdAtMs) {
+        const { operation, errorCode } = result;
         if (errorCode) {
           if (operation.type === "charge") set({ isDraftRefused: true });
+          if (FINAL_UNDO_ERROR_CODES.includes(errorCode)) set({ undoWindow: null });
         } else if (operation.type === "charge" || operation.type === "topup") {
           set({
             ...EMPTY_SALE,
@@ -50,6 +55,7 @@ export function createSaleStore() {
         } else {
           set({ cardUid: null, undoWindow: null });
         }
+        set({ lastResult: result });
       },
       clearUndoWindow: () => set({ undoWindow: null }),
     };

@@ -11,13 +11,14 @@ import ReaderProblemNotice from "./ReaderProblemNotice.js";
 import TapTarget from "./TapTarget.js";
 
 /**
- * Waits for a card and calls `onCard(uid)`. On an iPhone it offers the button that opens the NFC
- * sheet: `sessionMessage` is the sheet's text, `startsSession` opens it at once, and `isContinuous`
- * keeps it open for many cards.
+ * Waits for a card and calls `onCard(uid)`, or `onReadError()` for an attempt that gave no UID. On
+ * an iPhone it offers the button that opens the NFC sheet: `sessionMessage` is the sheet's text,
+ * `startsSession` opens it at once, and `isContinuous` keeps it open for many cards.
  */
 export default function CardPrompt({
   title,
   onCard,
+  onReadError,
   isBusy,
   isCompact,
   sessionMessage = title,
@@ -28,6 +29,7 @@ export default function CardPrompt({
   const { externalStatus } = useReaderState();
   const { errorCode, needsSession, startSession } = useCardTaps({
     onCard,
+    onReadError,
     isEnabled: !isBusy,
     sessionMessage,
     startsSession,

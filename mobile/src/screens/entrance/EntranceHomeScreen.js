@@ -7,7 +7,7 @@ import ButtonRow from "../../components/ui/ButtonRow.js";
 import Notice from "../../components/ui/Notice.js";
 import PillButton from "../../components/ui/PillButton.js";
 import { useCardLookup, useCardRefresh } from "../../hooks/cardHooks.js";
-import { useOperationSubmission, usePendingResult } from "../../hooks/operationHooks.js";
+import { useOperationSubmission, useResultNavigation } from "../../hooks/operationHooks.js";
 import { useSignedInStaff, useVenue } from "../../hooks/profileHooks.js";
 import { useSale } from "../../hooks/storeHooks.js";
 import { useFormatters } from "../../hooks/useFormatters.js";
@@ -28,7 +28,7 @@ export default function EntranceHomeScreen({ navigation }) {
   const lookup = useCardLookup(uid);
   const refreshCard = useCardRefresh();
   useKeepAwake();
-  usePendingResult();
+  useResultNavigation();
 
   const card = lookup.data?.card;
   const statusErrorCode = { hold: "card_on_hold", replaced: "card_replaced" }[card?.status];
@@ -105,6 +105,8 @@ export default function EntranceHomeScreen({ navigation }) {
         isCompact={Boolean(uid)}
         isBusy={isPending}
         onCard={handleCard}
+        // Otherwise the next top-up would be booked on the previously selected card.
+        onReadError={() => selectCard(null)}
       />
     </ScreenLayout>
   );

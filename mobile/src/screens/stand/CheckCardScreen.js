@@ -24,6 +24,7 @@ export default function CheckCardScreen({ route }) {
         isCompact={Boolean(uid)}
         startsSession={!uid}
         onCard={checkCard}
+        onReadError={() => setUid(null)}
       />
       {uid && <CardOverview lookup={lookup} />}
     </ScreenLayout>

@@ -14,7 +14,7 @@ import IconButton from "../../components/ui/IconButton.js";
 import NumberPad from "../../components/ui/NumberPad.js";
 import PillButton from "../../components/ui/PillButton.js";
 import { theme } from "../../constants/theme.js";
-import { useOperationSubmission, usePendingResult } from "../../hooks/operationHooks.js";
+import { useOperationSubmission, useResultNavigation } from "../../hooks/operationHooks.js";
 import { useSignedInStaff, useStand, useVenue } from "../../hooks/profileHooks.js";
 import { useStandDayPrefetch } from "../../hooks/standHooks.js";
 import { useSale } from "../../hooks/storeHooks.js";
@@ -33,7 +33,7 @@ export default function KeypadScreen({ navigation }) {
   const { submitUndo, isPending } = useOperationSubmission();
   const [prefersDigits, setPrefersDigits] = useState(false);
   useKeepAwake();
-  usePendingResult();
+  useResultNavigation();
   useStandDayPrefetch();
 
   const amountMinor = getDraftAmountMinor(draft, currency);
