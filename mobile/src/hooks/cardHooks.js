@@ -11,11 +11,15 @@ function getLookupOptions(source, uid) {
   return { queryKey: ["card", uid], queryFn: () => source.lookUpCard(uid), gcTime: 0 };
 }
 
+/** Returns the provider of `lookUpCard`. A manager's device has no card cache to fall back on. */
+export function useCardSource() {
+  const { offlineClient, services } = useRuntime();
+  return useDeviceRole() === "manager" ? services.cardApi : offlineClient;
+}
+
 /** Returns a query for `{ card, movements, isOffline }`. It is idle while `uid` is null. */
 export function useCardLookup(uid) {
-  const { offlineClient, services } = useRuntime();
-  // A manager's device has no card cache.
-  const source = useDeviceRole() === "manager" ? services.cardApi : offlineClient;
+  const source = useCardSource();
   return useQuery({ ...getLookupOptions(source, uid), enabled: Boolean(uid) });
 }
 
@@ -59,14 +63,15 @@ export function useTermsAnswer(uid) {
   );
 }
 
-/** Resolves with the card of `newUid` when it can replace `oldCard`. */
+/** Resolves with the current `{ oldCard, newCard }` when `newUid` can replace `oldUid`. */
 export function useSpareCardCheck() {
   const { cardApi } = useRuntime().services;
-  return useAction(async ({ oldCard, newUid }) => {
+  return useAction(async ({ oldUid, newUid }) => {
     const { card: newCard } = await cardApi.lookUpCard(newUid);
+    const { card: oldCard } = await cardApi.lookUpCard(oldUid);
     const outcome = evaluateReplacement({ oldCard, newCard });
     if (outcome !== APPROVED) throw new RequestError(outcome);
-    return newCard;
+    return { oldCard, newCard };
   });
 }
 

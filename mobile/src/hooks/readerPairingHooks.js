@@ -1,6 +1,7 @@
 import { reverseUidBytes } from "@naqra/domain/uid";
 import { useEffect, useState } from "react";
 import { RequestError } from "../lib/requestError.js";
+import { useCardSource } from "./cardHooks.js";
 import { useReads } from "./readerHooks.js";
 import { useAction } from "./useAction.js";
 import { useAdapters, useRuntime } from "./useRuntime.js";
@@ -23,9 +24,9 @@ export function useReaderScan() {
   return { readers, errorCode };
 }
 
-async function isCardRegistered(offlineClient, uid) {
+async function isCardRegistered(cardSource, uid) {
   try {
-    await offlineClient.lookUpCard(uid);
+    await cardSource.lookUpCard(uid);
     return true;
   } catch (error) {
     if (error.code === "unknown_card" || error.code === "card_not_cached") return false;
@@ -38,7 +39,8 @@ async function isCardRegistered(offlineClient, uid) {
  * The byte order under which the card is registered is the reader's byte order.
  */
 export function useReaderTest(reader, onPaired) {
-  const { adapters, offlineClient, preferencesStore } = useRuntime();
+  const { adapters, preferencesStore } = useRuntime();
+  const cardSource = useCardSource();
   const { cardReader } = adapters;
 
   useEffect(() => {
@@ -50,8 +52,8 @@ export function useReaderTest(reader, onPaired) {
     async ({ uid, isExternal }) => {
       if (!isExternal) throw new RequestError("read_by_phone");
       if (!uid) throw new RequestError("reader_test_failed");
-      const isForwardMatch = await isCardRegistered(offlineClient, uid);
-      const isByteOrderReversed = await isCardRegistered(offlineClient, reverseUidBytes(uid));
+      const isForwardMatch = await isCardRegistered(cardSource, uid);
+      const isByteOrderReversed = await isCardRegistered(cardSource, reverseUidBytes(uid));
       if (isForwardMatch === isByteOrderReversed) throw new RequestError("reader_test_failed");
       preferencesStore
         .getState()

@@ -64,6 +64,14 @@ export function useStandDayPrefetch() {
   useStandDayQuery({ notifyOnChangeProps: [] });
 }
 
+/** A queued split, or its undo, is one operation that the server books as two movements. */
+function toMovementGroups(movement) {
+  const group = { ...movement, movementCount: 1 };
+  if (!movement.cashPart) return [group];
+  const type = movement.type === "charge" ? "cash_part" : "cash_part_void";
+  return [group, { ...group, type, amountMinor: movement.cashPart.amountMinor }];
+}
+
 /** Returns the server's figures for today, and this device's queued movements with their totals. */
 export function useStandDay() {
   const { offlineClient } = useRuntime();
@@ -78,7 +86,7 @@ export function useStandDay() {
       : [];
   const queuedGroups = queuedMovements
     .filter((movement) => movement.businessDate === businessDate)
-    .map((movement) => ({ ...movement, movementCount: 1 }));
+    .flatMap(toMovementGroups);
   return {
     query,
     serverDay: query.data?.businessDate >= businessDate ? query.data : null,

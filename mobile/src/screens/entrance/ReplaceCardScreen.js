@@ -22,7 +22,7 @@ export default function ReplaceCardScreen({ navigation, route }) {
   const lookup = useCardLookup(route.params.uid);
   const spareCheck = useSpareCardCheck();
   const replacement = useCardReplacement();
-  const oldCard = lookup.data?.card;
+  const card = lookup.data?.card;
 
   function handleReplaced(newCard) {
     selectCard(newCard.uid);
@@ -30,7 +30,7 @@ export default function ReplaceCardScreen({ navigation, route }) {
     navigation.popToTop();
   }
 
-  async function confirmReplacement(newCard) {
+  async function confirmReplacement({ oldCard, newCard }) {
     const isConfirmed = await requestConfirmation({
       title: t("replace.confirmTitle", { amount: formatMoney(oldCard.balanceMinor) }),
       message: t("replace.confirmMessage", {
@@ -46,15 +46,19 @@ export default function ReplaceCardScreen({ navigation, route }) {
   function renderFooter() {
     if (lookup.data.isOffline)
       return <Notice tone="warning" icon={WifiOffIcon} message={t("replace.needsConnection")} />;
-    if (!isCardReplaceable(oldCard))
-      return <Notice tone="warning" message={describeError(evaluateReplacement({ oldCard }))} />;
+    if (!isCardReplaceable(card))
+      return (
+        <Notice tone="warning" message={describeError(evaluateReplacement({ oldCard: card }))} />
+      );
     return (
       <Panel style={styles.prompt}>
         <CardPrompt
           isCompact
           title={t("replace.tapSpare")}
           isBusy={replacement.isPending}
-          onCard={(newUid) => spareCheck.runAction({ oldCard, newUid }, confirmReplacement)}
+          onCard={(newUid) =>
+            spareCheck.runAction({ oldUid: card.uid, newUid }, confirmReplacement)
+          }
         />
       </Panel>
     );
@@ -64,7 +68,7 @@ export default function ReplaceCardScreen({ navigation, route }) {
     <ScreenLayout
       title={t("replace.title")}
       subtitle={t("replace.checkWithGuest")}
-      footer={oldCard && renderFooter()}
+      footer={card && renderFooter()}
     >
       <CardOverview lookup={lookup} />
     </ScreenLayout>
