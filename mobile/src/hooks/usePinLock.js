@@ -15,9 +15,18 @@ export function usePinLock() {
     savePreferences({ pinFailureCount: 0, pinLockedUntilMs: null });
   }
 
+  async function isPinCorrect(pinHash, pin) {
+    try {
+      return await verifyPin({ pin, pinHash, sha256: adapters.crypto.sha256 });
+    } catch (error) {
+      adapters.crashReporter.captureException(error);
+      return false;
+    }
+  }
+
   /** Unlocks the device and returns true when `pin` is correct. */
   async function submitPin({ id, pinHash }, pin) {
-    const isCorrect = await verifyPin({ pin, pinHash, sha256: adapters.crypto.sha256 });
+    const isCorrect = await isPinCorrect(pinHash, pin);
     if (isCorrect) {
       clearLockout();
       sessionStore.getState().unlockDevice(id);

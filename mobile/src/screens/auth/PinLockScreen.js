@@ -13,6 +13,7 @@ import PillButton from "../../components/ui/PillButton.js";
 import { useSyncRequest } from "../../hooks/accountHooks.js";
 import { useDeviceRole } from "../../hooks/profileHooks.js";
 import { useQueueStatus } from "../../hooks/storeHooks.js";
+import { useHardwareBack } from "../../hooks/useHardwareBack.js";
 import { useLanguageToggle, useLocale } from "../../hooks/useLocale.js";
 
 export default function PinLockScreen({ navigation }) {
@@ -26,6 +27,9 @@ export default function PinLockScreen({ navigation }) {
   const staff = profile?.staff ?? [];
   const staffMember =
     staff.length === 1 ? staff[0] : staff.find(({ id }) => id === selectedStaffId);
+  const showStaffList =
+    staffMember && staff.length > 1 ? () => setSelectedStaffId(null) : undefined;
+  useHardwareBack(showStaffList);
 
   function renderContent() {
     if (staffMember) return <PinEntry key={staffMember.id} staffMember={staffMember} />;
@@ -54,7 +58,7 @@ export default function PinLockScreen({ navigation }) {
     <ScreenLayout
       title={role === "stand" && profile ? profile.stand.name : t(`deviceRoles.${role}`)}
       subtitle={profile?.venue.name}
-      onBack={staffMember && staff.length > 1 ? () => setSelectedStaffId(null) : undefined}
+      onBack={showStaffList}
       headerEnd={
         <IconButton
           isOutlined
