@@ -11,11 +11,11 @@ const TRANSPILED_PACKAGE_PREFIXES = [
   "standard-navigation",
 ];
 
-function createProject(platform) {
+function createProject(platform, testDirectories) {
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
-    testMatch: ["<rootDir>/tests/{mobile,acceptance}/**/*.test.js"],
+    testMatch: testDirectories.map((directory) => `<rootDir>/tests/${directory}/**/*.test.js`),
     setupFilesAfterEnv: ["<rootDir>/tests/support/setupJest.js"],
     transform: { "\\.mjs$": "babel-jest" },
     transformIgnorePatterns: [`/node_modules/(?!${TRANSPILED_PACKAGE_PREFIXES.join("|")})`],
@@ -23,6 +23,10 @@ function createProject(platform) {
 }
 
 export default {
-  projects: [createProject("ios"), createProject("android")],
+  projects: [
+    createProject("ios", ["acceptance", "mobile"]),
+    // The rest of tests/mobile covers modules that have no platform code, so it runs once.
+    createProject("android", ["acceptance", "mobile/adapters"]),
+  ],
   testTimeout: 60_000,
 };

@@ -1,2 +1,20 @@
+import { format } from "node:util";
+
 // Hermes has no Intl.PluralRules. Removing it here makes a missing polyfill fail a test.
 delete Intl.PluralRules;
+
+// A test that expects a message replaces the console method with `jest.spyOn`.
+const unexpectedMessages = [];
+
+for (const methodName of ["error", "warn"]) {
+  const printMessage = console[methodName];
+  console[methodName] = (...args) => {
+    unexpectedMessages.push(`console.${methodName}: ${format(...args)}`);
+    printMessage(...args);
+  };
+}
+
+afterEach(() => {
+  const messages = unexpectedMessages.splice(0);
+  if (messages.length > 0) throw new Error(`Unexpected ${messages.join("\n")}`);
+});
