@@ -1,0 +1,231 @@
+// The 12 acceptance checks of the specification.
+import {
+  advanceTime,
+  chargeCard,
+  countCash,
+  countTexts,
+  createVenueWithCard,
+  enterTopup,
+  fillFields,
+  findLostCard,
+  getBackgroundColor,
+  getSharedCsvLines,
+  killApp,
+  launchApp,
+  openEntrance,
+  openHomeScreen,
+  openStand,
+  openStandWithQueue,
+  pressButton,
+  pressButtons,
+  RESULT_COLORS,
+  screen,
+  server,
+  setNetworkMode,
+  setTime,
+  signIn,
+  submitStandSetup,
+  syncSellingDevices,
+  tapCard,
+} from "../support/index.js";
+
+async function setUpFirstStand(pin) {
+  const venue = await server.createEmptyVenue();
+  await launchApp();
+  await signIn(venue);
+  await pressButton("New stand");
+  await submitStandSetup({ standName: "Mulled Drinks", pin });
+}
+
+async function enterTerminalTopup() {
+  const fixture = await openEntrance({ balanceMinor: 0, settings: { validityDays: 10 } });
+  await enterTopup(fixture.card, "10");
+  await pressButton("Terminal");
+  return fixture;
+}
+
+test("acceptance check 1: a new stand with a 6-digit PIN opens Keypad", async () => {
+  await setUpFirstStand("246810");
+
+  expect(screen).toShow("Mulled Drinks", "Seller: Rania");
+  expect(screen).toShow("Arm");
+});
+
+test("acceptance check 1: a 5-digit PIN is rejected", async () => {
+  await setUpFirstStand("24681");
+
+  expect(screen).toShow("The PIN must be exactly 6 digits.");
+});
+
+test("acceptance check 2: a spare card shows Arabic terms, and Accept opens Top up", async () => {
+  const { venue } = await openEntrance();
+  const spareCard = await venue.addSpareCard();
+
+  await tapCard(spareCard);
+  expect(screen).toShow("شروط البطاقة");
+  await pressButton("أوافق");
+
+  expect(screen).toShow("Top up", /Balance 0.000 JD$/);
+  expect(await venue.getCard(spareCard)).toMatchObject({
+    termsAnswer: "accepted",
+    termsLang: "ar",
+  });
+});
+
+test("acceptance check 3: a terminal top-up without a slip reference is blocked", async () => {
+  const { venue } = await enterTerminalTopup();
+
+  await pressButton("Confirm 10.000 JD");
+
+  expect(screen).toShow("Enter the reference on the terminal slip.");
+  expect(await venue.listMovements()).toEqual([]);
+});
+
+test("acceptance check 3: Show the guest has the amount and today + validityDays", async () => {
+  const { venue } = await enterTerminalTopup();
+
+  await fillFields({ "Slip reference": "A123" });
+  await pressButtons("Confirm 10.000 JD", "English");
+
+  expect(screen).toShow("10.000 JD added", "On your card", "10.000");
+  expect(screen).toShow("Valid until", "17 January 2027");
+  expect(await venue.listMovements()).toMatchObject([
+    { type: "topup", amountMinor: 10_000, method: "terminal", slipRef: "A123" },
+  ]);
+});
+
+test("acceptance check 4: charging 3.500 of 10.000 is green and leaves 6.500", async () => {
+  const { venue, card } = await openStand();
+
+  await chargeCard(card, "3.5");
+
+  expect(getBackgroundColor("Charged")).toBe(RESULT_COLORS.green);
+  expect(screen).toShow("Balance left", "6.500");
+  expect(await venue.getBalance(card)).toBe(6500);
+});
+
+test("acceptance check 5: Undo within 60 s restores the balance", async () => {
+  const { venue, card } = await openStand();
+  await chargeCard(card, "3.5");
+  await advanceTime(59_000);
+
+  await pressButton(/^Undo/);
+
+  expect(screen).toShow("Undone", "3.500", "JD", "Balance left", "10.000");
+  expect(await venue.getBalance(card)).toBe(10_000);
+});
+
+test("acceptance check 5: Undo is gone after 61 s", async () => {
+  const { card } = await openStand();
+  await chargeCard(card, "3.5");
+  expect(screen).toShow("Undo 1:00");
+
+  await advanceTime(61_000);
+
+  expect(screen).not.toShow(/^Undo/);
+});
+
+test("acceptance check 6: a split empties the card and records the cash part", async () => {
+  const { venue, card } = await openStand({ type: "night", balanceMinor: 2000 });
+  await chargeCard(card, "5");
+  expect(screen).toShow("Short balance", "On the card", "2.000");
+
+  await pressButton("Split: card + cash");
+
+  expect(screen).toShow("Charged", "Collect in cash", "3.000");
+  expect(await venue.getBalance(card)).toBe(0);
+  expect(await venue.listMovements("type=cash_part")).toMatchObject([{ amountMinor: 3000 }]);
+});
+
+test("acceptance check 7: a held card is red On hold, with a next step", async () => {
+  const { venue, card } = await openStand();
+  await venue.holdCard(card);
+
+  await chargeCard(card, "1");
+
+  expect(getBackgroundColor("On hold")).toBe(RESULT_COLORS.red);
+  expect(screen).toShow("Send the guest to the entrance");
+});
+
+test("acceptance check 8: Check card lists 10 of 12 movements and adds none", async () => {
+  const { venue, card } = await openStand();
+  for (let index = 0; index < 11; index += 1) await venue.stand.bookCharge(card, 100);
+
+  await pressButton("Check card");
+  await tapCard(card);
+
+  expect(screen).toShow("Card A-0001", "Active", "8.900", "JD", "Valid until 6 February 2027");
+  expect([countTexts("Charge"), countTexts("Top-up")]).toEqual([10, 0]);
+  expect(await venue.listMovements()).toHaveLength(12);
+});
+
+test("acceptance check 9: two offline charges reach the dashboard once each", async () => {
+  const { venue, card } = await openStandWithQueue();
+  await chargeCard(card, "2");
+  await setTime("2027-01-07T12:05:00Z");
+
+  await setNetworkMode("online");
+  killApp();
+  await openHomeScreen(venue.manager);
+
+  expect(screen).toShow("Charged today · 2 sales", "5.500");
+  expect([countTexts("−3.500"), countTexts("−2.000")]).toEqual([1, 1]);
+  await pressButton("Devices and staff");
+  expect(screen).toShow("Mulled Drinks", /Last sync 15:05$/);
+});
+
+test("acceptance check 10: replacing a lost card moves its 4.000 to the spare", async () => {
+  const { venue, card } = await openEntrance({ balanceMinor: 4000 });
+  const spareCard = await venue.addSpareCard({ label: "B-0002" });
+
+  await findLostCard(card.uid);
+  await tapCard(spareCard);
+  await pressButton("Replace the card");
+
+  expect(screen).toShow("Card B-0002", "Active", "4.000");
+  expect(await venue.getCard(card)).toMatchObject({ status: "replaced", balanceMinor: 0 });
+});
+
+describe("acceptance check 11: counted cash that is 1.000 short", () => {
+  beforeEach(async () => {
+    const { venue, card } = await createVenueWithCard();
+    await venue.stand.bookCharge(card, 3500);
+    await syncSellingDevices(venue);
+    await openHomeScreen(venue.manager);
+    await countCash("9");
+  });
+
+  test("shows the difference", () => {
+    expect(screen).toShow("Shortage", "1.000");
+  });
+
+  test("closes the day, after which Reverse is unavailable", async () => {
+    await pressButtons("Close the day", "Yes, close", "Mulled Drinks", "Charge");
+
+    expect(screen).toShow("Its day is closed, so it can't be changed.");
+    expect(screen).not.toShow("Reverse");
+  });
+
+  test("closes the day, after which the CSV shares", async () => {
+    await pressButtons("Close the day", "Yes, close", "Share CSV");
+
+    expect(getSharedCsvLines()).toEqual([
+      "time,stand,staff,card,type,method,amount,slipRef,reason",
+      "2027-01-07 15:00:00,Main Gate,Elias,A-0001,topup,cash,10.000,,",
+      "2027-01-07 15:00:00,Mulled Drinks,Samir,A-0001,charge,card,3.500,,",
+    ]);
+  });
+});
+
+test("acceptance check 12: Today shows no movement of another stand", async () => {
+  const { venue, card } = await openStand();
+  const otherStand = await venue.addStand({ name: "Toys" });
+  await venue.stand.bookCharge(card, 1000);
+  await otherStand.bookCharge(card, 2000);
+
+  await pressButton("Today at this stand");
+
+  expect(screen).toShow("Charged today · 1 sale", "1.000");
+  expect(screen).toShow("Charge", "15:00", "−1.000");
+  expect(screen).not.toShow("−2.000");
+});

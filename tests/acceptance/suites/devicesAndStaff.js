@@ -1,0 +1,101 @@
+import {
+  advanceTime,
+  fillFields,
+  fillNewPin,
+  killApp,
+  launchApp,
+  openHomeScreen,
+  pressButton,
+  pressButtons,
+  pressKeys,
+  screen,
+  server,
+  SYNC_INTERVAL_MS,
+  TEST_PIN,
+} from "../support/index.js";
+
+let venue;
+
+async function launchStandDevice() {
+  killApp();
+  await launchApp({ binding: venue.stand });
+}
+
+beforeEach(async () => {
+  venue = await server.createVenue();
+  await venue.stand.syncOperations([], { remainingOperationCount: 3, appVersion: "1.2.3" });
+  await openHomeScreen(venue.manager);
+  await pressButton("Devices and staff");
+});
+
+test("a device is listed with its role, version, last sync and queued count", () => {
+  expect(screen).toShow(
+    "Mulled Drinks",
+    "Stand · Test stand device · Version 1.2.3 Last sync 15:00",
+    "Waiting to send: 3",
+  );
+});
+
+test("a revoked device loses access", async () => {
+  await venue.entrance.post("/auth/logout", {});
+  await advanceTime(SYNC_INTERVAL_MS);
+
+  await pressButtons("Revoke", "Revoke this phone");
+
+  expect(screen).not.toShow("Mulled Drinks");
+  const response = await venue.stand.get(`/stands/${venue.stand.standId}/today`);
+  expect(response.status).toBe(401);
+});
+
+describe("Staff", () => {
+  beforeEach(() => pressButton("Staff"));
+
+  async function addSeller(pin) {
+    await pressButtons("Add a person", /^Works at/, "Mulled Drinks");
+    await fillFields({ Name: "Nour" });
+    await fillNewPin(pin);
+    await pressButton("Save");
+  }
+
+  test("adds a seller who can unlock the stand's device", async () => {
+    await addSeller("135790");
+
+    await launchStandDevice();
+    await pressButton("Nour");
+    await pressKeys("135790");
+
+    expect(screen).toShow("Seller: Nour");
+  });
+
+  test("refuses a PIN that is in use at the stand", async () => {
+    await venue.addStaffMember({ role: "seller", standId: venue.stand.standId, pin: "135790" });
+
+    await addSeller("135790");
+
+    expect(screen).toShow("Someone here already has this PIN. Choose another.");
+  });
+
+  test("resets a PIN, after which only the new one unlocks", async () => {
+    await pressButton("Samir");
+    await fillNewPin("135790");
+    await pressButton("Save");
+    await launchStandDevice();
+
+    await pressKeys(TEST_PIN);
+    expect(screen).toShow("Wrong PIN. Try again.");
+    await pressKeys("135790");
+    expect(screen).toShow("Seller: Samir");
+  });
+
+  test("disables a seller", async () => {
+    await pressButtons("Samir", "Disable this person", "Disable");
+
+    expect(screen).toShow("Samir", "Seller · Mulled Drinks", "Disabled");
+  });
+
+  test("refuses to disable the last manager", async () => {
+    await pressButtons("Maha", "Disable this person", "Disable");
+
+    expect(screen).toShow("The last organiser can't be disabled. Add another first.");
+  });
+});

@@ -1,0 +1,150 @@
+import {
+  countCash,
+  createVenueWithCard,
+  getButton,
+  getSharedCsvLines,
+  openHomeScreen,
+  pressButton,
+  pressButtons,
+  reverseMovement,
+  screen,
+  setTime,
+  syncOfflineCharge,
+  UNKNOWN_CARD,
+} from "../support/index.js";
+
+let venue, card;
+
+beforeEach(async () => {
+  ({ venue, card } = await createVenueWithCard());
+});
+
+describe("an offline charge of 12.000 on a card with 10.000", () => {
+  beforeEach(async () => {
+    await syncOfflineCharge(venue, card, 12_000);
+    await openHomeScreen(venue.manager);
+  });
+
+  test("is listed with its reason, the balance and the effect of each decision", async () => {
+    await pressButton("Offline review");
+
+    expect(screen).toShow(
+      "The card didn't have enough for this charge.",
+      "Card A-0001 now holds",
+      "−2.000",
+      "Accept: Mulled Drinks keeps the sale. The card stays at −2.000 JD until its next top-up.",
+      "Reverse: Mulled Drinks loses the 12.000 JD sale, and the card's balance becomes 10.000 JD.",
+    );
+  });
+
+  test("leaves the card negative when it is accepted", async () => {
+    await pressButtons("Offline review", "Accept");
+
+    expect(screen).toShow("Nothing to review");
+    expect(await venue.getBalance(card)).toBe(-2000);
+  });
+
+  test("restores the balance when it is reversed", async () => {
+    await pressButton("Offline review");
+    await reverseMovement("Not covered");
+    await pressButton("Back");
+
+    expect(screen).toShow("Nothing to review");
+    expect(await venue.getBalance(card)).toBe(10_000);
+  });
+
+  test("blocks the close, even with the override", async () => {
+    await countCash("10");
+    await pressButton("Close without these phones");
+
+    expect(screen).toShow("Finish the offline review first.");
+    expect(getButton("Close the day")).toBeDisabled();
+  });
+});
+
+test("a sync failure is listed until it is marked as settled", async () => {
+  await syncOfflineCharge(venue, UNKNOWN_CARD, 1500);
+  await openHomeScreen(venue.manager);
+
+  await pressButton("1 offline movement couldn't be recorded");
+  expect(screen).toShow("Charge", /^Mulled Drinks/, "1.500", /^The card isn't registered here/);
+  await pressButtons("Mark as settled", "Remove");
+
+  expect(screen).toShow("Everything was recorded");
+});
+
+test("an earlier open day is called out on the dashboard", async () => {
+  await setTime("2027-01-08T12:00:00Z");
+  await openHomeScreen(venue.manager);
+
+  await pressButton("Thursday 7 January is still open");
+
+  expect(screen).toShow("Close the day", "Thursday 7 January");
+});
+
+test("expected cash is cash top-ups less cash refunds, in total and per person", async () => {
+  await venue.entrance.bookTopup(card, 20_000, { method: "terminal", slipRef: "A1" });
+  await venue.entrance.bookRefund(card, 1500);
+  await openHomeScreen(venue.manager);
+
+  await pressButton("Close the day");
+
+  expect(screen).toShow("10.000", "Cash refunds", "−1.500", "Expected cash", "8.500");
+  expect(screen).toShow("Elias", "8.500");
+  expect(screen).toShow("Terminal total", "20.000");
+});
+
+describe("with an unsynced stand device", () => {
+  beforeEach(async () => {
+    await venue.entrance.syncOperations();
+    await openHomeScreen(venue.manager);
+    await countCash("10");
+  });
+
+  test("the close is blocked and names the device", () => {
+    expect(screen).toShow("1 phone is not synced", /./, "Mulled Drinks");
+    expect(getButton("Close the day")).toBeDisabled();
+  });
+
+  test("the override closes the day and records the device", async () => {
+    await pressButtons("Close without these phones", "Close the day", "Yes, close");
+
+    expect(screen).toShow("No difference", "0.000");
+    expect(screen).toShow("Closed without these phones", "Mulled Drinks");
+  });
+
+  test("a top-up during the confirmation refuses the close and shows the new figure", async () => {
+    await pressButtons("Close without these phones", "Close the day");
+    await venue.entrance.bookTopup(card, 5000);
+
+    await pressButton("Yes, close");
+
+    expect(screen).toShow(/^The expected cash has just changed/);
+    expect(screen).toShow("Expected cash", "15.000");
+  });
+});
+
+describe("a closed day", () => {
+  beforeEach(async () => {
+    const queuedTopup = await venue.entrance.buildTopup(card, 5000);
+    const [{ dayId }] = await venue.listMovements();
+    await setTime("2027-01-07T13:00:00Z");
+    await venue.closeDay(dayId);
+    await venue.entrance.syncOperations([queuedTopup]);
+    await openHomeScreen(venue.manager);
+  });
+
+  test("keeps its figures after a late top-up, which the dashboard reports", async () => {
+    expect(screen).toShow(/^Arrived after an earlier close: 1. Their cash \(5.000 JD\)/);
+
+    await pressButtons("Days and closing", "Closed");
+
+    expect(screen).toShow("Expected cash", "10.000", "Counted cash", "10.000");
+  });
+
+  test("is listed with Share CSV", async () => {
+    await pressButtons("Days and closing", "Share CSV");
+
+    expect(getSharedCsvLines().slice(1)).toEqual([expect.stringContaining("topup,cash,10.000")]);
+  });
+});

@@ -1,0 +1,147 @@
+import {
+  createVenueWithCard,
+  fillFields,
+  getSharedCsvLines,
+  normalizeText,
+  openHomeScreen,
+  openMenuItem,
+  pressButton,
+  pressButtons,
+  screen,
+  setTime,
+} from "../support/index.js";
+
+let venue, card;
+
+beforeEach(async () => {
+  ({ venue, card } = await createVenueWithCard());
+});
+
+describe("Settlement of two closed days, at 10% and then 20%", () => {
+  async function closeDayWithSale(amountMinor, commissionBasisPoints) {
+    await venue.manager.patch(`/stands/${venue.stand.standId}`, { commissionBasisPoints });
+    const { dayId } = await venue.stand.bookCharge(card, amountMinor);
+    await venue.closeDay(dayId);
+  }
+
+  beforeEach(async () => {
+    await closeDayWithSale(4000, 1000);
+    await setTime("2027-01-08T12:00:00Z");
+    await venue.entrance.bookRefund(card, 500);
+    await closeDayWithSale(1000, 2000);
+    await openHomeScreen(venue.manager);
+    await pressButton("Settlement");
+  });
+
+  test("pays sales less each day's frozen commission", () => {
+    expect(screen).toShow("Card sales", "5.000", "Commission", "−0.600", "Payable", "4.400");
+  });
+
+  test("reconciles card balances over the chosen range", async () => {
+    await pressButtons("From: 7 January", "8 January");
+
+    expect(screen).toShow("At the start", "6.000", "Top-ups", "0.000", "Charges", "−1.000");
+    expect(screen).toShow("Refunds", "−0.500", "At the end", "4.500");
+  });
+
+  test("shares all stands as CSV", async () => {
+    await pressButton("Share CSV");
+
+    expect(getSharedCsvLines()[1]).toMatch(/Mulled Drinks,.*5\.000,.*0\.600,.*4\.400/);
+  });
+
+  test("shares one stand's statement by day", async () => {
+    await pressButtons("Mulled Drinks", "Share the statement");
+
+    expect(getSharedCsvLines().slice(1, 3)).toEqual([
+      expect.stringMatching(/2027-01-07,.*4\.000,.*3\.600/),
+      expect.stringMatching(/2027-01-08,.*1\.000,.*0\.800/),
+    ]);
+  });
+});
+
+test("Settlement is empty until a day is closed", async () => {
+  await openHomeScreen(venue.manager);
+
+  await pressButton("Settlement");
+
+  expect(screen).toShow("Nothing to settle yet");
+});
+
+test.each([
+  ["12.5", "Commission 12.5%"],
+  ["101", "Enter 0 to 100, with up to 2 decimals."],
+])("saving a commission of %s shows: %s", async (percentText, expectedText) => {
+  await openHomeScreen(venue.manager);
+  await openMenuItem("Stands");
+  await pressButton("Mulled Drinks");
+
+  await fillFields({ "Commission (%)": percentText });
+  await pressButton("Save");
+
+  expect(screen).toShow(expectedText);
+});
+
+describe("the activity log", () => {
+  async function openActivityLog() {
+    await openHomeScreen(venue.manager);
+    await pressButton("Activity log");
+  }
+
+  test("says who held, reactivated and replaced a card", async () => {
+    await venue.holdCard(card);
+    await venue.manager.patch(`/cards/${card.id}`, { status: "active" });
+    await venue.replaceCard(card);
+
+    await openActivityLog();
+
+    expect(screen).toShow(/^Card A-0001 replaced by …\w{6}$/, "Elias · 15:00");
+    expect(screen).toShow("Card A-0001 reactivated", "Maha · 15:00");
+    expect(screen).toShow("Card A-0001 put on hold", "Maha · 15:00");
+  });
+
+  test("says who reset a PIN, and who bound and revoked a device", async () => {
+    await venue.manager.patch(`/staff/${venue.stand.staffId}`, { pin: "135790" });
+    const { id } = await venue.addDevice(venue.stand);
+    await venue.manager.delete(`/devices/${id}`);
+
+    await openActivityLog();
+
+    expect(screen).toShow("PIN reset for Samir", "Maha · 15:00");
+    expect(screen).toShow("Phone set up: Mulled Drinks", "Venue account · 15:00");
+    expect(screen).toShow("Phone revoked: Test stand device", "Maha · 15:00");
+  });
+
+  test("keeps the text of changed terms", async () => {
+    await venue.changeSettings({ termsEn: "No refunds after closing." });
+
+    await openActivityLog();
+
+    expect(screen).toShow(
+      "Terms in English",
+      `Before: ${normalizeText(venue.termsEn)}`,
+      "After: No refunds after closing.",
+    );
+  });
+
+  test("names the devices that an overridden close skipped", async () => {
+    const [{ dayId }] = await venue.listMovements();
+    await venue.entrance.syncOperations();
+    await venue.closeDay(dayId);
+
+    await openActivityLog();
+
+    expect(screen).toShow(/7 January closed without these phones$/, /^Maha/, "Mulled Drinks");
+  });
+
+  test("totals each staff member's undos and refunds by day", async () => {
+    await venue.stand.bookCompensation("undo", await venue.stand.bookCharge(card, 1500));
+    await venue.entrance.bookRefund(card, 2000);
+
+    await openActivityLog();
+    await pressButton("By person");
+
+    expect(screen).toShow("Samir", "Thursday 7 January · Mulled Drinks", "Undos: 1", "1.500");
+    expect(screen).toShow("Elias", "Thursday 7 January · Main Gate", "Refunds: 1", "2.000");
+  });
+});

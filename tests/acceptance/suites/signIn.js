@@ -1,0 +1,144 @@
+import { I18nManager } from "react-native";
+import {
+  advanceTime,
+  device,
+  fillFields,
+  fillNewPin,
+  getInheritedStyle,
+  launchApp,
+  MINUTE_MS,
+  openMenuItem,
+  openStand,
+  pressButton,
+  pressButtons,
+  restartApp,
+  screen,
+  server,
+  setNetworkMode,
+  signIn,
+} from "../support/index.js";
+
+async function openSignIn() {
+  const venue = await server.createVenue();
+  await launchApp();
+  return venue;
+}
+
+test("the first launch is in Arabic and right-to-left", async () => {
+  const forceRTL = jest.spyOn(I18nManager, "forceRTL");
+
+  await launchApp({ preferences: {} });
+
+  expect(getInheritedStyle("تسجيل الدخول", "direction")).toBe("rtl");
+  expect(forceRTL).toHaveBeenLastCalledWith(true);
+});
+
+test("a wrong password is refused", async () => {
+  const { email } = await openSignIn();
+
+  await signIn({ email, password: "another-password" });
+
+  expect(screen).toShow("The email or password is wrong.");
+});
+
+test("an account without a venue is refused", async () => {
+  const venue = await openSignIn();
+  await server.unlinkAccount(venue.email);
+
+  await signIn(venue);
+
+  expect(screen).toShow(/^No venue is linked to this account/);
+});
+
+test("an offline sign-in offers a retry", async () => {
+  const venue = await openSignIn();
+  await setNetworkMode("airplane");
+  await signIn(venue);
+  expect(screen).toShow(/^This needs a connection/);
+
+  await setNetworkMode("online");
+  await pressButton("Try again");
+
+  expect(screen).toShow("What is this phone for?", "Winter Market");
+});
+
+test("a device that was offline before setup is online after it", async () => {
+  const venue = await openSignIn();
+  await setNetworkMode("airplane");
+  await setNetworkMode("online");
+
+  await signIn(venue);
+  await pressButton("Mulled Drinks");
+
+  expect(screen).toShow("Samir", "Enter your PIN");
+  expect(screen).not.toShow(/^Offline/);
+});
+
+describe("the show/hide toggle", () => {
+  async function expectVisibilityToggle(label) {
+    expect(screen.getByLabelText(label)).toHaveProp("secureTextEntry", true);
+    await pressButton(`Show ${label}`);
+    expect(screen.getByLabelText(label)).toHaveProp("secureTextEntry", false);
+    await pressButton(`Hide ${label}`);
+    expect(screen.getByLabelText(label)).toHaveProp("secureTextEntry", true);
+  }
+
+  test("reveals and hides the password", async () => {
+    await launchApp();
+
+    await expectVisibilityToggle("Password");
+  });
+
+  test("reveals and hides each field of a new PIN", async () => {
+    await signIn(await openSignIn());
+    await pressButton("New stand");
+
+    await expectVisibilityToggle("PIN (6 digits)");
+    await expectVisibilityToggle("Repeat the PIN");
+  });
+});
+
+test("Stand setup refuses two different PINs", async () => {
+  await signIn(await openSignIn());
+  await pressButton("New stand");
+
+  await fillFields({ "PIN (6 digits)": "246810", "Repeat the PIN": "246811" });
+  await pressButton("Start selling");
+
+  expect(screen).toShow("The two PINs are different.");
+});
+
+test.each([
+  { role: "Entrance", nameLabel: "Staff member's name", homeText: "Top up" },
+  { role: "Organiser", nameLabel: "Organiser's name", homeText: /^No cards yet/ },
+])("the first $role device creates its staff member", async ({ role, nameLabel, homeText }) => {
+  await launchApp();
+  await signIn(await server.createEmptyVenue());
+
+  await pressButton(role);
+  await fillFields({ [nameLabel]: "Rania" });
+  await fillNewPin("٢٤٦٨١٠");
+  await pressButton("Start");
+
+  expect(screen).toShow(homeText);
+});
+
+test("an expired account token returns setup to sign-in", async () => {
+  await signIn(await openSignIn());
+  await advanceTime(16 * MINUTE_MS);
+
+  await pressButton("Mulled Drinks");
+
+  expect(screen).toShow("Sign in with the venue account");
+});
+
+test("sign-out deletes the token and survives a restart", async () => {
+  await openStand();
+
+  await openMenuItem("Settings");
+  await pressButtons("Sign this phone out", "Sign out");
+  await restartApp();
+
+  expect(screen).toShow("Sign in with the venue account", "Email");
+  expect(device.secureItems.size).toBe(0);
+});

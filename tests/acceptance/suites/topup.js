@@ -1,0 +1,211 @@
+import QRCode from "react-native-qrcode-svg";
+import {
+  BANK_CARD,
+  DAY_MS,
+  doublePressButton,
+  enterTopup,
+  getButton,
+  getInheritedStyle,
+  getTotals,
+  normalizeText,
+  openEntrance,
+  openHomeScreen,
+  pressButton,
+  pressButtons,
+  screen,
+  server,
+  setNetworkMode,
+  suspendApp,
+  tapCard,
+  topUpCard,
+  UNKNOWN_CARD,
+} from "../support/index.js";
+
+async function openTerms(networkMode = "online") {
+  const venue = await server.createVenue();
+  const card = await venue.addSpareCard();
+  await openHomeScreen(venue.entrance);
+  await setNetworkMode(networkMode);
+  await tapCard(card);
+  return { venue, card };
+}
+
+describe("Entrance home", () => {
+  test("shows a tapped card's balance and valid-until date", async () => {
+    const { card } = await openEntrance();
+
+    await tapCard(card);
+
+    expect(screen).toShow("Active", "10.000", "JD", "Valid until 6 February 2027");
+  });
+
+  test.each([
+    ["another venue's card", UNKNOWN_CARD],
+    ["a bank card", BANK_CARD],
+    ["an unreadable card", { uid: null }],
+  ])("cannot top up the previous guest's card after %s", async (_title, nextCard) => {
+    const { card } = await openEntrance();
+    await tapCard(card);
+
+    await tapCard(nextCard);
+
+    expect(screen).not.toShow("Card A-0001");
+    expect(getButton("Top up")).toBeDisabled();
+  });
+
+  test("cannot top up a held card", async () => {
+    const { venue, card } = await openEntrance();
+    await venue.holdCard(card);
+
+    await tapCard(card);
+
+    expect(screen).toShow(/^This card is on hold/);
+    expect(getButton("Top up")).toBeDisabled();
+  });
+});
+
+describe("Terms", () => {
+  test("state who holds the money and the validity, above the venue's text", async () => {
+    const { venue } = await openTerms();
+
+    await pressButton("English");
+
+    expect(screen).toShow("Winter Market holds your money");
+    expect(screen).toShow("Your balance is valid for 30 days", /./, normalizeText(venue.termsEn));
+  });
+
+  test("store a decline with its language, and return instead of Top up", async () => {
+    const { venue, card } = await openTerms();
+
+    await pressButtons("English", "Decline", "Top up");
+
+    expect(screen).toShow("شروط البطاقة");
+    expect(await venue.getCard(card)).toMatchObject({ termsAnswer: "declined", termsLang: "en" });
+  });
+
+  test("need a connection", async () => {
+    const { venue, card } = await openTerms("airplane");
+
+    await pressButtons("English", "Accept");
+    expect(screen).toShow("Saving the answer needs a connection.");
+    await setNetworkMode("online");
+
+    expect(await venue.getCard(card)).toMatchObject({ termsAnswer: "none" });
+  });
+});
+
+describe("a new guest who accepts in Arabic", () => {
+  let venue, card;
+
+  beforeEach(async () => {
+    ({ venue, card } = await openTerms());
+    await pressButtons("أوافق", "20 JD", "Confirm 20.000 JD");
+  });
+
+  test("taps once for the terms and a preset top-up", async () => {
+    expect(await venue.getBalance(card)).toBe(20_000);
+  });
+
+  test("sees Arabic while the staff member's texts stay in English", async () => {
+    expect(getInheritedStyle("رصيد بطاقتك", "direction")).toBe("rtl");
+    expect(getInheritedStyle("Done", "direction")).toBe("ltr");
+
+    await pressButton("Done");
+
+    expect(screen).toShow("Tap the card");
+  });
+
+  test("sees the figures rotated, while Done faces the staff member", () => {
+    expect(getInheritedStyle("رصيد بطاقتك", "transform")).toEqual([{ rotate: "180deg" }]);
+    expect(getInheritedStyle("Done", "transform")).toBeUndefined();
+  });
+});
+
+describe("a top-up", () => {
+  let venue, card;
+
+  beforeEach(async () => {
+    ({ venue, card } = await openEntrance());
+  });
+
+  test("is booked once on a double press", async () => {
+    await enterTopup(card, "5");
+
+    await doublePressButton("Confirm 5.000 JD");
+
+    expect(await venue.getBalance(card)).toBe(15_000);
+  });
+
+  test("renews an expired card", async () => {
+    await suspendApp(31 * DAY_MS);
+
+    await topUpCard(card, "5");
+    await pressButton("English");
+
+    expect(screen).toShow("15.000", "JD", "Valid until", "9 March 2027");
+  });
+
+  test("is blocked above the maximum balance", async () => {
+    await enterTopup(card, "990.001");
+
+    expect(screen).toShow(/^A card can hold 1,?000.000 JD at most/);
+    expect(getButton(/^Confirm/)).toBeDisabled();
+  });
+
+  test("that the server refuses says to return the payment", async () => {
+    await enterTopup(card, "5");
+    await venue.holdCard(card);
+
+    await pressButton(/^Confirm/);
+
+    expect(screen).toShow("Not topped up", "5.000", "JD", /on hold/, /give the money back/);
+  });
+
+  test("is undone from Show the guest", async () => {
+    await topUpCard(card, "50");
+
+    await pressButton("Undo 1:00");
+
+    expect(screen).toShow("Top-up undone", "50.000", "JD", "Balance left", "10.000");
+    expect(await getTotals(venue)).toMatchObject({ cashTopupMinor: 10_000 });
+  });
+
+  test("is not undone once the money is spent", async () => {
+    await topUpCard(card, "50");
+    await venue.stand.bookCharge(card, 11_000);
+
+    await pressButtons("Done", "Undo 50.000 · 1:00");
+
+    expect(screen).toShow("Not undone");
+    expect(await venue.getBalance(card)).toBe(49_000);
+  });
+
+  test("shows a QR code of the card's balance link", async () => {
+    await topUpCard(card, "5");
+
+    const { body } = await venue.entrance.post(`/cards/${card.id}/balance-link`, {});
+    expect(screen.UNSAFE_getByType(QRCode).props.value).toBe(`${body.url}?lang=ar`);
+  });
+
+  test.each([
+    ["without PUBLIC_URL", () => server.setHasPublicUrl(false)],
+    ["offline", () => setNetworkMode("airplane")],
+  ])("shows no QR code %s", async (_title, changeEnvironment) => {
+    await changeEnvironment();
+
+    await topUpCard(card, "5");
+
+    expect(screen).toShow("Show the guest");
+    expect(screen.UNSAFE_queryByType(QRCode)).toBeNull();
+  });
+
+  test("made offline shows the last known balance, and is booked on reconnection", async () => {
+    await setNetworkMode("airplane");
+    await topUpCard(card, "5");
+    expect(screen).toShow("5.000 JD added", "Last known balance", "15.000");
+
+    await setNetworkMode("online");
+
+    expect(await venue.getBalance(card)).toBe(15_000);
+  });
+});

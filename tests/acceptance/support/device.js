@@ -1,0 +1,127 @@
+import { createHash, randomUUID } from "node:crypto";
+import { act, render, screen } from "@testing-library/react-native";
+import { AppState, DeviceEventEmitter, Platform } from "react-native";
+import { createFakeAdapters } from "../../../dev/fakes/createFakeAdapters.js";
+import { createFakeFileStorage } from "../../../dev/fakes/createFakeFileStorage.js";
+import { createFakeSecureStorage } from "../../../dev/fakes/createFakeSecureStorage.js";
+import App from "../../../mobile/src/App.js";
+import { createPreferencesStore } from "../../../mobile/src/stores/preferencesStore.js";
+import { createSessionStore } from "../../../mobile/src/stores/sessionStore.js";
+import { countTexts } from "./screenText.js";
+import { server } from "./serverClient.js";
+import { createTransport } from "./transport.js";
+
+// A response reaches the screen through a zero-delay timer, and that render can start a request.
+const IDLE_ROUND_COUNT = 3;
+const CLOCK_STEP_MS = 100;
+
+/** The running app's `adapters`, `controls`, `transport`, `files` and `secureItems`. */
+export const device = {};
+
+let timeMs;
+
+/** Sets the clocks of the server and the device. It runs no timer. */
+export async function setTime(time) {
+  timeMs = new Date(time).getTime();
+  await server.setTime(timeMs);
+}
+
+/** Runs `action`, and resolves when every request that it causes has ended and been rendered. */
+export async function runUntilIdle(action = () => {}) {
+  await act(async () => {
+    action();
+  });
+  let idleRoundCount = 0;
+  while (idleRoundCount < IDLE_ROUND_COUNT) {
+    await act(async () => jest.advanceTimersByTime(1));
+    const tasks = device.transport.takeNewTasks();
+    if (tasks.length > 0) await act(() => Promise.allSettled(tasks));
+    idleRoundCount = tasks.length > 0 ? 0 : idleRoundCount + 1;
+  }
+}
+
+/** Resolves once WebSocket events have put `text` on the screen. */
+export async function waitForLiveText(text) {
+  while (countTexts(text) === 0) {
+    await act(() => device.transport.waitForSocketEvent());
+    await runUntilIdle();
+  }
+}
+
+/** Advances the clocks and the app's timers together. */
+export async function advanceTime(durationMs) {
+  const endTimeMs = timeMs + durationMs;
+  await server.setTime(endTimeMs);
+  await runUntilIdle(() => {
+    while (timeMs < endTimeMs) {
+      const stepMs = Math.min(CLOCK_STEP_MS, endTimeMs - timeMs);
+      timeMs += stepMs;
+      jest.advanceTimersByTime(stepMs);
+    }
+  });
+}
+
+/** Leaves the app and returns after `durationMs`. As on a phone, no timer runs in between. */
+export async function suspendApp(durationMs) {
+  await runUntilIdle(() => DeviceEventEmitter.emit("appStateChange", "background"));
+  await setTime(timeMs + durationMs);
+  await runUntilIdle(() => DeviceEventEmitter.emit("appStateChange", "active"));
+}
+
+export function setNetworkMode(networkMode) {
+  return runUntilIdle(() => device.controls.setNetworkMode(networkMode));
+}
+
+async function renderApp({ files, secureItems, settings }) {
+  const transport = createTransport();
+  const { adapters, controls } = createFakeAdapters({
+    apiUrl: server.url,
+    createHttpClient: transport.createHttpClient,
+    createWebSocket: transport.createWebSocket,
+    files,
+    secureItems,
+    settings,
+    restartApp: jest.fn(),
+    clock: { now: () => timeMs },
+    // Web Crypto hashes on another thread, which runUntilIdle cannot observe.
+    crypto: {
+      sha256: async (bytes) => createHash("sha256").update(bytes).digest(),
+      createUuid: randomUUID,
+    },
+  });
+  Object.assign(device, { adapters, controls, transport, files, secureItems });
+  AppState.addEventListener.mockImplementation((_type, listener) =>
+    DeviceEventEmitter.addListener("appStateChange", listener),
+  );
+  render(<App adapters={adapters} />);
+  await runUntilIdle();
+}
+
+/** Starts a new installation. `binding` is a device of a test venue, such as `venue.stand`. */
+export async function launchApp({ binding, preferences = { language: "en" } } = {}) {
+  const files = new Map();
+  const secureItems = new Map();
+  const storage = {
+    fileStorage: createFakeFileStorage(files),
+    secureStorage: createFakeSecureStorage(secureItems),
+  };
+  createPreferencesStore(storage).getState().savePreferences(preferences);
+  if (binding) {
+    const { token, standId } = binding;
+    await createSessionStore(storage).getState().saveBinding({ token, standId });
+  }
+  await renderApp({ files, secureItems, settings: { requiresSession: Platform.OS === "ios" } });
+}
+
+export function killApp() {
+  screen.unmount();
+  jest.clearAllTimers();
+}
+
+/** The storage is copied first, because a killed process writes nothing as it ends. */
+export async function restartApp() {
+  const files = new Map(device.files);
+  const secureItems = new Map(device.secureItems);
+  killApp();
+  await renderApp({ files, secureItems, settings: device.controls.getSettings() });
+}

@@ -1,0 +1,49 @@
+import { EventEmitter, once } from "node:events";
+import axios from "axios/dist/node/axios.cjs";
+import WebSocket from "ws";
+
+const sendHttpRequest = axios.getAdapter("http");
+
+/** Real HTTP and WebSocket connections for one launch of the app. */
+export function createTransport() {
+  const newTasks = [];
+  const socketEvents = new EventEmitter();
+  let pause = null;
+
+  async function sendRequest(config) {
+    // The app's own deadline runs on fake timers. A socket timeout would run on real time.
+    const request = sendHttpRequest({ ...config, timeout: 0 });
+    newTasks.push(request);
+    const response = await request;
+    if (config.url === pause?.path) await pause.promise;
+    return response;
+  }
+
+  function recordSocketEvent() {
+    newTasks.push(Promise.resolve());
+    socketEvents.emit("event");
+  }
+
+  function createWebSocket({ url, token }) {
+    const socket = new WebSocket(url, { headers: { Authorization: `Bearer ${token}` } });
+    return socket.on("message", recordSocketEvent).on("close", recordSocketEvent);
+  }
+
+  return {
+    /** Returns a promise for each request and WebSocket event since the last call. */
+    takeNewTasks: () => newTasks.splice(0),
+    createHttpClient: (config) => axios.create({ ...config, adapter: sendRequest, proxy: false }),
+    createWebSocket,
+    waitForSocketEvent: () => once(socketEvents, "event"),
+
+    /** The server applies requests to `path`, but the app waits. Returns `resumeResponses`. */
+    pauseResponses(path) {
+      let resumeResponses;
+      const promise = new Promise((resolve) => {
+        resumeResponses = resolve;
+      });
+      pause = { path, promise };
+      return resumeResponses;
+    },
+  };
+}
