@@ -7,7 +7,8 @@ const colors = {
   panel: "#FFFFFF",
   muted: "#F1F5F9",
   border: "#E2E8F0",
-  control: "#94A3B8",
+  // The outline of a field or switch, with a contrast of 3:1 or more on `panel` and `screen`.
+  control: "#8290A5",
   text: "#0F172A",
   secondary: "#64748B",
   // `secondary` has a contrast below 4.5:1 on `muted` and on tinted surfaces.
@@ -51,7 +52,7 @@ export const theme = {
     latin: { regular: "Manrope-Medium", bold: "Manrope-Bold", display: "Chivo-Bold" },
     arabic: { regular: "PlexArabic-Medium", bold: "PlexArabic-Bold", display: "PlexArabic-Bold" },
   },
-  radii: { panel: 24, tile: 20, iconSquare: 10, round: 999 },
+  radii: { panel: 24, tile: 20, notice: 12, iconSquare: 10, round: 999 },
   spacing: { screen: 16, gap: 12, tight: 8 },
   sizes: { touchTarget: 48, mainAction: 56, key: 56 },
   maxFontScale: 1.5,

@@ -4,6 +4,7 @@ import { useFormatters } from "../../hooks/useFormatters.js";
 import Typography from "./Typography.js";
 
 const FONT_SIZES = { row: 16, figure: 22, headline: 36, hero: 56 };
+const SYMBOL_SIZES = { row: 13, figure: 14, headline: 18, hero: 22 };
 
 // The number of characters that fit at full size on a 360-point screen. Longer amounts shrink.
 const MAX_CHARACTER_COUNTS = { row: 20, figure: 10, headline: 12, hero: 8 };
@@ -26,14 +27,16 @@ export default function Amount({
   const fontSize = Math.floor(
     FONT_SIZES[size] * Math.min(1, MAX_CHARACTER_COUNTS[size] / amountText.length),
   );
-  const symbolSize = Math.max(13, Math.round(fontSize * 0.36));
+  // Independent of the shrunken fontSize, so the keys below do not move during typing.
+  const lineHeight = Math.round(FONT_SIZES[size] * 1.2);
+  const symbolSize = SYMBOL_SIZES[size];
   const maxFontScale = size === "row" ? theme.maxFontScale : 1;
 
   return (
     <View style={styles.row} accessible>
       <Text
         maxFontSizeMultiplier={maxFontScale}
-        style={[styles.digits, { color, fontSize, lineHeight: Math.round(fontSize * 1.2) }]}
+        style={[styles.digits, { color, fontSize, lineHeight }]}
       >
         {amountText.slice(0, typedLength)}
         {untypedCount > 0 && <Text style={styles.untyped}>{amountText.slice(typedLength)}</Text>}

@@ -30,6 +30,7 @@ export default function AmountField({
         {...fieldProps}
         label={label}
         valueText={amountMinor === null ? t("common.enterAmount") : formatMoney(amountMinor)}
+        isPlaceholder={amountMinor === null}
         icon={PencilIcon}
         onPress={() => setIsOpen(true)}
       >

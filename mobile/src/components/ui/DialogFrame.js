@@ -4,7 +4,8 @@ import { theme } from "../../constants/theme.js";
 import ModalLayer from "./ModalLayer.js";
 import Typography from "./Typography.js";
 
-export default function DialogFrame({ title, onClose, children }) {
+/** `children` scroll between the fixed `title` and `footer`. */
+export default function DialogFrame({ title, footer, onClose, children }) {
   const insets = useSafeAreaInsets();
   return (
     <ModalLayer
@@ -12,12 +13,13 @@ export default function DialogFrame({ title, onClose, children }) {
       style={[styles.layer, { paddingTop: insets.top, paddingBottom: insets.bottom }]}
     >
       <View style={styles.dialog}>
+        <Typography variant="heading" role="heading" isCentered style={styles.section}>
+          {title}
+        </Typography>
         <ScrollView contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled">
-          <Typography variant="heading" role="heading" isCentered>
-            {title}
-          </Typography>
           {children}
         </ScrollView>
+        {footer && <View style={styles.section}>{footer}</View>}
       </View>
     </ModalLayer>
   );
@@ -33,9 +35,12 @@ const styles = StyleSheet.create({
     width: "100%",
     maxWidth: 400,
     maxHeight: "96%",
+    gap: theme.spacing.gap,
+    paddingVertical: theme.spacing.screen,
     overflow: "hidden",
     borderRadius: theme.radii.panel,
     backgroundColor: theme.colors.panel,
   },
-  content: { gap: theme.spacing.gap, padding: theme.spacing.screen },
+  section: { paddingHorizontal: theme.spacing.screen },
+  content: { gap: theme.spacing.gap, paddingHorizontal: theme.spacing.screen },
 });

@@ -39,7 +39,7 @@ export default function Notice({
     );
   }
   return (
-    <Touchable label={message} onPress={onPress} style={style}>
+    <Touchable label={message} onPress={onPress} style={[style, styles.pressable]}>
       {content}
       <Chevron color={foreground} />
     </Touchable>
@@ -55,7 +55,9 @@ const styles = StyleSheet.create({
     paddingVertical: theme.spacing.tight,
     paddingHorizontal: theme.spacing.screen,
     borderWidth: 1,
-    borderRadius: theme.radii.panel,
+    borderRadius: theme.radii.notice,
   },
+  // Only a notice that can be pressed has the shape of a button.
+  pressable: { borderRadius: theme.radii.panel },
   message: { flex: 1 },
 });

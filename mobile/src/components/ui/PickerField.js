@@ -1,5 +1,6 @@
 import { Keyboard, StyleSheet, View } from "react-native";
 import { theme } from "../../constants/theme.js";
+import { selectStyles } from "./selectStyles.js";
 import Touchable from "./Touchable.js";
 import Typography from "./Typography.js";
 
@@ -7,6 +8,7 @@ import Typography from "./Typography.js";
 export default function PickerField({
   label,
   valueText,
+  isPlaceholder,
   icon: Icon,
   hint,
   errorText,
@@ -21,9 +23,20 @@ export default function PickerField({
   return (
     <View style={styles.field}>
       <Typography variant="label">{label}</Typography>
-      <Touchable label={`${label}: ${valueText}`} onPress={handlePress} style={styles.frame}>
+      <Touchable
+        label={`${label}: ${valueText}`}
+        onPress={handlePress}
+        style={selectStyles(styles, "frame", { invalid: errorText })}
+      >
         <View style={styles.value}>
-          {children ?? <Typography numberOfLines={1}>{valueText}</Typography>}
+          {children ?? (
+            <Typography
+              color={isPlaceholder ? theme.colors.secondary : undefined}
+              numberOfLines={2}
+            >
+              {valueText}
+            </Typography>
+          )}
         </View>
         <Icon size={18} color={theme.colors.accent} />
       </Touchable>
@@ -32,7 +45,7 @@ export default function PickerField({
           {errorText}
         </Typography>
       )}
-      {hint && <Typography variant="caption">{hint}</Typography>}
+      {!errorText && hint && <Typography variant="caption">{hint}</Typography>}
     </View>
   );
 }
@@ -47,9 +60,13 @@ const styles = StyleSheet.create({
     paddingVertical: theme.spacing.tight,
     paddingHorizontal: theme.spacing.screen,
     borderWidth: 1,
-    borderColor: theme.colors.border,
+    borderColor: theme.colors.control,
     borderRadius: theme.radii.panel,
     backgroundColor: theme.colors.panel,
+  },
+  invalid: {
+    borderColor: theme.colors.danger,
+    boxShadow: `0 0 0 2px ${theme.tones.danger.border}`,
   },
   value: { flex: 1 },
 });

@@ -31,14 +31,16 @@ export default function PillButton({
   style,
 }) {
   const { background, border, foreground } = palette;
+  // Two buttons with icons must fit side by side on a 360-point screen.
+  const smallTextVariant = Icon ? "badge" : "strong";
   return (
     <Touchable
       label={label}
-      aria-busy={isLoading}
-      isDisabled={isDisabled || isLoading}
+      isBusy={isLoading}
+      isDisabled={isDisabled}
       onPress={onPress}
       style={[
-        selectStyles(styles, "button", { large: isLarge }),
+        selectStyles(styles, "button", { withIcon: Icon, large: isLarge }),
         { backgroundColor: background, borderColor: border },
         style,
       ]}
@@ -46,7 +48,7 @@ export default function PillButton({
       {isLoading && <ActivityIndicator color={foreground} />}
       {!isLoading && Icon && <Icon size={isLarge ? 20 : 18} color={foreground} />}
       <Typography
-        variant={isLarge ? "lead" : "badge"}
+        variant={isLarge ? "lead" : smallTextVariant}
         color={foreground}
         isCentered
         style={styles.label}
@@ -63,12 +65,14 @@ const styles = StyleSheet.create({
     alignItems: "center",
     justifyContent: "center",
     gap: theme.spacing.tight,
+    minWidth: 1.5 * sizes.touchTarget,
     minHeight: sizes.touchTarget,
     paddingVertical: 4,
-    paddingHorizontal: theme.spacing.gap,
+    paddingHorizontal: theme.spacing.tight,
     borderWidth: 1,
     borderRadius: theme.radii.round,
   },
+  withIcon: { paddingHorizontal: theme.spacing.gap },
   large: { minHeight: sizes.mainAction, paddingHorizontal: theme.spacing.screen },
   label: { flexShrink: 1 },
 });

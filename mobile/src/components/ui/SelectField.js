@@ -36,11 +36,22 @@ export default function SelectField({
         hint={hint}
         errorText={errorText}
         valueText={selectedOption?.label ?? t("common.choose")}
+        isPlaceholder={!selectedOption}
         icon={ChevronDownIcon}
         onPress={() => setIsOpen(true)}
       />
       {isOpen && (
-        <DialogFrame title={label} onClose={() => setIsOpen(false)}>
+        <DialogFrame
+          title={label}
+          footer={
+            <PillButton
+              variant="outline"
+              label={t("common.cancel")}
+              onPress={() => setIsOpen(false)}
+            />
+          }
+          onClose={() => setIsOpen(false)}
+        >
           <View role="radiogroup">
             {options.map((option) => (
               <Touchable
@@ -60,11 +71,6 @@ export default function SelectField({
             ))}
           </View>
           {listFooter}
-          <PillButton
-            variant="outline"
-            label={t("common.cancel")}
-            onPress={() => setIsOpen(false)}
-          />
         </DialogFrame>
       )}
     </>

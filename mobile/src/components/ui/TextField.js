@@ -63,12 +63,18 @@ const styles = StyleSheet.create({
     flexDirection: "row",
     alignItems: "center",
     borderWidth: 1,
-    borderColor: theme.colors.border,
+    borderColor: theme.colors.control,
     borderRadius: theme.radii.panel + 1,
     backgroundColor: theme.colors.panel,
   },
-  focused: { borderColor: theme.colors.accent },
-  invalid: { borderColor: theme.colors.danger },
+  focused: {
+    borderColor: theme.colors.accent,
+    boxShadow: `0 0 0 2px ${theme.tones.primary.border}`,
+  },
+  invalid: {
+    borderColor: theme.colors.danger,
+    boxShadow: `0 0 0 2px ${theme.tones.danger.border}`,
+  },
   input: {
     flex: 1,
     minWidth: 0,

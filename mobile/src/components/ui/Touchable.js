@@ -1,11 +1,15 @@
 import { Pressable, StyleSheet } from "react-native";
 import { selectStyles } from "./selectStyles.js";
 
-/** A button that shows its pressed and disabled states. `onPress` receives no event. */
+/**
+ * A button that shows its pressed and disabled states. `isBusy` blocks presses without dimming it.
+ * `onPress` receives no event.
+ */
 export default function Touchable({
   label,
   onPress,
   isDisabled,
+  isBusy,
   style,
   children,
   ...pressableProps
@@ -14,9 +18,13 @@ export default function Touchable({
     <Pressable
       role="button"
       aria-label={label}
-      disabled={isDisabled}
+      aria-busy={isBusy}
+      disabled={isDisabled || isBusy}
       onPress={() => onPress()}
-      style={({ pressed }) => [style, selectStyles(styles, { pressed, disabled: isDisabled })]}
+      style={({ pressed }) => [
+        style,
+        selectStyles(styles, { pressed, disabled: isDisabled && !isBusy }),
+      ]}
       {...pressableProps}
     >
       {children}

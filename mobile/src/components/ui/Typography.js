@@ -26,6 +26,8 @@ export default function Typography({
   const { direction, isRtl } = useLocale();
   const { fontSize, weight, color: variantColor, maxFontScale } = VARIANTS[variant];
   const isArabic = typeof children === "string" ? hasArabicLetters(children) : isRtl;
+  // An Arabic name on an English screen keeps its own word order, and is truncated at its own end.
+  const startsInArabic = typeof children === "string" && hasArabicLetters(children.charAt(0));
   const textStyle = {
     color: color ?? variantColor ?? theme.colors.text,
     fontFamily: theme.fonts[isArabic ? "arabic" : "latin"][weight],
@@ -33,7 +35,7 @@ export default function Typography({
     lineHeight: Math.round(fontSize * (isArabic ? 1.5 : 1.35)),
     // React Native treats "left" as the start side, and iOS mirrors only an explicit value.
     textAlign: isCentered ? "center" : "left",
-    writingDirection: direction,
+    writingDirection: startsInArabic ? "rtl" : direction,
   };
   // Arabic has no upper case, and letter spacing breaks its joining.
   const isLatinLabel = variant === "label" && !isArabic;
