@@ -115,11 +115,12 @@ export class Device {
     return this.callControl("tapCard", uid);
   }
 
-  /** Leaves each API request without a response until `restoreRequests()`. */
+  /** Withholds API responses until `restoreRequests()`, and WebSocket messages after a reload. */
   async stallRequests() {
     await this.waitUntilIdle();
     this.#isStalled = true;
     await this.page.route(`${this.apiUrl}/**`, () => {});
+    await this.page.routeWebSocket(/./, () => {});
   }
 
   /** Responds to requests whose path matches `pathGlob` until `restoreRequests()`. */

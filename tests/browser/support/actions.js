@@ -12,10 +12,14 @@ export async function signIn(device, password = DEMO_PASSWORD) {
   await device.page.keyboard.press("Enter");
 }
 
-export async function unlockDevice(device, role) {
+export async function enterPin(device, role) {
   const { managerNames, staffNames } = device.profile;
   await device.pressLiteral(role === "manager" ? managerNames[0] : staffNames[0]);
   await device.typeDigits(DEMO_PINS.first);
+}
+
+export async function unlockDevice(device, role) {
+  await enterPin(device, role);
   await device.waitForText(HOME_TEXT_KEYS[role]);
 }
 

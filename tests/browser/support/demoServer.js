@@ -10,12 +10,25 @@ import { startDevelopmentServer } from "../../../dev/server/startDevelopmentServ
 /** 21:40 in Asia/Amman and 20:40 in Asia/Hebron, hours from a change of business date. */
 const START_TIME_MS = Date.parse("2026-12-18T18:40:00Z");
 
+/** Early enough that a seeded device counts as unsynced from the start of a test. */
+const SEED_END_TIME_MS = START_TIME_MS - 2 * 60_000;
+
+function createRunningClock(startTimeMs) {
+  let offsetMs = startTimeMs - Date.now();
+  return {
+    now: () => Date.now() + offsetMs,
+    setTime(timeMs) {
+      offsetMs = timeMs - Date.now();
+    },
+  };
+}
+
 export function generateDatabaseName() {
   return `naqra_test_${randomBytes(6).toString("hex")}`;
 }
 
 export function seedTemplateDatabase(databaseName) {
-  return prepareDemoDatabase({ databaseName, nowMs: START_TIME_MS });
+  return prepareDemoDatabase({ databaseName, nowMs: SEED_END_TIME_MS });
 }
 
 /**
@@ -25,13 +38,14 @@ export function seedTemplateDatabase(databaseName) {
 export async function startDemoServer(templateName) {
   const databaseName = generateDatabaseName();
   await queryMaintenanceDatabase(`CREATE DATABASE ${databaseName} TEMPLATE ${templateName}`);
-  const offsetMs = START_TIME_MS - Date.now();
-  const clock = { now: () => Date.now() + offsetMs };
+  const clock = createRunningClock(START_TIME_MS);
   const server = await startDevelopmentServer({ databaseUrl: getDatabaseUrl(databaseName), clock });
   return {
     ...server,
     clock,
     async close() {
+      // A socket that Chromium opened but never used would delay the graceful shutdown.
+      server.app.server.closeAllConnections();
       await server.close();
       await dropDatabase(databaseName);
     },

@@ -1,0 +1,62 @@
+import { MAX_AMOUNT_MINOR } from "@naqra/domain/amount";
+import { MAX_NAME_LENGTH, MAX_NOTE_LENGTH, MAX_PRICE_COUNT } from "@naqra/domain/limits";
+import { createVenueAccount } from "@naqra/server/modules/venues/service";
+import { buildCardBatch, DEMO_PASSWORD } from "../../../dev/demoData.js";
+import { issueCard } from "../../../dev/seed/cardActions.js";
+import { createRandom } from "../../../dev/seed/createRandom.js";
+import { setUpVenue } from "../../../dev/seed/setUpVenue.js";
+
+const PADDING_TEXT = " للحرف اليدوية والمأكولات الشعبية والحلويات الشرقية في بيت لحم";
+
+function padName(prefix) {
+  return `${prefix.padEnd(MAX_NAME_LENGTH - 1, PADDING_TEXT)}ة`;
+}
+
+export const FULL_CARD = { uid: "04F1C35E2B7180", label: padName("VIP-2026 (A) سوار") };
+const SPENT_CARDS = buildCardBatch({ firstNumber: 1, cardCount: 12 });
+
+export const LIMIT_PRICES = [
+  { name: padName("طبق"), amountMinor: 12_500 },
+  { name: "Latte (L) مع حليب", amountMinor: 3250 },
+  { name: "سجادة", amountMinor: MAX_AMOUNT_MINOR },
+  ...Array.from({ length: MAX_PRICE_COUNT - 3 }, (_, index) => ({
+    name: `صنف ${index + 4}`,
+    amountMinor: 500 * (index + 1),
+  })),
+];
+
+/** Creates a venue without stands, staff or cards, and returns its profile. */
+export async function createEmptyVenue(server, demoProfile, name = demoProfile.account.name) {
+  const account = { ...demoProfile.account, name, email: "new@example.com" };
+  await createVenueAccount(server, { ...account, password: DEMO_PASSWORD });
+  return { ...demoProfile, account };
+}
+
+/** Creates a venue whose names, amounts and price list are at their limits. Returns its profile. */
+export async function createLimitVenue(server, demoProfile) {
+  const standFields = {
+    name: padName("Café 24 كشك"),
+    hasPriceButtons: true,
+    products: LIMIT_PRICES,
+  };
+  const profile = {
+    ...(await createEmptyVenue(server, demoProfile, padName("سوق Expo 2026"))),
+    settings: { refundsAllowed: true, maxBalanceMinor: MAX_AMOUNT_MINOR },
+    managerNames: [padName("منظّم السوق"), "Deputy (2) نائب"],
+    staffNames: [padName("الوردية المسائية"), "وردية B-2"],
+    stands: [{ ...demoProfile.stands[0], ...standFields }],
+  };
+  const credentials = { email: profile.account.email, password: DEMO_PASSWORD };
+  const { manager, entrance, stands } = await setUpVenue({ ...server, profile }, credentials);
+  const [seller] = stands[0].clients;
+  const context = { manager, entrance, random: createRandom(profile.randomSeed) };
+  const cards = [FULL_CARD, ...SPENT_CARDS];
+  const note = "2 × Latte".padEnd(MAX_NOTE_LENGTH, PADDING_TEXT);
+  const charge = { type: "charge", amountMinor: MAX_AMOUNT_MINOR, note };
+
+  await manager.sendRequest("POST", "/cards", { cards });
+  for (const { uid } of cards) await issueCard(context, uid, MAX_AMOUNT_MINOR);
+  for (const { uid } of SPENT_CARDS) await seller.submitOperation({ ...charge, cardUid: uid });
+  await seller.syncOperations([{ ...charge, cardUid: SPENT_CARDS[0].uid }]);
+  return profile;
+}
