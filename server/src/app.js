@@ -19,6 +19,7 @@ import registerPairingRoutes from "./modules/pairing/routes.js";
 import registerSettlementRoutes from "./modules/settlement/routes.js";
 import registerStaffRoutes from "./modules/staff/routes.js";
 import registerStandRoutes from "./modules/stands/routes.js";
+import { createCardChangeCache } from "./modules/sync/cardChangeCache.js";
 import registerSyncRoutes from "./modules/sync/routes.js";
 import registerVenueRoutes from "./modules/venues/routes.js";
 import authentication from "./plugins/authentication.js";
@@ -31,6 +32,8 @@ const MAX_REQUESTS_PER_MINUTE_PER_DEVICE = 60_000;
 const SOCKET_IDLE_TIMEOUT_MS = 60_000;
 // A client that never answers the closing handshake must not delay shutdown.
 const WEBSOCKET_CLOSE_TIMEOUT_MS = 1000;
+// A page of cards fits one chunk. The default level would take twice as long to save 4% of its size.
+const GZIP_OPTIONS = { level: 3, chunkSize: 128 * 1024 };
 
 const ROUTE_PLUGINS = [
   registerActivityRoutes,
@@ -61,13 +64,23 @@ export async function buildApp({ pool, config, clock }) {
     requestTimeout: SOCKET_IDLE_TIMEOUT_MS,
     frameworkErrors: sendError,
   });
-  const context = { pool, config, clock, ledgerWriter: createLedgerWriter({ pool, clock }) };
+  const context = {
+    pool,
+    config,
+    clock,
+    ledgerWriter: createLedgerWriter({ pool, clock }),
+    cardChangeCache: createCardChangeCache(pool),
+  };
 
   app.setValidatorCompiler(validatorCompiler);
   await app.register(errorMapping);
   await app.register(gracefulShutdown);
   await app.register(fastifyHelmet);
-  await app.register(fastifyCompress, { encodings: ["gzip"], globalDecompression: false });
+  await app.register(fastifyCompress, {
+    encodings: ["gzip"],
+    globalDecompression: false,
+    zlibOptions: GZIP_OPTIONS,
+  });
   await app.register(fastifyWebsocket, {
     options: { maxPayload: 1024, closeTimeout: WEBSOCKET_CLOSE_TIMEOUT_MS },
   });

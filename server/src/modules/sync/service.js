@@ -5,7 +5,6 @@ import { runWithVenueLock } from "../../ledger/venueLock.js";
 import { createPage } from "../../lib/pagination.js";
 import { computeFingerprint } from "../../lib/sha256.js";
 import { getUtcOffsetMinutes } from "../../lib/venueTime.js";
-import { listCacheRows } from "../cards/repository.js";
 import { markDeviceSynced } from "../devices/repository.js";
 import { listDeviceStaff } from "../staff/repository.js";
 import { findStand } from "../stands/repository.js";
@@ -15,16 +14,17 @@ import { dismissSyncFailure, listMovementAmounts, listSyncFailures } from "./rep
 
 const CARD_PAGE_SIZE = 5000;
 
-async function getCardPage(pool, { venueId, role }, { cardCursor, touchedCards }) {
+async function getCardPage(cardChangeCache, { venueId, role }, { cardCursor, touchedCards }) {
   if (role === "manager") return { cards: [], cardCursor, hasMoreCards: false };
 
   const afterVersion = cardCursor ?? 0;
-  const rows = await listCacheRows(pool, venueId, { afterVersion, limit: CARD_PAGE_SIZE + 1 });
+  const limit = CARD_PAGE_SIZE + 1;
+  const rows = await cardChangeCache.listChangedCards(venueId, { afterVersion, limit });
   const pageRows = rows.slice(0, CARD_PAGE_SIZE);
-  const pageUidHashes = new Set(pageRows.map(([uidHash]) => uidHash));
-  const extraCards = touchedCards.filter((card) => !pageUidHashes.has(card.uidHash));
+  const extraRowsByUidHash = new Map(touchedCards.map((card) => [card.uidHash, toCacheRow(card)]));
+  for (const [uidHash] of pageRows) extraRowsByUidHash.delete(uidHash);
   return {
-    cards: [...pageRows, ...extraCards.map(toCacheRow)],
+    cards: [...pageRows, ...extraRowsByUidHash.values()],
     cardCursor: pageRows.length > 0 ? fromCacheRow(pageRows.at(-1)).version : afterVersion,
     hasMoreCards: rows.length > CARD_PAGE_SIZE,
   };
@@ -42,13 +42,13 @@ async function getProfile(pool, { device, venue, knownProfileHash }) {
 }
 
 export async function syncDevice(context, caller, request) {
-  const { pool, clock } = context;
+  const { pool, clock, cardChangeCache } = context;
   const { device } = caller;
   const { results, touchedCards } = await bookQueuedOperations(context, caller, request.operations);
 
   const venue = await findVenue(pool, caller.venueId);
   const [cardPage, profile] = await Promise.all([
-    getCardPage(pool, caller, { cardCursor: request.cardCursor, touchedCards }),
+    getCardPage(cardChangeCache, caller, { cardCursor: request.cardCursor, touchedCards }),
     getProfile(pool, { device, venue, knownProfileHash: request.profileHash }),
   ]);
   const timeMs = clock.now();

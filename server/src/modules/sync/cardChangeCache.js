@@ -1,0 +1,72 @@
+import { fromCacheRow } from "@naqra/domain/cacheRow";
+import { listCacheRows } from "../cards/repository.js";
+
+const DEFAULT_LIMITS = { minRowCount: 100, maxRowCount: 20_000, maxVenueCount: 10 };
+
+// A range holds, in version order, every card of one venue whose version is above `startVersion`,
+// as of `endVersion`. Versions follow commit order, so the rows above `endVersion` complete it.
+
+function createRange(startVersion) {
+  return { startVersion, endVersion: startVersion, entriesByUidHash: new Map() };
+}
+
+function appendRows(range, rows, maxRowCount) {
+  const { entriesByUidHash } = range;
+  for (const row of rows) {
+    const { uidHash, version } = fromCacheRow(row);
+    // A concurrent request has already appended this row, or a newer one.
+    if (version <= range.endVersion) continue;
+    entriesByUidHash.delete(uidHash);
+    entriesByUidHash.set(uidHash, { version, row });
+    range.endVersion = version;
+  }
+  for (const [uidHash, { version }] of entriesByUidHash) {
+    if (entriesByUidHash.size <= maxRowCount) break;
+    entriesByUidHash.delete(uidHash);
+    range.startVersion = version;
+  }
+}
+
+function selectRows(range, { afterVersion, limit }) {
+  return [...range.entriesByUidHash.values()]
+    .filter(({ version }) => version > afterVersion)
+    .slice(0, limit)
+    .map(({ row }) => row);
+}
+
+/**
+ * Every device of a busy venue asks for the same thousands of changed cards. This keeps them in
+ * memory and reads only the newer changes for each request, so a result is never out of date.
+ */
+export function createCardChangeCache(pool, limits = DEFAULT_LIMITS) {
+  const rangesByVenueId = new Map();
+
+  /** Returns null when the venue's range cannot provide the page. */
+  async function readFromRange(venueId, { afterVersion, limit }) {
+    const range = rangesByVenueId.get(venueId);
+    if (!range || afterVersion < range.startVersion) return null;
+    const newRows = await listCacheRows(pool, venueId, { afterVersion: range.endVersion, limit });
+    appendRows(range, newRows, limits.maxRowCount);
+    const isComplete = newRows.length < limit && afterVersion >= range.startVersion;
+    return isComplete ? selectRows(range, { afterVersion, limit }) : null;
+  }
+
+  /** A last page with `minRowCount` rows or more starts a new range. */
+  async function readFromDatabase(venueId, { afterVersion, limit }) {
+    const rows = await listCacheRows(pool, venueId, { afterVersion, limit });
+    if (rows.length < limits.minRowCount || rows.length === limit) return rows;
+    const range = createRange(afterVersion);
+    appendRows(range, rows, limits.maxRowCount);
+    rangesByVenueId.set(venueId, range);
+    const [oldestVenueId] = rangesByVenueId.keys();
+    if (rangesByVenueId.size > limits.maxVenueCount) rangesByVenueId.delete(oldestVenueId);
+    return rows;
+  }
+
+  /** Returns the same rows as `listCacheRows`. */
+  async function listChangedCards(venueId, page) {
+    return (await readFromRange(venueId, page)) ?? readFromDatabase(venueId, page);
+  }
+
+  return { listChangedCards };
+}
