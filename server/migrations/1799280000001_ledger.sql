@@ -1,17 +1,19 @@
 -- Up Migration
 
+-- Until autovacuum has analyzed a venue's rows, the planner estimates that the venue has one row,
+-- and would answer any lookup by reading all of them through an index that starts with venue_id.
+-- So a key of a large table ends with venue_id, and an index that lists a whole venue or stand is
+-- partial on a condition that is always true: only a query that states the condition can use it.
+
 -- Read under the venue lock, so a venue's version order is its commit order.
 CREATE SEQUENCE card_versions;
 
 CREATE TABLE cards (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
-  sequence bigint GENERATED ALWAYS AS IDENTITY,
   venue_id uuid NOT NULL REFERENCES venues,
   uid text COLLATE "C" NOT NULL CHECK (length(uid) IN (8, 14, 16, 20)),
   uid_hash text NOT NULL,
   label text,
-  -- The server normalizes the label, because SQL's text functions vary with encoding and locale.
-  search_label text,
   status text NOT NULL DEFAULT 'spare' CHECK (status IN ('spare', 'active', 'hold', 'replaced')),
   balance_minor bigint NOT NULL DEFAULT 0,
   valid_until date,
@@ -21,12 +23,29 @@ CREATE TABLE cards (
   terms_at timestamptz,
   replaced_by uuid REFERENCES cards,
   version bigint NOT NULL DEFAULT nextval('card_versions'),
-  UNIQUE (venue_id, uid),
+  UNIQUE (uid, venue_id),
   CHECK ((status = 'replaced') = (replaced_by IS NOT NULL)),
   CHECK ((status = 'spare') = (terms_answer <> 'accepted'))
 );
 
-CREATE INDEX cards_by_version ON cards (venue_id, version);
+CREATE INDEX cards_by_version ON cards (venue_id, version) WHERE version > 0;
+CREATE INDEX cards_by_expiry ON cards (venue_id, valid_until) WHERE balance_minor > 0;
+CREATE INDEX cards_with_negative_balance ON cards (venue_id) WHERE balance_minor < 0;
+
+-- A substring search reads every card of a venue. Each movement rewrites its row in cards, while
+-- these narrow rows stay in registration order.
+CREATE TABLE card_search_keys (
+  card_id uuid PRIMARY KEY REFERENCES cards ON DELETE CASCADE,
+  sequence bigint GENERATED ALWAYS AS IDENTITY,
+  venue_id uuid NOT NULL,
+  uid text COLLATE "C" NOT NULL,
+  -- The server normalizes the label, because SQL's text functions vary with encoding and locale.
+  label text COLLATE "C"
+);
+
+CREATE INDEX card_search_keys_by_venue ON card_search_keys (venue_id, sequence) WHERE sequence > 0;
+CREATE INDEX card_search_keys_by_label ON card_search_keys (label);
+CREATE INDEX card_search_keys_by_uid_tail ON card_search_keys (reverse(uid));
 
 CREATE TABLE balance_links (
   token text PRIMARY KEY,
@@ -66,7 +85,7 @@ CREATE TABLE movements (
   card_id uuid NOT NULL REFERENCES cards,
   stand_id uuid NOT NULL,
   staff_id uuid NOT NULL,
-  device_id uuid NOT NULL REFERENCES devices,
+  device_id uuid NOT NULL,
   type text NOT NULL CHECK (type IN (
     'topup', 'charge', 'undo', 'reversal', 'cash_part', 'transfer_out', 'transfer_in',
     'refund', 'topup_void', 'cash_part_void', 'refund_void'
@@ -90,8 +109,8 @@ CREATE TABLE movements (
   reporting_time timestamptz NOT NULL,
   -- A hash of the submitted operation; NULL for a movement that the server derived.
   fingerprint text,
-  PRIMARY KEY (venue_id, id),
-  FOREIGN KEY (venue_id, ref_movement_id) REFERENCES movements (venue_id, id),
+  PRIMARY KEY (id, venue_id),
+  FOREIGN KEY (ref_movement_id, venue_id) REFERENCES movements (id, venue_id),
   CHECK (
     (ref_movement_id IS NULL)
     = (type IN ('topup', 'charge', 'refund', 'transfer_out', 'transfer_in'))
@@ -100,12 +119,14 @@ CREATE TABLE movements (
 
 -- A movement has at most one compensation, and a charge at most one cash part.
 CREATE UNIQUE INDEX movements_compensated_once
-  ON movements (venue_id, ref_movement_id, (type = 'cash_part'))
+  ON movements (ref_movement_id, venue_id, (type = 'cash_part'))
   WHERE ref_movement_id IS NOT NULL;
 
-CREATE INDEX movements_by_venue ON movements (venue_id, sequence);
+CREATE INDEX movements_by_venue ON movements (venue_id, sequence) WHERE sequence > 0;
 CREATE INDEX movements_by_day ON movements (day_id, sequence);
-CREATE INDEX movements_by_stand ON movements (stand_id, sequence);
+CREATE INDEX movements_by_stand ON movements (stand_id, sequence) WHERE sequence > 0;
+CREATE INDEX movements_by_stand_and_type ON movements (stand_id, type, sequence)
+  WHERE type <> 'charge';
 CREATE INDEX movements_by_card ON movements (card_id, sequence);
 CREATE INDEX movements_by_type ON movements (venue_id, type, sequence) WHERE type <> 'charge';
 CREATE INDEX movements_by_review ON movements (venue_id, review, sequence) WHERE review <> 'none';
@@ -117,17 +138,29 @@ CREATE TABLE day_totals (
   stand_id uuid NOT NULL REFERENCES stands,
   staff_id uuid NOT NULL REFERENCES staff,
   reporting_staff_id uuid NOT NULL REFERENCES staff,
-  reporting_hour timestamptz NOT NULL,
+  device_id uuid NOT NULL REFERENCES devices,
   type text NOT NULL,
   method text NOT NULL,
   is_received_after_close boolean NOT NULL,
   is_cancel boolean NOT NULL,
   movement_count integer NOT NULL,
   amount_minor bigint NOT NULL,
+  first_sequence bigint NOT NULL,
+  last_sequence bigint NOT NULL,
   PRIMARY KEY (
-    day_id, stand_id, staff_id, reporting_staff_id, reporting_hour,
+    day_id, stand_id, staff_id, reporting_staff_id, device_id,
     type, method, is_received_after_close, is_cancel
   )
+) WITH (fillfactor = 70);
+
+-- The same trigger maintains this table. The hour is not a column of day_totals, because it would
+-- multiply the rows that every dashboard and settlement reads.
+CREATE TABLE hour_totals (
+  day_id uuid NOT NULL REFERENCES days,
+  reporting_hour timestamptz NOT NULL,
+  type text NOT NULL,
+  amount_minor bigint NOT NULL,
+  PRIMARY KEY (day_id, reporting_hour, type)
 ) WITH (fillfactor = 70);
 
 -- Each stand's commission at the moment a day closed.
@@ -146,7 +179,7 @@ CREATE TABLE refusals (
   fingerprint text,
   code text NOT NULL,
   is_final boolean NOT NULL,
-  PRIMARY KEY (venue_id, id)
+  PRIMARY KEY (id, venue_id)
 );
 
 CREATE TABLE sync_failures (

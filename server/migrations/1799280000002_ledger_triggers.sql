@@ -35,10 +35,15 @@ BEGIN
 END
 $$;
 
--- Every inserted movement writes to day_totals, so this also refuses a movement in a closed day.
+-- Every inserted movement writes to hour_totals, so this also refuses a movement in a closed day.
+CREATE TRIGGER hour_totals_require_open_day
+  AFTER INSERT OR UPDATE OR DELETE ON hour_totals
+  FOR EACH ROW EXECUTE FUNCTION require_open_day();
+
+-- The trigger above already covers the writes of add_to_day_totals, with far fewer calls.
 CREATE TRIGGER day_totals_require_open_day
   AFTER INSERT OR UPDATE OR DELETE ON day_totals
-  FOR EACH ROW EXECUTE FUNCTION require_open_day();
+  FOR EACH ROW WHEN (pg_trigger_depth() = 0) EXECUTE FUNCTION require_open_day();
 
 CREATE TRIGGER day_commissions_require_open_day
   AFTER INSERT OR UPDATE OR DELETE ON day_commissions
@@ -49,6 +54,10 @@ CREATE TRIGGER day_totals_refuse_truncate
   BEFORE TRUNCATE ON day_totals
   FOR EACH STATEMENT EXECUTE FUNCTION raise_immutable_error('closed days keep their figures');
 
+CREATE TRIGGER hour_totals_refuse_truncate
+  BEFORE TRUNCATE ON hour_totals
+  FOR EACH STATEMENT EXECUTE FUNCTION raise_immutable_error('closed days keep their figures');
+
 CREATE TRIGGER day_commissions_refuse_truncate
   BEFORE TRUNCATE ON day_commissions
   FOR EACH STATEMENT EXECUTE FUNCTION raise_immutable_error('closed days keep their figures');
@@ -57,15 +66,23 @@ CREATE FUNCTION add_to_day_totals() RETURNS trigger LANGUAGE plpgsql AS $$
 BEGIN
   INSERT INTO day_totals
   SELECT
-    day_id, stand_id, staff_id, reporting_staff_id, date_trunc('hour', reporting_time, 'UTC'),
+    day_id, stand_id, staff_id, reporting_staff_id, device_id,
     type, coalesce(method, 'none'), is_received_after_close,
     offline AND reason IS NOT DISTINCT FROM 'request_cancelled',
-    count(*), sum(amount_minor)
+    count(*), sum(amount_minor), min(sequence), max(sequence)
   FROM inserted_movements
   GROUP BY 1, 2, 3, 4, 5, 6, 7, 8, 9
   ON CONFLICT ON CONSTRAINT day_totals_pkey DO UPDATE SET
     movement_count = day_totals.movement_count + excluded.movement_count,
-    amount_minor = day_totals.amount_minor + excluded.amount_minor;
+    amount_minor = day_totals.amount_minor + excluded.amount_minor,
+    last_sequence = excluded.last_sequence;
+
+  INSERT INTO hour_totals
+  SELECT day_id, date_trunc('hour', reporting_time, 'UTC'), type, sum(amount_minor)
+  FROM inserted_movements
+  GROUP BY 1, 2, 3
+  ON CONFLICT ON CONSTRAINT hour_totals_pkey DO UPDATE SET
+    amount_minor = hour_totals.amount_minor + excluded.amount_minor;
   RETURN NULL;
 END
 $$;

@@ -27,22 +27,38 @@ async function findTotalMismatches(client) {
     client,
     `SELECT DISTINCT day_id, stand_id, type
      FROM (
-       SELECT day_id, stand_id, staff_id, reporting_staff_id, reporting_hour, type, method,
+       SELECT day_id, stand_id, staff_id, reporting_staff_id, type, method,
          is_received_after_close, movement_count, amount_minor
        FROM day_totals
        UNION ALL
-       SELECT day_id, stand_id, staff_id, reporting_staff_id,
-         date_trunc('hour', reporting_time, 'UTC'), type, coalesce(method, 'none'),
+       SELECT day_id, stand_id, staff_id, reporting_staff_id, type, coalesce(method, 'none'),
          is_received_after_close, -1, -amount_minor
        FROM movements
      ) AS terms
-     GROUP BY day_id, stand_id, staff_id, reporting_staff_id, reporting_hour, type, method,
+     GROUP BY day_id, stand_id, staff_id, reporting_staff_id, type, method,
        is_received_after_close
      HAVING sum(movement_count) <> 0 OR sum(amount_minor) <> 0`,
   );
   return rows.map(
     ({ dayId, standId, type }) =>
       `Day ${dayId}: the ${type} total of stand ${standId} differs from its movements`,
+  );
+}
+
+async function findHourMismatches(client) {
+  const rows = await queryRows(
+    client,
+    `SELECT day_id, reporting_hour, type
+     FROM (
+       SELECT day_id, reporting_hour, type, amount_minor FROM hour_totals
+       UNION ALL
+       SELECT day_id, date_trunc('hour', reporting_time, 'UTC'), type, -amount_minor FROM movements
+     ) AS terms
+     GROUP BY day_id, reporting_hour, type HAVING sum(amount_minor) <> 0`,
+  );
+  return rows.map(
+    ({ dayId, reportingHour, type }) =>
+      `Day ${dayId}: the ${type} total of hour ${reportingHour} differs from its movements`,
   );
 }
 
@@ -72,6 +88,7 @@ export function verifyLedger(pool) {
   return readSnapshot(pool, async (client) => [
     ...(await findBalanceMismatches(client)),
     ...(await findTotalMismatches(client)),
+    ...(await findHourMismatches(client)),
     ...(await findClosedDayMismatches(client)),
   ]);
 }

@@ -1,5 +1,6 @@
 import pg from "pg";
 import { ApiError } from "../errors.js";
+import { computeFingerprint } from "../lib/sha256.js";
 
 // SQLSTATE classes and codes for a lost or refused connection, a missing database, exhausted
 // resources, a shutdown, a read-only standby and a transaction timeout.
@@ -16,18 +17,30 @@ function toCamelCase(columnName) {
   return columnName.replace(/_(.)/g, (_match, letter) => letter.toUpperCase());
 }
 
-/** Runs a statement on a pool or a client, and returns `{ fields, rows }` with rows as arrays. */
-export async function executeStatement(database, text, values) {
+/**
+ * Returns a statement that each connection parses once. PostgreSQL may then reuse one plan for all
+ * parameter values, so `text` must match exactly one index.
+ */
+export function prepareStatement(text) {
+  return { name: computeFingerprint(text), text };
+}
+
+/**
+ * Runs `statement`, which is SQL text or a result of `prepareStatement`, on a pool or a client.
+ * Returns `{ fields, rows }` with rows as arrays.
+ */
+export async function executeStatement(database, statement, values) {
+  const { name, text } = typeof statement === "string" ? { text: statement } : statement;
   try {
-    return await database.query({ text, values, rowMode: "array" });
+    return await database.query({ name, text, values, rowMode: "array" });
   } catch (error) {
     throw translateDriverError(error);
   }
 }
 
 /** Returns the rows of a statement as objects with camelCase keys. */
-export async function queryRows(database, text, values) {
-  const { fields, rows } = await executeStatement(database, text, values);
+export async function queryRows(database, statement, values) {
+  const { fields, rows } = await executeStatement(database, statement, values);
   const keys = fields.map((field) => toCamelCase(field.name));
   return rows.map((row) => {
     const record = {};
@@ -39,8 +52,8 @@ export async function queryRows(database, text, values) {
 }
 
 /** Returns the first row of a statement, or undefined. */
-export async function queryRow(database, text, values) {
-  const [row] = await queryRows(database, text, values);
+export async function queryRow(database, statement, values) {
+  const [row] = await queryRows(database, statement, values);
   return row;
 }
 
@@ -52,21 +65,33 @@ export async function acquireClient(pool) {
   }
 }
 
+/**
+ * Returns false when the connection must be closed instead, which also rolls back. After a database
+ * error it may be outside a transaction, or hold a prepared statement that a migration outdated.
+ */
+async function tryRollback(client, error) {
+  if (!(error instanceof ApiError) || error.code === "database_unavailable") return false;
+  return client.query("ROLLBACK").then(
+    () => true,
+    () => false,
+  );
+}
+
 export async function runTransaction(pool, callback, mode = "ISOLATION LEVEL READ COMMITTED") {
   const client = await acquireClient(pool);
-  let isClientBroken = false;
   try {
-    await executeStatement(client, `BEGIN ${mode}`);
-    const result = await callback(client);
+    // BEGIN shares a round trip with the callback's first statements.
+    const [, result] = await Promise.all([
+      executeStatement(client, `BEGIN ${mode}`),
+      callback(client),
+    ]);
     await executeStatement(client, "COMMIT");
+    client.release();
     return result;
   } catch (error) {
-    await client.query("ROLLBACK").catch(() => {
-      isClientBroken = true;
-    });
+    const isReusable = await tryRollback(client, error);
+    client.release(!isReusable);
     throw error;
-  } finally {
-    client.release(isClientBroken);
   }
 }
 

@@ -1,7 +1,7 @@
 import { applyOperation } from "@naqra/domain/ledger/applyOperation";
+import { runTransaction } from "../database/query.js";
 import { loadLedger } from "./loadLedger.js";
 import { saveChanges } from "./saveChanges.js";
-import { runWithVenueLock } from "./venueLock.js";
 
 function getLedgerKeys(requests) {
   const operations = requests.map((request) => request.operation);
@@ -18,8 +18,8 @@ function getLedgerKeys(requests) {
 
 /** Applies `requests` in order, in one transaction, and returns their results after the commit. */
 export function commitRequests({ pool, clock }, venueId, requests) {
-  return runWithVenueLock(pool, venueId, async (client, venue) => {
-    const ledger = await loadLedger(client, venue, getLedgerKeys(requests));
+  return runTransaction(pool, async (client) => {
+    const ledger = await loadLedger(client, venueId, getLedgerKeys(requests));
     const receivedAtMs = clock.now();
     const results = requests.map((request) => applyOperation(ledger, { ...request, receivedAtMs }));
     await saveChanges(client, ledger);

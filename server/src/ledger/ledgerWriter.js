@@ -30,7 +30,10 @@ export function createLedgerWriter({ pool, clock }) {
     try {
       const requests = jobs.flatMap((job) => job.requests);
       const results = await commitRequests({ pool, clock }, venueId, requests);
-      for (const job of jobs) job.resolve(results.splice(0, job.requests.length));
+      // Deferred, so that PostgreSQL starts the next batch while this one's responses are written.
+      setImmediate(() => {
+        for (const job of jobs) job.resolve(results.splice(0, job.requests.length));
+      });
     } catch (error) {
       if (jobs.length === 1 || error.code === "database_unavailable") {
         for (const job of jobs) job.reject(error);

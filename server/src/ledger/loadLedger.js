@@ -1,74 +1,83 @@
 import { randomUUID } from "node:crypto";
 import { createLedgerState } from "@naqra/domain/ledger/state";
-import { queryRows } from "../database/query.js";
+import { prepareStatement, queryRows } from "../database/query.js";
 import { getVenueBusinessDate } from "../lib/venueTime.js";
 import { CARD_COLUMNS } from "./cardColumns.js";
+import { lockVenue } from "./venueLock.js";
 
-/** Runs `SELECT columns FROM table` for the venue's rows whose `keyColumn` is one of `keys`. */
-async function selectByKeys(client, venueId, { columns = "*", table, keyColumn, keys }) {
-  const uniqueKeys = [...new Set(keys.filter(Boolean))];
-  if (uniqueKeys.length === 0) return [];
-  return queryRows(
-    client,
-    `SELECT ${columns} FROM ${table} WHERE venue_id = $1 AND ${keyColumn} = ANY($2)`,
-    [venueId, uniqueKeys],
+/** Returns a function that selects the venue's rows whose `keyColumn` is one of `keys`. */
+function createKeyLookup(table, keyColumn, columns = "*") {
+  // IS TRUE leaves the index on `keyColumn` as the only one that the statement can use.
+  const statement = prepareStatement(
+    `SELECT ${columns} FROM ${table} WHERE ${keyColumn} = ANY($2) AND (venue_id = $1) IS TRUE`,
   );
+  return async function selectByKeys(client, venueId, keys) {
+    const uniqueKeys = [...new Set(keys.filter(Boolean))];
+    return uniqueKeys.length > 0 ? queryRows(client, statement, [venueId, uniqueKeys]) : [];
+  };
 }
 
-function selectCards(client, venueId, keyColumn, keys) {
-  return selectByKeys(client, venueId, { columns: CARD_COLUMNS, table: "cards", keyColumn, keys });
-}
+const selectMovements = createKeyLookup("movements", "id");
+const selectReferringMovements = createKeyLookup("movements", "ref_movement_id");
+const selectRefusals = createKeyLookup("refusals", "id");
+const selectStaff = createKeyLookup("staff", "id", "id, stand_id, active");
+const selectCardsById = createKeyLookup("cards", "id", CARD_COLUMNS);
+const selectCardsByUid = createKeyLookup("cards", "uid", CARD_COLUMNS);
+
+const SELECT_DAYS = prepareStatement(`
+  SELECT id, date, status, closed_at FROM days
+  WHERE venue_id = $1 AND (status = 'open' OR closed_at >= $2)`);
 
 /** Adds the cards of `cardIds` to `cards`, and every card that replaces one of them. */
 async function addRelatedCards(client, venueId, cards, cardIds) {
   const loadedIds = new Set(cards.map((card) => card.id));
   const requiredIds = [...cardIds, ...cards.map((card) => card.replacedBy)];
   const missingIds = requiredIds.filter((cardId) => !loadedIds.has(cardId));
-  const relatedCards = await selectCards(client, venueId, "id", missingIds);
+  const relatedCards = await selectCardsById(client, venueId, missingIds);
   if (relatedCards.length === 0) return cards;
   return addRelatedCards(client, venueId, [...cards, ...relatedCards], []);
 }
 
-function selectDays(client, venueId, closedSince) {
-  return queryRows(
-    client,
-    `SELECT id, date, status, closed_at FROM days
-     WHERE venue_id = $1 AND (status = 'open' OR closed_at >= $2)`,
-    [venueId, closedSince],
-  );
+/** The online operations of a batch share one time, and a time zone lookup is slow. */
+function memoizeBusinessDate(venue) {
+  const datesByTimeMs = new Map();
+  return (timeMs) => {
+    if (!datesByTimeMs.has(timeMs)) datesByTimeMs.set(timeMs, getVenueBusinessDate(venue, timeMs));
+    return datesByTimeMs.get(timeMs);
+  };
 }
 
 /**
- * Reads the part of a venue's ledger that a batch needs. The caller holds the venue lock.
+ * Takes the venue lock and reads the part of the venue's ledger that a batch needs.
  * `targetIds` names the movements to compensate; their cash parts and compensations are read too.
  */
 export async function loadLedger(
   client,
-  venue,
+  venueId,
   { operationIds = [], targetIds = [], cardUids, cardIds = [], staffIds = [], closedSince = null },
 ) {
   const ids = [...operationIds, ...targetIds];
-  const selectRows = (table, keyColumn, keys, columns) =>
-    selectByKeys(client, venue.id, { table, keyColumn, keys, columns });
-
-  const [movements, referringMovements, refusals, staff, tappedCards, days] = await Promise.all([
-    selectRows("movements", "id", ids),
-    selectRows("movements", "ref_movement_id", targetIds),
-    selectRows("refusals", "id", ids),
-    selectRows("staff", "id", staffIds, "id, stand_id, active"),
-    selectCards(client, venue.id, "uid", cardUids),
-    selectDays(client, venue.id, closedSince),
-  ]);
+  // The statements share a round trip and run in order, so every read follows the lock.
+  const [venue, movements, referringMovements, refusals, staff, tappedCards, days] =
+    await Promise.all([
+      lockVenue(client, venueId),
+      selectMovements(client, venueId, ids),
+      selectReferringMovements(client, venueId, targetIds),
+      selectRefusals(client, venueId, ids),
+      selectStaff(client, venueId, staffIds),
+      selectCardsByUid(client, venueId, cardUids),
+      queryRows(client, SELECT_DAYS, [venueId, closedSince]),
+    ]);
   const relatedCardIds = [...cardIds, ...movements.map((movement) => movement.cardId)];
 
   return createLedgerState({
     venue,
-    cards: await addRelatedCards(client, venue.id, tappedCards, relatedCardIds),
+    cards: await addRelatedCards(client, venueId, tappedCards, relatedCardIds),
     movements: [...referringMovements, ...movements],
     days,
     staff,
     refusals,
-    getBusinessDate: (timeMs) => getVenueBusinessDate(venue, timeMs),
+    getBusinessDate: memoizeBusinessDate(venue),
     createId: randomUUID,
   });
 }

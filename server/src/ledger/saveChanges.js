@@ -1,4 +1,30 @@
-import { executeStatement, queryRows } from "../database/query.js";
+import { executeStatement, prepareStatement, queryRows } from "../database/query.js";
+
+const INSERT_MOVEMENTS = prepareStatement(`
+  INSERT INTO movements (
+    venue_id, id, day_id, card_id, stand_id, staff_id, device_id,
+    type, amount_minor, method, slip_ref, note, reason, ref_movement_id,
+    created_at_device, occurred_at, received_at, offline, is_received_after_close,
+    review, review_reason, reporting_staff_id, reporting_time, fingerprint
+  )
+  SELECT $1, * FROM json_to_recordset($2) AS movement (
+    id uuid, "dayId" uuid, "cardId" uuid, "standId" uuid, "staffId" uuid, "deviceId" uuid,
+    type text, "amountMinor" bigint, method text, "slipRef" text, note text, reason text,
+    "refMovementId" uuid, "createdAtDevice" timestamptz, "occurredAt" timestamptz,
+    "receivedAt" timestamptz, offline boolean, "isReceivedAfterClose" boolean, review text,
+    "reviewReason" text, "reportingStaffId" uuid, "reportingTime" timestamptz, fingerprint text
+  )`);
+
+const UPDATE_CARDS = prepareStatement(`
+  UPDATE cards SET
+    version = nextval('card_versions'),
+    (balance_minor, valid_until, status, terms_answer, terms_lang, terms_at, replaced_by) = (
+      SELECT * FROM jsonb_to_record($2::jsonb -> cards.id::text) AS card (
+        "balanceMinor" bigint, "validUntil" date, status text,
+        "termsAnswer" text, "termsLang" text, "termsAt" timestamptz, "replacedBy" uuid
+      )
+    )
+  WHERE id = ANY($1) RETURNING id, version`);
 
 function insertDays(client, venueId, days) {
   return executeStatement(
@@ -11,41 +37,16 @@ function insertDays(client, venueId, days) {
 
 /** The table's trigger adds the movements to day_totals. */
 function insertMovements(client, venueId, movements) {
-  return executeStatement(
-    client,
-    `INSERT INTO movements (
-       venue_id, id, day_id, card_id, stand_id, staff_id, device_id,
-       type, amount_minor, method, slip_ref, note, reason, ref_movement_id,
-       created_at_device, occurred_at, received_at, offline, is_received_after_close,
-       review, review_reason, reporting_staff_id, reporting_time, fingerprint
-     )
-     SELECT $1, * FROM json_to_recordset($2) AS movement (
-       id uuid, "dayId" uuid, "cardId" uuid, "standId" uuid, "staffId" uuid, "deviceId" uuid,
-       type text, "amountMinor" bigint, method text, "slipRef" text, note text, reason text,
-       "refMovementId" uuid, "createdAtDevice" timestamptz, "occurredAt" timestamptz,
-       "receivedAt" timestamptz, offline boolean, "isReceivedAfterClose" boolean, review text,
-       "reviewReason" text, "reportingStaffId" uuid, "reportingTime" timestamptz, fingerprint text
-     )`,
-    [venueId, JSON.stringify(movements)],
-  );
+  return executeStatement(client, INSERT_MOVEMENTS, [venueId, JSON.stringify(movements)]);
 }
 
 /** Also assigns each card object its new `version`. */
 async function updateCards(client, cards) {
-  const rows = await queryRows(
-    client,
-    `UPDATE cards SET
-       balance_minor = card."balanceMinor", valid_until = card."validUntil", status = card.status,
-       terms_answer = card."termsAnswer", terms_lang = card."termsLang", terms_at = card."termsAt",
-       replaced_by = card."replacedBy", version = nextval('card_versions')
-     FROM json_to_recordset($1) AS card (
-       id uuid, "balanceMinor" bigint, "validUntil" date, status text,
-       "termsAnswer" text, "termsLang" text, "termsAt" timestamptz, "replacedBy" uuid
-     )
-     WHERE cards.id = card.id AND cards.id = ANY($2)
-     RETURNING cards.id, cards.version`,
-    [JSON.stringify(cards), cards.map((card) => card.id)],
-  );
+  const cardsById = Object.fromEntries(cards.map((card) => [card.id, card]));
+  const rows = await queryRows(client, UPDATE_CARDS, [
+    Object.keys(cardsById),
+    JSON.stringify(cardsById),
+  ]);
   const versionsById = new Map(rows.map(({ id, version }) => [id, version]));
   for (const card of cards) card.version = versionsById.get(card.id);
 }

@@ -1,18 +1,21 @@
-import { queryRow, runTransaction } from "../database/query.js";
+import { prepareStatement, queryRow, runTransaction } from "../database/query.js";
 
 export const VENUE_CHANNEL = "venue_changed";
 
+const LOCK_VENUE = prepareStatement(`
+  SELECT venues.* FROM venues, pg_notify('${VENUE_CHANNEL}', id::text)
+  WHERE id = $1 FOR NO KEY UPDATE OF venues`);
+
 /**
- * Runs `callback(client, venue)` in a transaction that holds the venue's row lock. Every write to
- * a venue's cards, movements or days runs here, so they are serialized across all processes.
+ * Takes the venue's row lock for the rest of the transaction, and returns the venue. Every write
+ * to a venue's cards, movements or days holds it, so they are serialized across all processes.
  * PostgreSQL delivers the notification on VENUE_CHANNEL only if the transaction commits.
  */
+export function lockVenue(client, venueId) {
+  return queryRow(client, LOCK_VENUE, [venueId]);
+}
+
+/** Runs `callback(client, venue)` in a transaction that holds the venue lock. */
 export function runWithVenueLock(pool, venueId, callback) {
-  return runTransaction(pool, async (client) => {
-    const [venue] = await Promise.all([
-      queryRow(client, "SELECT * FROM venues WHERE id = $1 FOR NO KEY UPDATE", [venueId]),
-      queryRow(client, "SELECT pg_notify($1, $2)", [VENUE_CHANNEL, venueId]),
-    ]);
-    return callback(client, venue);
-  });
+  return runTransaction(pool, async (client) => callback(client, await lockVenue(client, venueId)));
 }

@@ -208,6 +208,12 @@ describe("search", () => {
     ["finds a formatted UID", "entrance", "04:c7:d9:1a:5b:6e:81", ["VIP 1"]],
     ["finds a UID tail", "entrance", "1580", ["VIP 10"]],
     ["lists an exact label first, in any case", "entrance", "vip 1", ["VIP 1", "VIP 10"]],
+    [
+      "lists a UID tail before a newer match",
+      "manager",
+      "0",
+      ["ضيف ٧٧", "VIP 10", "50%\u00A0off", "VIP 1"],
+    ],
     ["finds Arabic-Indic digits by 0-9", "manager", "ضيف 77", ["ضيف ٧٧"]],
     ["finds a no-break space by a space", "manager", "% off", ["50%\u00A0off"]],
     ["treats % as a character", "manager", "%", ["50%\u00A0off"]],

@@ -37,12 +37,14 @@ describe("PostgreSQL refuses", () => {
     ["DELETE FROM days WHERE id = :dayId", /day is closed/],
     ["UPDATE day_totals SET amount_minor = 1 WHERE day_id = :dayId", /day is closed/],
     ["DELETE FROM day_totals WHERE day_id = :dayId", /day is closed/],
+    ["UPDATE hour_totals SET amount_minor = 1 WHERE day_id = :dayId", /day is closed/],
     [
       "UPDATE day_commissions SET commission_basis_points = 1 WHERE day_id = :dayId",
       /day is closed/,
     ],
     ["TRUNCATE days CASCADE", /closed days/],
     ["TRUNCATE day_totals", /closed days/],
+    ["TRUNCATE hour_totals", /closed days/],
     ["TRUNCATE day_commissions", /closed days/],
     ["UPDATE venues SET currency = 'ILS' WHERE id = :venueId", /currency is fixed/],
     ["UPDATE cards SET status = 'replaced' WHERE id = :cardId", { code: "23514" }],
@@ -67,6 +69,14 @@ describe("PostgreSQL refuses", () => {
       "UPDATE movements SET review = 'accepted', amount_minor = 1 WHERE id = :chargeId";
 
     await assert.rejects(runStatement(statement, fixture), /only a pending review/);
+  });
+
+  test("a movement of an unknown device", async () => {
+    const { charge } = await createVenueWithCharge(server);
+
+    await assert.rejects(copyMovement(pool, charge, { device_id: charge.id }), {
+      constraint: "day_totals_device_id_fkey",
+    });
   });
 
   test("a movement with an amount of 0", async () => {
@@ -108,6 +118,14 @@ describe("the ledger verification reports", () => {
     await runStatement("DELETE FROM day_totals WHERE day_id = :dayId AND type = 'charge'", fixture);
 
     assert.match(await listMismatches(fixture.dayId), /the charge total/);
+  });
+
+  test("an hour total that differs from its movements", async () => {
+    const fixture = await createVenueWithCharge(server);
+
+    await runStatement("UPDATE hour_totals SET amount_minor = 1 WHERE day_id = :dayId", fixture);
+
+    assert.match(await listMismatches(fixture.dayId), /the charge total of hour/);
   });
 
   test("a closed day's expected cash that differs from its movements", async () => {

@@ -37,50 +37,76 @@ export function listCurrentCards(database, cardIds) {
 }
 
 export async function hasAnyCard(database, venueId) {
-  const { version } = await queryRow(
+  const card = await queryRow(
     database,
-    "SELECT max(version) AS version FROM cards WHERE venue_id = $1",
+    "SELECT id FROM cards WHERE venue_id = $1 AND version > 0 ORDER BY version DESC LIMIT 1",
     [venueId],
   );
-  return version !== null;
+  return card !== undefined;
 }
 
 /** Lists an exact label first, then a matching UID tail, then the newest cards. */
 export function searchCards(database, venueId, { labelPart, uidPart, offset }) {
   return queryRows(
     database,
-    `SELECT ${CARD_COLUMNS} FROM cards
-     WHERE venue_id = $1 AND (strpos(search_label, $2) > 0 OR strpos(uid, $3) > 0)
-     ORDER BY
-       (search_label = $2) IS TRUE DESC,
-       (right(uid, length($3)) = $3) IS TRUE DESC,
-       sequence DESC
-     OFFSET $4 LIMIT $5`,
-    [venueId, toSearchLabel(labelPart), uidPart, offset, PAGE_SIZE + 1],
+    `WITH matches AS (
+       (SELECT 1 AS rank, sequence, card_id FROM card_search_keys
+        WHERE venue_id = $1 AND label = $2
+        ORDER BY sequence DESC LIMIT $5)
+       UNION ALL
+       (SELECT 2, sequence, card_id FROM card_search_keys
+        WHERE venue_id = $1 AND $3 <> '' AND starts_with(reverse(uid), reverse($3))
+        ORDER BY sequence DESC LIMIT $5)
+       UNION ALL
+       (SELECT 3, sequence, card_id FROM card_search_keys
+        WHERE venue_id = $1 AND sequence > 0 AND (strpos(label, $2) > 0 OR strpos(uid, $3) > 0)
+        ORDER BY sequence DESC LIMIT $5)
+     ),
+     page AS (
+       SELECT min(rank) AS rank, sequence, card_id FROM matches GROUP BY sequence, card_id
+       ORDER BY rank, sequence DESC OFFSET $4 LIMIT $5 - $4
+     )
+     SELECT ${CARD_COLUMNS} FROM page JOIN cards ON id = card_id ORDER BY rank, sequence DESC`,
+    [venueId, toSearchLabel(labelPart), uidPart, offset, offset + PAGE_SIZE + 1],
   );
 }
 
-/** Skips each UID that is already registered, and returns the number of inserted cards. */
-export async function insertCards(database, venueId, cards) {
-  const rows = cards.map((card) => ({ ...card, searchLabel: toSearchLabel(card.label) }));
-  const { rowCount } = await executeStatement(
+function insertSearchKeys(database, venueId, cards) {
+  const keys = cards.map(({ id, uid, label }) => ({ id, uid, label: toSearchLabel(label) }));
+  return executeStatement(
     database,
-    `INSERT INTO cards (venue_id, uid, uid_hash, label, search_label)
-     SELECT $1, * FROM json_to_recordset($2)
-       AS card (uid text, "uidHash" text, label text, "searchLabel" text)
-     ON CONFLICT (venue_id, uid) DO NOTHING`,
-    [venueId, JSON.stringify(rows)],
+    `INSERT INTO card_search_keys (venue_id, card_id, uid, label)
+     SELECT $1, * FROM json_to_recordset($2) AS key (id uuid, uid text, label text)`,
+    [venueId, JSON.stringify(keys)],
   );
-  return rowCount;
+}
+
+/**
+ * Skips each UID that is already registered, and returns the number of inserted cards. The caller
+ * holds the venue lock.
+ */
+export async function insertCards(database, venueId, cards) {
+  const insertedCards = await queryRows(
+    database,
+    `INSERT INTO cards (venue_id, uid, uid_hash, label)
+     SELECT $1, * FROM json_to_recordset($2) AS card (uid text, "uidHash" text, label text)
+     ON CONFLICT (uid, venue_id) DO NOTHING RETURNING id, uid, label`,
+    [venueId, JSON.stringify(cards)],
+  );
+  await insertSearchKeys(database, venueId, insertedCards);
+  return insertedCards.length;
 }
 
 /** Writes the fields that hold no money. The caller holds the venue lock. */
 export function updateCard(database, { id, label, status, termsAnswer, termsLang, termsAt }) {
   return queryRow(
     database,
-    `UPDATE cards SET
+    `WITH search_key AS (
+       UPDATE card_search_keys SET label = $7 WHERE card_id = $1 AND label IS DISTINCT FROM $7
+     )
+     UPDATE cards SET
        label = $2, status = $3, terms_answer = $4, terms_lang = $5, terms_at = $6,
-       search_label = $7, version = nextval('card_versions')
+       version = nextval('card_versions')
      WHERE id = $1 RETURNING ${CARD_COLUMNS}`,
     [id, label, status, termsAnswer, termsLang, termsAt, toSearchLabel(label)],
   );

@@ -5,7 +5,7 @@ import { getVenueBusinessDate } from "../../lib/venueTime.js";
 import { hasAnyCard } from "../cards/repository.js";
 import { listDayIdsOfDate, listOpenDays } from "../days/repository.js";
 import { listStandTotals } from "../days/standTotals.js";
-import { listTotalGroups, sumCardBalances } from "../days/totalsRepository.js";
+import { listHourGroups, listTotalGroups, sumCardBalances } from "../days/totalsRepository.js";
 import { countPendingReviews, listLatestMovements } from "../movements/repository.js";
 import { toDeviceMovement } from "../movements/views.js";
 import { listStands } from "../stands/repository.js";
@@ -25,9 +25,9 @@ async function getTodayFigures(client, venueId, businessDate) {
   const dayIds = await listDayIdsOfDate(client, venueId, businessDate);
   const [standGroups, hourGroups, stands, movements] = await Promise.all([
     listTotalGroups(client, { dayIds, groupColumns: ["stand_id"] }),
-    listTotalGroups(client, { dayIds, groupColumns: ["reporting_hour"] }),
+    listHourGroups(client, dayIds),
     listStands(client, venueId),
-    listLatestMovements(client, { dayIds, limit: LATEST_MOVEMENT_COUNT }),
+    listLatestMovements(client, venueId, { dayIds, limit: LATEST_MOVEMENT_COUNT }),
   ]);
   const lateGroups = standGroups.filter((group) => group.isReceivedAfterClose);
   return {

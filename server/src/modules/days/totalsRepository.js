@@ -18,6 +18,14 @@ export function listTotalGroups(database, { dayIds, standId, groupColumns }) {
   );
 }
 
+export function listHourGroups(database, dayIds) {
+  return queryRows(
+    database,
+    "SELECT reporting_hour, type, amount_minor FROM hour_totals WHERE day_id = ANY($1)",
+    [dayIds],
+  );
+}
+
 /** Returns the sum of all card balances after the days dated before `beforeDate`. */
 export async function sumCardBalances(database, venueId, beforeDate = "infinity") {
   // One statement, so a day that closes concurrently is counted exactly once.

@@ -1,12 +1,11 @@
-import { executeStatement, queryRow, queryRows } from "../../database/query.js";
+import { executeStatement, prepareStatement, queryRow, queryRows } from "../../database/query.js";
+
+const SELECT_ACTIVE_DEVICES = prepareStatement(`
+  SELECT id, venue_id, stand_id, role, token_version, first_bound_at
+  FROM devices WHERE id = ANY($1) AND revoked_at IS NULL`);
 
 export function findActiveDevices(database, deviceIds) {
-  return queryRows(
-    database,
-    `SELECT id, venue_id, stand_id, role, token_version, first_bound_at
-     FROM devices WHERE id = ANY($1) AND revoked_at IS NULL`,
-    [deviceIds],
-  );
+  return queryRows(database, SELECT_ACTIVE_DEVICES, [deviceIds]);
 }
 
 export function findDevice(database, venueId, deviceId) {

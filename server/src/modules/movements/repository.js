@@ -35,33 +35,55 @@ export function listCardMovements(database, cardId) {
   );
 }
 
-export function listLatestMovements(database, { dayIds, standId, limit }) {
-  return queryMovementRows(
-    database,
-    `SELECT latest.* FROM unnest($1::uuid[]) AS day (id), LATERAL (
-       SELECT * FROM movements
-       WHERE day_id = day.id AND ($2::uuid IS NULL OR stand_id = $2)
-       ORDER BY sequence DESC LIMIT $3
-     ) AS latest
-     WHERE EXISTS (SELECT FROM day_totals WHERE day_id = day.id AND ($2 IS NULL OR stand_id = $2))
-     ORDER BY sequence DESC LIMIT $3`,
-    [dayIds, standId, limit],
-  );
+/** Returns the condition that selects the narrowest index for the filters of `listMovements`. */
+function getIndexCondition({ review, standId, dayId, type }) {
+  const hasTypeIndex = type && type !== "charge";
+  if (review && review !== "none") return "venue_id = $1 AND review = $2";
+  if (standId && hasTypeIndex) return "stand_id = $3 AND type = $5";
+  if (standId) return "stand_id = $3 AND sequence > 0";
+  if (hasTypeIndex) return "venue_id = $1 AND type = $5";
+  if (dayId) return "day_id = $4";
+  return "venue_id = $1 AND sequence > 0";
 }
 
-export function listMovements(database, venueId, { review, standId, dayId, type, cursor, limit }) {
+/**
+ * The planner cannot estimate how the filters correlate, so `getIndexCondition` chooses the index
+ * and IS TRUE keeps the other conditions from selecting another one. A day or stand may have few
+ * matching movements or none, so day_totals first gives the sequence range that holds them.
+ */
+export function listMovements(database, venueId, filters) {
+  const { review, standId, dayId, type, cursor, limit } = filters;
+  const groupCondition = "($3::uuid IS NULL OR stand_id = $3) AND ($5::text IS NULL OR type = $5)";
+  const rangeCondition = "sequence BETWEEN (SELECT min FROM range) AND (SELECT max FROM range)";
   return queryMovementRows(
     database,
-    `SELECT * FROM movements
-     WHERE venue_id = $1
-       AND ($2::text IS NULL OR review = $2)
-       AND ($3::uuid IS NULL OR stand_id = $3)
-       AND ($4::uuid IS NULL OR day_id = $4)
-       AND ($5::text IS NULL OR type = $5)
+    `WITH range AS (
+       SELECT min(first_sequence), max(last_sequence) FROM day_totals
+       WHERE ${groupCondition} AND day_id = ANY(ARRAY(
+         SELECT id FROM days WHERE venue_id = $1 AND ($4::uuid IS NULL OR id = $4)
+       ))
+     )
+     SELECT * FROM movements
+     WHERE ${getIndexCondition(filters)}
+       AND ${dayId || standId ? rangeCondition : "true"}
        AND ($6::bigint IS NULL OR sequence < $6)
+       AND (
+         venue_id = $1 AND ${groupCondition}
+         AND ($2::text IS NULL OR review = $2) AND ($4 IS NULL OR day_id = $4)
+       ) IS TRUE
      ORDER BY sequence DESC LIMIT $7`,
     [venueId, review, standId, dayId, type, cursor, limit],
   );
+}
+
+export async function listLatestMovements(database, venueId, { dayIds, standId, limit }) {
+  const pages = await Promise.all(
+    dayIds.map((dayId) => listMovements(database, venueId, { dayId, standId, limit })),
+  );
+  return pages
+    .flat()
+    .sort((first, second) => second.sequence - first.sequence)
+    .slice(0, limit);
 }
 
 /** Returns the cash parts and compensations of `movementIds`. */

@@ -22,7 +22,9 @@ export default async function registerMovementRoutes(app, context) {
   app.post("/movements", {
     // The ledger checks the staff member after deduplication, so a replay always succeeds.
     config: { roles: DEVICE_ROLES, skipStaffCheck: true },
+    // The response is small and no browser renders it, so both would only cost throughput.
     compress: false,
+    helmet: false,
     schema: { body: operationSchema },
     async handler({ caller, body }, reply) {
       const [result] = await ledgerWriter.submitOperations(caller, [body], { isQueued: false });

@@ -24,11 +24,10 @@ export function sumUnspendableBalances(database, venueId, businessDate) {
   return queryRow(
     database,
     `SELECT
-       coalesce(sum(balance_minor) FILTER (WHERE balance_minor > 0), 0)::bigint
-         AS expired_balance_minor,
-       coalesce(sum(balance_minor) FILTER (WHERE balance_minor < 0), 0)::bigint
-         AS negative_balance_minor
-     FROM cards WHERE venue_id = $1 AND (valid_until < $2 OR balance_minor < 0)`,
+       (SELECT coalesce(sum(balance_minor), 0)::bigint FROM cards
+        WHERE venue_id = $1 AND balance_minor > 0 AND valid_until < $2) AS expired_balance_minor,
+       (SELECT coalesce(sum(balance_minor), 0)::bigint FROM cards
+        WHERE venue_id = $1 AND balance_minor < 0) AS negative_balance_minor`,
     [venueId, businessDate],
   );
 }

@@ -54,7 +54,7 @@ export async function getStandDay({ pool, clock }, caller, standId) {
   const dayIds = await listDayIdsOfDate(pool, venueId, businessDate);
   const [groups, movements] = await Promise.all([
     listTotalGroups(pool, { dayIds, standId, groupColumns: ["stand_id"] }),
-    listLatestMovements(pool, { dayIds, standId, limit: LATEST_MOVEMENT_COUNT }),
+    listLatestMovements(pool, venueId, { dayIds, standId, limit: LATEST_MOVEMENT_COUNT }),
   ]);
   return {
     businessDate,
