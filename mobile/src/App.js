@@ -1,47 +1,18 @@
-import { useFonts } from "expo-font";
-import { useEffect, useState } from "react";
-import { useStore } from "zustand";
-import KeyboardReaderInput from "./components/reader/KeyboardReaderInput.js";
-import AppProviders from "./components/shell/AppProviders.js";
-import ConfirmDialog from "./components/shell/ConfirmDialog.js";
+import AppRoot from "./AppRoot.js";
 import CrashBoundary from "./components/shell/CrashBoundary.js";
-import CrashNotice from "./components/shell/CrashNotice.js";
-import ToastMessage from "./components/shell/ToastMessage.js";
-import { FONT_FILES } from "./constants/fontFiles.js";
-import { createRuntime } from "./lib/createRuntime.js";
-import { startRuntime } from "./lib/startRuntime.js";
-import RootNavigator from "./navigation/RootNavigator.js";
+import StartupFailure from "./components/shell/StartupFailure.js";
 
 /**
  * `adapters` holds everything that touches the platform; see adapters/createNativeAdapters.js.
  * `onLanguageChange(language)` is optional, and is also called at the start.
  */
 export default function App({ adapters, onLanguageChange }) {
-  const [runtime] = useState(() => createRuntime(adapters));
-  const [areFontsLoaded, fontError] = useFonts(FONT_FILES);
-  const isRestored = useStore(runtime.sessionStore, (session) => session.isRestored);
-  const language = useStore(runtime.preferencesStore, (preferences) => preferences.language);
-  const isReady = isRestored && (areFontsLoaded || Boolean(fontError));
-
-  useEffect(() => startRuntime(runtime), [runtime]);
-
-  useEffect(() => {
-    onLanguageChange?.(language);
-  }, [language, onLanguageChange]);
-
-  useEffect(() => {
-    if (isReady) adapters.splashScreen.hide();
-  }, [isReady, adapters]);
-
-  if (!isReady) return null;
   return (
-    <AppProviders runtime={runtime}>
-      <CrashBoundary onError={adapters.crashReporter.captureException} fallback={<CrashNotice />}>
-        <RootNavigator />
-        <KeyboardReaderInput />
-        <ConfirmDialog />
-        <ToastMessage />
-      </CrashBoundary>
-    </AppProviders>
+    <CrashBoundary
+      onError={adapters.crashReporter.captureException}
+      fallback={<StartupFailure adapters={adapters} />}
+    >
+      <AppRoot adapters={adapters} onLanguageChange={onLanguageChange} />
+    </CrashBoundary>
   );
 }

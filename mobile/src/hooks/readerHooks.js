@@ -1,6 +1,8 @@
 import { isRandomUid } from "@naqra/domain/uid";
 import { useIsFocused } from "@react-navigation/native";
 import { useEffect, useEffectEvent, useState, useSyncExternalStore } from "react";
+import { useOverlay } from "./storeHooks.js";
+import { useLocale } from "./useLocale.js";
 import { useAdapters } from "./useRuntime.js";
 
 const PROBLEM_BY_NFC_STATUS = { off: "nfc_off", unsupported: "nfc_unsupported" };
@@ -23,23 +25,25 @@ export function useReaderStatus() {
   };
 }
 
-/** Calls `onRead(read)` for each read while the screen is focused and `isEnabled` is true. */
+/** Calls `onRead(read)` for each read while the screen is focused and asks no question. */
 export function useReads(onRead, isEnabled = true) {
   const { cardReader } = useAdapters();
   const isFocused = useIsFocused();
+  const isConfirming = useOverlay((overlay) => overlay.confirmation !== null);
+  const isWaiting = isEnabled && isFocused && !isConfirming;
   const handleRead = useEffectEvent(onRead);
 
   useEffect(() => {
-    if (!isFocused || !isEnabled) return undefined;
+    if (!isWaiting) return undefined;
     const unsubscribe = cardReader.subscribeToReads((read) => handleRead(read));
     return () => {
       unsubscribe();
       cardReader.stopSession();
     };
-  }, [cardReader, isFocused, isEnabled]);
+  }, [cardReader, isWaiting]);
 }
 
-/** Waits for a venue card. `errorCode` describes the last read or session that gave no UID. */
+/** Waits for a venue card. `errorText` describes the last read or session that gave no UID. */
 export function useCardTaps({
   onCard,
   onReadError,
@@ -48,6 +52,7 @@ export function useCardTaps({
   startsSession,
   isContinuous,
 }) {
+  const { t } = useLocale();
   const { cardReader, haptics } = useAdapters();
   const { needsSession } = useReaderStatus();
   const [errorCode, setErrorCode] = useState(null);
@@ -66,6 +71,8 @@ export function useCardTaps({
   function startSession() {
     cardReader.startSession({ message: sessionMessage, isContinuous }).then((outcome) => {
       if (outcome === "completed" || outcome === "cancelled") return;
+      // iOS ends every session after 60 s, which is the normal end of a continuous one.
+      if (isContinuous && outcome === "timeout") return;
       setErrorCode(outcome);
       onReadError?.();
     });
@@ -76,9 +83,16 @@ export function useCardTaps({
   });
   useEffect(() => startInitialSession(), []);
 
-  useEffect(() => {
-    if (isContinuous) cardReader.setSessionMessage(sessionMessage);
-  }, [cardReader, isContinuous, sessionMessage]);
+  function restartSession() {
+    setErrorCode(null);
+    startSession();
+  }
 
-  return { errorCode, needsSession, startSession };
+  const errorText = errorCode && t(`reader.readErrors.${errorCode}`);
+  // The sheet of a continuous session stays open and covers the screen's own messages.
+  useEffect(() => {
+    if (isContinuous) cardReader.setSessionMessage(errorText ?? sessionMessage);
+  }, [cardReader, isContinuous, errorText, sessionMessage]);
+
+  return { errorText, needsSession, restartSession };
 }

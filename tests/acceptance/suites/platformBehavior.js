@@ -1,5 +1,7 @@
 import { inspect } from "node:util";
+import { render } from "@testing-library/react-native";
 import { BackHandler } from "react-native";
+import App from "../../../mobile/src/App.js";
 import { describeOnPlatform } from "../../mobile/adapters/support/describeOnPlatform.js";
 import {
   armCharge,
@@ -7,6 +9,7 @@ import {
   device,
   dismissResult,
   getButton,
+  killApp,
   listCharges,
   openEntrance,
   openMenuItem,
@@ -126,6 +129,22 @@ describe("after an error in a screen", () => {
 
     expect(await venue.getBalance(card)).toBe(5500);
   });
+});
+
+test("the app offers a restart when its storage cannot be opened", async () => {
+  await openStand();
+  killApp();
+  const error = new Error("Input/output error");
+  jest.spyOn(device.adapters.fileStorage, "readFile").mockImplementation(() => {
+    throw error;
+  });
+  const logError = jest.spyOn(console, "error").mockImplementationOnce(() => {});
+
+  render(<App adapters={device.adapters} />);
+  await pressButton("Restart Naqra");
+
+  expect(logError.mock.calls[0]).toContain(error);
+  expect(device.adapters.restartApp).toHaveBeenCalledTimes(1);
 });
 
 test("failed lookups, charges and PIN entries report no UID, PIN, amount or token", async () => {

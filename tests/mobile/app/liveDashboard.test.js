@@ -1,3 +1,5 @@
+import { randomUUID } from "node:crypto";
+import { createMemoryServer } from "../../../dev/memoryServer/createMemoryServer.js";
 import { connectLiveDashboard } from "../../../mobile/src/services/liveDashboard.js";
 
 let sockets, onDashboard, onDrop, disconnect;
@@ -35,7 +37,10 @@ test("connects over WSS without the token in the URL", () => {
 });
 
 test("delivers each message as a dashboard", () => {
-  sockets[0].onmessage({ data: '{"pendingReviewCount":2}' });
+  const server = createMemoryServer({ clock: Date, crypto: { createUuid: randomUUID } });
+  server.subscribeToLiveEvents((event) => sockets[0].onmessage({ data: JSON.stringify(event) }));
+
+  server.emitLiveEvent({ pendingReviewCount: 2 });
 
   expect(onDashboard.mock.calls).toEqual([[{ pendingReviewCount: 2 }]]);
 });

@@ -2,6 +2,7 @@ import { PIN_LENGTH } from "@naqra/domain/pin";
 import { useCallback, useEffect, useEffectEvent, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { theme } from "../../constants/theme.js";
+import { useIosAnnouncement } from "../../hooks/useIosAnnouncement.js";
 import { useLocale } from "../../hooks/useLocale.js";
 import { usePinLock } from "../../hooks/usePinLock.js";
 import { BACKSPACE_KEY } from "../../utils/amountInput.js";
@@ -22,6 +23,7 @@ export default function PinEntry({ staffMember }) {
   const [isIncorrect, setIsIncorrect] = useState(false);
   const isLocked = lockedUntilMs !== null;
   const isComplete = pin.length === PIN_LENGTH;
+  useIosAnnouncement(isIncorrect && t("pin.incorrect"));
 
   const pressKey = useCallback((key) => {
     setIsIncorrect(false);

@@ -2,6 +2,7 @@ import NfcIcon from "lucide-react-native/icons/nfc";
 import { StyleSheet, View } from "react-native";
 import { theme } from "../../constants/theme.js";
 import { useCardTaps, useReaderState } from "../../hooks/readerHooks.js";
+import { useIosAnnouncement } from "../../hooks/useIosAnnouncement.js";
 import { useLocale } from "../../hooks/useLocale.js";
 import Notice from "../ui/Notice.js";
 import PillButton from "../ui/PillButton.js";
@@ -27,7 +28,7 @@ export default function CardPrompt({
 }) {
   const { t } = useLocale();
   const { externalStatus } = useReaderState();
-  const { errorCode, needsSession, startSession } = useCardTaps({
+  const { errorText, needsSession, restartSession } = useCardTaps({
     onCard,
     onReadError,
     isEnabled: !isBusy,
@@ -35,6 +36,8 @@ export default function CardPrompt({
     startsSession,
     isContinuous,
   });
+
+  useIosAnnouncement(errorText);
 
   function getHint() {
     if (externalStatus === "ready") return t("reader.hints.external");
@@ -69,14 +72,14 @@ export default function CardPrompt({
           </View>
         </>
       )}
-      {errorCode && <Notice tone="danger" message={t(`reader.readErrors.${errorCode}`)} />}
+      {errorText && <Notice tone="danger" message={errorText} />}
       {needsSession && (
         <PillButton
           variant={isCompact ? "tint" : "primary"}
           icon={NfcIcon}
           label={t("reader.readCard")}
           isDisabled={isBusy}
-          onPress={startSession}
+          onPress={restartSession}
         />
       )}
     </View>

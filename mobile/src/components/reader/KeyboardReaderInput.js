@@ -1,30 +1,45 @@
-import { useEffect, useRef } from "react";
+import { useEffect, useRef, useState } from "react";
 import { StyleSheet, TextInput } from "react-native";
 import { useReaderState } from "../../hooks/readerHooks.js";
 import { useOverlay } from "../../hooks/storeHooks.js";
+import { useFieldFocus } from "../../hooks/useFieldFocus.js";
 import { useAdapters } from "../../hooks/useRuntime.js";
 
-const FOCUS_INTERVAL_MS = 500;
+const FOCUS_INTERVAL_MS = 250;
+const PARTIAL_LINE_TIMEOUT_MS = 1000;
 
 /**
  * Receives the UIDs that a keyboard-mode reader types. It holds the focus whenever no text field
- * does, so that the reader's Enter key never presses a button.
+ * does, so that the reader's Enter key never presses a button. On Android a modal is a separate
+ * window, so each modal has its own instance, with `isInModal`.
  */
-export default function KeyboardReaderInput() {
+export default function KeyboardReaderInput({ isInModal = false }) {
   const { cardReader } = useAdapters();
   const { isKeyboardMode } = useReaderState();
-  const isFieldFocused = useOverlay((overlay) => overlay.focusedFieldId !== null);
+  const isFocusTaken = useOverlay((overlay) => overlay.focusedFieldId !== null);
+  const { handleFocus, handleBlur } = useFieldFocus();
+  const [text, setText] = useState("");
   const inputRef = useRef(null);
+  const needsFocus = isKeyboardMode && (isInModal || !isFocusTaken);
 
   useEffect(() => {
-    if (!isKeyboardMode || isFieldFocused) return undefined;
-    // Screen transitions, dialogs and scroll views all take the focus away.
-    const timer = setInterval(() => inputRef.current.focus(), FOCUS_INTERVAL_MS);
+    if (!needsFocus) return undefined;
+    inputRef.current.focus();
+    // Screen transitions and scroll views take the focus away.
+    const timer = setInterval(() => inputRef.current?.focus(), FOCUS_INTERVAL_MS);
     return () => clearInterval(timer);
-  }, [isKeyboardMode, isFieldFocused]);
+  }, [needsFocus]);
 
+  useEffect(() => {
+    if (text === "") return undefined;
+    // The start of a line that lost its end must not prefix the next UID.
+    const timer = setTimeout(() => setText(""), PARTIAL_LINE_TIMEOUT_MS);
+    return () => clearTimeout(timer);
+  }, [text]);
+
+  // The input is controlled, because native code ignores clear() when it follows a fast keystroke.
   function submitLine({ nativeEvent }) {
-    inputRef.current.clear();
+    setText("");
     cardReader.submitKeyboardInput(nativeEvent.text);
   }
 
@@ -40,6 +55,10 @@ export default function KeyboardReaderInput() {
       autoComplete="off"
       autoCorrect={false}
       submitBehavior="submit"
+      value={text}
+      onChangeText={setText}
+      onFocus={isInModal ? handleFocus : undefined}
+      onBlur={handleBlur}
       onSubmitEditing={submitLine}
       style={styles.input}
     />

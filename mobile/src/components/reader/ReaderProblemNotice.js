@@ -2,6 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { StyleSheet, View } from "react-native";
 import { theme } from "../../constants/theme.js";
 import { useReaderStatus } from "../../hooks/readerHooks.js";
+import { useIosAnnouncement } from "../../hooks/useIosAnnouncement.js";
 import { useLocale } from "../../hooks/useLocale.js";
 import { useAdapters } from "../../hooks/useRuntime.js";
 import ButtonRow from "../ui/ButtonRow.js";
@@ -14,11 +15,13 @@ export default function ReaderProblemNotice() {
   const navigation = useNavigation();
   const { cardReader } = useAdapters();
   const { status } = useReaderStatus();
-  if (status === "ready") return null;
+  const message = status === "ready" ? null : t(`reader.problems.${status}`);
+  useIosAnnouncement(message);
+  if (!message) return null;
 
   return (
     <View style={styles.notice}>
-      <Notice tone="warning" message={t(`reader.problems.${status}`)} />
+      <Notice tone="warning" message={message} />
       {status !== "connecting" && status !== "lost" && (
         <ButtonRow>
           {status === "nfc_off" && (

@@ -1,3 +1,4 @@
+import { useIsFocused } from "@react-navigation/native";
 import WifiIcon from "lucide-react-native/icons/wifi";
 import WifiOffIcon from "lucide-react-native/icons/wifi-off";
 import { useEffect, useState } from "react";
@@ -5,6 +6,7 @@ import { StyleSheet, View } from "react-native";
 import { theme } from "../../constants/theme.js";
 import { useDeviceRole } from "../../hooks/profileHooks.js";
 import { useQueueStatus } from "../../hooks/storeHooks.js";
+import { useIosAnnouncement } from "../../hooks/useIosAnnouncement.js";
 import { useLocale } from "../../hooks/useLocale.js";
 import Typography from "../ui/Typography.js";
 
@@ -23,6 +25,11 @@ export default function ConnectivityBar() {
   const queuedOperationCount = useQueueStatus((status) => status.queuedOperationCount);
   const [isVisible, setIsVisible] = useState(false);
   if (isOffline && !isVisible) setIsVisible(true);
+
+  const isFocused = useIsFocused();
+  useIosAnnouncement(
+    role && isOffline && isFocused && getOfflineMessage(t, { role, queuedOperationCount }),
+  );
 
   useEffect(() => {
     if (isOffline || !isVisible) return undefined;

@@ -63,7 +63,7 @@ export default function MenuPanel({ onClose }) {
           </View>
           <IconButton icon={XIcon} label={t("common.close")} onPress={onClose} />
         </View>
-        <ScrollView contentContainerStyle={styles.items}>
+        <ScrollView keyboardShouldPersistTaps="always" contentContainerStyle={styles.items}>
           {MENU_LINKS_BY_ROLE[role].map(({ screen, icon, titleKey }) =>
             renderItem(icon, t(titleKey), () => navigation.navigate(screen)),
           )}

@@ -21,6 +21,9 @@ export default function RegisterCardsScreen({ navigation }) {
   const { registrations, registerCard } = useCardRegistration();
   const createdCount = registrations.filter(({ status }) => status === "created").length;
   const countText = t("register.count", { count: createdCount });
+  const latestText = registrations[0]
+    ? t(`register.statuses.${registrations[0].status}`)
+    : t("register.prompt");
   // A failed card stays listed until it is registered.
   const visibleRegistrations = registrations.filter(
     ({ status }, index) => index < RECENT_REGISTRATION_COUNT || status === "failed",
@@ -41,7 +44,7 @@ export default function RegisterCardsScreen({ navigation }) {
     >
       <CardPrompt
         title={t("register.prompt")}
-        sessionMessage={`${t("register.prompt")}\n${countText}`}
+        sessionMessage={`${latestText}\n${countText}`}
         isContinuous
         startsSession
         onCard={registerCard}

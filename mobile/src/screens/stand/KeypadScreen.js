@@ -3,7 +3,7 @@ import CalculatorIcon from "lucide-react-native/icons/calculator";
 import NfcIcon from "lucide-react-native/icons/nfc";
 import TagsIcon from "lucide-react-native/icons/tags";
 import { useCallback, useState } from "react";
-import { Keyboard, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import ReaderStatusPill from "../../components/reader/ReaderStatusPill.js";
 import KeypadShortcuts from "../../components/sale/KeypadShortcuts.js";
 import PriceGrid from "../../components/sale/PriceGrid.js";
@@ -18,6 +18,7 @@ import { useOperationSubmission, useResultNavigation } from "../../hooks/operati
 import { useSignedInStaff, useStand, useVenue } from "../../hooks/profileHooks.js";
 import { useStandDayPrefetch } from "../../hooks/standHooks.js";
 import { useSale } from "../../hooks/storeHooks.js";
+import { useKeyboardDismissal } from "../../hooks/useFieldFocus.js";
 import { useKeepAwake } from "../../hooks/useKeepAwake.js";
 import { useLocale } from "../../hooks/useLocale.js";
 import { getDraftAmountMinor, getDraftNote } from "../../utils/saleDraft.js";
@@ -31,6 +32,7 @@ export default function KeypadScreen({ navigation }) {
   const pressKey = useSale((sale) => sale.pressKey);
   const armCharge = useSale((sale) => sale.armCharge);
   const { submitUndo, isPending } = useOperationSubmission();
+  const dismissKeyboard = useKeyboardDismissal();
   const [prefersDigits, setPrefersDigits] = useState(false);
   useKeepAwake();
   useResultNavigation();
@@ -45,7 +47,7 @@ export default function KeypadScreen({ navigation }) {
   );
 
   function armSale() {
-    Keyboard.dismiss();
+    dismissKeyboard();
     armCharge({ amountMinor, note: getDraftNote(draft) || undefined });
     navigation.navigate("Armed", { amountMinor });
   }

@@ -40,7 +40,7 @@ export default function ResultScreen({ navigation, route }) {
       ]}
     >
       <StatusBar style={tone === "warning" ? "dark" : "light"} />
-      <ScrollView contentContainerStyle={styles.scrollContent}>
+      <ScrollView keyboardShouldPersistTaps="always" contentContainerStyle={styles.scrollContent}>
         <Pressable
           accessible={false}
           disabled={isPending}

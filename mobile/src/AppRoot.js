@@ -1,0 +1,44 @@
+import { useFonts } from "expo-font";
+import { useEffect, useState } from "react";
+import { useStore } from "zustand";
+import KeyboardReaderInput from "./components/reader/KeyboardReaderInput.js";
+import AppProviders from "./components/shell/AppProviders.js";
+import ConfirmDialog from "./components/shell/ConfirmDialog.js";
+import CrashBoundary from "./components/shell/CrashBoundary.js";
+import CrashNotice from "./components/shell/CrashNotice.js";
+import ToastMessage from "./components/shell/ToastMessage.js";
+import { FONT_FILES } from "./constants/fontFiles.js";
+import { createRuntime } from "./lib/createRuntime.js";
+import { startRuntime } from "./lib/startRuntime.js";
+import RootNavigator from "./navigation/RootNavigator.js";
+
+/** Builds the runtime once, and renders the screens when fonts and the session are loaded. */
+export default function AppRoot({ adapters, onLanguageChange }) {
+  const [runtime] = useState(() => createRuntime(adapters));
+  const [areFontsLoaded, fontError] = useFonts(FONT_FILES);
+  const isRestored = useStore(runtime.sessionStore, (session) => session.isRestored);
+  const language = useStore(runtime.preferencesStore, (preferences) => preferences.language);
+  const isReady = isRestored && (areFontsLoaded || Boolean(fontError));
+
+  useEffect(() => startRuntime(runtime), [runtime]);
+
+  useEffect(() => {
+    onLanguageChange?.(language);
+  }, [language, onLanguageChange]);
+
+  useEffect(() => {
+    if (isReady) adapters.splashScreen.hide();
+  }, [isReady, adapters]);
+
+  if (!isReady) return null;
+  return (
+    <AppProviders runtime={runtime}>
+      <CrashBoundary onError={adapters.crashReporter.captureException} fallback={<CrashNotice />}>
+        <RootNavigator />
+        <KeyboardReaderInput />
+        <ConfirmDialog />
+        <ToastMessage />
+      </CrashBoundary>
+    </AppProviders>
+  );
+}
