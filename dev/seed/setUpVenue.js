@@ -56,8 +56,9 @@ async function setUpStand(context, sendAccountRequest, standProfile) {
 
 async function configureStand(manager, { id, commissionBasisPoints, hasPriceButtons, products }) {
   await manager.sendRequest("PATCH", `/stands/${id}`, { commissionBasisPoints });
-  if (hasPriceButtons)
+  if (hasPriceButtons) {
     await manager.sendRequest("PUT", `/stands/${id}/prices`, { prices: products });
+  }
 }
 
 /**

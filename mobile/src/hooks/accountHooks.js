@@ -9,8 +9,9 @@ export function useManagerPinReset(staffId) {
     async ({ email, password, pin }) => {
       const { binding, setAccountToken, endSetup } = sessionStore.getState();
       const { token } = await accountServices.authApi.signIn({ email, password });
-      if (jwtDecode(token).venueId !== binding.venueId)
+      if (jwtDecode(token).venueId !== binding.venueId) {
         throw new RequestError("invalid_credentials");
+      }
       setAccountToken(token);
       try {
         await accountServices.staffApi.updateStaffMember(staffId, { pin });

@@ -10,8 +10,9 @@ export function useCardListPicker() {
   return useAction(async () => {
     const file = await documentPicker.pickTextFile();
     if (!file) return null;
-    if (file.sizeBytes > MAX_CARD_LIST_BYTES)
+    if (file.sizeBytes > MAX_CARD_LIST_BYTES) {
       return { name: file.name, errorCode: "file_too_large" };
+    }
     // A phone refuses to decode a file that is not text, such as a spreadsheet's own format.
     const text = await file.readText().catch(() => null);
     const errorCode = text === null ? "invalid_encoding" : getFileErrorCode(text);

@@ -77,10 +77,11 @@ export function useResultNavigation() {
 
 /** Vibrates and announces a result once, and deletes its saved record when the user leaves it. */
 export function useResultPresentation({ operation }, { vibration, announcement }) {
-  const { adapters, offlineClient } = useRuntime();
+  const { adapters, offlineClient, overlayStore } = useRuntime();
   const navigation = useNavigation();
 
   const presentResult = useEffectEvent(() => {
+    overlayStore.getState().hideToast();
     adapters.haptics.vibrate(vibration);
     AccessibilityInfo.announceForAccessibility(announcement);
   });

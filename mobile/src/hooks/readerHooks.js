@@ -21,6 +21,7 @@ export function useReaderStatus() {
   const nfcProblem = PROBLEM_BY_NFC_STATUS[nfcStatus];
   return {
     status: externalStatus === "none" ? (nfcProblem ?? "ready") : externalStatus,
+    canRead: !nfcProblem || externalStatus === "ready",
     needsSession: requiresSession && !nfcProblem && externalStatus !== "ready",
   };
 }

@@ -16,8 +16,9 @@ function useDeviceBinder() {
     const { binding, saveBinding } = sessionStore.getState();
     // The same stand keeps its device id, so that the queue can still be sent.
     const isSameStand = binding?.venueId === venueId && binding.standId === standId;
-    if (!isSameStand && offlineClient.hasUnsentOperations())
+    if (!isSameStand && offlineClient.hasUnsentOperations()) {
       throw new RequestError("queue_not_empty");
+    }
 
     const { token, firstStaffId } = await requestBinding({
       deviceId: isSameStand ? binding.deviceId : getId(venueId, standId),

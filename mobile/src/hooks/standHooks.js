@@ -23,8 +23,9 @@ export function useStandUpdate(standId) {
 
 function applyPriceChanges(prices, price, changes) {
   if (changes === null) return prices.filter(({ name }) => name !== price.name);
-  if (prices.some(({ name }) => name === changes.name && name !== price?.name))
+  if (prices.some(({ name }) => name === changes.name && name !== price?.name)) {
     throw new RequestError("duplicate_price");
+  }
   if (price === null) return [...prices, changes];
   return prices.map((other) => (other.name === price.name ? { ...other, ...changes } : other));
 }

@@ -19,8 +19,9 @@ export function useAction(performAction, { isErrorInline = false } = {}) {
   const { mutate, isPending, error, variables } = useMutation({
     mutationFn: (input) => performAction(input),
     onError(actionError) {
-      if (!(actionError instanceof RequestError))
+      if (!(actionError instanceof RequestError)) {
         adapters.crashReporter.captureException(actionError);
+      }
       if (!isErrorInline) showToast(describeError(getErrorCode(actionError)), "danger");
     },
     onSettled() {

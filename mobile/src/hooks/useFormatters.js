@@ -23,7 +23,9 @@ export function useFormatters() {
   }
 
   function formatMoney(amountMinor) {
-    return `${isolateText(formatNumber(amountMinor), language)}\u00A0${currencySymbol}`;
+    // Without a right-to-left mark, ₪ joins the number's left-to-right run and changes sides.
+    const mark = language === "ar" && currency === "ILS" ? "\u200F" : "";
+    return `${isolateText(formatNumber(amountMinor), language)}${mark}\u00A0${currencySymbol}`;
   }
 
   /** Joins the non-empty `parts` of a subtitle. */

@@ -52,6 +52,7 @@ test("undoing a split says how much cash to return", async () => {
 
   await pressButtons(SPLIT, /^Undo/);
 
+  expect(screen).toShow("Cash to give back", "3.000");
   expect(screen).toShow("Balance left", "2.000", "JD", "Give the guest 3.000 JD back in cash.");
   expect(await getTotals(venue)).toMatchObject({ chargedMinor: 0, cashPartMinor: 0 });
 });

@@ -39,8 +39,9 @@ export function measureScreen() {
   function getTruncation(box) {
     const { overflow, textOverflow, fontSize } = getComputedStyle(box);
     const hasHiddenLine = box.scrollHeight - box.clientHeight > parseFloat(fontSize) / 2;
-    if (overflow === "visible" || (box.scrollWidth <= box.clientWidth && !hasHiddenLine))
+    if (overflow === "visible" || (box.scrollWidth <= box.clientWidth && !hasHiddenLine)) {
       return null;
+    }
     return textOverflow;
   }
 

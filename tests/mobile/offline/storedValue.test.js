@@ -7,8 +7,9 @@ function saveRevisions(revisionCount) {
   const fileStorage = createFakeFileStorage(files);
   const openValue = () => openStoredValue(fileStorage, "value");
   const storedValue = openValue();
-  for (let revision = 1; revision <= revisionCount; revision += 1)
+  for (let revision = 1; revision <= revisionCount; revision += 1) {
     storedValue.saveValue({ revision });
+  }
   return { files, fileStorage, storedValue, openValue };
 }
 

@@ -72,6 +72,8 @@ export default function HourlyChart({ hourlyCharges }) {
             width={width}
             height={CHART_HEIGHT}
             showYAxisLabels={false}
+            // The chart reserves room for hidden labels too.
+            formatYLabel={() => ""}
             showHorizontalGridLines={false}
             barWidthRatio={0.82}
             renderBar={renderBar}

@@ -37,11 +37,13 @@ export default function OpenDay({ details, onRefresh }) {
       message: t("day.confirmMessage", {
         expected: formatMoney(cashExpectedMinor),
         counted: formatMoney(cashCountedMinor),
+        difference: formatMoney(cashCountedMinor - cashExpectedMinor),
       }),
       confirmLabel: t("day.confirm"),
     });
-    if (isConfirmed)
+    if (isConfirmed) {
       closing.runAction({ cashExpectedMinor, cashCountedMinor, overrideUnsynced: isOverride });
+    }
   }
 
   const blockingText = getBlockingText();

@@ -31,15 +31,21 @@ function getBadge(movement) {
   return null;
 }
 
-export default function MovementRow({ movement, onPress }) {
+/** The sign is the effect on the card, or on the stand's sales when `isStandView` is true. */
+export default function MovementRow({ movement, isStandView, onPress }) {
   const { t } = useLocale();
-  const { formatTime, joinParts } = useFormatters();
+  const { formatNumber, formatTime, joinParts } = useFormatters();
   const { currency } = useVenue();
   const role = useDeviceRole();
   const { type, method, standName, note, occurredAt } = movement;
   const badge = getBadge(movement);
   const methodName = (type === "topup" || type === "refund") && method && t(`methods.${method}`);
-  const isCredit = getBalanceChangeMinor(movement) > 0;
+  const balanceChangeMinor = getBalanceChangeMinor(movement);
+  const isCredit = !isStandView && balanceChangeMinor > 0;
+  const amountText =
+    isStandView && balanceChangeMinor !== 0
+      ? formatNumber(-balanceChangeMinor)
+      : formatMovementAmount(movement, currency);
 
   return (
     <ListRow
@@ -49,12 +55,10 @@ export default function MovementRow({ movement, onPress }) {
         formatTime(occurredAt),
         methodName || (role === "manager" ? standName : note),
       )}
+      subtitleLineCount={2}
       badge={badge && <StatusPill tone={badge.tone} label={t(`movements.badges.${badge.key}`)} />}
       endElement={
-        <Amount
-          text={formatMovementAmount(movement, currency)}
-          color={isCredit ? theme.colors.primary : theme.colors.text}
-        />
+        <Amount text={amountText} color={isCredit ? theme.colors.primary : theme.colors.text} />
       }
       onPress={onPress}
     />

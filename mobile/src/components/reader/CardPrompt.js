@@ -1,7 +1,7 @@
 import NfcIcon from "lucide-react-native/icons/nfc";
 import { StyleSheet, View } from "react-native";
 import { theme } from "../../constants/theme.js";
-import { useCardTaps, useReaderState } from "../../hooks/readerHooks.js";
+import { useCardTaps, useReaderState, useReaderStatus } from "../../hooks/readerHooks.js";
 import { useIosAnnouncement } from "../../hooks/useIosAnnouncement.js";
 import { useLocale } from "../../hooks/useLocale.js";
 import Notice from "../ui/Notice.js";
@@ -27,6 +27,7 @@ export default function CardPrompt({
   isContinuous,
 }) {
   const { t } = useLocale();
+  const { canRead } = useReaderStatus();
   const { externalStatus } = useReaderState();
   const { errorText, needsSession, restartSession } = useCardTaps({
     onCard,
@@ -44,34 +45,42 @@ export default function CardPrompt({
     return needsSession ? t("reader.hints.session") : t("reader.hints.phone");
   }
 
+  function renderTitleRow() {
+    return (
+      <View style={styles.compactTitle}>
+        <NfcIcon size={20} color={theme.colors.accent} />
+        <Typography
+          variant="badge"
+          color={theme.colors.primary}
+          isCentered
+          style={styles.compactText}
+        >
+          {title}
+        </Typography>
+      </View>
+    );
+  }
+
+  function renderTapTarget() {
+    return (
+      <>
+        <TapTarget isBusy={isBusy} />
+        <View>
+          <Typography variant="title" isCentered>
+            {isBusy ? t("common.oneMoment") : title}
+          </Typography>
+          <Typography color={theme.colors.secondary} isCentered>
+            {isBusy ? t("reader.cardRead") : getHint()}
+          </Typography>
+        </View>
+      </>
+    );
+  }
+
   return (
     <View style={selectStyles(styles, "prompt", { large: !isCompact })}>
       <ReaderProblemNotice />
-      {isCompact ? (
-        <View style={styles.compactTitle}>
-          <NfcIcon size={20} color={theme.colors.accent} />
-          <Typography
-            variant="badge"
-            color={theme.colors.primary}
-            isCentered
-            style={styles.compactText}
-          >
-            {title}
-          </Typography>
-        </View>
-      ) : (
-        <>
-          <TapTarget isBusy={isBusy} />
-          <View>
-            <Typography variant="title" isCentered>
-              {isBusy ? t("common.oneMoment") : title}
-            </Typography>
-            <Typography color={theme.colors.secondary} isCentered>
-              {isBusy ? t("reader.cardRead") : getHint()}
-            </Typography>
-          </View>
-        </>
-      )}
+      {(canRead || isBusy) && (isCompact ? renderTitleRow() : renderTapTarget())}
       {errorText && <Notice tone="danger" message={errorText} />}
       {needsSession && (
         <PillButton

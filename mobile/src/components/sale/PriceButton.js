@@ -42,5 +42,10 @@ const styles = StyleSheet.create({
     backgroundColor: theme.colors.panel,
   },
   selected: { borderColor: theme.colors.accent, backgroundColor: theme.colors.tint },
-  figures: { flexDirection: "row", justifyContent: "space-between" },
+  figures: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    columnGap: theme.spacing.tight,
+    justifyContent: "space-between",
+  },
 });

@@ -1,4 +1,5 @@
 import { isSplitAllowed } from "@naqra/domain/cardChecks";
+import ArrowLeftRightIcon from "lucide-react-native/icons/arrow-left-right";
 import BanIcon from "lucide-react-native/icons/ban";
 import BanknoteIcon from "lucide-react-native/icons/banknote";
 import CalendarXIcon from "lucide-react-native/icons/calendar-x";
@@ -7,7 +8,6 @@ import CircleAlertIcon from "lucide-react-native/icons/circle-alert";
 import CirclePauseIcon from "lucide-react-native/icons/circle-pause";
 import CircleXIcon from "lucide-react-native/icons/circle-x";
 import HardDriveIcon from "lucide-react-native/icons/hard-drive";
-import ReplaceIcon from "lucide-react-native/icons/replace";
 import TriangleAlertIcon from "lucide-react-native/icons/triangle-alert";
 import Undo2Icon from "lucide-react-native/icons/undo-2";
 import WifiOffIcon from "lucide-react-native/icons/wifi-off";
@@ -15,7 +15,7 @@ import { getChargeTotalMinor } from "../../utils/chargeTotal.js";
 
 const REFUSAL_ICONS = {
   unknown_card: CircleXIcon,
-  card_replaced: ReplaceIcon,
+  card_replaced: ArrowLeftRightIcon,
   card_on_hold: CirclePauseIcon,
   card_not_activated: BanIcon,
   card_expired: CalendarXIcon,
@@ -46,8 +46,9 @@ function describeCharge({ operation }, { t, balanceFigure }) {
 }
 
 function getCompensationStep(target, { t, formatMoney }) {
-  if (target.cashPart)
+  if (target.cashPart) {
     return t("result.returnCash", { amount: formatMoney(target.cashPart.amountMinor) });
+  }
   if (target.type === "charge") return t("result.backOnCard");
   const amount = formatMoney(target.amountMinor);
   return target.method === "cash"
@@ -62,7 +63,8 @@ function describeCompensation({ target, card }, context) {
     vibration: "warning",
     icon: Undo2Icon,
     word: target.type === "charge" ? t("result.undone") : t("result.topupUndone"),
-    amountMinor: target.amountMinor,
+    amountLabel: target.cashPart ? t("result.cashToReturn") : undefined,
+    amountMinor: (target.cashPart ?? target).amountMinor,
     figures: card ? [balanceFigure] : [],
     nextStep: getCompensationStep(target, context),
   };
@@ -112,8 +114,9 @@ export function describeResult(result, { t, venue, formatMoney, describeError })
   };
   const context = { t, venue, formatMoney, describeError, balanceFigure };
 
-  if (errorCode === "short_balance" && operation.type === "charge")
+  if (errorCode === "short_balance" && operation.type === "charge") {
     return describeShortBalance(result, context);
+  }
   if (errorCode) return describeRefusal(result, context);
   return target ? describeCompensation(result, context) : describeCharge(result, context);
 }

@@ -14,8 +14,8 @@ const BACK_ONLINE_DURATION_MS = 3000;
 
 function getOfflineMessage(t, { role, queuedOperationCount }) {
   if (role === "manager") return t("connectivity.manager");
-  if (queuedOperationCount === 0) return t("connectivity.offline");
-  return t("connectivity.waiting", { count: queuedOperationCount });
+  if (queuedOperationCount > 0) return t("connectivity.waiting", { count: queuedOperationCount });
+  return role === "entrance" ? t("connectivity.entrance") : t("connectivity.offline");
 }
 
 export default function ConnectivityBar() {

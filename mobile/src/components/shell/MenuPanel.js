@@ -12,9 +12,11 @@ import { useDeviceRole, useSignedInStaff, useVenue } from "../../hooks/profileHo
 import { useSession } from "../../hooks/storeHooks.js";
 import { useLanguageToggle, useLocale } from "../../hooks/useLocale.js";
 import BrandMark from "../ui/BrandMark.js";
+import ButtonRow from "../ui/ButtonRow.js";
 import IconButton from "../ui/IconButton.js";
 import ListRow from "../ui/ListRow.js";
 import ModalLayer from "../ui/ModalLayer.js";
+import PillButton from "../ui/PillButton.js";
 import Typography from "../ui/Typography.js";
 
 const PANEL_WIDTH = 296;
@@ -36,14 +38,9 @@ export default function MenuPanel({ onClose }) {
     offset.set(withTiming(0, { duration: SLIDE_DURATION_MS }));
   }, [offset]);
 
-  function renderItem(icon, title, onPress) {
-    function handlePress() {
-      onClose();
-      onPress();
-    }
-    return (
-      <ListRow key={title} icon={icon} title={title} onPress={handlePress} hasChevron={false} />
-    );
+  function selectItem(action) {
+    onClose();
+    action();
   }
 
   return (
@@ -64,13 +61,31 @@ export default function MenuPanel({ onClose }) {
           <IconButton icon={XIcon} label={t("common.close")} onPress={onClose} />
         </View>
         <ScrollView keyboardShouldPersistTaps="always" contentContainerStyle={styles.items}>
-          {MENU_LINKS_BY_ROLE[role].map(({ screen, icon, titleKey }) =>
-            renderItem(icon, t(titleKey), () => navigation.navigate(screen)),
-          )}
+          {MENU_LINKS_BY_ROLE[role].map(({ screen, icon, titleKey }) => (
+            <ListRow
+              key={screen}
+              icon={icon}
+              title={t(titleKey)}
+              hasChevron={false}
+              onPress={() => selectItem(() => navigation.navigate(screen))}
+            />
+          ))}
         </ScrollView>
         <View style={[styles.items, styles.footer]}>
-          {renderItem(LanguagesIcon, t("common.otherLanguage"), toggleLanguage)}
-          {renderItem(LockIcon, t("menu.switchPerson"), lockDevice)}
+          <ButtonRow>
+            <PillButton
+              variant="outline"
+              icon={LockIcon}
+              label={t("menu.switchPerson")}
+              onPress={() => selectItem(lockDevice)}
+            />
+            <PillButton
+              variant="outline"
+              icon={LanguagesIcon}
+              label={t("common.otherLanguage")}
+              onPress={() => selectItem(toggleLanguage)}
+            />
+          </ButtonRow>
         </View>
       </Animated.View>
     </ModalLayer>
@@ -97,5 +112,9 @@ const styles = StyleSheet.create({
   },
   names: { flex: 1 },
   items: { paddingHorizontal: theme.spacing.screen, paddingVertical: 4 },
-  footer: { borderTopWidth: 1, borderColor: theme.colors.muted },
+  footer: {
+    paddingVertical: theme.spacing.gap,
+    borderTopWidth: 1,
+    borderColor: theme.colors.muted,
+  },
 });

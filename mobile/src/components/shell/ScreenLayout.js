@@ -81,8 +81,9 @@ const styles = StyleSheet.create({
   footer: {
     gap: theme.spacing.tight,
     paddingHorizontal: theme.spacing.screen,
-    paddingTop: 4,
-    paddingBottom: theme.spacing.gap,
+    paddingVertical: theme.spacing.tight,
+    borderTopWidth: StyleSheet.hairlineWidth,
+    borderColor: theme.colors.border,
     backgroundColor: theme.colors.screen,
   },
 });

@@ -52,7 +52,7 @@ export default function TitleBar({ title, subtitle, hasMenu, onBack, isBusy, end
           {title}
         </Typography>
         {subtitle && (
-          <Typography variant="caption" color={color} numberOfLines={1}>
+          <Typography variant="caption" color={color} numberOfLines={hasMenu ? 1 : 2}>
             {subtitle}
           </Typography>
         )}

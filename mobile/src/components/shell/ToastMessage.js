@@ -5,6 +5,7 @@ import { theme } from "../../constants/theme.js";
 import { useOverlay } from "../../hooks/storeHooks.js";
 import Notice from "../ui/Notice.js";
 
+const TITLE_BAR_CLEARANCE = 68;
 const SUCCESS_DURATION_MS = 2500;
 const ERROR_DURATION_MS = 7000;
 
@@ -23,7 +24,7 @@ export default function ToastMessage() {
 
   if (!toast) return null;
   return (
-    <View style={[styles.toast, { top: insets.top + theme.spacing.tight }]}>
+    <View style={[styles.toast, { top: insets.top + TITLE_BAR_CLEARANCE }]}>
       <Notice tone={toast.tone} message={toast.message} />
     </View>
   );

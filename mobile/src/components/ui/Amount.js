@@ -34,13 +34,16 @@ export default function Amount({
 
   return (
     <View style={styles.row} accessible>
-      <Text
-        maxFontSizeMultiplier={maxFontScale}
-        style={[styles.digits, { color, fontSize, lineHeight }]}
-      >
-        {amountText.slice(0, typedLength)}
-        {untypedCount > 0 && <Text style={styles.untyped}>{amountText.slice(typedLength)}</Text>}
-      </Text>
+      {/* Android takes the side of a sign from the layout direction, not writingDirection. */}
+      <View style={{ direction: "ltr" }}>
+        <Text
+          maxFontSizeMultiplier={maxFontScale}
+          style={[styles.digits, { color, fontSize, lineHeight }]}
+        >
+          {amountText.slice(0, typedLength)}
+          {untypedCount > 0 && <Text style={styles.untyped}>{amountText.slice(typedLength)}</Text>}
+        </Text>
+      </View>
       {hasSymbol && (
         <Typography
           variant="strong"

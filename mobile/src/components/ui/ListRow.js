@@ -11,6 +11,7 @@ export default function ListRow({
   tone,
   title,
   subtitle,
+  subtitleLineCount,
   badge,
   endElement,
   onPress,
@@ -22,7 +23,11 @@ export default function ListRow({
       {icon && <IconSquare icon={icon} tone={tone} />}
       <View style={styles.texts}>
         <Typography variant="strong">{title}</Typography>
-        {Boolean(subtitle) && <Typography variant="caption">{subtitle}</Typography>}
+        {Boolean(subtitle) && (
+          <Typography variant="caption" numberOfLines={subtitleLineCount}>
+            {subtitle}
+          </Typography>
+        )}
         {badge && <View style={styles.badge}>{badge}</View>}
       </View>
       {endElement}

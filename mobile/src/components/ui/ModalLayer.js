@@ -1,5 +1,6 @@
 import { Modal, Pressable, StyleSheet } from "react-native";
 import { theme } from "../../constants/theme.js";
+import KeyboardReaderInput from "../reader/KeyboardReaderInput.js";
 import DirectionView from "./DirectionView.js";
 
 /** Covers the screen with a backdrop that closes on a press or on the Android back button. */
@@ -14,6 +15,7 @@ export default function ModalLayer({ onClose, style, children }) {
           style={[StyleSheet.absoluteFill, styles.backdrop]}
         />
         {children}
+        <KeyboardReaderInput isInModal />
       </DirectionView>
     </Modal>
   );

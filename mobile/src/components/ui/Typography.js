@@ -28,9 +28,12 @@ export default function Typography({
   const isArabic = typeof children === "string" ? hasArabicLetters(children) : isRtl;
   // An Arabic name on an English screen keeps its own word order, and is truncated at its own end.
   const startsInArabic = typeof children === "string" && hasArabicLetters(children.charAt(0));
+  // Chivo has no glyph for ₪.
+  const hasShekelSign = typeof children === "string" && children.includes("₪");
+  const availableWeight = weight === "display" && hasShekelSign ? "bold" : weight;
   const textStyle = {
     color: color ?? variantColor ?? theme.colors.text,
-    fontFamily: theme.fonts[isArabic ? "arabic" : "latin"][weight],
+    fontFamily: theme.fonts[isArabic ? "arabic" : "latin"][availableWeight],
     fontSize,
     lineHeight: Math.round(fontSize * (isArabic ? 1.5 : 1.35)),
     // React Native treats "left" as the start side, and iOS mirrors only an explicit value.

@@ -36,8 +36,9 @@ export default function EntranceHomeScreen({ navigation }) {
   async function handleCard(tappedUid) {
     selectCard(tappedUid);
     const tappedCard = (await refreshCard(tappedUid))?.card;
-    if (tappedCard?.status === "spare" && navigation.isFocused())
+    if (tappedCard?.status === "spare" && navigation.isFocused()) {
       navigation.navigate("Terms", { card: tappedCard });
+    }
   }
 
   function startTopup() {
@@ -82,7 +83,7 @@ export default function EntranceHomeScreen({ navigation }) {
     <ScreenLayout
       hasMenu
       title={t("deviceRoles.entrance")}
-      subtitle={joinParts(venue.name, staffMember.name)}
+      subtitle={joinParts(staffMember.name, venue.name)}
       footer={footer}
     >
       {undoWindow && (
@@ -94,11 +95,6 @@ export default function EntranceHomeScreen({ navigation }) {
           onPress={submitUndo}
         />
       )}
-      {uid && (
-        <CardOverview lookup={lookup} movementCount={MOVEMENT_COUNT}>
-          {statusErrorCode && <Notice tone="warning" message={describeError(statusErrorCode)} />}
-        </CardOverview>
-      )}
       <CardPrompt
         title={uid ? t("reader.tapAnother") : t("reader.tapCard")}
         sessionMessage={t("reader.tapCard")}
@@ -108,6 +104,11 @@ export default function EntranceHomeScreen({ navigation }) {
         // Otherwise the next top-up would be booked on the previously selected card.
         onReadError={() => selectCard(null)}
       />
+      {uid && (
+        <CardOverview lookup={lookup} movementCount={MOVEMENT_COUNT}>
+          {statusErrorCode && <Notice tone="warning" message={describeError(statusErrorCode)} />}
+        </CardOverview>
+      )}
     </ScreenLayout>
   );
 }

@@ -9,6 +9,7 @@ import CreditCardIcon from "lucide-react-native/icons/credit-card";
 import { Fragment } from "react";
 import { useController, useForm } from "react-hook-form";
 import { Keyboard, useWindowDimensions } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 import PresetChips from "../../components/sale/PresetChips.js";
 import ScreenLayout from "../../components/shell/ScreenLayout.js";
 import AmountDisplay from "../../components/ui/AmountDisplay.js";
@@ -26,7 +27,7 @@ import { useBusinessDate } from "../../hooks/useBusinessDate.js";
 import { useFormatters } from "../../hooks/useFormatters.js";
 import { useLocale } from "../../hooks/useLocale.js";
 
-const SHORT_SCREEN_HEIGHT = 760;
+const SHORT_SCREEN_HEIGHT = 720;
 const TOPUP_PRESETS = { JOD: ["5", "10", "20", "50"], ILS: ["20", "50", "100", "200"] };
 
 /** Records a top-up or a refund, as `route.params.type` says, for the card that was tapped. */
@@ -35,12 +36,13 @@ export default function PaymentScreen({ route }) {
   const { t } = useLocale();
   const { formatMoney, joinParts, describeError, currencySymbol } = useFormatters();
   const { height } = useWindowDimensions();
+  const insets = useSafeAreaInsets();
   const venue = useVenue();
   const businessDate = useBusinessDate();
   const isOffline = useQueueStatus((status) => status.isOffline);
   const { amountText, amountMinor, pressKey, selectPreset } = useAmountInput();
   const { submitOperation, isPending } = useOperationSubmission();
-  const { control, handleSubmit } = useForm({
+  const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(paymentSchema),
     defaultValues: { method: "cash", slipRef: "" },
   });
@@ -67,8 +69,9 @@ export default function PaymentScreen({ route }) {
       venue,
       businessDate,
     });
-    if (outcome === "max_balance_exceeded")
+    if (outcome === "max_balance_exceeded") {
       return t("payment.maxBalance", { amount: formatMoney(venue.maxBalanceMinor) });
+    }
     return outcome === APPROVED ? null : describeError(outcome);
   }
 
@@ -86,7 +89,9 @@ export default function PaymentScreen({ route }) {
 
   const isTerminal = methodField.value === "terminal";
   // A short screen has no room for another row below the keys.
-  const FooterFields = isTerminal && height < SHORT_SCREEN_HEIGHT ? FieldRow : Fragment;
+  const isShortScreen = height - insets.top - insets.bottom < SHORT_SCREEN_HEIGHT;
+  const hasMessage = Boolean(refusalText) || (isTerminal && Boolean(formState.errors.slipRef));
+  const FooterFields = isTerminal && isShortScreen ? FieldRow : Fragment;
   const footer = (
     <>
       {refusalText && <Notice tone="danger" message={refusalText} />}
@@ -118,13 +123,15 @@ export default function PaymentScreen({ route }) {
     <ScreenLayout
       title={t(`payment.titles.${type}`)}
       subtitle={joinParts(
-        t("card.name", { name: formatCardName(card) }),
         t("payment.balance", { amount: formatMoney(card.balanceMinor) }),
+        t("card.name", { name: formatCardName(card) }),
       )}
       footer={footer}
     >
       <AmountDisplay amountMinor={amountMinor} amountText={amountText} />
-      <PresetChips presets={presets} amountMinor={amountMinor} onSelect={selectPreset} />
+      {!(isShortScreen && hasMessage) && (
+        <PresetChips presets={presets} amountMinor={amountMinor} onSelect={selectPreset} />
+      )}
       <NumberPad onKey={pressKey} />
       <SegmentedControl
         label={t("payment.method")}

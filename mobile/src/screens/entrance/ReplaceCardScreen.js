@@ -39,17 +39,20 @@ export default function ReplaceCardScreen({ navigation, route }) {
       }),
       confirmLabel: t("replace.confirm"),
     });
-    if (isConfirmed)
+    if (isConfirmed) {
       replacement.runAction({ oldCardId: oldCard.id, newUid: newCard.uid }, handleReplaced);
+    }
   }
 
   function renderFooter() {
-    if (lookup.data.isOffline)
+    if (lookup.data.isOffline) {
       return <Notice tone="warning" icon={WifiOffIcon} message={t("replace.needsConnection")} />;
-    if (!isCardReplaceable(card))
+    }
+    if (!isCardReplaceable(card)) {
       return (
         <Notice tone="warning" message={describeError(evaluateReplacement({ oldCard: card }))} />
       );
+    }
     return (
       <Panel style={styles.prompt}>
         <CardPrompt
@@ -75,4 +78,6 @@ export default function ReplaceCardScreen({ navigation, route }) {
   );
 }
 
-const styles = StyleSheet.create({ prompt: { borderColor: theme.colors.accent } });
+const styles = StyleSheet.create({
+  prompt: { borderColor: theme.colors.accent, borderRadius: theme.radii.notice },
+});

@@ -11,8 +11,9 @@ export default function DayScreen({ route }) {
   const query = useDayDetails(route.params.dayId);
   const details = query.data;
 
-  if (details?.day.status === "open")
+  if (details?.day.status === "open") {
     return <OpenDay details={details} onRefresh={query.refetch} />;
+  }
   if (details) return <ClosedDay details={details} />;
   return (
     <ScreenLayout title={t("days.title")}>

@@ -72,8 +72,9 @@ export default function MovementDetailScreen({ navigation, route }) {
   }
 
   function renderFooter() {
-    if (isReversing)
+    if (isReversing) {
       return <ReversalForm movement={query.data} onCancel={() => setIsReversing(false)} />;
+    }
     return (
       <PillButton
         variant="dangerOutline"

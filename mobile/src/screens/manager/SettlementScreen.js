@@ -61,7 +61,7 @@ export default function SettlementScreen({ navigation }) {
   }
 
   function renderContent() {
-    if (!range)
+    if (!range) {
       return (
         <EmptyNotice
           icon={HandCoinsIcon}
@@ -71,6 +71,7 @@ export default function SettlementScreen({ navigation }) {
           onAction={() => navigation.navigate("Days")}
         />
       );
+    }
     const fieldProps = {
       options: dates.map((date) => ({ value: date, label: formatDayAndMonth(date, language) })),
       listFooter: <NextPageButton query={daysQuery} />,

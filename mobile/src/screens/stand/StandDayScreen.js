@@ -46,7 +46,7 @@ export default function StandDayScreen() {
             })}
           />
         )}
-        <MovementsPanel movements={movements} />
+        <MovementsPanel movements={movements} isStandView />
       </>
     );
   }
