@@ -36,6 +36,7 @@ export default defineConfig([
       "import/ignore": ["node_modules"],
     },
     rules: {
+      curly: ["error", "multi-line"],
       eqeqeq: "error",
       "no-nested-ternary": "error",
       "no-shadow": "error",

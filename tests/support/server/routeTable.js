@@ -35,8 +35,9 @@ export async function createRouteFixture(server) {
 
 function buildOperation({ manager, entrance, stand, card, charge }, role) {
   if (role === "manager") return manager.buildCompensation("reversal", charge);
-  if (role === "entrance")
+  if (role === "entrance") {
     return entrance.buildTopup(card, 1, { method: "terminal", slipRef: "A1" });
+  }
   return stand.buildCharge(card, 1, { note: "Tea", cashPart: null });
 }
 
