@@ -2,6 +2,7 @@ import { registerRootComponent } from "expo";
 import { useState } from "react";
 import { Platform, StyleSheet, View } from "react-native";
 import App from "../mobile/src/App.js";
+import { getDirection } from "../mobile/src/utils/language.js";
 import PreviewLayout from "./panel/PreviewLayout.js";
 import { createBrowserDevice } from "./platform/createBrowserDevice.js";
 import { createNativeDevice } from "./platform/createNativeDevice.js";
@@ -19,7 +20,7 @@ function DirectionalApp() {
 
   // react-native-web resolves start and end styles from the nearest `dir` prop.
   return (
-    <View dir={language === "ar" ? "rtl" : "ltr"} lang={language} style={styles.app}>
+    <View dir={getDirection(language)} lang={language} style={styles.app}>
       <App adapters={adapters} onLanguageChange={setLanguage} />
     </View>
   );

@@ -56,7 +56,6 @@ export function createControls(
     tapNewCardAgain,
     tapBankCard: () => cardReader.tapCard(`08${generateHex(3)}`),
     tapUnreadableCard: () => cardReader.tapCard(null),
-    submitKeyboardInput: cardReader.submitKeyboardInput,
 
     getSessionMessage: cardReader.getSessionMessage,
     subscribeToSession: cardReader.subscribeToSession,

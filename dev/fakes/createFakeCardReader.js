@@ -16,10 +16,10 @@ const ERROR_CODE_BY_BLUETOOTH_STATUS = { off: "bluetooth_off", denied: "bluetoot
  * The CardReader interface, plus methods that script the hardware. Reads are not debounced, so
  * each call of `tapCard` is a separate tap.
  */
-export function createFakeCardReader({ requiresSession = false } = {}) {
+export function createFakeCardReader() {
   const store = createStore(() => ({
     nfcStatus: "ready",
-    requiresSession,
+    requiresSession: false,
     externalStatus: "none",
     isKeyboardMode: false,
   }));

@@ -1,7 +1,7 @@
-/** The crypto adapter over a Web Crypto implementation, such as `webcrypto` of node:crypto. */
-export function createFakeCrypto(webCrypto = globalThis.crypto) {
+/** The crypto adapter over the global Web Crypto API. */
+export function createFakeCrypto() {
   return {
-    sha256: async (bytes) => new Uint8Array(await webCrypto.subtle.digest("SHA-256", bytes)),
-    createUuid: () => webCrypto.randomUUID(),
+    sha256: async (bytes) => new Uint8Array(await crypto.subtle.digest("SHA-256", bytes)),
+    createUuid: () => crypto.randomUUID(),
   };
 }

@@ -6,13 +6,7 @@ import { createStore } from "zustand/vanilla";
  * - "server_down": the link is up, and requests fail at once.
  * - "responses_lost": the server applies each request, and the response is dropped.
  */
-export const NETWORK_MODES = [
-  "online",
-  "airplane",
-  "internet_down",
-  "server_down",
-  "responses_lost",
-];
+const NETWORK_MODES = ["online", "airplane", "internet_down", "server_down", "responses_lost"];
 
 function createNetworkError(config) {
   return Object.assign(new Error("Network Error"), { code: "ERR_NETWORK", config });

@@ -9,6 +9,7 @@ import { createHaptics } from "../../mobile/src/adapters/createHaptics.js";
 import { createKeepAwake } from "../../mobile/src/adapters/createKeepAwake.js";
 import { createSecureStorage } from "../../mobile/src/adapters/createSecureStorage.js";
 import { createSharing } from "../../mobile/src/adapters/createSharing.js";
+import { createWebSocket } from "../../mobile/src/adapters/createWebSocket.js";
 import { createFakeAdapters } from "../fakes/createFakeAdapters.js";
 
 /** A development build fakes the card reader and the network, and keeps the native storage. */
@@ -19,8 +20,7 @@ export function createNativeDevice({ apiPort }) {
   const { adapters, controls } = createFakeAdapters({
     apiUrl: `http://${hostname}:${apiPort}`,
     createHttpClient: (config) => axios.create(config),
-    createWebSocket: ({ url, token }) =>
-      new WebSocket(url, null, { headers: { Authorization: `Bearer ${token}` } }),
+    createWebSocket,
     systemPicker: createDocumentPicker(),
     settings: { requiresSession: Platform.OS === "ios" },
     appVersion: Constants.expoConfig.version,

@@ -12,6 +12,7 @@ import { createKeepAwake } from "./createKeepAwake.js";
 import { createNetworkStatus } from "./createNetworkStatus.js";
 import { createSecureStorage } from "./createSecureStorage.js";
 import { createSharing } from "./createSharing.js";
+import { createWebSocket } from "./createWebSocket.js";
 
 /** Returns the `adapters` prop of App for Android and iOS. */
 export function createNativeAdapters() {
@@ -26,8 +27,7 @@ export function createNativeAdapters() {
     deviceName: Constants.deviceName || null,
     clock: { now: () => Date.now() },
     createHttpClient: (config) => axios.create(config),
-    createWebSocket: ({ url, token }) =>
-      new WebSocket(url, null, { headers: { Authorization: `Bearer ${token}` } }),
+    createWebSocket,
     cardReader: createCardReader(),
     crypto: createCrypto(),
     documentPicker: createDocumentPicker(),

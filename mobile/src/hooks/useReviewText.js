@@ -1,4 +1,5 @@
 import { getBalanceChangeMinor } from "@naqra/domain/movementTypes";
+import { describePayback } from "../utils/describePayback.js";
 import { useFormatters } from "./useFormatters.js";
 import { useLocale } from "./useLocale.js";
 
@@ -7,23 +8,13 @@ export function useReviewText() {
   const { t } = useLocale();
   const { formatMoney } = useFormatters();
 
-  /** Returns the money that goes back to the guest by hand, or null. */
-  function describePayback({ type, method, amountMinor, cashPartMinor }) {
-    if (cashPartMinor > 0) return t("result.returnCash", { amount: formatMoney(cashPartMinor) });
-    if (type !== "topup") return null;
-    const amount = formatMoney(amountMinor);
-    return method === "cash"
-      ? t("result.returnTopupCash", { amount })
-      : t("result.voidOnTerminal", { amount });
-  }
-
   function describeReversal(movement) {
     const effectText = t(`movement.reversalEffects.${movement.type}`, {
       stand: movement.standName,
       amount: formatMoney(movement.amountMinor),
       balance: formatMoney(movement.cardBalanceMinor - getBalanceChangeMinor(movement)),
     });
-    return [effectText, describePayback(movement)].filter(Boolean).join(" ");
+    return [effectText, describePayback(movement, { t, formatMoney })].filter(Boolean).join(" ");
   }
 
   function describeAcceptance({ type, standName, cardBalanceMinor }) {
@@ -37,5 +28,5 @@ export function useReviewText() {
       : cardText;
   }
 
-  return { describePayback, describeReversal, describeAcceptance };
+  return { describeReversal, describeAcceptance };
 }

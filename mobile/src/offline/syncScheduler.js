@@ -1,7 +1,7 @@
 import { getRetryDelayMs } from "../utils/retryDelay.js";
 
 export const SYNC_INTERVAL_MS = 15_000;
-export const MAX_RETRY_DELAY_MS = 60_000;
+const MAX_RETRY_DELAY_MS = 60_000;
 
 /**
  * Runs `runSync` every SYNC_INTERVAL_MS, one call at a time, with backoff after a failure.

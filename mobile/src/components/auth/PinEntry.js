@@ -38,7 +38,9 @@ export default function PinEntry({ staffMember }) {
   }
 
   const checkPin = useEffectEvent(() => {
-    submitPin(staffMember, pin).then((isCorrect) => isCorrect || showIncorrectPin());
+    submitPin(staffMember, pin).then((isCorrect) => {
+      if (!isCorrect) showIncorrectPin();
+    });
   });
 
   useEffect(() => {

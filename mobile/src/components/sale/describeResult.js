@@ -12,6 +12,7 @@ import TriangleAlertIcon from "lucide-react-native/icons/triangle-alert";
 import Undo2Icon from "lucide-react-native/icons/undo-2";
 import WifiOffIcon from "lucide-react-native/icons/wifi-off";
 import { getChargeTotalMinor } from "../../utils/chargeTotal.js";
+import { describePayback } from "../../utils/describePayback.js";
 
 const REFUSAL_ICONS = {
   unknown_card: CircleXIcon,
@@ -45,19 +46,9 @@ function describeCharge({ operation }, { t, balanceFigure }) {
   };
 }
 
-function getCompensationStep(target, { t, formatMoney }) {
-  if (target.cashPart) {
-    return t("result.returnCash", { amount: formatMoney(target.cashPart.amountMinor) });
-  }
-  if (target.type === "charge") return t("result.backOnCard");
-  const amount = formatMoney(target.amountMinor);
-  return target.method === "cash"
-    ? t("result.returnTopupCash", { amount })
-    : t("result.voidOnTerminal", { amount });
-}
-
 function describeCompensation({ target, card }, context) {
   const { t, balanceFigure } = context;
+  const movement = { ...target, cashPartMinor: target.cashPart?.amountMinor ?? 0 };
   return {
     tone: "neutral",
     vibration: "warning",
@@ -66,7 +57,7 @@ function describeCompensation({ target, card }, context) {
     amountLabel: target.cashPart ? t("result.cashToReturn") : undefined,
     amountMinor: (target.cashPart ?? target).amountMinor,
     figures: card ? [balanceFigure] : [],
-    nextStep: getCompensationStep(target, context),
+    nextStep: describePayback(movement, context) ?? t("result.backOnCard"),
   };
 }
 

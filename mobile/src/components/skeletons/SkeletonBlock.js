@@ -3,9 +3,9 @@ import Animated from "react-native-reanimated";
 import { theme } from "../../constants/theme.js";
 import { usePulseStyle } from "../../hooks/usePulseStyle.js";
 
-export default function SkeletonBlock({ height, style }) {
+export default function SkeletonBlock({ height }) {
   const pulseStyle = usePulseStyle();
-  return <Animated.View style={[styles.block, { height }, style, pulseStyle]} />;
+  return <Animated.View style={[styles.block, { height }, pulseStyle]} />;
 }
 
 const styles = StyleSheet.create({

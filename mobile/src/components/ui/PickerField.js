@@ -1,5 +1,6 @@
 import { Keyboard, StyleSheet, View } from "react-native";
 import { theme } from "../../constants/theme.js";
+import FieldLayout from "./FieldLayout.js";
 import { selectStyles } from "./selectStyles.js";
 import Touchable from "./Touchable.js";
 import Typography from "./Typography.js";
@@ -21,8 +22,7 @@ export default function PickerField({
   }
 
   return (
-    <View style={styles.field}>
-      <Typography variant="label">{label}</Typography>
+    <FieldLayout label={label} hint={hint} errorText={errorText}>
       <Touchable
         label={`${label}: ${valueText}`}
         onPress={handlePress}
@@ -40,18 +40,11 @@ export default function PickerField({
         </View>
         <Icon size={18} color={theme.colors.accent} />
       </Touchable>
-      {errorText && (
-        <Typography variant="badge" role="alert" color={theme.colors.danger}>
-          {errorText}
-        </Typography>
-      )}
-      {!errorText && hint && <Typography variant="caption">{hint}</Typography>}
-    </View>
+    </FieldLayout>
   );
 }
 
 const styles = StyleSheet.create({
-  field: { gap: 4 },
   frame: {
     flexDirection: "row",
     alignItems: "center",

@@ -3,8 +3,8 @@ import { theme } from "../../constants/theme.js";
 import { useFieldFocus } from "../../hooks/useFieldFocus.js";
 import { useLocale } from "../../hooks/useLocale.js";
 import { hasArabicLetters } from "../../utils/language.js";
+import FieldLayout from "./FieldLayout.js";
 import { selectStyles } from "./selectStyles.js";
-import Typography from "./Typography.js";
 
 /** `isLtr` is for content that never reads right to left, such as an email address or a UID. */
 export default function TextField({
@@ -29,8 +29,7 @@ export default function TextField({
   };
 
   return (
-    <View style={styles.field}>
-      {!isLabelHidden && <Typography variant="label">{label}</Typography>}
+    <FieldLayout label={label} isLabelHidden={isLabelHidden} hint={hint} errorText={errorText}>
       <View style={selectStyles(styles, "frame", { focused: isFocused, invalid: errorText })}>
         <TextInput
           aria-label={label}
@@ -47,18 +46,11 @@ export default function TextField({
         />
         {endElement}
       </View>
-      {errorText && (
-        <Typography variant="badge" role="alert" color={theme.colors.danger}>
-          {errorText}
-        </Typography>
-      )}
-      {!errorText && hint && <Typography variant="caption">{hint}</Typography>}
-    </View>
+    </FieldLayout>
   );
 }
 
 const styles = StyleSheet.create({
-  field: { gap: 4 },
   frame: {
     flexDirection: "row",
     alignItems: "center",

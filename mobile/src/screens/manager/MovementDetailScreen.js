@@ -17,12 +17,11 @@ import QueryView from "../../components/ui/QueryView.js";
 import { useMovement } from "../../hooks/movementHooks.js";
 import { useFormatters } from "../../hooks/useFormatters.js";
 import { useLocale } from "../../hooks/useLocale.js";
-import { useReviewText } from "../../hooks/useReviewText.js";
+import { describePayback } from "../../utils/describePayback.js";
 
 export default function MovementDetailScreen({ navigation, route }) {
   const { t } = useLocale();
   const { formatMoney } = useFormatters();
-  const { describePayback } = useReviewText();
   const query = useMovement(route.params.movementId);
   const [isReversing, setIsReversing] = useState(Boolean(route.params.startsReversal));
 
@@ -32,7 +31,8 @@ export default function MovementDetailScreen({ navigation, route }) {
 
   function renderMovement(movement) {
     const { type, compensationId, refMovementId, isDayOpen } = movement;
-    const paybackText = isReversing && compensationId && describePayback(movement);
+    const paybackText =
+      isReversing && compensationId && describePayback(movement, { t, formatMoney });
     return (
       <>
         <Panel title={t(`movementTypes.${type}`)}>

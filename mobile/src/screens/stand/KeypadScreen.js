@@ -16,7 +16,7 @@ import PillButton from "../../components/ui/PillButton.js";
 import { theme } from "../../constants/theme.js";
 import { useOperationSubmission, useResultNavigation } from "../../hooks/operationHooks.js";
 import { useSignedInStaff, useStand, useVenue } from "../../hooks/profileHooks.js";
-import { useStandDayPrefetch } from "../../hooks/standHooks.js";
+import { useStandDayPrefetch } from "../../hooks/standDayHooks.js";
 import { useSale } from "../../hooks/storeHooks.js";
 import { useKeyboardDismissal } from "../../hooks/useFieldFocus.js";
 import { useKeepAwake } from "../../hooks/useKeepAwake.js";

@@ -6,7 +6,7 @@ import ListPlaceholder from "../../components/skeletons/ListPlaceholder.js";
 import Notice from "../../components/ui/Notice.js";
 import QueryError from "../../components/ui/QueryError.js";
 import { useStand } from "../../hooks/profileHooks.js";
-import { useStandDay } from "../../hooks/standHooks.js";
+import { useStandDay } from "../../hooks/standDayHooks.js";
 import { useFormatters } from "../../hooks/useFormatters.js";
 import { useLocale } from "../../hooks/useLocale.js";
 
