@@ -1,28 +1,39 @@
+import { readdirSync } from "node:fs";
 import js from "@eslint/js";
 import expoConfig from "eslint-config-expo/flat.js";
 import { defineConfig, globalIgnores } from "eslint/config";
 import globals from "globals";
 
+const SERVER_MODULES = "./server/src/modules";
+const SERVER_MODULE_NAMES = readdirSync(new URL(SERVER_MODULES, import.meta.url));
+const TOOLING = ["./dev", "./tests", "./benchmarks"];
+const MOBILE_VIEWS = ["./mobile/src/screens", "./mobile/src/components"];
+const MOBILE_DATA = ["./mobile/src/stores", "./mobile/src/services", "./mobile/src/offline"];
+
 const IMPORT_ZONES = [
-  { target: "./domain", from: ["./server", "./mobile", "./dev", "./tests"] },
-  { target: "./server", from: ["./mobile", "./dev", "./tests"] },
-  { target: "./mobile", from: ["./server", "./dev", "./tests"] },
+  { target: "./domain", from: ["./server", "./mobile", ...TOOLING] },
+  { target: "./server", from: ["./mobile", ...TOOLING] },
+  { target: "./mobile", from: ["./server", ...TOOLING] },
   {
     target: ["./mobile/src/*.js", "./mobile/src/!(adapters)/**"],
     from: "./mobile/src/adapters",
     message: "Only mobile/index.js imports adapters.",
   },
   {
-    target: ["./mobile/src/screens", "./mobile/src/components"],
-    from: ["./mobile/src/stores", "./mobile/src/services", "./mobile/src/offline"],
+    target: MOBILE_VIEWS,
+    from: MOBILE_DATA,
     message: "Screens and components reach stores, services and offline/ through hooks.",
   },
-  { target: "./server/src/ledger", from: "./server/src/modules" },
+  { target: "./mobile/src/components", from: "./mobile/src/screens" },
+  { target: "./mobile/src/hooks", from: MOBILE_VIEWS },
+  { target: MOBILE_DATA, from: [...MOBILE_VIEWS, "./mobile/src/hooks"] },
+  { target: "./server/src/ledger", from: SERVER_MODULES },
+  ...SERVER_MODULE_NAMES.map((name) => ({
+    target: `${SERVER_MODULES}/!(${name})/**`,
+    from: `${SERVER_MODULES}/${name}/service.js`,
+    message: "A module does not call another module's service.",
+  })),
 ];
-
-function restrictImports(group, message) {
-  return { "no-restricted-imports": ["error", { patterns: [{ group, message }] }] };
-}
 
 export default defineConfig([
   globalIgnores(["**/dist", "**/.expo", "*/android", "*/ios", "test-results", "screenshots"]),
@@ -42,7 +53,10 @@ export default defineConfig([
       "no-shadow": "error",
       "prefer-const": "error",
       "import/no-cycle": ["error", { ignoreExternal: true }],
-      "import/no-restricted-paths": ["error", { zones: IMPORT_ZONES }],
+      "import/no-restricted-paths": [
+        "error",
+        { basePath: import.meta.dirname, zones: IMPORT_ZONES },
+      ],
     },
   },
   {
@@ -55,14 +69,21 @@ export default defineConfig([
   },
   {
     files: ["domain/**"],
-    rules: restrictImports(["node:*", "react*", "expo*"], "domain performs no I/O."),
+    rules: { "import/no-nodejs-modules": "error" },
+  },
+  {
+    files: ["{domain,server,mobile,dev}/**"],
+    rules: { "import/no-extraneous-dependencies": "error" },
   },
   {
     files: ["mobile/src/offline/**"],
-    rules: restrictImports(["react*", "expo*", "zustand*"], "offline/ is free of React."),
-  },
-  {
-    files: ["server/src/modules/**"],
-    rules: restrictImports(["../*/service.js"], "A module does not call another module's service."),
+    rules: {
+      "no-restricted-imports": [
+        "error",
+        {
+          patterns: [{ group: ["react*", "expo*", "zustand*"], message: "offline/ has no React." }],
+        },
+      ],
+    },
   },
 ]);
