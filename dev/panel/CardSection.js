@@ -3,14 +3,14 @@ import { DEMO_CARDS, SUPPLIER_CARDS } from "../demoData.js";
 import PanelButton from "./PanelButton.js";
 import PanelSection from "./PanelSection.js";
 
-const LABELLED_CARDS = [
+const LABELED_CARDS = [
   ...Object.values(DEMO_CARDS),
   { ...SUPPLIER_CARDS[0], title: "Supplier list" },
 ];
 
 export default function CardSection({ controls, onTap }) {
   const buttons = [
-    ...LABELLED_CARDS.map(({ title, label, uid }) => ({
+    ...LABELED_CARDS.map(({ title, label, uid }) => ({
       title,
       detail: label,
       tapCard: () => controls.tapCard(uid),

@@ -9,10 +9,10 @@ const RATE_LIMITED_RESPONSE = {
 
 export const LINK_STATES = ["reliable", "lossy", "disconnected", "captivePortal"];
 
-// A behaviour decides what happens to one message, `{ request, respond }`. A message that gets no
+// A behavior decides what happens to one message, `{ request, respond }`. A message that gets no
 // response ends when the device's request timeout fires.
 
-async function deliver({ callServer }, { request, respond }) {
+async function deliverRequest({ callServer }, { request, respond }) {
   respond(await callServer(request));
 }
 
@@ -23,7 +23,7 @@ async function loseResponse({ callServer }, { request }) {
 }
 
 function delayRequest(network, message) {
-  network.delayDelivery(() => deliver(network, message));
+  network.delayDelivery(() => deliverRequest(network, message));
 }
 
 async function delayResponse({ callServer, delayDelivery }, { request, respond }) {
@@ -33,12 +33,12 @@ async function delayResponse({ callServer, delayDelivery }, { request, respond }
 
 async function duplicateRequest(network, message) {
   await loseResponse(network, message);
-  await deliver(network, message);
+  await deliverRequest(network, message);
 }
 
 /** The device receives a second response when the delayed copy arrives. */
 async function duplicateRequestLater(network, message) {
-  await deliver(network, message);
+  await deliverRequest(network, message);
   delayRequest(network, message);
 }
 
@@ -64,10 +64,10 @@ function showCaptivePortal(network, { respond }) {
   respond(CAPTIVE_PORTAL_RESPONSE);
 }
 
-const BEHAVIOURS_BY_LINK_STATE = {
-  reliable: [[1, deliver]],
+const BEHAVIORS_BY_LINK_STATE = {
+  reliable: [[1, deliverRequest]],
   lossy: [
-    [10, deliver],
+    [10, deliverRequest],
     [1, loseRequest],
     [2, loseResponse],
     [2, delayRequest],
@@ -117,9 +117,9 @@ export function createNetwork({ server, random, log }) {
       await flushMicrotasks();
       while (newMessages.length > 0) {
         const message = newMessages.shift();
-        const runBehaviour = random.pickWeighted(BEHAVIOURS_BY_LINK_STATE[message.linkState]);
-        log(`  network ${message.request.url}: ${runBehaviour.name}`);
-        await runBehaviour(network, message);
+        const runBehavior = random.pickWeighted(BEHAVIORS_BY_LINK_STATE[message.linkState]);
+        log(`  network ${message.request.url}: ${runBehavior.name}`);
+        await runBehavior(network, message);
         await flushMicrotasks();
       }
     },

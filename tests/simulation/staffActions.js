@@ -11,21 +11,21 @@ function buildPaymentFields({ random }) {
   return random.getBoolean(0.7) ? { method: "cash" } : { method: "terminal", slipRef: "A123" };
 }
 
-function charge(simulation, device) {
+function submitCharge(simulation, device) {
   device.submitOperation({ type: "charge", ...buildCardFields(simulation, 40) });
 }
 
-function topUp(simulation, device) {
+function submitTopup(simulation, device) {
   const fields = { ...buildCardFields(simulation, 80), ...buildPaymentFields(simulation) };
   device.submitOperation({ type: "topup", ...fields });
 }
 
-function refund(simulation, device) {
+function submitRefund(simulation, device) {
   const fields = { ...buildCardFields(simulation, 20), ...buildPaymentFields(simulation) };
   device.submitOperation({ type: "refund", ...fields });
 }
 
-function undo(simulation, device) {
+function submitUndo(simulation, device) {
   const target = device.undoTarget;
   if (!target) return;
   const type = target.type === "charge" ? "undo" : "topup_void";
@@ -54,14 +54,14 @@ function splitCharge({ random }, device, { operation, card }) {
 
 const ACTIONS_BY_ROLE = {
   stand: [
-    [7, charge],
-    [3, undo],
+    [7, submitCharge],
+    [3, submitUndo],
     [1, checkCard],
   ],
   entrance: [
-    [6, topUp],
-    [2, refund],
-    [3, undo],
+    [6, submitTopup],
+    [2, submitRefund],
+    [3, submitUndo],
     [1, checkCard],
   ],
 };

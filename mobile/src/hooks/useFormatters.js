@@ -22,7 +22,7 @@ export function useFormatters() {
     return formatAmount(amountMinor, currency).replace("-", "−");
   }
 
-  function formatMoney(amountMinor) {
+  function formatAmountWithSymbol(amountMinor) {
     // Without a right-to-left mark, ₪ joins the number's left-to-right run and changes sides.
     const mark = language === "ar" && currency === "ILS" ? "\u200F" : "";
     return `${isolateText(formatNumber(amountMinor), language)}${mark}\u00A0${currencySymbol}`;
@@ -47,7 +47,7 @@ export function useFormatters() {
   return {
     currencySymbol,
     formatNumber,
-    formatMoney,
+    formatAmountWithSymbol,
     formatTime,
     joinParts,
     formatDate: (date) => formatFullDate(date, language),

@@ -6,19 +6,21 @@ import { useLocale } from "./useLocale.js";
 /** Returns functions that say what a manager's decision does to the stand, the card and the cash. */
 export function useReviewText() {
   const { t } = useLocale();
-  const { formatMoney } = useFormatters();
+  const { formatAmountWithSymbol } = useFormatters();
 
   function describeReversal(movement) {
     const effectText = t(`movement.reversalEffects.${movement.type}`, {
       stand: movement.standName,
-      amount: formatMoney(movement.amountMinor),
-      balance: formatMoney(movement.cardBalanceMinor - getBalanceChangeMinor(movement)),
+      amount: formatAmountWithSymbol(movement.amountMinor),
+      balance: formatAmountWithSymbol(movement.cardBalanceMinor - getBalanceChangeMinor(movement)),
     });
-    return [effectText, describePayback(movement, { t, formatMoney })].filter(Boolean).join(" ");
+    return [effectText, describePayback(movement, { t, formatAmountWithSymbol })]
+      .filter(Boolean)
+      .join(" ");
   }
 
   function describeAcceptance({ type, standName, cardBalanceMinor }) {
-    const balance = formatMoney(cardBalanceMinor);
+    const balance = formatAmountWithSymbol(cardBalanceMinor);
     const cardText =
       cardBalanceMinor < 0
         ? t("review.staysNegative", { balance })

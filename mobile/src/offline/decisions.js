@@ -22,7 +22,7 @@ export function createQueuedDecision(request, card) {
 }
 
 /** The screen shows a refusal, and a cancel reverts the operation if the request did arrive. */
-export function createCancelledDecision(request, { errorCode, card }) {
+export function createCancelDecision(request, { errorCode, card }) {
   const { id: refMovementId, staffId, createdAtDevice } = request.operation;
   // With its target's time, the cancel falls on the same side of a day's close as the target.
   const cancel = { id: request.cancelId, type: "cancel", refMovementId, staffId, createdAtDevice };
@@ -36,5 +36,5 @@ export function createCancelledDecision(request, { errorCode, card }) {
 export function createInterruptedDecision(request, errorCode) {
   return request.target
     ? createQueuedDecision(request, null)
-    : createCancelledDecision(request, { errorCode });
+    : createCancelDecision(request, { errorCode });
 }

@@ -1,7 +1,7 @@
 import { toCacheRow } from "@naqra/domain/cacheRow";
 import { APPROVED } from "@naqra/domain/cardChecks";
 import { UNDO_WINDOW_MS } from "@naqra/domain/movementTypes";
-import { createCancelledDecision, createFinalDecision, createQueuedDecision } from "./decisions.js";
+import { createCancelDecision, createFinalDecision, createQueuedDecision } from "./decisions.js";
 import { applyEntryToCard, evaluateLocally, findLocalCard } from "./localCard.js";
 
 /** Caches a card from a response. After a failed write, the next sync delivers the card again. */
@@ -33,7 +33,7 @@ function decideOffline(state, request, { card, wasSent }) {
     return createQueuedDecision(request, card && applyEntryToCard(state, card, request));
   }
   return wasSent
-    ? createCancelledDecision(request, { errorCode: outcome, card })
+    ? createCancelDecision(request, { errorCode: outcome, card })
     : createFinalDecision(request, { errorCode: outcome, card, isOffline: true });
 }
 

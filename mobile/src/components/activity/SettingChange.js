@@ -7,12 +7,12 @@ import Typography from "../ui/Typography.js";
 
 export default function SettingChange({ field, oldValue, newValue }) {
   const { t } = useLocale();
-  const { formatMoney } = useFormatters();
+  const { formatAmountWithSymbol } = useFormatters();
 
   function formatValue(value) {
     if (typeof value === "boolean") return value ? t("common.on") : t("common.off");
     if (field === "type") return t(`venueTypes.${value}`);
-    if (field === "maxBalanceMinor") return formatMoney(value);
+    if (field === "maxBalanceMinor") return formatAmountWithSymbol(value);
     if (field === "commissionBasisPoints") return formatPercent(value);
     return String(value);
   }

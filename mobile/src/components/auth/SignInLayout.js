@@ -37,7 +37,7 @@ export default function SignInLayout({ subtitle, children }) {
           onPress={toggleLanguage}
           style={styles.language}
         />
-        <View style={styles.centre}>
+        <View style={styles.center}>
           <Panel>
             <View style={styles.brand}>
               <BrandMark size={64} />
@@ -70,6 +70,6 @@ const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: theme.colors.screen },
   content: { flexGrow: 1, gap: theme.spacing.gap, padding: theme.spacing.screen },
   language: { alignSelf: "flex-end" },
-  centre: { flexGrow: 1, justifyContent: "center" },
+  center: { flexGrow: 1, justifyContent: "center" },
   brand: { alignItems: "center", gap: 4 },
 });

@@ -9,7 +9,7 @@ import Notice from "../ui/Notice.js";
 
 export default function DashboardAlerts({ dashboard }) {
   const { t } = useLocale();
-  const { formatDay, formatMoney } = useFormatters();
+  const { formatDay, formatAmountWithSymbol } = useFormatters();
   const navigation = useNavigation();
   const { pendingReviewCount, syncFailureCount, lateMovementCount, totals, hasCards } = dashboard;
   const earlierDay = dashboard.openDays.find((day) => day.date < dashboard.businessDate);
@@ -52,7 +52,7 @@ export default function DashboardAlerts({ dashboard }) {
           icon={ClockIcon}
           message={t("dashboard.late", {
             total: lateMovementCount,
-            amount: formatMoney(totals.lateCashMinor),
+            amount: formatAmountWithSymbol(totals.lateCashMinor),
           })}
         />
       )}

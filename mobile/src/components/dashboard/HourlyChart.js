@@ -32,7 +32,7 @@ function fillHours(hourlyCharges) {
 
 export default function HourlyChart({ hourlyCharges }) {
   const { t } = useLocale();
-  const { formatTime, formatMoney } = useFormatters();
+  const { formatTime, formatAmountWithSymbol } = useFormatters();
   const [width, setWidth] = useState(0);
   const hours = fillHours(hourlyCharges).map((hour) => ({
     ...hour,
@@ -84,7 +84,7 @@ export default function HourlyChart({ hourlyCharges }) {
       <Typography variant="caption">
         {t("dashboard.peakHour", {
           time: peakHour.label,
-          amount: formatMoney(peakHour.chargedMinor),
+          amount: formatAmountWithSymbol(peakHour.chargedMinor),
         })}
       </Typography>
     </View>

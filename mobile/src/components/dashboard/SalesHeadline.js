@@ -7,7 +7,7 @@ import Typography from "../ui/Typography.js";
 
 export default function SalesHeadline({ chargedMinor, chargeCount, cashPartMinor, children }) {
   const { t } = useLocale();
-  const { joinParts, formatMoney } = useFormatters();
+  const { joinParts, formatAmountWithSymbol } = useFormatters();
   return (
     <Panel>
       <View accessible>
@@ -17,7 +17,7 @@ export default function SalesHeadline({ chargedMinor, chargeCount, cashPartMinor
         <Amount amountMinor={chargedMinor} size="headline" />
         {cashPartMinor !== 0 && (
           <Typography variant="caption">
-            {t("dashboard.plusSplitCash", { amount: formatMoney(cashPartMinor) })}
+            {t("dashboard.plusSplitCash", { amount: formatAmountWithSymbol(cashPartMinor) })}
           </Typography>
         )}
       </View>

@@ -9,7 +9,7 @@ import Panel from "../ui/Panel.js";
 /** Each row opens the stand's movements, limited to `dayId` when it is set. */
 export default function StandTotalsPanel({ stands, dayId }) {
   const { t } = useLocale();
-  const { joinParts, formatMoney } = useFormatters();
+  const { joinParts, formatAmountWithSymbol } = useFormatters();
   const navigation = useNavigation();
   if (stands.length === 0) return null;
 
@@ -23,7 +23,7 @@ export default function StandTotalsPanel({ stands, dayId }) {
           subtitle={joinParts(
             t("common.saleCount", { count: chargeCount }),
             cashPartMinor !== 0 &&
-              t("totals.splitCashAmount", { amount: formatMoney(cashPartMinor) }),
+              t("totals.splitCashAmount", { amount: formatAmountWithSymbol(cashPartMinor) }),
           )}
           endElement={<Amount amountMinor={chargedMinor} />}
           onPress={() => navigation.navigate("Movements", { standId: id, dayId })}

@@ -18,7 +18,7 @@ const MAX_CASH_INTEGER_DIGITS = 7;
 export default function OpenDay({ details, onRefresh }) {
   const { day, totals, unsyncedDevices, pendingReviewCount } = details;
   const { t } = useLocale();
-  const { formatDay, formatMoney } = useFormatters();
+  const { formatDay, formatAmountWithSymbol } = useFormatters();
   const requestConfirmation = useConfirmation();
   const closing = useDayClosing(day.id);
   const [cashCountedMinor, setCashCountedMinor] = useState(null);
@@ -35,9 +35,9 @@ export default function OpenDay({ details, onRefresh }) {
     const isConfirmed = await requestConfirmation({
       title: t("day.confirmTitle", { date: formatDay(day.date) }),
       message: t("day.confirmMessage", {
-        expected: formatMoney(cashExpectedMinor),
-        counted: formatMoney(cashCountedMinor),
-        difference: formatMoney(cashCountedMinor - cashExpectedMinor),
+        expected: formatAmountWithSymbol(cashExpectedMinor),
+        counted: formatAmountWithSymbol(cashCountedMinor),
+        difference: formatAmountWithSymbol(cashCountedMinor - cashExpectedMinor),
       }),
       confirmLabel: t("day.confirm"),
     });

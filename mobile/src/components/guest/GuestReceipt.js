@@ -15,7 +15,7 @@ const QR_CODE_SIZE = 112;
 /** Rotated 180°, so that it reads upright across the counter. */
 export default function GuestReceipt({ result: { operation, card, isOffline }, onToggleLanguage }) {
   const { t, language } = useLocale();
-  const { formatDate, formatMoney } = useFormatters();
+  const { formatDate, formatAmountWithSymbol } = useFormatters();
   const balanceUrl = useBalanceUrl(isOffline ? null : card.id);
   const { primary, secondaryStrong, inverse } = theme.colors;
 
@@ -26,7 +26,9 @@ export default function GuestReceipt({ result: { operation, card, isOffline }, o
           <CheckIcon size={32} strokeWidth={3} color={inverse} />
         </View>
         <Typography variant="title" color={primary} isCentered>
-          {t(`guest.done.${operation.type}`, { amount: formatMoney(operation.amountMinor) })}
+          {t(`guest.done.${operation.type}`, {
+            amount: formatAmountWithSymbol(operation.amountMinor),
+          })}
         </Typography>
         <View style={styles.group} accessible>
           <Typography variant="lead" color={secondaryStrong} isCentered>

@@ -7,7 +7,7 @@ import Panel from "../ui/Panel.js";
 
 export default function MovementFacts({ movement }) {
   const { t, language } = useLocale();
-  const { formatTime, formatMoney } = useFormatters();
+  const { formatTime, formatAmountWithSymbol } = useFormatters();
   const isCancel = movement.offline && movement.reason === REQUEST_CANCELLED;
   const facts = [
     [t("movement.time"), formatTime(movement.occurredAt)],
@@ -17,7 +17,7 @@ export default function MovementFacts({ movement }) {
     [t("payment.method"), movement.method && t(`methods.${movement.method}`)],
     [
       t("movementTypes.cash_part"),
-      movement.cashPartMinor > 0 && formatMoney(movement.cashPartMinor),
+      movement.cashPartMinor > 0 && formatAmountWithSymbol(movement.cashPartMinor),
     ],
     [t("payment.slipRef"), movement.slipRef],
     [t("keypad.note"), movement.note],

@@ -13,7 +13,7 @@ export default function TapTarget({ isBusy }) {
     <View style={[styles.target, { width: diameter, height: diameter }]} aria-hidden>
       <Animated.View style={[styles.circle, styles.outerRing, pulseStyle]} />
       <View style={[styles.circle, styles.innerRing]} />
-      <View style={[styles.circle, styles.centre]}>
+      <View style={[styles.circle, styles.center]}>
         {isBusy ? (
           <ActivityIndicator size="large" color={theme.colors.inverse} />
         ) : (
@@ -34,5 +34,5 @@ const styles = StyleSheet.create({
   },
   outerRing: { width: "100%", height: "100%", backgroundColor: theme.colors.tint },
   innerRing: { width: "75%", height: "75%", backgroundColor: theme.colors.tintBorder },
-  centre: { width: "50%", height: "50%", backgroundColor: theme.colors.accent },
+  center: { width: "50%", height: "50%", backgroundColor: theme.colors.accent },
 });

@@ -8,10 +8,10 @@ import Touchable from "../ui/Touchable.js";
 import Typography from "../ui/Typography.js";
 
 function PriceButton({ price, quantity, onAdd }) {
-  const { formatMoney } = useFormatters();
+  const { formatAmountWithSymbol } = useFormatters();
   return (
     <Touchable
-      label={`${price.name} ${formatMoney(price.amountMinor)}`}
+      label={`${price.name} ${formatAmountWithSymbol(price.amountMinor)}`}
       onPress={() => onAdd(price)}
       style={selectStyles(styles, "button", { selected: quantity > 0 })}
     >

@@ -97,13 +97,13 @@ function describeRefusal({ operation, target, errorCode }, { t, describeError })
 }
 
 /** Returns what the Result screen shows for a result of `offlineClient.submitOperation`. */
-export function describeResult(result, { t, venue, formatMoney, describeError }) {
+export function describeResult(result, { t, venue, formatAmountWithSymbol, describeError }) {
   const { operation, target, errorCode, card, isOffline } = result;
   const balanceFigure = {
     label: isOffline ? t("card.lastKnownBalance") : t("result.balanceLeft"),
     amountMinor: card?.balanceMinor,
   };
-  const context = { t, venue, formatMoney, describeError, balanceFigure };
+  const context = { t, venue, formatAmountWithSymbol, describeError, balanceFigure };
 
   if (errorCode === "short_balance" && operation.type === "charge") {
     return describeShortBalance(result, context);

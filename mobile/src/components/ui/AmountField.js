@@ -16,7 +16,7 @@ export default function AmountField({
   ...fieldProps
 }) {
   const { t } = useLocale();
-  const { formatMoney } = useFormatters();
+  const { formatAmountWithSymbol } = useFormatters();
   const [isOpen, setIsOpen] = useState(false);
 
   function submitAmount(newAmountMinor) {
@@ -29,7 +29,9 @@ export default function AmountField({
       <PickerField
         {...fieldProps}
         label={label}
-        valueText={amountMinor === null ? t("common.enterAmount") : formatMoney(amountMinor)}
+        valueText={
+          amountMinor === null ? t("common.enterAmount") : formatAmountWithSymbol(amountMinor)
+        }
         isPlaceholder={amountMinor === null}
         icon={PencilIcon}
         onPress={() => setIsOpen(true)}

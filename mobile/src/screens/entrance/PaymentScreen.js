@@ -34,7 +34,7 @@ const TOPUP_PRESETS = { JOD: ["5", "10", "20", "50"], ILS: ["20", "50", "100", "
 export default function PaymentScreen({ route }) {
   const { type, card } = route.params;
   const { t } = useLocale();
-  const { formatMoney, joinParts, describeError, currencySymbol } = useFormatters();
+  const { formatAmountWithSymbol, joinParts, describeError, currencySymbol } = useFormatters();
   const { height } = useWindowDimensions();
   const insets = useSafeAreaInsets();
   const venue = useVenue();
@@ -56,7 +56,7 @@ export default function PaymentScreen({ route }) {
         }))
       : [
           {
-            label: t("payment.wholeBalance", { amount: formatMoney(card.balanceMinor) }),
+            label: t("payment.wholeBalance", { amount: formatAmountWithSymbol(card.balanceMinor) }),
             amountMinor: card.balanceMinor,
           },
         ];
@@ -70,7 +70,7 @@ export default function PaymentScreen({ route }) {
       businessDate,
     });
     if (outcome === "max_balance_exceeded") {
-      return t("payment.maxBalance", { amount: formatMoney(venue.maxBalanceMinor) });
+      return t("payment.maxBalance", { amount: formatAmountWithSymbol(venue.maxBalanceMinor) });
     }
     return outcome === APPROVED ? null : describeError(outcome);
   }
@@ -110,7 +110,7 @@ export default function PaymentScreen({ route }) {
           />
         )}
         <PillButton
-          label={t("payment.confirm", { amount: formatMoney(amountMinor) })}
+          label={t("payment.confirm", { amount: formatAmountWithSymbol(amountMinor) })}
           isDisabled={amountMinor === 0 || Boolean(refusalText)}
           isLoading={isPending}
           onPress={submitForm}
@@ -123,7 +123,7 @@ export default function PaymentScreen({ route }) {
     <ScreenLayout
       title={t(`payment.titles.${type}`)}
       subtitle={joinParts(
-        t("payment.balance", { amount: formatMoney(card.balanceMinor) }),
+        t("payment.balance", { amount: formatAmountWithSymbol(card.balanceMinor) }),
         t("card.name", { name: formatCardName(card) }),
       )}
       footer={footer}

@@ -15,7 +15,7 @@ import { useLocale } from "../../hooks/useLocale.js";
 
 export default function ReplaceCardScreen({ navigation, route }) {
   const { t } = useLocale();
-  const { formatMoney, describeError } = useFormatters();
+  const { formatAmountWithSymbol, describeError } = useFormatters();
   const showToast = useToast();
   const requestConfirmation = useConfirmation();
   const selectCard = useSale((sale) => sale.selectCard);
@@ -32,7 +32,7 @@ export default function ReplaceCardScreen({ navigation, route }) {
 
   async function confirmReplacement({ oldCard, newCard }) {
     const isConfirmed = await requestConfirmation({
-      title: t("replace.confirmTitle", { amount: formatMoney(oldCard.balanceMinor) }),
+      title: t("replace.confirmTitle", { amount: formatAmountWithSymbol(oldCard.balanceMinor) }),
       message: t("replace.confirmMessage", {
         oldName: formatCardName(oldCard),
         newName: formatCardName(newCard),

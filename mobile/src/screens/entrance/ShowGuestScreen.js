@@ -19,11 +19,11 @@ export default function ShowGuestScreen({ navigation, route }) {
   const { result } = route.params;
   const { operation, card } = result;
   const { t } = useLocale();
-  const { formatMoney } = useFormatters();
+  const { formatAmountWithSymbol } = useFormatters();
   const insets = useSafeAreaInsets();
   const undoWindow = useSale((sale) => sale.undoWindow);
   const { submitUndo, isPending } = useOperationSubmission();
-  const amount = formatMoney(operation.amountMinor);
+  const amount = formatAmountWithSymbol(operation.amountMinor);
   useBackGuard();
   useResultPresentation(result, {
     vibration: "success",

@@ -14,7 +14,7 @@ import { useLocale } from "../../hooks/useLocale.js";
 
 export default function DaysScreen({ navigation }) {
   const { t } = useLocale();
-  const { formatDay, formatMoney } = useFormatters();
+  const { formatDay, formatAmountWithSymbol } = useFormatters();
   const query = useDays();
   const sharing = useDayReportSharing();
 
@@ -29,8 +29,8 @@ export default function DaysScreen({ navigation }) {
             title={formatDay(day.date)}
             subtitle={
               isOpen
-                ? t("days.expected", { amount: formatMoney(day.cashExpectedMinor) })
-                : t("days.counted", { amount: formatMoney(day.cashCountedMinor) })
+                ? t("days.expected", { amount: formatAmountWithSymbol(day.cashExpectedMinor) })
+                : t("days.counted", { amount: formatAmountWithSymbol(day.cashCountedMinor) })
             }
             badge={
               <StatusPill

@@ -21,7 +21,7 @@ import { describePayback } from "../../utils/describePayback.js";
 
 export default function MovementDetailScreen({ navigation, route }) {
   const { t } = useLocale();
-  const { formatMoney } = useFormatters();
+  const { formatAmountWithSymbol } = useFormatters();
   const query = useMovement(route.params.movementId);
   const [isReversing, setIsReversing] = useState(Boolean(route.params.startsReversal));
 
@@ -32,7 +32,7 @@ export default function MovementDetailScreen({ navigation, route }) {
   function renderMovement(movement) {
     const { type, compensationId, refMovementId, isDayOpen } = movement;
     const paybackText =
-      isReversing && compensationId && describePayback(movement, { t, formatMoney });
+      isReversing && compensationId && describePayback(movement, { t, formatAmountWithSymbol });
     return (
       <>
         <Panel title={t(`movementTypes.${type}`)}>
@@ -45,7 +45,9 @@ export default function MovementDetailScreen({ navigation, route }) {
           <ListRow
             icon={CreditCardIcon}
             title={t("card.name", { name: movement.cardName })}
-            subtitle={t("payment.balance", { amount: formatMoney(movement.cardBalanceMinor) })}
+            subtitle={t("payment.balance", {
+              amount: formatAmountWithSymbol(movement.cardBalanceMinor),
+            })}
             onPress={() => navigation.push("CardDetail", { uid: movement.cardUid })}
           />
           {compensationId && (

@@ -14,7 +14,7 @@ import { useLocale } from "../../hooks/useLocale.js";
 export default function ArmedScreen({ navigation, route }) {
   const { amountMinor } = route.params;
   const { t } = useLocale();
-  const { formatMoney } = useFormatters();
+  const { formatAmountWithSymbol } = useFormatters();
   const stand = useStand();
   const staffMember = useSignedInStaff();
   const takeArmedCharge = useSale((sale) => sale.takeArmedCharge);
@@ -51,7 +51,7 @@ export default function ArmedScreen({ navigation, route }) {
       </View>
       <CardPrompt
         title={t("reader.tapCard")}
-        sessionMessage={t("reader.payMessage", { amount: formatMoney(amountMinor) })}
+        sessionMessage={t("reader.payMessage", { amount: formatAmountWithSymbol(amountMinor) })}
         startsSession
         isBusy={isPending}
         onCard={chargeCard}

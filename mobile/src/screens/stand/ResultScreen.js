@@ -17,17 +17,17 @@ import { useLocale } from "../../hooks/useLocale.js";
 export default function ResultScreen({ navigation, route }) {
   const { result } = route.params;
   const { t } = useLocale();
-  const { formatMoney, describeError } = useFormatters();
+  const { formatAmountWithSymbol, describeError } = useFormatters();
   const insets = useSafeAreaInsets();
   const venue = useVenue();
   const undoWindow = useSale((sale) => sale.undoWindow);
   const { submitUndo, submitSplit, isPending } = useOperationSubmission();
   useBackGuard();
 
-  const description = describeResult(result, { t, venue, formatMoney, describeError });
+  const description = describeResult(result, { t, venue, formatAmountWithSymbol, describeError });
   const { tone, vibration, word, amountLabel, amountMinor, nextStep, canSplit } = description;
   const { background, foreground } = theme.results[tone];
-  const announcement = [word, amountLabel, formatMoney(amountMinor), nextStep]
+  const announcement = [word, amountLabel, formatAmountWithSymbol(amountMinor), nextStep]
     .filter(Boolean)
     .join(". ");
   useResultPresentation(result, { vibration, announcement });

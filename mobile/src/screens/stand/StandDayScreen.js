@@ -14,7 +14,7 @@ const MOVEMENT_COUNT = 20;
 
 export default function StandDayScreen() {
   const { t } = useLocale();
-  const { formatMoney } = useFormatters();
+  const { formatAmountWithSymbol } = useFormatters();
   const stand = useStand();
   const { query, serverDay, queuedMovements, queuedTotals } = useStandDay();
 
@@ -42,7 +42,7 @@ export default function StandDayScreen() {
           <Notice
             icon={ClockIcon}
             message={t("standDay.includesWaiting", {
-              amount: formatMoney(queuedTotals.chargedMinor),
+              amount: formatAmountWithSymbol(queuedTotals.chargedMinor),
             })}
           />
         )}

@@ -40,7 +40,7 @@ export function createIosNfcSession({ message, isContinuous, onUid }) {
   let alertMessage = message;
   let isSheetOpen = false;
 
-  function throwIfCancelled() {
+  function throwIfAborted() {
     if (signal.aborted) {
       throw new NfcError.UserCancel();
     }
@@ -55,10 +55,10 @@ export function createIosNfcSession({ message, isContinuous, onUid }) {
   }
 
   async function readNextUid() {
-    throwIfCancelled();
+    throwIfAborted();
     const tagRequest = requestTag().then(() => NfcManager.getTag({ readNdef: false }));
     const tag = await applyTimeout(Promise.race([tagRequest, cancellation]), WATCHDOG_TIMEOUT_MS);
-    throwIfCancelled();
+    throwIfAborted();
     return normalizeUid(tag.id ?? "");
   }
 
