@@ -13,7 +13,7 @@ export async function answerTerms(context, cardUid, termsAnswer) {
 export function topUpCard({ entrance, random }, cardUid, amountMinor) {
   const payment = random.getBoolean(0.65)
     ? { method: "cash" }
-    : { method: "terminal", slipRef: String(Math.floor(random.getNumber(100_000, 1_000_000))) };
+    : { method: "terminal", slipRef: String(random.getInteger(100_000, 999_999)) };
   const client = random.pickItem(entrance.clients);
   return client.submitOperation({ type: "topup", cardUid, amountMinor, ...payment });
 }

@@ -35,9 +35,11 @@ export async function hasDatabase(databaseName) {
   return rowCount > 0;
 }
 
-export function createDatabase(databaseName) {
+export function createDatabase(databaseName, templateName = "template0") {
+  const database = pg.escapeIdentifier(databaseName);
+  const template = pg.escapeIdentifier(templateName);
   return queryMaintenanceDatabase(
-    `CREATE DATABASE ${pg.escapeIdentifier(databaseName)} ENCODING 'UTF8' TEMPLATE template0`,
+    `CREATE DATABASE ${database} ENCODING 'UTF8' TEMPLATE ${template}`,
   );
 }
 

@@ -3,13 +3,13 @@
 import assert from "node:assert/strict";
 import { MANAGER_COMPENSATION_TYPES } from "@naqra/domain/movementTypes";
 import { verifyLedger } from "@naqra/server/admin/verifyLedger";
+import { createRandom } from "../../dev/createRandom.js";
 import { createMemoryServer } from "../../dev/memoryServer/createMemoryServer.js";
 import { requireSuccess } from "../support/server/apiClient.js";
 import { createFakeClock, START_TIME } from "../support/server/clock.js";
 import { startTestServer } from "../support/server/testServer.js";
 import { buildBinding, createTestVenue } from "../support/server/testVenue.js";
 import { createNodeCrypto } from "./support/connectOfflineClient.js";
-import { createRandom } from "./support/random.js";
 
 // A night venue allows splits, and a short validity lets cards expire within a run.
 const VENUE_SETTINGS = { type: "night", validityDays: 1, maxBalanceMinor: 50_000 };

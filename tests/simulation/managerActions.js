@@ -22,11 +22,11 @@ export async function reverseRecentMovement(simulation) {
 }
 
 export async function replaceLostCard(simulation) {
-  const { server, replacementDesk, spareCards, issuedCards, screenRecord } = simulation;
+  const { server, replacementDevice, spareCards, issuedCards, screenRecord } = simulation;
   if (spareCards.length === 0) return;
   const oldCard = pickCurrentCard(simulation);
   const newCard = spareCards.pop();
-  await server.replaceCard(replacementDesk, oldCard, newCard);
+  await server.replaceCard(replacementDevice, oldCard, newCard);
   screenRecord.newUidsByOldUid.set(oldCard.uid, newCard.uid);
   // The old card stays in issuedCards, because whoever finds it can still tap it.
   issuedCards.push(newCard);

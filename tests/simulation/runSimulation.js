@@ -1,4 +1,5 @@
 import assert from "node:assert/strict";
+import { createRandom } from "../../dev/createRandom.js";
 import { createDevice } from "./device.js";
 import * as environment from "./environmentActions.js";
 import { checkInvariants } from "./invariants.js";
@@ -6,7 +7,6 @@ import * as manager from "./managerActions.js";
 import { createNetwork } from "./network.js";
 import { createScreenRecord } from "./screenRecord.js";
 import { serveGuest } from "./staffActions.js";
-import { createRandom } from "./support/random.js";
 
 export const STEP_COUNT = 200;
 
@@ -53,7 +53,7 @@ async function createSimulation(backend, seed, log) {
     devices: [],
     issuedCards: [],
     spareCards: [],
-    replacementDesk: await server.addStand({ name: "Lost cards", kind: "entrance" }),
+    replacementDevice: await server.addStand({ name: "Lost cards", kind: "entrance" }),
   };
   for (const uid of ISSUED_UIDS) simulation.issuedCards.push(await server.addCard({ uid }));
   for (const uid of SPARE_UIDS) {

@@ -1,4 +1,4 @@
-import { createHash, randomUUID } from "node:crypto";
+import { randomUUID } from "node:crypto";
 import { act, render, screen } from "@testing-library/react-native";
 import { AppState, DeviceEventEmitter, Platform } from "react-native";
 import { createFakeAdapters } from "../../../dev/fakes/createFakeAdapters.js";
@@ -7,6 +7,7 @@ import { createFakeSecureStorage } from "../../../dev/fakes/createFakeSecureStor
 import App from "../../../mobile/src/App.js";
 import { createPreferencesStore } from "../../../mobile/src/stores/preferencesStore.js";
 import { createSessionStore } from "../../../mobile/src/stores/sessionStore.js";
+import { createNodeCrypto } from "../../simulation/support/connectOfflineClient.js";
 import { countTexts } from "./screenText.js";
 import { server } from "./serverClient.js";
 import { createTransport } from "./transport.js";
@@ -84,10 +85,7 @@ async function renderApp({ files, secureItems, settings }) {
     restartApp: jest.fn(),
     clock: { now: () => timeMs },
     // Web Crypto hashes on another thread, which runUntilIdle cannot observe.
-    crypto: {
-      sha256: async (bytes) => createHash("sha256").update(bytes).digest(),
-      createUuid: randomUUID,
-    },
+    crypto: createNodeCrypto(randomUUID),
   });
   Object.assign(device, { adapters, controls, transport, files, secureItems });
   AppState.addEventListener.mockImplementation((_type, listener) =>

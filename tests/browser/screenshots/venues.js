@@ -1,9 +1,9 @@
 import { MAX_AMOUNT_MINOR } from "@naqra/domain/amount";
 import { MAX_NAME_LENGTH, MAX_NOTE_LENGTH, MAX_PRICE_COUNT } from "@naqra/domain/limits";
 import { createVenueAccount } from "@naqra/server/modules/venues/service";
+import { createRandom } from "../../../dev/createRandom.js";
 import { buildCardBatch, DEMO_PASSWORD } from "../../../dev/demoData.js";
 import { issueCard } from "../../../dev/seed/cardActions.js";
-import { createRandom } from "../../../dev/seed/createRandom.js";
 import { setUpVenue } from "../../../dev/seed/setUpVenue.js";
 
 const PADDING_TEXT = " للحرف اليدوية والمأكولات الشعبية والحلويات الشرقية في بيت لحم";

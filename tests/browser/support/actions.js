@@ -47,7 +47,7 @@ export async function chargeCard(device, card, amountText) {
 }
 
 /** Presses Back until the screen with the menu button is open. */
-export async function returnHome(device) {
+async function returnHome(device) {
   const menuButton = device.page.getByRole("button", { name: device.getPattern("menu.open") });
   await device.waitUntilIdle();
   while (!(await menuButton.isVisible())) {

@@ -1,11 +1,7 @@
-import { randomBytes } from "node:crypto";
-import {
-  dropDatabase,
-  getDatabaseUrl,
-  queryMaintenanceDatabase,
-} from "../../../dev/server/database.js";
+import { createDatabase, dropDatabase, getDatabaseUrl } from "../../../dev/server/database.js";
 import { prepareDemoDatabase } from "../../../dev/server/prepareDemoDatabase.js";
 import { startDevelopmentServer } from "../../../dev/server/startDevelopmentServer.js";
+import { generateDatabaseName } from "../../support/server/database.js";
 
 /** 21:40 in Asia/Amman and 20:40 in Asia/Hebron, hours from a change of business date. */
 const START_TIME_MS = Date.parse("2026-12-18T18:40:00Z");
@@ -23,10 +19,6 @@ function createRunningClock(startTimeMs) {
   };
 }
 
-export function generateDatabaseName() {
-  return `naqra_test_${randomBytes(6).toString("hex")}`;
-}
-
 export function seedTemplateDatabase(databaseName) {
   return prepareDemoDatabase({ databaseName, nowMs: SEED_END_TIME_MS });
 }
@@ -37,7 +29,7 @@ export function seedTemplateDatabase(databaseName) {
  */
 export async function startDemoServer(templateName) {
   const databaseName = generateDatabaseName();
-  await queryMaintenanceDatabase(`CREATE DATABASE ${databaseName} TEMPLATE ${templateName}`);
+  await createDatabase(databaseName, templateName);
   const clock = createRunningClock(START_TIME_MS);
   const server = await startDevelopmentServer({ databaseUrl: getDatabaseUrl(databaseName), clock });
   return {

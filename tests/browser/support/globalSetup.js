@@ -2,7 +2,8 @@ import { mkdtemp, rm } from "node:fs/promises";
 import { tmpdir } from "node:os";
 import path from "node:path";
 import { dropDatabase } from "../../../dev/server/database.js";
-import { generateDatabaseName, seedTemplateDatabase } from "./demoServer.js";
+import { generateDatabaseName } from "../../support/server/database.js";
+import { seedTemplateDatabase } from "./demoServer.js";
 import { exportWebApp, serveDirectory } from "./webApp.js";
 
 /** Exports and serves the app, and seeds the database that each test copies. */

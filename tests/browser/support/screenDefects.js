@@ -1,4 +1,4 @@
-import { getMinContrastRatio } from "./contrast.js";
+import { getMinContrastRatio } from "../../support/contrast.js";
 import { measureScreen } from "./measureScreen.js";
 import { TRANSLATION_NAMESPACES } from "./translations.js";
 

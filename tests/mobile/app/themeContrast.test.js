@@ -1,19 +1,10 @@
 import { theme } from "../../../mobile/src/constants/theme.js";
+import { getContrastRatio } from "../../support/contrast.js";
 
 const { colors, tones, results, festive } = theme;
 
-/** Returns the WCAG 2 relative luminance of a "#RRGGBB" colour. */
-function getLuminance(color) {
-  const [red, green, blue] = color.match(/\w\w/g).map((hex) => {
-    const channel = Number.parseInt(hex, 16) / 255;
-    return channel <= 0.04045 ? channel / 12.92 : ((channel + 0.055) / 1.055) ** 2.4;
-  });
-  return 0.2126 * red + 0.7152 * green + 0.0722 * blue;
-}
-
-function getContrastRatio(...colorPair) {
-  const luminances = colorPair.map(getLuminance);
-  return (Math.max(...luminances) + 0.05) / (Math.min(...luminances) + 0.05);
+function parseHexColor(color) {
+  return color.match(/\w\w/g).map((hex) => Number.parseInt(hex, 16));
 }
 
 const BACKGROUNDS_BY_TEXT_COLOR = {
@@ -26,7 +17,7 @@ const BACKGROUNDS_BY_TEXT_COLOR = {
 };
 
 test("black on white has the maximum contrast", () => {
-  expect(getContrastRatio("#000000", "#FFFFFF")).toBeCloseTo(21);
+  expect(getContrastRatio(parseHexColor("#000000"), parseHexColor("#FFFFFF"))).toBeCloseTo(21);
 });
 
 test.each([
@@ -44,5 +35,7 @@ test.each([
   ]),
   ...festive.gradient.map((color) => [`the Christmas header at ${color}`, colors.inverse, color]),
 ])("%s has a contrast of 4.5:1 or more", (_title, foreground, background) => {
-  expect(getContrastRatio(foreground, background)).toBeGreaterThanOrEqual(4.5);
+  expect(
+    getContrastRatio(parseHexColor(foreground), parseHexColor(background)),
+  ).toBeGreaterThanOrEqual(4.5);
 });

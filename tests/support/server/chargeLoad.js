@@ -30,10 +30,11 @@ export function startChargeLoad(context, { stand, cards, getUrl }) {
   const responses = [];
   let isStopping = false;
 
+  /** Resolves with the status, or with null when the attempt must be retried. */
   async function sendAttempt(url, operation) {
     const { status } = await fetchJson(`${url}/movements`, stand, operation);
     responses.push({ status });
-    return status < 500 && status;
+    return status >= 500 ? null : status;
   }
 
   async function runClient(clientIndex) {

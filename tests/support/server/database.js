@@ -8,9 +8,13 @@ import {
   queryMaintenanceDatabase,
 } from "../../../dev/server/database.js";
 
+export function generateDatabaseName() {
+  return `naqra_test_${randomBytes(6).toString("hex")}`;
+}
+
 /** Creates a database on the server at DATABASE_URL. The caller must call `drop()`. */
 export async function createEmptyDatabase({ encoding } = {}) {
-  const name = `naqra_test_${randomBytes(6).toString("hex")}`;
+  const name = generateDatabaseName();
   if (encoding) {
     await queryMaintenanceDatabase(
       `CREATE DATABASE ${name} ENCODING '${encoding}' LOCALE 'C' TEMPLATE template0`,

@@ -1,4 +1,5 @@
 import { randomBytes, randomUUID } from "node:crypto";
+import { getDeviceRole } from "@naqra/domain/roles";
 import { signAccountToken } from "@naqra/server/lib/tokens";
 import { createApiClient, requireSuccess } from "./apiClient.js";
 import { seedVenue, TEST_PASSWORD, TEST_PIN } from "./seedVenue.js";
@@ -58,8 +59,7 @@ function createSetupActions(server, accountRow) {
   async function addStand(fields) {
     const response = getAccountClient().post("/stands", buildNewStand(fields));
     const { stand, staffMember } = await requireSuccess(response);
-    const role = stand.kind === "entrance" ? "entrance" : "stand";
-    return addDevice({ role, standId: stand.id, staffId: staffMember.id });
+    return addDevice({ role: getDeviceRole(stand), standId: stand.id, staffId: staffMember.id });
   }
 
   async function addStaffMember(fields) {

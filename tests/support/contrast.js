@@ -17,7 +17,8 @@ function getLuminance(channels) {
   return 0.2126 * red + 0.7152 * green + 0.0722 * blue;
 }
 
-function getContrastRatio(firstColor, secondColor) {
+/** Each colour is `[red, green, blue]`, from 0 to 255. */
+export function getContrastRatio(firstColor, secondColor) {
   const luminances = [getLuminance(firstColor), getLuminance(secondColor)];
   return (Math.max(...luminances) + 0.05) / (Math.min(...luminances) + 0.05);
 }

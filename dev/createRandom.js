@@ -29,6 +29,9 @@ export function createRandom(seed) {
     getBoolean: (probability = 0.5) => getUint32() < probability * 2 ** 32,
     createUuid: () => `${getHexWord()}-0000-4000-8000-0000${getHexWord()}`,
 
+    /** Returns a number from `min` up to, but excluding, `max`. */
+    getNumber: (min, max) => min + (getUint32() / 2 ** 32) * (max - min),
+
     /** Returns undefined when `items` is empty. */
     pickItem: (items) => items[getInteger(0, items.length - 1)],
 
