@@ -1,4 +1,3 @@
-// The 12 acceptance checks of the specification.
 import {
   advanceTime,
   chargeCard,

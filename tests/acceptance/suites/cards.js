@@ -37,11 +37,17 @@ test("a search lists only the matching cards", async () => {
   expect(screen).not.toShow("Card A-0001");
 });
 
-test("a card is put on hold and reactivated", async () => {
+test("a card is put on hold", async () => {
   await pressButtons("Card A-0001", "Put on hold");
+
   expect(await venue.getCard(card)).toMatchObject({ status: "hold" });
+});
+
+test("a held card is reactivated", async () => {
+  await pressButtons("Card A-0001", "Put on hold");
 
   await pressButtons("Reactivate", "Back");
+
   expect(screen).toShow("Card A-0001", "Active", "10.000");
 });
 

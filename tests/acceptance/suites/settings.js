@@ -18,13 +18,20 @@ import {
   SYNC_INTERVAL_MS,
 } from "../support/index.js";
 
-test("the menu switches the language, and a restart keeps it", async () => {
+test("the menu switches the language", async () => {
   await openStand();
 
   await openMenuItem("العربية");
+
   expect(getInheritedStyle("جاهز للدفع", "direction")).toBe("rtl");
+});
+
+test("a restart keeps the language", async () => {
+  await openStand();
+  await openMenuItem("العربية");
 
   await restartAndUnlock();
+
   expect(screen).toShow("جاهز للدفع");
 });
 

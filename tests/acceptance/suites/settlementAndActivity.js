@@ -100,14 +100,20 @@ describe("the activity log", () => {
     expect(screen).toShow("Card A-0001 put on hold", "Maha · 15:00");
   });
 
-  test("says who reset a PIN, and who bound and revoked a device", async () => {
+  test("says who reset a PIN", async () => {
     await venue.manager.patch(`/staff/${venue.stand.staffId}`, { pin: "135790" });
+
+    await openActivityLog();
+
+    expect(screen).toShow("PIN reset for Samir", "Maha · 15:00");
+  });
+
+  test("says who bound and revoked a device", async () => {
     const { id } = await venue.addDevice(venue.stand);
     await venue.manager.delete(`/devices/${id}`);
 
     await openActivityLog();
 
-    expect(screen).toShow("PIN reset for Samir", "Maha · 15:00");
     expect(screen).toShow("Phone set up: Mulled Drinks", "Venue account · 15:00");
     expect(screen).toShow("Phone revoked: Test stand device", "Maha · 15:00");
   });

@@ -74,13 +74,20 @@ describe("Terms", () => {
     expect(screen).toShow("Your balance is valid for 30 days", /./, normalizeText(venue.termsEn));
   });
 
-  test("store a decline with its language, and return instead of Top up", async () => {
+  test("store a decline with its language", async () => {
     const { venue, card } = await openTerms();
+
+    await pressButtons("English", "Decline");
+
+    expect(await venue.getCard(card)).toMatchObject({ termsAnswer: "declined", termsLang: "en" });
+  });
+
+  test("open again instead of Top up after a decline", async () => {
+    await openTerms();
 
     await pressButtons("English", "Decline", "Top up");
 
     expect(screen).toShow("شروط البطاقة");
-    expect(await venue.getCard(card)).toMatchObject({ termsAnswer: "declined", termsLang: "en" });
   });
 
   test("need a connection", async () => {

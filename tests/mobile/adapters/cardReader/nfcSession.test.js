@@ -116,8 +116,10 @@ describeOnPlatform("ios", () => {
 
     cardReader.startSession({ message: "2.000 JD" });
     await jest.advanceTimersByTimeAsync(BUSY_REOPEN_DELAY_MS - 1);
-
     expect(nfcMock.session).toBeNull();
+
+    await jest.advanceTimersByTimeAsync(1);
+    expect(nfcMock.session.alertMessage).toBe("2.000 JD");
   });
 
   test("startSession cancels the previous session", async () => {
