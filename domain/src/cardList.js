@@ -41,20 +41,23 @@ export function analyzeCardList({ text, sampleUid }) {
   if (!layout) return { errorCode: "sample_not_found" };
   if (layout.isAmbiguous) return { errorCode: "ambiguous_sample" };
   if (isColumnRounded(layout)) return { errorCode: "rounded_uids" };
-  return { layout: { ...layout, uidLength: uid.length } };
+  return { layout: { ...layout, sampleUid: uid } };
 }
 
-/**
- * A number as short as a card count, as in a "Total,500" row, is not a decimal UID. The exception
- * is a 4-byte UID between two other cards, because a large batch holds a few such values.
- */
-function readUid({ cardRows, uidColumnIndex, encoding, uidLength }, rowIndex) {
+/** Almost any number decodes as a UID, so a decimal one must also be plausible. */
+function readUid({ cardRows, uidColumnIndex, encoding, sampleUid }, rowIndex) {
   const cell = cardRows[rowIndex].cells[uidColumnIndex] ?? "";
+  const uid = decodeUid(cell, encoding, sampleUid.length);
+  if (uid === null || encoding.radix !== 10) return uid;
+
+  const resemblesCardCount = stripNumberFormatting(cell).length <= MAX_COUNT_DIGIT_COUNT;
+  if (uid.length > 8) {
+    // A UID of more than 4 bytes starts with a manufacturer code, which a batch shares.
+    return !resemblesCardCount && uid.startsWith(sampleUid.slice(0, 2)) ? uid : null;
+  }
+  // A large batch has a few short 4-byte UIDs, but a first or last row may be "Total,500".
   const isInnerRow = rowIndex > 0 && rowIndex < cardRows.length - 1;
-  const isShortNumber =
-    encoding.radix === 10 && stripNumberFormatting(cell).length <= MAX_COUNT_DIGIT_COUNT;
-  if (isShortNumber && !(uidLength === 8 && isInnerRow)) return null;
-  return decodeUid(cell, encoding, uidLength);
+  return isInnerRow || !resemblesCardCount ? uid : null;
 }
 
 function getRowErrorCode({ uid, label }, cells, cardsByUid) {

@@ -8,4 +8,5 @@ export const MAX_PASSWORD_LENGTH = 200;
 export const MAX_PRICE_COUNT = 24;
 export const MAX_CARDS_PER_REQUEST = 5000;
 export const MAX_OPERATIONS_PER_SYNC = 500;
+export const MAX_CARDS_PER_SYNC = 5000;
 export const MIN_ENTRANCE_QUERY_LENGTH = 4;

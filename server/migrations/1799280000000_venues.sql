@@ -14,6 +14,8 @@ CREATE TABLE venues (
   festive_theme boolean NOT NULL DEFAULT false,
   split_payment_allowed boolean NOT NULL DEFAULT true,
   refunds_allowed boolean NOT NULL DEFAULT true,
+  -- A device discards its card cache when this changes.
+  card_cache_id uuid NOT NULL DEFAULT gen_random_uuid(),
   created_at timestamptz NOT NULL
 );
 

@@ -25,6 +25,7 @@ import registerVenueRoutes from "./modules/venues/routes.js";
 import authentication from "./plugins/authentication.js";
 import errorMapping, { sendError } from "./plugins/errorMapping.js";
 import gracefulShutdown from "./plugins/gracefulShutdown.js";
+import optionalJsonBody from "./plugins/optionalJsonBody.js";
 import rateLimits from "./plugins/rateLimits.js";
 
 const DEFAULT_BODY_LIMIT_BYTES = 64 * 1024;
@@ -74,6 +75,7 @@ export async function buildApp({ pool, config, clock }) {
 
   app.setValidatorCompiler(validatorCompiler);
   await app.register(errorMapping);
+  await app.register(optionalJsonBody);
   await app.register(gracefulShutdown);
   await app.register(fastifyHelmet);
   await app.register(fastifyCompress, {

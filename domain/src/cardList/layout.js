@@ -65,6 +65,24 @@ function findFirstCardRowIndex(rows, { sampleCells, uidColumnIndex, encoding, ui
   return rowIndex;
 }
 
+/** A header has a name, without a number, in each column that the sample row fills. */
+function isHeaderRow({ cells }, sampleCells) {
+  const isColumnName = (cell = "") => cell !== "" && !/^#.|^\d+$|\d\d/.test(cell);
+  return sampleCells.every((sampleCell, index) => !sampleCell || isColumnName(cells[index]));
+}
+
+/** Returns the rows after the header, or from the first card when the list has no header. */
+function selectCardRows(rows, sampleCells, firstCardRowIndex) {
+  const leadingRows = rows.slice(0, firstCardRowIndex);
+  const headerIndex = leadingRows.findLastIndex((row) => isHeaderRow(row, sampleCells));
+  if (headerIndex === -1) return rows.slice(firstCardRowIndex);
+  // In a single column, a repeated line of text may be a supplier's mark for an unreadable card.
+  if (sampleCells.length === 1) return rows.slice(headerIndex + 1);
+  // Concatenated exports repeat their title and header rows.
+  const headerLines = new Set(rows.slice(0, headerIndex + 1).map(({ cells }) => cells.join()));
+  return rows.filter(({ cells }) => !headerLines.has(cells.join()));
+}
+
 function describeLayout(rows, sampleCells, sampleUid) {
   const matches = findUidMatches(sampleCells, sampleUid);
   const [{ columnIndex: uidColumnIndex, encoding }] = matches;
@@ -74,9 +92,7 @@ function describeLayout(rows, sampleCells, sampleUid) {
     encoding,
     uidLength: sampleUid.length,
   });
-  // Concatenated exports repeat their title and header rows.
-  const headerLines = new Set(rows.slice(0, firstCardRowIndex).map(({ cells }) => cells.join()));
-  const cardRows = rows.filter(({ cells }) => !headerLines.has(cells.join()));
+  const cardRows = selectCardRows(rows, sampleCells, firstCardRowIndex);
   return {
     cardRows,
     uidColumnIndex,

@@ -30,10 +30,11 @@ export function selectBookingDay(ledger, request, target) {
     );
 
   if (target && isDayOpen(ledger, target.dayId)) {
-    // The cash of a target that is not late is in this day's expected cash, and must leave it.
+    // Cash leaves the line on which its target counted it: expected cash or late cash.
     return {
       dayId: target.dayId,
-      isReceivedAfterClose: isReceivedAfterClose && target.isReceivedAfterClose,
+      isReceivedAfterClose:
+        target.method === "cash" ? target.isReceivedAfterClose : isReceivedAfterClose,
     };
   }
   const date = isReceivedAfterClose ? ledger.getBusinessDate(request.receivedAtMs) : businessDate;

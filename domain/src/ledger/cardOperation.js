@@ -31,7 +31,8 @@ export function applyCardOperation(ledger, request) {
   // A queued operation has already happened, so no check refuses it.
   if (!isQueued) {
     const outcome = evaluateCardOperation({ operation, card: tappedCard, venue, businessDate });
-    if (outcome !== APPROVED) return { status: "rejected", code: outcome, card: tappedCard };
+    // The card is copied, so that a later top-up in the same batch cannot contradict the refusal.
+    if (outcome !== APPROVED) return { status: "rejected", code: outcome, card: { ...tappedCard } };
   }
 
   const card = getCurrentCard(ledger, tappedCard.id);

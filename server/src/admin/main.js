@@ -9,10 +9,9 @@ import { createPool } from "../database/pool.js";
 import { hashPassword } from "../lib/passwords.js";
 import { runCommand } from "../lib/runCommand.js";
 import { updatePasswordHash } from "../modules/auth/repository.js";
-import { listVenues } from "../modules/venues/repository.js";
+import { listVenues, renewCardCacheIds } from "../modules/venues/repository.js";
 import { createVenueAccount } from "../modules/venues/service.js";
 import { readPassword } from "./readPassword.js";
-import { refreshCardCaches } from "./refreshCardCaches.js";
 import { verifyLedger } from "./verifyLedger.js";
 
 const timeZoneSchema = z.enum(
@@ -62,9 +61,9 @@ async function runVerifyLedger({ pool }) {
   console.log("Every card balance and day total equals the sum of its movements.");
 }
 
-async function runRefreshCardCaches(context) {
-  const cardCount = await refreshCardCaches(context);
-  console.log(`Devices download ${cardCount} cards again at their next sync.`);
+async function runRefreshCardCaches({ pool }) {
+  await renewCardCacheIds(pool);
+  console.log("Every device downloads all of its venue's cards again at its next sync.");
 }
 
 const program = new Command("npm run admin --").description("Naqra provider commands");

@@ -10,17 +10,19 @@ function assertWithinLimit({ isExceeded, ttlInSeconds }, reply) {
 
 /**
  * Returns route hooks that limit failed attempts per minute. Each of `limits` is
- * `{ max, keyGenerator }`, keyed by client address by default. A success does not count, so all
+ * `{ max, keyGenerator }`, keyed by client address by default. Only a 401 stays counted, so all
  * the devices of a venue can sign in from one address.
  */
 export function createFailureLimitHooks(app, limits) {
   const limiters = limits.map((limit) => app.createRateLimit(limit));
   return {
     async preHandler(request, reply) {
-      for (const applyLimit of limiters) assertWithinLimit(await applyLimit(request), reply);
+      request.isAttemptCounted = true;
+      const results = await Promise.all(limiters.map((applyLimit) => applyLimit(request)));
+      for (const result of results) assertWithinLimit(result, reply);
     },
     async onResponse(request, reply) {
-      if (reply.statusCode >= 400) return;
+      if (!request.isAttemptCounted || reply.statusCode === 401) return;
       for (const applyLimit of limiters) await applyLimit(request, { refund: true });
     },
   };
@@ -33,6 +35,7 @@ export default fastifyPlugin(async function registerRateLimits(app, { maxRequest
     keyGenerator: ({ caller }) => caller.device?.id ?? caller.venueId,
   });
 
+  app.decorateRequest("isAttemptCounted", false);
   app.addHook("onRequest", async (request, reply) => {
     if (request.caller) assertWithinLimit(await applyDeviceLimit(request), reply);
   });

@@ -110,3 +110,15 @@ test("the request rate is limited per device, not per address", async () => {
   assert.deepEqual(countStatuses(responses), { 200: 3, 429: 2 });
   assert.equal((await client.get("/second-device")).status, 200);
 });
+
+test("a locked venue leaves database connections for other venues", async () => {
+  const [lockedVenue, otherVenue] = await runConcurrently(2, () => createTestVenue(server));
+  const lock = await holdVenueLock(server, lockedVenue);
+  const waitingWrites = runConcurrently(20, () => lockedVenue.addSpareCard());
+  await lock.waitForBlockedTransactions(2);
+
+  const card = await otherVenue.addSpareCard().finally(lock.release);
+
+  await waitingWrites;
+  assert.equal(card.status, "spare");
+});

@@ -164,3 +164,23 @@ test("signing out invalidates the device's token", async () => {
 
   assertError(await getVenueWithToken(manager.token), 401, "invalid_token");
 });
+
+test("a burst of correct sign-ins does not block the next one", async () => {
+  const { email } = await createTestVenue(server);
+  await runConcurrently(25, () => signIn(email));
+
+  assert.equal((await signIn(email)).status, 200);
+});
+
+test("accepts a sign-out with a JSON content type and no body", async () => {
+  const { token, staffId } = (await createTestVenue(server)).stand;
+  const headers = {
+    authorization: `Bearer ${token}`,
+    "x-staff-id": staffId,
+    "content-type": "application/json",
+  };
+
+  const response = await server.app.inject({ method: "POST", url: "/auth/logout", headers });
+
+  assert.equal(response.statusCode, 204);
+});

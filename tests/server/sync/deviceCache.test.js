@@ -142,3 +142,12 @@ test("a sync records the device's lastSyncAt, queued count and app version", asy
   const device = devices.find(({ id }) => id === stand.id);
   assertFields(device, { lastSyncAt: START_TIME, queuedOperationCount: 7, appVersion: "1.2.0" });
 });
+
+test("limits a page of cards to cardLimit", async () => {
+  const { manager, stand } = await createTestVenue(server);
+  await manager.post("/cards", { cards: buildNewCards(3) });
+
+  const { cards, hasMoreCards } = await stand.syncOperations([], { cardLimit: 2 });
+
+  assert.deepEqual([cards.length, hasMoreCards], [2, true]);
+});

@@ -244,3 +244,11 @@ describe("price buttons", () => {
     assertError(response, 400, "invalid_input");
   });
 });
+
+test("an entrance staff member without standId joins the venue's entrance", async () => {
+  const venue = await createTestVenue(server);
+
+  const staffMember = await venue.addStaffMember({ role: "entrance", standId: null });
+
+  assert.equal(staffMember.standId, venue.entrance.standId);
+});

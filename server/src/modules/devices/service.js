@@ -1,15 +1,18 @@
 import { requireRecord } from "../../errors.js";
 import { runWithVenueLock } from "../../ledger/venueLock.js";
 import { insertActivityEntry } from "../activity/repository.js";
+import { resolveStandId } from "../stands/standReference.js";
 import { saveDeviceBinding } from "./deviceBinding.js";
 import { findDevice, markDeviceRevoked } from "./repository.js";
 
 // The venue lock's notification makes every process recheck its open WebSockets.
 
 export function bindDevice({ pool, clock }, { venueId }, fields) {
-  return runWithVenueLock(pool, venueId, (client) =>
-    saveDeviceBinding(client, { ...fields, venueId, timeMs: clock.now() }, "device_bound"),
-  );
+  return runWithVenueLock(pool, venueId, async (client) => {
+    const binding = { ...fields, venueId, timeMs: clock.now() };
+    const standId = await resolveStandId(client, binding);
+    return saveDeviceBinding(client, { ...binding, standId }, "device_bound");
+  });
 }
 
 export function revokeDevice({ pool, clock }, caller, deviceId) {

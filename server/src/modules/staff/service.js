@@ -2,7 +2,7 @@ import { getStaffRole } from "@naqra/domain/roles";
 import { ApiError, requireRecord } from "../../errors.js";
 import { runWithVenueLock } from "../../ledger/venueLock.js";
 import { insertActivityEntry } from "../activity/repository.js";
-import { requireStandOfRole } from "../stands/standReference.js";
+import { requireStandOfRole, resolveStandId } from "../stands/standReference.js";
 import { hashStaffPin } from "./pinHash.js";
 import {
   countActiveManagers,
@@ -14,12 +14,13 @@ import {
 
 export async function createStaffMember({ pool, clock }, caller, { pin, ...fields }) {
   const { venueId } = caller;
-  await requireStandOfRole(pool, { ...fields, venueId }, getStaffRole);
-  const pinHash = await hashStaffPin({ venueId, standId: fields.standId, pin });
-  const record = { ...fields, venueId, pinHash };
-
   // Without the lock, a concurrent retry could fail on its own PIN instead of finding its id.
   return runWithVenueLock(pool, venueId, async (client) => {
+    const standId = await resolveStandId(client, { ...fields, venueId, timeMs: clock.now() });
+    const pinHash = await hashStaffPin({ venueId, standId, pin });
+    const record = { ...fields, venueId, standId, pinHash };
+    await requireStandOfRole(client, record, getStaffRole);
+
     const staffMember = await insertStaffMember(client, record);
     if (!staffMember) {
       const existingStaffMember = await findIdenticalStaffMember(client, record);

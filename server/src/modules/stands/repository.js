@@ -7,6 +7,14 @@ export function findStand(database, venueId, standId) {
   ]);
 }
 
+export function findFirstEntrance(database, venueId) {
+  return queryRow(
+    database,
+    "SELECT * FROM stands WHERE venue_id = $1 AND kind = 'entrance' ORDER BY created_at, id LIMIT 1",
+    [venueId],
+  );
+}
+
 export function listStands(database, venueId) {
   return queryRows(
     database,

@@ -1,4 +1,4 @@
-import { MAX_OPERATIONS_PER_SYNC } from "@naqra/domain/limits";
+import { MAX_CARDS_PER_SYNC, MAX_OPERATIONS_PER_SYNC } from "@naqra/domain/limits";
 import { appVersionSchema } from "@naqra/domain/schemas/fields";
 import { z } from "zod";
 import { pageQuerySchema } from "../../lib/pagination.js";
@@ -8,11 +8,12 @@ import { dismissFailure, getSyncFailurePage, syncDevice } from "./service.js";
 const SYNC_BODY_LIMIT_BYTES = 1024 * 1024;
 
 const syncRequestSchema = z.object({
-  operations: z.array(z.unknown()).max(MAX_OPERATIONS_PER_SYNC),
+  operations: z.array(z.unknown()).max(MAX_OPERATIONS_PER_SYNC).default([]),
   remainingOperationCount: z.int32().min(0).default(0),
   cardCursor: z.int().min(0).nullable().default(null),
+  cardLimit: z.int().min(1).max(MAX_CARDS_PER_SYNC).default(MAX_CARDS_PER_SYNC),
   profileHash: z.string().nullish(),
-  appVersion: appVersionSchema.optional(),
+  appVersion: appVersionSchema.nullish(),
 });
 
 export default async function registerSyncRoutes(app, context) {

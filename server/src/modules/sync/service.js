@@ -12,21 +12,23 @@ import { findVenue } from "../venues/repository.js";
 import { bookQueuedOperations } from "./queuedOperations.js";
 import { dismissSyncFailure, listMovementAmounts, listSyncFailures } from "./repository.js";
 
-const CARD_PAGE_SIZE = 5000;
-
-async function getCardPage(cardChangeCache, { venueId, role }, { cardCursor, touchedCards }) {
+async function getCardPage(
+  cardChangeCache,
+  { venueId, role },
+  { cardCursor, cardLimit, touchedCards },
+) {
   if (role === "manager") return { cards: [], cardCursor, hasMoreCards: false };
 
   const afterVersion = cardCursor ?? 0;
-  const limit = CARD_PAGE_SIZE + 1;
+  const limit = cardLimit + 1;
   const rows = await cardChangeCache.listChangedCards(venueId, { afterVersion, limit });
-  const pageRows = rows.slice(0, CARD_PAGE_SIZE);
+  const pageRows = rows.slice(0, cardLimit);
   const extraRowsByUidHash = new Map(touchedCards.map((card) => [card.uidHash, toCacheRow(card)]));
   for (const [uidHash] of pageRows) extraRowsByUidHash.delete(uidHash);
   return {
     cards: [...pageRows, ...extraRowsByUidHash.values()],
     cardCursor: pageRows.length > 0 ? fromCacheRow(pageRows.at(-1)).version : afterVersion,
-    hasMoreCards: rows.length > CARD_PAGE_SIZE,
+    hasMoreCards: rows.length > cardLimit,
   };
 }
 
@@ -48,7 +50,7 @@ export async function syncDevice(context, caller, request) {
 
   const venue = await findVenue(pool, caller.venueId);
   const [cardPage, profile] = await Promise.all([
-    getCardPage(cardChangeCache, caller, { cardCursor: request.cardCursor, touchedCards }),
+    getCardPage(cardChangeCache, caller, { ...request, touchedCards }),
     getProfile(pool, { device, venue, knownProfileHash: request.profileHash }),
   ]);
   const timeMs = clock.now();

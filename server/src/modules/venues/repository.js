@@ -1,4 +1,4 @@
-import { queryRow, queryRows } from "../../database/query.js";
+import { executeStatement, queryRow, queryRows } from "../../database/query.js";
 
 export function findVenue(database, venueId) {
   return queryRow(database, "SELECT * FROM venues WHERE id = $1", [venueId]);
@@ -46,4 +46,9 @@ export function updateVenue(database, venue) {
       venue.dayStartHour,
     ],
   );
+}
+
+/** After a restore, devices hold cards and versions that the database no longer has. */
+export function renewCardCacheIds(database) {
+  return executeStatement(database, "UPDATE venues SET card_cache_id = gen_random_uuid()");
 }
