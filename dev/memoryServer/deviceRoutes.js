@@ -3,7 +3,6 @@ import { isSyncFailure } from "@naqra/domain/ledger/applyOperation";
 import { operationSchema } from "@naqra/domain/schemas/operation";
 import { UTC_OFFSET_MINUTES } from "./venueState.js";
 
-const CARD_PAGE_SIZE = 5000;
 const CARD_HISTORY_LENGTH = 10;
 
 function createErrorResponse(status, code, card) {
@@ -38,15 +37,15 @@ function bookQueuedOperation(state, device, operation) {
   return result;
 }
 
-function getCardPage({ ledger }, afterVersion, touchedCards) {
+function getCardPage({ ledger }, { afterVersion, cardLimit }, touchedCards) {
   const changedCards = [...ledger.cardsById.values()]
     .filter((card) => card.version > afterVersion)
     .sort((first, second) => first.version - second.version);
-  const pageCards = changedCards.slice(0, CARD_PAGE_SIZE);
+  const pageCards = changedCards.slice(0, cardLimit);
   return {
     cards: [...new Set([...pageCards, ...touchedCards])].map(toCacheRow),
     cardCursor: pageCards.at(-1)?.version ?? afterVersion,
-    hasMoreCards: changedCards.length > CARD_PAGE_SIZE,
+    hasMoreCards: changedCards.length > cardLimit,
   };
 }
 
@@ -58,12 +57,12 @@ function getProfile({ ledger }, { stand }, knownProfileHash) {
   return profileHash === knownProfileHash ? { profileHash } : { ...profile, profileHash };
 }
 
-function postSync(state, { device }, { operations, cardCursor, profileHash }) {
+function postSync(state, { device }, { operations, cardCursor, cardLimit, profileHash }) {
   const results = operations.map((operation) => bookQueuedOperation(state, device, operation));
   const touchedCards = results.map(({ card }) => card).filter(Boolean);
   const body = {
     results: results.map(({ status }, index) => ({ id: operations[index].id, status })),
-    ...getCardPage(state, cardCursor ?? 0, touchedCards),
+    ...getCardPage(state, { afterVersion: cardCursor ?? 0, cardLimit }, touchedCards),
     ...getProfile(state, device, profileHash),
     serverTime: new Date(state.clock.now()).toISOString(),
     utcOffsetMinutes: UTC_OFFSET_MINUTES,

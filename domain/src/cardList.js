@@ -4,7 +4,7 @@ import { labelSchema } from "./schemas/fields.js";
 import { isRandomUid, normalizeUid } from "./uid.js";
 
 export const MAX_CARD_LIST_BYTES = 20 * 1024 * 1024;
-export const MAX_CARD_LIST_ROWS = 200_000;
+const MAX_CARD_LIST_ROWS = 200_000;
 
 // A spreadsheet keeps 15 significant digits of a number and replaces the rest with zeros.
 const SPREADSHEET_DIGIT_COUNT = 15;

@@ -67,6 +67,7 @@ export function useSetupOptions() {
  */
 export function useAccountBinding() {
   const { standApi, staffApi, deviceApi } = useRuntime().accountServices;
+  const binding = useSession((session) => session.binding);
   const venue = useVenue();
   const bindDevice = useDeviceBinder();
   const getId = useStableId();
@@ -82,8 +83,15 @@ export function useAccountBinding() {
     });
   }
 
-  return useAction(({ label, ...setup }) => {
-    const standId = setup.newStand ? getId("stand") : setup.standId;
+  /** A stand that a restored backup lacks is created under its old id, so its queue can be sent. */
+  async function getNewStandId(role) {
+    if (binding?.venueId !== venue.id || binding.role !== role) return getId("stand");
+    const { stands } = await standApi.listStands();
+    return stands.some(({ id }) => id === binding.standId) ? getId("stand") : binding.standId;
+  }
+
+  return useAction(async ({ label, ...setup }) => {
+    const standId = setup.newStand ? await getNewStandId(setup.role) : setup.standId;
     return bindDevice({ venueId: venue.id, standId, label }, async (device) => {
       const created = setup.firstStaff && (await createFirstStaff({ ...setup, standId }));
       const { token } = await deviceApi.bindDevice({ ...device, role: setup.role, standId });

@@ -4,6 +4,7 @@ import { openOperationQueue } from "./operationQueue.js";
 import { openPendingRequest } from "./pendingRequest.js";
 import { openServerClock } from "./serverClock.js";
 import { openStoredValue } from "./storedValue.js";
+import { createSyncLimits } from "./syncLimits.js";
 
 /** Opens everything that the device stores, and completes the steps that a kill interrupted. */
 export function openOfflineState({ fileStorage, clock }) {
@@ -29,6 +30,7 @@ export function openOfflineState({ fileStorage, clock }) {
     serverClock: openServerClock(fileStorage, clock),
     /** `{ venue, stand, staff, profileHash }` from the last sync. */
     profile: openStoredValue(fileStorage, "profile"),
+    syncLimits: createSyncLimits(),
     connectivity: createConnectivity(listUnsentEntries),
   };
 }

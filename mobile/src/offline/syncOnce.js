@@ -1,19 +1,33 @@
-import { MAX_OPERATIONS_PER_SYNC } from "@naqra/domain/limits";
-
 function countUnsettledOperations({ listUnsentEntries, pendingRequest }) {
   return listUnsentEntries().length + (pendingRequest.isInFlight() ? 1 : 0);
 }
 
 function buildSyncRequest(state) {
-  const entries = state.listUnsentEntries().slice(0, MAX_OPERATIONS_PER_SYNC);
+  const entries = state.listUnsentEntries().slice(0, state.syncLimits.getOperationLimit());
   const profile = state.profile.getValue();
   return {
     operations: entries.map((entry) => entry.operation),
     remainingOperationCount: countUnsettledOperations(state) - entries.length,
     // Without a profile, a cursor is left over from an interrupted clearVenueData.
     cardCursor: profile ? state.cardCache.getCheckpoint().cursor : null,
+    cardLimit: state.syncLimits.getCardLimit(),
     profileHash: profile?.profileHash,
   };
+}
+
+async function sendTimedSync({ syncLimits, serverClock }, syncApi, request) {
+  const startTimeMs = serverClock.getTimeMs();
+  try {
+    return await syncApi.postSync(request);
+  } finally {
+    syncLimits.recordDuration(serverClock.getTimeMs() - startTimeMs);
+  }
+}
+
+/** True after the server was restored from a backup, which lacks the newest cached cards. */
+function isCardCacheObsolete({ profile }, { venue }) {
+  const knownVenue = profile.getValue()?.venue;
+  return Boolean(venue && knownVenue) && venue.cardCacheId !== knownVenue.cardCacheId;
 }
 
 /**
@@ -35,7 +49,7 @@ export async function syncOnce(state, { syncApi, appVersion, getDeviceId }) {
   const { queue, cardCache, profile, serverClock, connectivity } = state;
   const deviceId = getDeviceId();
   const request = buildSyncRequest(state);
-  const response = await syncApi.postSync({ ...request, appVersion });
+  const response = await sendTimedSync(state, syncApi, { ...request, appVersion });
   // The response belongs to a binding that ended while the request was in flight.
   if (getDeviceId() !== deviceId) return false;
 
@@ -45,9 +59,13 @@ export async function syncOnce(state, { syncApi, appVersion, getDeviceId }) {
   const areCardsUsable = request.operations.length > 0 || countUnsettledOperations(state) === 0;
   if (areCardsUsable) saveCardsAndDequeue(state, request.operations, response);
 
+  const needsAllCards = isCardCacheObsolete(state, response);
+  if (needsAllCards) cardCache.clearCache();
+
   const { venue, stand, staff, profileHash } = response;
   if (venue) profile.saveValue({ venue, stand, staff, profileHash });
   connectivity.markReachable();
   cardCache.compactSegments();
-  return (areCardsUsable && response.hasMoreCards) || queue.listEntries().length > 0;
+  const hasMoreCards = needsAllCards || (areCardsUsable && response.hasMoreCards);
+  return hasMoreCards || queue.listEntries().length > 0;
 }

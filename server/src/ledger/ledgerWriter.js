@@ -4,7 +4,7 @@ import { computeFingerprint } from "../lib/sha256.js";
 import { commitRequests } from "./commitRequests.js";
 
 const TARGET_BATCH_OPERATION_COUNT = 500;
-export const MAX_WAITING_OPERATION_COUNT = 20_000;
+const MAX_WAITING_OPERATION_COUNT = 20_000;
 
 /** Removes whole jobs from the front of `queue` until the batch reaches its target size. */
 function takeBatch(queue) {

@@ -26,8 +26,9 @@ export function lockVenue(client, venueId) {
  * in the process, so one locked venue cannot occupy every connection of the pool.
  */
 export async function runWithVenueLock(pool, venueId, callback) {
-  if (!limitersByVenueId.has(venueId))
+  if (!limitersByVenueId.has(venueId)) {
     limitersByVenueId.set(venueId, pLimit(MAX_CONNECTIONS_PER_VENUE));
+  }
   const limitConcurrency = limitersByVenueId.get(venueId);
   if (limitConcurrency.pendingCount >= MAX_WAITING_TRANSACTION_COUNT) {
     throw new ApiError("write_queue_full");

@@ -86,3 +86,42 @@ test("downloads every card again when a cache file is damaged", async () => {
 
   expect(await stand.getBalance()).toBe(10_000);
 });
+
+test("drains the queue over a link too slow for a full page of cards", async () => {
+  const { server, stand } = await createTestVenue();
+  for (let index = 0; index < 1500; index += 1) {
+    await server.addCard({ uid: `04${String(index).padStart(6, "0")}` });
+  }
+  stand.disconnectNetwork();
+  await stand.submitCharge(1000);
+  stand.transport = (callServer) => {
+    const response = callServer();
+    const bytesPerMillisecond = 4;
+    return new Promise((resolve) =>
+      setTimeout(resolve, response.text.length / bytesPerMillisecond, response),
+    );
+  };
+
+  await advanceTime(120_000);
+
+  expect(stand.client.getStatus()).toMatchObject({ isOffline: false, queuedOperationCount: 0 });
+});
+
+test("discards a card that the server lacks after its cardCacheId changes", async () => {
+  const { stand } = await createTestVenue();
+  const { profile } = stand.client.getStatus();
+  const restoredFields = {
+    ...profile,
+    venue: { ...profile.venue, cardCacheId: "restored" },
+    cards: [],
+  };
+  stand.transport = (callServer) => ({
+    status: 200,
+    text: JSON.stringify({ ...JSON.parse(callServer().text), ...restoredFields }),
+  });
+
+  await stand.client.requestSync();
+  stand.disconnectNetwork();
+
+  expect((await stand.submitCharge(1000)).errorCode).toBe("card_not_cached");
+});

@@ -106,7 +106,10 @@ export function describeResult(result, { t, venue, formatAmountWithSymbol, descr
   const context = { t, venue, formatAmountWithSymbol, describeError, balanceFigure };
 
   if (errorCode === "short_balance" && operation.type === "charge") {
-    return describeShortBalance(result, context);
+    // A replayed refusal carries the current card, which may have been topped up since.
+    return card.balanceMinor < getChargeTotalMinor(operation)
+      ? describeShortBalance(result, context)
+      : describeRefusal({ ...result, errorCode: "balance_changed" }, context);
   }
   if (errorCode) return describeRefusal(result, context);
   return target ? describeCompensation(result, context) : describeCharge(result, context);
