@@ -40,6 +40,7 @@ export function sumDayTotals(groups) {
   // Late cash was already in the drawer when an earlier day was counted.
   const lateCashGroups = allCashGroups.filter((group) => group.isReceivedAfterClose);
   const cashGroups = allCashGroups.filter((group) => !group.isReceivedAfterClose);
+  const lateTerminalGroups = terminalGroups.filter((group) => group.isReceivedAfterClose);
   const reversalGroups = groups.filter(({ type }) => type === "reversal");
   return {
     ...sumStandTotals(groups),
@@ -49,6 +50,8 @@ export function sumDayTotals(groups) {
     terminalRefundMinor: sumNet(terminalGroups, "refund"),
     reversedMinor: sumBy(reversalGroups, (group) => group.amountMinor),
     lateCashMinor: sumNet(lateCashGroups, "topup") - sumNet(lateCashGroups, "refund"),
+    // Unlike late cash, this is also part of the two terminal totals.
+    lateTerminalMinor: sumNet(lateTerminalGroups, "topup") - sumNet(lateTerminalGroups, "refund"),
   };
 }
 

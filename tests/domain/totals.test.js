@@ -54,6 +54,7 @@ describe("day totals", () => {
       cashPartMinor: 200,
       reversedMinor: 300,
       lateCashMinor: 0,
+      lateTerminalMinor: 0,
     });
   });
 

@@ -30,12 +30,12 @@ export function useCardRefresh() {
   return (uid) => queryClient.fetchQuery(getLookupOptions(offlineClient, uid)).catch(() => null);
 }
 
-export function useCardSearch(query, { isEnabled }) {
+export function useCardSearch(params, { isEnabled }) {
   const { cardApi } = useRuntime().services;
   return usePagedQuery({
     recordsKey: "cards",
     fetchPage: cardApi.searchCards,
-    params: { query },
+    params,
     enabled: isEnabled,
     gcTime: 0,
   });

@@ -84,14 +84,20 @@ export function useAccountBinding() {
   }
 
   /** A stand that a restored backup lacks is created under its old id, so its queue can be sent. */
-  async function getNewStandId(role) {
-    if (binding?.venueId !== venue.id || binding.role !== role) return getId("stand");
+  async function getNewStandId({ role, newStand }) {
     const { stands } = await standApi.listStands();
-    return stands.some(({ id }) => id === binding.standId) ? getId("stand") : binding.standId;
+    if (stands.some(({ id, name }) => name === newStand.name && id !== getId("stand"))) {
+      throw new RequestError("duplicate_stand");
+    }
+    const isLostStand =
+      binding?.venueId === venue.id &&
+      binding.role === role &&
+      !stands.some(({ id }) => id === binding.standId);
+    return isLostStand ? binding.standId : getId("stand");
   }
 
   return useAction(async ({ label, ...setup }) => {
-    const standId = setup.newStand ? await getNewStandId(setup.role) : setup.standId;
+    const standId = setup.newStand ? await getNewStandId(setup) : setup.standId;
     return bindDevice({ venueId: venue.id, standId, label }, async (device) => {
       const created = setup.firstStaff && (await createFirstStaff({ ...setup, standId }));
       const { token } = await deviceApi.bindDevice({ ...device, role: setup.role, standId });

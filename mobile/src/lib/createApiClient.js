@@ -1,6 +1,6 @@
 import { RequestError } from "./requestError.js";
 
-const REQUEST_TIMEOUT_MS = 10_000;
+export const REQUEST_TIMEOUT_MS = 10_000;
 
 /** A captive portal can answer any request with status 200 and a page of its own. */
 function isApiSuccess({ status, headers, data }) {

@@ -2,6 +2,7 @@ import { DefaultTheme, NavigationContainer } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { theme } from "../constants/theme.js";
 import { useDeviceRole, useSignedInStaff } from "../hooks/profileHooks.js";
+import { useOverlay } from "../hooks/storeHooks.js";
 import { useLocale } from "../hooks/useLocale.js";
 import { SCREEN_GROUPS } from "./screenGroups.js";
 
@@ -25,10 +26,16 @@ function useScreenGroupName() {
 /** A change of group discards the stack, so the back button cannot pass PIN lock or sign-in. */
 export default function RootNavigator() {
   const { t, direction } = useLocale();
+  const hideErrorToast = useOverlay((overlay) => overlay.hideErrorToast);
   const groupName = useScreenGroupName();
 
   return (
-    <NavigationContainer key={groupName} direction={direction} theme={NAVIGATION_THEME}>
+    <NavigationContainer
+      key={groupName}
+      direction={direction}
+      theme={NAVIGATION_THEME}
+      onStateChange={hideErrorToast}
+    >
       <Stack.Navigator screenOptions={{ headerShown: false, title: t("app.name") }}>
         {Object.entries(SCREEN_GROUPS[groupName]).map(([name, component]) => (
           <Stack.Screen

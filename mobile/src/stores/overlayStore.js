@@ -12,6 +12,9 @@ export function createOverlayStore() {
 
     showToast: (message, tone = "primary") => set({ toast: { message, tone } }),
     hideToast: () => set({ toast: null }),
+    hideErrorToast() {
+      if (get().toast?.tone === "danger") set({ toast: null });
+    },
 
     requestConfirmation(options) {
       get().answerConfirmation(false);

@@ -43,7 +43,7 @@ export function createSaleStore() {
       },
 
       recordResult(result, createdAtMs) {
-        const { operation, errorCode } = result;
+        const { operation, target, errorCode } = result;
         if (errorCode) {
           if (operation.type === "charge") set({ isDraftRefused: true });
           if (FINAL_UNDO_ERROR_CODES.includes(errorCode)) set({ undoWindow: null });
@@ -53,7 +53,11 @@ export function createSaleStore() {
             undoWindow: { operation, expiresAtMs: createdAtMs + UNDO_WINDOW_MS },
           });
         } else {
-          set({ cardUid: null, undoWindow: null });
+          // After a mistyped top-up, the same guest needs the right amount.
+          set({
+            cardUid: operation.type === "topup_void" ? target.cardUid : null,
+            undoWindow: null,
+          });
         }
         set({ lastResult: result });
       },

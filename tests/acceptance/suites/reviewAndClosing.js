@@ -135,7 +135,9 @@ describe("a closed day", () => {
   });
 
   test("keeps its figures after a late top-up, which the dashboard reports", async () => {
-    expect(screen).toShow(/^Arrived after an earlier close: 1. Their cash \(5.000 JD\)/);
+    expect(screen).toShow(
+      /^Movements that arrived after an earlier close: 1. Their cash \(5.000 JD\)/,
+    );
 
     await pressButtons("Days and closing", "Closed");
 

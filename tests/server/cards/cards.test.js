@@ -252,3 +252,13 @@ describe("search", () => {
     assert.equal(new Set(listIds([...firstPage.cards, ...lastPage.cards])).size, 60);
   });
 });
+
+test("the entrance finds a short label by exact match only", async () => {
+  const venue = await createTestVenue(server);
+  await venue.addSpareCard({ label: "13" });
+  const card = await venue.addSpareCard({ label: "3" });
+
+  const { body } = await venue.entrance.get("/cards?label=3");
+
+  assert.deepEqual(body.cards, [card]);
+});

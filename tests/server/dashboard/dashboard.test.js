@@ -41,6 +41,7 @@ describe("the dashboard", () => {
       cashPartMinor: 0,
       reversedMinor: 50,
       lateCashMinor: 0,
+      lateTerminalMinor: 0,
     });
   });
 

@@ -18,8 +18,10 @@ export default function CardSearchList({ minQueryLength, promptProps, onSelect }
   const { t } = useLocale();
   const [text, setText] = useState("");
   const query = useDebouncedValue(text.trim());
-  const isEnabled = query.length >= minQueryLength;
-  const search = useCardSearch(query, { isEnabled });
+  const isSearchable = query.length >= minQueryLength;
+  const isEnabled = isSearchable || query !== "";
+  // A shorter text can still be a whole label.
+  const search = useCardSearch(isSearchable ? { query } : { label: query }, { isEnabled });
   const noMatchProps = {
     icon: SearchIcon,
     title: t("cards.noMatch"),

@@ -16,7 +16,7 @@ export default function DashboardMetrics({ totals, cardBalanceMinor }) {
         icon={BanknoteIcon}
         tone="primary"
         label={t("totals.cashTopups")}
-        amountMinor={totals.cashTopupMinor}
+        amountMinor={totals.cashTopupMinor + totals.lateCashMinor}
       />
       <MetricTile
         icon={CreditCardIcon}

@@ -5,14 +5,23 @@ import Amount from "../ui/Amount.js";
 import Panel from "../ui/Panel.js";
 import Typography from "../ui/Typography.js";
 
-export default function SalesHeadline({ chargedMinor, chargeCount, cashPartMinor, children }) {
+export default function SalesHeadline({
+  title,
+  chargedMinor,
+  chargeCount,
+  cashPartMinor,
+  children,
+}) {
   const { t } = useLocale();
   const { joinParts, formatAmountWithSymbol } = useFormatters();
   return (
     <Panel>
       <View accessible>
         <Typography variant="label">
-          {joinParts(t("dashboard.charged"), t("common.saleCount", { count: chargeCount }))}
+          {joinParts(
+            title ?? t("dashboard.charged"),
+            t("common.saleCount", { count: chargeCount }),
+          )}
         </Typography>
         <Amount amountMinor={chargedMinor} size="headline" />
         {cashPartMinor !== 0 && (

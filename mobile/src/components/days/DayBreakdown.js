@@ -18,9 +18,14 @@ export default function DayBreakdown({ details: { day, totals, stands, cashBySta
       <Panel title={t("day.notInDrawer")} hasRows>
         <FigureRow label={t("totals.terminalTopups")} amountMinor={totals.terminalTopupMinor} />
         <FigureRow label={t("totals.terminalRefunds")} amountMinor={-totals.terminalRefundMinor} />
+        {totals.lateTerminalMinor !== 0 && (
+          <FigureRow label={t("totals.lateTerminal")} amountMinor={-totals.lateTerminalMinor} />
+        )}
         <FigureRow
           label={t("totals.terminalTotal")}
-          amountMinor={totals.terminalTopupMinor - totals.terminalRefundMinor}
+          amountMinor={
+            totals.terminalTopupMinor - totals.terminalRefundMinor - totals.lateTerminalMinor
+          }
           isTotal
         />
         {totals.lateCashMinor !== 0 && (

@@ -10,6 +10,7 @@ import PillButton from "../ui/PillButton.js";
 import Typography from "../ui/Typography.js";
 import CashDifference from "./CashDifference.js";
 import CloseReadiness from "./CloseReadiness.js";
+import CommissionReminder from "./CommissionReminder.js";
 import DayBreakdown from "./DayBreakdown.js";
 import ExpectedCashPanel from "./ExpectedCashPanel.js";
 
@@ -86,6 +87,7 @@ export default function OpenDay({ details, onRefresh }) {
       {cashCountedMinor !== null && (
         <CashDifference cashExpectedMinor={cashExpectedMinor} cashCountedMinor={cashCountedMinor} />
       )}
+      <CommissionReminder standTotals={details.stands} />
       <DayBreakdown details={details} />
     </ScreenLayout>
   );

@@ -33,6 +33,9 @@ export default function EntranceHomeScreen({ navigation }) {
   const card = lookup.data?.card;
   const statusErrorCode = { hold: "card_on_hold", replaced: "card_replaced" }[card?.status];
 
+  // Above another guest's card, Undo would seem to concern that card.
+  const isUndoVisible = undoWindow !== null && (!uid || uid === undoWindow.operation.cardUid);
+
   async function handleCard(tappedUid) {
     selectCard(tappedUid);
     const tappedCard = (await refreshCard(tappedUid))?.card;
@@ -44,6 +47,11 @@ export default function EntranceHomeScreen({ navigation }) {
   function startTopup() {
     if (card.status === "spare") navigation.navigate("Terms", { card });
     else navigation.navigate("Payment", { type: "topup", card });
+  }
+
+  function startReplacement() {
+    if (card?.status === "hold") navigation.navigate("ReplaceCard", { uid });
+    else navigation.navigate("FindLostCard");
   }
 
   const footer = (
@@ -59,7 +67,7 @@ export default function EntranceHomeScreen({ navigation }) {
           variant="outline"
           label={t("entrance.replace")}
           isDisabled={isPending}
-          onPress={() => navigation.navigate("FindLostCard")}
+          onPress={startReplacement}
         />
         {venue.refundsAllowed && (
           <PillButton
@@ -86,7 +94,7 @@ export default function EntranceHomeScreen({ navigation }) {
       subtitle={joinParts(staffMember.name, venue.name)}
       footer={footer}
     >
-      {undoWindow && (
+      {isUndoVisible && (
         <UndoButton
           key={undoWindow.operation.id}
           undoWindow={undoWindow}

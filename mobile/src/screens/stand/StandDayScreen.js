@@ -33,6 +33,7 @@ export default function StandDayScreen() {
     return (
       <>
         <SalesHeadline
+          title={serverDay ? undefined : t("movements.badges.waiting")}
           chargedMinor={(serverDay?.chargedMinor ?? 0) + queuedTotals.chargedMinor}
           chargeCount={(serverDay?.chargeCount ?? 0) + queuedTotals.chargeCount}
           cashPartMinor={(serverDay?.cashPartMinor ?? 0) + queuedTotals.cashPartMinor}

@@ -45,6 +45,16 @@ export async function hasAnyCard(database, venueId) {
   return card !== undefined;
 }
 
+export function listCardsWithLabel(database, venueId, label) {
+  return queryRows(
+    database,
+    `SELECT ${CARD_COLUMNS} FROM cards WHERE id = ANY(ARRAY(
+       SELECT card_id FROM card_search_keys WHERE venue_id = $1 AND label = $2 LIMIT $3
+     ))`,
+    [venueId, toSearchLabel(label), PAGE_SIZE],
+  );
+}
+
 /** Lists an exact label first, then a matching UID tail, then the newest cards. */
 export function searchCards(database, venueId, { labelPart, uidPart, offset }) {
   return queryRows(

@@ -21,6 +21,7 @@ const REGISTRATION_BODY_LIMIT_BYTES = 2 * 1024 * 1024;
 
 const searchSchema = z.object({
   query: createTextSchema({ minLength: 0, maxLength: MAX_LABEL_LENGTH }).default(""),
+  label: labelSchema.optional(),
   cursor: cursorSchema,
 });
 

@@ -9,7 +9,14 @@ import { computeSha256 } from "../../lib/sha256.js";
 import { insertActivityEntry } from "../activity/repository.js";
 import { listCardMovements } from "../movements/repository.js";
 import { toDeviceMovement } from "../movements/views.js";
-import { findCard, findCardByUid, insertCards, searchCards, updateCard } from "./repository.js";
+import {
+  findCard,
+  findCardByUid,
+  insertCards,
+  listCardsWithLabel,
+  searchCards,
+  updateCard,
+} from "./repository.js";
 
 export async function lookUpCard({ pool }, { venueId, device }, uid) {
   const card = await findCardByUid(pool, venueId, uid);
@@ -18,7 +25,11 @@ export async function lookUpCard({ pool }, { venueId, device }, uid) {
   return { card, movements: movements.map((movement) => toDeviceMovement(movement, device)) };
 }
 
-export async function findMatchingCards({ pool }, caller, { query, cursor: offset = 0 }) {
+export async function findMatchingCards({ pool }, caller, { query, label, cursor: offset = 0 }) {
+  if (label) {
+    return { cards: await listCardsWithLabel(pool, caller.venueId, label), nextCursor: null };
+  }
+
   // The minimum length keeps an entrance device from listing every card.
   const minLength = caller.role === "entrance" ? MIN_ENTRANCE_QUERY_LENGTH : 0;
   if (query.length < minLength) {
