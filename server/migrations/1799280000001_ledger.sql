@@ -43,7 +43,8 @@ CREATE TABLE card_search_keys (
   label text COLLATE "C"
 );
 
-CREATE INDEX card_search_keys_by_venue ON card_search_keys (venue_id, sequence) WHERE sequence > 0;
+CREATE INDEX card_search_keys_by_venue ON card_search_keys (venue_id, sequence)
+  INCLUDE (card_id, uid, label) WHERE sequence > 0;
 CREATE INDEX card_search_keys_by_label ON card_search_keys (label);
 CREATE INDEX card_search_keys_by_uid_tail ON card_search_keys (reverse(uid));
 
