@@ -6,6 +6,7 @@ const VERSION_INDEX = 4;
 
 const MAX_SEGMENT_COUNT = 200;
 const COMPACTION_ROW_COUNT = 5000;
+const COMPACTION_SCANNED_ROW_COUNT = 10_000;
 const COMPACTION_SEGMENT_COUNT = 20;
 
 const INITIAL_CHECKPOINT = { cursor: null, lastOperationId: null };
@@ -76,9 +77,12 @@ export function openCardCache(fileStorage) {
     compactSegments() {
       if (!needsCompaction()) return;
       const currentRows = [];
+      let scannedRowCount = 0;
       let segmentCount = 0;
       for (const { rows } of segments.slice(0, COMPACTION_SEGMENT_COUNT)) {
         if (currentRows.length >= COMPACTION_ROW_COUNT) break;
+        if (scannedRowCount >= COMPACTION_SCANNED_ROW_COUNT) break;
+        scannedRowCount += rows.length;
         currentRows.push(...rows.filter((row) => rowsByUidHash.get(row[UID_HASH_INDEX]) === row));
         segmentCount += 1;
       }

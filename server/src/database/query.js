@@ -13,8 +13,14 @@ function translateDriverError(error) {
   return isStatementError ? error : new ApiError("database_unavailable", { cause: error });
 }
 
+const keysByColumnName = new Map();
+
 function toCamelCase(columnName) {
-  return columnName.replace(/_(.)/g, (_match, letter) => letter.toUpperCase());
+  if (!keysByColumnName.has(columnName)) {
+    const key = columnName.replace(/_(.)/g, (_match, letter) => letter.toUpperCase());
+    keysByColumnName.set(columnName, key);
+  }
+  return keysByColumnName.get(columnName);
 }
 
 /**

@@ -28,10 +28,12 @@ function appendRows(range, rows, maxRowCount) {
 }
 
 function selectRows(range, { afterVersion, limit }) {
-  return [...range.entriesByUidHash.values()]
-    .filter(({ version }) => version > afterVersion)
-    .slice(0, limit)
-    .map(({ row }) => row);
+  const rows = [];
+  for (const { version, row } of range.entriesByUidHash.values()) {
+    if (version > afterVersion) rows.push(row);
+    if (rows.length === limit) break;
+  }
+  return rows;
 }
 
 /**

@@ -12,6 +12,13 @@ import { findVenue } from "../venues/repository.js";
 import { bookQueuedOperations } from "./queuedOperations.js";
 import { dismissSyncFailure, listMovementAmounts, listSyncFailures } from "./repository.js";
 
+function addTouchedCards(pageRows, touchedCards) {
+  if (touchedCards.length === 0) return pageRows;
+  const extraRowsByUidHash = new Map(touchedCards.map((card) => [card.uidHash, toCacheRow(card)]));
+  for (const [uidHash] of pageRows) extraRowsByUidHash.delete(uidHash);
+  return [...pageRows, ...extraRowsByUidHash.values()];
+}
+
 async function getCardPage(
   cardChangeCache,
   { venueId, role },
@@ -23,10 +30,8 @@ async function getCardPage(
   const limit = cardLimit + 1;
   const rows = await cardChangeCache.listChangedCards(venueId, { afterVersion, limit });
   const pageRows = rows.slice(0, cardLimit);
-  const extraRowsByUidHash = new Map(touchedCards.map((card) => [card.uidHash, toCacheRow(card)]));
-  for (const [uidHash] of pageRows) extraRowsByUidHash.delete(uidHash);
   return {
-    cards: [...pageRows, ...extraRowsByUidHash.values()],
+    cards: addTouchedCards(pageRows, touchedCards),
     cardCursor: pageRows.length > 0 ? fromCacheRow(pageRows.at(-1)).version : afterVersion,
     hasMoreCards: rows.length > cardLimit,
   };
