@@ -28,5 +28,7 @@ export default {
     // The rest of tests/mobile covers modules that have no platform code, so it runs once.
     createProject("android", ["acceptance", "mobile/adapters"]),
   ],
+  // The two acceptance suites dominate. On 2 cores, the default would run them one after the other.
+  maxWorkers: 2,
   testTimeout: 60_000,
 };

@@ -10,6 +10,7 @@ import {
   pressKeys,
   restoreInternet,
   screen,
+  searchCards,
   setNetworkMode,
   SYNC_INTERVAL_MS,
   tapCard,
@@ -137,4 +138,23 @@ describe("Replace card", () => {
 
     expect(screen).toShow("Replacing a card needs a connection.");
   });
+});
+
+test("the entrance finds a lost card by a one-digit label", async () => {
+  const fixture = await openEntrance();
+  await fixture.venue.addActiveCard({ label: "3" });
+  await pressButton("Replace card");
+
+  await searchCards("3");
+
+  expect(screen).toShow("Card 3");
+});
+
+test("Replace card skips the search when a held card is shown", async () => {
+  const fixture = await openEntrance();
+  await tapCard(await fixture.venue.holdCard(fixture.card));
+
+  await pressButton("Replace card");
+
+  expect(screen).toShow("Tap a spare card to move the balance to it");
 });

@@ -150,3 +150,12 @@ describe("a closed day", () => {
     expect(getSharedCsvLines().slice(1)).toEqual([expect.stringContaining("topup,cash,10.000")]);
   });
 });
+
+test("Close day points out a stand that sold without commission", async () => {
+  await venue.stand.bookCharge(card, 1000);
+  await openHomeScreen(venue.manager);
+
+  await pressButton("Close the day");
+
+  expect(screen).toShow(/^Stands without commission: 1/);
+});

@@ -16,6 +16,7 @@ import {
   server,
   setNetworkMode,
   signIn,
+  submitStandSetup,
 } from "../support/index.js";
 
 async function openSignIn() {
@@ -141,4 +142,13 @@ test("sign-out deletes the token and survives a restart", async () => {
 
   expect(screen).toShow("Sign in with the venue account", "Email");
   expect(device.secureItems.size).toBe(0);
+});
+
+test("a new stand cannot take the name of an existing one", async () => {
+  await signIn(await openSignIn());
+  await pressButton("New stand");
+
+  await submitStandSetup({ standName: "Mulled Drinks", pin: "246810" });
+
+  expect(screen).toShow(/^This name is taken/);
 });

@@ -2,6 +2,7 @@ import QRCode from "react-native-qrcode-svg";
 import {
   BANK_CARD,
   DAY_MS,
+  dismissResult,
   doublePressButton,
   enterTopup,
   getButton,
@@ -215,4 +216,25 @@ describe("a top-up", () => {
 
     expect(await venue.getBalance(card)).toBe(15_000);
   });
+});
+
+test("Undo of a top-up is hidden while another guest's card is shown", async () => {
+  const { venue, card } = await openEntrance();
+  await topUpCard(card, "5");
+  await pressButton("Done");
+  expect(screen).toShow(/^Undo 5.000/);
+
+  await tapCard(await venue.addActiveCard());
+
+  expect(screen).not.toShow(/^Undo 5.000/);
+});
+
+test("an undone top-up leaves its card selected", async () => {
+  const { card } = await openEntrance();
+  await topUpCard(card, "5");
+
+  await pressButton(/^Undo/);
+  await dismissResult();
+
+  expect(screen).toShow("Card A-0001", "Active", "10.000");
 });
