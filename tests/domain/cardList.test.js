@@ -27,6 +27,10 @@ const TAB_LIST = readFixture("reversed-tab.txt");
 describe("reads every card of a list with", () => {
   for (const [description, text] of [
     ["commas and a header", HEX_LIST],
+    [
+      "a number in a column name",
+      `Customer,Winter Market\n${HEX_LIST.replace("uid", "UID (14 hex)")}`,
+    ],
     ["a title, empty rows and semicolons", readFixture("spreadsheet-semicolon.csv")],
     ["reversed decimal UIDs", DECIMAL_LIST],
     ["reversed hexadecimal UIDs, tabs and no header", TAB_LIST],

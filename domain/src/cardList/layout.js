@@ -4,6 +4,7 @@ import { decodeUid, findUidMatches, stripNumberFormatting } from "./encodings.js
 
 // Tab is first: under another delimiter, trimming a cell would hide a tab beside the sample UID.
 const DELIMITERS = ["\t", ";", ","];
+const ERROR_VALUE_OR_NUMBER = /^#.|^(?=.*\d)(0x)?[\dA-F\s:.,-]+$/i;
 const SCIENTIFIC_NOTATION = /^\d([.,]\d+)?E[+-]?\d+$/i;
 
 /** Removes direction marks, outer spaces, and the ="…" that protects text in a spreadsheet. */
@@ -65,9 +66,9 @@ function findFirstCardRowIndex(rows, { sampleCells, uidColumnIndex, encoding, ui
   return rowIndex;
 }
 
-/** A header has a name, without a number, in each column that the sample row fills. */
+/** A header has a name, not a number, in each column that the sample row fills. */
 function isHeaderRow({ cells }, sampleCells) {
-  const isColumnName = (cell = "") => cell !== "" && !/^#.|^\d+$|\d\d/.test(cell);
+  const isColumnName = (cell = "") => cell !== "" && !ERROR_VALUE_OR_NUMBER.test(cell);
   return sampleCells.every((sampleCell, index) => !sampleCell || isColumnName(cells[index]));
 }
 

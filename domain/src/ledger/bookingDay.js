@@ -30,11 +30,11 @@ export function selectBookingDay(ledger, request, target) {
     );
 
   if (target && isDayOpen(ledger, target.dayId)) {
-    // Cash leaves the line on which its target counted it: expected cash or late cash.
+    // A queued void returned its cash at once, so it goes on the same cash line as its target.
+    const isQueuedCashVoid = request.isQueued && target.method === "cash";
     return {
       dayId: target.dayId,
-      isReceivedAfterClose:
-        target.method === "cash" ? target.isReceivedAfterClose : isReceivedAfterClose,
+      isReceivedAfterClose: isQueuedCashVoid ? target.isReceivedAfterClose : isReceivedAfterClose,
     };
   }
   const date = isReceivedAfterClose ? ledger.getBusinessDate(request.receivedAtMs) : businessDate;

@@ -68,6 +68,7 @@ export function useSetupOptions() {
 export function useAccountBinding() {
   const { standApi, staffApi, deviceApi } = useRuntime().accountServices;
   const binding = useSession((session) => session.binding);
+  const newStandIdRef = useRef(null);
   const venue = useVenue();
   const bindDevice = useDeviceBinder();
   const getId = useStableId();
@@ -86,14 +87,16 @@ export function useAccountBinding() {
   /** A stand that a restored backup lacks is created under its old id, so its queue can be sent. */
   async function getNewStandId({ role, newStand }) {
     const { stands } = await standApi.listStands();
-    if (stands.some(({ id, name }) => name === newStand.name && id !== getId("stand"))) {
-      throw new RequestError("duplicate_stand");
-    }
     const isLostStand =
       binding?.venueId === venue.id &&
       binding.role === role &&
       !stands.some(({ id }) => id === binding.standId);
-    return isLostStand ? binding.standId : getId("stand");
+    newStandIdRef.current ??= isLostStand ? binding.standId : getId("stand");
+    const standId = newStandIdRef.current;
+    if (stands.some(({ id, name }) => name === newStand.name && id !== standId)) {
+      throw new RequestError("duplicate_stand");
+    }
+    return standId;
   }
 
   return useAction(async ({ label, ...setup }) => {
