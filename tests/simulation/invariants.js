@@ -122,6 +122,14 @@ function checkLateMovements({ submissions, closedDays }, { movements }) {
     const isDeviceClockAhead = createdAtMs > submittedAtMs;
     if (!movement?.offline || isDeviceClockAhead) continue;
 
+    // A top-up that arrives online after the close is not late, and its void must cancel it.
+    const target = movements.find(({ id }) => id === movement.refMovementId);
+    if (movement.method === "cash" && target?.dayId === movement.dayId) {
+      const message = `${movement.id} is not on the cash line of its target`;
+      assert.equal(movement.isReceivedAfterClose, target.isReceivedAfterClose, message);
+      continue;
+    }
+
     const businessDate = new Date(createdAtMs - DAY_START_UTC_MS).toISOString().slice(0, 10);
     const isLate = closedDays
       .filter(({ day }) => day.date === businessDate)
