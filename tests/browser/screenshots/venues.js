@@ -60,3 +60,34 @@ export async function createLimitVenue(server, demoProfile) {
   await seller.syncOperations([{ ...charge, cardUid: SPENT_CARDS[0].uid }]);
   return profile;
 }
+
+/** Creates a venue with changed terms, and top-ups that arrived after a close. */
+export async function createLateMovementVenue(server, demoProfile) {
+  const profile = await createEmptyVenue(server, demoProfile);
+  const credentials = { email: profile.account.email, password: DEMO_PASSWORD };
+  const { manager, entrance } = await setUpVenue({ ...server, profile }, credentials);
+  const [card] = SPENT_CARDS;
+  await manager.sendRequest("POST", "/cards", { cards: [card] });
+  await issueCard({ manager, entrance, random: createRandom(profile.randomSeed) }, card.uid, 5000);
+  const createdAtDevice = new Date(server.clock.now()).toISOString();
+  const topup = { type: "topup", cardUid: card.uid, amountMinor: 2000, createdAtDevice };
+
+  server.clock.setTime(server.clock.now() + 1000);
+  const {
+    days: [{ id, cashExpectedMinor }],
+  } = await manager.sendRequest("GET", "/days");
+  await manager.sendRequest("POST", `/days/${id}/close`, {
+    cashExpectedMinor,
+    cashCountedMinor: cashExpectedMinor,
+    overrideUnsynced: true,
+  });
+  await entrance.clients[0].syncOperations([
+    { ...topup, method: "cash" },
+    { ...topup, method: "terminal", slipRef: "A123" },
+  ]);
+  await manager.sendRequest("PATCH", "/venue", {
+    validityDays: 60,
+    termsAr: "تُستخدم البطاقة هنا فقط.",
+  });
+  return profile;
+}
