@@ -1,10 +1,13 @@
-import { readFileSync } from "node:fs";
+import { readdirSync, readFileSync } from "node:fs";
 
 const PLURAL_SUFFIXES = ["_zero", "_one", "_two", "_few", "_many", "_other"];
 
 function readLocale(language) {
-  const fileUrl = new URL(`../../../mobile/src/locales/${language}.json`, import.meta.url);
-  return JSON.parse(readFileSync(fileUrl, "utf8"));
+  const directoryUrl = new URL(`../../../mobile/src/locales/${language}/`, import.meta.url);
+  const namespaceGroups = readdirSync(directoryUrl)
+    .filter((fileName) => fileName.endsWith(".json"))
+    .map((fileName) => JSON.parse(readFileSync(new URL(fileName, directoryUrl), "utf8")));
+  return Object.assign({}, ...namespaceGroups);
 }
 
 const LOCALES = { ar: readLocale("ar"), en: readLocale("en") };
@@ -30,7 +33,7 @@ export function createTextPattern(key, { language, venueType, values = {} }) {
 
   const template = findTemplate(`_${venueType}`) ?? findTemplate("");
   const templates = template ? [template] : PLURAL_SUFFIXES.map(findTemplate).filter(Boolean);
-  if (templates.length === 0) throw new Error(`${language}.json has no key "${key}"`);
+  if (templates.length === 0) throw new Error(`The ${language} locale has no key "${key}"`);
   const source = templates.map(escapeRegExp).join("|");
   return new RegExp(`^(${source.replace(/{{(\w+)}}/g, getValuePattern)})$`);
 }

@@ -2,8 +2,8 @@ import { readdirSync, readFileSync } from "node:fs";
 import path from "node:path";
 import { MOVEMENT_TYPES } from "@naqra/domain/movementTypes";
 import { createI18n } from "../../../mobile/src/lib/createI18n.js";
-import arabicLocale from "../../../mobile/src/locales/ar.json";
-import englishLocale from "../../../mobile/src/locales/en.json";
+import arabicLocale from "../../../mobile/src/locales/ar/index.js";
+import englishLocale from "../../../mobile/src/locales/en/index.js";
 import { API_ERRORS } from "../../../server/src/errors.js";
 
 const PLURAL_SUFFIX = /_(zero|one|two|few|many|other)$/;
@@ -132,7 +132,7 @@ describe("there is a text for every", () => {
   });
 
   test("error code that the app raises", () => {
-    const errorCodes = listMatches(appSource, /RequestError\("(\w+)"/g);
+    const errorCodes = listMatches(appSource, /(?:App|Request)Error\("(\w+)"/g);
 
     expect(listNamesUnder("errors.")).toEqual(expect.arrayContaining(errorCodes));
   });

@@ -1,8 +1,8 @@
 import { useEffect } from "react";
 import { Pressable, StyleSheet, Text, View } from "react-native";
 import { theme } from "../../constants/theme.js";
-import arabicText from "../../locales/ar.json";
-import englishText from "../../locales/en.json";
+import arabicText from "../../locales/ar/index.js";
+import englishText from "../../locales/en/index.js";
 
 /** Shown when the app cannot start. The stored language is unknown, so it uses both. */
 export default function StartupFailure({ adapters }) {
