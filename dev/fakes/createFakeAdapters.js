@@ -50,6 +50,7 @@ export function createFakeAdapters({
       keepAwake: createFakeKeepAwake(),
       networkStatus: network.networkStatus,
       secureStorage: createFakeSecureStorage(secureItems),
+      setLayoutDirection() {},
       sharing: createFakeSharing(),
       splashScreen: { hide() {} },
       async restartApp() {},

@@ -1,7 +1,7 @@
+import { createManagerActions } from "./createManagerActions.js";
+import { createSetupActions } from "./createSetupActions.js";
+import { createVenueState } from "./createVenueState.js";
 import { routeRequest } from "./deviceRoutes.js";
-import { createManagerActions } from "./managerActions.js";
-import { createSetupActions } from "./setupActions.js";
-import { createVenueState } from "./venueState.js";
 
 /**
  * An in-memory server for one venue: `POST /movements`, `POST /sync` and `GET /cards/:uid` over

@@ -1,7 +1,7 @@
 import { toCacheRow } from "@naqra/domain/cacheRow";
 import { isSyncFailure } from "@naqra/domain/ledger/applyOperation";
 import { operationSchema } from "@naqra/domain/schemas/operation";
-import { UTC_OFFSET_MINUTES } from "./venueState.js";
+import { UTC_OFFSET_MINUTES } from "./createVenueState.js";
 
 const CARD_HISTORY_LENGTH = 10;
 

@@ -1,6 +1,7 @@
 import axios from "axios";
 import Constants from "expo-constants";
 import { createFakeAdapters } from "../fakes/createFakeAdapters.js";
+import BrowserAppFrame, { setLayoutDirection } from "./BrowserAppFrame.js";
 import { confineModalsToFrame } from "./confineModalsToFrame.js";
 import { createBrowserDocumentPicker } from "./createBrowserDocumentPicker.js";
 import { createBrowserSharing } from "./createBrowserSharing.js";
@@ -29,6 +30,7 @@ export function createBrowserDevice({ apiPort }) {
     systemPicker: createBrowserDocumentPicker(),
     settings: JSON.parse(controlStorage.get("settings") ?? "{}"),
     appVersion: Constants.expoConfig.version,
+    setLayoutDirection,
     sharing: createBrowserSharing(),
     restartApp: async () => location.reload(),
   });
@@ -40,6 +42,7 @@ export function createBrowserDevice({ apiPort }) {
     adapters,
     controls,
     isPanelVisible: parameters.get("panel") !== "off",
+    AppFrame: BrowserAppFrame,
     onFrameChange: confineModalsToFrame,
   };
 }

@@ -1,6 +1,7 @@
 import axios from "axios";
 import { reloadAppAsync } from "expo";
 import Constants from "expo-constants";
+import { Fragment } from "react";
 import { Platform } from "react-native";
 import { createCrypto } from "../../mobile/src/adapters/createCrypto.js";
 import { createDocumentPicker } from "../../mobile/src/adapters/createDocumentPicker.js";
@@ -10,6 +11,7 @@ import { createKeepAwake } from "../../mobile/src/adapters/createKeepAwake.js";
 import { createSecureStorage } from "../../mobile/src/adapters/createSecureStorage.js";
 import { createSharing } from "../../mobile/src/adapters/createSharing.js";
 import { createWebSocket } from "../../mobile/src/adapters/createWebSocket.js";
+import { setLayoutDirection } from "../../mobile/src/adapters/setLayoutDirection.js";
 import { createFakeAdapters } from "../fakes/createFakeAdapters.js";
 
 /** A development build fakes the card reader and the network, and keeps the native storage. */
@@ -30,8 +32,9 @@ export function createNativeDevice({ apiPort }) {
     haptics: createHaptics(),
     keepAwake: createKeepAwake(),
     secureStorage: createSecureStorage(),
+    setLayoutDirection,
     sharing: createSharing(),
     restartApp: () => reloadAppAsync(),
   });
-  return { adapters, controls, isPanelVisible: true };
+  return { adapters, controls, isPanelVisible: true, AppFrame: Fragment };
 }

@@ -1,5 +1,5 @@
 import { applyMigrations } from "@naqra/server/database/migrations";
-import { createPool } from "@naqra/server/database/pool";
+import { createPool } from "@naqra/server/database/createPool";
 import { seedDemoVenues } from "../seed/seedDemoVenues.js";
 import { createDevelopmentConfig } from "./config.js";
 import { createDatabase, getDatabaseUrl, hasDatabase } from "./database.js";

@@ -1,5 +1,5 @@
 import { buildApp } from "@naqra/server/app";
-import { createPool } from "@naqra/server/database/pool";
+import { createPool } from "@naqra/server/database/createPool";
 import { addBrowserSupport } from "./browserSupport.js";
 import { createDevelopmentConfig } from "./config.js";
 

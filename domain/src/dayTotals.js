@@ -1,3 +1,4 @@
+import { sumBy } from "es-toolkit";
 import { getBalanceChangeMinor } from "./movementTypes.js";
 
 // A group is the sum of similar movements:
@@ -15,10 +16,6 @@ const NET_EFFECT_BY_TYPE = {
   cash_part: { netType: "cash_part", sign: 1 },
   cash_part_void: { netType: "cash_part", sign: -1 },
 };
-
-export function sumBy(items, getValue) {
-  return items.reduce((sum, item) => sum + getValue(item), 0);
-}
 
 /** Sums `field` over the movements of `netType`, less the movements that compensate them. */
 export function sumNet(groups, netType, field = "amountMinor") {

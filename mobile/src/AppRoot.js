@@ -8,23 +8,18 @@ import CrashBoundary from "./components/shell/CrashBoundary.js";
 import CrashNotice from "./components/shell/CrashNotice.js";
 import ToastMessage from "./components/shell/ToastMessage.js";
 import { FONT_FILES } from "./constants/fontFiles.js";
-import { createRuntime } from "./lib/createRuntime.js";
-import { startRuntime } from "./lib/startRuntime.js";
 import RootNavigator from "./navigation/RootNavigator.js";
+import { createRuntime } from "./runtime/createRuntime.js";
+import { startRuntime } from "./runtime/startRuntime.js";
 
 /** Builds the runtime once, and renders the screens when fonts and the session are loaded. */
-export default function AppRoot({ adapters, onLanguageChange }) {
+export default function AppRoot({ adapters }) {
   const [runtime] = useState(() => createRuntime(adapters));
   const [areFontsLoaded, fontError] = useFonts(FONT_FILES);
   const isRestored = useStore(runtime.sessionStore, (session) => session.isRestored);
-  const language = useStore(runtime.preferencesStore, (preferences) => preferences.language);
   const isReady = isRestored && (areFontsLoaded || Boolean(fontError));
 
   useEffect(() => startRuntime(runtime), [runtime]);
-
-  useEffect(() => {
-    onLanguageChange?.(language);
-  }, [language, onLanguageChange]);
 
   useEffect(() => {
     if (isReady) adapters.splashScreen.hide();

@@ -1,8 +1,8 @@
 import closeWithGrace from "close-with-grace";
 import { buildApp } from "./app.js";
 import { readConfig } from "./config.js";
+import { createPool } from "./database/createPool.js";
 import { assertMigrated } from "./database/migrations.js";
-import { createPool } from "./database/pool.js";
 import { runCommand } from "./lib/runCommand.js";
 
 const SHUTDOWN_TIMEOUT_MS = 20_000;

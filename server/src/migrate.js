@@ -1,6 +1,6 @@
 import { readDatabaseUrl } from "./config.js";
+import { createPool } from "./database/createPool.js";
 import { applyMigrations } from "./database/migrations.js";
-import { createPool } from "./database/pool.js";
 import { runCommand } from "./lib/runCommand.js";
 
 await runCommand(async () => {

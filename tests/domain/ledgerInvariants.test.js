@@ -7,6 +7,7 @@ import {
   sumDayTotals,
 } from "@naqra/domain/dayTotals";
 import fc from "fast-check";
+import { sumBy } from "es-toolkit";
 import { histories, runHistory } from "./support/ledgerHistories.js";
 import { assertProperty } from "./support/property.js";
 

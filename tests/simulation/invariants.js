@@ -1,5 +1,6 @@
 // These checks import no rule from domain, so a fault there cannot hide itself.
 import assert from "node:assert/strict";
+import { sumBy } from "es-toolkit";
 
 const CREDIT_TYPES = ["topup", "undo", "reversal", "refund_void", "transfer_in"];
 const DEBIT_TYPES = ["charge", "refund", "topup_void", "transfer_out"];
@@ -7,7 +8,6 @@ const UNDO_WINDOW_MS = 60_000;
 // The business date starts at 06:00 in Asia/Amman, which is 03:00 UTC.
 const DAY_START_UTC_MS = 3 * 3_600_000;
 
-const sumBy = (items, getValue) => items.reduce((sum, item) => sum + getValue(item), 0);
 const isSuccess = ({ result }) => result?.errorCode === null;
 
 function getSignedAmount({ type, amountMinor }) {

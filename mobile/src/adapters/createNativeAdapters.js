@@ -13,6 +13,7 @@ import { createNetworkStatus } from "./createNetworkStatus.js";
 import { createSecureStorage } from "./createSecureStorage.js";
 import { createSharing } from "./createSharing.js";
 import { createWebSocket } from "./createWebSocket.js";
+import { setLayoutDirection } from "./setLayoutDirection.js";
 
 /** Returns the `adapters` prop of App for Android and iOS. */
 export function createNativeAdapters() {
@@ -36,6 +37,7 @@ export function createNativeAdapters() {
     keepAwake: createKeepAwake(),
     networkStatus: createNetworkStatus(),
     secureStorage: createSecureStorage(),
+    setLayoutDirection,
     sharing: createSharing(),
     splashScreen: { hide: () => SplashScreen.hide() },
     restartApp: () => reloadAppAsync(),

@@ -1,15 +1,16 @@
 import { useMutation } from "@tanstack/react-query";
 import { useRef } from "react";
-import { getErrorCode, RequestError } from "../lib/requestError.js";
-import { useToast } from "./storeHooks.js";
+import { AppError, getErrorCode } from "../lib/errors.js";
 import { useFormatters } from "./useFormatters.js";
 import { useRuntime } from "./useRuntime.js";
+import { useToast } from "./useToast.js";
 
 /**
- * Wraps a write. `runAction(input, onSuccess)` ignores calls while one is in flight, refreshes the
- * visible queries afterwards, and shows a failure as a toast unless `isErrorInline` is true.
+ * Wraps a write. `runAction(input, onSuccess)` ignores calls while one is in flight, and shows a
+ * failure as a toast unless `isErrorInline` is true. The queries under the key prefixes in
+ * `invalidates` are refetched after a failure too, because a write without a response may apply.
  */
-export function useAction(performAction, { isErrorInline = false } = {}) {
+export function useAction(performAction, { invalidates = [], isErrorInline = false } = {}) {
   const { queryClient, adapters } = useRuntime();
   const { describeError } = useFormatters();
   const showToast = useToast();
@@ -19,14 +20,14 @@ export function useAction(performAction, { isErrorInline = false } = {}) {
   const { mutate, isPending, error, variables } = useMutation({
     mutationFn: (input) => performAction(input),
     onError(actionError) {
-      if (!(actionError instanceof RequestError)) {
+      if (!(actionError instanceof AppError)) {
         adapters.crashReporter.captureException(actionError);
       }
       if (!isErrorInline) showToast(describeError(getErrorCode(actionError)), "danger");
     },
     onSettled() {
       isInFlightRef.current = false;
-      queryClient.invalidateQueries();
+      for (const queryKey of invalidates) queryClient.invalidateQueries({ queryKey });
     },
   });
 

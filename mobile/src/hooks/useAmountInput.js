@@ -1,7 +1,7 @@
 import { CURRENCIES, parseAmount } from "@naqra/domain/amount";
 import { useCallback, useState } from "react";
 import { applyAmountKey } from "../utils/amountInput.js";
-import { useVenue } from "./profileHooks.js";
+import { useVenue } from "./useVenue.js";
 
 /** Holds an amount that is typed on NumberPad or set by a preset. A key replaces a preset. */
 export function useAmountInput({ maxIntegerDigits } = {}) {

@@ -1,5 +1,5 @@
-import { useVenue } from "./profileHooks.js";
 import { useRuntime } from "./useRuntime.js";
+import { useVenue } from "./useVenue.js";
 
 export function useBusinessDate() {
   const { serverClock } = useRuntime().offlineClient;

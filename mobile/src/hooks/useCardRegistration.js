@@ -1,4 +1,6 @@
 import { useState } from "react";
+import { AppError } from "../lib/errors.js";
+import { queryKeys } from "./queries/queryKeys.js";
 import { useRuntime } from "./useRuntime.js";
 
 /**
@@ -27,8 +29,9 @@ export function useCardRegistration() {
       const { createdCount } = await services.cardApi.registerCards([{ uid }]);
       setStatus(uid, createdCount === 1 ? "created" : "duplicate");
       adapters.haptics.vibrate(createdCount === 1 ? "success" : "warning");
-      queryClient.invalidateQueries({ queryKey: ["cards"] });
-    } catch {
+      queryClient.invalidateQueries({ queryKey: queryKeys.cards });
+    } catch (error) {
+      if (!(error instanceof AppError)) adapters.crashReporter.captureException(error);
       setStatus(uid, "failed");
       adapters.haptics.vibrate("error");
     }

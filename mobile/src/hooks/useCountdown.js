@@ -1,6 +1,6 @@
 import { millisecondsInSecond } from "date-fns/constants";
 import { useCallback, useEffect, useEffectEvent, useState } from "react";
-import { useAdapters } from "./useRuntime.js";
+import { useAdapters } from "./useAdapters.js";
 
 /**
  * Returns the whole seconds until `deadlineMs`, and calls `onExpire` at zero. It follows the clock,

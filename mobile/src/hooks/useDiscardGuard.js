@@ -1,6 +1,6 @@
 import { useNavigation, usePreventRemove } from "@react-navigation/native";
 import { useRef } from "react";
-import { useConfirmation } from "./storeHooks.js";
+import { useConfirmation } from "./useConfirmation.js";
 import { useLocale } from "./useLocale.js";
 
 /** Asks before the user leaves a form with changes. Returns a function that leaves without asking. */

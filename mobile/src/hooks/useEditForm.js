@@ -1,8 +1,8 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { useForm } from "react-hook-form";
-import { useToast } from "./storeHooks.js";
 import { useDiscardGuard } from "./useDiscardGuard.js";
 import { useLocale } from "./useLocale.js";
+import { useToast } from "./useToast.js";
 
 /**
  * Drives a screen that edits a record. Save passes only the changed fields to `action`, so it does

@@ -1,7 +1,5 @@
 import { useEffect, useId } from "react";
-import { Keyboard } from "react-native";
-import { useOverlay } from "./storeHooks.js";
-import { useRuntime } from "./useRuntime.js";
+import { useOverlay } from "./useOverlay.js";
 
 export function useFieldFocus() {
   const fieldId = useId();
@@ -16,13 +14,5 @@ export function useFieldFocus() {
     isFocused,
     handleFocus: () => focusField(fieldId),
     handleBlur: () => blurField(fieldId),
-  };
-}
-
-/** Returns a function that blurs a text field, but not the input of a keyboard-mode reader. */
-export function useKeyboardDismissal() {
-  const { overlayStore } = useRuntime();
-  return function dismissKeyboard() {
-    if (overlayStore.getState().focusedFieldId !== null) Keyboard.dismiss();
   };
 }

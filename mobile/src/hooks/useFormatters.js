@@ -7,9 +7,9 @@ import {
   getCurrencySymbol,
 } from "@naqra/domain/localeFormat";
 import { isolateText } from "../utils/language.js";
-import { useVenue } from "./profileHooks.js";
 import { useLocale } from "./useLocale.js";
 import { useRuntime } from "./useRuntime.js";
+import { useVenue } from "./useVenue.js";
 
 /** Returns formatters for the current language and the venue's currency and time zone. */
 export function useFormatters() {

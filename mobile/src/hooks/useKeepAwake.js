@@ -1,5 +1,5 @@
 import { useEffect } from "react";
-import { useAdapters } from "./useRuntime.js";
+import { useAdapters } from "./useAdapters.js";
 
 export function useKeepAwake() {
   const { keepAwake } = useAdapters();

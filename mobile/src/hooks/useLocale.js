@@ -1,8 +1,7 @@
 import { useMemo } from "react";
 import { useTranslation } from "react-i18next";
-import { getDirection, getOtherLanguage, isolateText } from "../utils/language.js";
-import { useVenue } from "./profileHooks.js";
-import { usePreferences } from "./storeHooks.js";
+import { getDirection, isolateText } from "../utils/language.js";
+import { useVenue } from "./useVenue.js";
 
 function isolateValues(values, language) {
   return Object.fromEntries(
@@ -29,10 +28,4 @@ export function useLocale() {
       isRtl: direction === "rtl",
     };
   }, [translate, language, venueType]);
-}
-
-export function useLanguageToggle() {
-  const language = usePreferences((preferences) => preferences.language);
-  const savePreferences = usePreferences((preferences) => preferences.savePreferences);
-  return () => savePreferences({ language: getOtherLanguage(language) });
 }

@@ -1,9 +1,9 @@
 import { useInfiniteQuery } from "@tanstack/react-query";
 
 /** Returns an infinite query whose `data` is the `recordsKey` arrays of all its pages, joined. */
-export function usePagedQuery({ recordsKey, fetchPage, params = {}, ...queryOptions }) {
+export function usePagedQuery({ keyPrefix, recordsKey, fetchPage, params = {}, ...queryOptions }) {
   return useInfiniteQuery({
-    queryKey: [recordsKey, "pages", params],
+    queryKey: [...keyPrefix, recordsKey, params],
     queryFn: ({ pageParam }) => fetchPage({ ...params, cursor: pageParam }),
     initialPageParam: null,
     getNextPageParam: (page) => page.nextCursor,

@@ -1,5 +1,5 @@
 import { verifyPin } from "@naqra/domain/pin";
-import { usePreferences } from "./storeHooks.js";
+import { usePreferences } from "./usePreferences.js";
 import { useRuntime } from "./useRuntime.js";
 
 const MAX_FAILURE_COUNT = 5;

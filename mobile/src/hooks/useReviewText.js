@@ -1,5 +1,5 @@
 import { getBalanceChangeMinor } from "@naqra/domain/movementTypes";
-import { describePayback } from "../utils/describePayback.js";
+import { describeCashReturn } from "../utils/describeCashReturn.js";
 import { useFormatters } from "./useFormatters.js";
 import { useLocale } from "./useLocale.js";
 
@@ -14,7 +14,7 @@ export function useReviewText() {
       amount: formatAmountWithSymbol(movement.amountMinor),
       balance: formatAmountWithSymbol(movement.cardBalanceMinor - getBalanceChangeMinor(movement)),
     });
-    return [effectText, describePayback(movement, { t, formatAmountWithSymbol })]
+    return [effectText, describeCashReturn(movement, { t, formatAmountWithSymbol })]
       .filter(Boolean)
       .join(" ");
   }

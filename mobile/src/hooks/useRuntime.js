@@ -6,7 +6,3 @@ export const RuntimeContext = createContext(null);
 export function useRuntime() {
   return useContext(RuntimeContext);
 }
-
-export function useAdapters() {
-  return useRuntime().adapters;
-}

@@ -1,5 +1,5 @@
 import { useRef } from "react";
-import { useAdapters } from "./useRuntime.js";
+import { useAdapters } from "./useAdapters.js";
 
 /**
  * Returns `getId(...keyParts)`, which gives the same UUID for the same key while the component is

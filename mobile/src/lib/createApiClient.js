@@ -1,4 +1,4 @@
-import { RequestError } from "./requestError.js";
+import { RequestError } from "./errors.js";
 
 export const REQUEST_TIMEOUT_MS = 10_000;
 

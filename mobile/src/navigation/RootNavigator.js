@@ -1,9 +1,10 @@
 import { DefaultTheme, NavigationContainer } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { theme } from "../constants/theme.js";
-import { useDeviceRole, useSignedInStaff } from "../hooks/profileHooks.js";
-import { useOverlay } from "../hooks/storeHooks.js";
+import { useDeviceRole } from "../hooks/useDeviceRole.js";
 import { useLocale } from "../hooks/useLocale.js";
+import { useOverlay } from "../hooks/useOverlay.js";
+import { useSignedInStaff } from "../hooks/useSignedInStaff.js";
 import { SCREEN_GROUPS } from "./screenGroups.js";
 
 const Stack = createNativeStackNavigator();

@@ -1,11 +1,11 @@
 import { hashUid } from "@naqra/domain/uid";
-import { RequestError } from "../lib/requestError.js";
+import { AppError, RequestError } from "../lib/errors.js";
+import { createSyncScheduler } from "./createSyncScheduler.js";
 import { findLocalCard, listQueuedMovements } from "./localCard.js";
-import { openOfflineState } from "./offlineState.js";
-import { getEntryCardUid } from "./operationQueue.js";
+import { openOfflineState } from "./openOfflineState.js";
+import { getEntryCardUid } from "./openOperationQueue.js";
 import { cacheCard, submitRequest } from "./submitRequest.js";
 import { syncOnce } from "./syncOnce.js";
-import { createSyncScheduler } from "./syncScheduler.js";
 
 /**
  * The app's interface to everything that works without a connection. `onChange(status)` receives
@@ -64,7 +64,7 @@ export function createOfflineClient({
 
   async function lookUpLocalCard(uid) {
     const card = findLocalCard(state, await getCardKey(uid));
-    if (!card) throw new RequestError("card_not_cached");
+    if (!card) throw new AppError("card_not_cached");
     const movements = listQueuedMovements(state).filter((movement) => movement.cardUid === uid);
     return { card, movements, isOffline: true };
   }
@@ -89,7 +89,7 @@ export function createOfflineClient({
 
   /** Deletes the venue's data from the device. */
   function clearVenueData() {
-    if (hasUnsentOperations()) throw new RequestError("queue_not_empty");
+    if (hasUnsentOperations()) throw new AppError("queue_not_empty");
     pendingRequest.dismissResult(pendingRequest.getResult()?.operation.id);
     // The profile is deleted first: without it, a sync ignores the cursor of a partly deleted cache.
     profile.clearValue();

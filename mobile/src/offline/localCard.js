@@ -5,7 +5,7 @@ import {
   extendValidUntil,
 } from "@naqra/domain/cardChecks";
 import { getBalanceChangeMinor } from "@naqra/domain/movementTypes";
-import { getEntryCardUid } from "./operationQueue.js";
+import { getEntryCardUid } from "./openOperationQueue.js";
 
 // `state` is the offline state that openOfflineState returns. An entry is `{ operation, target }`.
 

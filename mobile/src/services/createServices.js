@@ -1,15 +1,15 @@
-import { createActivityApi } from "./activityApi.js";
-import { createAuthApi } from "./authApi.js";
-import { createCardApi } from "./cardApi.js";
-import { createDayApi } from "./dayApi.js";
-import { createDeviceApi } from "./deviceApi.js";
-import { createMovementApi } from "./movementApi.js";
-import { createPairingApi } from "./pairingApi.js";
-import { createSettlementApi } from "./settlementApi.js";
-import { createStaffApi } from "./staffApi.js";
-import { createStandApi } from "./standApi.js";
-import { createSyncApi } from "./syncApi.js";
-import { createVenueApi } from "./venueApi.js";
+import { createActivityApi } from "./createActivityApi.js";
+import { createAuthApi } from "./createAuthApi.js";
+import { createCardApi } from "./createCardApi.js";
+import { createDayApi } from "./createDayApi.js";
+import { createDeviceApi } from "./createDeviceApi.js";
+import { createMovementApi } from "./createMovementApi.js";
+import { createPairingApi } from "./createPairingApi.js";
+import { createSettlementApi } from "./createSettlementApi.js";
+import { createStaffApi } from "./createStaffApi.js";
+import { createStandApi } from "./createStandApi.js";
+import { createSyncApi } from "./createSyncApi.js";
+import { createVenueApi } from "./createVenueApi.js";
 
 export function createServices(client) {
   return {

@@ -1,6 +1,6 @@
 import { parseAmount } from "@naqra/domain/amount";
-import { sumBy } from "@naqra/domain/dayTotals";
 import { MAX_NOTE_LENGTH } from "@naqra/domain/limits";
+import { sumBy } from "es-toolkit";
 
 // A draft is `{ amountText, items, note }`. `items` holds one price per press of a price button.
 

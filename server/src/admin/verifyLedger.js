@@ -1,7 +1,7 @@
 import { getCashExpectedMinor, sumBalanceChanges, sumDayTotals } from "@naqra/domain/dayTotals";
 import { getBalanceChangeMinor, MOVEMENT_TYPES } from "@naqra/domain/movementTypes";
+import { groupBy } from "es-toolkit";
 import { queryRows, readSnapshot } from "../database/query.js";
-import { groupBy } from "../lib/groupBy.js";
 
 async function findBalanceMismatches(client) {
   const signs = MOVEMENT_TYPES.map((type) => getBalanceChangeMinor({ type, amountMinor: 1 }));
@@ -70,14 +70,14 @@ async function findClosedDayMismatches(client) {
        count(*) AS movement_count, sum(amount_minor)::bigint AS amount_minor
      FROM movements GROUP BY 1, 2, 3, 4`,
   );
-  const groupsByDayId = groupBy(groups, "dayId");
+  const groupsByDayId = groupBy(groups, ({ dayId }) => dayId);
   return days.flatMap((day) => {
-    const dayGroups = groupsByDayId.get(day.id) ?? [];
-    const expectedFigures = {
+    const dayGroups = groupsByDayId[day.id] ?? [];
+    const expectedTotals = {
       cashExpectedMinor: getCashExpectedMinor(sumDayTotals(dayGroups)),
       cardBalanceChangeMinor: sumBalanceChanges(dayGroups),
     };
-    return Object.entries(expectedFigures)
+    return Object.entries(expectedTotals)
       .filter(([field, sum]) => day[field] !== sum)
       .map(([field, sum]) => `Day ${day.id}: ${field} is ${day[field]}, its movements give ${sum}`);
   });

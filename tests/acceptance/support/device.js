@@ -4,9 +4,10 @@ import { AppState, DeviceEventEmitter, Platform } from "react-native";
 import { createFakeAdapters } from "../../../dev/fakes/createFakeAdapters.js";
 import { createFakeFileStorage } from "../../../dev/fakes/createFakeFileStorage.js";
 import { createFakeSecureStorage } from "../../../dev/fakes/createFakeSecureStorage.js";
+import { setLayoutDirection } from "../../../mobile/src/adapters/setLayoutDirection.js";
 import App from "../../../mobile/src/App.js";
-import { createPreferencesStore } from "../../../mobile/src/stores/preferencesStore.js";
-import { createSessionStore } from "../../../mobile/src/stores/sessionStore.js";
+import { createPreferencesStore } from "../../../mobile/src/stores/createPreferencesStore.js";
+import { createSessionStore } from "../../../mobile/src/stores/createSessionStore.js";
 import { createNodeCrypto } from "../../simulation/support/connectOfflineClient.js";
 import { countTexts } from "./screenText.js";
 import { server } from "./serverClient.js";
@@ -82,6 +83,7 @@ async function renderApp({ files, secureItems, settings }) {
     files,
     secureItems,
     settings,
+    setLayoutDirection,
     restartApp: jest.fn(),
     clock: { now: () => timeMs },
     // Web Crypto hashes on another thread, which runUntilIdle cannot observe.

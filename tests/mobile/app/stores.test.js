@@ -1,10 +1,10 @@
 import { createFakeCrashReporter } from "../../../dev/fakes/createFakeCrashReporter.js";
 import { createFakeFileStorage } from "../../../dev/fakes/createFakeFileStorage.js";
 import { createFakeSecureStorage } from "../../../dev/fakes/createFakeSecureStorage.js";
-import { createOverlayStore } from "../../../mobile/src/stores/overlayStore.js";
-import { createPreferencesStore } from "../../../mobile/src/stores/preferencesStore.js";
-import { createSaleStore } from "../../../mobile/src/stores/saleStore.js";
-import { createSessionStore } from "../../../mobile/src/stores/sessionStore.js";
+import { createOverlayStore } from "../../../mobile/src/stores/createOverlayStore.js";
+import { createPreferencesStore } from "../../../mobile/src/stores/createPreferencesStore.js";
+import { createSaleStore } from "../../../mobile/src/stores/createSaleStore.js";
+import { createSessionStore } from "../../../mobile/src/stores/createSessionStore.js";
 import { BACKSPACE_KEY } from "../../../mobile/src/utils/amountInput.js";
 
 let adapters, getState;

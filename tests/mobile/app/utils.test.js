@@ -4,10 +4,10 @@ import {
   countUntypedCharacters,
 } from "../../../mobile/src/utils/amountInput.js";
 import { getChargeTotalMinor } from "../../../mobile/src/utils/chargeTotal.js";
+import { createPinFormSchema } from "../../../mobile/src/utils/createPinFormSchema.js";
 import { formatCountdown } from "../../../mobile/src/utils/formatCountdown.js";
 import { isolateText } from "../../../mobile/src/utils/language.js";
 import { formatPercent, parsePercent } from "../../../mobile/src/utils/percent.js";
-import { createPinFormSchema } from "../../../mobile/src/utils/pinFormSchema.js";
 import { getDraftAmountMinor, getDraftNote } from "../../../mobile/src/utils/saleDraft.js";
 
 describe("applyAmountKey", () => {

@@ -1,5 +1,5 @@
 import { createFakeFileStorage } from "../../../dev/fakes/createFakeFileStorage.js";
-import { openCardCache } from "../../../mobile/src/offline/cardCache.js";
+import { openCardCache } from "../../../mobile/src/offline/openCardCache.js";
 
 function buildRow({ uidHash = "a", balanceMinor = 1000, version }) {
   return [uidHash, "active", balanceMinor, null, version];

@@ -1,5 +1,5 @@
 import { createFakeFileStorage } from "../../../dev/fakes/createFakeFileStorage.js";
-import { openStoredValue } from "../../../mobile/src/offline/storedValue.js";
+import { openStoredValue } from "../../../mobile/src/offline/openStoredValue.js";
 
 /** Saves `{ revision }` for each revision from 1 to `revisionCount`. */
 function saveRevisions(revisionCount) {

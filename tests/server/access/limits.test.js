@@ -1,6 +1,6 @@
 import assert from "node:assert/strict";
 import { describe, test } from "node:test";
-import { createLedgerWriter } from "@naqra/server/ledger/ledgerWriter";
+import { createLedgerWriter } from "@naqra/server/ledger/createLedgerWriter";
 import errorMapping from "@naqra/server/plugins/errorMapping";
 import rateLimits from "@naqra/server/plugins/rateLimits";
 import Fastify from "fastify";

@@ -1,7 +1,7 @@
 import assert from "node:assert/strict";
 import { once } from "node:events";
 import { describe, test } from "node:test";
-import { createLiveDashboards } from "@naqra/server/modules/dashboard/liveDashboards";
+import { createLiveDashboards } from "@naqra/server/modules/dashboard/createLiveDashboards";
 import { WebSocket, WebSocketServer } from "ws";
 import {
   assertFields,

@@ -1,8 +1,8 @@
 import assert from "node:assert/strict";
 import { before, describe, test } from "node:test";
-import { sumBy } from "@naqra/domain/dayTotals";
 import { verifyLedger } from "@naqra/server/admin/verifyLedger";
 import fc from "fast-check";
+import { sumBy } from "es-toolkit";
 import {
   assertError,
   assertFields,

@@ -2,7 +2,7 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 import { fromCacheRow } from "@naqra/domain/cacheRow";
 import { listCacheRows } from "@naqra/server/modules/cards/repository";
-import { createCardChangeCache } from "@naqra/server/modules/sync/cardChangeCache";
+import { createCardChangeCache } from "@naqra/server/modules/sync/createCardChangeCache";
 import * as fc from "fast-check";
 import { buildNewCards, createTestVenue, setUpTestServer } from "../../support/server/index.js";
 

@@ -1,6 +1,6 @@
 import { randomBytes } from "node:crypto";
 import { applyMigrations } from "@naqra/server/database/migrations";
-import { createPool } from "@naqra/server/database/pool";
+import { createPool } from "@naqra/server/database/createPool";
 import {
   createDatabase,
   dropDatabase,

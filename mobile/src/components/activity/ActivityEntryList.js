@@ -7,7 +7,7 @@ import SmartphoneIcon from "lucide-react-native/icons/smartphone";
 import StoreIcon from "lucide-react-native/icons/store";
 import TriangleAlertIcon from "lucide-react-native/icons/triangle-alert";
 import UserIcon from "lucide-react-native/icons/user";
-import { useActivityEntries } from "../../hooks/activityHooks.js";
+import { useActivityEntries } from "../../hooks/queries/activity.js";
 import { useFormatters } from "../../hooks/useFormatters.js";
 import { useLocale } from "../../hooks/useLocale.js";
 import DeviceRow from "../team/DeviceRow.js";

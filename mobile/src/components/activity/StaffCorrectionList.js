@@ -1,11 +1,11 @@
 import Undo2Icon from "lucide-react-native/icons/undo-2";
 import UserIcon from "lucide-react-native/icons/user";
-import { useStaffCorrections } from "../../hooks/activityHooks.js";
+import { useStaffCorrections } from "../../hooks/queries/activity.js";
 import { useFormatters } from "../../hooks/useFormatters.js";
 import { useLocale } from "../../hooks/useLocale.js";
-import FigureRow from "../ui/FigureRow.js";
 import ListRow from "../ui/ListRow.js";
 import RecordList from "../ui/RecordList.js";
+import ValueRow from "../ui/ValueRow.js";
 
 export default function StaffCorrectionList() {
   const { t } = useLocale();
@@ -21,7 +21,7 @@ export default function StaffCorrectionList() {
           subtitle={joinParts(formatDay(date), standName)}
         />
         {totals.map(({ kind, count, amountMinor }) => (
-          <FigureRow
+          <ValueRow
             key={kind}
             label={t(`activity.kinds.${kind}`, { total: count })}
             amountMinor={amountMinor}

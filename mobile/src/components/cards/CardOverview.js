@@ -1,7 +1,7 @@
 import CircleXIcon from "lucide-react-native/icons/circle-x";
 import { useFormatters } from "../../hooks/useFormatters.js";
 import { useLocale } from "../../hooks/useLocale.js";
-import { getErrorCode } from "../../lib/requestError.js";
+import { getErrorCode } from "../../lib/errors.js";
 import MovementsPanel from "../movements/MovementsPanel.js";
 import ListPlaceholder from "../skeletons/ListPlaceholder.js";
 import EmptyNotice from "../ui/EmptyNotice.js";

@@ -3,7 +3,7 @@ import { formatCardName } from "@naqra/domain/uid";
 import CreditCardIcon from "lucide-react-native/icons/credit-card";
 import SearchIcon from "lucide-react-native/icons/search";
 import { useState } from "react";
-import { useCardSearch } from "../../hooks/cardHooks.js";
+import { useCardSearch } from "../../hooks/queries/cards.js";
 import { useDebouncedValue } from "../../hooks/useDebouncedValue.js";
 import { useLocale } from "../../hooks/useLocale.js";
 import CardPrompt from "../reader/CardPrompt.js";

@@ -25,7 +25,7 @@ export default function CashDifference({ cashExpectedMinor, cashCountedMinor }) 
       <Typography variant="strong" color={foreground} style={styles.label}>
         {t(`day.differences.${key}`)}
       </Typography>
-      <Amount amountMinor={Math.abs(differenceMinor)} size="figure" color={foreground} hasSymbol />
+      <Amount amountMinor={Math.abs(differenceMinor)} size="metric" color={foreground} hasSymbol />
     </Panel>
   );
 }

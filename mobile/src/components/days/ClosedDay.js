@@ -1,6 +1,6 @@
 import LockIcon from "lucide-react-native/icons/lock";
 import Share2Icon from "lucide-react-native/icons/share-2";
-import { useDayReportSharing } from "../../hooks/dayHooks.js";
+import { useDayReportSharing } from "../../hooks/queries/days.js";
 import { useFormatters } from "../../hooks/useFormatters.js";
 import { useLocale } from "../../hooks/useLocale.js";
 import ScreenLayout from "../shell/ScreenLayout.js";

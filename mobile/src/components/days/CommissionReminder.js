@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { useStands } from "../../hooks/standHooks.js";
+import { useStands } from "../../hooks/queries/stands.js";
 import { useLocale } from "../../hooks/useLocale.js";
 import Notice from "../ui/Notice.js";
 

@@ -1,7 +1,7 @@
 import { useLocale } from "../../hooks/useLocale.js";
 import StandTotalsPanel from "../dashboard/StandTotalsPanel.js";
-import FigureRow from "../ui/FigureRow.js";
 import Panel from "../ui/Panel.js";
+import ValueRow from "../ui/ValueRow.js";
 
 export default function DayBreakdown({ details: { day, totals, stands, cashByStaff } }) {
   const { t } = useLocale();
@@ -11,17 +11,17 @@ export default function DayBreakdown({ details: { day, totals, stands, cashBySta
       {cashByStaff.length > 0 && (
         <Panel title={t("day.cashByStaff")} hasRows>
           {cashByStaff.map(({ staffId, name, cashExpectedMinor }) => (
-            <FigureRow key={staffId} label={name} amountMinor={cashExpectedMinor} />
+            <ValueRow key={staffId} label={name} amountMinor={cashExpectedMinor} />
           ))}
         </Panel>
       )}
       <Panel title={t("day.notInDrawer")} hasRows>
-        <FigureRow label={t("totals.terminalTopups")} amountMinor={totals.terminalTopupMinor} />
-        <FigureRow label={t("totals.terminalRefunds")} amountMinor={-totals.terminalRefundMinor} />
+        <ValueRow label={t("totals.terminalTopups")} amountMinor={totals.terminalTopupMinor} />
+        <ValueRow label={t("totals.terminalRefunds")} amountMinor={-totals.terminalRefundMinor} />
         {totals.lateTerminalMinor !== 0 && (
-          <FigureRow label={t("totals.lateTerminal")} amountMinor={-totals.lateTerminalMinor} />
+          <ValueRow label={t("totals.lateTerminal")} amountMinor={-totals.lateTerminalMinor} />
         )}
-        <FigureRow
+        <ValueRow
           label={t("totals.terminalTotal")}
           amountMinor={
             totals.terminalTopupMinor - totals.terminalRefundMinor - totals.lateTerminalMinor
@@ -29,13 +29,13 @@ export default function DayBreakdown({ details: { day, totals, stands, cashBySta
           isTotal
         />
         {totals.lateCashMinor !== 0 && (
-          <FigureRow label={t("totals.lateCash")} amountMinor={totals.lateCashMinor} />
+          <ValueRow label={t("totals.lateCash")} amountMinor={totals.lateCashMinor} />
         )}
       </Panel>
       {standsWithCash.length > 0 && (
         <Panel title={t("day.splitCash")} hasRows>
           {standsWithCash.map(({ id, name, cashPartMinor }) => (
-            <FigureRow key={id} label={name} amountMinor={cashPartMinor} />
+            <ValueRow key={id} label={name} amountMinor={cashPartMinor} />
           ))}
         </Panel>
       )}

@@ -1,7 +1,7 @@
 import LockIcon from "lucide-react-native/icons/lock";
 import { useState } from "react";
-import { useDayClosing } from "../../hooks/dayHooks.js";
-import { useConfirmation } from "../../hooks/storeHooks.js";
+import { useDayClosing } from "../../hooks/queries/days.js";
+import { useConfirmation } from "../../hooks/useConfirmation.js";
 import { useFormatters } from "../../hooks/useFormatters.js";
 import { useLocale } from "../../hooks/useLocale.js";
 import ScreenLayout from "../shell/ScreenLayout.js";

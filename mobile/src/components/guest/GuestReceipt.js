@@ -3,7 +3,7 @@ import LanguagesIcon from "lucide-react-native/icons/languages";
 import { ScrollView, StyleSheet, View } from "react-native";
 import QRCode from "react-native-qrcode-svg";
 import { theme } from "../../constants/theme.js";
-import { useBalanceUrl } from "../../hooks/cardHooks.js";
+import { useBalanceUrl } from "../../hooks/queries/cards.js";
 import { useFormatters } from "../../hooks/useFormatters.js";
 import { useLocale } from "../../hooks/useLocale.js";
 import Amount from "../ui/Amount.js";

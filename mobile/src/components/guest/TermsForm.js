@@ -1,10 +1,10 @@
 import CalendarIcon from "lucide-react-native/icons/calendar";
 import WalletIcon from "lucide-react-native/icons/wallet";
 import WifiOffIcon from "lucide-react-native/icons/wifi-off";
-import { useTermsAnswer } from "../../hooks/cardHooks.js";
-import { useVenue } from "../../hooks/profileHooks.js";
-import { useQueueStatus } from "../../hooks/storeHooks.js";
+import { useTermsAnswer } from "../../hooks/queries/cards.js";
 import { useLocale } from "../../hooks/useLocale.js";
+import { useQueueStatus } from "../../hooks/useQueueStatus.js";
+import { useVenue } from "../../hooks/useVenue.js";
 import ScreenLayout from "../shell/ScreenLayout.js";
 import ErrorNotice from "../ui/ErrorNotice.js";
 import FieldRow from "../ui/FieldRow.js";

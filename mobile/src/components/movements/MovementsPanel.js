@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { useDeviceRole } from "../../hooks/profileHooks.js";
+import { useDeviceRole } from "../../hooks/useDeviceRole.js";
 import { useLocale } from "../../hooks/useLocale.js";
 import Panel from "../ui/Panel.js";
 import Typography from "../ui/Typography.js";

@@ -1,9 +1,11 @@
 import NfcIcon from "lucide-react-native/icons/nfc";
 import { StyleSheet, View } from "react-native";
 import { theme } from "../../constants/theme.js";
-import { useCardTaps, useReaderState, useReaderStatus } from "../../hooks/readerHooks.js";
+import { useCardTaps } from "../../hooks/useCardTaps.js";
 import { useIosAnnouncement } from "../../hooks/useIosAnnouncement.js";
 import { useLocale } from "../../hooks/useLocale.js";
+import { useReaderState } from "../../hooks/useReaderState.js";
+import { useReaderStatus } from "../../hooks/useReaderStatus.js";
 import Notice from "../ui/Notice.js";
 import PillButton from "../ui/PillButton.js";
 import { selectStyles } from "../ui/selectStyles.js";

@@ -1,9 +1,9 @@
 import { useEffect, useRef, useState } from "react";
 import { StyleSheet, TextInput } from "react-native";
-import { useReaderState } from "../../hooks/readerHooks.js";
-import { useOverlay } from "../../hooks/storeHooks.js";
+import { useAdapters } from "../../hooks/useAdapters.js";
 import { useFieldFocus } from "../../hooks/useFieldFocus.js";
-import { useAdapters } from "../../hooks/useRuntime.js";
+import { useOverlay } from "../../hooks/useOverlay.js";
+import { useReaderState } from "../../hooks/useReaderState.js";
 
 const FOCUS_INTERVAL_MS = 250;
 const PARTIAL_LINE_TIMEOUT_MS = 1000;

@@ -1,10 +1,10 @@
 import { useNavigation } from "@react-navigation/native";
 import { StyleSheet, View } from "react-native";
 import { theme } from "../../constants/theme.js";
-import { useReaderStatus } from "../../hooks/readerHooks.js";
+import { useAdapters } from "../../hooks/useAdapters.js";
 import { useIosAnnouncement } from "../../hooks/useIosAnnouncement.js";
 import { useLocale } from "../../hooks/useLocale.js";
-import { useAdapters } from "../../hooks/useRuntime.js";
+import { useReaderStatus } from "../../hooks/useReaderStatus.js";
 import ButtonRow from "../ui/ButtonRow.js";
 import Notice from "../ui/Notice.js";
 import PillButton from "../ui/PillButton.js";

@@ -1,6 +1,6 @@
 import NfcIcon from "lucide-react-native/icons/nfc";
-import { useReaderStatus } from "../../hooks/readerHooks.js";
 import { useLocale } from "../../hooks/useLocale.js";
+import { useReaderStatus } from "../../hooks/useReaderStatus.js";
 import StatusPill from "../ui/StatusPill.js";
 
 export default function ReaderStatusPill() {

@@ -1,8 +1,8 @@
 import { StyleSheet, View } from "react-native";
 import { theme } from "../../constants/theme.js";
-import { useReaderState } from "../../hooks/readerHooks.js";
-import { useReaderTest } from "../../hooks/readerPairingHooks.js";
 import { useLocale } from "../../hooks/useLocale.js";
+import { useReaderState } from "../../hooks/useReaderState.js";
+import { useReaderTest } from "../../hooks/useReaderTest.js";
 import ErrorNotice from "../ui/ErrorNotice.js";
 import Notice from "../ui/Notice.js";
 import Typography from "../ui/Typography.js";

@@ -4,18 +4,18 @@ import CircleCheckIcon from "lucide-react-native/icons/circle-check";
 import Undo2Icon from "lucide-react-native/icons/undo-2";
 import { StyleSheet, View } from "react-native";
 import { theme } from "../../constants/theme.js";
-import { useMovementAcceptance, usePendingReviews } from "../../hooks/movementHooks.js";
+import { useMovementAcceptance, usePendingReviews } from "../../hooks/queries/reviews.js";
 import { useFormatters } from "../../hooks/useFormatters.js";
 import { useLocale } from "../../hooks/useLocale.js";
 import { useReviewText } from "../../hooks/useReviewText.js";
 import Amount from "../ui/Amount.js";
 import ButtonRow from "../ui/ButtonRow.js";
-import FigureRow from "../ui/FigureRow.js";
 import ListRow from "../ui/ListRow.js";
 import Notice from "../ui/Notice.js";
 import PillButton from "../ui/PillButton.js";
 import RecordList from "../ui/RecordList.js";
 import Typography from "../ui/Typography.js";
+import ValueRow from "../ui/ValueRow.js";
 
 export default function PendingReviewList() {
   const { t } = useLocale();
@@ -36,10 +36,10 @@ export default function PendingReviewList() {
             formatTime(movement.occurredAt),
             movement.staffName,
           )}
-          endElement={<Amount amountMinor={movement.amountMinor} size="figure" />}
+          endElement={<Amount amountMinor={movement.amountMinor} size="metric" />}
         />
         <Notice tone="warning" message={t(`review.reasons.${movement.reviewReason}`)} />
-        <FigureRow
+        <ValueRow
           label={t("review.currentBalance", { name: movement.cardName })}
           amountMinor={movement.cardBalanceMinor}
         />

@@ -1,6 +1,6 @@
 import { ScrollView, StyleSheet, View } from "react-native";
 import { theme } from "../../constants/theme.js";
-import { useSale } from "../../hooks/storeHooks.js";
+import { useSale } from "../../hooks/useSale.js";
 import { countItems } from "../../utils/saleDraft.js";
 import PriceButton from "./PriceButton.js";
 

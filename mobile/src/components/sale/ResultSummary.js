@@ -48,7 +48,7 @@ export default function ResultSummary({ description }) {
               </Typography>
               <Amount
                 amountMinor={figure.amountMinor}
-                size={figures.length === 1 ? "headline" : "figure"}
+                size={figures.length === 1 ? "headline" : "metric"}
                 color={foreground}
                 hasSymbol
               />

@@ -1,9 +1,9 @@
 import { UNDO_WINDOW_MS } from "@naqra/domain/movementTypes";
 import Undo2Icon from "lucide-react-native/icons/undo-2";
-import { useSale } from "../../hooks/storeHooks.js";
 import { useCountdown } from "../../hooks/useCountdown.js";
 import { useFormatters } from "../../hooks/useFormatters.js";
 import { useLocale } from "../../hooks/useLocale.js";
+import { useSale } from "../../hooks/useSale.js";
 import { formatCountdown } from "../../utils/formatCountdown.js";
 import PillButton from "../ui/PillButton.js";
 

@@ -12,7 +12,7 @@ import TriangleAlertIcon from "lucide-react-native/icons/triangle-alert";
 import Undo2Icon from "lucide-react-native/icons/undo-2";
 import WifiOffIcon from "lucide-react-native/icons/wifi-off";
 import { getChargeTotalMinor } from "../../utils/chargeTotal.js";
-import { describePayback } from "../../utils/describePayback.js";
+import { describeCashReturn } from "../../utils/describeCashReturn.js";
 
 const REFUSAL_ICONS = {
   unknown_card: CircleXIcon,
@@ -57,7 +57,7 @@ function describeCompensation({ target, card }, context) {
     amountLabel: target.cashPart ? t("result.cashToReturn") : undefined,
     amountMinor: (target.cashPart ?? target).amountMinor,
     figures: card ? [balanceFigure] : [],
-    nextStep: describePayback(movement, context) ?? t("result.backOnCard"),
+    nextStep: describeCashReturn(movement, context) ?? t("result.backOnCard"),
   };
 }
 

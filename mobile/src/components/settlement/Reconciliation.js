@@ -1,6 +1,6 @@
 import { useLocale } from "../../hooks/useLocale.js";
-import FigureRow from "../ui/FigureRow.js";
 import Panel from "../ui/Panel.js";
+import ValueRow from "../ui/ValueRow.js";
 
 export default function Reconciliation({ settlement }) {
   const { t } = useLocale();
@@ -8,28 +8,28 @@ export default function Reconciliation({ settlement }) {
   return (
     <>
       <Panel title={t("settlement.reconciliation")} hasRows>
-        <FigureRow
+        <ValueRow
           label={t("settlement.opening")}
           amountMinor={reconciliation.openingBalanceMinor}
         />
-        <FigureRow label={t("settlement.topups")} amountMinor={reconciliation.topupMinor} />
-        <FigureRow label={t("settlement.charges")} amountMinor={-reconciliation.chargedMinor} />
-        <FigureRow label={t("totals.refunds")} amountMinor={-reconciliation.refundMinor} />
+        <ValueRow label={t("settlement.topups")} amountMinor={reconciliation.topupMinor} />
+        <ValueRow label={t("settlement.charges")} amountMinor={-reconciliation.chargedMinor} />
+        <ValueRow label={t("totals.refunds")} amountMinor={-reconciliation.refundMinor} />
         {openDayCount > 0 && (
-          <FigureRow
+          <ValueRow
             label={t("settlement.openDayChange")}
             amountMinor={reconciliation.openDayChangeMinor}
           />
         )}
-        <FigureRow
+        <ValueRow
           label={t("settlement.closing")}
           amountMinor={reconciliation.closingBalanceMinor}
           isTotal
         />
       </Panel>
       <Panel title={t("settlement.now")} hasRows>
-        <FigureRow label={t("settlement.expired")} amountMinor={expiredBalanceMinor} />
-        <FigureRow label={t("settlement.negative")} amountMinor={negativeBalanceMinor} />
+        <ValueRow label={t("settlement.expired")} amountMinor={expiredBalanceMinor} />
+        <ValueRow label={t("settlement.negative")} amountMinor={negativeBalanceMinor} />
       </Panel>
     </>
   );

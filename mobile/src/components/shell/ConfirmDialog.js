@@ -1,6 +1,6 @@
 import { theme } from "../../constants/theme.js";
-import { useOverlay } from "../../hooks/storeHooks.js";
 import { useLocale } from "../../hooks/useLocale.js";
+import { useOverlay } from "../../hooks/useOverlay.js";
 import DialogFrame from "../ui/DialogFrame.js";
 import PillButton from "../ui/PillButton.js";
 import Typography from "../ui/Typography.js";

@@ -4,10 +4,10 @@ import WifiOffIcon from "lucide-react-native/icons/wifi-off";
 import { useEffect, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { theme } from "../../constants/theme.js";
-import { useDeviceRole } from "../../hooks/profileHooks.js";
-import { useQueueStatus } from "../../hooks/storeHooks.js";
+import { useDeviceRole } from "../../hooks/useDeviceRole.js";
 import { useIosAnnouncement } from "../../hooks/useIosAnnouncement.js";
 import { useLocale } from "../../hooks/useLocale.js";
+import { useQueueStatus } from "../../hooks/useQueueStatus.js";
 import Typography from "../ui/Typography.js";
 
 const BACK_ONLINE_DURATION_MS = 3000;

@@ -1,8 +1,8 @@
 import CircleAlertIcon from "lucide-react-native/icons/circle-alert";
 import { StyleSheet, View } from "react-native";
 import { theme } from "../../constants/theme.js";
+import { useAdapters } from "../../hooks/useAdapters.js";
 import { useLocale } from "../../hooks/useLocale.js";
-import { useAdapters } from "../../hooks/useRuntime.js";
 import EmptyNotice from "../ui/EmptyNotice.js";
 
 export default function CrashNotice() {

@@ -8,9 +8,12 @@ import Animated, { useAnimatedStyle, useSharedValue, withTiming } from "react-na
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { MENU_LINKS_BY_ROLE } from "../../constants/menuLinks.js";
 import { theme } from "../../constants/theme.js";
-import { useDeviceRole, useSignedInStaff, useVenue } from "../../hooks/profileHooks.js";
-import { useSession } from "../../hooks/storeHooks.js";
-import { useLanguageToggle, useLocale } from "../../hooks/useLocale.js";
+import { useDeviceRole } from "../../hooks/useDeviceRole.js";
+import { useLanguageToggle } from "../../hooks/useLanguageToggle.js";
+import { useLocale } from "../../hooks/useLocale.js";
+import { useSession } from "../../hooks/useSession.js";
+import { useSignedInStaff } from "../../hooks/useSignedInStaff.js";
+import { useVenue } from "../../hooks/useVenue.js";
 import BrandMark from "../ui/BrandMark.js";
 import ButtonRow from "../ui/ButtonRow.js";
 import IconButton from "../ui/IconButton.js";

@@ -2,7 +2,7 @@ import { useEffect } from "react";
 import { AccessibilityInfo, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { theme } from "../../constants/theme.js";
-import { useOverlay } from "../../hooks/storeHooks.js";
+import { useOverlay } from "../../hooks/useOverlay.js";
 import Notice from "../ui/Notice.js";
 
 const TITLE_BAR_CLEARANCE = 68;

@@ -1,7 +1,8 @@
-import { useDeviceRevocation, useDevices } from "../../hooks/deviceHooks.js";
-import { useConfirmation, useSession } from "../../hooks/storeHooks.js";
+import { useDeviceRevocation, useDevices } from "../../hooks/queries/devices.js";
+import { useConfirmation } from "../../hooks/useConfirmation.js";
 import { useFormatters } from "../../hooks/useFormatters.js";
 import { useLocale } from "../../hooks/useLocale.js";
+import { useSession } from "../../hooks/useSession.js";
 import PillButton from "../ui/PillButton.js";
 import RecordList from "../ui/RecordList.js";
 import StatusPill from "../ui/StatusPill.js";

@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import UserIcon from "lucide-react-native/icons/user";
-import { useStaff } from "../../hooks/staffHooks.js";
+import { useStaff } from "../../hooks/queries/staff.js";
 import { useFormatters } from "../../hooks/useFormatters.js";
 import { useLocale } from "../../hooks/useLocale.js";
 import ListRow from "../ui/ListRow.js";

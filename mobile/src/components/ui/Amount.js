@@ -3,11 +3,11 @@ import { theme } from "../../constants/theme.js";
 import { useFormatters } from "../../hooks/useFormatters.js";
 import Typography from "./Typography.js";
 
-const FONT_SIZES = { row: 16, figure: 22, headline: 36, hero: 56 };
-const SYMBOL_SIZES = { row: 13, figure: 14, headline: 18, hero: 22 };
+const FONT_SIZES = { row: 16, metric: 22, headline: 36, hero: 56 };
+const SYMBOL_SIZES = { row: 13, metric: 14, headline: 18, hero: 22 };
 
 // The number of characters that fit at full size on a 360-point screen. Longer amounts shrink.
-const MAX_CHARACTER_COUNTS = { row: 20, figure: 10, headline: 12, hero: 8 };
+const MAX_CHARACTER_COUNTS = { row: 20, metric: 10, headline: 12, hero: 8 };
 
 /**
  * Shows an amount in the venue's currency. `text` replaces the formatted `amountMinor`, and

@@ -1,7 +1,7 @@
 import { CURRENCIES } from "@naqra/domain/amount";
 import { StyleSheet, View } from "react-native";
 import { theme } from "../../constants/theme.js";
-import { useVenue } from "../../hooks/profileHooks.js";
+import { useVenue } from "../../hooks/useVenue.js";
 import { countUntypedCharacters } from "../../utils/amountInput.js";
 import Amount from "./Amount.js";
 import Panel from "./Panel.js";

@@ -1,5 +1,5 @@
 import { useFormatters } from "../../hooks/useFormatters.js";
-import { getErrorCode } from "../../lib/requestError.js";
+import { getErrorCode } from "../../lib/errors.js";
 import Notice from "./Notice.js";
 
 /** Describes `error` in the user's language. Renders nothing without an error. */

@@ -14,7 +14,7 @@ export default function MetricTile({ icon, tone, label, amountMinor }) {
           {label}
         </Typography>
       </View>
-      <Amount amountMinor={amountMinor} size="figure" />
+      <Amount amountMinor={amountMinor} size="metric" />
     </Panel>
   );
 }

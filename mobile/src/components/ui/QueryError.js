@@ -2,7 +2,7 @@ import CircleAlertIcon from "lucide-react-native/icons/circle-alert";
 import WifiOffIcon from "lucide-react-native/icons/wifi-off";
 import { useFormatters } from "../../hooks/useFormatters.js";
 import { useLocale } from "../../hooks/useLocale.js";
-import { getErrorCode } from "../../lib/requestError.js";
+import { getErrorCode } from "../../lib/errors.js";
 import EmptyNotice from "./EmptyNotice.js";
 
 export default function QueryError({ query }) {

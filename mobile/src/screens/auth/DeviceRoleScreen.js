@@ -10,10 +10,10 @@ import Panel from "../../components/ui/Panel.js";
 import QueryView from "../../components/ui/QueryView.js";
 import StatusPill from "../../components/ui/StatusPill.js";
 import { theme } from "../../constants/theme.js";
-import { useVenue } from "../../hooks/profileHooks.js";
-import { useAccountBinding, useSetupOptions } from "../../hooks/setupHooks.js";
-import { useSession } from "../../hooks/storeHooks.js";
+import { useAccountBinding, useSetupOptions } from "../../hooks/queries/setup.js";
 import { useLocale } from "../../hooks/useLocale.js";
+import { useSession } from "../../hooks/useSession.js";
+import { useVenue } from "../../hooks/useVenue.js";
 
 export default function DeviceRoleScreen({ navigation }) {
   const { t } = useLocale();

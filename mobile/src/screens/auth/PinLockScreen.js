@@ -10,11 +10,12 @@ import IconButton from "../../components/ui/IconButton.js";
 import ListRow from "../../components/ui/ListRow.js";
 import Panel from "../../components/ui/Panel.js";
 import PillButton from "../../components/ui/PillButton.js";
-import { useSyncRequest } from "../../hooks/accountHooks.js";
-import { useDeviceRole } from "../../hooks/profileHooks.js";
-import { useQueueStatus } from "../../hooks/storeHooks.js";
+import { useSyncRequest } from "../../hooks/queries/account.js";
+import { useDeviceRole } from "../../hooks/useDeviceRole.js";
 import { useHardwareBack } from "../../hooks/useHardwareBack.js";
-import { useLanguageToggle, useLocale } from "../../hooks/useLocale.js";
+import { useLanguageToggle } from "../../hooks/useLanguageToggle.js";
+import { useLocale } from "../../hooks/useLocale.js";
+import { useQueueStatus } from "../../hooks/useQueueStatus.js";
 
 export default function PinLockScreen({ navigation }) {
   const { t } = useLocale();

@@ -8,11 +8,11 @@ import ErrorNotice from "../../components/ui/ErrorNotice.js";
 import Panel from "../../components/ui/Panel.js";
 import PillButton from "../../components/ui/PillButton.js";
 import Typography from "../../components/ui/Typography.js";
-import { useManagerPinReset } from "../../hooks/accountHooks.js";
-import { useToast } from "../../hooks/storeHooks.js";
+import { useManagerPinReset } from "../../hooks/queries/account.js";
 import { useLocale } from "../../hooks/useLocale.js";
 import { usePinLock } from "../../hooks/usePinLock.js";
-import { createPinFormSchema, EMPTY_PIN_VALUES } from "../../utils/pinFormSchema.js";
+import { useToast } from "../../hooks/useToast.js";
+import { createPinFormSchema, EMPTY_PIN_VALUES } from "../../utils/createPinFormSchema.js";
 
 const formSchema = createPinFormSchema(credentialsSchema.shape);
 

@@ -5,9 +5,9 @@ import CredentialFields from "../../components/auth/CredentialFields.js";
 import SignInLayout from "../../components/auth/SignInLayout.js";
 import ErrorNotice from "../../components/ui/ErrorNotice.js";
 import PillButton from "../../components/ui/PillButton.js";
-import { useSignIn } from "../../hooks/setupHooks.js";
+import { useSignIn } from "../../hooks/queries/setup.js";
 import { useLocale } from "../../hooks/useLocale.js";
-import { getErrorCode } from "../../lib/requestError.js";
+import { getErrorCode } from "../../lib/errors.js";
 
 export default function SignInScreen({ navigation }) {
   const { t } = useLocale();

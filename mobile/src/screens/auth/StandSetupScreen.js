@@ -9,10 +9,10 @@ import NameField from "../../components/ui/NameField.js";
 import Panel from "../../components/ui/Panel.js";
 import PillButton from "../../components/ui/PillButton.js";
 import SegmentedControl from "../../components/ui/SegmentedControl.js";
-import { useVenue } from "../../hooks/profileHooks.js";
-import { useAccountBinding, useNewStandPairing } from "../../hooks/setupHooks.js";
+import { useAccountBinding, useNewStandPairing } from "../../hooks/queries/setup.js";
 import { useLocale } from "../../hooks/useLocale.js";
-import { createPinFormSchema, EMPTY_PIN_VALUES } from "../../utils/pinFormSchema.js";
+import { useVenue } from "../../hooks/useVenue.js";
+import { createPinFormSchema, EMPTY_PIN_VALUES } from "../../utils/createPinFormSchema.js";
 
 const formSchema = createPinFormSchema({ standName: nameSchema, staffName: nameSchema });
 

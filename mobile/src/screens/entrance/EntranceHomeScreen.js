@@ -6,13 +6,15 @@ import ScreenLayout from "../../components/shell/ScreenLayout.js";
 import ButtonRow from "../../components/ui/ButtonRow.js";
 import Notice from "../../components/ui/Notice.js";
 import PillButton from "../../components/ui/PillButton.js";
-import { useCardLookup, useCardRefresh } from "../../hooks/cardHooks.js";
-import { useOperationSubmission, useResultNavigation } from "../../hooks/operationHooks.js";
-import { useSignedInStaff, useVenue } from "../../hooks/profileHooks.js";
-import { useSale } from "../../hooks/storeHooks.js";
+import { useCardLookup, useCardRefresh } from "../../hooks/queries/cards.js";
 import { useFormatters } from "../../hooks/useFormatters.js";
 import { useKeepAwake } from "../../hooks/useKeepAwake.js";
 import { useLocale } from "../../hooks/useLocale.js";
+import { useOperationSubmission } from "../../hooks/useOperationSubmission.js";
+import { useResultNavigation } from "../../hooks/useResultNavigation.js";
+import { useSale } from "../../hooks/useSale.js";
+import { useSignedInStaff } from "../../hooks/useSignedInStaff.js";
+import { useVenue } from "../../hooks/useVenue.js";
 
 const MOVEMENT_COUNT = 2;
 

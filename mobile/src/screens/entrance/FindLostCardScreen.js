@@ -3,8 +3,8 @@ import SearchIcon from "lucide-react-native/icons/search";
 import WifiOffIcon from "lucide-react-native/icons/wifi-off";
 import CardSearchList from "../../components/cards/CardSearchList.js";
 import ScreenLayout from "../../components/shell/ScreenLayout.js";
-import { useQueueStatus } from "../../hooks/storeHooks.js";
 import { useLocale } from "../../hooks/useLocale.js";
+import { useQueueStatus } from "../../hooks/useQueueStatus.js";
 
 export default function FindLostCardScreen({ navigation }) {
   const { t } = useLocale();

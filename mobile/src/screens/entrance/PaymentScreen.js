@@ -19,13 +19,13 @@ import Notice from "../../components/ui/Notice.js";
 import NumberPad from "../../components/ui/NumberPad.js";
 import PillButton from "../../components/ui/PillButton.js";
 import SegmentedControl from "../../components/ui/SegmentedControl.js";
-import { useOperationSubmission } from "../../hooks/operationHooks.js";
-import { useVenue } from "../../hooks/profileHooks.js";
-import { useQueueStatus } from "../../hooks/storeHooks.js";
 import { useAmountInput } from "../../hooks/useAmountInput.js";
 import { useBusinessDate } from "../../hooks/useBusinessDate.js";
 import { useFormatters } from "../../hooks/useFormatters.js";
 import { useLocale } from "../../hooks/useLocale.js";
+import { useOperationSubmission } from "../../hooks/useOperationSubmission.js";
+import { useQueueStatus } from "../../hooks/useQueueStatus.js";
+import { useVenue } from "../../hooks/useVenue.js";
 
 const SHORT_SCREEN_HEIGHT = 720;
 const TOPUP_PRESETS = { JOD: ["5", "10", "20", "50"], ILS: ["20", "50", "100", "200"] };

@@ -8,10 +8,12 @@ import ScreenLayout from "../../components/shell/ScreenLayout.js";
 import Notice from "../../components/ui/Notice.js";
 import Panel from "../../components/ui/Panel.js";
 import { theme } from "../../constants/theme.js";
-import { useCardLookup, useCardReplacement, useSpareCardCheck } from "../../hooks/cardHooks.js";
-import { useConfirmation, useSale, useToast } from "../../hooks/storeHooks.js";
+import { useCardLookup, useCardReplacement, useSpareCardCheck } from "../../hooks/queries/cards.js";
+import { useConfirmation } from "../../hooks/useConfirmation.js";
 import { useFormatters } from "../../hooks/useFormatters.js";
 import { useLocale } from "../../hooks/useLocale.js";
+import { useSale } from "../../hooks/useSale.js";
+import { useToast } from "../../hooks/useToast.js";
 
 export default function ReplaceCardScreen({ navigation, route }) {
   const { t } = useLocale();

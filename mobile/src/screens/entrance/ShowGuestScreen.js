@@ -9,11 +9,12 @@ import Notice from "../../components/ui/Notice.js";
 import PillButton from "../../components/ui/PillButton.js";
 import Typography from "../../components/ui/Typography.js";
 import { theme } from "../../constants/theme.js";
-import { useOperationSubmission, useResultPresentation } from "../../hooks/operationHooks.js";
-import { useSale } from "../../hooks/storeHooks.js";
 import { useBackGuard } from "../../hooks/useBackGuard.js";
 import { useFormatters } from "../../hooks/useFormatters.js";
 import { useLocale } from "../../hooks/useLocale.js";
+import { useOperationSubmission } from "../../hooks/useOperationSubmission.js";
+import { useResultPresentation } from "../../hooks/useResultPresentation.js";
+import { useSale } from "../../hooks/useSale.js";
 
 export default function ShowGuestScreen({ navigation, route }) {
   const { result } = route.params;

@@ -1,7 +1,7 @@
 import GuestLanguage from "../../components/guest/GuestLanguage.js";
 import TermsForm from "../../components/guest/TermsForm.js";
-import { useToast } from "../../hooks/storeHooks.js";
 import { useLocale } from "../../hooks/useLocale.js";
+import { useToast } from "../../hooks/useToast.js";
 
 export default function TermsScreen({ navigation, route }) {
   const { t } = useLocale();

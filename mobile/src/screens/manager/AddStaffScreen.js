@@ -8,11 +8,11 @@ import Panel from "../../components/ui/Panel.js";
 import PillButton from "../../components/ui/PillButton.js";
 import QueryView from "../../components/ui/QueryView.js";
 import SelectField from "../../components/ui/SelectField.js";
-import { useStaffCreation } from "../../hooks/staffHooks.js";
-import { useStands } from "../../hooks/standHooks.js";
+import { useStaffCreation } from "../../hooks/queries/staff.js";
+import { useStands } from "../../hooks/queries/stands.js";
 import { useEditForm } from "../../hooks/useEditForm.js";
 import { useLocale } from "../../hooks/useLocale.js";
-import { createPinFormSchema, EMPTY_PIN_VALUES } from "../../utils/pinFormSchema.js";
+import { createPinFormSchema, EMPTY_PIN_VALUES } from "../../utils/createPinFormSchema.js";
 
 // The form has no default assignment, so nobody becomes a manager by omission.
 const MANAGER_ASSIGNMENT = "manager";

@@ -4,7 +4,7 @@ import CardLabelForm from "../../components/cards/CardLabelForm.js";
 import CardOverview from "../../components/cards/CardOverview.js";
 import ScreenLayout from "../../components/shell/ScreenLayout.js";
 import PillButton from "../../components/ui/PillButton.js";
-import { useCardLookup, useCardUpdate } from "../../hooks/cardHooks.js";
+import { useCardLookup, useCardUpdate } from "../../hooks/queries/cards.js";
 import { useLocale } from "../../hooks/useLocale.js";
 
 export default function CardDetailScreen({ route }) {

@@ -16,11 +16,11 @@ import PillButton from "../../components/ui/PillButton.js";
 import QueryView from "../../components/ui/QueryView.js";
 import StatusPill from "../../components/ui/StatusPill.js";
 import { MENU_LINKS_BY_ROLE } from "../../constants/menuLinks.js";
-import { useDashboard, useLiveUpdates } from "../../hooks/dashboardHooks.js";
-import { useVenue } from "../../hooks/profileHooks.js";
+import { useDashboard, useLiveUpdates } from "../../hooks/queries/dashboard.js";
 import { useBusinessDate } from "../../hooks/useBusinessDate.js";
 import { useFormatters } from "../../hooks/useFormatters.js";
 import { useLocale } from "../../hooks/useLocale.js";
+import { useVenue } from "../../hooks/useVenue.js";
 
 const MOVEMENT_COUNT = 8;
 
@@ -32,7 +32,7 @@ export default function DashboardScreen({ navigation }) {
   const query = useDashboard();
   const isLive = useLiveUpdates();
 
-  function renderFigures(dashboard) {
+  function renderTotals(dashboard) {
     const currentDay = dashboard.openDays.find((day) => day.date === dashboard.businessDate);
     return (
       <>
@@ -74,7 +74,7 @@ export default function DashboardScreen({ navigation }) {
       onRefresh={query.refetch}
     >
       <QueryView query={query} skeleton={<ListPlaceholder heights={[200, 92, 92, 180]} />}>
-        {renderFigures}
+        {renderTotals}
       </QueryView>
       <Panel title={t("dashboard.manage")} hasRows>
         {MENU_LINKS_BY_ROLE.manager.map(({ screen, icon, titleKey }) => (

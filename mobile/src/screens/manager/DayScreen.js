@@ -3,7 +3,7 @@ import OpenDay from "../../components/days/OpenDay.js";
 import ScreenLayout from "../../components/shell/ScreenLayout.js";
 import ListPlaceholder from "../../components/skeletons/ListPlaceholder.js";
 import QueryError from "../../components/ui/QueryError.js";
-import { useDayDetails } from "../../hooks/dayHooks.js";
+import { useDayDetails } from "../../hooks/queries/days.js";
 import { useLocale } from "../../hooks/useLocale.js";
 
 export default function DayScreen({ route }) {

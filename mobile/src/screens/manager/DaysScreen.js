@@ -8,7 +8,7 @@ import ListRow from "../../components/ui/ListRow.js";
 import RecordList from "../../components/ui/RecordList.js";
 import StatusPill from "../../components/ui/StatusPill.js";
 import { theme } from "../../constants/theme.js";
-import { useDayReportSharing, useDays } from "../../hooks/dayHooks.js";
+import { useDayReportSharing, useDays } from "../../hooks/queries/days.js";
 import { useFormatters } from "../../hooks/useFormatters.js";
 import { useLocale } from "../../hooks/useLocale.js";
 

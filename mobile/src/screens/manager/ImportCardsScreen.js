@@ -10,7 +10,7 @@ import ErrorNotice from "../../components/ui/ErrorNotice.js";
 import Notice from "../../components/ui/Notice.js";
 import PillButton from "../../components/ui/PillButton.js";
 import ProgressBar from "../../components/ui/ProgressBar.js";
-import { useCardImport, useCardListPicker } from "../../hooks/cardImportHooks.js";
+import { useCardImport, useCardListPicker } from "../../hooks/queries/cardImport.js";
 import { useKeepAwake } from "../../hooks/useKeepAwake.js";
 import { useLocale } from "../../hooks/useLocale.js";
 

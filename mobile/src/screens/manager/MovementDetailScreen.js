@@ -5,7 +5,7 @@ import LockIcon from "lucide-react-native/icons/lock";
 import ReceiptTextIcon from "lucide-react-native/icons/receipt-text";
 import Undo2Icon from "lucide-react-native/icons/undo-2";
 import { useState } from "react";
-import MovementFacts from "../../components/movements/MovementFacts.js";
+import MovementFields from "../../components/movements/MovementFields.js";
 import ReversalForm from "../../components/movements/ReversalForm.js";
 import ScreenLayout from "../../components/shell/ScreenLayout.js";
 import Amount from "../../components/ui/Amount.js";
@@ -14,10 +14,10 @@ import Notice from "../../components/ui/Notice.js";
 import Panel from "../../components/ui/Panel.js";
 import PillButton from "../../components/ui/PillButton.js";
 import QueryView from "../../components/ui/QueryView.js";
-import { useMovement } from "../../hooks/movementHooks.js";
+import { useMovement } from "../../hooks/queries/movements.js";
 import { useFormatters } from "../../hooks/useFormatters.js";
 import { useLocale } from "../../hooks/useLocale.js";
-import { describePayback } from "../../utils/describePayback.js";
+import { describeCashReturn } from "../../utils/describeCashReturn.js";
 
 export default function MovementDetailScreen({ navigation, route }) {
   const { t } = useLocale();
@@ -32,7 +32,7 @@ export default function MovementDetailScreen({ navigation, route }) {
   function renderMovement(movement) {
     const { type, compensationId, refMovementId, isDayOpen } = movement;
     const paybackText =
-      isReversing && compensationId && describePayback(movement, { t, formatAmountWithSymbol });
+      isReversing && compensationId && describeCashReturn(movement, { t, formatAmountWithSymbol });
     return (
       <>
         <Panel title={t(`movementTypes.${type}`)}>
@@ -68,7 +68,7 @@ export default function MovementDetailScreen({ navigation, route }) {
             />
           )}
         </Panel>
-        <MovementFacts movement={movement} />
+        <MovementFields movement={movement} />
       </>
     );
   }

@@ -6,8 +6,8 @@ import ScreenLayout from "../../components/shell/ScreenLayout.js";
 import FieldRow from "../../components/ui/FieldRow.js";
 import RecordList from "../../components/ui/RecordList.js";
 import SelectField from "../../components/ui/SelectField.js";
-import { useMovements } from "../../hooks/movementHooks.js";
-import { useStands } from "../../hooks/standHooks.js";
+import { useMovements } from "../../hooks/queries/movements.js";
+import { useStands } from "../../hooks/queries/stands.js";
 import { useLocale } from "../../hooks/useLocale.js";
 
 export default function MovementsScreen({ navigation, route }) {

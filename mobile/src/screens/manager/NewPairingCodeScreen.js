@@ -9,8 +9,8 @@ import ListRow from "../../components/ui/ListRow.js";
 import Panel from "../../components/ui/Panel.js";
 import PillButton from "../../components/ui/PillButton.js";
 import QueryView from "../../components/ui/QueryView.js";
-import { usePairingCodeCreation } from "../../hooks/pairingCodeHooks.js";
-import { useStands } from "../../hooks/standHooks.js";
+import { usePairingCodeCreation } from "../../hooks/queries/pairingCodes.js";
+import { useStands } from "../../hooks/queries/stands.js";
 import { useLocale } from "../../hooks/useLocale.js";
 
 export default function NewPairingCodeScreen({ navigation }) {

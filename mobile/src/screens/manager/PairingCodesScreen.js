@@ -4,8 +4,8 @@ import ScreenLayout from "../../components/shell/ScreenLayout.js";
 import ListRow from "../../components/ui/ListRow.js";
 import PillButton from "../../components/ui/PillButton.js";
 import RecordList from "../../components/ui/RecordList.js";
-import { usePairingCodeRevocation, usePairingCodes } from "../../hooks/pairingCodeHooks.js";
-import { useConfirmation } from "../../hooks/storeHooks.js";
+import { usePairingCodeRevocation, usePairingCodes } from "../../hooks/queries/pairingCodes.js";
+import { useConfirmation } from "../../hooks/useConfirmation.js";
 import { useFormatters } from "../../hooks/useFormatters.js";
 import { useLocale } from "../../hooks/useLocale.js";
 

@@ -4,7 +4,7 @@ import Share2Icon from "lucide-react-native/icons/share-2";
 import StoreIcon from "lucide-react-native/icons/store";
 import { useState } from "react";
 import Reconciliation from "../../components/settlement/Reconciliation.js";
-import SettlementFigures from "../../components/settlement/SettlementFigures.js";
+import SettlementTotals from "../../components/settlement/SettlementTotals.js";
 import ScreenLayout from "../../components/shell/ScreenLayout.js";
 import Amount from "../../components/ui/Amount.js";
 import EmptyNotice from "../../components/ui/EmptyNotice.js";
@@ -17,8 +17,8 @@ import PillButton from "../../components/ui/PillButton.js";
 import QueryView from "../../components/ui/QueryView.js";
 import SelectField from "../../components/ui/SelectField.js";
 import Typography from "../../components/ui/Typography.js";
-import { useDays } from "../../hooks/dayHooks.js";
-import { useSettlement, useSettlementSharing } from "../../hooks/settlementHooks.js";
+import { useDays } from "../../hooks/queries/days.js";
+import { useSettlement, useSettlementSharing } from "../../hooks/queries/settlement.js";
 import { useLocale } from "../../hooks/useLocale.js";
 
 export default function SettlementScreen({ navigation }) {
@@ -38,7 +38,7 @@ export default function SettlementScreen({ navigation }) {
         {settlement.openDayCount > 0 && (
           <Notice tone="warning" message={t("settlement.openDaysExcluded")} />
         )}
-        <SettlementFigures title={t("settlement.allStands")} figures={settlement.totals} />
+        <SettlementTotals title={t("settlement.allStands")} totals={settlement.totals} />
         {settlement.stands.length > 0 && (
           <Panel title={t("settlement.payableByStand")} hasRows>
             {settlement.stands.map((stand) => (

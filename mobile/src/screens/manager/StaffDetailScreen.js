@@ -8,12 +8,12 @@ import NameField from "../../components/ui/NameField.js";
 import Panel from "../../components/ui/Panel.js";
 import PillButton from "../../components/ui/PillButton.js";
 import Typography from "../../components/ui/Typography.js";
-import { useStaffUpdate } from "../../hooks/staffHooks.js";
-import { useConfirmation } from "../../hooks/storeHooks.js";
+import { useStaffUpdate } from "../../hooks/queries/staff.js";
+import { useConfirmation } from "../../hooks/useConfirmation.js";
 import { useEditForm } from "../../hooks/useEditForm.js";
 import { useFormatters } from "../../hooks/useFormatters.js";
 import { useLocale } from "../../hooks/useLocale.js";
-import { createPinFormSchema, EMPTY_PIN_VALUES } from "../../utils/pinFormSchema.js";
+import { createPinFormSchema, EMPTY_PIN_VALUES } from "../../utils/createPinFormSchema.js";
 
 // Empty PIN fields keep the current PIN.
 const formSchema = createPinFormSchema({

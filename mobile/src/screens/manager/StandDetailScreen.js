@@ -5,7 +5,7 @@ import FormField from "../../components/ui/FormField.js";
 import NameField from "../../components/ui/NameField.js";
 import Panel from "../../components/ui/Panel.js";
 import PillButton from "../../components/ui/PillButton.js";
-import { useStandUpdate } from "../../hooks/standHooks.js";
+import { useStandUpdate } from "../../hooks/queries/stands.js";
 import { useEditForm } from "../../hooks/useEditForm.js";
 import { useLocale } from "../../hooks/useLocale.js";
 import { formatPercent, parsePercent } from "../../utils/percent.js";

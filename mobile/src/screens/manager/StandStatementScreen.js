@@ -1,8 +1,8 @@
 import Share2Icon from "lucide-react-native/icons/share-2";
-import SettlementFigures from "../../components/settlement/SettlementFigures.js";
+import SettlementTotals from "../../components/settlement/SettlementTotals.js";
 import ScreenLayout from "../../components/shell/ScreenLayout.js";
 import PillButton from "../../components/ui/PillButton.js";
-import { useSettlementSharing } from "../../hooks/settlementHooks.js";
+import { useSettlementSharing } from "../../hooks/queries/settlement.js";
 import { useFormatters } from "../../hooks/useFormatters.js";
 import { useLocale } from "../../hooks/useLocale.js";
 
@@ -25,9 +25,9 @@ export default function StandStatementScreen({ route }) {
         />
       }
     >
-      <SettlementFigures title={t("settlement.total")} figures={stand} />
+      <SettlementTotals title={t("settlement.total")} totals={stand} />
       {stand.days.map((day) => (
-        <SettlementFigures key={day.dayId} title={formatDay(day.date)} figures={day} />
+        <SettlementTotals key={day.dayId} title={formatDay(day.date)} totals={day} />
       ))}
     </ScreenLayout>
   );

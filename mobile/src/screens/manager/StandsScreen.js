@@ -3,7 +3,7 @@ import StoreIcon from "lucide-react-native/icons/store";
 import ScreenLayout from "../../components/shell/ScreenLayout.js";
 import ListRow from "../../components/ui/ListRow.js";
 import RecordList from "../../components/ui/RecordList.js";
-import { useStands } from "../../hooks/standHooks.js";
+import { useStands } from "../../hooks/queries/stands.js";
 import { useLocale } from "../../hooks/useLocale.js";
 import { formatPercent } from "../../utils/percent.js";
 

@@ -9,10 +9,11 @@ import ScreenLayout from "../../components/shell/ScreenLayout.js";
 import ListRow from "../../components/ui/ListRow.js";
 import Panel from "../../components/ui/Panel.js";
 import PillButton from "../../components/ui/PillButton.js";
-import { useReaderState } from "../../hooks/readerHooks.js";
-import { usePreferences, useToast } from "../../hooks/storeHooks.js";
+import { useAdapters } from "../../hooks/useAdapters.js";
 import { useLocale } from "../../hooks/useLocale.js";
-import { useAdapters } from "../../hooks/useRuntime.js";
+import { usePreferences } from "../../hooks/usePreferences.js";
+import { useReaderState } from "../../hooks/useReaderState.js";
+import { useToast } from "../../hooks/useToast.js";
 
 const KEYBOARD_READER = { profile: "keyboard", id: "keyboard", name: null };
 

@@ -9,11 +9,14 @@ import Notice from "../../components/ui/Notice.js";
 import Panel from "../../components/ui/Panel.js";
 import PillButton from "../../components/ui/PillButton.js";
 import Typography from "../../components/ui/Typography.js";
-import { useSignOut } from "../../hooks/accountHooks.js";
-import { useDeviceRole, useVenue } from "../../hooks/profileHooks.js";
-import { useConfirmation, useQueueStatus } from "../../hooks/storeHooks.js";
-import { useLanguageToggle, useLocale } from "../../hooks/useLocale.js";
-import { useAdapters } from "../../hooks/useRuntime.js";
+import { useSignOut } from "../../hooks/queries/account.js";
+import { useAdapters } from "../../hooks/useAdapters.js";
+import { useConfirmation } from "../../hooks/useConfirmation.js";
+import { useDeviceRole } from "../../hooks/useDeviceRole.js";
+import { useLanguageToggle } from "../../hooks/useLanguageToggle.js";
+import { useLocale } from "../../hooks/useLocale.js";
+import { useQueueStatus } from "../../hooks/useQueueStatus.js";
+import { useVenue } from "../../hooks/useVenue.js";
 
 export default function SettingsScreen({ navigation }) {
   const { t } = useLocale();

@@ -4,10 +4,10 @@ import ScreenLayout from "../../components/shell/ScreenLayout.js";
 import FormField from "../../components/ui/FormField.js";
 import Notice from "../../components/ui/Notice.js";
 import PillButton from "../../components/ui/PillButton.js";
-import { useVenue } from "../../hooks/profileHooks.js";
+import { useVenueUpdate } from "../../hooks/queries/venue.js";
 import { useEditForm } from "../../hooks/useEditForm.js";
 import { useLocale } from "../../hooks/useLocale.js";
-import { useVenueUpdate } from "../../hooks/useVenueUpdate.js";
+import { useVenue } from "../../hooks/useVenue.js";
 
 const formSchema = venueSettingsSchema.pick({ termsAr: true, termsEn: true });
 

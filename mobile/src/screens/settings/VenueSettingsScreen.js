@@ -11,10 +11,10 @@ import PillButton from "../../components/ui/PillButton.js";
 import SegmentedControl from "../../components/ui/SegmentedControl.js";
 import SelectField from "../../components/ui/SelectField.js";
 import SwitchRow from "../../components/ui/SwitchRow.js";
-import { useVenue } from "../../hooks/profileHooks.js";
+import { useVenueUpdate } from "../../hooks/queries/venue.js";
 import { useEditForm } from "../../hooks/useEditForm.js";
 import { useLocale } from "../../hooks/useLocale.js";
-import { useVenueUpdate } from "../../hooks/useVenueUpdate.js";
+import { useVenue } from "../../hooks/useVenue.js";
 
 const formSchema = venueSettingsSchema.omit({ termsAr: true, termsEn: true }).extend({
   validityDays: z

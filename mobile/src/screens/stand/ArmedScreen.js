@@ -5,11 +5,12 @@ import ScreenLayout from "../../components/shell/ScreenLayout.js";
 import Amount from "../../components/ui/Amount.js";
 import PillButton from "../../components/ui/PillButton.js";
 import Typography from "../../components/ui/Typography.js";
-import { useOperationSubmission } from "../../hooks/operationHooks.js";
-import { useSignedInStaff, useStand } from "../../hooks/profileHooks.js";
-import { useSale } from "../../hooks/storeHooks.js";
 import { useFormatters } from "../../hooks/useFormatters.js";
 import { useLocale } from "../../hooks/useLocale.js";
+import { useOperationSubmission } from "../../hooks/useOperationSubmission.js";
+import { useSale } from "../../hooks/useSale.js";
+import { useSignedInStaff } from "../../hooks/useSignedInStaff.js";
+import { useStand } from "../../hooks/useStand.js";
 
 export default function ArmedScreen({ navigation, route }) {
   const { amountMinor } = route.params;

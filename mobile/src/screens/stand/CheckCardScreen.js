@@ -2,7 +2,7 @@ import { useState } from "react";
 import CardOverview from "../../components/cards/CardOverview.js";
 import CardPrompt from "../../components/reader/CardPrompt.js";
 import ScreenLayout from "../../components/shell/ScreenLayout.js";
-import { useCardLookup, useCardRefresh } from "../../hooks/cardHooks.js";
+import { useCardLookup, useCardRefresh } from "../../hooks/queries/cards.js";
 import { useLocale } from "../../hooks/useLocale.js";
 
 export default function CheckCardScreen({ route }) {

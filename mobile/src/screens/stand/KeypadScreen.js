@@ -14,13 +14,16 @@ import IconButton from "../../components/ui/IconButton.js";
 import NumberPad from "../../components/ui/NumberPad.js";
 import PillButton from "../../components/ui/PillButton.js";
 import { theme } from "../../constants/theme.js";
-import { useOperationSubmission, useResultNavigation } from "../../hooks/operationHooks.js";
-import { useSignedInStaff, useStand, useVenue } from "../../hooks/profileHooks.js";
-import { useStandDayPrefetch } from "../../hooks/standDayHooks.js";
-import { useSale } from "../../hooks/storeHooks.js";
-import { useKeyboardDismissal } from "../../hooks/useFieldFocus.js";
+import { useStandDayPrefetch } from "../../hooks/queries/standDay.js";
 import { useKeepAwake } from "../../hooks/useKeepAwake.js";
+import { useKeyboardDismissal } from "../../hooks/useKeyboardDismissal.js";
 import { useLocale } from "../../hooks/useLocale.js";
+import { useOperationSubmission } from "../../hooks/useOperationSubmission.js";
+import { useResultNavigation } from "../../hooks/useResultNavigation.js";
+import { useSale } from "../../hooks/useSale.js";
+import { useSignedInStaff } from "../../hooks/useSignedInStaff.js";
+import { useStand } from "../../hooks/useStand.js";
+import { useVenue } from "../../hooks/useVenue.js";
 import { getDraftAmountMinor, getDraftNote } from "../../utils/saleDraft.js";
 
 export default function KeypadScreen({ navigation }) {

@@ -6,7 +6,7 @@ import AmountField from "../../components/ui/AmountField.js";
 import NameField from "../../components/ui/NameField.js";
 import Panel from "../../components/ui/Panel.js";
 import PillButton from "../../components/ui/PillButton.js";
-import { usePriceUpdate } from "../../hooks/standHooks.js";
+import { usePriceUpdate } from "../../hooks/queries/prices.js";
 import { useEditForm } from "../../hooks/useEditForm.js";
 import { useLocale } from "../../hooks/useLocale.js";
 

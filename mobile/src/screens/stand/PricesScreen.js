@@ -8,8 +8,8 @@ import ListRow from "../../components/ui/ListRow.js";
 import Notice from "../../components/ui/Notice.js";
 import Panel from "../../components/ui/Panel.js";
 import PillButton from "../../components/ui/PillButton.js";
-import { useStand } from "../../hooks/profileHooks.js";
 import { useLocale } from "../../hooks/useLocale.js";
+import { useStand } from "../../hooks/useStand.js";
 
 export default function PricesScreen({ navigation }) {
   const { t } = useLocale();

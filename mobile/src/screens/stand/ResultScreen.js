@@ -7,12 +7,13 @@ import ResultSummary from "../../components/sale/ResultSummary.js";
 import UndoButton from "../../components/sale/UndoButton.js";
 import PillButton from "../../components/ui/PillButton.js";
 import { theme } from "../../constants/theme.js";
-import { useOperationSubmission, useResultPresentation } from "../../hooks/operationHooks.js";
-import { useVenue } from "../../hooks/profileHooks.js";
-import { useSale } from "../../hooks/storeHooks.js";
 import { useBackGuard } from "../../hooks/useBackGuard.js";
 import { useFormatters } from "../../hooks/useFormatters.js";
 import { useLocale } from "../../hooks/useLocale.js";
+import { useOperationSubmission } from "../../hooks/useOperationSubmission.js";
+import { useResultPresentation } from "../../hooks/useResultPresentation.js";
+import { useSale } from "../../hooks/useSale.js";
+import { useVenue } from "../../hooks/useVenue.js";
 
 export default function ResultScreen({ navigation, route }) {
   const { result } = route.params;

@@ -5,10 +5,10 @@ import ScreenLayout from "../../components/shell/ScreenLayout.js";
 import ListPlaceholder from "../../components/skeletons/ListPlaceholder.js";
 import Notice from "../../components/ui/Notice.js";
 import QueryError from "../../components/ui/QueryError.js";
-import { useStand } from "../../hooks/profileHooks.js";
-import { useStandDay } from "../../hooks/standDayHooks.js";
+import { useStandDay } from "../../hooks/queries/standDay.js";
 import { useFormatters } from "../../hooks/useFormatters.js";
 import { useLocale } from "../../hooks/useLocale.js";
+import { useStand } from "../../hooks/useStand.js";
 
 const MOVEMENT_COUNT = 20;
 

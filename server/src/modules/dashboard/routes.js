@@ -1,5 +1,5 @@
 import { ApiError } from "../../errors.js";
-import { createLiveDashboards } from "./liveDashboards.js";
+import { createLiveDashboards } from "./createLiveDashboards.js";
 import { getDashboard } from "./service.js";
 import { listenForVenueChanges } from "./venueListener.js";
 

@@ -1,6 +1,6 @@
-import { sumBy, sumDayTotals, sumNet } from "@naqra/domain/dayTotals";
+import { sumDayTotals, sumNet } from "@naqra/domain/dayTotals";
+import { groupBy, sumBy } from "es-toolkit";
 import { readSnapshot } from "../../database/query.js";
-import { groupBy } from "../../lib/groupBy.js";
 import { getVenueBusinessDate } from "../../lib/venueTime.js";
 import { hasAnyCard } from "../cards/repository.js";
 import { listDayIdsOfDate, listOpenDays } from "../days/repository.js";
@@ -15,13 +15,13 @@ import { findVenue } from "../venues/repository.js";
 const LATEST_MOVEMENT_COUNT = 20;
 
 function listHourlyCharges(hourGroups) {
-  return [...groupBy(hourGroups, "reportingHour")]
+  return Object.entries(groupBy(hourGroups, ({ reportingHour }) => reportingHour))
     .map(([hourStart, groups]) => ({ hourStart, chargedMinor: sumNet(groups, "charge") }))
     .filter(({ chargedMinor }) => chargedMinor !== 0)
     .sort((first, second) => first.hourStart.localeCompare(second.hourStart));
 }
 
-async function getTodayFigures(client, venueId, businessDate) {
+async function getTodayTotals(client, venueId, businessDate) {
   const dayIds = await listDayIdsOfDate(client, venueId, businessDate);
   const [standGroups, hourGroups, stands, movements] = await Promise.all([
     listTotalGroups(client, { dayIds, groupColumns: ["stand_id"] }),
@@ -42,18 +42,24 @@ async function getTodayFigures(client, venueId, businessDate) {
 export function getDashboard({ pool, clock }, venueId) {
   return readSnapshot(pool, async (client) => {
     const businessDate = getVenueBusinessDate(await findVenue(client, venueId), clock.now());
-    const [figures, openDays, pendingReviewCount, syncFailureCount, cardBalanceMinor, hasCards] =
-      await Promise.all([
-        getTodayFigures(client, venueId, businessDate),
-        listOpenDays(client, venueId),
-        countPendingReviews(client, venueId),
-        countSyncFailures(client, venueId),
-        sumCardBalances(client, venueId),
-        hasAnyCard(client, venueId),
-      ]);
+    const [
+      todayTotals,
+      openDays,
+      pendingReviewCount,
+      syncFailureCount,
+      cardBalanceMinor,
+      hasCards,
+    ] = await Promise.all([
+      getTodayTotals(client, venueId, businessDate),
+      listOpenDays(client, venueId),
+      countPendingReviews(client, venueId),
+      countSyncFailures(client, venueId),
+      sumCardBalances(client, venueId),
+      hasAnyCard(client, venueId),
+    ]);
     return {
       businessDate,
-      ...figures,
+      ...todayTotals,
       openDays,
       pendingReviewCount,
       syncFailureCount,

@@ -46,7 +46,7 @@ export function freezeCommissions(database, venueId, dayId) {
   );
 }
 
-export function markDayClosed(database, dayId, figures) {
+export function markDayClosed(database, dayId, closing) {
   return queryRow(
     database,
     `UPDATE days SET
@@ -55,12 +55,12 @@ export function markDayClosed(database, dayId, figures) {
      WHERE id = $1 RETURNING ${DAY_COLUMNS}`,
     [
       dayId,
-      figures.cashExpectedMinor,
-      figures.cashCountedMinor,
-      figures.cardBalanceChangeMinor,
-      JSON.stringify(figures.skippedDevices),
-      new Date(figures.closedAtMs),
-      figures.closedBy,
+      closing.cashExpectedMinor,
+      closing.cashCountedMinor,
+      closing.cardBalanceChangeMinor,
+      JSON.stringify(closing.skippedDevices),
+      new Date(closing.closedAtMs),
+      closing.closedBy,
     ],
   );
 }

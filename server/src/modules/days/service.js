@@ -1,7 +1,7 @@
 import { getCashExpectedMinor, sumBalanceChanges, sumDayTotals } from "@naqra/domain/dayTotals";
+import { groupBy } from "es-toolkit";
 import { ApiError, requireRecord } from "../../errors.js";
 import { runWithVenueLock } from "../../ledger/venueLock.js";
-import { groupBy } from "../../lib/groupBy.js";
 import { createPage, PAGE_SIZE } from "../../lib/pagination.js";
 import { insertActivityEntry } from "../activity/repository.js";
 import { countPendingReviews } from "../movements/repository.js";
@@ -23,13 +23,13 @@ function addExpectedCash(day, groups) {
 }
 
 function listCashByStaff(staff, groups) {
-  const groupsByStaffId = groupBy(groups, "reportingStaffId");
+  const groupsByStaffId = groupBy(groups, ({ reportingStaffId }) => reportingStaffId);
   return staff
-    .filter(({ id, role }) => role === "entrance" && groupsByStaffId.has(id))
+    .filter(({ id, role }) => role === "entrance" && id in groupsByStaffId)
     .map(({ id, name }) => ({
       staffId: id,
       name,
-      cashExpectedMinor: sumExpectedCash(groupsByStaffId.get(id)),
+      cashExpectedMinor: sumExpectedCash(groupsByStaffId[id]),
     }));
 }
 
@@ -38,8 +38,8 @@ export async function getDayPage({ pool }, { venueId }, offset = 0) {
   const { items, nextCursor } = createPage(rows, () => offset + PAGE_SIZE);
   const dayIds = items.filter((day) => day.status === "open").map((day) => day.id);
   const groups = await listTotalGroups(pool, { dayIds, groupColumns: ["day_id"] });
-  const groupsByDayId = groupBy(groups, "dayId");
-  const days = items.map((day) => addExpectedCash(day, groupsByDayId.get(day.id) ?? []));
+  const groupsByDayId = groupBy(groups, ({ dayId }) => dayId);
+  const days = items.map((day) => addExpectedCash(day, groupsByDayId[day.id] ?? []));
   return { days, nextCursor };
 }
 

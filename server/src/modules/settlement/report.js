@@ -1,10 +1,10 @@
 import { formatDecimal, formatPlainAmount } from "@naqra/domain/amount";
 import { createNumericCell } from "../../lib/csv.js";
 
-const FIGURE_HEADER = ["saleCount", "cardSales", "commission", "payable", "splitCashHeld"];
+const TOTALS_HEADER = ["saleCount", "cardSales", "commission", "payable", "splitCashHeld"];
 
-function toFigureCells(figures, currency) {
-  const { chargeCount, chargedMinor, commissionMinor, payableMinor, cashPartMinor } = figures;
+function toTotalCells(totals, currency) {
+  const { chargeCount, chargedMinor, commissionMinor, payableMinor, cashPartMinor } = totals;
   const amountCells = [chargedMinor, commissionMinor, payableMinor, cashPartMinor].map(
     (amountMinor) => createNumericCell(formatPlainAmount(amountMinor, currency)),
   );
@@ -13,10 +13,10 @@ function toFigureCells(figures, currency) {
 
 /** One row per stand. */
 export function createSettlementReport({ from, to, currency, stands }) {
-  const rows = stands.map((stand) => [stand.name, from, to, ...toFigureCells(stand, currency)]);
+  const rows = stands.map((stand) => [stand.name, from, to, ...toTotalCells(stand, currency)]);
   return {
     fileName: `naqra-settlement-${from}-${to}.csv`,
-    header: ["stand", "from", "to", ...FIGURE_HEADER],
+    header: ["stand", "from", "to", ...TOTALS_HEADER],
     rowBatches: [rows],
   };
 }
@@ -28,11 +28,11 @@ export function createStandStatement({ from, to, currency, stands }, standId) {
     stand.name,
     day.date,
     formatDecimal(day.commissionBasisPoints, 2),
-    ...toFigureCells(day, currency),
+    ...toTotalCells(day, currency),
   ]);
   return {
     fileName: `naqra-statement-${from}-${to}.csv`,
-    header: ["stand", "date", "commissionPercent", ...FIGURE_HEADER],
+    header: ["stand", "date", "commissionPercent", ...TOTALS_HEADER],
     rowBatches: [rows],
   };
 }

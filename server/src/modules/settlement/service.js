@@ -1,8 +1,8 @@
 import { addDaysToDate } from "@naqra/domain/businessDate";
-import { sumBalanceChanges, sumBy, sumNet } from "@naqra/domain/dayTotals";
+import { sumBalanceChanges, sumNet } from "@naqra/domain/dayTotals";
 import { settleStandDay } from "@naqra/domain/settlement";
+import { groupBy, sumBy } from "es-toolkit";
 import { readSnapshot } from "../../database/query.js";
-import { groupBy } from "../../lib/groupBy.js";
 import { getVenueBusinessDate } from "../../lib/venueTime.js";
 import { listTotalGroups, sumCardBalances } from "../days/totalsRepository.js";
 import { findVenue } from "../venues/repository.js";
@@ -22,22 +22,22 @@ function sumSettlements(settlements) {
 /** `commissions` has one row per closed day. Days on which the stand had no movement are omitted. */
 function settleStand(commissions, standGroups) {
   const [{ standId, standName }] = commissions;
-  const groupsByDayId = groupBy(standGroups, "dayId");
+  const groupsByDayId = groupBy(standGroups, ({ dayId }) => dayId);
   const days = commissions
-    .filter(({ dayId }) => groupsByDayId.has(dayId))
+    .filter(({ dayId }) => dayId in groupsByDayId)
     .map(({ dayId, date, commissionBasisPoints }) => ({
       dayId,
       date,
-      ...settleStandDay({ groups: groupsByDayId.get(dayId), commissionBasisPoints }),
+      ...settleStandDay({ groups: groupsByDayId[dayId], commissionBasisPoints }),
     }));
   return { id: standId, name: standName, ...sumSettlements(days), days };
 }
 
 function settleStands(commissions, groups) {
-  const groupsByStandId = groupBy(groups, "standId");
-  return [...groupBy(commissions, "standId")]
-    .filter(([standId]) => groupsByStandId.has(standId))
-    .map(([standId, rows]) => settleStand(rows, groupsByStandId.get(standId)));
+  const groupsByStandId = groupBy(groups, ({ standId }) => standId);
+  return Object.entries(groupBy(commissions, ({ standId }) => standId))
+    .filter(([standId]) => standId in groupsByStandId)
+    .map(([standId, rows]) => settleStand(rows, groupsByStandId[standId]));
 }
 
 /** opening + top-ups − charges − refunds + the change of open days in the range = closing. */

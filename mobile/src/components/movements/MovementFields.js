@@ -1,0 +1,36 @@
+import { REQUEST_CANCELLED } from "@naqra/domain/ledger/compensation";
+import { useFormatters } from "../../hooks/useFormatters.js";
+import { useLocale } from "../../hooks/useLocale.js";
+import { isolateText } from "../../utils/language.js";
+import Panel from "../ui/Panel.js";
+import ValueRow from "../ui/ValueRow.js";
+
+export default function MovementFields({ movement }) {
+  const { t, language } = useLocale();
+  const { formatTime, formatAmountWithSymbol } = useFormatters();
+  const isCancel = movement.offline && movement.reason === REQUEST_CANCELLED;
+  const facts = [
+    [t("movement.time"), formatTime(movement.occurredAt)],
+    [t("movement.receivedOffline"), movement.offline && formatTime(movement.receivedAt)],
+    [t("movements.stand"), movement.standName],
+    [t("movement.staff"), movement.staffName],
+    [t("payment.method"), movement.method && t(`methods.${movement.method}`)],
+    [
+      t("movementTypes.cash_part"),
+      movement.cashPartMinor > 0 && formatAmountWithSymbol(movement.cashPartMinor),
+    ],
+    [t("payment.slipRef"), movement.slipRef],
+    [t("keypad.note"), movement.note],
+    [t("movement.reason"), isCancel ? t("movement.cancelReason") : movement.reason],
+    [t("movement.review"), movement.review !== "none" && t(`review.statuses.${movement.review}`)],
+  ];
+  return (
+    <Panel hasRows>
+      {facts
+        .filter(([, value]) => value)
+        .map(([label, value]) => (
+          <ValueRow key={label} label={label} value={isolateText(value, language)} />
+        ))}
+    </Panel>
+  );
+}

@@ -1,0 +1,34 @@
+import { StyleSheet, View } from "react-native";
+import { theme } from "../../constants/theme.js";
+import Amount from "./Amount.js";
+import Typography from "./Typography.js";
+
+/** A label with an amount, or with a `value` text. */
+export default function ValueRow({ label, amountMinor, value, isTotal }) {
+  return (
+    <View style={styles.row} accessible>
+      <Typography variant={isTotal ? "strong" : "body"} style={styles.label}>
+        {label}
+      </Typography>
+      {value === undefined ? (
+        <Amount amountMinor={amountMinor} size={isTotal ? "figure" : "row"} />
+      ) : (
+        <Typography variant="strong" style={styles.value}>
+          {value}
+        </Typography>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: theme.spacing.gap,
+    minHeight: 44,
+    paddingVertical: theme.spacing.tight,
+  },
+  label: { flex: 1 },
+  value: { maxWidth: "62%" },
+});

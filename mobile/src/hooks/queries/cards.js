@@ -1,0 +1,106 @@
+import { APPROVED, evaluateReplacement } from "@naqra/domain/cardChecks";
+import { useQuery } from "@tanstack/react-query";
+import { AppError, ignoreAppError } from "../../lib/errors.js";
+import { useAction } from "../useAction.js";
+import { useDeviceRole } from "../useDeviceRole.js";
+import { usePagedQuery } from "../usePagedQuery.js";
+import { useRuntime } from "../useRuntime.js";
+import { queryKeys } from "./queryKeys.js";
+
+function getLookupOptions(source, uid) {
+  // gcTime 0: a balance from an earlier visit of the guest is never shown.
+  return { queryKey: [...queryKeys.cards, uid], queryFn: () => source.lookUpCard(uid), gcTime: 0 };
+}
+
+/** Returns the provider of `lookUpCard`. A manager's device has no card cache to fall back on. */
+export function useCardSource() {
+  const { offlineClient, services } = useRuntime();
+  return useDeviceRole() === "manager" ? services.cardApi : offlineClient;
+}
+
+/** Returns a query for `{ card, movements, isOffline }`. It is idle while `uid` is null. */
+export function useCardLookup(uid) {
+  const source = useCardSource();
+  return useQuery({ ...getLookupOptions(source, uid), enabled: Boolean(uid) });
+}
+
+/** Returns a function that refreshes a lookup and resolves with its data, or null on a failure. */
+export function useCardRefresh() {
+  const { offlineClient, queryClient } = useRuntime();
+  // The query of useCardLookup displays the error.
+  return (uid) =>
+    queryClient.fetchQuery(getLookupOptions(offlineClient, uid)).catch(ignoreAppError);
+}
+
+export function useCardSearch(params, { isEnabled }) {
+  const { cardApi } = useRuntime().services;
+  return usePagedQuery({
+    keyPrefix: queryKeys.cards,
+    recordsKey: "cards",
+    fetchPage: cardApi.searchCards,
+    params,
+    enabled: isEnabled,
+    gcTime: 0,
+  });
+}
+
+export function useCardUpdate(cardId) {
+  const { cardApi } = useRuntime().services;
+  return useAction((changes) => cardApi.updateCard(cardId, changes), {
+    invalidates: [queryKeys.cards],
+  });
+}
+
+export function useTermsAnswer(uid) {
+  const {
+    services: { cardApi },
+    offlineClient,
+  } = useRuntime();
+  return useAction(
+    async ({ cardId, ...answer }) => {
+      // A card that was tapped offline has no id.
+      const id = cardId ?? (await cardApi.lookUpCard(uid)).card.id;
+      const { card } = await cardApi.recordTermsAnswer(id, answer);
+      offlineClient.cacheCard(card);
+      return card;
+    },
+    { invalidates: [queryKeys.cards], isErrorInline: true },
+  );
+}
+
+/** Resolves with the current `{ oldCard, newCard }` when `newUid` can replace `oldUid`. */
+export function useSpareCardCheck() {
+  const { cardApi } = useRuntime().services;
+  return useAction(async ({ oldUid, newUid }) => {
+    const { card: newCard } = await cardApi.lookUpCard(newUid);
+    const { card: oldCard } = await cardApi.lookUpCard(oldUid);
+    const outcome = evaluateReplacement({ oldCard, newCard });
+    if (outcome !== APPROVED) throw new AppError(outcome);
+    return { oldCard, newCard };
+  });
+}
+
+export function useCardReplacement() {
+  const { services, offlineClient } = useRuntime();
+  return useAction(
+    async ({ oldCardId, newUid }) => {
+      const { card, oldCard } = await services.cardApi.replaceCard(oldCardId, newUid);
+      offlineClient.cacheCard(oldCard);
+      offlineClient.cacheCard(card);
+      return card;
+    },
+    { invalidates: [queryKeys.cards] },
+  );
+}
+
+/** Returns the URL of the card's balance page, or nothing when there is none or no connection. */
+export function useBalanceUrl(cardId) {
+  const { cardApi } = useRuntime().services;
+  const { data } = useQuery({
+    queryKey: [...queryKeys.balanceLinks, cardId],
+    queryFn: () => cardApi.getBalanceLink(cardId),
+    enabled: Boolean(cardId),
+    gcTime: 0,
+  });
+  return data?.url;
+}

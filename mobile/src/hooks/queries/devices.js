@@ -1,0 +1,21 @@
+import { useQuery } from "@tanstack/react-query";
+import { SYNC_INTERVAL_MS } from "../../offline/createSyncScheduler.js";
+import { useAction } from "../useAction.js";
+import { useRuntime } from "../useRuntime.js";
+import { queryKeys } from "./queryKeys.js";
+
+export function useDevices() {
+  const { deviceApi } = useRuntime().services;
+  return useQuery({
+    queryKey: queryKeys.devices,
+    queryFn: deviceApi.listDevices,
+    select: ({ devices }) => devices,
+    refetchInterval: SYNC_INTERVAL_MS,
+  });
+}
+
+export function useDeviceRevocation() {
+  return useAction(useRuntime().services.deviceApi.revokeDevice, {
+    invalidates: [queryKeys.devices, queryKeys.days],
+  });
+}

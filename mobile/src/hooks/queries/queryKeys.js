@@ -1,0 +1,28 @@
+/**
+ * The key prefix of each resource. A query appends its parameters to the prefix, and a write lists
+ * the prefixes that it outdates in the `invalidates` option of `useAction`.
+ */
+export const queryKeys = {
+  activity: ["activity"],
+  balanceLinks: ["balanceLinks"],
+  cards: ["cards"],
+  dashboard: ["dashboard"],
+  days: ["days"],
+  devices: ["devices"],
+  movements: ["movements"],
+  pairingCodes: ["pairingCodes"],
+  settlement: ["settlement"],
+  setupOptions: ["setupOptions"],
+  staff: ["staff"],
+  standDay: ["standDay"],
+  stands: ["stands"],
+  syncFailures: ["syncFailures"],
+};
+
+/** The resources that change when a manager books a movement or decides its review. */
+export const LEDGER_QUERY_KEYS = [
+  queryKeys.cards,
+  queryKeys.dashboard,
+  queryKeys.days,
+  queryKeys.movements,
+];

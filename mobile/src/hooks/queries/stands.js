@@ -1,0 +1,20 @@
+import { useQuery } from "@tanstack/react-query";
+import { useAction } from "../useAction.js";
+import { useRuntime } from "../useRuntime.js";
+import { queryKeys } from "./queryKeys.js";
+
+export function useStands() {
+  const { standApi } = useRuntime().services;
+  return useQuery({
+    queryKey: queryKeys.stands,
+    queryFn: standApi.listStands,
+    select: ({ stands }) => stands,
+  });
+}
+
+export function useStandUpdate(standId) {
+  const { standApi } = useRuntime().services;
+  return useAction((settings) => standApi.updateStand(standId, settings), {
+    invalidates: [queryKeys.stands, queryKeys.dashboard, queryKeys.days],
+  });
+}

@@ -1,0 +1,5 @@
+import { useRuntime } from "./useRuntime.js";
+
+export function useAdapters() {
+  return useRuntime().adapters;
+}

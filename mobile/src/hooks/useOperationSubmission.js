@@ -1,0 +1,51 @@
+import { DEVICE_COMPENSATION_TYPES } from "@naqra/domain/movementTypes";
+import { getChargeTotalMinor } from "../utils/chargeTotal.js";
+import { queryKeys } from "./queries/queryKeys.js";
+import { useAction } from "./useAction.js";
+import { useRuntime } from "./useRuntime.js";
+
+/** Submits a stand's or the entrance's operation, online or offline. */
+export function useOperationSubmission() {
+  const { adapters, offlineClient, sessionStore, saleStore } = useRuntime();
+
+  const { runAction, isPending } = useAction(
+    async ({ fields, target }) => {
+      const createdAtMs = adapters.clock.now();
+      const { staffId } = sessionStore.getState();
+      const operation = offlineClient.createOperation({ ...fields, staffId });
+      const result = await offlineClient.submitOperation(operation, target);
+      saleStore.getState().recordResult(result, createdAtMs);
+    },
+    { invalidates: [queryKeys.cards, queryKeys.standDay] },
+  );
+
+  function submitOperation(fields, target) {
+    runAction({ fields, target });
+  }
+
+  function submitUndo() {
+    const { undoWindow, clearUndoWindow } = saleStore.getState();
+    // The button can outlive its deadline by one tick after the app returns to the foreground.
+    if (!undoWindow || adapters.clock.now() > undoWindow.expiresAtMs) {
+      clearUndoWindow();
+      return;
+    }
+    const target = undoWindow.operation;
+    submitOperation(
+      { type: DEVICE_COMPENSATION_TYPES[target.type], refMovementId: target.id },
+      target,
+    );
+  }
+
+  /** Charges the whole balance of a short-balance result, and records the rest as cash. */
+  function submitSplit({ operation, card: { balanceMinor } }) {
+    const { cardUid, note } = operation;
+    const cashPart = {
+      id: adapters.crypto.createUuid(),
+      amountMinor: getChargeTotalMinor(operation) - balanceMinor,
+    };
+    submitOperation({ type: "charge", cardUid, note, amountMinor: balanceMinor, cashPart });
+  }
+
+  return { submitOperation, submitUndo, submitSplit, isPending };
+}

@@ -1,0 +1,20 @@
+import { useEffect, useState } from "react";
+import { useAdapters } from "./useAdapters.js";
+
+/** Scans for Bluetooth readers while the component is mounted. */
+export function useReaderScan() {
+  const { cardReader } = useAdapters();
+  const [readers, setReaders] = useState([]);
+  const [errorCode, setErrorCode] = useState(null);
+
+  useEffect(() => {
+    function addReader(reader) {
+      setReaders((current) =>
+        current.some(({ id }) => id === reader.id) ? current : [...current, reader],
+      );
+    }
+    return cardReader.scanForReaders({ onReader: addReader, onError: setErrorCode });
+  }, [cardReader]);
+
+  return { readers, errorCode };
+}

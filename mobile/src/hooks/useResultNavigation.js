@@ -1,0 +1,29 @@
+import { useNavigation } from "@react-navigation/native";
+import { useEffect } from "react";
+import { useRuntime } from "./useRuntime.js";
+
+const GUEST_RESULT_TYPES = ["topup", "refund"];
+
+/** Shows `result` directly above the home screen, so that leaving it returns there. */
+function showResult(navigation, result) {
+  const isForGuest = !result.errorCode && GUEST_RESULT_TYPES.includes(result.operation.type);
+  const [homeRoute] = navigation.getState().routes;
+  const resultRoute = { name: isForGuest ? "ShowGuest" : "Result", params: { result } };
+  navigation.reset({ index: 1, routes: [homeRoute, resultRoute] });
+}
+
+/**
+ * Shows each new result, and one that a restart or a lock left undismissed. A home screen calls
+ * it, because the screen that submitted the operation can close before the response arrives.
+ */
+export function useResultNavigation() {
+  const { offlineClient, saleStore } = useRuntime();
+  const navigation = useNavigation();
+  useEffect(() => {
+    const pendingResult = offlineClient.getPendingResult();
+    if (pendingResult) showResult(navigation, pendingResult);
+    return saleStore.subscribe(({ lastResult }, previousSale) => {
+      if (lastResult !== previousSale.lastResult) showResult(navigation, lastResult);
+    });
+  }, [offlineClient, saleStore, navigation]);
+}

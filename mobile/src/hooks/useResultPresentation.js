@@ -1,0 +1,21 @@
+import { useNavigation } from "@react-navigation/native";
+import { useEffect, useEffectEvent } from "react";
+import { AccessibilityInfo } from "react-native";
+import { useRuntime } from "./useRuntime.js";
+
+/** Vibrates and announces a result once, and deletes its saved record when the user leaves it. */
+export function useResultPresentation({ operation }, { vibration, announcement }) {
+  const { adapters, offlineClient, overlayStore } = useRuntime();
+  const navigation = useNavigation();
+
+  const presentResult = useEffectEvent(() => {
+    overlayStore.getState().hideToast();
+    adapters.haptics.vibrate(vibration);
+    AccessibilityInfo.announceForAccessibility(announcement);
+  });
+
+  useEffect(() => {
+    presentResult();
+    return navigation.addListener("beforeRemove", () => offlineClient.dismissResult(operation.id));
+  }, [navigation, offlineClient, operation.id]);
+}

@@ -1,0 +1,33 @@
+/** An expected failure, which the locale files describe under `errors.<code>`. */
+export class AppError extends Error {
+  constructor(code, options) {
+    super(`Action failed with code ${code}`, options);
+    this.name = "AppError";
+    this.code = code;
+  }
+}
+
+/**
+ * A failed HTTP request. `isRefusal` is true when the server responded that it did nothing.
+ * Otherwise the outcome is unknown, and the request may have been applied.
+ */
+export class RequestError extends AppError {
+  constructor(code, { isRefusal = false, card = null } = {}) {
+    super(code);
+    this.name = "RequestError";
+    this.isRefusal = isRefusal;
+    this.card = card;
+  }
+}
+
+/** Returns the code under which the locale files describe `error`, or null for no error. */
+export function getErrorCode(error) {
+  if (!error) return null;
+  return error instanceof AppError ? error.code : "internal_error";
+}
+
+/** A rejection handler that returns null for an AppError and rethrows any other error. */
+export function ignoreAppError(error) {
+  if (error instanceof AppError) return null;
+  throw error;
+}

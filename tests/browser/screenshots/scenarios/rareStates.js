@@ -1,0 +1,46 @@
+import { openScreen, pressControls, runSteps, scrollToText, waitForText } from "../steps.js";
+import { createLateMovementVenue } from "../venues.js";
+
+/** Runs in the page, before the app. */
+function failFileReads() {
+  const { getItem } = Storage.prototype;
+  Storage.prototype.getItem = function getItemOrFail(key) {
+    if (key.startsWith("naqra.files:")) throw new Error("Simulated read failure");
+    return getItem.call(this, key);
+  };
+}
+
+const reloadPage = ({ page }) => page.reload();
+
+export const RARE_STATE_SCENARIOS = [
+  {
+    name: "late",
+    role: "manager",
+    createVenue: createLateMovementVenue,
+    steps: {
+      dashboard: waitForText("dashboard.late"),
+      movement: pressControls("movements.badges.late"),
+      "open-day": runSteps(
+        openScreen("days.title", "days.statuses.open"),
+        scrollToText("day.notInDrawer"),
+      ),
+      activity: openScreen("activity.title"),
+    },
+  },
+  {
+    name: "blocked",
+    role: "stand",
+    steps: {
+      "no-staff": runSteps(
+        (_device, { pool }) => pool.query("UPDATE staff SET active = false WHERE role = 'seller'"),
+        reloadPage,
+        waitForText("pin.noStaff"),
+      ),
+      "startup-failure": runSteps(
+        ({ page }) => page.addInitScript(failFileReads),
+        reloadPage,
+        waitForText("crash.title"),
+      ),
+    },
+  },
+];
