@@ -1,11 +1,6 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import {
-  getCashExpectedMinor,
-  sumBalanceChanges,
-  sumBy,
-  sumDayTotals,
-} from "@naqra/domain/dayTotals";
+import { getCashExpectedMinor, sumBalanceChanges, sumDayTotals } from "@naqra/domain/dayTotals";
 import fc from "fast-check";
 import { sumBy } from "es-toolkit";
 import { histories, runHistory } from "./support/ledgerHistories.js";
