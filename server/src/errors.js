@@ -59,8 +59,8 @@ export class ApiError extends Error {
   }
 }
 
-/** Returns `record`, or throws `not_found` when a lookup returned nothing. */
-export function requireRecord(record) {
-  if (!record) throw new ApiError("not_found");
-  return record;
+/** Returns `record`, or throws `not_found` when the lookup of `id` returned nothing. */
+export function requireRecord(record, recordName, id) {
+  if (record) return record;
+  throw new ApiError("not_found", { message: `No ${recordName} with id ${id} in this venue` });
 }

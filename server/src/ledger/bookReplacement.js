@@ -7,7 +7,7 @@ import { saveChanges } from "./saveChanges.js";
 export async function bookReplacement(client, venue, replacement) {
   const { oldCardId, newUid } = replacement;
   const ledger = await loadLedger(client, venue.id, { cardIds: [oldCardId], cardUids: [newUid] });
-  const oldCard = requireRecord(ledger.cardsById.get(oldCardId));
+  const oldCard = requireRecord(ledger.cardsById.get(oldCardId), "card", oldCardId);
   const result = replaceCard(ledger, replacement);
   await saveChanges(client, ledger);
   return { ...result, oldCard };

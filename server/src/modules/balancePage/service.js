@@ -11,7 +11,7 @@ const TOKEN_PATTERN = /^[\w-]{22}$/;
 
 /** Returns the URL of a card's balance page, or null when the server has no PUBLIC_URL. */
 export async function getBalanceUrl({ pool, config }, { venueId }, cardId) {
-  requireRecord(await findCard(pool, venueId, cardId));
+  requireRecord(await findCard(pool, venueId, cardId), "card", cardId);
   if (!config.publicUrl) return null;
   const newToken = randomBytes(TOKEN_BYTE_LENGTH).toString("base64url");
   return `${config.publicUrl}/balance/${await upsertBalanceToken(pool, cardId, newToken)}`;

@@ -62,7 +62,7 @@ export async function registerCards({ pool }, { venueId }, cards) {
 
 export function changeCard({ pool, clock }, caller, cardId, changes) {
   return runWithVenueLock(pool, caller.venueId, async (client) => {
-    const card = requireRecord(await findCard(client, caller.venueId, cardId));
+    const card = requireRecord(await findCard(client, caller.venueId, cardId), "card", cardId);
     if (changes.status && changes.status !== card.status) {
       if (card.status === "spare") throw new ApiError("card_not_activated", { card });
       if (card.status === "replaced") throw new ApiError("card_replaced", { card });
@@ -78,7 +78,7 @@ export function changeCard({ pool, clock }, caller, cardId, changes) {
 
 export function recordTermsAnswer({ pool, clock }, { venueId }, cardId, answer) {
   return runWithVenueLock(pool, venueId, async (client) => {
-    const card = requireRecord(await findCard(client, venueId, cardId));
+    const card = requireRecord(await findCard(client, venueId, cardId), "card", cardId);
     const isAccepted = answer.termsAnswer === "accepted";
     if (card.status === "active" && isAccepted) return card;
     if (card.status !== "spare") throw new ApiError("card_not_spare", { card });

@@ -36,7 +36,7 @@ async function* generateRowBatches(pool, venue, dayId) {
 }
 
 export async function createDayReport({ pool }, { venueId }, dayId) {
-  const day = requireRecord(await findDay(pool, venueId, dayId));
+  const day = requireRecord(await findDay(pool, venueId, dayId), "day", dayId);
   const venue = await findVenue(pool, venueId);
   return {
     fileName: `naqra-day-${day.date}.csv`,

@@ -44,7 +44,7 @@ export async function getDayPage({ pool }, { venueId }, offset = 0) {
 }
 
 export async function getDayDetails({ pool, clock }, { venueId }, dayId) {
-  const day = requireRecord(await findDay(pool, venueId, dayId));
+  const day = requireRecord(await findDay(pool, venueId, dayId), "day", dayId);
   const [venue, groups, stands, staff, pendingReviewCount] = await Promise.all([
     findVenue(pool, venueId),
     listTotalGroups(pool, { dayIds: [dayId], groupColumns: ["stand_id", "reporting_staff_id"] }),
@@ -68,7 +68,7 @@ export function closeDay({ pool, clock }, caller, dayId, request) {
   const { venueId } = caller;
   return runWithVenueLock(pool, venueId, async (client, venue) => {
     const nowMs = clock.now();
-    const day = requireRecord(await findDay(client, venueId, dayId));
+    const day = requireRecord(await findDay(client, venueId, dayId), "day", dayId);
     if (day.status === "closed") throw new ApiError("day_closed");
     const [pendingReviewCount, skippedDevices, groups] = await Promise.all([
       countPendingReviews(client, venueId, dayId),

@@ -17,7 +17,11 @@ export function bindDevice({ pool, clock }, { venueId }, fields) {
 
 export function revokeDevice({ pool, clock }, caller, deviceId) {
   return runWithVenueLock(pool, caller.venueId, async (client) => {
-    const device = requireRecord(await findDevice(client, caller.venueId, deviceId));
+    const device = requireRecord(
+      await findDevice(client, caller.venueId, deviceId),
+      "device",
+      deviceId,
+    );
     if (device.revokedAt) return;
     await markDeviceRevoked(client, deviceId, clock.now());
     await insertActivityEntry(client, caller, {

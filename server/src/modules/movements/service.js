@@ -40,7 +40,11 @@ export async function getMovementPage({ pool }, caller, filters) {
 }
 
 export async function getMovementDetails({ pool }, caller, movementId) {
-  const row = requireRecord(await findMovement(pool, caller.venueId, movementId));
+  const row = requireRecord(
+    await findMovement(pool, caller.venueId, movementId),
+    "movement",
+    movementId,
+  );
   const [movement] = await addManagerDetails(pool, caller, [row]);
   return movement;
 }

@@ -54,7 +54,13 @@ export default async function registerPairingRoutes(app, context) {
     config: { roles: ["manager"] },
     schema: { params: idParamsSchema },
     async handler({ caller, params }, reply) {
-      requireRecord(await markPairingCodeRevoked(pool, caller.venueId, params.id, clock.now()));
+      const pairingCode = await markPairingCodeRevoked(
+        pool,
+        caller.venueId,
+        params.id,
+        clock.now(),
+      );
+      requireRecord(pairingCode, "pairing code", params.id);
       return reply.code(204).send();
     },
   });

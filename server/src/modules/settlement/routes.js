@@ -30,7 +30,11 @@ export default async function registerSettlementRoutes(app, context) {
     config: { roles: ["manager"] },
     schema: { params: idParamsSchema, querystring: rangeSchema },
     async handler({ caller, params, query }, reply) {
-      const stand = requireRecord(await findStand(context.pool, caller.venueId, params.id));
+      const stand = requireRecord(
+        await findStand(context.pool, caller.venueId, params.id),
+        "stand",
+        params.id,
+      );
       const settlement = await getSettlement(context, caller, query);
       return sendCsv(reply, createStandStatement(settlement, stand.id));
     },

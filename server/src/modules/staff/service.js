@@ -48,7 +48,11 @@ function listStaffActions(staffMember, { name, pin, active }) {
 export async function changeStaffMember({ pool, clock }, caller, staffId, changes) {
   const { venueId } = caller;
   const { name, pin, active } = changes;
-  const staffMember = requireRecord(await findStaffMember(pool, venueId, staffId));
+  const staffMember = requireRecord(
+    await findStaffMember(pool, venueId, staffId),
+    "staff member",
+    staffId,
+  );
   const isManagerPinReset =
     staffMember.role === "manager" && name === undefined && active === undefined;
   if (caller.role === "account" && !isManagerPinReset) throw new ApiError("wrong_role");

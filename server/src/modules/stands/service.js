@@ -15,7 +15,7 @@ import { insertStandWithStaff } from "./standSetup.js";
 const LATEST_MOVEMENT_COUNT = 20;
 
 async function requireAccessibleStand(database, caller, standId) {
-  const stand = requireRecord(await findStand(database, caller.venueId, standId));
+  const stand = requireRecord(await findStand(database, caller.venueId, standId), "stand", standId);
   if (caller.role !== "manager" && caller.device.standId !== standId) {
     throw new ApiError("wrong_stand");
   }

@@ -9,7 +9,9 @@ const DEFAULT_ENTRANCE = { name: "المدخل", kind: "entrance" };
  * the venue and `role` equals `getRole(stand)`.
  */
 export async function requireStandOfRole(database, { venueId, standId, role }, getRole) {
-  const stand = standId ? requireRecord(await findStand(database, venueId, standId)) : null;
+  const stand = standId
+    ? requireRecord(await findStand(database, venueId, standId), "stand", standId)
+    : null;
   if (role !== getRole(stand)) {
     const message = `role must be ${getRole(stand)} for standId ${standId}, received ${role}`;
     throw new ApiError("invalid_input", { message });

@@ -88,6 +88,7 @@ export async function getSyncFailurePage({ pool }, { venueId }, cursor) {
 
 export function dismissFailure({ pool, clock }, { venueId }, failureId) {
   return runWithVenueLock(pool, venueId, async (client) => {
-    requireRecord(await dismissSyncFailure(client, venueId, failureId, clock.now()));
+    const failure = await dismissSyncFailure(client, venueId, failureId, clock.now());
+    requireRecord(failure, "sync failure", failureId);
   });
 }
