@@ -1,3 +1,4 @@
+import { camelCase, memoize } from "es-toolkit";
 import pg from "pg";
 import { ApiError } from "../errors.js";
 import { computeFingerprint } from "../lib/sha256.js";
@@ -13,19 +14,11 @@ function translateDriverError(error) {
   return isStatementError ? error : new ApiError("database_unavailable", { cause: error });
 }
 
-const keysByColumnName = new Map();
-
-function toCamelCase(columnName) {
-  if (!keysByColumnName.has(columnName)) {
-    const key = columnName.replace(/_(.)/g, (_match, letter) => letter.toUpperCase());
-    keysByColumnName.set(columnName, key);
-  }
-  return keysByColumnName.get(columnName);
-}
+const getColumnKey = memoize(camelCase);
 
 /**
  * Returns a statement that each connection parses once. PostgreSQL may then reuse one plan for all
- * parameter values, so `text` must match exactly one index.
+ * parameter values, so use it only for inserts and lookups by key.
  */
 export function prepareStatement(text) {
   return { name: computeFingerprint(text), text };
@@ -47,7 +40,7 @@ export async function executeStatement(database, statement, values) {
 /** Returns the rows of a statement as objects with camelCase keys. */
 export async function queryRows(database, statement, values) {
   const { fields, rows } = await executeStatement(database, statement, values);
-  const keys = fields.map((field) => toCamelCase(field.name));
+  const keys = fields.map((field) => getColumnKey(field.name));
   return rows.map((row) => {
     const record = {};
     keys.forEach((key, index) => {

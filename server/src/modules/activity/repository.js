@@ -1,3 +1,4 @@
+import { buildFilterSql } from "../../database/buildFilterSql.js";
 import { executeStatement, queryRows } from "../../database/query.js";
 import { PAGE_SIZE } from "../../lib/pagination.js";
 
@@ -11,13 +12,16 @@ export function insertActivityEntry(database, { venueId, staffId }, { action, de
 }
 
 export function listActivityEntries(database, venueId, beforeSequence) {
+  const { filterSql, values } = buildFilterSql([venueId, PAGE_SIZE + 1], {
+    "entry.sequence < ?": beforeSequence,
+  });
   return queryRows(
     database,
     `SELECT entry.sequence, action, details, created_at, staff_id, staff.name AS staff_name
      FROM activity_entries AS entry LEFT JOIN staff ON staff.id = staff_id
-     WHERE entry.venue_id = $1 AND ($2::bigint IS NULL OR entry.sequence < $2)
-     ORDER BY entry.sequence DESC LIMIT $3`,
-    [venueId, beforeSequence, PAGE_SIZE + 1],
+     WHERE entry.venue_id = $1 AND ${filterSql}
+     ORDER BY entry.sequence DESC LIMIT $2`,
+    values,
   );
 }
 

@@ -37,11 +37,9 @@ export function listCurrentCards(database, cardIds) {
 }
 
 export async function hasAnyCard(database, venueId) {
-  const card = await queryRow(
-    database,
-    "SELECT id FROM cards WHERE venue_id = $1 AND version > 0 ORDER BY version DESC LIMIT 1",
-    [venueId],
-  );
+  const card = await queryRow(database, "SELECT id FROM cards WHERE venue_id = $1 LIMIT 1", [
+    venueId,
+  ]);
   return card !== undefined;
 }
 
@@ -69,7 +67,7 @@ export function searchCards(database, venueId, { labelPart, uidPart, offset }) {
         ORDER BY sequence DESC LIMIT $5)
        UNION ALL
        (SELECT 3, sequence, card_id FROM card_search_keys
-        WHERE venue_id = $1 AND sequence > 0 AND (strpos(label, $2) > 0 OR strpos(uid, $3) > 0)
+        WHERE venue_id = $1 AND (strpos(label, $2) > 0 OR strpos(uid, $3) > 0)
         ORDER BY sequence DESC LIMIT $5)
      ),
      page AS (

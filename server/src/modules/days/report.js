@@ -28,10 +28,14 @@ function toCsvRow(venue, row) {
  */
 async function* generateRowBatches(pool, venue, dayId) {
   const limit = BATCH_ROW_COUNT;
-  let rows = await listReportRows(pool, dayId, { afterSequence: 0, limit });
+  let rows = await listReportRows(pool, venue.id, { dayId, afterSequence: 0, limit });
   while (rows.length > 0) {
     yield rows.map((row) => toCsvRow(venue, row));
-    rows = await listReportRows(pool, dayId, { afterSequence: rows.at(-1).sequence, limit });
+    rows = await listReportRows(pool, venue.id, {
+      dayId,
+      afterSequence: rows.at(-1).sequence,
+      limit,
+    });
   }
 }
 

@@ -65,19 +65,20 @@ export function markDayClosed(database, dayId, closing) {
   );
 }
 
-export function listReportRows(database, dayId, { afterSequence, limit }) {
+export function listReportRows(database, venueId, { dayId, afterSequence, limit }) {
   return queryRows(
     database,
     `SELECT
        movement.sequence, occurred_at, type, method, amount_minor, slip_ref, reason,
        stands.name AS stand_name, staff.name AS staff_name, cards.uid, cards.label
      FROM (
-       SELECT * FROM movements WHERE day_id = $1 AND sequence > $2 ORDER BY sequence LIMIT $3
+       SELECT * FROM movements WHERE venue_id = $1 AND day_id = $2 AND sequence > $3
+       ORDER BY sequence LIMIT $4
      ) AS movement
      JOIN stands ON stands.id = movement.stand_id
      JOIN staff ON staff.id = movement.staff_id
      JOIN cards ON cards.id = movement.card_id
      ORDER BY movement.sequence`,
-    [dayId, afterSequence, limit],
+    [venueId, dayId, afterSequence, limit],
   );
 }

@@ -1,4 +1,5 @@
 import { sumBalanceChanges } from "@naqra/domain/dayTotals";
+import { buildFilterSql } from "../../database/buildFilterSql.js";
 import { queryRow, queryRows } from "../../database/query.js";
 
 /**
@@ -7,14 +8,15 @@ import { queryRow, queryRows } from "../../database/query.js";
  */
 export function listTotalGroups(database, { dayIds, standId, groupColumns }) {
   const columns = [...groupColumns, "type", "method", "is_received_after_close"].join(", ");
+  const { filterSql, values } = buildFilterSql([dayIds], { "stand_id = ?": standId });
   return queryRows(
     database,
     `SELECT
        ${columns},
        sum(movement_count) AS movement_count, sum(amount_minor)::bigint AS amount_minor
-     FROM day_totals WHERE day_id = ANY($1) AND ($2::uuid IS NULL OR stand_id = $2)
+     FROM day_totals WHERE day_id = ANY($1) AND ${filterSql}
      GROUP BY ${columns}`,
-    [dayIds, standId],
+    values,
   );
 }
 

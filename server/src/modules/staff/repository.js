@@ -1,3 +1,4 @@
+import { buildFilterSql } from "../../database/buildFilterSql.js";
 import { queryRow, queryRows } from "../../database/query.js";
 import { ApiError } from "../../errors.js";
 
@@ -54,11 +55,12 @@ export function insertStaffMember(database, { id, venueId, standId, name, role, 
 
 /** Returns the staff member that an earlier request with exactly these fields created. */
 export function findIdenticalStaffMember(database, { id, venueId, name, pinHash }) {
+  const { filterSql, values } = buildFilterSql([venueId, name, pinHash], { "id = ?": id });
   return queryRow(
     database,
     `SELECT ${STAFF_COLUMNS} FROM staff
-     WHERE venue_id = $1 AND name = $2 AND pin_hash = $3 AND ($4::uuid IS NULL OR id = $4)`,
-    [venueId, name, pinHash, id],
+     WHERE venue_id = $1 AND name = $2 AND pin_hash = $3 AND ${filterSql}`,
+    values,
   );
 }
 

@@ -1,3 +1,4 @@
+import { buildFilterSql } from "../../database/buildFilterSql.js";
 import { executeStatement, queryRow, queryRows } from "../../database/query.js";
 import { PAGE_SIZE } from "../../lib/pagination.js";
 import { computeFingerprint } from "../../lib/sha256.js";
@@ -24,6 +25,9 @@ export function insertSyncFailures(database, device, failures, timeMs) {
 }
 
 export function listSyncFailures(database, venueId, beforeSequence) {
+  const { filterSql, values } = buildFilterSql([venueId, PAGE_SIZE + 1], {
+    "sequence < ?": beforeSequence,
+  });
   return queryRows(
     database,
     `SELECT
@@ -32,9 +36,9 @@ export function listSyncFailures(database, venueId, beforeSequence) {
      FROM sync_failures AS failure
      JOIN devices ON devices.id = device_id
      LEFT JOIN stands ON stands.id = devices.stand_id
-     WHERE failure.venue_id = $1 AND dismissed_at IS NULL AND ($2::bigint IS NULL OR sequence < $2)
-     ORDER BY sequence DESC LIMIT $3`,
-    [venueId, beforeSequence, PAGE_SIZE + 1],
+     WHERE failure.venue_id = $1 AND dismissed_at IS NULL AND ${filterSql}
+     ORDER BY sequence DESC LIMIT $2`,
+    values,
   );
 }
 
