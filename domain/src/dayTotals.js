@@ -1,26 +1,13 @@
 import { sumBy } from "es-toolkit";
-import { getBalanceChangeMinor } from "./movementTypes.js";
+import { getBalanceChangeMinor, getMovementType } from "./movementTypes.js";
 
 // A group is the sum of similar movements:
 // { type, method, isReceivedAfterClose, amountMinor, movementCount }.
 
-/** For each type that affects a total: the type whose total it affects, and the direction. */
-const NET_EFFECT_BY_TYPE = {
-  charge: { netType: "charge", sign: 1 },
-  undo: { netType: "charge", sign: -1 },
-  reversal: { netType: "charge", sign: -1 },
-  topup: { netType: "topup", sign: 1 },
-  topup_void: { netType: "topup", sign: -1 },
-  refund: { netType: "refund", sign: 1 },
-  refund_void: { netType: "refund", sign: -1 },
-  cash_part: { netType: "cash_part", sign: 1 },
-  cash_part_void: { netType: "cash_part", sign: -1 },
-};
-
-/** Sums `field` over the movements of `netType`, less the movements that compensate them. */
-export function sumNet(groups, netType, field = "amountMinor") {
-  const matchingGroups = groups.filter(({ type }) => NET_EFFECT_BY_TYPE[type]?.netType === netType);
-  return sumBy(matchingGroups, (group) => NET_EFFECT_BY_TYPE[group.type].sign * group[field]);
+/** Sums `field` over the movements of `baseType`, less the movements that compensate them. */
+export function sumNet(groups, baseType, field = "amountMinor") {
+  const matchingGroups = groups.filter(({ type }) => getMovementType(type).baseType === baseType);
+  return sumBy(matchingGroups, (group) => (group.type === baseType ? group[field] : -group[field]));
 }
 
 export function sumStandTotals(groups) {

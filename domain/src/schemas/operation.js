@@ -1,67 +1,51 @@
+import { isNotNil, sortBy } from "es-toolkit";
 import { z } from "zod";
-import {
-  amountSchema,
-  idSchema,
-  noteSchema,
-  reasonSchema,
-  slipRefSchema,
-  timestampSchema,
-  uidSchema,
-} from "./fields.js";
+import { OPERATION_MODULES } from "../operations.js";
 
-const commonFields = { id: idSchema, staffId: idSchema, createdAtDevice: timestampSchema };
-const cardFields = { cardUid: uidSchema, amountMinor: amountSchema };
+export { paymentSchema } from "../operations/shared/payment.js";
 
-/** How a top-up is paid in, or a refund is paid out. */
-export const paymentSchema = z
-  .object({ method: z.enum(["cash", "terminal"]), slipRef: slipRefSchema.optional() })
-  .refine(({ method, slipRef }) => method !== "terminal" || Boolean(slipRef), {
-    path: ["slipRef"],
-    error: "is required when method is terminal",
-  });
-
-export const operationSchema = z.discriminatedUnion("type", [
-  z.object({
-    ...commonFields,
-    ...cardFields,
-    type: z.literal("charge"),
-    note: noteSchema.optional(),
-    cashPart: z.object({ id: idSchema, amountMinor: amountSchema }).nullish(),
-  }),
-  paymentSchema.safeExtend({ ...commonFields, ...cardFields, type: z.enum(["topup", "refund"]) }),
-  z.object({
-    ...commonFields,
-    type: z.literal("reversal"),
-    refMovementId: idSchema,
-    reason: reasonSchema,
-  }),
-  z.object({
-    ...commonFields,
-    type: z.literal("topup_void"),
-    refMovementId: idSchema,
-    reason: reasonSchema.nullish(),
-  }),
-  z.object({ ...commonFields, type: z.enum(["undo", "cancel"]), refMovementId: idSchema }),
-]);
+export const operationSchema = z.discriminatedUnion(
+  "type",
+  OPERATION_MODULES.map(({ schema }) => schema),
+);
 
 /**
- * Returns a string that is equal for two requests exactly when one replays the other.
- * Its hash is stored with each movement, so the field order is part of the stored format.
+ * Returns a string that is equal for two parsed operations exactly when one replays the other.
+ * Its hash is stored with each movement and refusal, so the positional values are a stored format.
+ * Every other field follows them by name when it has a value, so adding an optional field to a
+ * schema changes no stored fingerprint.
  */
 export function serializeOperation(operation, deviceId) {
+  const {
+    id,
+    type,
+    staffId,
+    createdAtDevice,
+    cardUid,
+    amountMinor,
+    method,
+    slipRef,
+    note,
+    cashPart,
+    refMovementId,
+    reason,
+    ...namedFields
+  } = operation;
+  const namedEntries = Object.entries(namedFields).filter(([, value]) => isNotNil(value));
   return JSON.stringify([
     deviceId,
-    operation.type,
-    operation.staffId,
-    operation.createdAtDevice,
-    operation.cardUid,
-    operation.amountMinor,
-    operation.method,
-    operation.slipRef,
-    operation.note,
-    operation.cashPart?.id,
-    operation.cashPart?.amountMinor,
-    operation.refMovementId,
-    operation.reason,
+    type,
+    staffId,
+    createdAtDevice,
+    cardUid,
+    amountMinor,
+    method,
+    slipRef,
+    note,
+    cashPart?.id,
+    cashPart?.amountMinor,
+    refMovementId,
+    reason,
+    ...sortBy(namedEntries, [([name]) => name]),
   ]);
 }

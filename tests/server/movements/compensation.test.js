@@ -71,7 +71,7 @@ describe("reversal", () => {
     const { manager, stand, charge } = await createVenueWithCharge(server);
     clock.advanceTime(HOUR_MS);
 
-    const reversal = await manager.bookCompensation("reversal", charge, { amountMinor: 1 });
+    const reversal = await manager.bookCompensation("reversal", charge);
 
     assertFields(reversal, {
       amountMinor: 3500,

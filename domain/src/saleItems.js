@@ -1,0 +1,15 @@
+import { sumBy } from "es-toolkit";
+
+// An item is one line of a sale: { name, amountMinor, quantity }. `amountMinor` is the unit price.
+
+export const MAX_ITEM_COUNT = 50;
+export const MAX_ITEM_QUANTITY = 999;
+
+export function sumItemsMinor(items) {
+  return sumBy(items, ({ amountMinor, quantity }) => amountMinor * quantity);
+}
+
+/** Returns the whole amount of a `charge` operation: its card part and its cash part. */
+export function getSaleTotalMinor({ amountMinor, cashPart }) {
+  return amountMinor + (cashPart?.amountMinor ?? 0);
+}
