@@ -1,18 +1,13 @@
-import { DefaultTheme, NavigationContainer } from "@react-navigation/native";
+import { DarkTheme, DefaultTheme, NavigationContainer } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
-import { theme } from "../constants/theme.js";
 import { useDeviceRole } from "../hooks/useDeviceRole.js";
 import { useLocale } from "../hooks/useLocale.js";
 import { useOverlay } from "../hooks/useOverlay.js";
 import { useSignedInStaff } from "../hooks/useSignedInStaff.js";
+import { useTheme } from "../hooks/useTheme.js";
 import { SCREEN_GROUPS } from "./screenGroups.js";
 
 const Stack = createNativeStackNavigator();
-
-const NAVIGATION_THEME = {
-  ...DefaultTheme,
-  colors: { ...DefaultTheme.colors, background: theme.colors.screen },
-};
 
 // A transition on these screens would delay every sale.
 const INSTANT_SCREEN_NAMES = ["Armed", "Result", "ShowGuest"];
@@ -24,17 +19,24 @@ function useScreenGroupName() {
   return staffMember ? role : "locked";
 }
 
+function useNavigationTheme() {
+  const { name, colors } = useTheme();
+  const baseTheme = name === "dark" ? DarkTheme : DefaultTheme;
+  return { ...baseTheme, colors: { ...baseTheme.colors, background: colors.screen } };
+}
+
 /** A change of group discards the stack, so the back button cannot pass PIN lock or sign-in. */
 export default function RootNavigator() {
   const { t, direction } = useLocale();
   const hideErrorToast = useOverlay((overlay) => overlay.hideErrorToast);
   const groupName = useScreenGroupName();
+  const navigationTheme = useNavigationTheme();
 
   return (
     <NavigationContainer
       key={groupName}
       direction={direction}
-      theme={NAVIGATION_THEME}
+      theme={navigationTheme}
       onStateChange={hideErrorToast}
     >
       <Stack.Navigator screenOptions={{ headerShown: false, title: t("app.name") }}>

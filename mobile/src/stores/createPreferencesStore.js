@@ -3,6 +3,10 @@ import { openStoredValue } from "../offline/openStoredValue.js";
 
 const DEFAULT_PREFERENCES = {
   language: "ar",
+  // "light" or "dark"; null follows the venue type.
+  appearance: null,
+  isMuted: false,
+  isQuickSale: false,
   externalReader: null,
   pinFailureCount: 0,
   pinLockedUntilMs: null,

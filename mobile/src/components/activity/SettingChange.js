@@ -2,10 +2,12 @@ import { StyleSheet, View } from "react-native";
 import { theme } from "../../constants/theme.js";
 import { useFormatters } from "../../hooks/useFormatters.js";
 import { useLocale } from "../../hooks/useLocale.js";
+import { useTheme } from "../../hooks/useTheme.js";
 import { formatPercent } from "../../utils/percent.js";
 import Typography from "../ui/Typography.js";
 
 export default function SettingChange({ field, oldValue, newValue }) {
+  const { styles } = useTheme(createStyles);
   const { t } = useLocale();
   const { formatAmountWithSymbol } = useFormatters();
 
@@ -30,10 +32,11 @@ export default function SettingChange({ field, oldValue, newValue }) {
   );
 }
 
-const styles = StyleSheet.create({
-  change: {
-    paddingVertical: theme.spacing.tight,
-    borderTopWidth: 1,
-    borderColor: theme.colors.muted,
-  },
-});
+const createStyles = ({ colors }) =>
+  StyleSheet.create({
+    change: {
+      paddingVertical: theme.spacing.tight,
+      borderTopWidth: 1,
+      borderColor: colors.muted,
+    },
+  });

@@ -5,6 +5,7 @@ import { theme } from "../../constants/theme.js";
 import { useIosAnnouncement } from "../../hooks/useIosAnnouncement.js";
 import { useLocale } from "../../hooks/useLocale.js";
 import { usePinLock } from "../../hooks/usePinLock.js";
+import { useTheme } from "../../hooks/useTheme.js";
 import { BACKSPACE_KEY } from "../../utils/amountInput.js";
 import NumberPad from "../ui/NumberPad.js";
 import Panel from "../ui/Panel.js";
@@ -16,6 +17,7 @@ import LockoutNotice from "./LockoutNotice.js";
 const PIN_INDEXES = Array.from({ length: PIN_LENGTH }, (_, index) => index);
 
 export default function PinEntry({ staffMember }) {
+  const { colors, styles } = useTheme(createStyles);
   const { t } = useLocale();
   const { submitPin, lockedUntilMs, clearLockout } = usePinLock();
   const [pin, setPin] = useState("");
@@ -82,7 +84,7 @@ export default function PinEntry({ staffMember }) {
             variant="badge"
             aria-live="polite"
             isCentered
-            color={isIncorrect ? theme.colors.danger : theme.colors.secondary}
+            color={isIncorrect ? colors.danger : colors.secondary}
           >
             {isIncorrect ? t("pin.incorrect") : t("pin.prompt")}
           </Typography>
@@ -93,17 +95,22 @@ export default function PinEntry({ staffMember }) {
   );
 }
 
-const styles = StyleSheet.create({
-  panel: { flexGrow: 1, justifyContent: "center", gap: 4 },
-  entry: { flexDirection: "row", justifyContent: "center", paddingStart: theme.sizes.touchTarget },
-  digits: { flexDirection: "row" },
-  cell: { alignItems: "center", justifyContent: "center", width: 30 },
-  dot: {
-    width: 16,
-    height: 16,
-    borderWidth: 2,
-    borderColor: theme.colors.control,
-    borderRadius: theme.radii.round,
-  },
-  filled: { borderColor: theme.colors.accent, backgroundColor: theme.colors.accent },
-});
+const createStyles = ({ colors }) =>
+  StyleSheet.create({
+    panel: { flexGrow: 1, justifyContent: "center", gap: 4 },
+    entry: {
+      flexDirection: "row",
+      justifyContent: "center",
+      paddingStart: theme.sizes.touchTarget,
+    },
+    digits: { flexDirection: "row" },
+    cell: { alignItems: "center", justifyContent: "center", width: 30 },
+    dot: {
+      width: 16,
+      height: 16,
+      borderWidth: 2,
+      borderColor: colors.control,
+      borderRadius: theme.radii.round,
+    },
+    filled: { borderColor: colors.accent, backgroundColor: colors.accent },
+  });

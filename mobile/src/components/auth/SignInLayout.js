@@ -9,6 +9,7 @@ import { useLanguageToggle } from "../../hooks/useLanguageToggle.js";
 import { useLocale } from "../../hooks/useLocale.js";
 import { useQueueStatus } from "../../hooks/useQueueStatus.js";
 import { useSession } from "../../hooks/useSession.js";
+import { useTheme } from "../../hooks/useTheme.js";
 import BrandMark from "../ui/BrandMark.js";
 import Notice from "../ui/Notice.js";
 import Panel from "../ui/Panel.js";
@@ -17,6 +18,7 @@ import Typography from "../ui/Typography.js";
 
 /** A centred form card under the brand mark, with the language switch above it. */
 export default function SignInLayout({ subtitle, children }) {
+  const { statusBarStyle, styles } = useTheme(createStyles);
   const { t } = useLocale();
   const insets = useSafeAreaInsets();
   const toggleLanguage = useLanguageToggle();
@@ -26,7 +28,7 @@ export default function SignInLayout({ subtitle, children }) {
 
   return (
     <View style={[styles.screen, { paddingTop: insets.top, paddingBottom: insets.bottom }]}>
-      <StatusBar style="dark" />
+      <StatusBar style={statusBarStyle} />
       <KeyboardAwareScrollView
         bottomOffset={96}
         keyboardShouldPersistTaps="handled"
@@ -68,10 +70,11 @@ export default function SignInLayout({ subtitle, children }) {
   );
 }
 
-const styles = StyleSheet.create({
-  screen: { flex: 1, backgroundColor: theme.colors.screen },
-  content: { flexGrow: 1, gap: theme.spacing.gap, padding: theme.spacing.screen },
-  language: { alignSelf: "flex-end" },
-  center: { flexGrow: 1, justifyContent: "center" },
-  brand: { alignItems: "center", gap: 4 },
-});
+const createStyles = ({ colors }) =>
+  StyleSheet.create({
+    screen: { flex: 1, backgroundColor: colors.screen },
+    content: { flexGrow: 1, gap: theme.spacing.gap, padding: theme.spacing.screen },
+    language: { alignSelf: "flex-end" },
+    center: { flexGrow: 1, justifyContent: "center" },
+    brand: { alignItems: "center", gap: 4 },
+  });

@@ -4,18 +4,20 @@ import { StyleSheet, View } from "react-native";
 import { theme } from "../../constants/theme.js";
 import { useFormatters } from "../../hooks/useFormatters.js";
 import { useLocale } from "../../hooks/useLocale.js";
+import { useTheme } from "../../hooks/useTheme.js";
 import Amount from "../ui/Amount.js";
 import Panel from "../ui/Panel.js";
 import Typography from "../ui/Typography.js";
 import CardStatusPill from "./CardStatusPill.js";
 
 export default function CardSummary({ card, isOffline }) {
+  const { colors, tones } = useTheme();
   const { t } = useLocale();
   const { formatDate } = useFormatters();
   return (
     <Panel style={styles.panel}>
       <View style={styles.row}>
-        <Typography variant="badge" color={theme.colors.secondary} style={styles.text}>
+        <Typography variant="badge" color={colors.secondary} style={styles.text}>
           {t("card.name", { name: formatCardName(card) })}
         </Typography>
         <CardStatusPill card={card} />
@@ -23,17 +25,17 @@ export default function CardSummary({ card, isOffline }) {
       <Amount
         amountMinor={card.balanceMinor}
         size="hero"
-        color={card.balanceMinor < 0 ? theme.colors.danger : theme.colors.text}
+        color={card.balanceMinor < 0 ? colors.danger : colors.text}
       />
       {isOffline && (
-        <Typography variant="badge" color={theme.tones.warning.foreground}>
+        <Typography variant="badge" color={tones.warning.foreground}>
           {t("card.lastKnownBalance")}
         </Typography>
       )}
       {card.validUntil && (
         <View style={styles.row}>
-          <CalendarIcon size={16} color={theme.colors.secondary} />
-          <Typography color={theme.colors.secondary} style={styles.text}>
+          <CalendarIcon size={16} color={colors.secondary} />
+          <Typography color={colors.secondary} style={styles.text}>
             {t("card.validUntilDate", { date: formatDate(card.validUntil) })}
           </Typography>
         </View>

@@ -6,6 +6,7 @@ import { Rect } from "react-native-svg";
 import { theme } from "../../constants/theme.js";
 import { useFormatters } from "../../hooks/useFormatters.js";
 import { useLocale } from "../../hooks/useLocale.js";
+import { useTheme } from "../../hooks/useTheme.js";
 import Typography from "../ui/Typography.js";
 
 const CHART_HEIGHT = 120;
@@ -31,6 +32,7 @@ function fillHours(hourlyCharges) {
 }
 
 export default function HourlyChart({ hourlyCharges }) {
+  const { colors } = useTheme();
   const { t } = useLocale();
   const { formatTime, formatAmountWithSymbol } = useFormatters();
   const [width, setWidth] = useState(0);
@@ -43,7 +45,7 @@ export default function HourlyChart({ hourlyCharges }) {
   );
 
   function renderBar({ bar: { key, x, y, width: barWidth, height, dataIndex } }) {
-    const fill = hours[dataIndex] === peakHour ? theme.colors.accent : theme.colors.tintBorder;
+    const fill = hours[dataIndex] === peakHour ? colors.accent : colors.tintBorder;
     return (
       <Rect
         key={key}
@@ -77,7 +79,12 @@ export default function HourlyChart({ hourlyCharges }) {
             showHorizontalGridLines={false}
             barWidthRatio={0.82}
             renderBar={renderBar}
-            theme={CHART_THEME}
+            theme={{
+              background: colors.panel,
+              plotBackground: colors.panel,
+              mutedText: colors.secondary,
+              typography: { fontFamily: theme.fonts.latin.regular, axisLabelSize: 12 },
+            }}
           />
         )}
       </View>
@@ -90,10 +97,3 @@ export default function HourlyChart({ hourlyCharges }) {
     </View>
   );
 }
-
-const CHART_THEME = {
-  background: theme.colors.panel,
-  plotBackground: theme.colors.panel,
-  mutedText: theme.colors.secondary,
-  typography: { fontFamily: theme.fonts.latin.regular, axisLabelSize: 12 },
-};

@@ -2,8 +2,8 @@ import CircleCheckIcon from "lucide-react-native/icons/circle-check";
 import TrendingDownIcon from "lucide-react-native/icons/trending-down";
 import TrendingUpIcon from "lucide-react-native/icons/trending-up";
 import { StyleSheet } from "react-native";
-import { theme } from "../../constants/theme.js";
 import { useLocale } from "../../hooks/useLocale.js";
+import { useTheme } from "../../hooks/useTheme.js";
 import Amount from "../ui/Amount.js";
 import Panel from "../ui/Panel.js";
 import Typography from "../ui/Typography.js";
@@ -15,10 +15,11 @@ const APPEARANCE_BY_SIGN = {
 };
 
 export default function CashDifference({ cashExpectedMinor, cashCountedMinor }) {
+  const { tones } = useTheme();
   const { t } = useLocale();
   const differenceMinor = cashCountedMinor - cashExpectedMinor;
   const { key, tone, icon: Icon } = APPEARANCE_BY_SIGN[Math.sign(differenceMinor)];
-  const { background, border, foreground } = theme.tones[tone];
+  const { background, border, foreground } = tones[tone];
   return (
     <Panel style={[styles.row, { backgroundColor: background, borderColor: border }]}>
       <Icon size={20} color={foreground} />

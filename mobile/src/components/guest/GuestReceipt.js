@@ -6,6 +6,7 @@ import { theme } from "../../constants/theme.js";
 import { useBalanceUrl } from "../../hooks/queries/cards.js";
 import { useFormatters } from "../../hooks/useFormatters.js";
 import { useLocale } from "../../hooks/useLocale.js";
+import { useTheme } from "../../hooks/useTheme.js";
 import Amount from "../ui/Amount.js";
 import IconButton from "../ui/IconButton.js";
 import Typography from "../ui/Typography.js";
@@ -14,16 +15,17 @@ const QR_CODE_SIZE = 112;
 
 /** Rotated 180°, so that it reads upright across the counter. */
 export default function GuestReceipt({ result: { operation, card, isOffline }, onToggleLanguage }) {
+  const { colors, styles } = useTheme(createStyles);
   const { t, language } = useLocale();
   const { formatDate, formatAmountWithSymbol } = useFormatters();
   const balanceUrl = useBalanceUrl(isOffline ? null : card.id);
-  const { primary, secondaryStrong, inverse } = theme.colors;
+  const { primary, secondaryStrong, onAccent } = colors;
 
   return (
     <View style={styles.receipt}>
       <ScrollView contentContainerStyle={styles.content}>
         <View style={styles.checkCircle}>
-          <CheckIcon size={32} strokeWidth={3} color={inverse} />
+          <CheckIcon size={32} strokeWidth={3} color={onAccent} />
         </View>
         <Typography variant="title" color={primary} isCentered>
           {t(`guest.done.${operation.type}`, {
@@ -44,7 +46,15 @@ export default function GuestReceipt({ result: { operation, card, isOffline }, o
         </View>
         {balanceUrl && (
           <View style={styles.link} accessible role="img" aria-label={t("guest.scan")}>
-            <QRCode value={`${balanceUrl}?lang=${language}`} size={QR_CODE_SIZE} ecl="L" />
+            <View style={styles.qrCode}>
+              <QRCode
+                value={`${balanceUrl}?lang=${language}`}
+                size={QR_CODE_SIZE}
+                ecl="L"
+                color={theme.qrCode.foreground}
+                backgroundColor={theme.qrCode.background}
+              />
+            </View>
             <Typography variant="badge" color={secondaryStrong} style={styles.linkText}>
               {t("guest.scan")}
             </Typography>
@@ -63,37 +73,44 @@ export default function GuestReceipt({ result: { operation, card, isOffline }, o
   );
 }
 
-const styles = StyleSheet.create({
-  receipt: {
-    flex: 1,
-    borderWidth: 1,
-    borderColor: theme.colors.tintBorder,
-    borderRadius: theme.radii.panel,
-    backgroundColor: theme.colors.tint,
-    transform: [{ rotate: "180deg" }],
-  },
-  content: {
-    flexGrow: 1,
-    alignItems: "center",
-    justifyContent: "space-evenly",
-    gap: theme.spacing.tight,
-    padding: theme.spacing.gap,
-  },
-  checkCircle: {
-    padding: theme.spacing.screen,
-    borderRadius: theme.radii.round,
-    backgroundColor: theme.colors.accent,
-  },
-  group: { alignItems: "center" },
-  link: {
-    flexDirection: "row",
-    alignSelf: "stretch",
-    alignItems: "center",
-    gap: theme.spacing.screen,
-    padding: theme.spacing.screen,
-    borderRadius: theme.radii.tile,
-    backgroundColor: theme.colors.panel,
-  },
-  linkText: { flex: 1 },
-  language: { position: "absolute", top: 4, end: 4 },
-});
+const createStyles = ({ colors }) =>
+  StyleSheet.create({
+    receipt: {
+      flex: 1,
+      borderWidth: 1,
+      borderColor: colors.tintBorder,
+      borderRadius: theme.radii.panel,
+      backgroundColor: colors.tint,
+      transform: [{ rotate: "180deg" }],
+    },
+    content: {
+      flexGrow: 1,
+      alignItems: "center",
+      justifyContent: "space-evenly",
+      gap: theme.spacing.tight,
+      padding: theme.spacing.gap,
+    },
+    checkCircle: {
+      padding: theme.spacing.screen,
+      borderRadius: theme.radii.round,
+      backgroundColor: colors.accent,
+    },
+    group: { alignItems: "center" },
+    link: {
+      flexDirection: "row",
+      alignSelf: "stretch",
+      alignItems: "center",
+      gap: theme.spacing.gap,
+      padding: 4,
+      paddingEnd: theme.spacing.screen,
+      borderRadius: theme.radii.tile,
+      backgroundColor: colors.panel,
+    },
+    qrCode: {
+      padding: theme.spacing.gap,
+      borderRadius: theme.radii.tile - 4,
+      backgroundColor: theme.qrCode.background,
+    },
+    linkText: { flex: 1 },
+    language: { position: "absolute", top: 4, end: 4 },
+  });

@@ -5,10 +5,10 @@ import HandCoinsIcon from "lucide-react-native/icons/hand-coins";
 import PlusIcon from "lucide-react-native/icons/plus";
 import ShoppingBagIcon from "lucide-react-native/icons/shopping-bag";
 import Undo2Icon from "lucide-react-native/icons/undo-2";
-import { theme } from "../../constants/theme.js";
 import { useDeviceRole } from "../../hooks/useDeviceRole.js";
 import { useFormatters } from "../../hooks/useFormatters.js";
 import { useLocale } from "../../hooks/useLocale.js";
+import { useTheme } from "../../hooks/useTheme.js";
 import { useVenue } from "../../hooks/useVenue.js";
 import Amount from "../ui/Amount.js";
 import ListRow from "../ui/ListRow.js";
@@ -34,6 +34,7 @@ function getBadge(movement) {
 
 /** The sign is the effect on the card, or on the stand's sales when `isStandView` is true. */
 export default function MovementRow({ movement, isStandView, onPress }) {
+  const { colors } = useTheme();
   const { t } = useLocale();
   const { formatNumber, formatTime, joinParts } = useFormatters();
   const { currency } = useVenue();
@@ -58,9 +59,7 @@ export default function MovementRow({ movement, isStandView, onPress }) {
       )}
       subtitleLineCount={2}
       badge={badge && <StatusPill tone={badge.tone} label={t(`movements.badges.${badge.key}`)} />}
-      endElement={
-        <Amount text={amountText} color={isCredit ? theme.colors.primary : theme.colors.text} />
-      }
+      endElement={<Amount text={amountText} color={isCredit ? colors.primary : colors.text} />}
       onPress={onPress}
     />
   );

@@ -3,10 +3,10 @@ import { MAX_REASON_LENGTH } from "@naqra/domain/limits";
 import { reasonSchema } from "@naqra/domain/schemas/fields";
 import { useForm } from "react-hook-form";
 import { z } from "zod";
-import { theme } from "../../constants/theme.js";
 import { useMovementReversal } from "../../hooks/queries/movements.js";
 import { useLocale } from "../../hooks/useLocale.js";
 import { useReviewText } from "../../hooks/useReviewText.js";
+import { useTheme } from "../../hooks/useTheme.js";
 import { useToast } from "../../hooks/useToast.js";
 import ButtonRow from "../ui/ButtonRow.js";
 import FormField from "../ui/FormField.js";
@@ -17,6 +17,7 @@ import Typography from "../ui/Typography.js";
 const formSchema = z.object({ reason: reasonSchema });
 
 export default function ReversalForm({ movement, onCancel }) {
+  const { colors } = useTheme();
   const { t } = useLocale();
   const showToast = useToast();
   const reversal = useMovementReversal(movement);
@@ -31,7 +32,7 @@ export default function ReversalForm({ movement, onCancel }) {
 
   return (
     <Panel>
-      <Typography variant="badge" color={theme.colors.secondaryStrong}>
+      <Typography variant="badge" color={colors.secondaryStrong}>
         {describeReversal(movement)}
       </Typography>
       <FormField

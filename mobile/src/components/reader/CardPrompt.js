@@ -6,6 +6,7 @@ import { useIosAnnouncement } from "../../hooks/useIosAnnouncement.js";
 import { useLocale } from "../../hooks/useLocale.js";
 import { useReaderState } from "../../hooks/useReaderState.js";
 import { useReaderStatus } from "../../hooks/useReaderStatus.js";
+import { useTheme } from "../../hooks/useTheme.js";
 import Notice from "../ui/Notice.js";
 import PillButton from "../ui/PillButton.js";
 import { selectStyles } from "../ui/selectStyles.js";
@@ -28,6 +29,7 @@ export default function CardPrompt({
   startsSession,
   isContinuous,
 }) {
+  const { colors } = useTheme();
   const { t } = useLocale();
   const { canRead } = useReaderStatus();
   const { externalStatus } = useReaderState();
@@ -50,13 +52,8 @@ export default function CardPrompt({
   function renderTitleRow() {
     return (
       <View style={styles.compactTitle}>
-        <NfcIcon size={20} color={theme.colors.accent} />
-        <Typography
-          variant="badge"
-          color={theme.colors.primary}
-          isCentered
-          style={styles.compactText}
-        >
+        <NfcIcon size={20} color={colors.accent} />
+        <Typography variant="badge" color={colors.primary} isCentered style={styles.compactText}>
           {title}
         </Typography>
       </View>
@@ -71,7 +68,7 @@ export default function CardPrompt({
           <Typography variant="title" isCentered>
             {isBusy ? t("common.oneMoment") : title}
           </Typography>
-          <Typography color={theme.colors.secondary} isCentered>
+          <Typography color={colors.secondary} isCentered>
             {isBusy ? t("reader.cardRead") : getHint()}
           </Typography>
         </View>

@@ -1,17 +1,18 @@
 import BluetoothIcon from "lucide-react-native/icons/bluetooth";
 import NfcIcon from "lucide-react-native/icons/nfc";
 import { ActivityIndicator } from "react-native";
-import { theme } from "../../constants/theme.js";
 import { useAdapters } from "../../hooks/useAdapters.js";
 import { useLocale } from "../../hooks/useLocale.js";
 import { useReaderScan } from "../../hooks/useReaderScan.js";
 import { useReaderState } from "../../hooks/useReaderState.js";
+import { useTheme } from "../../hooks/useTheme.js";
 import ListRow from "../ui/ListRow.js";
 import Notice from "../ui/Notice.js";
 import Panel from "../ui/Panel.js";
 import PillButton from "../ui/PillButton.js";
 
 export default function ReaderScanList({ onSelect, onUsePhoneNfc }) {
+  const { colors } = useTheme();
   const { t } = useLocale();
   const { cardReader } = useAdapters();
   const { nfcStatus } = useReaderState();
@@ -44,7 +45,7 @@ export default function ReaderScanList({ onSelect, onUsePhoneNfc }) {
       <ListRow
         title={t("reader.scanning")}
         subtitle={t("reader.scanningHint")}
-        endElement={<ActivityIndicator color={theme.colors.accent} />}
+        endElement={<ActivityIndicator color={colors.accent} />}
       />
       {readers.map((reader) => (
         <ListRow

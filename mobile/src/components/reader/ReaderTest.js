@@ -3,12 +3,14 @@ import { theme } from "../../constants/theme.js";
 import { useLocale } from "../../hooks/useLocale.js";
 import { useReaderState } from "../../hooks/useReaderState.js";
 import { useReaderTest } from "../../hooks/useReaderTest.js";
+import { useTheme } from "../../hooks/useTheme.js";
 import ErrorNotice from "../ui/ErrorNotice.js";
 import Notice from "../ui/Notice.js";
 import Typography from "../ui/Typography.js";
 import TapTarget from "./TapTarget.js";
 
 export default function ReaderTest({ reader, onPaired }) {
+  const { colors } = useTheme();
   const { t } = useLocale();
   const { externalStatus } = useReaderState();
   const { isPending, error } = useReaderTest(reader, onPaired);
@@ -23,7 +25,7 @@ export default function ReaderTest({ reader, onPaired }) {
       <Typography variant="heading" isCentered>
         {t("reader.testTitle")}
       </Typography>
-      <Typography color={theme.colors.secondary} isCentered>
+      <Typography color={colors.secondary} isCentered>
         {reader.profile === "keyboard" ? t("reader.keyboardTestHint") : t("reader.testHint")}
       </Typography>
       <ErrorNotice error={error} />

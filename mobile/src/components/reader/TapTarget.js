@@ -3,8 +3,10 @@ import { ActivityIndicator, StyleSheet, useWindowDimensions, View } from "react-
 import Animated from "react-native-reanimated";
 import { theme } from "../../constants/theme.js";
 import { usePulseStyle } from "../../hooks/usePulseStyle.js";
+import { useTheme } from "../../hooks/useTheme.js";
 
 export default function TapTarget({ isBusy }) {
+  const { colors, styles } = useTheme(createStyles);
   const { height } = useWindowDimensions();
   const pulseStyle = usePulseStyle();
   const diameter = Math.min(232, Math.round(height * 0.27));
@@ -15,24 +17,25 @@ export default function TapTarget({ isBusy }) {
       <View style={[styles.circle, styles.innerRing]} />
       <View style={[styles.circle, styles.center]}>
         {isBusy ? (
-          <ActivityIndicator size="large" color={theme.colors.inverse} />
+          <ActivityIndicator size="large" color={colors.onAccent} />
         ) : (
-          <NfcIcon size={diameter / 4} color={theme.colors.inverse} />
+          <NfcIcon size={diameter / 4} color={colors.onAccent} />
         )}
       </View>
     </View>
   );
 }
 
-const styles = StyleSheet.create({
-  target: { alignSelf: "center", alignItems: "center", justifyContent: "center" },
-  circle: {
-    position: "absolute",
-    alignItems: "center",
-    justifyContent: "center",
-    borderRadius: theme.radii.round,
-  },
-  outerRing: { width: "100%", height: "100%", backgroundColor: theme.colors.tint },
-  innerRing: { width: "75%", height: "75%", backgroundColor: theme.colors.tintBorder },
-  center: { width: "50%", height: "50%", backgroundColor: theme.colors.accent },
-});
+const createStyles = ({ colors }) =>
+  StyleSheet.create({
+    target: { alignSelf: "center", alignItems: "center", justifyContent: "center" },
+    circle: {
+      position: "absolute",
+      alignItems: "center",
+      justifyContent: "center",
+      borderRadius: theme.radii.round,
+    },
+    outerRing: { width: "100%", height: "100%", backgroundColor: colors.tint },
+    innerRing: { width: "75%", height: "75%", backgroundColor: colors.tintBorder },
+    center: { width: "50%", height: "50%", backgroundColor: colors.accent },
+  });

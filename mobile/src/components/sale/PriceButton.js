@@ -2,12 +2,14 @@ import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 import { theme } from "../../constants/theme.js";
 import { useFormatters } from "../../hooks/useFormatters.js";
+import { useTheme } from "../../hooks/useTheme.js";
 import Amount from "../ui/Amount.js";
 import { selectStyles } from "../ui/selectStyles.js";
 import Touchable from "../ui/Touchable.js";
 import Typography from "../ui/Typography.js";
 
 function PriceButton({ price, quantity, onAdd }) {
+  const { colors, styles } = useTheme(createStyles);
   const { formatAmountWithSymbol } = useFormatters();
   return (
     <Touchable
@@ -19,7 +21,7 @@ function PriceButton({ price, quantity, onAdd }) {
         {price.name}
       </Typography>
       <View style={styles.figures}>
-        <Amount amountMinor={price.amountMinor} color={theme.colors.primary} />
+        <Amount amountMinor={price.amountMinor} color={colors.primary} />
         {quantity > 0 && <Amount text={`×${quantity}`} />}
       </View>
     </Touchable>
@@ -28,24 +30,25 @@ function PriceButton({ price, quantity, onAdd }) {
 
 export default memo(PriceButton);
 
-const styles = StyleSheet.create({
-  button: {
-    flexGrow: 1,
-    flexBasis: "40%",
-    justifyContent: "space-between",
-    gap: 4,
-    minHeight: 76,
-    padding: theme.spacing.gap,
-    borderWidth: 1,
-    borderColor: theme.colors.border,
-    borderRadius: theme.radii.tile,
-    backgroundColor: theme.colors.panel,
-  },
-  selected: { borderColor: theme.colors.accent, backgroundColor: theme.colors.tint },
-  figures: {
-    flexDirection: "row",
-    flexWrap: "wrap",
-    columnGap: theme.spacing.tight,
-    justifyContent: "space-between",
-  },
-});
+const createStyles = ({ colors }) =>
+  StyleSheet.create({
+    button: {
+      flexGrow: 1,
+      flexBasis: "40%",
+      justifyContent: "space-between",
+      gap: 4,
+      minHeight: 76,
+      padding: theme.spacing.gap,
+      borderWidth: 1,
+      borderColor: colors.border,
+      borderRadius: theme.radii.tile,
+      backgroundColor: colors.panel,
+    },
+    selected: { borderColor: colors.accent, backgroundColor: colors.tint },
+    figures: {
+      flexDirection: "row",
+      flexWrap: "wrap",
+      columnGap: theme.spacing.tight,
+      justifyContent: "space-between",
+    },
+  });

@@ -6,6 +6,7 @@ import { StyleSheet, View } from "react-native";
 import { theme } from "../../constants/theme.js";
 import { useLocale } from "../../hooks/useLocale.js";
 import { useSale } from "../../hooks/useSale.js";
+import { useTheme } from "../../hooks/useTheme.js";
 import { getDraftNote } from "../../utils/saleDraft.js";
 import IconButton from "../ui/IconButton.js";
 import TextField from "../ui/TextField.js";
@@ -13,6 +14,7 @@ import Touchable from "../ui/Touchable.js";
 import Typography from "../ui/Typography.js";
 
 export default function SaleNote() {
+  const { colors } = useTheme();
   const { t } = useLocale();
   const draft = useSale((sale) => sale.draft);
   const setNote = useSale((sale) => sale.setNote);
@@ -44,7 +46,7 @@ export default function SaleNote() {
         onPress={() => setIsEditing(true)}
         style={styles.note}
       >
-        <PencilIcon size={14} color={theme.colors.secondary} />
+        <PencilIcon size={14} color={colors.secondary} />
         <Typography variant="caption" numberOfLines={2} style={styles.noteText}>
           {noteText || t("keypad.addNote")}
         </Typography>
@@ -53,7 +55,7 @@ export default function SaleNote() {
         {Boolean(noteText || draft.amountText) && (
           <IconButton
             icon={CircleXIcon}
-            color={theme.colors.secondary}
+            color={colors.secondary}
             label={t("keypad.clear")}
             onPress={clearSale}
           />

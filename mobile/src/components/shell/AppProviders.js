@@ -5,6 +5,7 @@ import { KeyboardProvider } from "react-native-keyboard-controller";
 import { initialWindowMetrics, SafeAreaProvider } from "react-native-safe-area-context";
 import { RuntimeContext } from "../../hooks/useRuntime.js";
 import DirectionView from "../ui/DirectionView.js";
+import ThemeProvider from "./ThemeProvider.js";
 
 export default function AppProviders({ runtime, children }) {
   return (
@@ -14,7 +15,9 @@ export default function AppProviders({ runtime, children }) {
           <GestureHandlerRootView>
             <SafeAreaProvider initialMetrics={initialWindowMetrics}>
               <KeyboardProvider>
-                <DirectionView>{children}</DirectionView>
+                <ThemeProvider>
+                  <DirectionView>{children}</DirectionView>
+                </ThemeProvider>
               </KeyboardProvider>
             </SafeAreaProvider>
           </GestureHandlerRootView>

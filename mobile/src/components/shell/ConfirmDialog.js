@@ -1,12 +1,13 @@
-import { theme } from "../../constants/theme.js";
 import { useLocale } from "../../hooks/useLocale.js";
 import { useOverlay } from "../../hooks/useOverlay.js";
+import { useTheme } from "../../hooks/useTheme.js";
 import DialogFrame from "../ui/DialogFrame.js";
 import PillButton from "../ui/PillButton.js";
 import Typography from "../ui/Typography.js";
 
 /** Shows the question that `useConfirmation` asks. */
 export default function ConfirmDialog() {
+  const { colors } = useTheme();
   const { t } = useLocale();
   const confirmation = useOverlay((overlay) => overlay.confirmation);
   const answerConfirmation = useOverlay((overlay) => overlay.answerConfirmation);
@@ -15,7 +16,7 @@ export default function ConfirmDialog() {
   const { title, message, confirmLabel, isDestructive } = confirmation;
   return (
     <DialogFrame title={title} onClose={() => answerConfirmation(false)}>
-      <Typography isCentered color={theme.colors.secondaryStrong}>
+      <Typography isCentered color={colors.secondaryStrong}>
         {message}
       </Typography>
       <PillButton

@@ -8,6 +8,7 @@ import { useDeviceRole } from "../../hooks/useDeviceRole.js";
 import { useIosAnnouncement } from "../../hooks/useIosAnnouncement.js";
 import { useLocale } from "../../hooks/useLocale.js";
 import { useQueueStatus } from "../../hooks/useQueueStatus.js";
+import { useTheme } from "../../hooks/useTheme.js";
 import Typography from "../ui/Typography.js";
 
 const BACK_ONLINE_DURATION_MS = 3000;
@@ -19,6 +20,7 @@ function getOfflineMessage(t, { role, queuedOperationCount }) {
 }
 
 export default function ConnectivityBar() {
+  const { tones } = useTheme();
   const { t } = useLocale();
   const role = useDeviceRole();
   const isOffline = useQueueStatus((status) => status.isOffline);
@@ -38,7 +40,7 @@ export default function ConnectivityBar() {
   }, [isOffline, isVisible]);
 
   if (!role || !isVisible) return null;
-  const { background, foreground } = isOffline ? theme.tones.warning : theme.tones.primary;
+  const { background, foreground } = isOffline ? tones.warning : tones.primary;
   const Icon = isOffline ? WifiOffIcon : WifiIcon;
   return (
     <View style={[styles.bar, { backgroundColor: background }]} aria-live="polite">

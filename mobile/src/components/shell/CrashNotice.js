@@ -1,11 +1,12 @@
 import CircleAlertIcon from "lucide-react-native/icons/circle-alert";
 import { StyleSheet, View } from "react-native";
-import { theme } from "../../constants/theme.js";
 import { useAdapters } from "../../hooks/useAdapters.js";
 import { useLocale } from "../../hooks/useLocale.js";
+import { useTheme } from "../../hooks/useTheme.js";
 import EmptyNotice from "../ui/EmptyNotice.js";
 
 export default function CrashNotice() {
+  const { styles } = useTheme(createStyles);
   const { t } = useLocale();
   const { restartApp } = useAdapters();
   return (
@@ -21,6 +22,7 @@ export default function CrashNotice() {
   );
 }
 
-const styles = StyleSheet.create({
-  screen: { flex: 1, justifyContent: "center", backgroundColor: theme.colors.screen },
-});
+const createStyles = ({ colors }) =>
+  StyleSheet.create({
+    screen: { flex: 1, justifyContent: "center", backgroundColor: colors.screen },
+  });

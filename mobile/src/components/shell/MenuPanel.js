@@ -13,6 +13,7 @@ import { useLanguageToggle } from "../../hooks/useLanguageToggle.js";
 import { useLocale } from "../../hooks/useLocale.js";
 import { useSession } from "../../hooks/useSession.js";
 import { useSignedInStaff } from "../../hooks/useSignedInStaff.js";
+import { useTheme } from "../../hooks/useTheme.js";
 import { useVenue } from "../../hooks/useVenue.js";
 import BrandMark from "../ui/BrandMark.js";
 import ButtonRow from "../ui/ButtonRow.js";
@@ -26,6 +27,7 @@ const PANEL_WIDTH = 296;
 const SLIDE_DURATION_MS = 180;
 
 export default function MenuPanel({ onClose }) {
+  const { styles } = useTheme(createStyles);
   const { t, isRtl } = useLocale();
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
@@ -95,29 +97,30 @@ export default function MenuPanel({ onClose }) {
   );
 }
 
-const styles = StyleSheet.create({
-  panel: {
-    flex: 1,
-    width: PANEL_WIDTH,
-    borderTopEndRadius: theme.radii.panel,
-    borderBottomEndRadius: theme.radii.panel,
-    backgroundColor: theme.colors.panel,
-  },
-  header: {
-    flexDirection: "row",
-    alignItems: "center",
-    gap: theme.spacing.gap,
-    paddingVertical: theme.spacing.tight,
-    paddingStart: theme.spacing.screen,
-    paddingEnd: 4,
-    borderBottomWidth: 1,
-    borderColor: theme.colors.muted,
-  },
-  names: { flex: 1 },
-  items: { paddingHorizontal: theme.spacing.screen, paddingVertical: 4 },
-  footer: {
-    paddingVertical: theme.spacing.gap,
-    borderTopWidth: 1,
-    borderColor: theme.colors.muted,
-  },
-});
+const createStyles = ({ colors }) =>
+  StyleSheet.create({
+    panel: {
+      flex: 1,
+      width: PANEL_WIDTH,
+      borderTopEndRadius: theme.radii.panel,
+      borderBottomEndRadius: theme.radii.panel,
+      backgroundColor: colors.panel,
+    },
+    header: {
+      flexDirection: "row",
+      alignItems: "center",
+      gap: theme.spacing.gap,
+      paddingVertical: theme.spacing.tight,
+      paddingStart: theme.spacing.screen,
+      paddingEnd: 4,
+      borderBottomWidth: 1,
+      borderColor: colors.muted,
+    },
+    names: { flex: 1 },
+    items: { paddingHorizontal: theme.spacing.screen, paddingVertical: 4 },
+    footer: {
+      paddingVertical: theme.spacing.gap,
+      borderTopWidth: 1,
+      borderColor: colors.muted,
+    },
+  });

@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { theme } from "../../constants/theme.js";
 import { useBackGuard } from "../../hooks/useBackGuard.js";
 import { usePullToRefresh } from "../../hooks/usePullToRefresh.js";
+import { useTheme } from "../../hooks/useTheme.js";
 import ConnectivityBar from "./ConnectivityBar.js";
 import TitleBar from "./TitleBar.js";
 
@@ -24,6 +25,7 @@ export default function ScreenLayout({
   onRefresh,
   children,
 }) {
+  const { styles } = useTheme(createStyles);
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   const isBusy = useBackGuard();
@@ -68,22 +70,23 @@ export default function ScreenLayout({
   );
 }
 
-const styles = StyleSheet.create({
-  screen: { flex: 1, backgroundColor: theme.colors.screen },
-  list: { flex: 1 },
-  body: {
-    flexGrow: 1,
-    gap: theme.spacing.gap,
-    paddingHorizontal: theme.spacing.screen,
-    paddingTop: theme.spacing.gap,
-    paddingBottom: theme.spacing.tight,
-  },
-  footer: {
-    gap: theme.spacing.tight,
-    paddingHorizontal: theme.spacing.screen,
-    paddingVertical: theme.spacing.tight,
-    borderTopWidth: StyleSheet.hairlineWidth,
-    borderColor: theme.colors.border,
-    backgroundColor: theme.colors.screen,
-  },
-});
+const createStyles = ({ colors }) =>
+  StyleSheet.create({
+    screen: { flex: 1, backgroundColor: colors.screen },
+    list: { flex: 1 },
+    body: {
+      flexGrow: 1,
+      gap: theme.spacing.gap,
+      paddingHorizontal: theme.spacing.screen,
+      paddingTop: theme.spacing.gap,
+      paddingBottom: theme.spacing.tight,
+    },
+    footer: {
+      gap: theme.spacing.tight,
+      paddingHorizontal: theme.spacing.screen,
+      paddingVertical: theme.spacing.tight,
+      borderTopWidth: StyleSheet.hairlineWidth,
+      borderColor: colors.border,
+      backgroundColor: colors.screen,
+    },
+  });

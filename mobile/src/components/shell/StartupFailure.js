@@ -1,8 +1,10 @@
 import { useEffect } from "react";
 import { Pressable, StyleSheet, Text, View } from "react-native";
-import { theme } from "../../constants/theme.js";
+import { appearances, theme } from "../../constants/theme.js";
 import arabicText from "../../locales/ar/index.js";
 import englishText from "../../locales/en/index.js";
+
+const { colors } = appearances.light;
 
 /** Shown when the app cannot start. The stored language is unknown, so it uses both. */
 export default function StartupFailure({ adapters }) {
@@ -31,16 +33,16 @@ const styles = StyleSheet.create({
     justifyContent: "center",
     gap: 48,
     padding: 24,
-    backgroundColor: theme.colors.screen,
+    backgroundColor: colors.screen,
   },
   section: { gap: theme.spacing.gap },
-  title: { color: theme.colors.text, fontSize: 19, fontWeight: "bold", textAlign: "center" },
-  message: { color: theme.colors.secondary, fontSize: 15, textAlign: "center" },
+  title: { color: colors.text, fontSize: 19, fontWeight: "bold", textAlign: "center" },
+  message: { color: colors.secondary, fontSize: 15, textAlign: "center" },
   button: {
     justifyContent: "center",
     minHeight: theme.sizes.mainAction,
     borderRadius: theme.radii.round,
-    backgroundColor: theme.colors.primary,
+    backgroundColor: colors.primary,
   },
-  buttonLabel: { color: theme.colors.inverse },
+  buttonLabel: { color: colors.inverse },
 });

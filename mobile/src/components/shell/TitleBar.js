@@ -9,6 +9,7 @@ import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { theme } from "../../constants/theme.js";
 import { useLocale } from "../../hooks/useLocale.js";
+import { useTheme } from "../../hooks/useTheme.js";
 import { useVenue } from "../../hooks/useVenue.js";
 import IconButton from "../ui/IconButton.js";
 import { selectStyles } from "../ui/selectStyles.js";
@@ -18,16 +19,17 @@ import MenuPanel from "./MenuPanel.js";
 
 /** Shows a menu button when `hasMenu` is true, and otherwise a back button when `onBack` is set. */
 export default function TitleBar({ title, subtitle, hasMenu, onBack, isBusy, endElement }) {
+  const { statusBarStyle, styles } = useTheme(createStyles);
   const { t, isRtl } = useLocale();
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
   const isFestive = useVenue()?.festiveTheme;
   const [isMenuOpen, setIsMenuOpen] = useState(false);
-  const color = isFestive ? theme.colors.inverse : undefined;
+  const color = isFestive ? theme.festive.foreground : undefined;
 
   return (
     <View style={[styles.bar, { paddingTop: insets.top + theme.spacing.tight }]}>
-      {isFocused && <StatusBar style={isFestive ? "light" : "dark"} />}
+      {isFocused && <StatusBar style={isFestive ? "light" : statusBarStyle} />}
       {isFestive && <FestiveBackdrop topInset={insets.top} />}
       {hasMenu && (
         <IconButton
@@ -68,18 +70,19 @@ export default function TitleBar({ title, subtitle, hasMenu, onBack, isBusy, end
   );
 }
 
-const styles = StyleSheet.create({
-  bar: {
-    flexDirection: "row",
-    alignItems: "center",
-    gap: 4,
-    paddingStart: 4,
-    paddingEnd: theme.spacing.screen,
-    paddingBottom: 4,
-    borderBottomWidth: 1,
-    borderColor: theme.colors.border,
-    backgroundColor: theme.colors.panel,
-  },
-  titles: { flex: 1, justifyContent: "center", minHeight: theme.sizes.touchTarget },
-  titlesAlone: { paddingStart: theme.spacing.gap },
-});
+const createStyles = ({ colors }) =>
+  StyleSheet.create({
+    bar: {
+      flexDirection: "row",
+      alignItems: "center",
+      gap: 4,
+      paddingStart: 4,
+      paddingEnd: theme.spacing.screen,
+      paddingBottom: 4,
+      borderBottomWidth: 1,
+      borderColor: colors.border,
+      backgroundColor: colors.panel,
+    },
+    titles: { flex: 1, justifyContent: "center", minHeight: theme.sizes.touchTarget },
+    titlesAlone: { paddingStart: theme.spacing.gap },
+  });

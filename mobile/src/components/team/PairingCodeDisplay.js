@@ -5,6 +5,7 @@ import { theme } from "../../constants/theme.js";
 import { useTextSharing } from "../../hooks/queries/pairingCodes.js";
 import { useFormatters } from "../../hooks/useFormatters.js";
 import { useLocale } from "../../hooks/useLocale.js";
+import { useTheme } from "../../hooks/useTheme.js";
 import { useVenue } from "../../hooks/useVenue.js";
 import Notice from "../ui/Notice.js";
 import Panel from "../ui/Panel.js";
@@ -12,6 +13,7 @@ import PillButton from "../ui/PillButton.js";
 import Typography from "../ui/Typography.js";
 
 export default function PairingCodeDisplay({ code, pairingCode: { role, standName, expiresAt } }) {
+  const { colors, styles } = useTheme(createStyles);
   const { t } = useLocale();
   const { formatTime } = useFormatters();
   const venue = useVenue();
@@ -29,7 +31,7 @@ export default function PairingCodeDisplay({ code, pairingCode: { role, standNam
         <View style={[styles.code, { direction: "ltr" }]}>
           <Typography
             variant="result"
-            color={theme.colors.primary}
+            color={colors.primary}
             isCentered
             selectable
             style={styles.codeText}
@@ -51,11 +53,12 @@ export default function PairingCodeDisplay({ code, pairingCode: { role, standNam
   );
 }
 
-const styles = StyleSheet.create({
-  code: {
-    paddingVertical: theme.spacing.screen,
-    borderRadius: theme.radii.tile,
-    backgroundColor: theme.colors.tint,
-  },
-  codeText: { writingDirection: "ltr" },
-});
+const createStyles = ({ colors }) =>
+  StyleSheet.create({
+    code: {
+      paddingVertical: theme.spacing.screen,
+      borderRadius: theme.radii.tile,
+      backgroundColor: colors.tint,
+    },
+    codeText: { writingDirection: "ltr" },
+  });

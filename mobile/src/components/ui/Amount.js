@@ -1,6 +1,7 @@
 import { StyleSheet, Text, View } from "react-native";
 import { theme } from "../../constants/theme.js";
 import { useFormatters } from "../../hooks/useFormatters.js";
+import { useTheme } from "../../hooks/useTheme.js";
 import Typography from "./Typography.js";
 
 const FONT_SIZES = { row: 16, metric: 22, headline: 36, hero: 56 };
@@ -17,10 +18,11 @@ export default function Amount({
   amountMinor,
   text,
   size = "row",
-  color = theme.colors.text,
+  color,
   hasSymbol = size === "headline" || size === "hero",
   untypedCount = 0,
 }) {
+  const { colors, styles } = useTheme(createStyles);
   const { formatNumber, currencySymbol } = useFormatters();
   const amountText = text ?? formatNumber(amountMinor);
   const typedLength = amountText.length - untypedCount;
@@ -38,7 +40,7 @@ export default function Amount({
       <View style={{ direction: "ltr" }}>
         <Text
           maxFontSizeMultiplier={maxFontScale}
-          style={[styles.digits, { color, fontSize, lineHeight }]}
+          style={[styles.digits, { color: color ?? colors.text, fontSize, lineHeight }]}
         >
           {amountText.slice(0, typedLength)}
           {untypedCount > 0 && <Text style={styles.untyped}>{amountText.slice(typedLength)}</Text>}
@@ -58,8 +60,9 @@ export default function Amount({
   );
 }
 
-const styles = StyleSheet.create({
-  row: { flexDirection: "row", alignItems: "baseline", gap: 4 },
-  digits: { fontFamily: theme.fonts.latin.display, writingDirection: "ltr" },
-  untyped: { color: theme.colors.secondary },
-});
+const createStyles = ({ colors }) =>
+  StyleSheet.create({
+    row: { flexDirection: "row", alignItems: "baseline", gap: 4 },
+    digits: { fontFamily: theme.fonts.latin.display, writingDirection: "ltr" },
+    untyped: { color: colors.secondary },
+  });

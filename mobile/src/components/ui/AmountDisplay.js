@@ -1,6 +1,6 @@
 import { CURRENCIES } from "@naqra/domain/amount";
 import { StyleSheet, View } from "react-native";
-import { theme } from "../../constants/theme.js";
+import { useTheme } from "../../hooks/useTheme.js";
 import { useVenue } from "../../hooks/useVenue.js";
 import { countUntypedCharacters } from "../../utils/amountInput.js";
 import Amount from "./Amount.js";
@@ -8,6 +8,7 @@ import Panel from "./Panel.js";
 
 /** Shows the amount that is being entered. `amountText` is the typed part. */
 export default function AmountDisplay({ amountMinor, amountText, children }) {
+  const { colors } = useTheme();
   const { fractionDigits } = CURRENCIES[useVenue().currency];
   const untypedCount = amountText ? countUntypedCharacters(amountText, fractionDigits) : 0;
   return (
@@ -16,7 +17,7 @@ export default function AmountDisplay({ amountMinor, amountText, children }) {
         <Amount
           amountMinor={amountMinor}
           size="hero"
-          color={amountMinor === 0 && !amountText ? theme.colors.secondary : theme.colors.text}
+          color={amountMinor === 0 && !amountText ? colors.secondary : colors.text}
           untypedCount={untypedCount}
         />
       </View>

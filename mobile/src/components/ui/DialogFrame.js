@@ -1,11 +1,13 @@
 import { ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { theme } from "../../constants/theme.js";
+import { useTheme } from "../../hooks/useTheme.js";
 import ModalLayer from "./ModalLayer.js";
 import Typography from "./Typography.js";
 
 /** `children` scroll between the fixed `title` and `footer`. */
 export default function DialogFrame({ title, footer, onClose, children }) {
+  const { styles } = useTheme(createStyles);
   const insets = useSafeAreaInsets();
   return (
     <ModalLayer
@@ -25,22 +27,23 @@ export default function DialogFrame({ title, footer, onClose, children }) {
   );
 }
 
-const styles = StyleSheet.create({
-  layer: {
-    alignItems: "center",
-    justifyContent: "center",
-    paddingHorizontal: theme.spacing.screen,
-  },
-  dialog: {
-    width: "100%",
-    maxWidth: 400,
-    maxHeight: "96%",
-    gap: theme.spacing.gap,
-    paddingVertical: theme.spacing.screen,
-    overflow: "hidden",
-    borderRadius: theme.radii.panel,
-    backgroundColor: theme.colors.panel,
-  },
-  section: { paddingHorizontal: theme.spacing.screen },
-  content: { gap: theme.spacing.gap, paddingHorizontal: theme.spacing.screen },
-});
+const createStyles = ({ colors }) =>
+  StyleSheet.create({
+    layer: {
+      alignItems: "center",
+      justifyContent: "center",
+      paddingHorizontal: theme.spacing.screen,
+    },
+    dialog: {
+      width: "100%",
+      maxWidth: 400,
+      maxHeight: "96%",
+      gap: theme.spacing.gap,
+      paddingVertical: theme.spacing.screen,
+      overflow: "hidden",
+      borderRadius: theme.radii.panel,
+      backgroundColor: colors.panel,
+    },
+    section: { paddingHorizontal: theme.spacing.screen },
+    content: { gap: theme.spacing.gap, paddingHorizontal: theme.spacing.screen },
+  });

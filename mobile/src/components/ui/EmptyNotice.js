@@ -1,19 +1,21 @@
 import { StyleSheet, View } from "react-native";
 import { theme } from "../../constants/theme.js";
+import { useTheme } from "../../hooks/useTheme.js";
 import PillButton from "./PillButton.js";
 import Typography from "./Typography.js";
 
 export default function EmptyNotice({ icon: Icon, title, message, actionLabel, onAction }) {
+  const { colors, styles } = useTheme(createStyles);
   return (
     <View style={styles.notice}>
       <View style={styles.iconCircle}>
-        <Icon size={32} color={theme.colors.secondary} />
+        <Icon size={32} color={colors.secondary} />
       </View>
       <Typography variant="lead" isCentered>
         {title}
       </Typography>
       {message && (
-        <Typography color={theme.colors.secondary} isCentered>
+        <Typography color={colors.secondary} isCentered>
           {message}
         </Typography>
       )}
@@ -24,13 +26,14 @@ export default function EmptyNotice({ icon: Icon, title, message, actionLabel, o
   );
 }
 
-const styles = StyleSheet.create({
-  notice: {
-    alignItems: "center",
-    gap: theme.spacing.tight,
-    paddingVertical: 32,
-    paddingHorizontal: theme.spacing.screen,
-  },
-  iconCircle: { padding: 20, borderRadius: theme.radii.round, backgroundColor: theme.colors.muted },
-  action: { minWidth: 160, marginTop: theme.spacing.tight },
-});
+const createStyles = ({ colors }) =>
+  StyleSheet.create({
+    notice: {
+      alignItems: "center",
+      gap: theme.spacing.tight,
+      paddingVertical: 32,
+      paddingHorizontal: theme.spacing.screen,
+    },
+    iconCircle: { padding: 20, borderRadius: theme.radii.round, backgroundColor: colors.muted },
+    action: { minWidth: 160, marginTop: theme.spacing.tight },
+  });

@@ -1,15 +1,16 @@
 import { StyleSheet, View } from "react-native";
-import { theme } from "../../constants/theme.js";
+import { useTheme } from "../../hooks/useTheme.js";
 import Typography from "./Typography.js";
 
 /** Shows `label` above a form control, and `errorText`, or else `hint`, below it. */
 export default function FieldLayout({ label, isLabelHidden, hint, errorText, children }) {
+  const { colors } = useTheme();
   return (
     <View style={styles.field}>
       {!isLabelHidden && <Typography variant="label">{label}</Typography>}
       {children}
       {errorText && (
-        <Typography variant="badge" role="alert" color={theme.colors.danger}>
+        <Typography variant="badge" role="alert" color={colors.danger}>
           {errorText}
         </Typography>
       )}

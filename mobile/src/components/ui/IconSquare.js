@@ -1,8 +1,10 @@
 import { StyleSheet, View } from "react-native";
 import { theme } from "../../constants/theme.js";
+import { useTheme } from "../../hooks/useTheme.js";
 
 export default function IconSquare({ icon: Icon, tone = "primary" }) {
-  const { background, foreground } = theme.tones[tone];
+  const { tones } = useTheme();
+  const { background, foreground } = tones[tone];
   return (
     <View style={[styles.square, { backgroundColor: background }]}>
       <Icon size={18} color={foreground} />

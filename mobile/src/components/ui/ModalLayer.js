@@ -1,10 +1,11 @@
 import { Modal, Pressable, StyleSheet } from "react-native";
-import { theme } from "../../constants/theme.js";
+import { useTheme } from "../../hooks/useTheme.js";
 import KeyboardReaderInput from "../reader/KeyboardReaderInput.js";
 import DirectionView from "./DirectionView.js";
 
 /** Covers the screen with a backdrop that closes on a press or on the Android back button. */
 export default function ModalLayer({ onClose, style, children }) {
+  const { styles } = useTheme(createStyles);
   return (
     <Modal transparent statusBarTranslucent navigationBarTranslucent onRequestClose={onClose}>
       <DirectionView style={style}>
@@ -21,4 +22,5 @@ export default function ModalLayer({ onClose, style, children }) {
   );
 }
 
-const styles = StyleSheet.create({ backdrop: { backgroundColor: theme.colors.backdrop } });
+const createStyles = ({ colors }) =>
+  StyleSheet.create({ backdrop: { backgroundColor: colors.backdrop } });

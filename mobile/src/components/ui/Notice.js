@@ -4,6 +4,7 @@ import InfoIcon from "lucide-react-native/icons/info";
 import TriangleAlertIcon from "lucide-react-native/icons/triangle-alert";
 import { StyleSheet, View } from "react-native";
 import { theme } from "../../constants/theme.js";
+import { useTheme } from "../../hooks/useTheme.js";
 import Chevron from "./Chevron.js";
 import Touchable from "./Touchable.js";
 import Typography from "./Typography.js";
@@ -21,7 +22,8 @@ export default function Notice({
   icon: Icon = ICONS_BY_TONE[tone],
   onPress,
 }) {
-  const { background, border, foreground } = theme.tones[tone];
+  const { tones } = useTheme();
+  const { background, border, foreground } = tones[tone];
   const style = [styles.notice, { backgroundColor: background, borderColor: border }];
   const content = (
     <>

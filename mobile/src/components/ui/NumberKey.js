@@ -2,11 +2,13 @@ import DeleteIcon from "lucide-react-native/icons/delete";
 import { StyleSheet } from "react-native";
 import { theme } from "../../constants/theme.js";
 import { useLocale } from "../../hooks/useLocale.js";
+import { useTheme } from "../../hooks/useTheme.js";
 import { BACKSPACE_KEY, DECIMAL_KEY } from "../../utils/amountInput.js";
 import Touchable from "./Touchable.js";
 import Typography from "./Typography.js";
 
 export default function NumberKey({ value, onKey, isDisabled }) {
+  const { colors, styles } = useTheme(createStyles);
   const { t } = useLocale();
   const labels = {
     [BACKSPACE_KEY]: t("keypad.backspace"),
@@ -20,7 +22,7 @@ export default function NumberKey({ value, onKey, isDisabled }) {
       style={styles.key}
     >
       {value === BACKSPACE_KEY ? (
-        <DeleteIcon size={26} color={theme.colors.text} />
+        <DeleteIcon size={26} color={colors.text} />
       ) : (
         <Typography variant="title" isCentered>
           {value}
@@ -30,15 +32,16 @@ export default function NumberKey({ value, onKey, isDisabled }) {
   );
 }
 
-const styles = StyleSheet.create({
-  key: {
-    flexGrow: 1,
-    alignItems: "center",
-    justifyContent: "center",
-    minHeight: theme.sizes.key,
-    borderWidth: 1,
-    borderColor: theme.colors.border,
-    borderRadius: theme.radii.tile,
-    backgroundColor: theme.colors.panel,
-  },
-});
+const createStyles = ({ colors }) =>
+  StyleSheet.create({
+    key: {
+      flexGrow: 1,
+      alignItems: "center",
+      justifyContent: "center",
+      minHeight: theme.sizes.key,
+      borderWidth: 1,
+      borderColor: colors.border,
+      borderRadius: theme.radii.tile,
+      backgroundColor: colors.panel,
+    },
+  });

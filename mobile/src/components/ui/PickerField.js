@@ -1,5 +1,6 @@
 import { Keyboard, StyleSheet, View } from "react-native";
 import { theme } from "../../constants/theme.js";
+import { useTheme } from "../../hooks/useTheme.js";
 import FieldLayout from "./FieldLayout.js";
 import { selectStyles } from "./selectStyles.js";
 import Touchable from "./Touchable.js";
@@ -16,6 +17,7 @@ export default function PickerField({
   onPress,
   children,
 }) {
+  const { colors, styles } = useTheme(createStyles);
   function handlePress() {
     Keyboard.dismiss();
     onPress();
@@ -30,36 +32,34 @@ export default function PickerField({
       >
         <View style={styles.value}>
           {children ?? (
-            <Typography
-              color={isPlaceholder ? theme.colors.secondary : undefined}
-              numberOfLines={2}
-            >
+            <Typography color={isPlaceholder ? colors.secondary : undefined} numberOfLines={2}>
               {valueText}
             </Typography>
           )}
         </View>
-        <Icon size={18} color={theme.colors.accent} />
+        <Icon size={18} color={colors.accent} />
       </Touchable>
     </FieldLayout>
   );
 }
 
-const styles = StyleSheet.create({
-  frame: {
-    flexDirection: "row",
-    alignItems: "center",
-    gap: 4,
-    minHeight: theme.sizes.touchTarget,
-    paddingVertical: theme.spacing.tight,
-    paddingHorizontal: theme.spacing.screen,
-    borderWidth: 1,
-    borderColor: theme.colors.control,
-    borderRadius: theme.radii.panel,
-    backgroundColor: theme.colors.panel,
-  },
-  invalid: {
-    borderColor: theme.colors.danger,
-    boxShadow: `0 0 0 2px ${theme.tones.danger.border}`,
-  },
-  value: { flex: 1 },
-});
+const createStyles = ({ colors, tones }) =>
+  StyleSheet.create({
+    frame: {
+      flexDirection: "row",
+      alignItems: "center",
+      gap: 4,
+      minHeight: theme.sizes.touchTarget,
+      paddingVertical: theme.spacing.tight,
+      paddingHorizontal: theme.spacing.screen,
+      borderWidth: 1,
+      borderColor: colors.control,
+      borderRadius: theme.radii.panel,
+      backgroundColor: colors.panel,
+    },
+    invalid: {
+      borderColor: colors.danger,
+      boxShadow: `0 0 0 2px ${tones.danger.border}`,
+    },
+    value: { flex: 1 },
+  });

@@ -1,36 +1,40 @@
 import { ActivityIndicator, StyleSheet } from "react-native";
 import { theme } from "../../constants/theme.js";
+import { useTheme } from "../../hooks/useTheme.js";
 import { selectStyles } from "./selectStyles.js";
 import Touchable from "./Touchable.js";
 import Typography from "./Typography.js";
 
-const { colors, tones, sizes } = theme;
+const { sizes } = theme;
 
-const VARIANTS = {
-  primary: { background: colors.primary, border: colors.primary, foreground: colors.inverse },
-  danger: { background: colors.danger, border: colors.danger, foreground: colors.inverse },
-  outline: { background: colors.panel, border: colors.border, foreground: colors.text },
-  dangerOutline: {
-    background: colors.panel,
-    border: tones.danger.border,
-    foreground: colors.danger,
-  },
-  tint: tones.primary,
-};
+function getVariantPalettes({ colors, tones }) {
+  return {
+    primary: { background: colors.primary, border: colors.primary, foreground: colors.inverse },
+    danger: { background: colors.danger, border: colors.danger, foreground: colors.inverse },
+    outline: { background: colors.panel, border: colors.border, foreground: colors.text },
+    dangerOutline: {
+      background: colors.panel,
+      border: tones.danger.border,
+      foreground: colors.danger,
+    },
+    tint: tones.primary,
+  };
+}
 
 /** `palette` is `{ background, border, foreground }` and replaces the variant's colours. */
 export default function PillButton({
   label,
   icon: Icon,
   variant = "primary",
-  palette = VARIANTS[variant],
+  palette,
   isLarge = variant === "primary" || variant === "danger",
   isLoading,
   isDisabled,
   onPress,
   style,
 }) {
-  const { background, border, foreground } = palette;
+  const appearance = useTheme();
+  const { background, border, foreground } = palette ?? getVariantPalettes(appearance)[variant];
   // Two buttons with icons must fit side by side on a 360-point screen.
   const smallTextVariant = Icon ? "badge" : "strong";
   return (

@@ -1,8 +1,10 @@
 import { StyleSheet, View } from "react-native";
 import { theme } from "../../constants/theme.js";
+import { useTheme } from "../../hooks/useTheme.js";
 import Typography from "./Typography.js";
 
 export default function ProgressBar({ label, value, max }) {
+  const { styles } = useTheme(createStyles);
   return (
     <View
       style={styles.progress}
@@ -23,12 +25,13 @@ export default function ProgressBar({ label, value, max }) {
   );
 }
 
-const styles = StyleSheet.create({
-  progress: { gap: 4 },
-  track: {
-    overflow: "hidden",
-    borderRadius: theme.radii.round,
-    backgroundColor: theme.colors.border,
-  },
-  fill: { height: 8, backgroundColor: theme.colors.accent },
-});
+const createStyles = ({ colors }) =>
+  StyleSheet.create({
+    progress: { gap: 4 },
+    track: {
+      overflow: "hidden",
+      borderRadius: theme.radii.round,
+      backgroundColor: colors.border,
+    },
+    fill: { height: 8, backgroundColor: colors.accent },
+  });

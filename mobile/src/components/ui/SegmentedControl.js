@@ -1,16 +1,18 @@
 import { StyleSheet, View } from "react-native";
 import { theme } from "../../constants/theme.js";
+import { useTheme } from "../../hooks/useTheme.js";
 import { selectStyles } from "./selectStyles.js";
 import Touchable from "./Touchable.js";
 import Typography from "./Typography.js";
 
 /** Each of `options` is `{ value, label, icon }`. */
 export default function SegmentedControl({ label, options, value, onChange }) {
+  const { colors, styles } = useTheme(createStyles);
   return (
     <View style={styles.track} role="radiogroup" aria-label={label}>
       {options.map(({ icon: Icon, ...option }) => {
         const isSelected = option.value === value;
-        const color = isSelected ? theme.colors.primary : theme.colors.secondaryStrong;
+        const color = isSelected ? colors.primary : colors.secondaryStrong;
         return (
           <Touchable
             key={option.value}
@@ -31,24 +33,25 @@ export default function SegmentedControl({ label, options, value, onChange }) {
   );
 }
 
-const styles = StyleSheet.create({
-  track: {
-    flexDirection: "row",
-    borderRadius: theme.radii.round,
-    backgroundColor: theme.colors.muted,
-  },
-  segment: {
-    flex: 1,
-    flexDirection: "row",
-    alignItems: "center",
-    justifyContent: "center",
-    gap: theme.spacing.tight,
-    minHeight: theme.sizes.touchTarget,
-    paddingHorizontal: theme.spacing.tight,
-    borderWidth: 1,
-    borderColor: theme.colors.muted,
-    borderRadius: theme.radii.round,
-  },
-  selected: { borderColor: theme.colors.accent, backgroundColor: theme.colors.panel },
-  label: { flexShrink: 1 },
-});
+const createStyles = ({ colors }) =>
+  StyleSheet.create({
+    track: {
+      flexDirection: "row",
+      borderRadius: theme.radii.round,
+      backgroundColor: colors.muted,
+    },
+    segment: {
+      flex: 1,
+      flexDirection: "row",
+      alignItems: "center",
+      justifyContent: "center",
+      gap: theme.spacing.tight,
+      minHeight: theme.sizes.touchTarget,
+      paddingHorizontal: theme.spacing.tight,
+      borderWidth: 1,
+      borderColor: colors.muted,
+      borderRadius: theme.radii.round,
+    },
+    selected: { borderColor: colors.accent, backgroundColor: colors.panel },
+    label: { flexShrink: 1 },
+  });

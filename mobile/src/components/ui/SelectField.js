@@ -2,8 +2,8 @@ import CheckIcon from "lucide-react-native/icons/check";
 import ChevronDownIcon from "lucide-react-native/icons/chevron-down";
 import { useState } from "react";
 import { View } from "react-native";
-import { theme } from "../../constants/theme.js";
 import { useLocale } from "../../hooks/useLocale.js";
+import { useTheme } from "../../hooks/useTheme.js";
 import DialogFrame from "./DialogFrame.js";
 import ListRow from "./ListRow.js";
 import PickerField from "./PickerField.js";
@@ -20,6 +20,7 @@ export default function SelectField({
   onChange,
   listFooter,
 }) {
+  const { colors } = useTheme();
   const { t } = useLocale();
   const [isOpen, setIsOpen] = useState(false);
   const selectedOption = options.find((option) => option.value === value);
@@ -64,7 +65,7 @@ export default function SelectField({
                 <ListRow
                   title={option.label}
                   endElement={
-                    option === selectedOption && <CheckIcon size={20} color={theme.colors.accent} />
+                    option === selectedOption && <CheckIcon size={20} color={colors.accent} />
                   }
                 />
               </Touchable>

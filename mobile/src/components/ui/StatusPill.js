@@ -1,9 +1,11 @@
 import { StyleSheet, View } from "react-native";
 import { theme } from "../../constants/theme.js";
+import { useTheme } from "../../hooks/useTheme.js";
 import Typography from "./Typography.js";
 
 export default function StatusPill({ label, icon: Icon, tone = "primary" }) {
-  const { background, border, foreground } = theme.tones[tone];
+  const { tones } = useTheme();
+  const { background, border, foreground } = tones[tone];
   return (
     <View style={[styles.pill, { backgroundColor: background, borderColor: border }]}>
       {Icon && <Icon size={14} color={foreground} />}

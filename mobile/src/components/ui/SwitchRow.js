@@ -1,11 +1,12 @@
 import { StyleSheet, Switch, View } from "react-native";
-import { theme } from "../../constants/theme.js";
+import { useTheme } from "../../hooks/useTheme.js";
 import ListRow from "./ListRow.js";
 import Touchable from "./Touchable.js";
 
 /** The whole row is the touch target. */
 export default function SwitchRow({ title, subtitle, value, onChange }) {
-  const { accent, control, inverse } = theme.colors;
+  const { colors } = useTheme();
+  const { accent, control, onAccent } = colors;
   return (
     <Touchable role="switch" aria-checked={value} label={title} onPress={() => onChange(!value)}>
       <ListRow
@@ -16,7 +17,7 @@ export default function SwitchRow({ title, subtitle, value, onChange }) {
             <Switch
               value={value}
               trackColor={{ true: accent, false: control }}
-              thumbColor={inverse}
+              thumbColor={onAccent}
             />
           </View>
         }

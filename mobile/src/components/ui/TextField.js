@@ -2,6 +2,7 @@ import { StyleSheet, TextInput, View } from "react-native";
 import { theme } from "../../constants/theme.js";
 import { useFieldFocus } from "../../hooks/useFieldFocus.js";
 import { useLocale } from "../../hooks/useLocale.js";
+import { useTheme } from "../../hooks/useTheme.js";
 import { hasArabicLetters } from "../../utils/language.js";
 import FieldLayout from "./FieldLayout.js";
 import { selectStyles } from "./selectStyles.js";
@@ -18,6 +19,7 @@ export default function TextField({
   onBlur,
   ...inputProps
 }) {
+  const { colors, name: appearanceName, styles } = useTheme(createStyles);
   const { isRtl } = useLocale();
   const { isFocused, handleFocus, handleBlur } = useFieldFocus();
   const isArabic = !isLtr && (inputProps.value ? hasArabicLetters(inputProps.value) : isRtl);
@@ -35,7 +37,8 @@ export default function TextField({
           aria-label={label}
           multiline={multiline}
           maxFontSizeMultiplier={theme.maxFontScale}
-          placeholderTextColor={theme.colors.secondary}
+          placeholderTextColor={colors.secondary}
+          keyboardAppearance={appearanceName}
           onFocus={handleFocus}
           onBlur={() => {
             handleBlur();
@@ -50,31 +53,32 @@ export default function TextField({
   );
 }
 
-const styles = StyleSheet.create({
-  frame: {
-    flexDirection: "row",
-    alignItems: "center",
-    borderWidth: 1,
-    borderColor: theme.colors.control,
-    borderRadius: theme.radii.panel + 1,
-    backgroundColor: theme.colors.panel,
-  },
-  focused: {
-    borderColor: theme.colors.accent,
-    boxShadow: `0 0 0 2px ${theme.tones.primary.border}`,
-  },
-  invalid: {
-    borderColor: theme.colors.danger,
-    boxShadow: `0 0 0 2px ${theme.tones.danger.border}`,
-  },
-  input: {
-    flex: 1,
-    minWidth: 0,
-    minHeight: theme.sizes.touchTarget,
-    paddingVertical: theme.spacing.tight,
-    paddingHorizontal: theme.spacing.screen,
-    color: theme.colors.text,
-    fontSize: 16,
-  },
-  multiline: { minHeight: 144, paddingVertical: theme.spacing.gap, verticalAlign: "top" },
-});
+const createStyles = ({ colors, tones }) =>
+  StyleSheet.create({
+    frame: {
+      flexDirection: "row",
+      alignItems: "center",
+      borderWidth: 1,
+      borderColor: colors.control,
+      borderRadius: theme.radii.panel + 1,
+      backgroundColor: colors.panel,
+    },
+    focused: {
+      borderColor: colors.accent,
+      boxShadow: `0 0 0 2px ${tones.primary.border}`,
+    },
+    invalid: {
+      borderColor: colors.danger,
+      boxShadow: `0 0 0 2px ${tones.danger.border}`,
+    },
+    input: {
+      flex: 1,
+      minWidth: 0,
+      minHeight: theme.sizes.touchTarget,
+      paddingVertical: theme.spacing.tight,
+      paddingHorizontal: theme.spacing.screen,
+      color: colors.text,
+      fontSize: 16,
+    },
+    multiline: { minHeight: 144, paddingVertical: theme.spacing.gap, verticalAlign: "top" },
+  });

@@ -1,11 +1,12 @@
 import { StyleSheet, Text } from "react-native";
 import { theme } from "../../constants/theme.js";
 import { useLocale } from "../../hooks/useLocale.js";
+import { useTheme } from "../../hooks/useTheme.js";
 import { hasArabicLetters } from "../../utils/language.js";
 
 const VARIANTS = {
-  label: { fontSize: 12, weight: "bold", color: theme.colors.secondary },
-  caption: { fontSize: 13, weight: "regular", color: theme.colors.secondary },
+  label: { fontSize: 12, weight: "bold", colorName: "secondary" },
+  caption: { fontSize: 13, weight: "regular", colorName: "secondary" },
   badge: { fontSize: 13, weight: "bold" },
   body: { fontSize: 15, weight: "regular" },
   strong: { fontSize: 15, weight: "bold" },
@@ -23,8 +24,9 @@ export default function Typography({
   children,
   ...textProps
 }) {
+  const { colors } = useTheme();
   const { direction, isRtl } = useLocale();
-  const { fontSize, weight, color: variantColor, maxFontScale } = VARIANTS[variant];
+  const { fontSize, weight, colorName = "text", maxFontScale } = VARIANTS[variant];
   const isArabic = typeof children === "string" ? hasArabicLetters(children) : isRtl;
   // An Arabic name on an English screen keeps its own word order, and is truncated at its own end.
   const startsInArabic = typeof children === "string" && hasArabicLetters(children.charAt(0));
@@ -32,7 +34,7 @@ export default function Typography({
   const hasShekelSign = typeof children === "string" && children.includes("₪");
   const availableWeight = weight === "display" && hasShekelSign ? "bold" : weight;
   const textStyle = {
-    color: color ?? variantColor ?? theme.colors.text,
+    color: color ?? colors[colorName],
     fontFamily: theme.fonts[isArabic ? "arabic" : "latin"][availableWeight],
     fontSize,
     lineHeight: Math.round(fontSize * (isArabic ? 1.5 : 1.35)),

@@ -1,15 +1,16 @@
 import EyeIcon from "lucide-react-native/icons/eye";
 import EyeOffIcon from "lucide-react-native/icons/eye-off";
-import { theme } from "../../constants/theme.js";
 import { useLocale } from "../../hooks/useLocale.js";
+import { useTheme } from "../../hooks/useTheme.js";
 import IconButton from "./IconButton.js";
 
 export default function VisibilityToggle({ fieldLabel, isVisible, onChange }) {
+  const { colors } = useTheme();
   const { t } = useLocale();
   return (
     <IconButton
       icon={isVisible ? EyeOffIcon : EyeIcon}
-      color={theme.colors.secondary}
+      color={colors.secondary}
       label={t(isVisible ? "common.hide" : "common.show", { field: fieldLabel })}
       onPress={() => onChange(!isVisible)}
     />

@@ -9,13 +9,14 @@ import ListRow from "../../components/ui/ListRow.js";
 import Panel from "../../components/ui/Panel.js";
 import QueryView from "../../components/ui/QueryView.js";
 import StatusPill from "../../components/ui/StatusPill.js";
-import { theme } from "../../constants/theme.js";
 import { useAccountBinding, useSetupOptions } from "../../hooks/queries/setup.js";
 import { useLocale } from "../../hooks/useLocale.js";
 import { useSession } from "../../hooks/useSession.js";
+import { useTheme } from "../../hooks/useTheme.js";
 import { useVenue } from "../../hooks/useVenue.js";
 
 export default function DeviceRoleScreen({ navigation }) {
+  const { colors } = useTheme();
   const { t } = useLocale();
   const venue = useVenue();
   const optionsQuery = useSetupOptions();
@@ -58,7 +59,7 @@ export default function DeviceRoleScreen({ navigation }) {
           isExisting &&
           standId === previousStandId && <StatusPill label={t("deviceRole.previous")} />
         }
-        endElement={isBinding && <ActivityIndicator color={theme.colors.accent} />}
+        endElement={isBinding && <ActivityIndicator color={colors.accent} />}
         isDisabled={accountBinding.isPending}
         onPress={selectOption}
       />

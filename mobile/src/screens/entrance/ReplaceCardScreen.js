@@ -13,9 +13,11 @@ import { useConfirmation } from "../../hooks/useConfirmation.js";
 import { useFormatters } from "../../hooks/useFormatters.js";
 import { useLocale } from "../../hooks/useLocale.js";
 import { useSale } from "../../hooks/useSale.js";
+import { useTheme } from "../../hooks/useTheme.js";
 import { useToast } from "../../hooks/useToast.js";
 
 export default function ReplaceCardScreen({ navigation, route }) {
+  const { styles } = useTheme(createStyles);
   const { t } = useLocale();
   const { formatAmountWithSymbol, describeError } = useFormatters();
   const showToast = useToast();
@@ -80,6 +82,7 @@ export default function ReplaceCardScreen({ navigation, route }) {
   );
 }
 
-const styles = StyleSheet.create({
-  prompt: { borderColor: theme.colors.accent, borderRadius: theme.radii.notice },
-});
+const createStyles = ({ colors }) =>
+  StyleSheet.create({
+    prompt: { borderColor: colors.accent, borderRadius: theme.radii.notice },
+  });

@@ -15,8 +15,10 @@ import { useLocale } from "../../hooks/useLocale.js";
 import { useOperationSubmission } from "../../hooks/useOperationSubmission.js";
 import { useResultPresentation } from "../../hooks/useResultPresentation.js";
 import { useSale } from "../../hooks/useSale.js";
+import { useTheme } from "../../hooks/useTheme.js";
 
 export default function ShowGuestScreen({ navigation, route }) {
+  const { statusBarStyle, styles } = useTheme(createStyles);
   const { result } = route.params;
   const { operation, card } = result;
   const { t } = useLocale();
@@ -33,7 +35,7 @@ export default function ShowGuestScreen({ navigation, route }) {
 
   return (
     <View style={[styles.screen, { paddingTop: insets.top, paddingBottom: insets.bottom }]}>
-      <StatusBar style="dark" />
+      <StatusBar style={statusBarStyle} />
       <View style={styles.content}>
         <GuestLanguage initialLanguage={card.termsLang}>
           {(toggleLanguage) => <GuestReceipt result={result} onToggleLanguage={toggleLanguage} />}
@@ -70,14 +72,15 @@ export default function ShowGuestScreen({ navigation, route }) {
   );
 }
 
-const styles = StyleSheet.create({
-  screen: { flex: 1, backgroundColor: theme.colors.panel },
-  content: {
-    flex: 1,
-    gap: theme.spacing.tight,
-    paddingVertical: theme.spacing.gap,
-    paddingHorizontal: theme.spacing.screen,
-  },
-  actions: { flexDirection: "row", gap: theme.spacing.tight },
-  done: { flex: 1 },
-});
+const createStyles = ({ colors }) =>
+  StyleSheet.create({
+    screen: { flex: 1, backgroundColor: colors.panel },
+    content: {
+      flex: 1,
+      gap: theme.spacing.tight,
+      paddingVertical: theme.spacing.gap,
+      paddingHorizontal: theme.spacing.screen,
+    },
+    actions: { flexDirection: "row", gap: theme.spacing.tight },
+    done: { flex: 1 },
+  });

@@ -11,8 +11,10 @@ import { theme } from "../../constants/theme.js";
 import { useDayReportSharing, useDays } from "../../hooks/queries/days.js";
 import { useFormatters } from "../../hooks/useFormatters.js";
 import { useLocale } from "../../hooks/useLocale.js";
+import { useTheme } from "../../hooks/useTheme.js";
 
 export default function DaysScreen({ navigation }) {
+  const { colors } = useTheme();
   const { t } = useLocale();
   const { formatDay, formatAmountWithSymbol } = useFormatters();
   const query = useDays();
@@ -46,7 +48,7 @@ export default function DaysScreen({ navigation }) {
           <IconButton
             isOutlined
             icon={Share2Icon}
-            color={theme.colors.primary}
+            color={colors.primary}
             label={t("common.shareCsv")}
             isDisabled={sharing.isPending}
             onPress={() => sharing.runAction(day)}

@@ -68,7 +68,7 @@ export default function ResultScreen({ navigation, route }) {
             palette={{
               background: foreground,
               border: foreground,
-              foreground: theme.colors.inverse,
+              foreground: theme.results.neutral.foreground,
             }}
             isLoading={isPending}
             onPress={() => submitSplit(result)}
