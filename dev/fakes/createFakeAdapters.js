@@ -9,6 +9,7 @@ import { createFakeKeepAwake } from "./createFakeKeepAwake.js";
 import { createFakeNetwork } from "./createFakeNetwork.js";
 import { createFakeSecureStorage } from "./createFakeSecureStorage.js";
 import { createFakeSharing } from "./createFakeSharing.js";
+import { createFakeSounds } from "./createFakeSounds.js";
 
 /**
  * Returns the `adapters` prop of App for one device, and the `controls` that script them.
@@ -52,6 +53,7 @@ export function createFakeAdapters({
       secureStorage: createFakeSecureStorage(secureItems),
       setLayoutDirection() {},
       sharing: createFakeSharing(),
+      sounds: createFakeSounds(),
       splashScreen: { hide() {} },
       async restartApp() {},
       ...adapterOverrides,

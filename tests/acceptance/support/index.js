@@ -1,5 +1,6 @@
 export { screen } from "@testing-library/react-native";
 export { DAY_MS, MINUTE_MS } from "../../support/server/clock.js";
+export * from "./coordinatePresses.js";
 export * from "./device.js";
 export * from "./flows.js";
 export * from "./screenStyle.js";

@@ -1,4 +1,5 @@
 import { expect } from "@playwright/test";
+import { DOUBLE_PRESS_RADIUS } from "../../../mobile/src/lib/createPressGuard.js";
 import { createTextPattern } from "./translations.js";
 
 const CONTROL_SELECTOR = "[role=button], [role=radio], [role=switch]";
@@ -16,10 +17,18 @@ async function waitForStableMarkup() {
   }
 }
 
+/** Returns the centre of `locator`, once it is visible, enabled, stable and uncovered. */
+export async function getPressPosition(locator) {
+  await locator.click({ trial: true });
+  const { x, y, width, height } = await locator.boundingBox();
+  return { x: x + width / 2, y: y + height / 2 };
+}
+
 /** The page object of one browser tab, which is one device. A `key` is a translation key. */
 export class Device {
   #pendingRequests = new Set();
   #isStalled = false;
+  #previousPosition = null;
 
   /** `profile` is the seed profile of the demo venue that the device signs in to. */
   constructor(page, { language, profile, apiUrl }) {
@@ -67,17 +76,35 @@ export class Device {
     await this.page.evaluate(waitForStableMarkup);
   }
 
-  /** Presses the first control with the label or text `name`, inside the dialog if one is open. */
-  async pressLiteral(name) {
+  /** Locates the first control with the label or text `name`, inside the dialog if one is open. */
+  getControl(name) {
     const { page } = this;
     const scope = page.locator("[aria-modal], body:not(:has([aria-modal]))");
     const controls = scope.locator(CONTROL_SELECTOR);
-    await controls
+    return controls
       .and(page.getByLabel(name, { exact: true }))
       .or(controls.filter({ has: page.getByText(name, { exact: true }) }))
       .filter({ visible: true })
-      .first()
-      .click();
+      .first();
+  }
+
+  /**
+   * Makes a deliberate press. A test is fast enough for the press guard to reject a press near the
+   * previous one, so that press has no coordinates, like a screen reader's.
+   */
+  async pressLocator(locator) {
+    const { x, y } = await getPressPosition(locator);
+    const previous = this.#previousPosition;
+    // Click coordinates are rounded, which can shorten the distance by up to 2.
+    const isNear =
+      previous && Math.hypot(x - previous.x, y - previous.y) <= DOUBLE_PRESS_RADIUS + 2;
+    this.#previousPosition = isNear ? null : { x, y };
+    if (isNear) await locator.dispatchEvent("click");
+    else await locator.click({ force: true });
+  }
+
+  pressLiteral(name) {
+    return this.pressLocator(this.getControl(name));
   }
 
   async pressControls(...keys) {
@@ -86,7 +113,7 @@ export class Device {
 
   /** Opens the dialog of the select or amount field with the label `key`. */
   openPicker(key) {
-    return this.getText(key).locator("+ [role=button]").click();
+    return this.pressLocator(this.getText(key).locator("+ [role=button]"));
   }
 
   fillField(key, text) {

@@ -35,7 +35,7 @@ export async function armCharge(device, amountText) {
   // A refused charge leaves its amount on the keypad.
   const clearButton = device.page.getByRole("button", { name: device.getPattern("keypad.clear") });
   await device.waitForText("keypad.arm");
-  if (await clearButton.isVisible()) await clearButton.click();
+  if (await clearButton.isVisible()) await device.pressLocator(clearButton);
   await device.typeDigits(amountText);
   await device.pressControls("keypad.arm");
   await device.waitForText("result.toPay");

@@ -1,13 +1,17 @@
 import { QueryClientProvider } from "@tanstack/react-query";
+import { useState } from "react";
 import { I18nextProvider } from "react-i18next";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { KeyboardProvider } from "react-native-keyboard-controller";
 import { initialWindowMetrics, SafeAreaProvider } from "react-native-safe-area-context";
+import { PressGuardContext } from "../../hooks/useGuardedPress.js";
 import { RuntimeContext } from "../../hooks/useRuntime.js";
+import { createPressGuard } from "../../lib/createPressGuard.js";
 import DirectionView from "../ui/DirectionView.js";
 import ThemeProvider from "./ThemeProvider.js";
 
 export default function AppProviders({ runtime, children }) {
+  const [pressGuard] = useState(() => createPressGuard(runtime.adapters));
   return (
     <RuntimeContext value={runtime}>
       <QueryClientProvider client={runtime.queryClient}>
@@ -16,7 +20,9 @@ export default function AppProviders({ runtime, children }) {
             <SafeAreaProvider initialMetrics={initialWindowMetrics}>
               <KeyboardProvider>
                 <ThemeProvider>
-                  <DirectionView>{children}</DirectionView>
+                  <PressGuardContext value={pressGuard}>
+                    <DirectionView>{children}</DirectionView>
+                  </PressGuardContext>
                 </ThemeProvider>
               </KeyboardProvider>
             </SafeAreaProvider>

@@ -14,6 +14,7 @@ export default function ListRow({
   subtitleLineCount,
   badge,
   endElement,
+  actionKey = title,
   onPress,
   isDisabled,
   hasChevron = Boolean(onPress) && !endElement,
@@ -37,7 +38,7 @@ export default function ListRow({
   if (!onPress) return <View style={styles.row}>{content}</View>;
   // Without a label, a screen reader reads all the text of the row, its amount included.
   return (
-    <Touchable onPress={onPress} isDisabled={isDisabled} style={styles.row}>
+    <Touchable actionKey={actionKey} onPress={onPress} isDisabled={isDisabled} style={styles.row}>
       {content}
     </Touchable>
   );

@@ -1,7 +1,8 @@
-import { Modal, Pressable, StyleSheet } from "react-native";
+import { Modal, StyleSheet } from "react-native";
 import { useTheme } from "../../hooks/useTheme.js";
 import KeyboardReaderInput from "../reader/KeyboardReaderInput.js";
 import DirectionView from "./DirectionView.js";
+import Touchable from "./Touchable.js";
 
 /** Covers the screen with a backdrop that closes on a press or on the Android back button. */
 export default function ModalLayer({ onClose, style, children }) {
@@ -9,8 +10,8 @@ export default function ModalLayer({ onClose, style, children }) {
   return (
     <Modal transparent statusBarTranslucent navigationBarTranslucent onRequestClose={onClose}>
       <DirectionView style={style}>
-        <Pressable
-          accessible={false}
+        <Touchable
+          isSurface
           aria-hidden
           onPress={onClose}
           style={[StyleSheet.absoluteFill, styles.backdrop]}

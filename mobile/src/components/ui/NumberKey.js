@@ -38,7 +38,7 @@ const createStyles = ({ colors }) =>
       flexGrow: 1,
       alignItems: "center",
       justifyContent: "center",
-      minHeight: theme.sizes.key,
+      minHeight: theme.sizes.touchTarget,
       borderWidth: 1,
       borderColor: colors.border,
       borderRadius: theme.radii.tile,

@@ -24,6 +24,7 @@ function getVariantPalettes({ colors, tones }) {
 /** `palette` is `{ background, border, foreground }` and replaces the variant's colours. */
 export default function PillButton({
   label,
+  actionKey,
   icon: Icon,
   variant = "primary",
   palette,
@@ -40,6 +41,7 @@ export default function PillButton({
   return (
     <Touchable
       label={label}
+      actionKey={actionKey}
       isBusy={isLoading}
       isDisabled={isDisabled}
       onPress={onPress}

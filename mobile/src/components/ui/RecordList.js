@@ -1,6 +1,7 @@
 import { FlashList } from "@shopify/flash-list";
 import { StyleSheet, View } from "react-native";
 import { theme } from "../../constants/theme.js";
+import { RecordKeyContext } from "../../hooks/useGuardedPress.js";
 import { usePullToRefresh } from "../../hooks/usePullToRefresh.js";
 import EmptyNotice from "./EmptyNotice.js";
 import NextPageButton from "./NextPageButton.js";
@@ -32,7 +33,7 @@ export default function RecordList({
         keyExtractor={getKey}
         renderItem={({ item }) => (
           <Panel hasRows style={styles.record}>
-            {renderRecord(item)}
+            <RecordKeyContext value={getKey(item)}>{renderRecord(item)}</RecordKeyContext>
           </Panel>
         )}
         ListEmptyComponent={

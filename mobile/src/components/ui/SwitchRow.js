@@ -8,7 +8,13 @@ export default function SwitchRow({ title, subtitle, value, onChange }) {
   const { colors } = useTheme();
   const { accent, control, onAccent } = colors;
   return (
-    <Touchable role="switch" aria-checked={value} label={title} onPress={() => onChange(!value)}>
+    <Touchable
+      role="switch"
+      aria-checked={value}
+      label={title}
+      actionKey={value}
+      onPress={() => onChange(!value)}
+    >
       <ListRow
         title={title}
         subtitle={subtitle}

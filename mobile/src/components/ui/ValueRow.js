@@ -11,7 +11,7 @@ export default function ValueRow({ label, amountMinor, value, isTotal }) {
         {label}
       </Typography>
       {value === undefined ? (
-        <Amount amountMinor={amountMinor} size={isTotal ? "figure" : "row"} />
+        <Amount amountMinor={amountMinor} size={isTotal ? "metric" : "row"} />
       ) : (
         <Typography variant="strong" style={styles.value}>
           {value}
