@@ -1,4 +1,5 @@
 import { getCashExpectedMinor, sumDayTotals, sumStandTotals } from "@naqra/domain/dayTotals";
+import { toPublicMovement } from "@naqra/domain/ledger/publicMovement";
 import { replaceCard } from "@naqra/domain/ledger/replaceCard";
 import { MANAGER_COMPENSATION_TYPES } from "@naqra/domain/movementTypes";
 
@@ -28,7 +29,7 @@ export function createManagerActions(state, manager) {
     listSyncFailures: () => [...state.syncFailuresByKey.values()],
 
     /** Returns the movements, oldest first. */
-    listMovements: () => [...movements],
+    listMovements: () => movements.map(toPublicMovement),
 
     /** Returns the days, oldest first. */
     listDays: () => [...ledger.days].sort((first, second) => first.date.localeCompare(second.date)),

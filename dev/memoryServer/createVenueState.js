@@ -46,8 +46,8 @@ export function createVenueState({ clock, crypto, venue: venueFields }) {
   /** `caller` is `{ device, isQueued, signedInStaffId }`. Returns the result of applyOperation. */
   function bookOperation(operation, caller) {
     const fingerprint = serializeOperation(operation, caller.device.id);
-    const request = { ...caller, operation, fingerprint, receivedAtMs: clock.now() };
-    const result = applyOperation(ledger, request);
+    const ledgerCommand = { ...caller, operation, fingerprint, receivedAtMs: clock.now() };
+    const result = applyOperation(ledger, ledgerCommand);
     commitChanges();
     return result;
   }

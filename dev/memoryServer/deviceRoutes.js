@@ -1,5 +1,6 @@
 import { toCacheRow } from "@naqra/domain/cacheRow";
 import { isSyncFailure } from "@naqra/domain/ledger/applyOperation";
+import { toPublicMovement } from "@naqra/domain/ledger/publicMovement";
 import { operationSchema } from "@naqra/domain/schemas/operation";
 import { UTC_OFFSET_MINUTES } from "./createVenueState.js";
 
@@ -15,14 +16,15 @@ function postMovement(state, caller, body) {
   const result = state.bookOperation(operation, { ...caller, isQueued: false });
   const { movement, card } = result;
   if (!movement) return createErrorResponse(409, result.code, card);
-  return { status: result.status === "applied" ? 201 : 200, body: { movement, card } };
+  const status = result.status === "applied" ? 201 : 200;
+  return { status, body: { movement: toPublicMovement(movement), card } };
 }
 
 function getCard({ ledger, movements }, uid) {
   const card = ledger.cardsByUid.get(uid);
   if (!card) return createErrorResponse(404, "unknown_card");
   const history = movements.filter(({ cardId }) => cardId === card.id).slice(-CARD_HISTORY_LENGTH);
-  return { status: 200, body: { card, movements: history.reverse() } };
+  return { status: 200, body: { card, movements: history.reverse().map(toPublicMovement) } };
 }
 
 function bookQueuedOperation(state, device, operation) {

@@ -1,6 +1,8 @@
 import { APPROVED } from "../cardChecks.js";
+import { isOperationTextValid } from "../operations.js";
+import { REQUEST_CANCELLED } from "../operations/cancel.js";
 import { applyCardOperation } from "./cardOperation.js";
-import { applyCancel, applyCompensation, REQUEST_CANCELLED } from "./compensation.js";
+import { applyCancel, applyCompensation } from "./compensation.js";
 import { evaluatePermission } from "./permission.js";
 import { getCurrentCard, recordRefusal } from "./state.js";
 
@@ -25,39 +27,37 @@ function findEarlierResult(ledger, { operation, device, fingerprint, isQueued })
   return { status: "rejected", code: refusal.code, card: ledger.cardsByUid.get(operation.cardUid) };
 }
 
-function applyNewOperation(ledger, request) {
-  const outcome = evaluatePermission(ledger, request);
+function applyNewOperation(ledger, ledgerCommand) {
+  const { operation, isQueued } = ledgerCommand;
+  if (!isQueued && !isOperationTextValid(operation)) {
+    return { status: "rejected", code: "invalid_input" };
+  }
+  const outcome = evaluatePermission(ledger, ledgerCommand);
   if (outcome !== APPROVED) return { status: "rejected", code: outcome };
-  if (request.operation.type === "cancel") return applyCancel(ledger, request);
-  if (request.operation.refMovementId) return applyCompensation(ledger, request);
-  return applyCardOperation(ledger, request);
+  if (operation.type === "cancel") return applyCancel(ledger, ledgerCommand);
+  if (operation.refMovementId) return applyCompensation(ledger, ledgerCommand);
+  return applyCardOperation(ledger, ledgerCommand);
 }
 
 /**
  * Applies one operation to the ledger state, at most once per id.
  *
- * @param request.operation a value parsed by `operationSchema`
- * @param request.device `{ id, role, standId, firstBoundAt }`
- * @param request.fingerprint the result of `serializeOperation`, or a hash of it
- * @param request.isQueued true when the operation comes from a device's offline queue
- * @param request.signedInStaffId the staff member of an online request
- * @param request.receivedAtMs the server's time
- * @returns `{ status, movement, card }` with status `applied` or `duplicate`, or
- *   `{ status, code, card }` with status `ignored` or `rejected`
+ * @param {import("./shapes.js").LedgerCommand} ledgerCommand
+ * @returns {import("./shapes.js").LedgerResult}
  */
-export function applyOperation(ledger, request) {
-  const earlierResult = findEarlierResult(ledger, request);
+export function applyOperation(ledger, ledgerCommand) {
+  const earlierResult = findEarlierResult(ledger, ledgerCommand);
   if (earlierResult) return earlierResult;
 
-  const result = applyNewOperation(ledger, request);
+  const result = applyNewOperation(ledger, ledgerCommand);
   if (result.status === "rejected") {
-    // Without this record, a delayed copy of a refused request could be booked later.
+    // Without this record, a delayed copy of a refused operation could be booked later.
     recordRefusal(ledger, {
-      id: request.operation.id,
-      deviceId: request.device.id,
-      fingerprint: request.fingerprint,
+      id: ledgerCommand.operation.id,
+      deviceId: ledgerCommand.device.id,
+      fingerprint: ledgerCommand.fingerprint,
       code: result.code,
-      isFinal: request.isQueued,
+      isFinal: ledgerCommand.isQueued,
     });
   }
   return result;
@@ -65,9 +65,11 @@ export function applyOperation(ledger, request) {
 
 /**
  * Returns true when the manager must see a queued operation: it was rejected, or it is an ignored
- * undo or void, for which cash may have been returned twice.
+ * compensation other than a cancel, for which cash may have been returned twice.
  */
 export function isSyncFailure(operation, result) {
   if (result.status === "rejected") return true;
-  return result.status === "ignored" && ["undo", "topup_void"].includes(operation.type);
+  return (
+    result.status === "ignored" && Boolean(operation.refMovementId) && operation.type !== "cancel"
+  );
 }

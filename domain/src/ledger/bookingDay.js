@@ -19,11 +19,11 @@ function getOrCreateOpenDay(ledger, date) {
 }
 
 /** Selects the day of a new movement. `target` is the movement that it compensates, if any. */
-export function selectBookingDay(ledger, request, target) {
-  const timeMs = getMovementTimeMs(request);
+export function selectBookingDay(ledger, ledgerCommand, target) {
+  const timeMs = getMovementTimeMs(ledgerCommand);
   const businessDate = ledger.getBusinessDate(timeMs);
   const isReceivedAfterClose =
-    request.isQueued &&
+    ledgerCommand.isQueued &&
     ledger.days.some(
       (day) =>
         day.date === businessDate && day.status === "closed" && Date.parse(day.closedAt) > timeMs,
@@ -31,12 +31,14 @@ export function selectBookingDay(ledger, request, target) {
 
   if (target && isDayOpen(ledger, target.dayId)) {
     // A queued void returned its cash at once, so it goes on the same cash line as its target.
-    const isQueuedCashVoid = request.isQueued && target.method === "cash";
+    const isQueuedCashVoid = ledgerCommand.isQueued && target.method === "cash";
     return {
       dayId: target.dayId,
       isReceivedAfterClose: isQueuedCashVoid ? target.isReceivedAfterClose : isReceivedAfterClose,
     };
   }
-  const date = isReceivedAfterClose ? ledger.getBusinessDate(request.receivedAtMs) : businessDate;
+  const date = isReceivedAfterClose
+    ? ledger.getBusinessDate(ledgerCommand.receivedAtMs)
+    : businessDate;
   return { dayId: getOrCreateOpenDay(ledger, date).id, isReceivedAfterClose };
 }

@@ -1,66 +1,48 @@
-import { APPROVED, evaluateDebit } from "../cardChecks.js";
+import { APPROVED } from "../cardChecks.js";
 import {
   DEVICE_COMPENSATION_TYPES,
   MANAGER_COMPENSATION_TYPES,
   UNDO_WINDOW_MS,
 } from "../movementTypes.js";
+import { isUndoExpired } from "../operations.js";
+import { REQUEST_CANCELLED } from "../operations/cancel.js";
 import { isDayOpen } from "./bookingDay.js";
-import { bookMovement } from "./bookMovement.js";
-import { getCurrentCard, recordRefusal } from "./state.js";
+import { bookOperation } from "./bookOperation.js";
+import { getCurrentCard, listParts, recordRefusal } from "./state.js";
 
-export const REQUEST_CANCELLED = "request_cancelled";
-
-// The undo window plus the 10 s for which the undo request may be in transit.
+// The undo window plus the 10 s for which the undo ledgerCommand may be in transit.
 const MAX_TARGET_AGE_MS = UNDO_WINDOW_MS + 10_000;
 
-function isUndoExpired({ operation, receivedAtMs }, target) {
-  const deviceDelayMs = Date.parse(operation.createdAtDevice) - Date.parse(target.createdAtDevice);
+/** A manager compensates while the target's day is open, and a device within the undo window. */
+function evaluateDeadline(ledger, { operation, device, receivedAtMs }, target) {
+  if (device.role === "manager") return isDayOpen(ledger, target.dayId) ? APPROVED : "day_closed";
   const targetAgeMs = receivedAtMs - Date.parse(target.receivedAt);
-  return Math.abs(deviceDelayMs) > UNDO_WINDOW_MS || targetAgeMs > MAX_TARGET_AGE_MS;
+  const isExpired = isUndoExpired({ operation, target }) || targetAgeMs > MAX_TARGET_AGE_MS;
+  return isExpired ? "undo_expired" : APPROVED;
 }
 
-function evaluateOnlineCompensation(ledger, request, { target, card }) {
-  const isManager = request.device.role === "manager";
-  if (isManager && !isDayOpen(ledger, target.dayId)) return "day_closed";
-  if (!isManager && isUndoExpired(request, target)) return "undo_expired";
-  if (target.type === "topup") return evaluateDebit({ card, amountMinor: target.amountMinor });
-  return APPROVED;
-}
-
-function compensateMovement(ledger, request, { target, type, reason }) {
+function compensateMovement(ledger, ledgerCommand, target) {
   const card = getCurrentCard(ledger, target.cardId);
   if (ledger.compensatedMovementIds.has(target.id)) {
     return { status: "ignored", code: "already_compensated", card };
   }
-  if (!request.isQueued) {
-    const outcome = evaluateOnlineCompensation(ledger, request, { target, card });
-    if (outcome !== APPROVED) return { status: "rejected", code: outcome, card };
-  }
+  const outcome = ledgerCommand.isQueued
+    ? APPROVED
+    : evaluateDeadline(ledger, ledgerCommand, target);
+  if (outcome !== APPROVED) return { status: "rejected", code: outcome, card };
 
-  const leavesNegativeBalance = type === "topup_void" && card.balanceMinor < target.amountMinor;
-  const movement = bookMovement(ledger, request, {
-    id: request.operation.id,
-    type,
-    card,
-    target,
-    reason,
-    reviewReason: leavesNegativeBalance ? "negative_balance" : null,
-  });
-  const cashPart = ledger.cashPartsByChargeId.get(target.id);
-  if (cashPart) {
-    const id = ledger.createId();
-    bookMovement(ledger, request, { id, type: "cash_part_void", card, target: cashPart });
-  }
-  if (target.review === "pending") {
+  const parts = listParts(ledger, target.id);
+  const result = bookOperation(ledger, ledgerCommand, { card, target: { ...target, parts } });
+  if (result.status === "applied" && target.review === "pending") {
     target.review = "reversed";
     ledger.changes.reversedReviewIds.push(target.id);
   }
-  return { status: "applied", movement, card };
+  return result;
 }
 
-/** Applies an `undo`, `reversal` or `topup_void`. */
-export function applyCompensation(ledger, request) {
-  const { operation, device } = request;
+/** Applies an operation that compensates the movement in `refMovementId`. */
+export function applyCompensation(ledger, ledgerCommand) {
+  const { operation, device } = ledgerCommand;
   const isManager = device.role === "manager";
   const compensationTypes = isManager ? MANAGER_COMPENSATION_TYPES : DEVICE_COMPENSATION_TYPES;
   const target = ledger.movementsById.get(operation.refMovementId);
@@ -73,13 +55,12 @@ export function applyCompensation(ledger, request) {
   if (compensationTypes[target.type] !== operation.type) {
     return { status: "rejected", code: "not_reversible" };
   }
-  const { type, reason } = operation;
-  return compensateMovement(ledger, request, { target, type, reason });
+  return compensateMovement(ledger, ledgerCommand, target);
 }
 
 /** Applies a `cancel`: its target ends with no net effect, whether or not it has arrived. */
-export function applyCancel(ledger, request) {
-  const { operation, device } = request;
+export function applyCancel(ledger, ledgerCommand) {
+  const { operation, device } = ledgerCommand;
   const targetId = operation.refMovementId;
   const target = ledger.movementsById.get(targetId);
   const refusal = ledger.refusalsById.get(targetId);
@@ -87,9 +68,10 @@ export function applyCancel(ledger, request) {
   if (targetDeviceId !== device.id) return { status: "rejected", code: "wrong_device" };
 
   if (target) {
-    const type = DEVICE_COMPENSATION_TYPES[target.type];
-    if (!type) return { status: "rejected", code: "not_reversible" };
-    return compensateMovement(ledger, request, { target, type, reason: REQUEST_CANCELLED });
+    if (!DEVICE_COMPENSATION_TYPES[target.type]) {
+      return { status: "rejected", code: "not_reversible" };
+    }
+    return compensateMovement(ledger, ledgerCommand, target);
   }
   if (refusal?.code === REQUEST_CANCELLED) return { status: "duplicate" };
   recordRefusal(ledger, {

@@ -1,19 +1,14 @@
 import { APPROVED, evaluateReplacement } from "../cardChecks.js";
-import { bookMovement } from "./bookMovement.js";
+import { bookMovements } from "./bookMovements.js";
 
-function transferBalance(ledger, request, { oldCard, newCard }) {
+function transferBalance(ledger, ledgerCommand, { oldCard, newCard }) {
   const amountMinor = Math.abs(oldCard.balanceMinor);
   if (amountMinor === 0) return;
   // A negative balance is settled from the new card, which takes over the debt.
   const [sourceCard, destinationCard] =
     oldCard.balanceMinor > 0 ? [oldCard, newCard] : [newCard, oldCard];
-  const transfers = [
-    { type: "transfer_out", card: sourceCard },
-    { type: "transfer_in", card: destinationCard },
-  ];
-  for (const transfer of transfers) {
-    bookMovement(ledger, request, { ...transfer, id: ledger.createId(), amountMinor });
-  }
+  bookMovements(ledger, ledgerCommand, sourceCard, [{ type: "transfer_out", amountMinor }]);
+  bookMovements(ledger, ledgerCommand, destinationCard, [{ type: "transfer_in", amountMinor }]);
 }
 
 /** Moves a card's balance, expiry and terms answer to a spare card. */
@@ -25,8 +20,8 @@ export function replaceCard(ledger, { oldCardId, newUid, device, staffId, receiv
   if (outcome !== APPROVED) return { status: "rejected", code: outcome };
 
   const operation = { staffId, createdAtDevice: new Date(receivedAtMs).toISOString() };
-  const request = { operation, device, isQueued: false, receivedAtMs };
-  transferBalance(ledger, request, { oldCard, newCard });
+  const ledgerCommand = { operation, device, isQueued: false, receivedAtMs };
+  transferBalance(ledger, ledgerCommand, { oldCard, newCard });
 
   const { validUntil, termsAnswer, termsLang, termsAt } = oldCard;
   Object.assign(newCard, { status: "active", validUntil, termsAnswer, termsLang, termsAt });

@@ -1,3 +1,5 @@
+import { keyBy } from "es-toolkit/set";
+
 /**
  * Indexes the records of one venue that a batch of operations needs. The ledger rules update this
  * state in memory and list each write in `changes`, which the caller then persists.
@@ -20,12 +22,12 @@ export function createLedgerState({
     days,
     getBusinessDate,
     createId,
-    cardsById: indexBy(cards, "id"),
-    cardsByUid: indexBy(cards, "uid"),
-    staffById: indexBy(staff, "id"),
-    refusalsById: indexBy(refusals, "id"),
+    cardsById: keyBy(new Set(cards), ({ id }) => id),
+    cardsByUid: keyBy(new Set(cards), ({ uid }) => uid),
+    staffById: keyBy(new Set(staff), ({ id }) => id),
+    refusalsById: keyBy(new Set(refusals), ({ id }) => id),
     movementsById: new Map(),
-    cashPartsByChargeId: new Map(),
+    partsByParentId: new Map(),
     compensatedMovementIds: new Set(),
     changes: createEmptyChanges(),
   };
@@ -43,23 +45,22 @@ export function createEmptyChanges() {
   };
 }
 
-function indexBy(records, key) {
-  return new Map(records.map((record) => [record[key], record]));
+export function listParts(ledger, movementId) {
+  return ledger.partsByParentId.get(movementId) ?? [];
 }
 
 export function indexMovement(ledger, movement) {
-  ledger.movementsById.set(movement.id, movement);
-  if (movement.type === "cash_part") {
-    ledger.cashPartsByChargeId.set(movement.refMovementId, movement);
-  } else if (movement.refMovementId) {
-    ledger.compensatedMovementIds.add(movement.refMovementId);
+  const { id, parentMovementId, refMovementId } = movement;
+  ledger.movementsById.set(id, movement);
+  if (refMovementId) ledger.compensatedMovementIds.add(refMovementId);
+  if (parentMovementId) {
+    ledger.partsByParentId.set(parentMovementId, [
+      ...listParts(ledger, parentMovementId),
+      movement,
+    ]);
   }
 }
 
-/**
- * Records that an operation id was not booked: { id, deviceId, fingerprint, code, isFinal }.
- * A queued operation overrides a refusal unless `isFinal` is true.
- */
 export function recordRefusal(ledger, refusal) {
   ledger.refusalsById.set(refusal.id, refusal);
   ledger.changes.refusalsById.set(refusal.id, refusal);

@@ -1,7 +1,7 @@
 import { serializeOperation } from "@naqra/domain/schemas/operation";
 import { ApiError } from "../errors.js";
 import { computeFingerprint } from "../lib/sha256.js";
-import { commitRequests } from "./commitRequests.js";
+import { commitLedgerCommands } from "./commitLedgerCommands.js";
 
 const TARGET_BATCH_OPERATION_COUNT = 500;
 const MAX_WAITING_OPERATION_COUNT = 20_000;
@@ -13,7 +13,7 @@ function takeBatch(queue) {
   while (queue.jobs.length > 0 && operationCount < TARGET_BATCH_OPERATION_COUNT) {
     const job = queue.jobs.shift();
     jobs.push(job);
-    operationCount += job.requests.length;
+    operationCount += job.ledgerCommands.length;
   }
   queue.operationCount -= operationCount;
   return jobs;
@@ -28,11 +28,11 @@ export function createLedgerWriter({ pool, clock }) {
 
   async function commitJobs(venueId, jobs) {
     try {
-      const requests = jobs.flatMap((job) => job.requests);
-      const results = await commitRequests({ pool, clock }, venueId, requests);
+      const ledgerCommands = jobs.flatMap((job) => job.ledgerCommands);
+      const results = await commitLedgerCommands({ pool, clock }, venueId, ledgerCommands);
       // Deferred, so that PostgreSQL starts the next batch while this one's responses are written.
       setImmediate(() => {
-        for (const job of jobs) job.resolve(results.splice(0, job.requests.length));
+        for (const job of jobs) job.resolve(results.splice(0, job.ledgerCommands.length));
       });
     } catch (error) {
       if (jobs.length === 1 || error.code === "database_unavailable") {
@@ -57,7 +57,7 @@ export function createLedgerWriter({ pool, clock }) {
     if (queue.operationCount + operations.length > MAX_WAITING_OPERATION_COUNT) {
       throw new ApiError("write_queue_full");
     }
-    const requests = operations.map((operation) => ({
+    const ledgerCommands = operations.map((operation) => ({
       operation,
       device,
       isQueued,
@@ -65,8 +65,8 @@ export function createLedgerWriter({ pool, clock }) {
       fingerprint: computeFingerprint(serializeOperation(operation, device.id)),
     }));
     return new Promise((resolve, reject) => {
-      queue.jobs.push({ requests, resolve, reject });
-      queue.operationCount += requests.length;
+      queue.jobs.push({ ledgerCommands, resolve, reject });
+      queue.operationCount += ledgerCommands.length;
       if (!queuesByVenueId.has(venueId)) drainQueue(venueId, queue);
     });
   }

@@ -1,5 +1,6 @@
 import { randomUUID } from "node:crypto";
 import { createLedgerState } from "@naqra/domain/ledger/state";
+import { compact, memoize, uniq, uniqBy } from "es-toolkit";
 import { prepareStatement, queryRows } from "../database/query.js";
 import { getVenueBusinessDate } from "../lib/venueTime.js";
 import { CARD_COLUMNS } from "./cardColumns.js";
@@ -7,18 +8,18 @@ import { lockVenue } from "./venueLock.js";
 
 /** Returns a function that selects the venue's rows whose `keyColumn` is one of `keys`. */
 function createKeyLookup(table, keyColumn, columns = "*") {
-  // IS TRUE leaves the index on `keyColumn` as the only one that the statement can use.
   const statement = prepareStatement(
-    `SELECT ${columns} FROM ${table} WHERE ${keyColumn} = ANY($2) AND (venue_id = $1) IS TRUE`,
+    `SELECT ${columns} FROM ${table} WHERE venue_id = $1 AND ${keyColumn} = ANY($2)`,
   );
   return async function selectByKeys(client, venueId, keys) {
-    const uniqueKeys = [...new Set(keys.filter(Boolean))];
+    const uniqueKeys = uniq(compact(keys));
     return uniqueKeys.length > 0 ? queryRows(client, statement, [venueId, uniqueKeys]) : [];
   };
 }
 
 const selectMovements = createKeyLookup("movements", "id");
-const selectReferringMovements = createKeyLookup("movements", "ref_movement_id");
+const selectCompensations = createKeyLookup("movements", "ref_movement_id");
+const selectParts = createKeyLookup("movements", "parent_movement_id");
 const selectRefusals = createKeyLookup("refusals", "id");
 const selectStaff = createKeyLookup("staff", "id", "id, stand_id, active");
 const selectCardsById = createKeyLookup("cards", "id", CARD_COLUMNS);
@@ -38,18 +39,9 @@ async function addRelatedCards(client, venueId, cards, cardIds) {
   return addRelatedCards(client, venueId, [...cards, ...relatedCards], []);
 }
 
-/** The online operations of a batch share one time, and a time zone lookup is slow. */
-function memoizeBusinessDate(venue) {
-  const datesByTimeMs = new Map();
-  return (timeMs) => {
-    if (!datesByTimeMs.has(timeMs)) datesByTimeMs.set(timeMs, getVenueBusinessDate(venue, timeMs));
-    return datesByTimeMs.get(timeMs);
-  };
-}
-
 /**
  * Takes the venue lock and reads the part of the venue's ledger that a batch needs.
- * `targetIds` names the movements to compensate; their cash parts and compensations are read too.
+ * `targetIds` names the movements to compensate; their parts and compensations are read too.
  */
 export async function loadLedger(
   client,
@@ -58,11 +50,12 @@ export async function loadLedger(
 ) {
   const ids = [...operationIds, ...targetIds];
   // The statements share a round trip and run in order, so every read follows the lock.
-  const [venue, movements, referringMovements, refusals, staff, tappedCards, days] =
+  const [venue, movements, compensations, parts, refusals, staff, tappedCards, days] =
     await Promise.all([
       lockVenue(client, venueId),
       selectMovements(client, venueId, ids),
-      selectReferringMovements(client, venueId, targetIds),
+      selectCompensations(client, venueId, targetIds),
+      selectParts(client, venueId, targetIds),
       selectRefusals(client, venueId, ids),
       selectStaff(client, venueId, staffIds),
       selectCardsByUid(client, venueId, cardUids),
@@ -73,11 +66,12 @@ export async function loadLedger(
   return createLedgerState({
     venue,
     cards: await addRelatedCards(client, venueId, tappedCards, relatedCardIds),
-    movements: [...referringMovements, ...movements],
+    movements: uniqBy([...movements, ...compensations, ...parts], ({ id }) => id),
     days,
     staff,
     refusals,
-    getBusinessDate: memoizeBusinessDate(venue),
+    // The online operations of a batch share one time, and a time zone lookup is slow.
+    getBusinessDate: memoize((timeMs) => getVenueBusinessDate(venue, timeMs)),
     createId: randomUUID,
   });
 }

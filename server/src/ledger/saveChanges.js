@@ -3,14 +3,16 @@ import { executeStatement, prepareStatement, queryRows } from "../database/query
 const INSERT_MOVEMENTS = prepareStatement(`
   INSERT INTO movements (
     venue_id, id, day_id, card_id, stand_id, staff_id, device_id,
-    type, amount_minor, method, slip_ref, note, reason, ref_movement_id,
+    type, amount_minor, method, slip_ref, note, reason, items,
+    ref_movement_id, parent_movement_id, is_cancel,
     created_at_device, occurred_at, received_at, offline, is_received_after_close,
     review, review_reason, reporting_staff_id, reporting_time, fingerprint
   )
   SELECT $1, * FROM json_to_recordset($2) AS movement (
     id uuid, "dayId" uuid, "cardId" uuid, "standId" uuid, "staffId" uuid, "deviceId" uuid,
     type text, "amountMinor" bigint, method text, "slipRef" text, note text, reason text,
-    "refMovementId" uuid, "createdAtDevice" timestamptz, "occurredAt" timestamptz,
+    items jsonb, "refMovementId" uuid, "parentMovementId" uuid, "isCancel" boolean,
+    "createdAtDevice" timestamptz, "occurredAt" timestamptz,
     "receivedAt" timestamptz, offline boolean, "isReceivedAfterClose" boolean, review text,
     "reviewReason" text, "reportingStaffId" uuid, "reportingTime" timestamptz, fingerprint text
   )`);

@@ -71,8 +71,8 @@ export function createTestLedger(cards = [buildCard()]) {
     submitUndo: (target, options) =>
       submitOperation(buildOperation("stand", { type: "undo", refMovementId: target.id }), options),
     submitReplacement(oldCardId, newUid) {
-      const request = { device: buildDevice("entrance"), staffId: "entrance" };
-      return replaceCard(state, { ...request, oldCardId, newUid, receivedAtMs: clock.now() });
+      const caller = { device: buildDevice("entrance"), staffId: "entrance" };
+      return replaceCard(state, { ...caller, oldCardId, newUid, receivedAtMs: clock.now() });
     },
   };
 }

@@ -41,6 +41,7 @@ describe("lookup", () => {
       id: charge.id,
       type: "charge",
       amountMinor: 3500,
+      balanceChangeMinor: -3500,
       occurredAt: START_TIME,
     });
   });

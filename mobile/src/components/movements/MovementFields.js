@@ -1,4 +1,3 @@
-import { REQUEST_CANCELLED } from "@naqra/domain/ledger/compensation";
 import { useFormatters } from "../../hooks/useFormatters.js";
 import { useLocale } from "../../hooks/useLocale.js";
 import { isolateText } from "../../utils/language.js";
@@ -8,7 +7,6 @@ import ValueRow from "../ui/ValueRow.js";
 export default function MovementFields({ movement }) {
   const { t, language } = useLocale();
   const { formatTime, formatAmountWithSymbol } = useFormatters();
-  const isCancel = movement.offline && movement.reason === REQUEST_CANCELLED;
   const facts = [
     [t("movement.time"), formatTime(movement.occurredAt)],
     [t("movement.receivedOffline"), movement.offline && formatTime(movement.receivedAt)],
@@ -21,7 +19,7 @@ export default function MovementFields({ movement }) {
     ],
     [t("payment.slipRef"), movement.slipRef],
     [t("keypad.note"), movement.note],
-    [t("movement.reason"), isCancel ? t("movement.cancelReason") : movement.reason],
+    [t("movement.reason"), movement.isCancel ? t("movement.cancelReason") : movement.reason],
     [t("movement.review"), movement.review !== "none" && t(`review.statuses.${movement.review}`)],
   ];
   return (

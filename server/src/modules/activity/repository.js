@@ -1,6 +1,12 @@
 import { buildFilterSql } from "../../database/buildFilterSql.js";
+import { getMovementType, MOVEMENT_TYPES } from "@naqra/domain/movementTypes";
 import { executeStatement, queryRows } from "../../database/query.js";
 import { PAGE_SIZE } from "../../lib/pagination.js";
+
+const CORRECTION_TYPES = MOVEMENT_TYPES.filter((type) => {
+  const { isCompensation, isPart } = getMovementType(type);
+  return type === "refund" || (isCompensation && !isPart);
+});
 
 export function insertActivityEntry(database, { venueId, staffId }, { action, details, timeMs }) {
   return executeStatement(
@@ -34,7 +40,7 @@ export function listStaffCorrections(database, venueId, offset) {
          date, staff_id, CASE WHEN is_cancel THEN 'cancel' ELSE type END AS kind,
          sum(movement_count) AS count, sum(amount_minor) AS amount_minor
        FROM day_totals JOIN days ON days.id = day_id
-       WHERE venue_id = $1 AND type IN ('undo', 'reversal', 'topup_void', 'refund', 'refund_void')
+       WHERE venue_id = $1 AND type = ANY($4)
        GROUP BY 1, 2, 3
      )
      SELECT
@@ -46,6 +52,6 @@ export function listStaffCorrections(database, venueId, offset) {
      FROM totals JOIN staff ON staff.id = staff_id LEFT JOIN stands ON stands.id = staff.stand_id
      GROUP BY date, staff.id, stands.name
      ORDER BY date DESC, staff.sequence OFFSET $2 LIMIT $3`,
-    [venueId, offset, PAGE_SIZE + 1],
+    [venueId, offset, PAGE_SIZE + 1, CORRECTION_TYPES],
   );
 }

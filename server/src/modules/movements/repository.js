@@ -61,12 +61,12 @@ export async function listLatestMovements(database, venueId, { dayIds, standId, 
     .slice(0, limit);
 }
 
-/** Returns the cash parts and compensations of `movementIds`. */
+/** Returns the parts and compensations of `movementIds`. */
 export function listReferringMovements(database, venueId, movementIds) {
   return queryRows(
     database,
-    `SELECT id, type, amount_minor, ref_movement_id FROM movements
-     WHERE venue_id = $1 AND ref_movement_id = ANY($2)`,
+    `SELECT id, type, amount_minor, ref_movement_id, parent_movement_id FROM movements
+     WHERE venue_id = $1 AND (ref_movement_id = ANY($2) OR parent_movement_id = ANY($2))`,
     [venueId, movementIds],
   );
 }

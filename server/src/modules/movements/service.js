@@ -19,13 +19,13 @@ async function addManagerDetails(database, { venueId, device }, rows) {
   ]);
 
   return rows.map((row) => {
-    const references = referringMovements.filter(({ refMovementId }) => refMovementId === row.id);
-    const compensation = references.find(({ type }) => type !== "cash_part");
+    const parts = referringMovements.filter(({ parentMovementId }) => parentMovementId === row.id);
+    const compensation = referringMovements.find(({ refMovementId }) => refMovementId === row.id);
     const isDayOpen = openDays.some((day) => day.id === row.dayId);
     return {
       ...toDeviceMovement(row, device),
       cardBalanceMinor: currentCards.find((card) => card.originalId === row.cardId).balanceMinor,
-      cashPartMinor: references.find(({ type }) => type === "cash_part")?.amountMinor ?? 0,
+      cashPartMinor: parts.find(({ type }) => type === "cash_part")?.amountMinor ?? 0,
       compensationId: compensation?.id ?? null,
       isDayOpen,
       isReversible: row.type in MANAGER_COMPENSATION_TYPES && !compensation && isDayOpen,

@@ -1,10 +1,7 @@
+import { toPublicMovement } from "@naqra/domain/ledger/publicMovement";
 import { formatCardName } from "@naqra/domain/uid";
 
-/** Returns a movement without the fields that only the ledger uses. */
-export function toPublicMovement(movement) {
-  const { sequence, fingerprint, reportingStaffId, reportingTime, ...publicFields } = movement;
-  return publicFields;
-}
+export { toPublicMovement };
 
 /** Returns what `device` may see of a movement row that has display fields. */
 export function toDeviceMovement(row, device) {
@@ -12,6 +9,6 @@ export function toDeviceMovement(row, device) {
   const cardName = formatCardName({ uid: cardUid, label: cardLabel });
   if (device.role === "manager") return { ...movement, cardName, cardUid };
   if (movement.standId === device.standId) return { ...movement, cardName };
-  const { id, type, amountMinor, occurredAt } = movement;
-  return { id, type, amountMinor, occurredAt };
+  const { id, type, amountMinor, balanceChangeMinor, occurredAt } = movement;
+  return { id, type, amountMinor, balanceChangeMinor, occurredAt };
 }

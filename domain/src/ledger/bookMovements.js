@@ -1,0 +1,69 @@
+import { getBalanceChangeMinor, getMovementType } from "../movementTypes.js";
+import { getMovementTimeMs, selectBookingDay } from "./bookingDay.js";
+import { indexMovement } from "./state.js";
+
+/** Returns the time at which hourly totals count the movement. */
+function getReportingTime({ ledgerCommand, target, dayId, isReceivedAfterClose }) {
+  if (target?.dayId === dayId) return target.reportingTime;
+  const timeMs = isReceivedAfterClose
+    ? ledgerCommand.receivedAtMs
+    : getMovementTimeMs(ledgerCommand);
+  return new Date(timeMs).toISOString();
+}
+
+/** Appends one movement and applies it to `card`. No other function changes a balance. */
+function bookMovement(ledger, ledgerCommand, card, draft) {
+  const { id = ledger.createId(), target } = draft;
+  const { operation, device } = ledgerCommand;
+  const { dayId, isReceivedAfterClose } = selectBookingDay(ledger, ledgerCommand, target);
+  const movement = {
+    id,
+    venueId: ledger.venue.id,
+    dayId,
+    cardId: card.id,
+    standId: target?.standId ?? device.standId,
+    staffId: operation.staffId,
+    deviceId: device.id,
+    type: draft.type,
+    amountMinor: draft.amountMinor,
+    method: draft.method ?? null,
+    slipRef: draft.slipRef ?? null,
+    note: draft.note ?? null,
+    reason: draft.reason ?? null,
+    items: draft.items ?? null,
+    refMovementId: target?.id ?? null,
+    parentMovementId: draft.parentMovementId,
+    isCancel: draft.isCancel ?? false,
+    createdAtDevice: operation.createdAtDevice,
+    occurredAt: new Date(getMovementTimeMs(ledgerCommand)).toISOString(),
+    receivedAt: new Date(ledgerCommand.receivedAtMs).toISOString(),
+    offline: ledgerCommand.isQueued,
+    isReceivedAfterClose,
+    review: draft.reviewReason ? "pending" : "none",
+    reviewReason: draft.reviewReason ?? null,
+    // A void lowers the expected cash of the staff member who recorded the top-up.
+    reportingStaffId: target?.staffId ?? operation.staffId,
+    reportingTime: getReportingTime({ ledgerCommand, target, dayId, isReceivedAfterClose }),
+    fingerprint: id === operation.id ? ledgerCommand.fingerprint : null,
+  };
+
+  indexMovement(ledger, movement);
+  ledger.changes.movements.push(movement);
+  card.balanceMinor += getBalanceChangeMinor(movement);
+  ledger.changes.cards.add(card);
+  return movement;
+}
+
+/** Books each MovementDraft on `card`. A part belongs to the last draft before it that is no part. */
+export function bookMovements(ledger, ledgerCommand, card, drafts) {
+  const movements = [];
+  let parent = null;
+  for (const draft of drafts) {
+    const { isPart } = getMovementType(draft.type);
+    const parentMovementId = isPart ? parent.id : null;
+    const movement = bookMovement(ledger, ledgerCommand, card, { ...draft, parentMovementId });
+    if (!isPart) parent = movement;
+    movements.push(movement);
+  }
+  return movements;
+}

@@ -1,0 +1,34 @@
+import { APPROVED } from "../cardChecks.js";
+import {
+  evaluateOperation,
+  getCardChanges,
+  getReviewReason,
+  listMovements,
+} from "../operations.js";
+import { getMovementTimeMs } from "./bookingDay.js";
+import { bookMovements } from "./bookMovements.js";
+import { getCurrentCard } from "./state.js";
+
+/**
+ * Evaluates an operation against `card`, and books its movements on the card that holds the
+ * balance. `target` is the movement that the operation compensates, with its `parts`.
+ */
+export function bookOperation(ledger, ledgerCommand, { card, target }) {
+  const { operation, isQueued } = ledgerCommand;
+  const businessDate = ledger.getBusinessDate(getMovementTimeMs(ledgerCommand));
+  const context = { operation, card, target, venue: ledger.venue, businessDate };
+
+  // A queued operation has already happened, so a failed check leads to a review, not a refusal.
+  const outcome = isQueued ? APPROVED : evaluateOperation(context);
+  // The card is copied, so that a later top-up in the same batch cannot contradict the refusal.
+  if (outcome !== APPROVED) return { status: "rejected", code: outcome, card: { ...card } };
+  const reviewReason = isQueued ? getReviewReason(context) : null;
+
+  const currentCard = getCurrentCard(ledger, card.id);
+  const bookingContext = { ...context, card: currentCard };
+  const [ownDraft, ...otherDrafts] = listMovements(bookingContext);
+  const drafts = [{ ...ownDraft, reviewReason }, ...otherDrafts];
+  Object.assign(currentCard, getCardChanges(bookingContext));
+  const [movement] = bookMovements(ledger, ledgerCommand, currentCard, drafts);
+  return { status: "applied", movement, card: currentCard };
+}

@@ -1,0 +1,59 @@
+// The shapes that the ledger rules share. This file has no code. Timestamps are ISO 8601 strings,
+// and dates are business dates as YYYY-MM-DD.
+
+/**
+ * @typedef {object} Card
+ * @property {string} id
+ * @property {string} uid
+ * @property {"spare" | "active" | "hold" | "replaced"} status
+ * @property {number} balanceMinor the sum of its movements; queued operations can make it negative
+ * @property {string | null} validUntil the last date on which it can be charged
+ * @property {string | null} replacedBy the id of the card that took over its balance
+ * @property {number} version increases with each saved change
+ */
+
+/**
+ * @typedef {object} Movement Append-only: only a pending `review` changes.
+ * @property {string} id
+ * @property {string} type one of MOVEMENT_TYPES, which gives the direction
+ * @property {number} amountMinor a positive integer
+ * @property {"cash" | "terminal" | "card" | null} method
+ * @property {string} cardId
+ * @property {string} dayId
+ * @property {string} standId for a compensation, the stand of its target
+ * @property {string | null} refMovementId the movement that it compensates
+ * @property {string | null} parentMovementId the movement that it is a part of
+ * @property {boolean} isCancel true when a `cancel` operation booked it
+ * @property {{ name: string, amountMinor: number, quantity: number }[] | null} items
+ * @property {boolean} offline true when it came from a device's queue
+ * @property {boolean} isReceivedAfterClose true when it occurred before a close and arrived after it
+ * @property {"none" | "pending" | "accepted" | "reversed"} review
+ * @property {string | null} fingerprint null unless `id` is an operation's id
+ */
+
+/**
+ * @typedef {object} Refusal The record that an operation id was not booked.
+ * @property {string} id
+ * @property {string} deviceId
+ * @property {string | null} fingerprint null when the id was cancelled before it arrived
+ * @property {string} code
+ * @property {boolean} isFinal false when a queued copy of the operation overrides it
+ */
+
+/**
+ * @typedef {object} LedgerCommand An operation with its sender and its time of receipt.
+ * @property {object} operation a value parsed by `operationSchema`
+ * @property {{ id: string, role: string, standId: string | null, firstBoundAt: string }} device
+ * @property {string} fingerprint the result of `serializeOperation`, or a hash of it
+ * @property {boolean} isQueued true when the operation comes from a device's offline queue
+ * @property {string} [signedInStaffId] the staff member who sent an online operation
+ * @property {number} receivedAtMs the server's time
+ */
+
+/**
+ * @typedef {object} LedgerResult
+ * @property {"applied" | "duplicate" | "ignored" | "rejected"} status
+ * @property {string} [code] the error code, when `status` is `ignored` or `rejected`
+ * @property {Movement} [movement] the operation's own movement
+ * @property {Card} [card]
+ */
