@@ -6,15 +6,16 @@ import { useRuntime } from "./useRuntime.js";
 
 /** Submits a stand's or the entrance's operation, online or offline. */
 export function useOperationSubmission() {
-  const { adapters, offlineClient, sessionStore, saleStore } = useRuntime();
+  const { adapters, offlineClient, sessionStore, saleStore, resultStore } = useRuntime();
 
   const { runAction, isPending } = useAction(
     async ({ fields, target }) => {
-      const createdAtMs = adapters.clock.now();
       const { staffId } = sessionStore.getState();
       const operation = offlineClient.createOperation({ ...fields, staffId });
       const result = await offlineClient.submitOperation(operation, target);
-      saleStore.getState().recordResult(result, createdAtMs);
+      // Another staff member can unlock the device and start a sale before the response arrives.
+      if (sessionStore.getState().staffId === staffId) saleStore.getState().recordResult(result);
+      resultStore.getState().recordResult(result);
     },
     { invalidates: [queryKeys.cards, queryKeys.standDay] },
   );
@@ -23,14 +24,12 @@ export function useOperationSubmission() {
     runAction({ fields, target });
   }
 
-  function submitUndo() {
-    const { undoWindow, clearUndoWindow } = saleStore.getState();
+  function submitUndo({ operation: target, expiresAtMs }) {
     // The button can outlive its deadline by one tick after the app returns to the foreground.
-    if (!undoWindow || adapters.clock.now() > undoWindow.expiresAtMs) {
-      clearUndoWindow();
+    if (adapters.clock.now() > expiresAtMs) {
+      resultStore.getState().closeUndoWindow(target.id);
       return;
     }
-    const target = undoWindow.operation;
     submitOperation(
       { type: DEVICE_COMPENSATION_TYPES[target.type], refMovementId: target.id },
       target,

@@ -13,17 +13,21 @@ function showResult(navigation, result) {
 }
 
 /**
- * Shows each new result, and one that a restart or a lock left undismissed. A home screen calls
- * it, because the screen that submitted the operation can close before the response arrives.
+ * Shows each new result, and one that a restart or a lock left undismissed, to the staff member who
+ * submitted its operation. A home screen calls it, because the screen that submitted the operation
+ * can close before the response arrives.
  */
 export function useResultNavigation() {
-  const { offlineClient, saleStore } = useRuntime();
+  const { offlineClient, resultStore, sessionStore } = useRuntime();
   const navigation = useNavigation();
   useEffect(() => {
-    const pendingResult = offlineClient.getPendingResult();
-    if (pendingResult) showResult(navigation, pendingResult);
-    return saleStore.subscribe(({ lastResult }, previousSale) => {
-      if (lastResult !== previousSale.lastResult) showResult(navigation, lastResult);
+    function showOwnResult(result) {
+      const { staffId } = sessionStore.getState();
+      if (result?.operation.staffId === staffId) showResult(navigation, result);
+    }
+    showOwnResult(offlineClient.getPendingResult());
+    return resultStore.subscribe(({ lastResult }, previousState) => {
+      if (lastResult !== previousState.lastResult) showOwnResult(lastResult);
     });
-  }, [offlineClient, saleStore, navigation]);
+  }, [offlineClient, resultStore, sessionStore, navigation]);
 }

@@ -6,6 +6,7 @@ import { createOfflineClient } from "../offline/createOfflineClient.js";
 import { createServices } from "../services/createServices.js";
 import { createOverlayStore } from "../stores/createOverlayStore.js";
 import { createPreferencesStore } from "../stores/createPreferencesStore.js";
+import { createResultStore } from "../stores/createResultStore.js";
 import { createSaleStore } from "../stores/createSaleStore.js";
 import { createSessionStore } from "../stores/createSessionStore.js";
 
@@ -58,6 +59,7 @@ export function createRuntime(adapters) {
     sessionStore,
     queueStore,
     saleStore: createSaleStore(),
+    resultStore: createResultStore(adapters, offlineClient),
     overlayStore: createOverlayStore(),
   };
 }

@@ -37,7 +37,7 @@ function watchAppState({ adapters: { clock }, sessionStore, offlineClient, query
 
 /** Starts everything that runs outside React. Returns a function that stops it. */
 export function startRuntime(runtime) {
-  const { adapters, offlineClient, queryClient } = runtime;
+  const { adapters, offlineClient, queryClient, resultStore } = runtime;
   const { preferencesStore, sessionStore, queueStore, saleStore, overlayStore } = runtime;
 
   const stopFunctions = [
@@ -45,9 +45,11 @@ export function startRuntime(runtime) {
     watchValue(preferencesStore, "externalReader", adapters.cardReader.setExternalReader),
     watchValue(sessionStore, "deviceToken", (deviceToken) => {
       queryClient.removeQueries();
-      saleStore.getState().clearUndoWindow();
       if (deviceToken) offlineClient.startSync();
       else offlineClient.stopSync();
+    }),
+    sessionStore.subscribe(({ binding }, previousSession) => {
+      if (binding !== previousSession.binding) resultStore.getState().clearUndoWindows();
     }),
     watchValue(sessionStore, "staffId", () => {
       saleStore.getState().clearSale();

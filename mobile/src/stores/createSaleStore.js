@@ -1,10 +1,8 @@
-import { UNDO_WINDOW_MS } from "@naqra/domain/movementTypes";
 import { createStore } from "zustand";
 import { applyAmountKey, BACKSPACE_KEY } from "../utils/amountInput.js";
 
 const EMPTY_DRAFT = { amountText: "", items: [], note: "" };
 const EMPTY_SALE = { draft: EMPTY_DRAFT, isDraftRefused: false, armedCharge: null, cardUid: null };
-const FINAL_UNDO_ERROR_CODES = ["already_compensated", "undo_expired"];
 
 /** Holds the sale in progress: a stand's amount, or the card that the entrance is serving. */
 export function createSaleStore() {
@@ -17,10 +15,6 @@ export function createSaleStore() {
 
     return {
       ...EMPTY_SALE,
-      /** `{ operation, expiresAtMs }` of the last charge or top-up, by the device's clock. */
-      undoWindow: null,
-      /** The home screen opens the result screen when this changes. */
-      lastResult: null,
 
       pressKey: (key, fractionDigits) =>
         editDraft(({ amountText, items }) =>
@@ -42,26 +36,16 @@ export function createSaleStore() {
         return armedCharge;
       },
 
-      recordResult(result, createdAtMs) {
-        const { operation, target, errorCode } = result;
+      recordResult({ operation, target, errorCode }) {
         if (errorCode) {
           if (operation.type === "charge") set({ isDraftRefused: true });
-          if (FINAL_UNDO_ERROR_CODES.includes(errorCode)) set({ undoWindow: null });
         } else if (operation.type === "charge" || operation.type === "topup") {
-          set({
-            ...EMPTY_SALE,
-            undoWindow: { operation, expiresAtMs: createdAtMs + UNDO_WINDOW_MS },
-          });
+          set(EMPTY_SALE);
         } else {
           // After a mistyped top-up, the same guest needs the right amount.
-          set({
-            cardUid: operation.type === "topup_void" ? target.cardUid : null,
-            undoWindow: null,
-          });
+          set({ cardUid: operation.type === "topup_void" ? target.cardUid : null });
         }
-        set({ lastResult: result });
       },
-      clearUndoWindow: () => set({ undoWindow: null }),
     };
   });
 }

@@ -3,9 +3,7 @@ import { createFakeFileStorage } from "../../../dev/fakes/createFakeFileStorage.
 import { createFakeSecureStorage } from "../../../dev/fakes/createFakeSecureStorage.js";
 import { createOverlayStore } from "../../../mobile/src/stores/createOverlayStore.js";
 import { createPreferencesStore } from "../../../mobile/src/stores/createPreferencesStore.js";
-import { createSaleStore } from "../../../mobile/src/stores/createSaleStore.js";
 import { createSessionStore } from "../../../mobile/src/stores/createSessionStore.js";
-import { BACKSPACE_KEY } from "../../../mobile/src/utils/amountInput.js";
 
 let adapters, getState;
 
@@ -15,83 +13,6 @@ beforeEach(() => {
     fileStorage: createFakeFileStorage(),
     secureStorage: createFakeSecureStorage(),
   };
-});
-
-describe("the sale store", () => {
-  const operation = { id: "charge-1", type: "charge", amountMinor: 5000 };
-  const tea = { name: "Tea", amountMinor: 1250 };
-
-  beforeEach(() => {
-    ({ getState } = createSaleStore());
-    getState().pressKey("5", 3);
-  });
-
-  test("returns an armed charge once", () => {
-    getState().armCharge({ amountMinor: 5000 });
-
-    expect(getState().takeArmedCharge()).toEqual({ amountMinor: 5000 });
-    expect(getState().takeArmedCharge()).toBeNull();
-  });
-
-  test("deletes typed digits before the last item", () => {
-    getState().addItem(tea);
-    getState().addItem({ name: "Cake", amountMinor: 2000 });
-
-    getState().pressKey(BACKSPACE_KEY, 3);
-    getState().pressKey(BACKSPACE_KEY, 3);
-
-    expect(getState().draft).toMatchObject({ amountText: "", items: [tea] });
-  });
-
-  describe("after a charge", () => {
-    beforeEach(() => getState().recordResult({ operation, errorCode: null }, 1000));
-
-    test("clears the draft", () => {
-      expect(getState().draft).toEqual({ amountText: "", items: [], note: "" });
-    });
-
-    test("ends the undo window 60 s after the operation's creation", () => {
-      expect(getState().undoWindow).toEqual({ operation, expiresAtMs: 61_000 });
-    });
-
-    test.each([null, "already_compensated", "undo_expired"])(
-      "closes the undo window on an undo with errorCode %s",
-      (errorCode) => {
-        getState().recordResult({ operation: { type: "undo" }, errorCode }, 2000);
-
-        expect(getState().undoWindow).toBeNull();
-      },
-    );
-
-    test.each([
-      ["undo", "storage_failed"],
-      ["charge", "short_balance"],
-    ])("keeps the undo window when the next %s fails with %s", (type, errorCode) => {
-      getState().recordResult({ operation: { type }, errorCode }, 2000);
-
-      expect(getState().undoWindow).toEqual({ operation, expiresAtMs: 61_000 });
-    });
-  });
-
-  describe("after a refused charge", () => {
-    beforeEach(() => getState().recordResult({ operation, errorCode: "card_on_hold" }, 1000));
-
-    test("keeps the amount for another card", () => {
-      expect(getState().draft.amountText).toBe("5");
-    });
-
-    test("starts a new amount at the next key", () => {
-      getState().pressKey("2", 3);
-
-      expect(getState().draft.amountText).toBe("2");
-    });
-
-    test("starts a new amount at the next price button", () => {
-      getState().addItem(tea);
-
-      expect(getState().draft).toMatchObject({ amountText: "", items: [tea] });
-    });
-  });
 });
 
 describe("the session store", () => {

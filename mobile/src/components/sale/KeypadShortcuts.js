@@ -4,7 +4,7 @@ import ReceiptTextIcon from "lucide-react-native/icons/receipt-text";
 import { StyleSheet, View } from "react-native";
 import { theme } from "../../constants/theme.js";
 import { useLocale } from "../../hooks/useLocale.js";
-import { useSale } from "../../hooks/useSale.js";
+import { useUndoWindows } from "../../hooks/useUndoWindows.js";
 import ButtonRow from "../ui/ButtonRow.js";
 import IconButton from "../ui/IconButton.js";
 import PillButton from "../ui/PillButton.js";
@@ -14,7 +14,7 @@ import UndoButton from "./UndoButton.js";
 export default function KeypadShortcuts({ onUndo, isBusy }) {
   const { t } = useLocale();
   const navigation = useNavigation();
-  const undoWindow = useSale((sale) => sale.undoWindow);
+  const [undoWindow] = useUndoWindows();
   const checkCardProps = {
     icon: CreditCardIcon,
     label: t("checkCard.title"),

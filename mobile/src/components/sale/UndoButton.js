@@ -3,29 +3,31 @@ import Undo2Icon from "lucide-react-native/icons/undo-2";
 import { useCountdown } from "../../hooks/useCountdown.js";
 import { useFormatters } from "../../hooks/useFormatters.js";
 import { useLocale } from "../../hooks/useLocale.js";
-import { useSale } from "../../hooks/useSale.js";
+import { useResults } from "../../hooks/useResults.js";
+import { getChargeTotalMinor } from "../../utils/chargeTotal.js";
 import { formatCountdown } from "../../utils/formatCountdown.js";
 import PillButton from "../ui/PillButton.js";
 
-/** Counts down the undo window of the last charge or top-up, and ends the window at zero. */
-export default function UndoButton({ undoWindow, showsAmount, ...buttonProps }) {
+/** Counts down `undoWindow` and closes it at zero. A press calls `onPress(undoWindow)`. */
+export default function UndoButton({ undoWindow, showsAmount, onPress, ...buttonProps }) {
   const { t } = useLocale();
   const { formatNumber } = useFormatters();
-  const clearUndoWindow = useSale((sale) => sale.clearUndoWindow);
+  const closeUndoWindow = useResults((results) => results.closeUndoWindow);
   const seconds = useCountdown({
     deadlineMs: undoWindow.expiresAtMs,
     durationMs: UNDO_WINDOW_MS,
-    onExpire: clearUndoWindow,
+    onExpire: () => closeUndoWindow(undoWindow.operation.id),
   });
   const values = {
     time: formatCountdown(seconds),
-    amount: formatNumber(undoWindow.operation.amountMinor),
+    amount: formatNumber(getChargeTotalMinor(undoWindow.operation)),
   };
   return (
     <PillButton
       variant="tint"
       icon={Undo2Icon}
       label={showsAmount ? t("result.undoAmount", values) : t("result.undo", values)}
+      onPress={() => onPress(undoWindow)}
       {...buttonProps}
     />
   );

@@ -14,6 +14,7 @@ import { useOperationSubmission } from "../../hooks/useOperationSubmission.js";
 import { useResultNavigation } from "../../hooks/useResultNavigation.js";
 import { useSale } from "../../hooks/useSale.js";
 import { useSignedInStaff } from "../../hooks/useSignedInStaff.js";
+import { useUndoWindows } from "../../hooks/useUndoWindows.js";
 import { useVenue } from "../../hooks/useVenue.js";
 
 const MOVEMENT_COUNT = 2;
@@ -25,7 +26,7 @@ export default function EntranceHomeScreen({ navigation }) {
   const staffMember = useSignedInStaff();
   const uid = useSale((sale) => sale.cardUid);
   const selectCard = useSale((sale) => sale.selectCard);
-  const undoWindow = useSale((sale) => sale.undoWindow);
+  const [undoWindow = null] = useUndoWindows();
   const { submitUndo, isPending } = useOperationSubmission();
   const lookup = useCardLookup(uid);
   const refreshCard = useCardRefresh();

@@ -14,7 +14,7 @@ import { useFormatters } from "../../hooks/useFormatters.js";
 import { useLocale } from "../../hooks/useLocale.js";
 import { useOperationSubmission } from "../../hooks/useOperationSubmission.js";
 import { useResultPresentation } from "../../hooks/useResultPresentation.js";
-import { useSale } from "../../hooks/useSale.js";
+import { useUndoWindows } from "../../hooks/useUndoWindows.js";
 import { useTheme } from "../../hooks/useTheme.js";
 
 export default function ShowGuestScreen({ navigation, route }) {
@@ -24,7 +24,7 @@ export default function ShowGuestScreen({ navigation, route }) {
   const { t } = useLocale();
   const { formatAmountWithSymbol } = useFormatters();
   const insets = useSafeAreaInsets();
-  const undoWindow = useSale((sale) => sale.undoWindow);
+  const undoWindow = useUndoWindows().find((entry) => entry.operation.id === result.operation.id);
   const { submitUndo, isPending } = useOperationSubmission();
   const amount = formatAmountWithSymbol(operation.amountMinor);
   useBackGuard();
@@ -52,7 +52,7 @@ export default function ShowGuestScreen({ navigation, route }) {
           </Typography>
         )}
         <View style={styles.actions}>
-          {undoWindow?.operation.id === operation.id && (
+          {undoWindow && (
             <UndoButton
               undoWindow={undoWindow}
               variant="outline"

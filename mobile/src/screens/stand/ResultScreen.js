@@ -12,7 +12,7 @@ import { useFormatters } from "../../hooks/useFormatters.js";
 import { useLocale } from "../../hooks/useLocale.js";
 import { useOperationSubmission } from "../../hooks/useOperationSubmission.js";
 import { useResultPresentation } from "../../hooks/useResultPresentation.js";
-import { useSale } from "../../hooks/useSale.js";
+import { useUndoWindows } from "../../hooks/useUndoWindows.js";
 import { useVenue } from "../../hooks/useVenue.js";
 
 export default function ResultScreen({ navigation, route }) {
@@ -21,7 +21,7 @@ export default function ResultScreen({ navigation, route }) {
   const { formatAmountWithSymbol, describeError } = useFormatters();
   const insets = useSafeAreaInsets();
   const venue = useVenue();
-  const undoWindow = useSale((sale) => sale.undoWindow);
+  const undoWindow = useUndoWindows().find((entry) => entry.operation.id === result.operation.id);
   const { submitUndo, submitSplit, isPending } = useOperationSubmission();
   useBackGuard();
 
@@ -52,7 +52,7 @@ export default function ResultScreen({ navigation, route }) {
         </Pressable>
       </ScrollView>
       <View style={styles.actions}>
-        {undoWindow?.operation.id === result.operation.id && (
+        {undoWindow && (
           <UndoButton
             undoWindow={undoWindow}
             isLarge
