@@ -7,3 +7,11 @@ export function toCacheRow({ uidHash, status, balanceMinor, validUntil, version 
 export function fromCacheRow([uidHash, status, balanceMinor, validUntil, version]) {
   return { uidHash, status, balanceMinor, validUntil, version };
 }
+
+export function getRowUidHash(row) {
+  return row[0];
+}
+
+export function getRowVersion(row) {
+  return row[4];
+}

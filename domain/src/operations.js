@@ -1,6 +1,6 @@
 import { APPROVED } from "./cardChecks.js";
 import { sumBalanceChanges } from "./dayTotals.js";
-import { UNDO_WINDOW_MS } from "./movementTypes.js";
+import { DEVICE_COMPENSATION_TYPES, UNDO_WINDOW_MS } from "./movementTypes.js";
 import { cancel } from "./operations/cancel.js";
 import { charge } from "./operations/charge.js";
 import { refund } from "./operations/refund.js";
@@ -117,6 +117,11 @@ export function applyOperationToCard(context) {
 export function toTargetMovement(operation) {
   const [movement, ...parts] = listMovements({ operation });
   return { ...movement, createdAtDevice: operation.createdAtDevice, parts };
+}
+
+/** Returns true when an operation type exists with which a device compensates `operation`. */
+export function isUndoable(operation) {
+  return MODULES_BY_TYPE.has(DEVICE_COMPENSATION_TYPES[operation.type]);
 }
 
 /** Compares device times only. `target` is the compensated operation or its movement. */

@@ -32,7 +32,7 @@ export function createDevice({ clock, network, random, screenRecord, errors }, n
       ),
       crashReporter: {
         captureException(error) {
-          if (!error.message.startsWith("No space left")) errors.push(error);
+          if (!error.cause?.message.startsWith("No space left")) errors.push(error);
         },
       },
     };

@@ -1,8 +1,8 @@
 import { createFakeFileStorage } from "../../dev/fakes/createFakeFileStorage.js";
 
 /** A device's storage, which outlives its app processes and injects faults between steps. */
-export function createDisk() {
-  const fileStorage = createFakeFileStorage();
+export function createDisk(files = new Map()) {
+  const fileStorage = createFakeFileStorage(files);
   let scheduledFaults = [];
 
   function injectDueFaults() {

@@ -1,4 +1,4 @@
-// These checks import no rule from domain, so a fault there cannot hide itself.
+// These checks import no rule from domain, so a defect there cannot alter an expected value.
 import assert from "node:assert/strict";
 import { sumBy } from "es-toolkit";
 
@@ -35,7 +35,7 @@ function checkNetEffects({ submissions, effectiveOperations }, { movements }) {
   }
 }
 
-/** An undo or void that lost to a manager's reversal is listed for the manager, not booked. */
+/** An undo or void whose target a manager has reversed is a sync failure, not a movement. */
 function checkSuccessesAreBookedOnce({ submissions }, { movements, syncFailures }) {
   const records = [...movements, ...syncFailures.map(({ operation }) => operation)];
   for (const { operation } of submissions.filter(isSuccess)) {
@@ -77,7 +77,7 @@ function checkNegativeBalancesAreReviewed({ getCurrentUid }, { cards, movements 
   }
 }
 
-function checkEntranceTakings({ effectiveOperations }, { days }) {
+function checkEntranceTotals({ effectiveOperations }, { days }) {
   function sumPayments(method) {
     const payments = effectiveOperations.filter((operation) => operation.method === method);
     return sumBy(payments, getSignedAmount);
@@ -88,7 +88,7 @@ function checkEntranceTakings({ effectiveOperations }, { days }) {
   assertAmount("The terminal total", sumBy(days, getTerminal), sumPayments("terminal"));
 }
 
-function checkStandTakings({ effectiveOperations }, { days }) {
+function checkStandTotals({ effectiveOperations }, { days }) {
   const allCharges = effectiveOperations.filter(({ type }) => type === "charge");
   const allTotals = days.flatMap(({ stands }) => stands);
   const standIds = [...allTotals.map(({ id }) => id), ...allCharges.map(({ standId }) => standId)];
@@ -114,7 +114,7 @@ function checkClosedDaysAreUnchanged({ closedDays }, { days }) {
   }
 }
 
-/** Money that was in the drawer at a close must not be expected in the drawer again. */
+/** A queued movement submitted before a close and received after it has isReceivedAfterClose. */
 function checkLateMovements({ submissions, closedDays }, { movements }) {
   for (const { operation, submittedAtMs } of submissions) {
     const movement = movements.find(({ id }) => id === operation.id);
@@ -158,8 +158,8 @@ const CHECKS = [
   checkUndoWindow,
   checkBalances,
   checkNegativeBalancesAreReviewed,
-  checkEntranceTakings,
-  checkStandTakings,
+  checkEntranceTotals,
+  checkStandTotals,
   checkClosedDaysAreUnchanged,
   checkLateMovements,
   checkCardCaches,

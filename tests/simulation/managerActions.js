@@ -13,7 +13,7 @@ export async function holdOrReactivateCard(simulation) {
   await simulation.server.setCardStatus(pickCurrentCard(simulation), status);
 }
 
-/** Takes a recent movement, whose undo or cancel may still be in a device's queue. */
+/** Reverses a recent movement, whose undo or cancel may still be in a device's queue. */
 export async function reverseRecentMovement(simulation) {
   const movements = await simulation.server.listMovements();
   const candidates = movements.filter(({ type }) => type === "charge" || type === "topup");

@@ -6,7 +6,7 @@ import { checkInvariants } from "./invariants.js";
 import * as manager from "./managerActions.js";
 import { createNetwork } from "./network.js";
 import { createScreenRecord } from "./screenRecord.js";
-import { serveGuest } from "./staffActions.js";
+import { runStaffAction } from "./staffActions.js";
 
 export const STEP_COUNT = 200;
 
@@ -18,7 +18,7 @@ const SPARE_UIDS = ["04000006", "04000007", "04000008"];
 
 /** Each is `[weight, action]`. An action takes the simulation and one of its devices. */
 const ACTIONS = [
-  [90, serveGuest],
+  [90, runStaffAction],
   [28, environment.fireSyncTimer],
   [24, environment.fireRequestTimeouts],
   [10, environment.deliverDelayedMessage],
@@ -84,7 +84,7 @@ async function runStep(simulation, runAction, device) {
 }
 
 /** Syncs every device and tops up every card, before the first fault. */
-async function openVenue(simulation) {
+async function initializeVenue(simulation) {
   const { devices, issuedCards } = simulation;
   const [entrance] = devices;
   for (const device of devices) device.startApp();
@@ -140,7 +140,7 @@ export async function runSimulation(backend, seed, log = () => {}) {
   try {
     const simulation = await createSimulation(backend, seed, log);
     const { random, devices, screenRecord } = simulation;
-    await openVenue(simulation);
+    await initializeVenue(simulation);
     for (let stepIndex = 0; stepIndex < STEP_COUNT; stepIndex += 1) {
       await runStep(simulation, random.pickWeighted(ACTIONS), random.pickItem(devices));
     }

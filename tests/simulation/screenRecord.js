@@ -1,6 +1,6 @@
 import assert from "node:assert/strict";
 
-/** Records what staff and the manager saw. It reads neither a device's files nor the ledger. */
+/** Records each displayed result. It reads neither a device's files nor the ledger. */
 export function createScreenRecord({ clock, log }) {
   /** Each is `{ device, operation, target, submittedAtMs, result }`. `result` may stay null. */
   const submissionsById = new Map();
@@ -9,7 +9,7 @@ export function createScreenRecord({ clock, log }) {
     /** The ids of the movements that the manager reversed. */
     reversedIds: new Set(),
     newUidsByOldUid: new Map(),
-    /** The figures of each day, as displayed when it was closed. */
+    /** The totals of each day, as displayed when it was closed. */
     closedDays: [],
 
     listSubmissions: () => [...submissionsById.values()],

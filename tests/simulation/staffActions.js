@@ -66,8 +66,8 @@ const ACTIONS_BY_ROLE = {
   ],
 };
 
-/** Does what a staff member can do next on the device's current screen. */
-export function serveGuest(simulation, device) {
+/** Runs one random action that the device's current screen offers. */
+export function runStaffAction(simulation, device) {
   const { random } = simulation;
   const { client, isSubmitting, isSignInOpen } = device.app;
   if (isSubmitting || isSignInOpen) return;

@@ -20,6 +20,14 @@ export class RequestError extends AppError {
   }
 }
 
+/** A file could not be written, renamed or deleted. `options.cause` is the platform's error. */
+export class StorageError extends AppError {
+  constructor(options) {
+    super("storage_failed", options);
+    this.name = "StorageError";
+  }
+}
+
 /** Returns the code under which the locale files describe `error`, or null for no error. */
 export function getErrorCode(error) {
   if (!error) return null;

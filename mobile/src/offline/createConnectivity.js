@@ -1,11 +1,11 @@
 /**
  * A device is offline after a request without a response, and while its queue is not empty, so
- * that no later operation overtakes a queued one. Only a sync brings it back online.
+ * that the server receives operations in their order. Only a successful sync ends the state.
  */
-export function createConnectivity(listUnsentEntries) {
+export function createConnectivity(listQueuedEntries) {
   let isServerReachable = true;
   return {
-    isOffline: () => !isServerReachable || listUnsentEntries().length > 0,
+    isOffline: () => !isServerReachable || listQueuedEntries().length > 0,
     markReachable() {
       isServerReachable = true;
     },

@@ -1,14 +1,15 @@
 import { hashUid } from "@naqra/domain/uid";
 import { AppError, RequestError } from "../lib/errors.js";
 import { createSyncScheduler } from "./createSyncScheduler.js";
-import { findLocalCard, listQueuedMovements } from "./localCard.js";
+import { cacheCard, findLocalCard, toQueuedMovements } from "./localCard.js";
 import { openOfflineState } from "./openOfflineState.js";
 import { getEntryCardUid } from "./openOperationQueue.js";
-import { cacheCard, submitRequest } from "./submitRequest.js";
+import { processSubmission } from "./processSubmission.js";
 import { syncOnce } from "./syncOnce.js";
+import { filterByUndoWindow } from "./undoableOperations.js";
 
 /**
- * The app's interface to everything that works without a connection. `onChange(status)` receives
+ * The interface to the operation queue, the card cache and the sync. `onChange(status)` receives
  * the result of `getStatus` after each change. `timers` provides `setTimeout` and `clearTimeout`.
  */
 export function createOfflineClient({
@@ -21,14 +22,15 @@ export function createOfflineClient({
   const { crypto, appVersion, crashReporter } = adapters;
   const { cardApi, movementApi, syncApi } = services;
   const state = openOfflineState(adapters);
-  const { pendingRequest, cardCache, serverClock, profile, connectivity } = state;
+  const { pendingSubmission, cardCache, serverClock, profile, connectivity } = state;
   let isSubmitting = false;
 
   function getStatus() {
     return {
       isOffline: connectivity.isOffline(),
-      queuedOperationCount: state.listUnsentEntries().length,
+      queuedOperationCount: state.listQueuedEntries().length,
       profile: profile.getValue(),
+      undoableOperations: pendingSubmission.getUndoableOperations(),
     };
   }
 
@@ -42,10 +44,13 @@ export function createOfflineClient({
     return { uid, uidHash: await hashUid({ venueId, uid, sha256: crypto.sha256 }) };
   }
 
+  function getTimestamp() {
+    return new Date(serverClock.getTimeMs()).toISOString();
+  }
+
   /** Adds `id` and `createdAtDevice` to the fields of an operation. */
   function createOperation(fields) {
-    const createdAtDevice = new Date(serverClock.getTimeMs()).toISOString();
-    return { ...fields, id: crypto.createUuid(), createdAtDevice };
+    return { ...fields, id: crypto.createUuid(), createdAtDevice: getTimestamp() };
   }
 
   /** `target` is the operation that an undo or void compensates. Resolves with the result. */
@@ -53,9 +58,9 @@ export function createOfflineClient({
     if (isSubmitting) throw new Error("submitOperation was called during another submission");
     isSubmitting = true;
     try {
-      const request = { operation, target, cancelId: crypto.createUuid() };
-      const cardKey = await getCardKey(getEntryCardUid(request));
-      return await submitRequest(state, movementApi, { request, cardKey });
+      const submission = { operation, target, cancelId: crypto.createUuid() };
+      const cardKey = await getCardKey(getEntryCardUid(submission));
+      return await processSubmission(state, movementApi, { submission, cardKey });
     } finally {
       isSubmitting = false;
       onChange(getStatus());
@@ -65,7 +70,7 @@ export function createOfflineClient({
   async function lookUpLocalCard(uid) {
     const card = findLocalCard(state, await getCardKey(uid));
     if (!card) throw new AppError("card_not_cached");
-    const movements = listQueuedMovements(state).filter((movement) => movement.cardUid === uid);
+    const movements = toQueuedMovements(state, state.listQueuedCardEntries(uid));
     return { card, movements, isOffline: true };
   }
 
@@ -77,20 +82,21 @@ export function createOfflineClient({
       cacheCard(state, card);
       return { card, movements, isOffline: false };
     } catch (error) {
-      if (error.isRefusal) throw error;
+      if (!(error instanceof RequestError) || error.isRefusal) throw error;
       markOffline();
       return lookUpLocalCard(uid);
     }
   }
 
-  function hasUnsentOperations() {
-    return isSubmitting || state.listUnsentEntries().length > 0;
+  /** A submission in flight counts, because it may still be enqueued. */
+  function hasQueuedOperations() {
+    return isSubmitting || state.listQueuedEntries().length > 0;
   }
 
   /** Deletes the venue's data from the device. */
   function clearVenueData() {
-    if (hasUnsentOperations()) throw new AppError("queue_not_empty");
-    pendingRequest.dismissResult(pendingRequest.getResult()?.operation.id);
+    if (hasQueuedOperations()) throw new AppError("queue_not_empty");
+    pendingSubmission.clearRecord();
     // The profile is deleted first: without it, a sync ignores the cursor of a partly deleted cache.
     profile.clearValue();
     cardCache.clearCache();
@@ -118,11 +124,14 @@ export function createOfflineClient({
     createOperation,
     submitOperation,
     lookUpCard,
-    hasUnsentOperations,
+    hasQueuedOperations,
     clearVenueData,
-    getPendingResult: pendingRequest.getResult,
-    dismissResult: pendingRequest.dismissResult,
+    getPendingResult: pendingSubmission.getResult,
+    dismissResult: pendingSubmission.dismissResult,
     cacheCard: (card) => cacheCard(state, card),
-    listQueuedMovements: () => listQueuedMovements(state),
+    listQueuedMovements: () => toQueuedMovements(state, state.listQueuedEntries()),
+    /** Returns the status's `undoableOperations` whose undo window is still open. */
+    listUndoableOperations: () =>
+      filterByUndoWindow(pendingSubmission.getUndoableOperations(), getTimestamp()),
   };
 }

@@ -7,7 +7,7 @@ const MAX_DIVISOR = 64;
 
 /**
  * Sizes each sync by the duration of the previous one. On a slow link a full batch would time out
- * at every attempt, and the device would never come back online.
+ * at every attempt, and the device would stay offline.
  */
 export function createSyncLimits() {
   let divisor = 1;

@@ -1,4 +1,4 @@
-// A request is `{ operation, target, cancelId }`. A decision is `{ result, queueEntry }`: what the
+// A submission is `{ operation, target, cancelId }`. A decision is `{ result, queueEntry }`: what the
 // screen shows, and what is enqueued so that the ledger agrees with it.
 //
 // A result is `{ operation, target, errorCode, card, isOffline }`. `errorCode` is null on success.
@@ -8,33 +8,39 @@ function createResult({ operation, target }, { errorCode = null, card = null, is
 }
 
 /** The outcome is certain: the server responded, or nothing was sent. */
-export function createFinalDecision(request, resultFields) {
-  return { result: createResult(request, resultFields), queueEntry: null };
+export function createFinalDecision(submission, resultFields) {
+  return { result: createResult(submission, resultFields), queueEntry: null };
 }
 
-/** The operation keeps its id, so the server deduplicates it if the request did arrive. */
-export function createQueuedDecision(request, card) {
-  const { operation, target } = request;
+/** The operation keeps its id, so the server deduplicates it if its request arrived. */
+export function createQueuedDecision(submission, card) {
+  const { operation, target } = submission;
   return {
-    result: createResult(request, { card, isOffline: true }),
+    result: createResult(submission, { card, isOffline: true }),
     queueEntry: { operation, target },
   };
 }
 
-/** The screen shows a refusal, and a cancel reverts the operation if the request did arrive. */
-export function createCancelDecision(request, { errorCode, card }) {
-  const { id: refMovementId, staffId, createdAtDevice } = request.operation;
+/** The screen shows a refusal, and a cancel reverts the operation if its request arrived. */
+export function createCancelDecision(submission, { errorCode, card }) {
+  const { id: refMovementId, staffId, createdAtDevice } = submission.operation;
   // With its target's time, the cancel falls on the same side of a day's close as the target.
-  const cancel = { id: request.cancelId, type: "cancel", refMovementId, staffId, createdAtDevice };
+  const cancel = {
+    id: submission.cancelId,
+    type: "cancel",
+    refMovementId,
+    staffId,
+    createdAtDevice,
+  };
   return {
-    result: createResult(request, { errorCode, card, isOffline: true }),
+    result: createResult(submission, { errorCode, card, isOffline: true }),
     queueEntry: { operation: cancel, target: null },
   };
 }
 
-/** Decides a request whose result was never saved. An undo or void cannot be cancelled. */
-export function createInterruptedDecision(request, errorCode) {
-  return request.target
-    ? createQueuedDecision(request, null)
-    : createCancelDecision(request, { errorCode });
+/** Decides a submission whose result was never saved. An undo or void cannot be cancelled. */
+export function createInterruptedDecision(submission, errorCode) {
+  return submission.target
+    ? createQueuedDecision(submission, null)
+    : createCancelDecision(submission, { errorCode });
 }

@@ -1,71 +1,71 @@
-import {
-  APPROVED,
-  evaluateCardOperation,
-  evaluateDebit,
-  extendValidUntil,
-} from "@naqra/domain/cardChecks";
+import { toCacheRow } from "@naqra/domain/cacheRow";
 import { getBalanceChangeMinor } from "@naqra/domain/movementTypes";
+import {
+  applyOperationToCard,
+  canQueueOperation,
+  evaluateOperation,
+  listMovements,
+  toTargetMovement,
+} from "@naqra/domain/operations";
 import { getEntryCardUid } from "./openOperationQueue.js";
+import { tryWrite } from "./tryWrite.js";
 
-// `state` is the offline state that openOfflineState returns. An entry is `{ operation, target }`.
+// `state` is the return value of openOfflineState. An entry is `{ operation, target }`.
 
-function getOperationDate({ serverClock, profile }, operation) {
+/** Returns the OperationContext of `entry` for the rules in domain, without its `card`. */
+function createOperationContext({ serverClock, profile }, { operation, target }) {
   const { venue } = profile.getValue();
-  return serverClock.getBusinessDate(venue, Date.parse(operation.createdAtDevice));
+  const businessDate = serverClock.getBusinessDate(venue, Date.parse(operation.createdAtDevice));
+  return { operation, target: target && toTargetMovement(target), venue, businessDate };
+}
+
+/** Caches a card from a response. After a failed write, the next sync delivers the card again. */
+export function cacheCard({ cardCache }, card) {
+  tryWrite(() => cardCache.saveRows([toCacheRow(card)]));
 }
 
 /** Returns `card` as it is after the operation of `entry`. */
-export function applyEntryToCard(state, card, { operation, target }) {
-  const { amountMinor } = target ?? operation;
-  const balanceMinor = card.balanceMinor + getBalanceChangeMinor({ ...operation, amountMinor });
-  if (operation.type !== "topup") return { ...card, balanceMinor };
-  const validUntil = extendValidUntil({
-    validUntil: card.validUntil,
-    businessDate: getOperationDate(state, operation),
-    validityDays: state.profile.getValue().venue.validityDays,
-  });
-  return { ...card, balanceMinor, validUntil };
-}
-
-function listUnsentCardEntries({ queue, pendingRequest }, uid) {
-  const entries = queue.listCardEntries(uid);
-  const unflushedEntry = pendingRequest.getUnflushedEntry();
-  if (unflushedEntry && getEntryCardUid(unflushedEntry) === uid) entries.push(unflushedEntry);
-  return entries;
+export function applyEntryToCard(state, card, entry) {
+  return applyOperationToCard({ ...createOperationContext(state, entry), card });
 }
 
 /** Returns the cached card with this device's queued operations applied, or null. */
 export function findLocalCard(state, { uid, uidHash }) {
   const cachedCard = state.cardCache.findCard(uidHash);
   if (!cachedCard) return null;
-  return listUnsentCardEntries(state, uid).reduce(
-    (card, entry) => applyEntryToCard(state, card, entry),
-    { ...cachedCard, uid },
-  );
-}
-
-/** Applies the server's checks to a local card. Returns APPROVED or an error code. */
-export function evaluateLocally(state, card, { operation, target }) {
-  if (operation.type === "refund") return "no_connection";
-  if (operation.type === "undo") return APPROVED;
-  if (!card) return "card_not_cached";
-  if (target) return evaluateDebit({ card, amountMinor: target.amountMinor });
-  const { venue } = state.profile.getValue();
-  const businessDate = getOperationDate(state, operation);
-  return evaluateCardOperation({ operation, card, venue, businessDate });
-}
-
-/** Returns the queued operations that move money, as movements for display, newest first. */
-export function listQueuedMovements(state) {
   return state
-    .listUnsentEntries()
+    .listQueuedCardEntries(uid)
+    .reduce((card, entry) => applyEntryToCard(state, card, entry), { ...cachedCard, uid });
+}
+
+/** Applies the server's checks to a local card, which may be null. Returns APPROVED or a code. */
+export function evaluateEntry(state, card, entry) {
+  if (!canQueueOperation(entry.operation)) return "no_connection";
+  if (!card && entry.operation.type !== "undo") return "card_not_cached";
+  return evaluateOperation({ ...createOperationContext(state, entry), card });
+}
+
+function toQueuedMovement(state, entry) {
+  const context = createOperationContext(state, entry);
+  const [movement, ...parts] = listMovements(context).map(({ target, ...draft }) => ({
+    ...draft,
+    balanceChangeMinor: getBalanceChangeMinor(draft),
+  }));
+  return {
+    ...entry.target,
+    ...entry.operation,
+    ...movement,
+    parts,
+    occurredAt: entry.operation.createdAtDevice,
+    businessDate: context.businessDate,
+    isQueued: true,
+  };
+}
+
+/** Returns one movement, with its `parts`, for each of `entries` that has a card, newest first. */
+export function toQueuedMovements(state, entries) {
+  return entries
     .filter(getEntryCardUid)
-    .map(({ operation, target }) => ({
-      ...target,
-      ...operation,
-      occurredAt: operation.createdAtDevice,
-      businessDate: getOperationDate(state, operation),
-      isWaiting: true,
-    }))
+    .map((entry) => toQueuedMovement(state, entry))
     .reverse();
 }

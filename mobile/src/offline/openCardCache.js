@@ -1,8 +1,6 @@
-import { fromCacheRow } from "@naqra/domain/cacheRow";
+import { fromCacheRow, getRowUidHash, getRowVersion } from "@naqra/domain/cacheRow";
+import { sumBy } from "es-toolkit";
 import { openRecordDirectory } from "./openRecordDirectory.js";
-
-const UID_HASH_INDEX = 0;
-const VERSION_INDEX = 4;
 
 const MAX_SEGMENT_COUNT = 200;
 const COMPACTION_ROW_COUNT = 5000;
@@ -13,7 +11,8 @@ const INITIAL_CHECKPOINT = { cursor: null, lastOperationId: null };
 
 /**
  * Opens the cache of every card of the venue. On disk it is a log of segments, each
- * `{ rows, checkpoint }`, so an update writes only the cards that changed. The higher version wins.
+ * `{ rows, checkpoint }`, so an update writes only the cards that changed. A row replaces only
+ * a row with a lower `version`.
  *
  * A checkpoint holds the sync `cursor` and `lastOperationId`, the last queued operation whose
  * effect the rows include.
@@ -25,11 +24,12 @@ export function openCardCache(fileStorage) {
   let checkpoint = INITIAL_CHECKPOINT;
 
   function isNewerRow(row) {
-    return row[VERSION_INDEX] > (rowsByUidHash.get(row[UID_HASH_INDEX])?.[VERSION_INDEX] ?? -1);
+    const cachedRow = rowsByUidHash.get(getRowUidHash(row));
+    return !cachedRow || getRowVersion(row) > getRowVersion(cachedRow);
   }
 
   function loadSegment(sequence, segment) {
-    for (const row of segment.rows) rowsByUidHash.set(row[UID_HASH_INDEX], row);
+    for (const row of segment.rows) rowsByUidHash.set(getRowUidHash(row), row);
     segments.push({ sequence, rows: segment.rows });
     checkpoint = segment.checkpoint;
   }
@@ -43,7 +43,7 @@ export function openCardCache(fileStorage) {
   }
 
   function needsCompaction() {
-    const storedRowCount = segments.reduce((sum, { rows }) => sum + rows.length, 0);
+    const storedRowCount = sumBy(segments, ({ rows }) => rows.length);
     const maxStoredRowCount = 2 * rowsByUidHash.size + COMPACTION_ROW_COUNT;
     return segments.length > MAX_SEGMENT_COUNT || storedRowCount > maxStoredRowCount;
   }
@@ -65,7 +65,7 @@ export function openCardCache(fileStorage) {
       return row ? fromCacheRow(row) : null;
     },
 
-    /** Throws, and leaves the cache unchanged, when the write fails. */
+    /** Throws a StorageError, and leaves the cache unchanged, when the write fails. */
     saveRows(rows, newCheckpoint = checkpoint) {
       const newerRows = rows.filter(isNewerRow);
       if (newerRows.length === 0 && newCheckpoint.cursor === checkpoint.cursor) return;
@@ -83,7 +83,7 @@ export function openCardCache(fileStorage) {
         if (currentRows.length >= COMPACTION_ROW_COUNT) break;
         if (scannedRowCount >= COMPACTION_SCANNED_ROW_COUNT) break;
         scannedRowCount += rows.length;
-        currentRows.push(...rows.filter((row) => rowsByUidHash.get(row[UID_HASH_INDEX]) === row));
+        currentRows.push(...rows.filter((row) => rowsByUidHash.get(getRowUidHash(row)) === row));
         segmentCount += 1;
       }
       appendSegment({ rows: currentRows, checkpoint });

@@ -1,36 +1,49 @@
 import { createConnectivity } from "./createConnectivity.js";
 import { createSyncLimits } from "./createSyncLimits.js";
 import { openCardCache } from "./openCardCache.js";
-import { openOperationQueue } from "./openOperationQueue.js";
-import { openPendingRequest } from "./openPendingRequest.js";
+import { getEntryCardUid, openOperationQueue } from "./openOperationQueue.js";
+import { openPendingSubmission } from "./openPendingSubmission.js";
 import { openServerClock } from "./openServerClock.js";
 import { openStoredValue } from "./openStoredValue.js";
 
-/** Opens everything that the device stores, and completes the steps that a kill interrupted. */
+/** Opens the device's stored state, and completes the writes that a process kill interrupted. */
 export function openOfflineState({ fileStorage, clock }) {
   const queue = openOperationQueue(fileStorage);
-  const pendingRequest = openPendingRequest(fileStorage, queue);
+  const pendingSubmission = openPendingSubmission(fileStorage, queue);
   const cardCache = openCardCache(fileStorage);
 
   // An acknowledged entry that stayed in the queue would be applied to its cached card twice.
   const { lastOperationId } = cardCache.getCheckpoint();
   if (lastOperationId) queue.deleteEntriesThrough(lastOperationId);
 
+  /** The pending record holds the newest entry while its queue file cannot be written. */
+  function listEntriesWithoutFile() {
+    const entry = pendingSubmission.getQueueEntry();
+    return entry ? [entry] : [];
+  }
+
   /** Returns every entry that the server has not acknowledged, oldest first. */
-  function listUnsentEntries() {
-    const unflushedEntry = pendingRequest.getUnflushedEntry();
-    return unflushedEntry ? [...queue.listEntries(), unflushedEntry] : queue.listEntries();
+  function listQueuedEntries() {
+    return [...queue.listEntries(), ...listEntriesWithoutFile()];
+  }
+
+  function listQueuedCardEntries(uid) {
+    return [
+      ...queue.listCardEntries(uid),
+      ...listEntriesWithoutFile().filter((entry) => getEntryCardUid(entry) === uid),
+    ];
   }
 
   return {
     queue,
-    pendingRequest,
+    pendingSubmission,
     cardCache,
-    listUnsentEntries,
+    listQueuedEntries,
+    listQueuedCardEntries,
     serverClock: openServerClock(fileStorage, clock),
     /** `{ venue, stand, staff, profileHash }` from the last sync. */
     profile: openStoredValue(fileStorage, "profile"),
     syncLimits: createSyncLimits(),
-    connectivity: createConnectivity(listUnsentEntries),
+    connectivity: createConnectivity(listQueuedEntries),
   };
 }

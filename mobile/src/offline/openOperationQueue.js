@@ -48,7 +48,7 @@ export function openOperationQueue(fileStorage) {
 
     listCardEntries: (cardUid) => entries.filter((entry) => entry.cardUid === cardUid),
 
-    /** Does nothing when the operation is already queued. Throws when the write fails. */
+    /** Does nothing when the operation is already queued. Throws a StorageError on failure. */
     enqueueEntry(entry) {
       if (findEntryIndex(entry.operation.id) === -1) addEntry(entry, appendRecord(entry));
     },

@@ -1,9 +1,12 @@
+import { StorageError } from "../lib/errors.js";
+import { FORMAT_VERSION, migrateRecord } from "./storageFormat.js";
+
 const RECORD_FILE_NAME = /^(\d+)\.json$/;
 const SEQUENCE_DIGIT_COUNT = 12;
 
 /** Escapes non-ASCII text. iOS refuses to read a file that is truncated inside a character. */
 function serializeRecord(value) {
-  return JSON.stringify(value).replace(
+  return JSON.stringify({ formatVersion: FORMAT_VERSION, ...value }).replace(
     /[\u0080-\uFFFF]/g,
     (character) => `\\u${character.charCodeAt(0).toString(16).padStart(4, "0")}`,
   );
@@ -12,8 +15,18 @@ function serializeRecord(value) {
 function parseRecord(text) {
   try {
     return JSON.parse(text);
-  } catch {
-    return undefined;
+  } catch (error) {
+    if (error instanceof SyntaxError) return null;
+    throw error;
+  }
+}
+
+/** The platform's errors share no class, so each failure of `callAdapter` becomes a StorageError. */
+function changeFile(callAdapter) {
+  try {
+    callAdapter();
+  } catch (error) {
+    throw new StorageError({ cause: error });
   }
 }
 
@@ -30,8 +43,9 @@ export function openRecordDirectory(fileStorage, directory) {
 
   function readRecord(sequence) {
     const text = fileStorage.readFile(getPath(sequence));
-    const value = parseRecord(text);
-    return value ? { sequence, value } : { sequence, damagedText: text };
+    const record = parseRecord(text);
+    if (!record) return { sequence, damagedText: text };
+    return { sequence, value: migrateRecord(directory, record) };
   }
 
   const sequences = fileStorage
@@ -47,14 +61,15 @@ export function openRecordDirectory(fileStorage, directory) {
     /** Returns the record's sequence number. The rename makes the write atomic. */
     appendRecord(value) {
       const temporaryPath = `${directory}/record.tmp`;
-      fileStorage.writeFile(temporaryPath, serializeRecord(value));
-      fileStorage.renameFile(temporaryPath, getPath(lastSequence + 1));
+      const text = serializeRecord(value);
+      changeFile(() => fileStorage.writeFile(temporaryPath, text));
+      changeFile(() => fileStorage.renameFile(temporaryPath, getPath(lastSequence + 1)));
       lastSequence += 1;
       return lastSequence;
     },
 
     deleteRecord(sequence) {
-      fileStorage.deleteFile(getPath(sequence));
+      changeFile(() => fileStorage.deleteFile(getPath(sequence)));
     },
   };
 }

@@ -1,6 +1,7 @@
 import { getBusinessDate } from "@naqra/domain/businessDate";
 import { millisecondsInHour } from "date-fns/constants";
 import { openStoredValue } from "./openStoredValue.js";
+import { tryWrite } from "./tryWrite.js";
 
 const UNSYNCED_STATE = { offsetMs: 0, lastServerTimeMs: 0, utcOffsetMinutes: 0 };
 
@@ -40,11 +41,8 @@ export function openServerClock(fileStorage, deviceClock) {
       const deviceTimeMs = deviceClock.now();
       lastReading = { timeMs, deviceTimeMs };
       state = { offsetMs: timeMs - deviceTimeMs, lastServerTimeMs: timeMs, utcOffsetMinutes };
-      try {
-        storedState.saveValue(state);
-      } catch {
-        // The sync stands without this write. A restart uses the previous offset.
-      }
+      // A failed write does not fail the sync. A restart then uses the previous offsetMs.
+      tryWrite(() => storedState.saveValue(state));
     },
   };
 }

@@ -17,7 +17,7 @@ export function openStoredValue(fileStorage, directory) {
   return {
     getValue: () => currentRecord?.value ?? null,
 
-    /** Throws, and leaves the value unchanged, when the write fails. */
+    /** Throws a StorageError, and leaves the value unchanged, when the write fails. */
     saveValue(value) {
       deleteObsoleteRecords();
       const sequence = appendRecord(value);

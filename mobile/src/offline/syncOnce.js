@@ -1,13 +1,29 @@
-function countUnsettledOperations({ listUnsentEntries, pendingRequest }) {
-  return listUnsentEntries().length + (pendingRequest.isInFlight() ? 1 : 0);
+import { takeWhile } from "es-toolkit";
+
+// A UTF-16 code unit takes at most 3 bytes in UTF-8, so a batch fits the body limit of 1 MiB.
+const MAX_BATCH_JSON_LENGTH = 300_000;
+
+function countQueuedOrInFlight({ listQueuedEntries, pendingSubmission }) {
+  return listQueuedEntries().length + (pendingSubmission.isInFlight() ? 1 : 0);
+}
+
+/** Returns the oldest queued operations that fit in one request, and at least one. */
+function selectBatch({ listQueuedEntries, syncLimits }) {
+  const entries = listQueuedEntries().slice(0, syncLimits.getOperationLimit());
+  const operations = entries.map((entry) => entry.operation);
+  let jsonLength = 0;
+  return takeWhile(operations, (operation) => {
+    jsonLength += JSON.stringify(operation).length;
+    return operation === operations[0] || jsonLength <= MAX_BATCH_JSON_LENGTH;
+  });
 }
 
 function buildSyncRequest(state) {
-  const entries = state.listUnsentEntries().slice(0, state.syncLimits.getOperationLimit());
+  const operations = selectBatch(state);
   const profile = state.profile.getValue();
   return {
-    operations: entries.map((entry) => entry.operation),
-    remainingOperationCount: countUnsettledOperations(state) - entries.length,
+    operations,
+    remainingOperationCount: countQueuedOrInFlight(state) - operations.length,
     // Without a profile, a cursor is left over from an interrupted clearVenueData.
     cardCursor: profile ? state.cardCache.getCheckpoint().cursor : null,
     cardLimit: state.syncLimits.getCardLimit(),
@@ -32,12 +48,12 @@ function isCardCacheObsolete({ profile }, { venue }) {
 
 /**
  * The cards are saved first. Otherwise a restart could find neither the operations in the queue
- * nor their effect in the cache, and the device would accept the same money twice.
+ * nor their effect in the cache, and the device would approve a second charge against the same balance.
  */
-function saveCardsAndDequeue({ cardCache, pendingRequest, queue }, operations, response) {
+function saveCardsAndDequeue({ cardCache, pendingSubmission, queue }, operations, response) {
   const lastOperationId = operations.at(-1)?.id ?? cardCache.getCheckpoint().lastOperationId;
   cardCache.saveRows(response.cards, { cursor: response.cardCursor, lastOperationId });
-  pendingRequest.flushQueueEntry();
+  pendingSubmission.moveEntryToQueue();
   queue.deleteOldestEntries(operations.length);
 }
 
@@ -56,7 +72,7 @@ export async function syncOnce(state, { syncApi, appVersion, getDeviceId }) {
   serverClock.saveServerTime(response);
   // Only a sync without operations can overlap an online request. Its cards may include that
   // request's effect, which the queue would apply again, so a later sync delivers them instead.
-  const areCardsUsable = request.operations.length > 0 || countUnsettledOperations(state) === 0;
+  const areCardsUsable = request.operations.length > 0 || countQueuedOrInFlight(state) === 0;
   if (areCardsUsable) saveCardsAndDequeue(state, request.operations, response);
 
   const needsAllCards = isCardCacheObsolete(state, response);

@@ -6,7 +6,7 @@ import {
   loseRequest,
 } from "./support/index.js";
 
-test("stores no plain UID of a card that the device has not served", async () => {
+test("stores no plain UID of a card that the device has not read", async () => {
   const { stand } = await createTestVenue();
 
   expect([...stand.files.values()].join()).not.toContain(CARD_UID);
@@ -47,7 +47,7 @@ test.each([
   expect(await stand.getBalance()).toBe(expectedBalanceMinor);
 });
 
-test("counts a top-up once when a sync overlaps its unanswered request", async () => {
+test("counts a top-up once when a sync overlaps its request in flight", async () => {
   const { entrance } = await createTestVenue();
   entrance.transport = hangResponse;
   entrance.submitTopup(5000);

@@ -1,10 +1,10 @@
 import { createTestVenue, loseResponse } from "./support/index.js";
 
-// A submission writes its request first, and offline then its result and its queue entry.
-const REQUEST_WRITE_COUNT = 1;
-const REQUEST_AND_RESULT_WRITE_COUNT = 2;
+// The writes are, in order: the submission, its result and, offline, its queue entry.
+const SUBMISSION_WRITE_COUNT = 1;
+const SUBMISSION_AND_RESULT_WRITE_COUNT = 2;
 
-test("sends nothing and returns storage_failed when the request cannot be saved", async () => {
+test("sends nothing and returns storage_failed when the submission cannot be saved", async () => {
   const { stand } = await createTestVenue();
   stand.fileStorage.setDiskFull(true);
 
@@ -17,7 +17,7 @@ test("sends nothing and returns storage_failed when the request cannot be saved"
 test("books nothing when an offline result cannot be saved", async () => {
   const { stand, listBookedTypes } = await createTestVenue();
   stand.disconnectNetwork();
-  stand.fillDiskAfterWrites(REQUEST_WRITE_COUNT);
+  stand.fillDiskAfterWrites(SUBMISSION_WRITE_COUNT);
 
   const result = await stand.submitCharge(3500);
   await stand.reconnectNetwork();
@@ -28,7 +28,7 @@ test("books nothing when an offline result cannot be saved", async () => {
 
 test("cancels an online success that cannot be saved", async () => {
   const { stand, listBookedTypes } = await createTestVenue();
-  stand.fillDiskAfterWrites(REQUEST_WRITE_COUNT);
+  stand.fillDiskAfterWrites(SUBMISSION_WRITE_COUNT);
 
   const result = await stand.submitCharge(3500);
   await stand.client.requestSync();
@@ -39,7 +39,7 @@ test("cancels an online success that cannot be saved", async () => {
 
 test("returns the server's refusal when it cannot be saved", async () => {
   const { stand } = await createTestVenue();
-  stand.fillDiskAfterWrites(REQUEST_WRITE_COUNT);
+  stand.fillDiskAfterWrites(SUBMISSION_WRITE_COUNT);
 
   const result = await stand.submitCharge(12_000);
 
@@ -49,7 +49,7 @@ test("returns the server's refusal when it cannot be saved", async () => {
 test("sends the cancel of a lost response while the disk is still full", async () => {
   const { stand, getServerBalance } = await createTestVenue();
   stand.transport = loseResponse;
-  stand.fillDiskAfterWrites(REQUEST_WRITE_COUNT);
+  stand.fillDiskAfterWrites(SUBMISSION_WRITE_COUNT);
   await stand.submitCharge(3500);
 
   await stand.reconnectNetwork();
@@ -60,7 +60,7 @@ test("sends the cancel of a lost response while the disk is still full", async (
 test("treats a saved success as queued when its queue file cannot be written", async () => {
   const { stand } = await createTestVenue();
   stand.disconnectNetwork();
-  stand.fillDiskAfterWrites(REQUEST_AND_RESULT_WRITE_COUNT);
+  stand.fillDiskAfterWrites(SUBMISSION_AND_RESULT_WRITE_COUNT);
 
   const result = await stand.submitCharge(3500);
   stand.client.dismissResult(result.operation.id);
@@ -81,7 +81,7 @@ test("keeps the queue when the cards of a sync cannot be saved", async () => {
   expect(stand.listRecordPaths("queue")).toHaveLength(1);
 });
 
-test("stays online through an idle sync", async () => {
+test("stays online after a sync without operations or changed cards", async () => {
   const { stand } = await createTestVenue();
   stand.fileStorage.setDiskFull(true);
 
@@ -90,9 +90,9 @@ test("stays online through an idle sync", async () => {
   expect(stand.client.getStatus().isOffline).toBe(false);
 });
 
-test("charges again once space is free", async () => {
+test("books the next charge after disk space is freed", async () => {
   const { stand, getServerBalance } = await createTestVenue();
-  stand.fillDiskAfterWrites(REQUEST_WRITE_COUNT);
+  stand.fillDiskAfterWrites(SUBMISSION_WRITE_COUNT);
   await stand.submitCharge(3500);
   stand.fileStorage.setDiskFull(false);
 

@@ -8,7 +8,7 @@ async function createOfflineVenue(options) {
   return venue;
 }
 
-test("charges, after a cold start, a card that the device has never served", async () => {
+test("charges, after a cold start, a card that the device has never read", async () => {
   const { stand } = await createOfflineVenue();
   await stand.restartApp();
 
@@ -111,14 +111,39 @@ test("refuses an undo more than 60 s after its charge", async () => {
   expect(await stand.getBalance()).toBe(6500);
 });
 
-test("lists a card's queued movements as waiting, newest first", async () => {
+test("refuses a void of more than the cached balance", async () => {
+  const { stand, entrance } = await createTestVenue();
+  const topup = await entrance.submitTopup(5000);
+  await stand.submitCharge(10_001);
+  await entrance.client.requestSync();
+  entrance.disconnectNetwork();
+
+  const result = await entrance.submitVoid(topup);
+
+  expect(result.errorCode).toBe("short_balance");
+});
+
+test("lists the parts of a queued split and of its undo", async () => {
+  const { stand } = await createOfflineVenue({ venue: { type: "night" } });
+  const cashPart = { id: randomUUID(), amountMinor: 3000 };
+  await stand.submitUndo(await stand.submitCharge(10_000, { cashPart }));
+
+  const movements = stand.client.listQueuedMovements();
+
+  expect(movements).toMatchObject([
+    { balanceChangeMinor: 10_000, parts: [{ type: "cash_part_void", amountMinor: 3000 }] },
+    { balanceChangeMinor: -10_000, parts: [{ type: "cash_part", amountMinor: 3000 }] },
+  ]);
+});
+
+test("lists a card's queued movements, newest first", async () => {
   const { stand } = await createOfflineVenue();
   await stand.submitUndo(await stand.submitCharge(3500));
 
   const { movements } = await stand.client.lookUpCard(CARD_UID);
 
   expect(movements).toMatchObject([
-    { type: "undo", amountMinor: 3500, isWaiting: true },
-    { type: "charge", amountMinor: 3500, isWaiting: true },
+    { type: "undo", amountMinor: 3500, isQueued: true },
+    { type: "charge", amountMinor: 3500, isQueued: true },
   ]);
 });

@@ -1,3 +1,4 @@
+import { Buffer } from "node:buffer";
 import {
   advanceTime,
   createFixedTransport,
@@ -62,7 +63,7 @@ describe("storage", () => {
     expect(listBookedAmounts()).toEqual([100, 200, 300]);
   });
 
-  test("lists a damaged file for the manager and sends the rest", async () => {
+  test("reports a damaged file as a sync failure and books the other entries", async () => {
     const { server, stand, listBookedAmounts } = await createVenueWithQueue([100, 200]);
     stand.files.set("queue/000000000001.json", '{"oper');
     await stand.restartApp();
@@ -110,6 +111,20 @@ describe("sending", () => {
     expect(bodies.map((body) => body.remainingOperationCount)).toEqual([1, 0]);
   });
 
+  test("keeps each sync body under 1 MiB when operations are large", async () => {
+    const { stand, listBookedAmounts } = await createVenueWithQueue([]);
+    const items = Array(50).fill({ name: "€".repeat(60), amountMinor: 1, quantity: 1 });
+    for (let index = 0; index < 100; index += 1) await stand.submitCharge(50, { items });
+
+    await stand.reconnectNetwork();
+
+    const byteCounts = stand
+      .listRequestBodies("/sync")
+      .map((body) => Buffer.byteLength(JSON.stringify(body)));
+    expect(Math.max(...byteCounts)).toBeLessThan(2 ** 20);
+    expect(listBookedAmounts()).toHaveLength(100);
+  });
+
   test("sends a charge that is queued during a sync", async () => {
     const { stand, listBookedAmounts } = await createVenueWithQueue([100]);
     stand.transport = createSlowTransport(1000);
@@ -137,7 +152,7 @@ describe("sending", () => {
     expect(stand.getQueuedCount()).toBe(0);
   });
 
-  test("drains past an invalid operation", async () => {
+  test("books the operations that follow an invalid one", async () => {
     const { stand, listBookedAmounts } = await createVenueWithQueue([]);
     await stand.submitCharge(100, { staffId: "not-a-uuid" });
     await stand.submitCharge(200);

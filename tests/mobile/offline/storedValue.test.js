@@ -1,4 +1,5 @@
 import { createFakeFileStorage } from "../../../dev/fakes/createFakeFileStorage.js";
+import { StorageError } from "../../../mobile/src/lib/errors.js";
 import { openStoredValue } from "../../../mobile/src/offline/openStoredValue.js";
 
 /** Saves `{ revision }` for each revision from 1 to `revisionCount`. */
@@ -47,7 +48,7 @@ test("keeps the fallback value when the next save fails", () => {
   files.set("value/000000000002.json", "");
   fileStorage.setDiskFull(true);
 
-  expect(() => openValue().saveValue({ revision: 3 })).toThrow("No space left");
+  expect(() => openValue().saveValue({ revision: 3 })).toThrow(StorageError);
 
   expect(openValue().getValue()).toEqual({ revision: 1 });
 });

@@ -21,26 +21,37 @@ async function measureRetryDelays(device) {
 
 afterEach(() => jest.restoreAllMocks());
 
-test("syncs every 15 s", async () => {
+test.each([
+  [2, 44_999],
+  [3, 45_000],
+])("sends %i scheduled syncs in %i ms", async (expectedSyncCount, durationMs) => {
   const { stand } = await createTestVenue();
 
-  await advanceTime(44_999);
-  expect(stand.requests).toHaveLength(2);
-  await advanceTime(1);
-  expect(stand.requests).toHaveLength(3);
+  await advanceTime(durationMs);
+
+  expect(stand.requests).toHaveLength(expectedSyncCount);
 });
 
-test("runs one sync at a time, and one more for the requests made during it", async () => {
+test("starts no sync while another is in flight", async () => {
+  const { stand } = await createTestVenue();
+  stand.transport = createSlowTransport(1000);
+  stand.client.requestSync();
+
+  stand.client.requestSync();
+  await advanceTime(999);
+
+  expect(stand.requests).toHaveLength(1);
+});
+
+test("coalesces the requestSync calls made during a sync into one more sync", async () => {
   const { stand } = await createTestVenue();
   stand.transport = createSlowTransport(1000);
 
   stand.client.requestSync();
   stand.client.requestSync();
   stand.client.requestSync();
-
-  await advanceTime(999);
-  expect(stand.requests).toHaveLength(1);
   await advanceTime(5000);
+
   expect(stand.requests).toHaveLength(2);
 });
 
@@ -69,7 +80,7 @@ test("returns to the 15 s interval after a successful sync", async () => {
   expect(stand.requests).toHaveLength(1);
 });
 
-test("drains the queue when the internet returns without a NetInfo event", async () => {
+test("drains the queue when the server becomes reachable without a NetInfo event", async () => {
   const { stand, listBookedTypes } = await createTestVenue();
   stand.transport = hangRequest;
   stand.submitCharge(3500);

@@ -3,6 +3,7 @@ import { createFakeFileStorage } from "../../../dev/fakes/createFakeFileStorage.
 import { createFakeSecureStorage } from "../../../dev/fakes/createFakeSecureStorage.js";
 import { createPreferencesStore } from "../../../mobile/src/stores/createPreferencesStore.js";
 import { createSessionStore } from "../../../mobile/src/stores/createSessionStore.js";
+import { createDisk } from "../../simulation/disk.js";
 import {
   connectOfflineClient,
   createNodeCrypto,
@@ -22,7 +23,8 @@ function createAdapters({ files, secureItems, clockOffsetMs }) {
   };
 }
 
-function openClient(device, adapters = createAdapters(device)) {
+function openClient(device, adapterOverrides) {
+  const adapters = { ...createAdapters(device), ...adapterOverrides };
   return connectOfflineClient({ adapters, binding: device });
 }
 
@@ -109,3 +111,21 @@ test.each([
     expect(result).toMatchObject({ errorCode: null, isOffline: true, card: { balanceMinor } });
   },
 );
+
+describe.each(["interruptedStand", "fullDiskStand"])("the first start of %s", (deviceName) => {
+  test.each([1, 2, 3, 4, 5])("keeps one queued operation after a kill at step %i", (stepCount) => {
+    const device = devices[deviceName];
+    const disk = createDisk(new Map(Object.entries(device.files)));
+    const startApp = (appProcess) =>
+      openClient(device, { fileStorage: disk.openFileStorage(appProcess) });
+    const killedProcess = { isKilled: false };
+    disk.scheduleFault(stepCount, () => {
+      killedProcess.isKilled = true;
+    });
+    startApp(killedProcess);
+
+    const client = startApp({ isKilled: false });
+
+    expect(client.getStatus().queuedOperationCount).toBe(1);
+  });
+});

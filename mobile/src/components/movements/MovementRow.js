@@ -25,7 +25,7 @@ const APPEARANCE_BY_TYPE = {
 const COMPENSATION_APPEARANCE = { icon: Undo2Icon, tone: "warning" };
 
 function getBadge(movement) {
-  if (movement.isWaiting) return { key: "waiting", tone: "warning" };
+  if (movement.isQueued) return { key: "waiting", tone: "warning" };
   if (movement.review === "pending") return { key: "pending", tone: "warning" };
   if (movement.compensationId) return { key: "compensated", tone: "neutral" };
   if (movement.isReceivedAfterClose) return { key: "late", tone: "info" };

@@ -27,7 +27,7 @@ export function useManagerPinReset(staffId) {
 export function useSignOut() {
   const { services, sessionStore, offlineClient } = useRuntime();
   return useAction(async () => {
-    if (offlineClient.hasUnsentOperations()) throw new AppError("queue_not_empty");
+    if (offlineClient.hasQueuedOperations()) throw new AppError("queue_not_empty");
     // Offline, the device signs out anyway and stays in the manager's list until it is revoked.
     await services.authApi.signOut().catch(ignoreAppError);
     sessionStore.getState().clearBinding();

@@ -17,7 +17,7 @@ function useDeviceBinder() {
     const { binding, saveBinding } = sessionStore.getState();
     // The same stand keeps its device id, so that the queue can still be sent.
     const isSameStand = binding?.venueId === venueId && binding.standId === standId;
-    if (!isSameStand && offlineClient.hasUnsentOperations()) {
+    if (!isSameStand && offlineClient.hasQueuedOperations()) {
       throw new AppError("queue_not_empty");
     }
 

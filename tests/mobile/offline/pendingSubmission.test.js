@@ -14,7 +14,7 @@ async function restartDuringRequest(device) {
   await device.restartApp();
 }
 
-test("saves the request before sending it", async () => {
+test("saves the submission before sending it", async () => {
   const { stand } = await createTestVenue();
   let pathsAtSending = [];
   stand.transport = (callServer) => {
@@ -37,9 +37,19 @@ test("restores an undismissed result after a restart, and cancels nothing", asyn
   expect(listBookedTypes()).toEqual(["charge"]);
 });
 
-test("deletes the record when its result is dismissed", async () => {
+test("does not restore a dismissed result after a restart", async () => {
   const { stand } = await createTestVenue();
   const { operation } = await stand.submitCharge(3500);
+  stand.client.dismissResult(operation.id);
+
+  await stand.restartApp();
+
+  expect(stand.client.getPendingResult()).toBeNull();
+});
+
+test("deletes the record when a result is dismissed and nothing is undoable", async () => {
+  const { stand } = await createTestVenue();
+  const { operation } = await stand.submitCharge(12_000);
 
   stand.client.dismissResult(operation.id);
 
@@ -56,7 +66,7 @@ test("keeps the current result when an earlier one is dismissed", async () => {
   expect(stand.client.getPendingResult()).toEqual(undo);
 });
 
-test("keeps a request in flight when dismissResult receives no id", async () => {
+test("keeps a submission in flight when dismissResult receives no id", async () => {
   const { stand } = await createTestVenue();
   stand.transport = hangResponse;
   stand.submitCharge(3500);
@@ -90,7 +100,7 @@ test("cancels at startup a charge that has no result", async () => {
   expect(listBookedTypes()).toEqual(["charge", "undo"]);
 });
 
-test("reports the amount of a request that a restart cancelled", async () => {
+test("reports the amount of a submission that a restart cancelled", async () => {
   const { entrance } = await createTestVenue();
   entrance.transport = hangResponse;
   entrance.submitTopup(5000);
@@ -126,7 +136,7 @@ test("rejects a submission while another is in flight", async () => {
   await expect(stand.submitCharge(3500)).rejects.toThrow("during another submission");
 });
 
-test("counts a request in flight in remainingOperationCount", async () => {
+test("counts a submission in flight in remainingOperationCount", async () => {
   const { stand } = await createTestVenue();
   stand.transport = hangRequest;
   stand.submitCharge(3500);

@@ -140,7 +140,7 @@ describe("without a response", () => {
     expect(listBookedTypes()).toEqual([]);
   });
 
-  test("shows an undo as successful and books it once", async () => {
+  test("returns success for an undo and books it once", async () => {
     const { stand, listBookedTypes } = await createTestVenue();
     const charge = await stand.submitCharge(3500);
     stand.transport = loseResponse;
@@ -152,7 +152,7 @@ describe("without a response", () => {
     expect(listBookedTypes()).toEqual(["charge", "undo"]);
   });
 
-  test("shows a sent void as successful even when the cache refuses it", async () => {
+  test("returns success for a sent void even when the cache refuses it", async () => {
     const { stand, entrance } = await createTestVenue();
     const topup = await entrance.submitTopup(5000);
     await stand.submitCharge(15_000);
@@ -164,7 +164,7 @@ describe("without a response", () => {
     expect(result).toMatchObject({ errorCode: null, isOffline: true });
   });
 
-  test("answers a lookup from the cache", async () => {
+  test("resolves a lookup with the cached card", async () => {
     const { stand } = await createTestVenue();
     stand.transport = showCaptivePortal;
 
@@ -194,7 +194,7 @@ describe("offline state", () => {
     expect(stand.requests).toEqual([]);
   });
 
-  test("queues an undo behind its charge although the network is back", async () => {
+  test("enqueues an undo after its queued charge although the server is reachable", async () => {
     const { stand, listBookedTypes } = await createTestVenue();
     stand.transport = loseRequest;
     const charge = await stand.submitCharge(3500);
@@ -206,13 +206,21 @@ describe("offline state", () => {
     expect(listBookedTypes()).toEqual(["charge", "undo"]);
   });
 
+  test("reports queuedOperationCount after an offline charge", async () => {
+    const { stand } = await createTestVenue();
+    stand.disconnectNetwork();
+
+    await stand.submitCharge(1000);
+
+    expect(stand.onChange.mock.lastCall).toMatchObject([
+      { isOffline: true, queuedOperationCount: 1 },
+    ]);
+  });
+
   test("reports online once a sync empties the queue", async () => {
     const { stand } = await createTestVenue();
     stand.disconnectNetwork();
     await stand.submitCharge(1000);
-    expect(stand.onChange.mock.lastCall).toMatchObject([
-      { isOffline: true, queuedOperationCount: 1 },
-    ]);
 
     await stand.reconnectNetwork();
 

@@ -1,0 +1,63 @@
+import { APPROVED } from "@naqra/domain/cardChecks";
+import { isUndoExpired } from "@naqra/domain/operations";
+import { RequestError } from "../lib/errors.js";
+import { createCancelDecision, createFinalDecision, createQueuedDecision } from "./decisions.js";
+import { applyEntryToCard, cacheCard, evaluateEntry, findLocalCard } from "./localCard.js";
+
+/** Returns the decision for the server's response, or null without a response. */
+async function decideOnline(state, movementApi, submission) {
+  try {
+    const { card } = await movementApi.postOperation(submission.operation);
+    cacheCard(state, card);
+    return createFinalDecision(submission, { card });
+  } catch (error) {
+    if (!(error instanceof RequestError)) throw error;
+    if (!error.isRefusal) return null;
+    if (error.card) cacheCard(state, error.card);
+    return createFinalDecision(submission, { errorCode: error.code, card: error.card });
+  }
+}
+
+function decideOffline(state, submission, { card, wasSent }) {
+  // A sent undo or void may have been booked and cannot be cancelled, so it always succeeds.
+  const outcome = wasSent && submission.target ? APPROVED : evaluateEntry(state, card, submission);
+  if (outcome === APPROVED) {
+    return createQueuedDecision(submission, card && applyEntryToCard(state, card, submission));
+  }
+  return wasSent
+    ? createCancelDecision(submission, { errorCode: outcome, card })
+    : createFinalDecision(submission, { errorCode: outcome, card, isOffline: true });
+}
+
+async function decideSubmission(state, movementApi, { submission, cardKey }) {
+  const { connectivity } = state;
+  // Read before sending: a lookup during the request could cache the effect of this operation.
+  const card = findLocalCard(state, cardKey);
+  if (connectivity.isOffline()) return decideOffline(state, submission, { card, wasSent: false });
+
+  const onlineDecision = await decideOnline(state, movementApi, submission);
+  if (onlineDecision) return onlineDecision;
+  connectivity.markUnreachable();
+  return decideOffline(state, submission, { card, wasSent: true });
+}
+
+/** Saves the submission, sends it unless the device is offline, and returns the result to show. */
+export async function processSubmission(state, movementApi, { submission, cardKey }) {
+  const { pendingSubmission } = state;
+  // The server books a queued undo or void whatever its age, so the device enforces the window.
+  if (submission.target && isUndoExpired(submission)) {
+    pendingSubmission.dismissResult(submission.target.id);
+    return createFinalDecision(submission, { errorCode: "undo_expired" }).result;
+  }
+  if (!pendingSubmission.saveSubmission(submission)) {
+    return createFinalDecision(submission, { errorCode: "storage_failed" }).result;
+  }
+  try {
+    const decision = await decideSubmission(state, movementApi, { submission, cardKey });
+    return pendingSubmission.saveDecision(decision);
+  } catch (error) {
+    // The server may have booked the operation, and the caller receives no result.
+    pendingSubmission.interruptSubmission("interrupted");
+    throw error;
+  }
+}
