@@ -1,3 +1,5 @@
+import { NO_CONTENT_RESPONSE } from "@naqra/server/lib/responses";
+
 const CORS_HEADERS = {
   "Access-Control-Allow-Origin": "*",
   "Access-Control-Allow-Methods": "GET, HEAD, POST, PUT, PATCH, DELETE",
@@ -17,7 +19,11 @@ function moveTokenToHeader(request) {
 /** Adds CORS, and accepts a WebSocket's token as the query parameter `token`. */
 export function addBrowserSupport(app) {
   // @fastify/cors cannot be registered, because its preflight route declares no roles.
-  app.options("*", { config: { roles: ["anyone"] } }, (_request, reply) => reply.code(204).send());
+  app.options("*", {
+    config: { roles: ["anyone"] },
+    schema: { response: NO_CONTENT_RESPONSE },
+    handler: (_request, reply) => reply.code(204).send(),
+  });
   // Unlike an onRequest hook added here, onSend also runs when authentication fails.
   app.addHook("onSend", (_request, reply, _payload, done) => {
     reply.headers(CORS_HEADERS);

@@ -27,11 +27,12 @@ import errorMapping, { sendError } from "./plugins/errorMapping.js";
 import gracefulShutdown from "./plugins/gracefulShutdown.js";
 import optionalJsonBody from "./plugins/optionalJsonBody.js";
 import rateLimits from "./plugins/rateLimits.js";
+import responseSchemas from "./plugins/responseSchemas.js";
 
 const DEFAULT_BODY_LIMIT_BYTES = 64 * 1024;
 const MAX_REQUESTS_PER_MINUTE_PER_DEVICE = 60_000;
 const SOCKET_IDLE_TIMEOUT_MS = 60_000;
-// A client that never answers the closing handshake must not delay shutdown.
+// A client that never completes the closing handshake must not delay shutdown.
 const WEBSOCKET_CLOSE_TIMEOUT_MS = 1000;
 // A page of cards fits one chunk. The default level would take twice as long to save 4% of its size.
 const GZIP_OPTIONS = { level: 3, chunkSize: 128 * 1024 };
@@ -91,6 +92,7 @@ export async function buildApp({ pool, config, clock }) {
     transform: jsonSchemaTransform,
   });
   await app.register(authentication, context);
+  await app.register(responseSchemas);
   await app.register(rateLimits, { maxRequestsPerDevice: MAX_REQUESTS_PER_MINUTE_PER_DEVICE });
   for (const routePlugin of ROUTE_PLUGINS) app.register(routePlugin, context);
   return app;

@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { createFileResponse } from "../../lib/responses.js";
 import { idParamsSchema } from "../../lib/routeOptions.js";
 import { renderBalancePage, renderNotFoundPage } from "./page.js";
 import { findBalanceContent, getBalanceUrl } from "./service.js";
@@ -6,7 +7,7 @@ import { findBalanceContent, getBalanceUrl } from "./service.js";
 export default async function registerBalancePageRoutes(app, context) {
   app.post("/cards/:id/balance-link", {
     config: { roles: ["entrance", "manager"] },
-    schema: { params: idParamsSchema },
+    schema: { params: idParamsSchema, response: { 200: z.object({ url: z.string().nullable() }) } },
     async handler({ caller, params }) {
       return { url: await getBalanceUrl(context, caller, params.id) };
     },
@@ -17,6 +18,7 @@ export default async function registerBalancePageRoutes(app, context) {
     schema: {
       params: z.object({ token: z.string() }),
       querystring: z.object({ lang: z.enum(["ar", "en"]).optional().catch(undefined) }),
+      response: createFileResponse("text/html"),
     },
     helmet: {
       contentSecurityPolicy: {

@@ -9,6 +9,13 @@ import { z } from "zod";
 import { cursorSchema } from "../../lib/pagination.js";
 import { DEVICE_ROLES, idParamsSchema } from "../../lib/routeOptions.js";
 import {
+  cardLookupSchema,
+  cardPageSchema,
+  cardRegistrationSchema,
+  cardReplacementSchema,
+  cardSchema,
+} from "./responses.js";
+import {
   changeCard,
   findMatchingCards,
   lookUpCard,
@@ -39,20 +46,23 @@ const termsAnswerSchema = z.object({
 export default async function registerCardRoutes(app, context) {
   app.get("/cards/:uid", {
     config: { roles: DEVICE_ROLES },
-    schema: { params: z.object({ uid: uidSchema }) },
+    schema: { params: z.object({ uid: uidSchema }), response: { 200: cardLookupSchema } },
     handler: ({ caller, params }) => lookUpCard(context, caller, params.uid),
   });
 
   app.get("/cards", {
     config: { roles: ["entrance", "manager"] },
-    schema: { querystring: searchSchema },
+    schema: { querystring: searchSchema, response: { 200: cardPageSchema } },
     handler: ({ caller, query }) => findMatchingCards(context, caller, query),
   });
 
   app.post("/cards", {
     config: { roles: ["manager"] },
     bodyLimit: REGISTRATION_BODY_LIMIT_BYTES,
-    schema: { body: z.object({ cards: z.array(newCardSchema).min(1).max(MAX_CARDS_PER_REQUEST) }) },
+    schema: {
+      body: z.object({ cards: z.array(newCardSchema).min(1).max(MAX_CARDS_PER_REQUEST) }),
+      response: { 201: cardRegistrationSchema },
+    },
     async handler({ caller, body }, reply) {
       const counts = await registerCards(context, caller, body.cards);
       return reply.code(201).send(counts);
@@ -61,7 +71,11 @@ export default async function registerCardRoutes(app, context) {
 
   app.patch("/cards/:id", {
     config: { roles: ["manager"] },
-    schema: { params: idParamsSchema, body: cardChangesSchema },
+    schema: {
+      params: idParamsSchema,
+      body: cardChangesSchema,
+      response: { 200: z.object({ card: cardSchema }) },
+    },
     async handler({ caller, params, body }) {
       return { card: await changeCard(context, caller, params.id, body) };
     },
@@ -69,7 +83,11 @@ export default async function registerCardRoutes(app, context) {
 
   app.post("/cards/:id/terms", {
     config: { roles: ["entrance"] },
-    schema: { params: idParamsSchema, body: termsAnswerSchema },
+    schema: {
+      params: idParamsSchema,
+      body: termsAnswerSchema,
+      response: { 200: z.object({ card: cardSchema }) },
+    },
     async handler({ caller, params, body }) {
       return { card: await recordTermsAnswer(context, caller, params.id, body) };
     },
@@ -77,7 +95,11 @@ export default async function registerCardRoutes(app, context) {
 
   app.post("/cards/:id/replace", {
     config: { roles: ["entrance"] },
-    schema: { params: idParamsSchema, body: z.object({ newUid: uidSchema }) },
+    schema: {
+      params: idParamsSchema,
+      body: z.object({ newUid: uidSchema }),
+      response: { 200: cardReplacementSchema },
+    },
     handler: ({ caller, params, body }) =>
       replaceLostCard(context, caller, { oldCardId: params.id, newUid: body.newUid }),
   });

@@ -1,5 +1,7 @@
 import { setTimeout as delay } from "node:timers/promises";
+import { createSerializer } from "../../lib/responses.js";
 import { findActiveDevices } from "../devices/repository.js";
+import { dashboardSchema } from "./responses.js";
 import { getDashboard } from "./service.js";
 
 const MIN_PUSH_INTERVAL_MS = 250;
@@ -7,9 +9,11 @@ const MAX_BUFFERED_BYTES = 1024 * 1024;
 const MAX_SOCKETS_PER_DEVICE = 5;
 const CLOSE_CODE_INVALID_TOKEN = 4401;
 
+const serializeDashboard = createSerializer(dashboardSchema);
+
 /** Pushes each venue's dashboard to the WebSockets that this process holds for it. */
 export function createLiveDashboards(context, log) {
-  /** Each subscriber is `{ socket, device, hasAnsweredPing }`. */
+  /** Each subscriber is `{ socket, device, hasReceivedPong }`. */
   const subscribers = new Set();
   const staleVenueIds = new Set();
   const pushingVenueIds = new Set();
@@ -17,7 +21,7 @@ export function createLiveDashboards(context, log) {
   async function pushDashboard(venueId) {
     const venueSubscribers = [...subscribers].filter(({ device }) => device.venueId === venueId);
     if (venueSubscribers.length === 0) return;
-    const message = JSON.stringify(await getDashboard(context, venueId));
+    const message = serializeDashboard(await getDashboard(context, venueId));
     const deviceIds = venueSubscribers.map(({ device }) => device.id);
     const activeDevices = await findActiveDevices(context.pool, deviceIds);
 
@@ -57,24 +61,24 @@ export function createLiveDashboards(context, log) {
       subscribers.delete(oldestSubscriber);
       oldestSubscriber.socket.terminate();
     }
-    const subscriber = { socket, device, hasAnsweredPing: true };
+    const subscriber = { socket, device, hasReceivedPong: true };
     subscribers.add(subscriber);
     socket.on("close", () => subscribers.delete(subscriber));
     socket.on("pong", () => {
-      subscriber.hasAnsweredPing = true;
+      subscriber.hasReceivedPong = true;
     });
     requestPush(device.venueId);
   }
 
   /**
-   * Drops each socket that ignored the previous ping. React Native exposes no ping event, so the
+   * Drops each socket that sent no pong for the previous ping. React Native exposes no ping event, so the
    * dashboard itself is the heartbeat that the app sees.
    */
   function sendHeartbeats() {
     for (const subscriber of subscribers) {
-      if (subscriber.hasAnsweredPing) subscriber.socket.ping();
+      if (subscriber.hasReceivedPong) subscriber.socket.ping();
       else subscriber.socket.terminate();
-      subscriber.hasAnsweredPing = false;
+      subscriber.hasReceivedPong = false;
     }
     requestPushForAll();
   }

@@ -1,5 +1,6 @@
 import { ApiError } from "../../errors.js";
 import { createLiveDashboards } from "./createLiveDashboards.js";
+import { dashboardSchema } from "./responses.js";
 import { getDashboard } from "./service.js";
 import { listenForVenueChanges } from "./venueListener.js";
 
@@ -20,12 +21,15 @@ export default async function registerDashboardRoutes(app, context) {
     await stopListening();
   });
 
-  app.get("/dashboard", { config: { roles: ["manager"] } }, ({ caller }) =>
-    getDashboard(context, caller.venueId),
-  );
+  app.get("/dashboard", {
+    config: { roles: ["manager"] },
+    schema: { response: { 200: dashboardSchema } },
+    handler: ({ caller }) => getDashboard(context, caller.venueId),
+  });
 
   app.get("/live", {
     config: { roles: ["manager"] },
+    schema: { response: { 101: dashboardSchema.describe("Each WebSocket message") } },
     wsHandler: (socket, { caller }) => liveDashboards.addSubscriber(socket, caller.device),
     handler() {
       throw new ApiError("invalid_input", { message: "/live requires a WebSocket upgrade" });

@@ -1,8 +1,10 @@
 import { appVersionSchema, idSchema, nameSchema } from "@naqra/domain/schemas/fields";
 import { z } from "zod";
+import { NO_CONTENT_RESPONSE } from "../../lib/responses.js";
 import { DEVICE_ROLES, idParamsSchema } from "../../lib/routeOptions.js";
 import { signDeviceToken } from "../../lib/tokens.js";
 import { listActiveDevices } from "./repository.js";
+import { boundDeviceSchema, deviceListSchema } from "./responses.js";
 import { bindDevice, revokeDevice } from "./service.js";
 
 const bindingSchema = z.object({
@@ -15,6 +17,7 @@ const bindingSchema = z.object({
 export default async function registerDeviceRoutes(app, context) {
   app.get("/devices", {
     config: { roles: ["manager"] },
+    schema: { response: { 200: deviceListSchema } },
     async handler({ caller }) {
       return { devices: await listActiveDevices(context.pool, caller.venueId) };
     },
@@ -22,7 +25,7 @@ export default async function registerDeviceRoutes(app, context) {
 
   app.put("/devices/:id", {
     config: { roles: ["account"] },
-    schema: { params: idParamsSchema, body: bindingSchema },
+    schema: { params: idParamsSchema, body: bindingSchema, response: { 200: boundDeviceSchema } },
     async handler({ caller, params, body }) {
       const device = await bindDevice(context, caller, { ...body, id: params.id });
       return { device, token: signDeviceToken(app.jwt, device) };
@@ -31,7 +34,7 @@ export default async function registerDeviceRoutes(app, context) {
 
   app.delete("/devices/:id", {
     config: { roles: ["manager"] },
-    schema: { params: idParamsSchema },
+    schema: { params: idParamsSchema, response: NO_CONTENT_RESPONSE },
     async handler({ caller, params }, reply) {
       await revokeDevice(context, caller, params.id);
       return reply.code(204).send();
@@ -41,6 +44,7 @@ export default async function registerDeviceRoutes(app, context) {
   // A signed-out device revokes itself, so that it does not block closing the day.
   app.post("/auth/logout", {
     config: { roles: DEVICE_ROLES },
+    schema: { response: NO_CONTENT_RESPONSE },
     async handler({ caller }, reply) {
       await revokeDevice(context, caller, caller.device.id);
       return reply.code(204).send();

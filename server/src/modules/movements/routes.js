@@ -5,6 +5,8 @@ import { z } from "zod";
 import { ApiError } from "../../errors.js";
 import { cursorSchema } from "../../lib/pagination.js";
 import { createOptionalParameter, DEVICE_ROLES, idParamsSchema } from "../../lib/routeOptions.js";
+import { cardSchema } from "../cards/responses.js";
+import { managerMovementSchema, movementPageSchema, movementSchema } from "./responses.js";
 import { acceptMovement, getMovementDetails, getMovementPage } from "./service.js";
 import { toPublicMovement } from "./views.js";
 
@@ -16,6 +18,8 @@ const filtersSchema = z.object({
   cursor: cursorSchema,
 });
 
+const bookingSchema = z.object({ movement: movementSchema, card: cardSchema });
+
 export default async function registerMovementRoutes(app, context) {
   const { ledgerWriter } = context;
 
@@ -25,7 +29,10 @@ export default async function registerMovementRoutes(app, context) {
     // The response is small and no browser renders it, so both would only cost throughput.
     compress: false,
     helmet: false,
-    schema: { body: operationSchema },
+    schema: {
+      body: operationSchema,
+      response: { 200: bookingSchema.describe("A replay"), 201: bookingSchema },
+    },
     async handler({ caller, body }, reply) {
       const [result] = await ledgerWriter.submitOperations(caller, [body], { isQueued: false });
       const { status, code, movement, card } = result;
@@ -37,13 +44,16 @@ export default async function registerMovementRoutes(app, context) {
 
   app.get("/movements", {
     config: { roles: ["manager"] },
-    schema: { querystring: filtersSchema },
+    schema: { querystring: filtersSchema, response: { 200: movementPageSchema } },
     handler: ({ caller, query }) => getMovementPage(context, caller, query),
   });
 
   app.get("/movements/:id", {
     config: { roles: ["manager"] },
-    schema: { params: idParamsSchema },
+    schema: {
+      params: idParamsSchema,
+      response: { 200: z.object({ movement: managerMovementSchema }) },
+    },
     async handler({ caller, params }) {
       return { movement: await getMovementDetails(context, caller, params.id) };
     },
@@ -51,7 +61,10 @@ export default async function registerMovementRoutes(app, context) {
 
   app.post("/movements/:id/accept", {
     config: { roles: ["manager"] },
-    schema: { params: idParamsSchema },
+    schema: {
+      params: idParamsSchema,
+      response: { 200: z.object({ movement: managerMovementSchema }) },
+    },
     async handler({ caller, params }) {
       return { movement: await acceptMovement(context, caller, params.id) };
     },

@@ -6,12 +6,19 @@ import {
 } from "@naqra/domain/schemas/fields";
 import { z } from "zod";
 import { requireRecord } from "../../errors.js";
+import { NO_CONTENT_RESPONSE } from "../../lib/responses.js";
 import { idParamsSchema } from "../../lib/routeOptions.js";
 import { signDeviceToken } from "../../lib/tokens.js";
 import { createFailureLimitHooks } from "../../plugins/rateLimits.js";
 import { listDeviceStaff } from "../staff/repository.js";
 import { newStandSchema } from "../stands/standSetup.js";
 import { listUnusedPairingCodes, markPairingCodeRevoked } from "./repository.js";
+import {
+  createdPairingCodeSchema,
+  pairedDeviceSchema,
+  pairingCodeListSchema,
+  pairingTargetSchema,
+} from "./responses.js";
 import { createPairingCode, lookUpPairingCode, redeemPairingCode } from "./service.js";
 
 const MAX_FAILURES_PER_ADDRESS = 30;
@@ -36,6 +43,7 @@ export default async function registerPairingRoutes(app, context) {
 
   app.get("/pairing-codes", {
     config: { roles: ["manager"] },
+    schema: { response: { 200: pairingCodeListSchema } },
     async handler({ caller }) {
       return { pairingCodes: await listUnusedPairingCodes(pool, caller.venueId, clock.now()) };
     },
@@ -43,7 +51,7 @@ export default async function registerPairingRoutes(app, context) {
 
   app.post("/pairing-codes", {
     config: { roles: ["manager"] },
-    schema: { body: newPairingCodeSchema },
+    schema: { body: newPairingCodeSchema, response: { 201: createdPairingCodeSchema } },
     async handler({ caller, body }, reply) {
       const { pairingCode, code } = await createPairingCode(context, caller, body);
       return reply.code(201).send({ pairingCode, code });
@@ -52,7 +60,7 @@ export default async function registerPairingRoutes(app, context) {
 
   app.delete("/pairing-codes/:id", {
     config: { roles: ["manager"] },
-    schema: { params: idParamsSchema },
+    schema: { params: idParamsSchema, response: NO_CONTENT_RESPONSE },
     async handler({ caller, params }, reply) {
       const pairingCode = await markPairingCodeRevoked(
         pool,
@@ -67,14 +75,14 @@ export default async function registerPairingRoutes(app, context) {
 
   app.post("/pairing-codes/lookup", {
     config: { roles: ["anyone"] },
-    schema: { body: z.object({ code: pairingCodeSchema }) },
+    schema: { body: z.object({ code: pairingCodeSchema }), response: { 200: pairingTargetSchema } },
     ...failureLimitHooks,
     handler: ({ body }) => lookUpPairingCode(context, body.code),
   });
 
   app.post("/pairing-codes/redeem", {
     config: { roles: ["anyone"] },
-    schema: { body: redemptionSchema },
+    schema: { body: redemptionSchema, response: { 200: pairedDeviceSchema } },
     ...failureLimitHooks,
     async handler({ body }) {
       const device = await redeemPairingCode(context, body);

@@ -2,9 +2,11 @@ import { dateSchema } from "@naqra/domain/schemas/fields";
 import { z } from "zod";
 import { requireRecord } from "../../errors.js";
 import { sendCsv } from "../../lib/csv.js";
+import { createFileResponse } from "../../lib/responses.js";
 import { idParamsSchema } from "../../lib/routeOptions.js";
 import { findStand } from "../stands/repository.js";
 import { createSettlementReport, createStandStatement } from "./report.js";
+import { settlementSchema } from "./responses.js";
 import { getSettlement } from "./service.js";
 
 const rangeSchema = z
@@ -14,13 +16,13 @@ const rangeSchema = z
 export default async function registerSettlementRoutes(app, context) {
   app.get("/settlement", {
     config: { roles: ["manager"] },
-    schema: { querystring: rangeSchema },
+    schema: { querystring: rangeSchema, response: { 200: settlementSchema } },
     handler: ({ caller, query }) => getSettlement(context, caller, query),
   });
 
   app.get("/settlement.csv", {
     config: { roles: ["manager"] },
-    schema: { querystring: rangeSchema },
+    schema: { querystring: rangeSchema, response: createFileResponse("text/csv") },
     async handler({ caller, query }, reply) {
       return sendCsv(reply, createSettlementReport(await getSettlement(context, caller, query)));
     },
@@ -28,7 +30,11 @@ export default async function registerSettlementRoutes(app, context) {
 
   app.get("/stands/:id/statement.csv", {
     config: { roles: ["manager"] },
-    schema: { params: idParamsSchema, querystring: rangeSchema },
+    schema: {
+      params: idParamsSchema,
+      querystring: rangeSchema,
+      response: createFileResponse("text/csv"),
+    },
     async handler({ caller, params, query }, reply) {
       const stand = requireRecord(
         await findStand(context.pool, caller.venueId, params.id),

@@ -2,6 +2,7 @@ import { idSchema, nameSchema, pinSchema } from "@naqra/domain/schemas/fields";
 import { z } from "zod";
 import { idParamsSchema } from "../../lib/routeOptions.js";
 import { listStaff } from "./repository.js";
+import { staffListSchema, staffMemberSchema } from "./responses.js";
 import { changeStaffMember, createStaffMember } from "./service.js";
 
 const newStaffMemberSchema = z.object({
@@ -19,6 +20,7 @@ const staffChangesSchema = z
 export default async function registerStaffRoutes(app, context) {
   app.get("/staff", {
     config: { roles: ["account", "manager"] },
+    schema: { response: { 200: staffListSchema } },
     async handler({ caller }) {
       return { staff: await listStaff(context.pool, caller.venueId) };
     },
@@ -26,7 +28,10 @@ export default async function registerStaffRoutes(app, context) {
 
   app.post("/staff", {
     config: { roles: ["account", "manager"] },
-    schema: { body: newStaffMemberSchema },
+    schema: {
+      body: newStaffMemberSchema,
+      response: { 201: z.object({ staffMember: staffMemberSchema }) },
+    },
     async handler({ caller, body }, reply) {
       const staffMember = await createStaffMember(context, caller, body);
       return reply.code(201).send({ staffMember });
@@ -35,7 +40,11 @@ export default async function registerStaffRoutes(app, context) {
 
   app.patch("/staff/:id", {
     config: { roles: ["account", "manager"] },
-    schema: { params: idParamsSchema, body: staffChangesSchema },
+    schema: {
+      params: idParamsSchema,
+      body: staffChangesSchema,
+      response: { 200: z.object({ staffMember: staffMemberSchema }) },
+    },
     async handler({ caller, params, body }) {
       return { staffMember: await changeStaffMember(context, caller, params.id, body) };
     },

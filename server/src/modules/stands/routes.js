@@ -2,12 +2,14 @@ import { priceListSchema, standSettingsSchema } from "@naqra/domain/schemas/venu
 import { z } from "zod";
 import { idParamsSchema } from "../../lib/routeOptions.js";
 import { listStands } from "./repository.js";
+import { createdStandSchema, standDaySchema, standListSchema, standSchema } from "./responses.js";
 import { changeStandPrices, changeStandSettings, createStand, getStandDay } from "./service.js";
 import { newStandSchema } from "./standSetup.js";
 
 export default async function registerStandRoutes(app, context) {
   app.get("/stands", {
     config: { roles: ["account", "manager"] },
+    schema: { response: { 200: standListSchema } },
     async handler({ caller }) {
       return { stands: await listStands(context.pool, caller.venueId) };
     },
@@ -15,7 +17,7 @@ export default async function registerStandRoutes(app, context) {
 
   app.post("/stands", {
     config: { roles: ["account", "manager"] },
-    schema: { body: newStandSchema },
+    schema: { body: newStandSchema, response: { 201: createdStandSchema } },
     async handler({ caller, body }, reply) {
       const { stand, staffMember } = await createStand(context, caller, body);
       return reply.code(201).send({ stand, staffMember });
@@ -24,7 +26,11 @@ export default async function registerStandRoutes(app, context) {
 
   app.patch("/stands/:id", {
     config: { roles: ["manager"] },
-    schema: { params: idParamsSchema, body: standSettingsSchema.partial().strict() },
+    schema: {
+      params: idParamsSchema,
+      body: standSettingsSchema.partial().strict(),
+      response: { 200: z.object({ stand: standSchema }) },
+    },
     async handler({ caller, params, body }) {
       return { stand: await changeStandSettings(context, caller, params.id, body) };
     },
@@ -32,7 +38,11 @@ export default async function registerStandRoutes(app, context) {
 
   app.put("/stands/:id/prices", {
     config: { roles: ["stand", "manager"] },
-    schema: { params: idParamsSchema, body: z.object({ prices: priceListSchema }) },
+    schema: {
+      params: idParamsSchema,
+      body: z.object({ prices: priceListSchema }),
+      response: { 200: z.object({ stand: standSchema }) },
+    },
     async handler({ caller, params, body }) {
       return { stand: await changeStandPrices(context, caller, params.id, body.prices) };
     },
@@ -40,7 +50,7 @@ export default async function registerStandRoutes(app, context) {
 
   app.get("/stands/:id/today", {
     config: { roles: ["stand", "manager"] },
-    schema: { params: idParamsSchema },
+    schema: { params: idParamsSchema, response: { 200: standDaySchema } },
     handler: ({ caller, params }) => getStandDay(context, caller, params.id),
   });
 }

@@ -2,7 +2,9 @@ import { MAX_CARDS_PER_SYNC, MAX_OPERATIONS_PER_SYNC } from "@naqra/domain/limit
 import { appVersionSchema } from "@naqra/domain/schemas/fields";
 import { z } from "zod";
 import { pageQuerySchema } from "../../lib/pagination.js";
+import { NO_CONTENT_RESPONSE } from "../../lib/responses.js";
 import { DEVICE_ROLES, idParamsSchema } from "../../lib/routeOptions.js";
+import { syncFailurePageSchema, syncResponseSchema } from "./responses.js";
 import { dismissFailure, getSyncFailurePage, syncDevice } from "./service.js";
 
 const SYNC_BODY_LIMIT_BYTES = 1024 * 1024;
@@ -20,19 +22,19 @@ export default async function registerSyncRoutes(app, context) {
   app.post("/sync", {
     config: { roles: DEVICE_ROLES, skipStaffCheck: true },
     bodyLimit: SYNC_BODY_LIMIT_BYTES,
-    schema: { body: syncRequestSchema },
+    schema: { body: syncRequestSchema, response: { 200: syncResponseSchema } },
     handler: ({ caller, body }) => syncDevice(context, caller, body),
   });
 
   app.get("/sync-failures", {
     config: { roles: ["manager"] },
-    schema: { querystring: pageQuerySchema },
+    schema: { querystring: pageQuerySchema, response: { 200: syncFailurePageSchema } },
     handler: ({ caller, query }) => getSyncFailurePage(context, caller, query.cursor),
   });
 
   app.post("/sync-failures/:id/dismiss", {
     config: { roles: ["manager"] },
-    schema: { params: idParamsSchema },
+    schema: { params: idParamsSchema, response: NO_CONTENT_RESPONSE },
     async handler({ caller, params }, reply) {
       await dismissFailure(context, caller, params.id);
       return reply.code(204).send();

@@ -1,10 +1,13 @@
 import { venueSettingsSchema } from "@naqra/domain/schemas/venue";
+import { z } from "zod";
 import { findVenue } from "./repository.js";
+import { venueSchema } from "./responses.js";
 import { changeVenueSettings } from "./service.js";
 
 export default async function registerVenueRoutes(app, context) {
   app.get("/venue", {
     config: { roles: ["account", "manager"] },
+    schema: { response: { 200: z.object({ venue: venueSchema }) } },
     async handler({ caller }) {
       return { venue: await findVenue(context.pool, caller.venueId) };
     },
@@ -12,7 +15,10 @@ export default async function registerVenueRoutes(app, context) {
 
   app.patch("/venue", {
     config: { roles: ["manager"] },
-    schema: { body: venueSettingsSchema.partial().strict() },
+    schema: {
+      body: venueSettingsSchema.partial().strict(),
+      response: { 200: z.object({ venue: venueSchema }) },
+    },
     async handler({ caller, body }) {
       return { venue: await changeVenueSettings(context, caller, body) };
     },

@@ -1,0 +1,22 @@
+import { z } from "zod";
+import { createPageSchema } from "../../lib/responses.js";
+
+const activityEntrySchema = z.object({
+  sequence: z.int(),
+  action: z.string(),
+  details: z.record(z.string(), z.unknown()).describe("The keys depend on action"),
+  createdAt: z.iso.datetime(),
+  staffId: z.guid().nullable(),
+  staffName: z.string().nullable(),
+});
+
+const staffCorrectionsSchema = z.object({
+  date: z.iso.date(),
+  staffId: z.guid(),
+  staffName: z.string(),
+  standName: z.string().nullable(),
+  totals: z.array(z.object({ kind: z.string(), count: z.int(), amountMinor: z.int() })),
+});
+
+export const activityPageSchema = createPageSchema("entries", activityEntrySchema);
+export const correctionPageSchema = createPageSchema("corrections", staffCorrectionsSchema);

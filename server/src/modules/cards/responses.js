@@ -1,0 +1,29 @@
+import { z } from "zod";
+import { createPageSchema } from "../../lib/responses.js";
+import { listedMovementSchema, redactedMovementSchema } from "../movements/responses.js";
+
+export const cardSchema = z.object({
+  id: z.guid(),
+  venueId: z.guid(),
+  uid: z.string(),
+  uidHash: z.string(),
+  label: z.string().nullable(),
+  status: z.enum(["spare", "active", "hold", "replaced"]),
+  balanceMinor: z.int(),
+  validUntil: z.iso.date().nullable(),
+  termsAnswer: z.enum(["none", "accepted", "declined"]),
+  termsLang: z.enum(["ar", "en"]).nullable(),
+  termsAt: z.iso.datetime().nullable(),
+  replacedBy: z.guid().nullable(),
+  version: z.int(),
+});
+
+export const cardPageSchema = createPageSchema("cards", cardSchema);
+
+export const cardLookupSchema = z.object({
+  card: cardSchema,
+  movements: z.array(z.union([listedMovementSchema, redactedMovementSchema])),
+});
+
+export const cardRegistrationSchema = z.object({ createdCount: z.int(), duplicateCount: z.int() });
+export const cardReplacementSchema = z.object({ card: cardSchema, oldCard: cardSchema });

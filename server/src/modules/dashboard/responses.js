@@ -1,0 +1,18 @@
+import { z } from "zod";
+import { daySchema, dayTotalsSchema } from "../days/responses.js";
+import { listedMovementSchema } from "../movements/responses.js";
+import { standTotalsSchema } from "../stands/responses.js";
+
+export const dashboardSchema = z.object({
+  businessDate: z.iso.date(),
+  totals: dayTotalsSchema,
+  stands: z.array(standTotalsSchema),
+  movements: z.array(listedMovementSchema),
+  hourlyCharges: z.array(z.object({ hourStart: z.iso.datetime(), chargedMinor: z.int() })),
+  lateMovementCount: z.int(),
+  openDays: z.array(daySchema.pick({ id: true, date: true })),
+  pendingReviewCount: z.int(),
+  syncFailureCount: z.int(),
+  cardBalanceMinor: z.int(),
+  hasCards: z.boolean(),
+});

@@ -1,0 +1,49 @@
+import { z } from "zod";
+import { createPageSchema } from "../../lib/responses.js";
+import { listedDeviceSchema } from "../devices/responses.js";
+import { salesTotalsSchema, standTotalsSchema } from "../stands/responses.js";
+
+// A closed day stores these objects, so a field that is added here must be optional.
+const unsyncedDeviceSchema = listedDeviceSchema.pick({
+  id: true,
+  label: true,
+  standName: true,
+  lastSyncAt: true,
+  queuedOperationCount: true,
+});
+
+export const daySchema = z.object({
+  id: z.guid(),
+  venueId: z.guid(),
+  date: z.iso.date(),
+  status: z.enum(["open", "closed"]),
+  cashExpectedMinor: z.int(),
+  cashCountedMinor: z.int().nullable(),
+  skippedDevices: z.array(unsyncedDeviceSchema).nullable(),
+  closedAt: z.iso.datetime().nullable(),
+  closedBy: z.guid().nullable(),
+  closedByName: z.string().nullable(),
+});
+
+export const dayPageSchema = createPageSchema("days", daySchema);
+
+export const dayTotalsSchema = salesTotalsSchema.extend({
+  cashTopupMinor: z.int(),
+  terminalTopupMinor: z.int(),
+  cashRefundMinor: z.int(),
+  terminalRefundMinor: z.int(),
+  reversedMinor: z.int(),
+  lateCashMinor: z.int(),
+  lateTerminalMinor: z.int(),
+});
+
+export const dayDetailsSchema = z.object({
+  day: daySchema,
+  totals: dayTotalsSchema,
+  stands: z.array(standTotalsSchema),
+  cashByStaff: z.array(
+    z.object({ staffId: z.guid(), name: z.string(), cashExpectedMinor: z.int() }),
+  ),
+  unsyncedDevices: z.array(unsyncedDeviceSchema),
+  pendingReviewCount: z.int(),
+});

@@ -1,0 +1,51 @@
+import { MOVEMENT_TYPES } from "@naqra/domain/movementTypes";
+import { z } from "zod";
+import { createPageSchema } from "../../lib/responses.js";
+
+export const movementSchema = z.object({
+  id: z.guid(),
+  venueId: z.guid(),
+  dayId: z.guid(),
+  cardId: z.guid(),
+  standId: z.guid(),
+  staffId: z.guid(),
+  deviceId: z.guid(),
+  type: z.enum(MOVEMENT_TYPES),
+  amountMinor: z.int(),
+  method: z.enum(["cash", "terminal", "card"]).nullable(),
+  slipRef: z.string().nullable(),
+  note: z.string().nullable(),
+  reason: z.string().nullable(),
+  refMovementId: z.guid().nullable(),
+  createdAtDevice: z.iso.datetime(),
+  occurredAt: z.iso.datetime(),
+  receivedAt: z.iso.datetime(),
+  offline: z.boolean(),
+  isReceivedAfterClose: z.boolean(),
+  review: z.enum(["none", "pending", "accepted", "reversed"]),
+  reviewReason: z.string().nullable(),
+});
+
+/** A movement with the names that a list shows. */
+export const listedMovementSchema = movementSchema.extend({
+  standName: z.string(),
+  staffName: z.string(),
+  cardName: z.string(),
+  cardUid: z.string().optional().describe("Sent to a manager only"),
+});
+
+/** Another stand's movement. It is strict, so that an invalid listed movement cannot match it. */
+export const redactedMovementSchema = movementSchema
+  .pick({ id: true, type: true, amountMinor: true, occurredAt: true })
+  .strict();
+
+export const managerMovementSchema = listedMovementSchema.extend({
+  cardUid: z.string(),
+  cardBalanceMinor: z.int(),
+  cashPartMinor: z.int(),
+  compensationId: z.guid().nullable(),
+  isDayOpen: z.boolean(),
+  isReversible: z.boolean(),
+});
+
+export const movementPageSchema = createPageSchema("movements", managerMovementSchema);

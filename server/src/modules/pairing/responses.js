@@ -1,0 +1,28 @@
+import { z } from "zod";
+import { boundDeviceSchema } from "../devices/responses.js";
+import { standSchema } from "../stands/responses.js";
+import { venueSchema } from "../venues/responses.js";
+
+const pairingCodeRecordSchema = z.object({
+  id: z.guid(),
+  role: z.enum(["stand", "entrance"]),
+  standId: z.guid().nullable(),
+  standName: z.string().nullable(),
+  createdAt: z.iso.datetime(),
+  expiresAt: z.iso.datetime(),
+});
+
+export const pairingCodeListSchema = z.object({ pairingCodes: z.array(pairingCodeRecordSchema) });
+
+export const createdPairingCodeSchema = z.object({
+  pairingCode: pairingCodeRecordSchema,
+  code: z.string(),
+});
+
+export const pairingTargetSchema = z.object({
+  role: pairingCodeRecordSchema.shape.role,
+  venue: venueSchema.pick({ id: true, name: true, type: true }),
+  stand: standSchema.pick({ id: true, name: true }).nullable(),
+});
+
+export const pairedDeviceSchema = boundDeviceSchema.extend({ firstStaffId: z.guid().optional() });

@@ -1,0 +1,19 @@
+import { z } from "zod";
+
+export const staffMemberSchema = z.object({
+  id: z.guid(),
+  venueId: z.guid(),
+  standId: z.guid().nullable(),
+  name: z.string(),
+  role: z.enum(["manager", "entrance", "seller"]),
+  active: z.boolean(),
+});
+
+export const staffListSchema = z.object({
+  staff: z.array(staffMemberSchema.extend({ standName: z.string().nullable() })),
+});
+
+/** A device checks PINs offline, so it receives the hashes of its own staff. */
+export const deviceStaffMemberSchema = staffMemberSchema
+  .omit({ venueId: true })
+  .extend({ pinHash: z.string() });

@@ -1,0 +1,33 @@
+import { standKindSchema } from "@naqra/domain/schemas/venue";
+import { z } from "zod";
+import { listedMovementSchema } from "../movements/responses.js";
+import { staffMemberSchema } from "../staff/responses.js";
+
+const listedStandSchema = z.object({
+  id: z.guid(),
+  venueId: z.guid(),
+  name: z.string(),
+  kind: standKindSchema,
+  commissionBasisPoints: z.int(),
+  createdAt: z.iso.datetime(),
+});
+
+export const standSchema = listedStandSchema.extend({
+  prices: z.array(z.object({ name: z.string(), amountMinor: z.int() })),
+});
+
+export const standListSchema = z.object({ stands: z.array(listedStandSchema) });
+export const createdStandSchema = z.object({ stand: standSchema, staffMember: staffMemberSchema });
+
+export const salesTotalsSchema = z.object({
+  chargedMinor: z.int(),
+  chargeCount: z.int(),
+  cashPartMinor: z.int(),
+});
+
+export const standTotalsSchema = salesTotalsSchema.extend({ id: z.guid(), name: z.string() });
+
+export const standDaySchema = salesTotalsSchema.extend({
+  businessDate: z.iso.date(),
+  movements: z.array(listedMovementSchema),
+});

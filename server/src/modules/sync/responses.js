@@ -1,0 +1,43 @@
+import { toCacheRow } from "@naqra/domain/cacheRow";
+import { mapValues } from "es-toolkit";
+import { z } from "zod";
+import { createPageSchema } from "../../lib/responses.js";
+import { cardSchema } from "../cards/responses.js";
+import { deviceStaffMemberSchema } from "../staff/responses.js";
+import { standSchema } from "../stands/responses.js";
+import { venueSchema } from "../venues/responses.js";
+
+const describedCardFields = mapValues(cardSchema.shape, (schema, name) => schema.describe(name));
+const cacheRowSchema = z.tuple(toCacheRow(describedCardFields));
+
+const operationResultSchema = z.object({
+  id: z.unknown().describe("The operation's id as it was sent, or null"),
+  status: z.enum(["applied", "duplicate", "ignored", "rejected"]),
+});
+
+export const syncResponseSchema = z.object({
+  results: z.array(operationResultSchema),
+  cards: z.array(cacheRowSchema),
+  cardCursor: z.int().nullable(),
+  hasMoreCards: z.boolean(),
+  venue: venueSchema.optional(),
+  stand: standSchema.nullish(),
+  staff: z.array(deviceStaffMemberSchema).optional(),
+  profileHash: z.string(),
+  serverTime: z.iso.datetime(),
+  utcOffsetMinutes: z.number(),
+});
+
+const syncFailureSchema = z.object({
+  id: z.guid(),
+  status: z.enum(["rejected", "ignored"]),
+  code: z.string(),
+  operation: z.unknown().describe("The operation as it was sent, which may be malformed"),
+  amountMinor: z.int().nullable(),
+  receivedAt: z.iso.datetime(),
+  deviceId: z.guid(),
+  deviceLabel: z.string(),
+  standName: z.string().nullable(),
+});
+
+export const syncFailurePageSchema = createPageSchema("syncFailures", syncFailureSchema);

@@ -1,0 +1,21 @@
+import { CURRENCIES } from "@naqra/domain/amount";
+import { VENUE_TYPES } from "@naqra/domain/schemas/venue";
+import { z } from "zod";
+
+export const venueSchema = z.object({
+  id: z.guid(),
+  name: z.string(),
+  type: z.enum(VENUE_TYPES),
+  currency: z.enum(Object.keys(CURRENCIES)),
+  timeZone: z.string(),
+  dayStartHour: z.int(),
+  validityDays: z.int(),
+  maxBalanceMinor: z.int(),
+  termsAr: z.string(),
+  termsEn: z.string(),
+  festiveTheme: z.boolean(),
+  splitPaymentAllowed: z.boolean(),
+  refundsAllowed: z.boolean(),
+  cardCacheId: z.guid(),
+  createdAt: z.iso.datetime(),
+});

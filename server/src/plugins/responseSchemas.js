@@ -1,0 +1,31 @@
+import { memoize } from "es-toolkit";
+import fastifyPlugin from "fastify-plugin";
+import { z } from "zod";
+import { API_ERRORS } from "../errors.js";
+import { createSerializer } from "../lib/responses.js";
+import { cardSchema } from "../modules/cards/responses.js";
+
+const errorSchema = z
+  .object({
+    code: z.enum(Object.keys(API_ERRORS)),
+    message: z.string(),
+    card: cardSchema.optional(),
+  })
+  .describe("An error");
+
+/** Requires `schema.response` of each route, and sends only the fields that it lists. */
+export default fastifyPlugin(async function registerResponseSchemas(app) {
+  // Every route shares errorSchema, which is compiled once.
+  const getSerializer = memoize(createSerializer);
+  app.setSerializerCompiler(({ schema }) => getSerializer(schema));
+
+  app.addHook("onRoute", (route) => {
+    if (!route.schema?.response) {
+      throw new Error(`Route ${route.method} ${route.url} must declare schema.response`);
+    }
+    route.schema = {
+      ...route.schema,
+      response: { ...route.schema.response, default: errorSchema },
+    };
+  });
+});

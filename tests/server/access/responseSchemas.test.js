@@ -1,0 +1,119 @@
+import assert from "node:assert/strict";
+import { describe, test } from "node:test";
+import { buildApp } from "@naqra/server/app";
+import { z } from "zod";
+import {
+  assertError,
+  buildBinding,
+  createApiClient,
+  createTestVenue,
+  createVenueWithCard,
+  requireSuccess,
+  setUpTestServer,
+} from "../../support/server/index.js";
+
+const server = await setUpTestServer();
+const { paths } = await requireSuccess(createApiClient(server).get("/openapi.json"));
+
+describe("the OpenAPI document", () => {
+  const routes = Object.entries(paths).flatMap(([path, operations]) =>
+    Object.entries(operations).map(([method, { responses }]) => ({ method, path, responses })),
+  );
+
+  function hasDeclaredContent([status, { content = {} }]) {
+    const jsonSchema = content["application/json"]?.schema;
+    return (
+      status === "204" ||
+      Object.keys(jsonSchema ? (jsonSchema.properties ?? {}) : content).length > 0
+    );
+  }
+
+  test("lists the fields of every JSON response", () => {
+    const incompleteRoutes = routes.filter(
+      ({ responses }) => !Object.entries(responses).every(hasDeclaredContent),
+    );
+
+    assert.deepEqual(incompleteRoutes, []);
+  });
+
+  test("describes the error body of every route", () => {
+    const errorFields = routes.map(({ responses }) =>
+      Object.keys(responses.default.content["application/json"].schema.properties).join(),
+    );
+
+    assert.deepEqual(new Set(errorFields), new Set(["code,message,card"]));
+  });
+
+  test("describes a /live message with the fields of GET /dashboard", () => {
+    const getFields = (response) => response.content["application/json"].schema.properties;
+
+    assert.deepEqual(
+      getFields(paths["/live"].get.responses[101]),
+      getFields(paths["/dashboard"].get.responses[200]),
+    );
+  });
+});
+
+describe("a route", () => {
+  const AMOUNT_SCHEMA = { response: { 200: z.object({ amountMinor: z.int() }) } };
+
+  /** Adds a route that returns `body` to a new app, and resolves with its response. */
+  async function requestTestRoute(context, { schema, body }) {
+    const app = await buildApp(server);
+    context.after(() => app.close());
+    app.register(async (plugin) => {
+      plugin.get("/test", { config: { roles: ["anyone"] }, schema }, async () => body);
+    });
+    await app.ready();
+    return createApiClient({ app }).get("/test");
+  }
+
+  test("fails at startup without a response schema", async (context) => {
+    const response = requestTestRoute(context, { body: {} });
+
+    await assert.rejects(response, /GET \/test must declare schema.response/);
+  });
+
+  test("omits a field that its schema does not list", async (context) => {
+    const body = { amountMinor: 5, pinHash: "hash" };
+
+    const response = await requestTestRoute(context, { schema: AMOUNT_SCHEMA, body });
+
+    assert.deepEqual(response.body, { amountMinor: 5 });
+  });
+
+  for (const amountMinor of [undefined, null, NaN, 1.5, "5"]) {
+    test(`returns 500 when amountMinor is ${amountMinor} (${typeof amountMinor})`, async (context) => {
+      const body = { amountMinor };
+
+      const response = await requestTestRoute(context, { schema: AMOUNT_SCHEMA, body });
+
+      assertError(response, 500, "internal_error");
+    });
+  }
+});
+
+test("GET /devices omits tokenVersion", async () => {
+  const { manager } = await createTestVenue(server);
+
+  const { devices } = await requireSuccess(manager.get("/devices"));
+
+  assert.equal("tokenVersion" in devices[0], false);
+});
+
+test("PUT /devices/:id omits tokenVersion", async () => {
+  const { manager, getAccountClient } = await createTestVenue(server);
+
+  const response = await getAccountClient().put(`/devices/${manager.id}`, buildBinding(manager));
+
+  assert.equal("tokenVersion" in response.body.device, false);
+});
+
+test("a refusal's card has the fields of a card lookup", async () => {
+  const { venue, stand, card } = await createVenueWithCard(server);
+  const expectedCard = await venue.getCard(card);
+
+  const { body } = await stand.post("/movements", stand.buildCharge(card, 10_001));
+
+  assert.deepEqual(body.card, expectedCard);
+});
