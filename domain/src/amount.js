@@ -1,4 +1,5 @@
 import { normalizeDigits } from "./digits.js";
+import { normalizeText } from "./text.js";
 
 export const CURRENCIES = {
   JOD: { fractionDigits: 3, defaultMaxBalanceMinor: 1_000_000, defaultTimeZone: "Asia/Amman" },
@@ -20,7 +21,7 @@ export function formatDecimal(amountMinor, fractionDigits) {
 
 /** Returns an unsigned decimal in minor units, or null when `text` has no exact value. */
 export function parseDecimal(text, fractionDigits) {
-  const match = /^(\d+)(?:\.(\d*))?$/.exec(normalizeDigits(text));
+  const match = /^(\d+)(?:\.(\d*))?$/.exec(normalizeDigits(normalizeText(text)));
   if (!match) return null;
   const [, integerPart, fractionPart = ""] = match;
   if (fractionPart.length > fractionDigits) return null;

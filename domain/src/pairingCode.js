@@ -1,14 +1,17 @@
 import { normalizeDigits } from "./digits.js";
+import { normalizeText } from "./text.js";
 
 /** Digits and upper-case letters, without 0, 1, I, L and O. */
 export const PAIRING_CODE_ALPHABET = "23456789ABCDEFGHJKMNPQRSTUVWXYZ";
 export const PAIRING_CODE_LENGTH = 8;
 
-/** Also removes the bidirectional marks that come with a code pasted from an Arabic message. */
+const CODE_AS_WORD = new RegExp(`\\b[${PAIRING_CODE_ALPHABET}]{${PAIRING_CODE_LENGTH}}\\b`, "g");
+
+/** `text` is a typed code, or a whole shared message, in which the code follows every name. */
 export function normalizePairingCode(text) {
-  return normalizeDigits(text)
-    .replace(/[\s\u200E\u200F\u202A-\u202E\u2066-\u2069-]/g, "")
-    .toUpperCase();
+  const normalizedText = normalizeDigits(normalizeText(text));
+  const sharedCode = normalizedText.match(CODE_AS_WORD)?.at(-1);
+  return sharedCode ?? normalizedText.replace(/[\s-]/g, "").toUpperCase();
 }
 
 export function formatPairingCode(code) {

@@ -1,13 +1,13 @@
 import { bytesToHex, encodeAscii } from "./bytes.js";
 import { normalizeDigits } from "./digits.js";
+import { normalizeText } from "./text.js";
 
 const UID_BYTE_LENGTHS = [4, 7, 8, 10];
 const UID_HASH_BYTE_LENGTH = 8;
 
 /** Removes a `0x` prefix, colons, dashes and spaces, and converts the rest to upper case. */
 export function stripUidFormatting(text) {
-  return normalizeDigits(text)
-    .trim()
+  return normalizeDigits(normalizeText(text))
     .replace(/^0x/i, "")
     .replace(/[\s:-]/g, "")
     .toUpperCase();

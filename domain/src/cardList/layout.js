@@ -1,4 +1,5 @@
 import Papa from "papaparse";
+import { normalizeText } from "../text.js";
 import { stripUidFormatting } from "../uid.js";
 import { decodeUid, findUidMatches, stripNumberFormatting } from "./encodings.js";
 
@@ -9,10 +10,7 @@ const SCIENTIFIC_NOTATION = /^\d([.,]\d+)?E[+-]?\d+$/i;
 
 /** Removes direction marks, outer spaces, and the ="…" that protects text in a spreadsheet. */
 function cleanCell(cell) {
-  return cell
-    .replace(/[\u200E\u200F\u202A-\u202E]/g, "")
-    .trim()
-    .replace(/^="(.*)"$/, "$1");
+  return normalizeText(cell).replace(/^="(.*)"$/, "$1");
 }
 
 /** Returns the non-empty rows of `text` as `{ cells, lineNumber }`. */

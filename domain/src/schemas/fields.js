@@ -10,6 +10,7 @@ import {
 } from "../limits.js";
 import { normalizePairingCode, PAIRING_CODE_LENGTH } from "../pairingCode.js";
 import { PIN_LENGTH } from "../pin.js";
+import { normalizeText } from "../text.js";
 import { isRandomUid, normalizeUid, stripUidFormatting } from "../uid.js";
 
 // PostgreSQL text holds neither NUL nor a lone surrogate.
@@ -23,13 +24,25 @@ function isInTimeRange(text) {
   return timeMs >= MIN_TIME_MS && timeMs < MAX_TIME_MS;
 }
 
-export function createTextSchema({ minLength = 1, maxLength }) {
-  return z
-    .string()
-    .trim()
+const textSchema = z.string().overwrite(normalizeText);
+
+/** Normalized text with its digits converted to 0-9. */
+export const digitTextSchema = textSchema.overwrite(normalizeDigits);
+
+function addTextChecks(stringSchema, { minLength = 1, maxLength }) {
+  return stringSchema
     .min(minLength)
     .max(maxLength)
     .refine((text) => !UNSTORABLE_CHARACTER.test(text), "must not contain NUL or a lone surrogate");
+}
+
+/** Keeps format characters, because an operation's fingerprint covers its text as it was sent. */
+export function createVerbatimTextSchema(lengthLimits) {
+  return addTextChecks(z.string().trim(), lengthLimits);
+}
+
+export function createTextSchema(lengthLimits) {
+  return addTextChecks(textSchema, lengthLimits);
 }
 
 /** An empty string becomes null. */
@@ -44,24 +57,14 @@ export const nameSchema = createTextSchema({ maxLength: MAX_NAME_LENGTH });
 export const reasonSchema = createTextSchema({ minLength: 3, maxLength: MAX_REASON_LENGTH });
 export const labelSchema = createNullableTextSchema(MAX_LABEL_LENGTH);
 export const noteSchema = createNullableTextSchema(MAX_NOTE_LENGTH);
-export const slipRefSchema = z
-  .string()
-  .overwrite(normalizeDigits)
+export const slipRefSchema = digitTextSchema
   .nullable()
   .pipe(createNullableTextSchema(MAX_SLIP_REF_LENGTH));
 export const appVersionSchema = createTextSchema({ maxLength: 40 });
 export const amountSchema = z.int().min(1).max(MAX_AMOUNT_MINOR);
-export const emailSchema = z
-  .string()
-  .trim()
-  .toLowerCase()
-  .max(254)
-  .overwrite(normalizeDigits)
-  .pipe(z.email());
+export const emailSchema = digitTextSchema.toLowerCase().max(254).pipe(z.email());
 
-export const pinSchema = z
-  .string()
-  .overwrite(normalizeDigits)
+export const pinSchema = digitTextSchema
   .length(PIN_LENGTH)
   .regex(/^\d+$/, "must contain digits only");
 

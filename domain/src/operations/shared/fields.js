@@ -2,7 +2,7 @@ import { z } from "zod";
 import { MAX_REASON_LENGTH } from "../../limits.js";
 import {
   amountSchema,
-  createTextSchema,
+  createVerbatimTextSchema,
   idSchema,
   timestampSchema,
   uidSchema,
@@ -23,11 +23,11 @@ export function createOperationSchema(type, fields) {
 
 /** An empty string becomes null. */
 export function createOptionalTextSchema(maxLength) {
-  return createTextSchema({ minLength: 0, maxLength })
+  return createVerbatimTextSchema({ minLength: 0, maxLength })
     .transform((text) => text || null)
     .nullish();
 }
 
 export const cardFields = { cardUid: uidSchema, amountMinor: amountSchema };
 
-export const reasonField = createTextSchema({ minLength: 3, maxLength: MAX_REASON_LENGTH });
+export const reasonField = createVerbatimTextSchema({ minLength: 3, maxLength: MAX_REASON_LENGTH });
