@@ -1,4 +1,5 @@
 import { readdir } from "node:fs/promises";
+import { parse } from "node:path";
 import { fileURLToPath } from "node:url";
 import { runner } from "node-pg-migrate";
 import { acquireClient, queryRow, queryRows } from "./query.js";
@@ -43,9 +44,11 @@ export async function assertMigrated(pool) {
   await assertSupportedEncoding(pool);
   const { tableName } = await queryRow(pool, "SELECT to_regclass('migrations') AS table_name");
   const appliedMigrations = tableName ? await queryRows(pool, "SELECT name FROM migrations") : [];
-  const appliedFileNames = appliedMigrations.map(({ name }) => `${name}.sql`);
+  const appliedNames = appliedMigrations.map(({ name }) => name);
   const fileNames = await readdir(MIGRATIONS_DIRECTORY);
-  const pendingFileName = fileNames.find((fileName) => !appliedFileNames.includes(fileName));
+  const pendingFileName = fileNames.find(
+    (fileName) => !appliedNames.includes(parse(fileName).name),
+  );
   if (pendingFileName) {
     throw new Error(`Migration ${pendingFileName} is not applied. Run "npm run migrate" first.`);
   }

@@ -19,8 +19,8 @@ export const VERSION_1_RESPONSES = JSON.parse(readFixture("responses.json"));
  * Restores the format version 1 database, migrates it and starts the server at the time of the
  * dump. `devices` holds an API client for each device name. The caller must call `close()`.
  */
-export async function startUpgradedServer() {
-  const database = await createEmptyDatabase();
+export async function startUpgradedServer(databaseOptions) {
+  const database = await createEmptyDatabase(databaseOptions);
   try {
     await database.pool.query(readFixture("database.sql"));
     await applyMigrations(database.pool);

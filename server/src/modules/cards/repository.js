@@ -1,12 +1,7 @@
-import { normalizeDigits } from "@naqra/domain/digits";
+import { toSearchKey } from "@naqra/domain/text";
 import { executeStatement, queryRow, queryRows } from "../../database/query.js";
 import { CARD_COLUMNS } from "../../ledger/cardColumns.js";
 import { PAGE_SIZE } from "../../lib/pagination.js";
-
-/** Makes a label comparable regardless of case, digit script and Unicode form. */
-function toSearchLabel(label) {
-  return label && normalizeDigits(label.normalize("NFKC")).toLowerCase();
-}
 
 export function findCard(database, venueId, cardId) {
   return queryRow(database, `SELECT ${CARD_COLUMNS} FROM cards WHERE venue_id = $1 AND id = $2`, [
@@ -49,7 +44,7 @@ export function listCardsWithLabel(database, venueId, label) {
     `SELECT ${CARD_COLUMNS} FROM cards WHERE id = ANY(ARRAY(
        SELECT card_id FROM card_search_keys WHERE venue_id = $1 AND label = $2 LIMIT $3
      ))`,
-    [venueId, toSearchLabel(label), PAGE_SIZE],
+    [venueId, toSearchKey(label), PAGE_SIZE],
   );
 }
 
@@ -75,12 +70,12 @@ export function searchCards(database, venueId, { labelPart, uidPart, offset }) {
        ORDER BY rank, sequence DESC OFFSET $4 LIMIT $5 - $4
      )
      SELECT ${CARD_COLUMNS} FROM page JOIN cards ON id = card_id ORDER BY rank, sequence DESC`,
-    [venueId, toSearchLabel(labelPart), uidPart, offset, offset + PAGE_SIZE + 1],
+    [venueId, toSearchKey(labelPart), uidPart, offset, offset + PAGE_SIZE + 1],
   );
 }
 
 function insertSearchKeys(database, venueId, cards) {
-  const keys = cards.map(({ id, uid, label }) => ({ id, uid, label: toSearchLabel(label) }));
+  const keys = cards.map(({ id, uid, label }) => ({ id, uid, label: label && toSearchKey(label) }));
   return executeStatement(
     database,
     `INSERT INTO card_search_keys (venue_id, card_id, uid, label)
@@ -116,7 +111,7 @@ export function updateCard(database, { id, label, status, termsAnswer, termsLang
        label = $2, status = $3, terms_answer = $4, terms_lang = $5, terms_at = $6,
        version = nextval('card_versions')
      WHERE id = $1 RETURNING ${CARD_COLUMNS}`,
-    [id, label, status, termsAnswer, termsLang, termsAt, toSearchLabel(label)],
+    [id, label, status, termsAnswer, termsLang, termsAt, label && toSearchKey(label)],
   );
 }
 

@@ -1,5 +1,5 @@
-import { normalizeDigits } from "@naqra/domain/digits";
 import { MIN_ENTRANCE_QUERY_LENGTH } from "@naqra/domain/limits";
+import { toSearchKey } from "@naqra/domain/text";
 import { formatCardName, hashUid, stripUidFormatting } from "@naqra/domain/uid";
 import { ApiError, requireRecord } from "../../errors.js";
 import { bookReplacement } from "../../ledger/bookReplacement.js";
@@ -25,10 +25,12 @@ export async function lookUpCard({ pool }, { venueId, device }, uid) {
   return { card, movements: movements.map((movement) => toDeviceMovement(movement, device)) };
 }
 
+async function findCardsByWholeLabel(pool, { venueId }, label) {
+  return { cards: await listCardsWithLabel(pool, venueId, label), nextCursor: null };
+}
+
 export async function findMatchingCards({ pool }, caller, { query, label, cursor: offset = 0 }) {
-  if (label) {
-    return { cards: await listCardsWithLabel(pool, caller.venueId, label), nextCursor: null };
-  }
+  if (label) return findCardsByWholeLabel(pool, caller, label);
 
   // The minimum length keeps an entrance device from listing every card.
   const minLength = caller.role === "entrance" ? MIN_ENTRANCE_QUERY_LENGTH : 0;
@@ -36,9 +38,12 @@ export async function findMatchingCards({ pool }, caller, { query, label, cursor
     const message = `query must have ${minLength} characters or more, received ${query.length}`;
     throw new ApiError("invalid_input", { message });
   }
+  // A search key omits diacritics, so it can be shorter than its query.
+  if (toSearchKey(query).length < minLength) return findCardsByWholeLabel(pool, caller, query);
+
   const uidPart = stripUidFormatting(query);
   const rows = await searchCards(pool, caller.venueId, {
-    labelPart: normalizeDigits(query),
+    labelPart: query,
     // An empty query matches every card, but a query of separators only matches no UID.
     uidPart: query === "" || uidPart.length >= Math.max(minLength, 1) ? uidPart : null,
     offset,

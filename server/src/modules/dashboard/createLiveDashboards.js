@@ -71,8 +71,8 @@ export function createLiveDashboards(context, log) {
   }
 
   /**
-   * Drops each socket that sent no pong for the previous ping. React Native exposes no ping event, so the
-   * dashboard itself is the heartbeat that the app sees.
+   * Drops each socket that sent no pong for the previous ping. React Native exposes no ping event,
+   * so the dashboard itself is the heartbeat that the app sees.
    */
   function sendHeartbeats() {
     for (const subscriber of subscribers) {

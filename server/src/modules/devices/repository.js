@@ -1,3 +1,4 @@
+import { compareNames } from "@naqra/domain/text";
 import { executeStatement, prepareStatement, queryRow, queryRows } from "../../database/query.js";
 
 const SELECT_ACTIVE_DEVICES = prepareStatement(`
@@ -15,14 +16,14 @@ export function findDevice(database, venueId, deviceId) {
   ]);
 }
 
-export function listActiveDevices(database, venueId) {
-  return queryRows(
+export async function listActiveDevices(database, venueId) {
+  const devices = await queryRows(
     database,
     `SELECT *, (SELECT name FROM stands WHERE id = stand_id) AS stand_name
-     FROM devices WHERE venue_id = $1 AND revoked_at IS NULL
-     ORDER BY stand_name NULLS FIRST, first_bound_at, id`,
+     FROM devices WHERE venue_id = $1 AND revoked_at IS NULL ORDER BY first_bound_at, id`,
     [venueId],
   );
+  return devices.sort((first, second) => compareNames(first.standName, second.standName));
 }
 
 /** Invalidates the device's earlier tokens. Returns undefined when another venue has `id`. */

@@ -1,3 +1,4 @@
+import { compareNames } from "@naqra/domain/text";
 import { queryRow, queryRows } from "../../database/query.js";
 
 export function listDaysInRange(database, venueId, { from, to }) {
@@ -8,16 +9,17 @@ export function listDaysInRange(database, venueId, { from, to }) {
   );
 }
 
-export function listDayCommissions(database, dayIds) {
-  return queryRows(
+export async function listDayCommissions(database, dayIds) {
+  const commissions = await queryRows(
     database,
     `SELECT day_id, date, stand_id, name AS stand_name, commission.commission_basis_points
      FROM day_commissions AS commission
      JOIN days ON days.id = day_id
      JOIN stands ON stands.id = stand_id
-     WHERE day_id = ANY($1) ORDER BY name, stand_id, date, days.sequence`,
+     WHERE day_id = ANY($1) ORDER BY stand_id, date, days.sequence`,
     [dayIds],
   );
+  return commissions.sort((first, second) => compareNames(first.standName, second.standName));
 }
 
 export function sumUnspendableBalances(database, venueId, businessDate) {

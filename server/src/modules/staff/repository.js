@@ -1,3 +1,4 @@
+import { compareNames } from "@naqra/domain/text";
 import { buildFilterSql } from "../../database/buildFilterSql.js";
 import { queryRow, queryRows } from "../../database/query.js";
 import { ApiError } from "../../errors.js";
@@ -15,13 +16,14 @@ export function findStaffMember(database, venueId, staffId) {
   ]);
 }
 
-export function listStaff(database, venueId) {
-  return queryRows(
+export async function listStaff(database, venueId) {
+  const staff = await queryRows(
     database,
     `SELECT ${STAFF_COLUMNS}, (SELECT name FROM stands WHERE id = stand_id) AS stand_name
-     FROM staff WHERE venue_id = $1 ORDER BY stand_name NULLS FIRST, sequence`,
+     FROM staff WHERE venue_id = $1 ORDER BY sequence`,
     [venueId],
   );
+  return staff.sort((first, second) => compareNames(first.standName, second.standName));
 }
 
 /** Returns the active staff members who can unlock `device`, with their PIN hashes. */

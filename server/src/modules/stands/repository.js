@@ -1,3 +1,4 @@
+import { compareNames } from "@naqra/domain/text";
 import { queryRow, queryRows } from "../../database/query.js";
 
 export function findStand(database, venueId, standId) {
@@ -15,13 +16,14 @@ export function findFirstEntrance(database, venueId) {
   );
 }
 
-export function listStands(database, venueId) {
-  return queryRows(
+export async function listStands(database, venueId) {
+  const stands = await queryRows(
     database,
     `SELECT id, venue_id, name, kind, commission_basis_points, created_at
-     FROM stands WHERE venue_id = $1 ORDER BY name, id`,
+     FROM stands WHERE venue_id = $1 ORDER BY id`,
     [venueId],
   );
+  return stands.sort((first, second) => compareNames(first.name, second.name));
 }
 
 /** Returns undefined when `id` is in use. */
