@@ -2,6 +2,8 @@ import { MOVEMENT_TYPES } from "@naqra/domain/movementTypes";
 import { z } from "zod";
 import { createPageSchema } from "../../lib/responses.js";
 
+const saleItemSchema = z.object({ name: z.string(), amountMinor: z.int(), quantity: z.int() });
+
 export const movementSchema = z.object({
   id: z.guid(),
   venueId: z.guid(),
@@ -12,11 +14,15 @@ export const movementSchema = z.object({
   deviceId: z.guid(),
   type: z.enum(MOVEMENT_TYPES),
   amountMinor: z.int(),
+  balanceChangeMinor: z.int(),
   method: z.enum(["cash", "terminal", "card"]).nullable(),
   slipRef: z.string().nullable(),
   note: z.string().nullable(),
   reason: z.string().nullable(),
+  items: z.array(saleItemSchema).nullable(),
+  parentMovementId: z.guid().nullable(),
   refMovementId: z.guid().nullable(),
+  isCancel: z.boolean(),
   createdAtDevice: z.iso.datetime(),
   occurredAt: z.iso.datetime(),
   receivedAt: z.iso.datetime(),
@@ -36,7 +42,7 @@ export const listedMovementSchema = movementSchema.extend({
 
 /** Another stand's movement. It is strict, so that an invalid listed movement cannot match it. */
 export const redactedMovementSchema = movementSchema
-  .pick({ id: true, type: true, amountMinor: true, occurredAt: true })
+  .pick({ id: true, type: true, amountMinor: true, balanceChangeMinor: true, occurredAt: true })
   .strict();
 
 export const managerMovementSchema = listedMovementSchema.extend({
