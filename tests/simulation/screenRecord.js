@@ -24,6 +24,21 @@ export function createScreenRecord({ clock, log }) {
       });
     },
 
+    /** An undo of any other operation would credit the cached card, or return cash, twice. */
+    assertUndoable(operations) {
+      const successes = [...submissionsById.values()].filter(
+        ({ result }) => result?.errorCode === null,
+      );
+      for (const { id } of operations) {
+        const isSuccessful = successes.some(({ operation }) => operation.id === id);
+        const isUndone = successes.some(({ target }) => target?.id === id);
+        assert.ok(
+          isSuccessful && !isUndone,
+          `Operation ${id} is undoable, but failed or is undone`,
+        );
+      }
+    },
+
     recordResult(result) {
       const { operation, errorCode, card } = result;
       const submission = submissionsById.get(operation.id);

@@ -68,9 +68,10 @@ const ACTIONS_BY_ROLE = {
 
 /** Runs one random action that the device's current screen offers. */
 export function runStaffAction(simulation, device) {
-  const { random } = simulation;
+  const { random, screenRecord } = simulation;
   const { client, isSubmitting, isSignInOpen } = device.app;
   if (isSubmitting || isSignInOpen) return;
+  screenRecord.assertUndoable(client.getStatus().undoableOperations);
 
   const result = client.getPendingResult();
   if (result && isSplitOffered(result)) {
