@@ -1,4 +1,7 @@
-import { getCashExpectedMinor, sumDayTotals, sumStandTotals } from "@naqra/domain/dayTotals";
+import { APPROVED } from "@naqra/domain/cardChecks";
+import { changeCardStatus } from "@naqra/domain/cardLifecycle";
+import { evaluateDayClosing, sumExpectedCash } from "@naqra/domain/dayClosing";
+import { sumDayTotals, sumStandTotals } from "@naqra/domain/dayTotals";
 import { toPublicMovement } from "@naqra/domain/ledger/publicMovement";
 import { replaceCard } from "@naqra/domain/ledger/replaceCard";
 import { MANAGER_COMPENSATION_TYPES } from "@naqra/domain/movementTypes";
@@ -8,11 +11,15 @@ export function createManagerActions(state, manager) {
   const { clock, crypto, ledger, movements, devicesById } = state;
   const getTimestamp = () => new Date(clock.now()).toISOString();
 
-  function getDay(dayId) {
-    const day = ledger.days.find(({ id }) => id === dayId);
-    const groups = movements
+  function listDayGroups(dayId) {
+    return movements
       .filter((movement) => movement.dayId === dayId)
       .map((movement) => ({ ...movement, movementCount: 1 }));
+  }
+
+  function getDay(dayId) {
+    const day = ledger.days.find(({ id }) => id === dayId);
+    const groups = listDayGroups(dayId);
     const totals = sumDayTotals(groups);
     const stands = [...devicesById.values()]
       .filter(({ role }) => role === "stand")
@@ -20,7 +27,7 @@ export function createManagerActions(state, manager) {
         ...stand,
         ...sumStandTotals(groups.filter(({ standId }) => standId === stand.id)),
       }));
-    return { day: { ...day, cashExpectedMinor: getCashExpectedMinor(totals) }, totals, stands };
+    return { day: { ...day, cashExpectedMinor: sumExpectedCash(groups) }, totals, stands };
   }
 
   return {
@@ -35,7 +42,11 @@ export function createManagerActions(state, manager) {
     listDays: () => [...ledger.days].sort((first, second) => first.date.localeCompare(second.date)),
 
     setCardStatus({ id }, status) {
-      state.saveCard({ ...ledger.cardsById.get(id), status });
+      const result = changeCardStatus(ledger.cardsById.get(id), status);
+      if (result.status === "rejected") {
+        throw new Error(`Status ${status} was refused with ${result.code}`);
+      }
+      state.saveCard(result.card);
     },
 
     replaceCard(entrance, oldCard, newCard) {
@@ -68,9 +79,18 @@ export function createManagerActions(state, manager) {
       ledger.movementsById.get(id).review = "accepted";
     },
 
-    /** Closes a day, overriding any unsynced device. */
+    /** Closes a day without regard to unsynced devices. Throws when another rule refuses. */
     closeDay(dayId) {
       const day = ledger.days.find(({ id }) => id === dayId);
+      const groups = listDayGroups(dayId);
+      const outcome = evaluateDayClosing({
+        day,
+        groups,
+        closing: { cashExpectedMinor: sumExpectedCash(groups) },
+        pendingReviewCount: groups.filter(({ review }) => review === "pending").length,
+        unsyncedDeviceCount: 0,
+      });
+      if (outcome !== APPROVED) throw new Error(`Closing day ${dayId} was refused with ${outcome}`);
       Object.assign(day, { status: "closed", closedAt: getTimestamp() });
     },
   };

@@ -39,10 +39,6 @@ export function sumDayTotals(groups) {
   };
 }
 
-export function getCashExpectedMinor(totals) {
-  return totals.cashTopupMinor - totals.cashRefundMinor;
-}
-
 export function sumBalanceChanges(groups) {
   return sumBy(groups, getBalanceChangeMinor);
 }

@@ -1,6 +1,11 @@
-import { sumStandTotals } from "./dayTotals.js";
+import { groupBy, mapValues, sumBy } from "es-toolkit";
+import { sumBalanceChanges, sumStandTotals } from "./dayTotals.js";
+import { getBalanceChangeMinor, getMovementType } from "./movementTypes.js";
 
 export const MAX_BASIS_POINTS = 10_000;
+
+/** The sign with which each `reconciliationTerm` of the movement table enters the equation. */
+export const RECONCILIATION_SIGN_BY_TERM = { topupMinor: 1, chargedMinor: -1, refundMinor: -1 };
 
 /** Rounds to the nearest minor unit, and a half away from zero. */
 export function getCommissionMinor({ chargedMinor, commissionBasisPoints }) {
@@ -22,5 +27,41 @@ export function settleStandDay({ groups, commissionBasisPoints }) {
     commissionBasisPoints,
     commissionMinor,
     payableMinor: totals.chargedMinor - commissionMinor,
+  };
+}
+
+export function sumSettlements(settlements) {
+  const sumField = (field) => sumBy(settlements, (settlement) => settlement[field]);
+  return {
+    chargedMinor: sumField("chargedMinor"),
+    chargeCount: sumField("chargeCount"),
+    commissionMinor: sumField("commissionMinor"),
+    cashPartMinor: sumField("cashPartMinor"),
+    payableMinor: sumField("payableMinor"),
+  };
+}
+
+/**
+ * Returns the terms of the equation for a date range:
+ * opening balances + each signed term of its closed days + the change of its open days = closing.
+ */
+export function reconcileBalances({
+  openingBalanceMinor,
+  closingBalanceMinor,
+  closedGroups,
+  openGroups,
+}) {
+  const groupsByTerm = groupBy(
+    closedGroups,
+    ({ type }) => getMovementType(type).reconciliationTerm,
+  );
+  const terms = mapValues(RECONCILIATION_SIGN_BY_TERM, (sign, term) =>
+    sumBy(groupsByTerm[term] ?? [], (group) => sign * getBalanceChangeMinor(group)),
+  );
+  return {
+    openingBalanceMinor,
+    ...terms,
+    openDayChangeMinor: sumBalanceChanges(openGroups),
+    closingBalanceMinor,
   };
 }

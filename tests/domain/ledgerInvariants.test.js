@@ -1,6 +1,8 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import { getCashExpectedMinor, sumBalanceChanges, sumDayTotals } from "@naqra/domain/dayTotals";
+import { sumExpectedCash } from "@naqra/domain/dayClosing";
+import { sumBalanceChanges, sumDayTotals } from "@naqra/domain/dayTotals";
+import { reconcileBalances, RECONCILIATION_SIGN_BY_TERM } from "@naqra/domain/settlement";
 import fc from "fast-check";
 import { sumBy } from "es-toolkit";
 import { histories, runHistory } from "./support/ledgerHistories.js";
@@ -51,9 +53,9 @@ testInvariant("the cards hold the cash received minus the sales", ({ cards, subm
 });
 
 testInvariant("expected cash plus late cash is the cash received", ({ movements, submissions }) => {
-  const totals = sumDayTotals(movements);
+  const { lateCashMinor } = sumDayTotals(movements);
 
-  assert.equal(getCashExpectedMinor(totals) + totals.lateCashMinor, sumCashReceived(submissions));
+  assert.equal(sumExpectedCash(movements) + lateCashMinor, sumCashReceived(submissions));
 });
 
 testInvariant("split cash is that of the splits still in effect", ({ movements, submissions }) => {
@@ -71,9 +73,30 @@ testInvariant("no id is booked twice", ({ movements }) => {
 });
 
 testInvariant("no movement is compensated twice", ({ movements }) => {
-  const otherMovements = movements.filter(({ type }) => type !== "cash_part");
+  assertUnique(movements.map(({ refMovementId }) => refMovementId).filter(Boolean));
+});
 
-  assertUnique(otherMovements.map(({ refMovementId }) => refMovementId).filter(Boolean));
+testInvariant("a part is compensated together with its parent", ({ movements }) => {
+  const findCompensation = (id) => movements.find(({ refMovementId }) => refMovementId === id);
+
+  for (const part of movements.filter(({ parentMovementId }) => parentMovementId)) {
+    assert.equal(
+      findCompensation(part.id)?.parentMovementId,
+      findCompensation(part.parentMovementId)?.id,
+    );
+  }
+});
+
+testInvariant("the reconciliation's terms add up to the card balances", ({ cards, movements }) => {
+  const reconciliation = reconcileBalances({ closedGroups: movements, openGroups: [] });
+
+  assert.equal(
+    sumBy(
+      Object.entries(RECONCILIATION_SIGN_BY_TERM),
+      ([term, sign]) => sign * reconciliation[term],
+    ),
+    sumBy(cards, (card) => card.balanceMinor),
+  );
 });
 
 testInvariant("no movement has entered a closed day", ({ days, movements }) => {

@@ -1,6 +1,7 @@
 import assert from "node:assert/strict";
 import { describe, test } from "node:test";
-import { getCashExpectedMinor, sumDayTotals } from "@naqra/domain/dayTotals";
+import { sumExpectedCash } from "@naqra/domain/dayClosing";
+import { sumDayTotals } from "@naqra/domain/dayTotals";
 import { getBalanceChangeMinor, MOVEMENT_TYPES } from "@naqra/domain/movementTypes";
 import { getCommissionMinor, settleStandDay } from "@naqra/domain/settlement";
 import fc from "fast-check";
@@ -59,14 +60,14 @@ describe("day totals", () => {
   });
 
   test("expect cash top-ups minus cash refunds, without split cash", () => {
-    assert.equal(getCashExpectedMinor(sumDayTotals(GROUPS)), 42_000);
+    assert.equal(sumExpectedCash(GROUPS), 42_000);
   });
 
   test("keep late cash on its own line, and late charges in the charged total", () => {
-    const totals = sumDayTotals(GROUPS.map((group) => ({ ...group, isReceivedAfterClose: true })));
+    const lateGroups = GROUPS.map((group) => ({ ...group, isReceivedAfterClose: true }));
 
-    assertFields(totals, { lateCashMinor: 42_000, chargedMinor: 8000 });
-    assert.equal(getCashExpectedMinor(totals), 0);
+    assertFields(sumDayTotals(lateGroups), { lateCashMinor: 42_000, chargedMinor: 8000 });
+    assert.equal(sumExpectedCash(lateGroups), 0);
   });
 });
 

@@ -1,4 +1,4 @@
-import { getCashExpectedMinor, sumBalanceChanges, sumDayTotals } from "@naqra/domain/dayTotals";
+import { sumClosingTotals } from "@naqra/domain/dayClosing";
 import { getBalanceChangeMinor, MOVEMENT_TYPES } from "@naqra/domain/movementTypes";
 import { groupBy } from "es-toolkit";
 import { queryRows, readSnapshot } from "../database/query.js";
@@ -22,21 +22,38 @@ async function findBalanceMismatches(client) {
   );
 }
 
+async function findPartMismatches(client) {
+  const rows = await queryRows(
+    client,
+    `SELECT part.id, part.type
+     FROM movements AS part
+     JOIN movements AS compensation
+       ON (compensation.ref_movement_id, compensation.venue_id)
+         = (part.parent_movement_id, part.venue_id)
+     WHERE NOT EXISTS (
+       SELECT FROM movements WHERE (ref_movement_id, venue_id) = (part.id, part.venue_id)
+     )`,
+  );
+  return rows.map(
+    ({ id, type }) => `Movement ${id}: this ${type} is not compensated, but its parent is`,
+  );
+}
+
 async function findTotalMismatches(client) {
   const rows = await queryRows(
     client,
     `SELECT DISTINCT day_id, stand_id, type
      FROM (
        SELECT day_id, stand_id, staff_id, reporting_staff_id, type, method,
-         is_received_after_close, movement_count, amount_minor
+         is_received_after_close, is_cancel, movement_count, amount_minor
        FROM day_totals
        UNION ALL
        SELECT day_id, stand_id, staff_id, reporting_staff_id, type, coalesce(method, 'none'),
-         is_received_after_close, -1, -amount_minor
+         is_received_after_close, is_cancel, -1, -amount_minor
        FROM movements
      ) AS terms
      GROUP BY day_id, stand_id, staff_id, reporting_staff_id, type, method,
-       is_received_after_close
+       is_received_after_close, is_cancel
      HAVING sum(movement_count) <> 0 OR sum(amount_minor) <> 0`,
   );
   return rows.map(
@@ -72,11 +89,7 @@ async function findClosedDayMismatches(client) {
   );
   const groupsByDayId = groupBy(groups, ({ dayId }) => dayId);
   return days.flatMap((day) => {
-    const dayGroups = groupsByDayId[day.id] ?? [];
-    const expectedTotals = {
-      cashExpectedMinor: getCashExpectedMinor(sumDayTotals(dayGroups)),
-      cardBalanceChangeMinor: sumBalanceChanges(dayGroups),
-    };
+    const expectedTotals = sumClosingTotals(groupsByDayId[day.id] ?? []);
     return Object.entries(expectedTotals)
       .filter(([field, sum]) => day[field] !== sum)
       .map(([field, sum]) => `Day ${day.id}: ${field} is ${day[field]}, its movements give ${sum}`);
@@ -87,6 +100,7 @@ async function findClosedDayMismatches(client) {
 export function verifyLedger(pool) {
   return readSnapshot(pool, async (client) => [
     ...(await findBalanceMismatches(client)),
+    ...(await findPartMismatches(client)),
     ...(await findTotalMismatches(client)),
     ...(await findHourMismatches(client)),
     ...(await findClosedDayMismatches(client)),

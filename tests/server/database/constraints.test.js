@@ -3,9 +3,11 @@ import { describe, test } from "node:test";
 import { verifyLedger } from "@naqra/server/admin/verifyLedger";
 import {
   assertRecords,
+  buildCashPart,
   copyMovement,
   createTestDatabase,
   createTestVenue,
+  createVenueWithCard,
   createVenueWithCharge,
   createVenueWithOverdraft,
   setUpTestServer,
@@ -96,6 +98,27 @@ describe("PostgreSQL refuses", () => {
     });
   });
 
+  test("a second cash part of a charge", async () => {
+    const { charge } = await createVenueWithCharge(server);
+    const columns = { type: "cash_part", parent_movement_id: charge.id };
+
+    await assert.rejects(copyMovement(pool, charge, columns, 2), {
+      constraint: "movements_one_part_per_type",
+    });
+  });
+
+  for (const [description, type, constraint] of [
+    ["a part without a parent", "cash_part", "movements_part_has_parent"],
+    ["a compensation without a target", "undo", "movements_compensation_has_target"],
+    ["a movement of an unknown type", "voucher", "movements_type_check"],
+  ]) {
+    test(description, async () => {
+      const { charge } = await createVenueWithCharge(server);
+
+      await assert.rejects(copyMovement(pool, charge, { type }), { constraint });
+    });
+  }
+
   test("a second open day with the same date", async () => {
     const fixture = await createVenueWithCharge(server);
     const statement =
@@ -118,6 +141,16 @@ describe("the ledger verification reports", () => {
     await runStatement("DELETE FROM day_totals WHERE day_id = :dayId AND type = 'charge'", fixture);
 
     assert.match(await listMismatches(fixture.dayId), /the charge total/);
+  });
+
+  test("a part whose parent is compensated without it", async () => {
+    const { stand, card } = await createVenueWithCard(server);
+    const split = stand.buildCharge(card, 1000, buildCashPart(500));
+    await stand.syncOperations([split]);
+
+    await copyMovement(pool, split, { type: "undo", ref_movement_id: split.id });
+
+    assert.match(await listMismatches(split.cashPart.id), /cash_part is not compensated/);
   });
 
   test("an hour total that differs from its movements", async () => {

@@ -1,4 +1,6 @@
-import { getCashExpectedMinor, sumBalanceChanges, sumDayTotals } from "@naqra/domain/dayTotals";
+import { APPROVED } from "@naqra/domain/cardChecks";
+import { evaluateDayClosing, sumClosingTotals, sumExpectedCash } from "@naqra/domain/dayClosing";
+import { sumDayTotals } from "@naqra/domain/dayTotals";
 import { groupBy } from "es-toolkit";
 import { ApiError, requireRecord } from "../../errors.js";
 import { runWithVenueLock } from "../../ledger/venueLock.js";
@@ -12,10 +14,6 @@ import { listUnsyncedDevices } from "./deviceReadiness.js";
 import { findDay, freezeCommissions, listDays, markDayClosed } from "./repository.js";
 import { listStandTotals } from "./standTotals.js";
 import { listTotalGroups } from "./totalsRepository.js";
-
-function sumExpectedCash(groups) {
-  return getCashExpectedMinor(sumDayTotals(groups));
-}
 
 /** A closed day stores its expected cash. An open day's comes from its current `groups`. */
 function addExpectedCash(day, groups) {
@@ -64,32 +62,35 @@ export async function getDayDetails({ pool, clock }, { venueId }, dayId) {
   };
 }
 
-export function closeDay({ pool, clock }, caller, dayId, request) {
+export function closeDay({ pool, clock }, caller, dayId, closing) {
   const { venueId } = caller;
   return runWithVenueLock(pool, venueId, async (client, venue) => {
     const nowMs = clock.now();
     const day = requireRecord(await findDay(client, venueId, dayId), "day", dayId);
-    if (day.status === "closed") throw new ApiError("day_closed");
     const [pendingReviewCount, skippedDevices, groups] = await Promise.all([
       countPendingReviews(client, venueId, dayId),
       listUnsyncedDevices(client, { venue, day, nowMs }),
       listTotalGroups(client, { dayIds: [dayId], groupColumns: [] }),
     ]);
-    const isOverride = skippedDevices.length > 0;
-    if (pendingReviewCount > 0) throw new ApiError("pending_reviews");
-    if (isOverride && !request.overrideUnsynced) throw new ApiError("devices_unsynced");
-    if (request.cashExpectedMinor !== sumExpectedCash(groups)) throw new ApiError("totals_changed");
+    const unsyncedDeviceCount = skippedDevices.length;
+    const outcome = evaluateDayClosing({
+      day,
+      closing,
+      groups,
+      pendingReviewCount,
+      unsyncedDeviceCount,
+    });
+    if (outcome !== APPROVED) throw new ApiError(outcome);
 
     await freezeCommissions(client, venueId, dayId);
     await insertActivityEntry(client, caller, {
-      action: isOverride ? "close_overridden" : "day_closed",
+      action: unsyncedDeviceCount > 0 ? "close_overridden" : "day_closed",
       details: { date: day.date, skippedDevices },
       timeMs: nowMs,
     });
     return markDayClosed(client, dayId, {
-      cashExpectedMinor: request.cashExpectedMinor,
-      cashCountedMinor: request.cashCountedMinor,
-      cardBalanceChangeMinor: sumBalanceChanges(groups),
+      ...sumClosingTotals(groups),
+      cashCountedMinor: closing.cashCountedMinor,
       skippedDevices,
       closedAtMs: nowMs,
       closedBy: caller.staffId,

@@ -1,23 +1,11 @@
 import { addDaysToDate } from "@naqra/domain/businessDate";
-import { sumBalanceChanges, sumNet } from "@naqra/domain/dayTotals";
-import { settleStandDay } from "@naqra/domain/settlement";
-import { groupBy, sumBy } from "es-toolkit";
+import { reconcileBalances, settleStandDay, sumSettlements } from "@naqra/domain/settlement";
+import { groupBy } from "es-toolkit";
 import { readSnapshot } from "../../database/query.js";
 import { getVenueBusinessDate } from "../../lib/venueTime.js";
 import { listTotalGroups, sumCardBalances } from "../days/totalsRepository.js";
 import { findVenue } from "../venues/repository.js";
 import { listDayCommissions, listDaysInRange, sumUnspendableBalances } from "./repository.js";
-
-function sumSettlements(settlements) {
-  const sumField = (field) => sumBy(settlements, (settlement) => settlement[field]);
-  return {
-    chargedMinor: sumField("chargedMinor"),
-    chargeCount: sumField("chargeCount"),
-    commissionMinor: sumField("commissionMinor"),
-    cashPartMinor: sumField("cashPartMinor"),
-    payableMinor: sumField("payableMinor"),
-  };
-}
 
 /** `commissions` has one row per closed day. Days on which the stand had no movement are omitted. */
 function settleStand(commissions, standGroups) {
@@ -40,21 +28,13 @@ function settleStands(commissions, groups) {
     .map(([standId, rows]) => settleStand(rows, groupsByStandId[standId]));
 }
 
-/** opening + top-ups − charges − refunds + the change of open days in the range = closing. */
-async function reconcileBalances(client, venueId, { range, closedGroups, openDayIds }) {
+async function getReconciliation(client, venueId, { range, closedGroups, openDayIds }) {
   const [openingBalanceMinor, closingBalanceMinor, openGroups] = await Promise.all([
     sumCardBalances(client, venueId, range.from),
     sumCardBalances(client, venueId, addDaysToDate(range.to, 1)),
     listTotalGroups(client, { dayIds: openDayIds, groupColumns: [] }),
   ]);
-  return {
-    openingBalanceMinor,
-    topupMinor: sumNet(closedGroups, "topup"),
-    chargedMinor: sumNet(closedGroups, "charge"),
-    refundMinor: sumNet(closedGroups, "refund"),
-    openDayChangeMinor: sumBalanceChanges(openGroups),
-    closingBalanceMinor,
-  };
+  return reconcileBalances({ openingBalanceMinor, closingBalanceMinor, closedGroups, openGroups });
 }
 
 /** Settles the closed days whose business date is from `range.from` to `range.to`, inclusive. */
@@ -78,7 +58,7 @@ export function getSettlement({ pool, clock }, { venueId }, range) {
       openDayCount: openDayIds.length,
       stands,
       totals: sumSettlements(stands),
-      reconciliation: await reconcileBalances(client, venueId, { range, closedGroups, openDayIds }),
+      reconciliation: await getReconciliation(client, venueId, { range, closedGroups, openDayIds }),
       ...currentBalances,
     };
   });

@@ -1,4 +1,4 @@
-import { fromCacheRow, toCacheRow } from "@naqra/domain/cacheRow";
+import { getRowUidHash, getRowVersion, toCacheRow } from "@naqra/domain/cacheRow";
 import { amountSchema, idSchema } from "@naqra/domain/schemas/fields";
 import { requireRecord } from "../../errors.js";
 import { runWithVenueLock } from "../../ledger/venueLock.js";
@@ -15,7 +15,7 @@ import { dismissSyncFailure, listMovementAmounts, listSyncFailures } from "./rep
 function addTouchedCards(pageRows, touchedCards) {
   if (touchedCards.length === 0) return pageRows;
   const extraRowsByUidHash = new Map(touchedCards.map((card) => [card.uidHash, toCacheRow(card)]));
-  for (const [uidHash] of pageRows) extraRowsByUidHash.delete(uidHash);
+  for (const row of pageRows) extraRowsByUidHash.delete(getRowUidHash(row));
   return [...pageRows, ...extraRowsByUidHash.values()];
 }
 
@@ -32,7 +32,7 @@ async function getCardPage(
   const pageRows = rows.slice(0, cardLimit);
   return {
     cards: addTouchedCards(pageRows, touchedCards),
-    cardCursor: pageRows.length > 0 ? fromCacheRow(pageRows.at(-1)).version : afterVersion,
+    cardCursor: pageRows.length > 0 ? getRowVersion(pageRows.at(-1)) : afterVersion,
     hasMoreCards: rows.length > cardLimit,
   };
 }

@@ -1,0 +1,19 @@
+// A transition returns `{ status, card }` with status `applied`, or `duplicate` when the card is
+// already in that state; or `{ status: "rejected", code, card }`. It never changes its argument.
+
+/** Switches a card between the statuses `active` and `hold`. */
+export function changeCardStatus(card, status) {
+  if (card.status === status) return { status: "duplicate", card };
+  if (card.status === "spare") return { status: "rejected", code: "card_not_activated", card };
+  if (card.status === "replaced") return { status: "rejected", code: "card_replaced", card };
+  return { status: "applied", card: { ...card, status } };
+}
+
+/** Records a guest's answer on a spare card. An acceptance activates it. */
+export function answerTerms(card, { termsAnswer, termsLang, termsAt }) {
+  const isAccepted = termsAnswer === "accepted";
+  if (card.status === "active" && isAccepted) return { status: "duplicate", card };
+  if (card.status !== "spare") return { status: "rejected", code: "card_not_spare", card };
+  const status = isAccepted ? "active" : "spare";
+  return { status: "applied", card: { ...card, status, termsAnswer, termsLang, termsAt } };
+}
