@@ -6,7 +6,6 @@ import AppProviders from "./components/shell/AppProviders.js";
 import ConfirmDialog from "./components/shell/ConfirmDialog.js";
 import CrashBoundary from "./components/shell/CrashBoundary.js";
 import CrashNotice from "./components/shell/CrashNotice.js";
-import ToastMessage from "./components/shell/ToastMessage.js";
 import { FONT_FILES } from "./constants/fontFiles.js";
 import RootNavigator from "./navigation/RootNavigator.js";
 import { createRuntime } from "./runtime/createRuntime.js";
@@ -32,7 +31,6 @@ export default function AppRoot({ adapters }) {
         <RootNavigator />
         <KeyboardReaderInput />
         <ConfirmDialog />
-        <ToastMessage />
       </CrashBoundary>
     </AppProviders>
   );

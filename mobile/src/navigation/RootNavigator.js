@@ -1,8 +1,8 @@
 import { DarkTheme, DefaultTheme, NavigationContainer } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
+import ToastMessage from "../components/shell/ToastMessage.js";
 import { useDeviceRole } from "../hooks/useDeviceRole.js";
 import { useLocale } from "../hooks/useLocale.js";
-import { useOverlay } from "../hooks/useOverlay.js";
 import { useSignedInStaff } from "../hooks/useSignedInStaff.js";
 import { useTheme } from "../hooks/useTheme.js";
 import { SCREEN_GROUPS } from "./screenGroups.js";
@@ -28,17 +28,11 @@ function useNavigationTheme() {
 /** A change of group discards the stack, so the back button cannot pass PIN lock or sign-in. */
 export default function RootNavigator() {
   const { t, direction } = useLocale();
-  const hideErrorToast = useOverlay((overlay) => overlay.hideErrorToast);
   const groupName = useScreenGroupName();
   const navigationTheme = useNavigationTheme();
 
   return (
-    <NavigationContainer
-      key={groupName}
-      direction={direction}
-      theme={navigationTheme}
-      onStateChange={hideErrorToast}
-    >
+    <NavigationContainer key={groupName} direction={direction} theme={navigationTheme}>
       <Stack.Navigator screenOptions={{ headerShown: false, title: t("app.name") }}>
         {Object.entries(SCREEN_GROUPS[groupName]).map(([name, component]) => (
           <Stack.Screen
@@ -49,6 +43,7 @@ export default function RootNavigator() {
           />
         ))}
       </Stack.Navigator>
+      <ToastMessage />
     </NavigationContainer>
   );
 }

@@ -5,6 +5,7 @@ export function createOverlayStore() {
   return createStore((set, get) => ({
     /** `{ message, tone }` */
     toast: null,
+    toastHeight: 0,
     /** `{ title, message, confirmLabel, isDestructive, resolve }` */
     confirmation: null,
     /** While a text field has the focus, a keyboard-mode reader must not take it. */
@@ -12,9 +13,7 @@ export function createOverlayStore() {
 
     showToast: (message, tone = "primary") => set({ toast: { message, tone } }),
     hideToast: () => set({ toast: null }),
-    hideErrorToast() {
-      if (get().toast?.tone === "danger") set({ toast: null });
-    },
+    setToastHeight: (toastHeight) => set({ toastHeight }),
 
     requestConfirmation(options) {
       get().answerConfirmation(false);

@@ -9,6 +9,7 @@ import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { theme } from "../../constants/theme.js";
 import { useLocale } from "../../hooks/useLocale.js";
+import { useOverlay } from "../../hooks/useOverlay.js";
 import { useTheme } from "../../hooks/useTheme.js";
 import { useVenue } from "../../hooks/useVenue.js";
 import IconButton from "../ui/IconButton.js";
@@ -25,10 +26,17 @@ export default function TitleBar({ title, subtitle, hasMenu, onBack, isBusy, end
   const isFocused = useIsFocused();
   const isFestive = useVenue()?.festiveTheme;
   const [isMenuOpen, setIsMenuOpen] = useState(false);
+  // The bar grows under a long toast, which would otherwise cover the first field.
+  const toastHeight = useOverlay((overlay) => (overlay.toast ? overlay.toastHeight : 0));
   const color = isFestive ? theme.festive.foreground : undefined;
 
   return (
-    <View style={[styles.bar, { paddingTop: insets.top + theme.spacing.tight }]}>
+    <View
+      style={[
+        styles.bar,
+        { paddingTop: insets.top + theme.spacing.tight, minHeight: insets.top + toastHeight },
+      ]}
+    >
       {isFocused && <StatusBar style={isFestive ? "light" : statusBarStyle} />}
       {isFestive && <FestiveBackdrop topInset={insets.top} />}
       {hasMenu && (
@@ -49,7 +57,12 @@ export default function TitleBar({ title, subtitle, hasMenu, onBack, isBusy, end
           onPress={onBack}
         />
       )}
-      <View style={selectStyles(styles, "titles", { titlesAlone: !hasMenu && !onBack })}>
+      <View
+        style={selectStyles(styles, "titles", {
+          titlesAlone: !hasMenu && !onBack,
+          covered: toastHeight > 0,
+        })}
+      >
         <Typography variant="heading" role="heading" color={color} numberOfLines={1}>
           {title}
         </Typography>
@@ -84,5 +97,6 @@ const createStyles = ({ colors }) =>
       backgroundColor: colors.panel,
     },
     titles: { flex: 1, justifyContent: "center", minHeight: theme.sizes.touchTarget },
+    covered: { opacity: 0 },
     titlesAlone: { paddingStart: theme.spacing.gap },
   });
