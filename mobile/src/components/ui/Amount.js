@@ -1,4 +1,4 @@
-import { StyleSheet, Text, View } from "react-native";
+import { StyleSheet, Text, useWindowDimensions, View } from "react-native";
 import { theme } from "../../constants/theme.js";
 import { useFormatters } from "../../hooks/useFormatters.js";
 import { useTheme } from "../../hooks/useTheme.js";
@@ -9,6 +9,19 @@ const SYMBOL_SIZES = { row: 13, metric: 14, headline: 18, hero: 22 };
 
 // The number of characters that fit at full size on a 360-point screen. Longer amounts shrink.
 const MAX_CHARACTER_COUNTS = { row: 20, metric: 10, headline: 12, hero: 8 };
+
+const REFERENCE_WINDOW_WIDTH = 360;
+// The padding and the currency symbol, which do not shrink with the window.
+const FIXED_WIDTH = 100;
+
+function getFontSize(size, characterCount, windowWidth) {
+  const widthRatio = Math.min(
+    1,
+    (windowWidth - FIXED_WIDTH) / (REFERENCE_WINDOW_WIDTH - FIXED_WIDTH),
+  );
+  const maxCharacterCount = MAX_CHARACTER_COUNTS[size] * widthRatio;
+  return Math.floor(FONT_SIZES[size] * Math.min(1, maxCharacterCount / characterCount));
+}
 
 /**
  * Shows an amount in the venue's currency. `text` replaces the formatted `amountMinor`, and
@@ -26,9 +39,7 @@ export default function Amount({
   const { formatNumber, currencySymbol } = useFormatters();
   const amountText = text ?? formatNumber(amountMinor);
   const typedLength = amountText.length - untypedCount;
-  const fontSize = Math.floor(
-    FONT_SIZES[size] * Math.min(1, MAX_CHARACTER_COUNTS[size] / amountText.length),
-  );
+  const fontSize = getFontSize(size, amountText.length, useWindowDimensions().width);
   // Independent of the shrunken fontSize, so the keys below do not move during typing.
   const lineHeight = Math.round(FONT_SIZES[size] * 1.2);
   const symbolSize = SYMBOL_SIZES[size];
