@@ -51,6 +51,7 @@ export function createFakeAdapters({
       keepAwake: createFakeKeepAwake(),
       networkStatus: network.networkStatus,
       secureStorage: createFakeSecureStorage(secureItems),
+      setColorScheme() {},
       setLayoutDirection() {},
       sharing: createFakeSharing(),
       sounds: createFakeSounds(),

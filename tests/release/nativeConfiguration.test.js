@@ -41,9 +41,24 @@ test("Android requests only the permissions that the app uses", () => {
     "android.permission.BLUETOOTH_CONNECT",
     "android.permission.BLUETOOTH_SCAN",
     "android.permission.INTERNET",
+    "android.permission.MODIFY_AUDIO_SETTINGS",
     "android.permission.NFC",
     "android.permission.VIBRATE",
   ]);
+});
+
+test("sounds need no microphone permission", () => {
+  assert.doesNotMatch(JSON.stringify(manifest), /RECORD_AUDIO/);
+  assert.equal(ios.infoPlist.NSMicrophoneUsageDescription, undefined);
+});
+
+test("neither platform declares background audio", () => {
+  assert.doesNotMatch(JSON.stringify(manifest), /FOREGROUND_SERVICE|expo\.modules\.audio/);
+  assert.equal(ios.infoPlist.UIBackgroundModes, undefined);
+});
+
+test("Android keeps the activity when the appearance changes", () => {
+  assert.match(mainActivity.$["android:configChanges"], /\buiMode\b/);
 });
 
 test("Android requests location only up to API level 30", () => {

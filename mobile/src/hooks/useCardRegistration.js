@@ -1,6 +1,7 @@
 import { useState } from "react";
 import { AppError } from "../lib/errors.js";
 import { queryKeys } from "./queries/queryKeys.js";
+import { useFeedback } from "./useFeedback.js";
 import { useRuntime } from "./useRuntime.js";
 
 /**
@@ -9,6 +10,7 @@ import { useRuntime } from "./useRuntime.js";
  */
 export function useCardRegistration() {
   const { services, adapters, queryClient } = useRuntime();
+  const playFeedback = useFeedback();
   const [registrations, setRegistrations] = useState([]);
 
   function setStatus(uid, status) {
@@ -21,19 +23,19 @@ export function useCardRegistration() {
   async function registerCard(uid) {
     const status = registrations.find((registration) => registration.uid === uid)?.status;
     if (status && status !== "failed") {
-      adapters.haptics.vibrate("warning");
+      playFeedback("warning");
       return;
     }
     setStatus(uid, "pending");
     try {
       const { createdCount } = await services.cardApi.registerCards([{ uid }]);
       setStatus(uid, createdCount === 1 ? "created" : "duplicate");
-      adapters.haptics.vibrate(createdCount === 1 ? "success" : "warning");
+      playFeedback(createdCount === 1 ? "success" : "warning");
       queryClient.invalidateQueries({ queryKey: queryKeys.cards });
     } catch (error) {
       if (!(error instanceof AppError)) adapters.crashReporter.captureException(error);
       setStatus(uid, "failed");
-      adapters.haptics.vibrate("error");
+      playFeedback("error");
     }
   }
 

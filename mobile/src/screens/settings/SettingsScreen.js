@@ -2,6 +2,7 @@ import LogOutIcon from "lucide-react-native/icons/log-out";
 import NfcIcon from "lucide-react-native/icons/nfc";
 import ScrollTextIcon from "lucide-react-native/icons/scroll-text";
 import StoreIcon from "lucide-react-native/icons/store";
+import DevicePreferences from "../../components/settings/DevicePreferences.js";
 import ScreenLayout from "../../components/shell/ScreenLayout.js";
 import LanguageControl from "../../components/ui/LanguageControl.js";
 import ListRow from "../../components/ui/ListRow.js";
@@ -67,6 +68,7 @@ export default function SettingsScreen({ navigation }) {
           onPress={() => navigation.navigate("ReaderPairing")}
         />
       </Panel>
+      <DevicePreferences />
       {hasQueuedOperations && <Notice tone="warning" message={t("settings.signOutBlocked")} />}
       <PillButton
         variant="dangerOutline"
