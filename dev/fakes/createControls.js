@@ -7,6 +7,7 @@ const DEFAULT_SETTINGS = {
   requiresSession: false,
   bluetoothStatus: "on",
   isReaderLost: false,
+  leavesCard: false,
   isDiskFull: false,
   isSystemPickerEnabled: false,
   newCardUid: null,
@@ -25,39 +26,44 @@ export function createControls(
   const store = createStore(() => ({ ...DEFAULT_SETTINGS, ...initialSettings }));
 
   function applySettings(settings) {
+    const { nfcStatus, requiresSession, bluetoothStatus, isReaderLost } = settings;
     network.setMode(settings.networkMode);
-    cardReader.setNfcStatus(settings.nfcStatus);
-    cardReader.setRequiresSession(settings.requiresSession);
-    cardReader.setBluetoothStatus(settings.bluetoothStatus);
-    cardReader.setReaderLost(settings.isReaderLost);
+    cardReader.setHardwareState({ nfcStatus, requiresSession, bluetoothStatus, isReaderLost });
+    if (!settings.leavesCard) cardReader.liftCard();
     fileStorage.setDiskFull(settings.isDiskFull);
     documentPicker.setSystemPickerEnabled(settings.isSystemPickerEnabled);
+  }
+
+  /** While `leavesCard` is set, the card stays on the reader after its tap. */
+  function tapCard(uid) {
+    return store.getState().leavesCard ? cardReader.leaveCard(uid) : cardReader.tapCard(uid);
   }
 
   function tapNewCard() {
     const newCardUid = `04${generateHex(6)}`;
     store.setState({ newCardUid });
-    return cardReader.tapCard(newCardUid);
+    return tapCard(newCardUid);
   }
 
   function tapNewCardAgain() {
     const { newCardUid } = store.getState();
-    return newCardUid ? cardReader.tapCard(newCardUid) : tapNewCard();
+    return newCardUid ? tapCard(newCardUid) : tapNewCard();
   }
 
   applySettings(store.getState());
   store.subscribe(applySettings);
 
   return {
-    tapCard: cardReader.tapCard,
+    tapCard,
     tapCardOnPhone: cardReader.tapCardOnPhone,
     tapCardOnReader: cardReader.tapCardOnReader,
     tapNewCard,
     tapNewCardAgain,
-    tapBankCard: () => cardReader.tapCard(`08${generateHex(3)}`),
-    tapUnreadableCard: () => cardReader.tapCard(null),
+    tapBankCard: () => tapCard(`08${generateHex(3)}`),
+    tapUnreadableCard: () => tapCard(null),
 
     getSessionMessage: cardReader.getSessionMessage,
+    getSessionResult: cardReader.getSessionResult,
     subscribeToSession: cardReader.subscribeToSession,
     endSession: cardReader.endSession,
 
@@ -68,6 +74,7 @@ export function createControls(
     setRequiresSession: (requiresSession) => store.setState({ requiresSession }),
     setBluetoothStatus: (bluetoothStatus) => store.setState({ bluetoothStatus }),
     setReaderLost: (isReaderLost) => store.setState({ isReaderLost }),
+    setLeavesCard: (leavesCard) => store.setState({ leavesCard }),
     setDiskFull: (isDiskFull) => store.setState({ isDiskFull }),
     setSystemPickerEnabled: (isSystemPickerEnabled) => store.setState({ isSystemPickerEnabled }),
     setPickedFile: documentPicker.setPickedFile,

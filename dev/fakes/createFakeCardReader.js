@@ -1,8 +1,8 @@
 import { reverseUidBytes } from "@naqra/domain/uid";
 import { createStore } from "zustand/vanilla";
-import { createReadDispatcher } from "../../mobile/src/adapters/cardReader/createReadDispatcher.js";
-import { decodeKeyboardUid } from "../../mobile/src/adapters/cardReader/decodeKeyboardUid.js";
-import { createFakeNfcSession } from "./createFakeNfcSession.js";
+import { createCardReader } from "../../mobile/src/adapters/cardReader/createCardReader.js";
+import { createSessionQueue } from "../../mobile/src/adapters/cardReader/nfc/createSessionQueue.js";
+import { createFakeNfcSheet } from "./createFakeNfcSheet.js";
 
 /** The readers that a scan finds. `reversed` reports each UID in reverse byte order. */
 export const FAKE_READERS = {
@@ -10,113 +10,130 @@ export const FAKE_READERS = {
   reversed: { profile: "nordic_uart", id: "fake-reader-2", name: "UART reader (reversed)" },
 };
 
+/** The interval at which a card that is left on a reader is detected. */
+export const DETECTION_INTERVAL_MS = 250;
+
 const ERROR_CODE_BY_BLUETOOTH_STATUS = { off: "bluetooth_off", denied: "bluetooth_denied" };
 
-/**
- * The CardReader interface, plus methods that script the hardware. Reads are not debounced, so
- * each call of `tapCard` is a separate tap.
- */
+function getConnectionStatus({ bluetoothStatus, isReaderLost }) {
+  return ERROR_CODE_BY_BLUETOOTH_STATUS[bluetoothStatus] ?? (isReaderLost ? "lost" : "ready");
+}
+
+/** The app's own CardReader on fake drivers, plus methods that script the hardware. */
 export function createFakeCardReader() {
-  const store = createStore(() => ({
+  const hardwareStore = createStore(() => ({
     nfcStatus: "ready",
     requiresSession: false,
-    externalStatus: "none",
-    isKeyboardMode: false,
+    bluetoothStatus: "on",
+    isReaderLost: false,
   }));
-  const dispatcher = createReadDispatcher();
-  const session = createFakeNfcSession();
+  const sheet = createFakeNfcSheet();
   const openedSettings = [];
-  let externalReader = null;
-  let bluetoothErrorCode = null;
-  let isReaderLost = false;
+  let phoneTracker;
+  let connection = null;
+  let restingCardTimer;
 
-  function setStateField(field, value) {
-    if (store.getState()[field] !== value) store.setState({ [field]: value });
+  function createNfcReader({ presenceTracker, onStateChange }) {
+    phoneTracker = presenceTracker;
+    hardwareStore.subscribe(({ nfcStatus, requiresSession }, previous) => {
+      if (nfcStatus !== previous.nfcStatus) presenceTracker.reportPollingResumed();
+      onStateChange({ nfcStatus, requiresSession });
+    });
+    return {
+      ...createSessionQueue({ createSheet: sheet.createSheet, presenceTracker }),
+      async start() {},
+      async openNfcSettings() {
+        openedSettings.push("nfc");
+      },
+    };
   }
 
-  function getExternalStatus() {
-    if (!externalReader) return "none";
-    if (externalReader.profile === "keyboard") return "ready";
-    return bluetoothErrorCode ?? (isReaderLost ? "lost" : "ready");
-  }
-
-  function dispatchExternalRead(uid) {
-    dispatcher.dispatchRead(
-      uid && externalReader?.isByteOrderReversed ? reverseUidBytes(uid) : uid,
-      { isExternal: true },
-    );
-  }
-
-  function tapCardOnReader(uid) {
-    if (getExternalStatus() !== "ready") return false;
-    const isReversed = externalReader.id === FAKE_READERS.reversed.id;
-    dispatchExternalRead(uid && isReversed ? reverseUidBytes(uid) : uid);
-    return true;
-  }
-
-  function tapCardOnPhone(uid) {
-    const state = store.getState();
-    if (state.nfcStatus !== "ready") return false;
-    if (state.requiresSession) return session.readCard(() => dispatcher.dispatchRead(uid));
-    dispatcher.dispatchRead(uid);
-    return true;
+  function maintainReaderConnection({ reader, presenceTracker, onStatusChange }) {
+    connection = { reader, presenceTracker };
+    onStatusChange(getConnectionStatus(hardwareStore.getState()));
+    return hardwareStore.subscribe((hardware, previous) => {
+      const status = getConnectionStatus(hardware);
+      if (status !== getConnectionStatus(previous)) onStatusChange(status);
+    });
   }
 
   function scanForReaders({ onReader, onError }) {
     const timer = setTimeout(() => {
-      if (bluetoothErrorCode) onError(bluetoothErrorCode);
+      const errorCode = ERROR_CODE_BY_BLUETOOTH_STATUS[hardwareStore.getState().bluetoothStatus];
+      if (errorCode) onError(errorCode);
       else Object.values(FAKE_READERS).forEach((reader) => onReader(reader));
     }, 0);
     return () => clearTimeout(timer);
   }
 
-  return {
-    async start() {},
-    getState: store.getState,
-    subscribeToState: store.subscribe,
-    subscribeToReads: dispatcher.subscribeToReads,
-    async startSession(options) {
-      return store.getState().requiresSession ? session.start(options) : "completed";
-    },
-    setSessionMessage: session.setMessage,
-    stopSession: () => session.end("cancelled"),
-    async openNfcSettings() {
-      openedSettings.push("nfc");
-    },
+  const cardReader = createCardReader({
+    createNfcReader,
+    maintainReaderConnection,
+    scanForReaders,
+    subscribeToForeground() {},
     async openAppSettings() {
       openedSettings.push("app");
     },
-    scanForReaders,
-    setExternalReader(reader) {
-      externalReader = reader;
-      setStateField("isKeyboardMode", reader?.profile === "keyboard");
-      setStateField("externalStatus", getExternalStatus());
-    },
-    submitKeyboardInput(text) {
-      if (text.trim() !== "") dispatchExternalRead(decodeKeyboardUid(text));
-    },
+  });
+
+  /**
+   * `isNewTap` reports an empty field first, so that a script need not wait for the absence timeout
+   * between two taps of a card. A keyboard reader has no way to report that.
+   */
+  function detectOnReader(uid, { isNewTap }) {
+    const { externalStatus, isKeyboardMode } = cardReader.getState();
+    if (externalStatus !== "ready") return false;
+    if (isKeyboardMode) {
+      cardReader.submitKeyboardInput(uid ?? "?");
+      return true;
+    }
+    const { reader, presenceTracker } = connection;
+    const isReversed = reader.id === FAKE_READERS.reversed.id;
+    if (isNewTap) presenceTracker.reportEmptyField();
+    presenceTracker.reportDetection(uid && isReversed ? reverseUidBytes(uid) : uid);
+    return true;
+  }
+
+  function detectOnPhone(uid, { isNewTap }) {
+    const { nfcStatus, requiresSession } = cardReader.getState();
+    if (nfcStatus !== "ready") return false;
+    if (isNewTap) phoneTracker.reportEmptyField();
+    if (requiresSession) return sheet.presentCard(uid);
+    phoneTracker.reportDetection(uid);
+    return true;
+  }
+
+  function detectCard(uid, options) {
+    return detectOnReader(uid, options) || detectOnPhone(uid, options);
+  }
+
+  function liftCard() {
+    clearInterval(restingCardTimer);
+  }
+
+  return {
+    ...cardReader,
 
     /**
      * Taps on the external reader if one is ready, otherwise on the phone. Returns false when
      * neither can read. A null `uid` is an unreadable card.
      */
-    tapCard: (uid) => tapCardOnReader(uid) || tapCardOnPhone(uid),
-    tapCardOnPhone,
-    tapCardOnReader,
-    setNfcStatus: (nfcStatus) => setStateField("nfcStatus", nfcStatus),
-    setRequiresSession: (value) => setStateField("requiresSession", value),
-    /** `status` is "on", "off" or "denied". */
-    setBluetoothStatus(status) {
-      bluetoothErrorCode = ERROR_CODE_BY_BLUETOOTH_STATUS[status];
-      setStateField("externalStatus", getExternalStatus());
+    tapCard: (uid) => detectCard(uid, { isNewTap: true }),
+    tapCardOnPhone: (uid) => detectOnPhone(uid, { isNewTap: true }),
+    tapCardOnReader: (uid) => detectOnReader(uid, { isNewTap: true }),
+    /** As `tapCard`, but the card stays in the field until `liftCard`. */
+    leaveCard(uid) {
+      liftCard();
+      restingCardTimer = setInterval(detectCard, DETECTION_INTERVAL_MS, uid, { isNewTap: false });
+      return detectCard(uid, { isNewTap: true });
     },
-    setReaderLost(value) {
-      isReaderLost = value;
-      setStateField("externalStatus", getExternalStatus());
-    },
-    getSessionMessage: session.getMessage,
-    subscribeToSession: session.subscribe,
-    endSession: session.end,
+    liftCard,
+    /** Takes `nfcStatus`, `requiresSession`, `bluetoothStatus` and `isReaderLost`. */
+    setHardwareState: hardwareStore.setState,
+    getSessionMessage: sheet.getMessage,
+    getSessionResult: sheet.getResult,
+    subscribeToSession: sheet.subscribe,
+    endSession: sheet.endSession,
     openedSettings,
   };
 }

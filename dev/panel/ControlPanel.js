@@ -6,9 +6,13 @@ import LoginSection from "./LoginSection.js";
 import PanelButton from "./PanelButton.js";
 import { panelColors } from "./panelColors.js";
 
-function getStatusText({ sessionMessage, lastTap }) {
+function getStatusText({ sessionMessage, sessionResult, lastTap }) {
   if (sessionMessage !== null) return `iPhone scan sheet: ${sessionMessage}`;
   if (!lastTap) return "Press a card to hold it to the reader.";
+  if (lastTap.isRead && sessionResult) {
+    const mark = sessionResult.isSuccess ? "checkmark" : "error mark";
+    return `The last iPhone scan sheet closed with the ${mark}: ${sessionResult.message}`;
+  }
   if (lastTap.isRead) return `Last read: ${lastTap.title}.`;
   return "Not read: NFC is unavailable, or no scan sheet is open.";
 }
@@ -19,13 +23,17 @@ export default function ControlPanel({ controls }) {
     controls.subscribeToSession,
     controls.getSessionMessage,
   );
+  const sessionResult = useSyncExternalStore(
+    controls.subscribeToSession,
+    controls.getSessionResult,
+  );
   const isHighlighted = sessionMessage !== null || lastTap?.isRead === false;
 
   return (
     <View style={styles.panel}>
       <View style={styles.statusRow}>
         <Text aria-live="polite" style={[styles.status, isHighlighted && styles.highlighted]}>
-          {getStatusText({ sessionMessage, lastTap })}
+          {getStatusText({ sessionMessage, sessionResult, lastTap })}
         </Text>
         {sessionMessage !== null && (
           <PanelButton title="Dismiss sheet" onPress={() => controls.endSession("cancelled")} />

@@ -9,6 +9,10 @@ const NETWORK_OPTIONS = [
   { value: "server_down", title: "Server down" },
   { value: "responses_lost", title: "Responses lost" },
 ];
+const CARD_OPTIONS = [
+  { value: false, title: "Lifted" },
+  { value: true, title: "Left on the reader" },
+];
 const NFC_OPTIONS = [
   { value: "ready", title: "On" },
   { value: "off", title: "Off" },
@@ -46,6 +50,12 @@ export default function DeviceSection({ controls }) {
         options={NETWORK_OPTIONS}
         value={settings.networkMode}
         onChange={controls.setNetworkMode}
+      />
+      <OptionGroup
+        title="Card after its tap"
+        options={CARD_OPTIONS}
+        value={settings.leavesCard}
+        onChange={controls.setLeavesCard}
       />
       <OptionGroup
         title="Phone NFC"

@@ -1,5 +1,5 @@
 import { NotificationFeedbackType, notificationAsync } from "expo-haptics";
-import { ignoreError } from "./ignoreError.js";
+import { ignoreNativeError } from "./nativeErrors.js";
 
 const FEEDBACK_TYPES = {
   success: NotificationFeedbackType.Success,
@@ -9,6 +9,6 @@ const FEEDBACK_TYPES = {
 
 export function createHaptics() {
   return {
-    vibrate: (pattern) => notificationAsync(FEEDBACK_TYPES[pattern]).catch(ignoreError),
+    vibrate: (pattern) => notificationAsync(FEEDBACK_TYPES[pattern]).catch(ignoreNativeError),
   };
 }

@@ -1,12 +1,12 @@
 import { activateKeepAwakeAsync, deactivateKeepAwake } from "expo-keep-awake";
-import { ignoreError } from "./ignoreError.js";
+import { ignoreNativeError } from "./nativeErrors.js";
 
 const KEEP_AWAKE_TAG = "naqra";
 
 /** Ignores failures: on Android both native calls reject while no activity is attached. */
 export function createKeepAwake() {
   return {
-    activate: () => activateKeepAwakeAsync(KEEP_AWAKE_TAG).catch(ignoreError),
-    deactivate: () => deactivateKeepAwake(KEEP_AWAKE_TAG).catch(ignoreError),
+    activate: () => activateKeepAwakeAsync(KEEP_AWAKE_TAG).catch(ignoreNativeError),
+    deactivate: () => deactivateKeepAwake(KEEP_AWAKE_TAG).catch(ignoreNativeError),
   };
 }

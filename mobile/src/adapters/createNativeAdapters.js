@@ -2,7 +2,7 @@ import axios from "axios";
 import { reloadAppAsync } from "expo";
 import Constants from "expo-constants";
 import * as SplashScreen from "expo-splash-screen";
-import { createCardReader } from "./cardReader/createCardReader.js";
+import { createNativeCardReader } from "./cardReader/createNativeCardReader.js";
 import { createCrashReporter } from "./crashReporter/createCrashReporter.js";
 import { createCrypto } from "./createCrypto.js";
 import { createDocumentPicker } from "./createDocumentPicker.js";
@@ -29,7 +29,7 @@ export function createNativeAdapters() {
     clock: { now: () => Date.now() },
     createHttpClient: (config) => axios.create(config),
     createWebSocket,
-    cardReader: createCardReader(),
+    cardReader: createNativeCardReader(),
     crypto: createCrypto(),
     documentPicker: createDocumentPicker(),
     fileStorage: createFileStorage(),

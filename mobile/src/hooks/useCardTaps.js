@@ -2,14 +2,20 @@ import { isRandomUid } from "@naqra/domain/uid";
 import { useEffect, useEffectEvent, useState } from "react";
 import { useAdapters } from "./useAdapters.js";
 import { useLocale } from "./useLocale.js";
+import { useReaderState } from "./useReaderState.js";
 import { useReaderStatus } from "./useReaderStatus.js";
 import { useReads } from "./useReads.js";
 
-/** Waits for a venue card. `errorText` describes the last read or session that gave no UID. */
+/**
+ * Waits for a venue card. `errorText` describes the last read or session that gave no UID, or a
+ * resting card that must be lifted. With `isPayment`, the iOS sheet stays open after `onCard` until
+ * `cardReader.finishSession`.
+ */
 export function useCardTaps({
   onCard,
   onReadError,
   isEnabled,
+  isPayment,
   sessionMessage,
   startsSession,
   isContinuous,
@@ -17,44 +23,59 @@ export function useCardTaps({
   const { t } = useLocale();
   const { cardReader, haptics } = useAdapters();
   const { needsSession } = useReaderStatus();
-  const [errorCode, setErrorCode] = useState(null);
+  const { restingUid } = useReaderState();
+  const [lastAttempt, setLastAttempt] = useState({});
 
-  useReads((read) => {
-    const readErrorCode = read.errorCode ?? (isRandomUid(read.uid) ? "random_uid" : null);
-    setErrorCode(readErrorCode);
-    if (readErrorCode) {
+  const isSubscribed = useReads((read) => {
+    const errorCode = read.errorCode ?? (isRandomUid(read.uid) ? "random_uid" : null);
+    setLastAttempt({ uid: read.uid, errorCode });
+    if (errorCode) {
       haptics.vibrate("error");
       onReadError?.();
     } else {
-      onCard(read.uid);
+      onCard?.(read.uid);
     }
   }, isEnabled);
 
-  function startSession() {
-    cardReader.startSession({ message: sessionMessage, isContinuous }).then((outcome) => {
-      if (outcome === "completed" || outcome === "cancelled") return;
-      // iOS ends every session after 60 s, which is the normal end of a continuous one.
-      if (isContinuous && outcome === "timeout") return;
-      setErrorCode(outcome);
-      onReadError?.();
+  async function startSession() {
+    const outcome = await cardReader.startSession({
+      message: sessionMessage,
+      isContinuous,
+      pendingMessage: isPayment ? t("reader.pendingMessage") : undefined,
     });
+    if (outcome === "completed" || outcome === "cancelled") return;
+    // iOS ends every session after 60 s, which is the normal end of a continuous one.
+    if (isContinuous && outcome === "timeout") return;
+    setLastAttempt({ errorCode: outcome });
+    onReadError?.();
+  }
+
+  function restartSession() {
+    setLastAttempt({});
+    startSession();
   }
 
   const startInitialSession = useEffectEvent(() => {
     if (startsSession && needsSession) startSession();
   });
   useEffect(() => startInitialSession(), []);
+  useEffect(() => (isSubscribed ? cardReader.stopSession : undefined), [cardReader, isSubscribed]);
 
-  function restartSession() {
-    setErrorCode(null);
-    startSession();
-  }
+  // Outside a payment, the card that was just read may stay on the reader.
+  const mustLiftCard = restingUid !== null && (isPayment || restingUid !== lastAttempt.uid);
+  const attemptErrorText = lastAttempt.errorCode && t(`reader.readErrors.${lastAttempt.errorCode}`);
+  const errorText =
+    attemptErrorText ?? (isSubscribed && mustLiftCard ? t("reader.liftCard") : null);
 
-  const errorText = errorCode && t(`reader.readErrors.${errorCode}`);
-  // The sheet of a continuous session stays open and covers the screen's own messages.
+  // The sheet covers the screen's own messages.
   useEffect(() => {
-    if (isContinuous) cardReader.setSessionMessage(errorText ?? sessionMessage);
-  }, [cardReader, isContinuous, errorText, sessionMessage]);
+    if (isSubscribed) cardReader.setSessionMessage(errorText ?? sessionMessage);
+  }, [cardReader, isSubscribed, errorText, sessionMessage]);
+
+  // A failed read starts no payment, so no result would close the sheet.
+  useEffect(() => {
+    if (attemptErrorText) cardReader.finishSession({ isSuccess: false, message: attemptErrorText });
+  }, [cardReader, attemptErrorText]);
 
   return { errorText, needsSession, restartSession };
 }

@@ -1,13 +1,7 @@
 import { reverseUidBytes } from "@naqra/domain/uid";
-import { Linking, Platform } from "react-native";
 import { createStore } from "zustand/vanilla";
-import { ignoreError } from "../ignoreError.js";
-import { maintainReaderConnection } from "./bluetooth/maintainReaderConnection.js";
-import { scanForReaders } from "./bluetooth/scanForReaders.js";
-import { createReadDispatcher } from "./createReadDispatcher.js";
+import { createPresenceTracker } from "./createPresenceTracker.js";
 import { decodeKeyboardUid } from "./decodeKeyboardUid.js";
-import { createAndroidNfcReader } from "./nfc/createAndroidNfcReader.js";
-import { createIosNfcReader } from "./nfc/createIosNfcReader.js";
 
 /**
  * @typedef {object} CardReaderState
@@ -16,6 +10,7 @@ import { createIosNfcReader } from "./nfc/createIosNfcReader.js";
  * @property {"none" | "connecting" | "ready" | "lost" | "bluetooth_off" | "bluetooth_denied"}
  *   externalStatus "lost" lasts through reconnect attempts. A keyboard reader is always "ready".
  * @property {boolean} isKeyboardMode True while the app must capture a reader's keystrokes.
+ * @property {string | null} restingUid The card that a reader keeps detecting after its tap.
  *
  * @typedef {object} ExternalReader
  * @property {"nordic_uart" | "acr1555u" | "keyboard"} profile
@@ -33,17 +28,20 @@ import { createIosNfcReader } from "./nfc/createIosNfcReader.js";
  *   "scan_failed"} ScanErrorCode
  *
  * @typedef {object} CardReader
- * @property {() => Promise<void>} start Call once at launch. Never rejects.
+ * @property {() => Promise<void>} start Call once at launch. A hardware failure sets a status.
  * @property {() => CardReaderState} getState Returns the same object until a field changes.
  * @property {(listener: (state: CardReaderState) => void) => () => void} subscribeToState
- * @property {(listener: (read: CardRead) => void) => () => void} subscribeToReads Reads without a
- *   subscriber are dropped. Repeats of a delivered read are debounced.
- * @property {(options: { message: string, isContinuous?: boolean }) => Promise<SessionOutcome>}
- *   startSession Opens the iOS sheet, cancelling any earlier session. Reads arrive through
- *   `subscribeToReads`. A continuous session lasts until it is cancelled or times out. On Android
- *   it resolves to "completed" and has no effect.
- * @property {(message: string) => void} setSessionMessage No effect without a session.
- * @property {() => void} stopSession No effect without a session.
+ * @property {(listener: (read: CardRead) => void) => () => void} subscribeToReads Delivers one read
+ *   for each tap, however long the card stays. Reads without a subscriber are dropped.
+ * @property {(options: { message: string, isContinuous?: boolean, pendingMessage?: string }) =>
+ *   Promise<SessionOutcome>} startSession Opens the iOS sheet, cancelling any earlier session.
+ *   Reads arrive through `subscribeToReads`. A continuous session lasts until it is cancelled or
+ *   times out. A payment passes `pendingMessage`, which the sheet shows from the tap until
+ *   `finishSession`. On Android it resolves to "completed" and has no effect.
+ * @property {(message: string) => void} setSessionMessage No effect unless a session is reading.
+ * @property {() => void} stopSession No effect unless a session is reading.
+ * @property {(result: { isSuccess: boolean, message: string }) => void} finishSession Closes the
+ *   sheet of a completed payment session with the success or error mark. Otherwise no effect.
  * @property {() => Promise<void>} openNfcSettings No effect on iOS.
  * @property {() => Promise<void>} openAppSettings
  * @property {(callbacks: { onReader: (reader: ExternalReader) => void,
@@ -63,40 +61,57 @@ function correctByteOrder(uid, isByteOrderReversed) {
   return REVERSED_ISO_15693_UID_PATTERN.test(orderedUid) ? reverseUidBytes(orderedUid) : orderedUid;
 }
 
-/** @returns {CardReader} */
-export function createCardReader() {
-  const requiresSession = Platform.OS === "ios";
+/**
+ * The read handling that all readers share. `drivers` is the access to the hardware, which
+ * createNativeCardReader.js lists.
+ * @returns {CardReader}
+ */
+export function createCardReader(drivers) {
   const store = createStore(() => ({
     nfcStatus: "ready",
-    requiresSession,
+    requiresSession: false,
     externalStatus: "none",
     isKeyboardMode: false,
+    restingUid: null,
   }));
-  const dispatcher = createReadDispatcher();
-  const nfcReader = requiresSession
-    ? createIosNfcReader({ onUid: dispatcher.dispatchRead, onStatusChange: setNfcStatus })
-    : createAndroidNfcReader({
-        onUid: dispatcher.dispatchDebouncedRead,
-        onStatusChange: setNfcStatus,
-      });
+  const readListeners = new Set();
   let externalReader = null;
   let disconnectReader = null;
 
-  function setStateField(field, value) {
-    if (store.getState()[field] !== value) store.setState({ [field]: value });
+  const phoneTracker = createPresenceTracker({
+    onTap: (uid) => dispatchRead(uid, { isExternal: false }),
+    onRestingChange: (uid) => updateState({ restingUid: uid }),
+  });
+  const externalTracker = createPresenceTracker({
+    onTap: (uid) => dispatchRead(orderExternalUid(uid), { isExternal: true }),
+    onRestingChange: (uid) => updateState({ restingUid: orderExternalUid(uid) }),
+  });
+  const nfcReader = drivers.createNfcReader({
+    presenceTracker: phoneTracker,
+    onStateChange: updateState,
+  });
+
+  function updateState(changes) {
+    const state = store.getState();
+    const isChanged = Object.entries(changes).some(([field, value]) => state[field] !== value);
+    if (isChanged) store.setState(changes);
   }
 
-  function setNfcStatus(nfcStatus) {
-    setStateField("nfcStatus", nfcStatus);
+  function orderExternalUid(uid) {
+    return uid && correctByteOrder(uid, externalReader?.isByteOrderReversed);
   }
 
-  function setExternalStatus(externalStatus) {
-    setStateField("externalStatus", externalStatus);
+  function dispatchRead(uid, { isExternal }) {
+    const read = uid ? { uid, isExternal } : { errorCode: "unreadable_card", isExternal };
+    // Iterate over a copy, so that a listener added during dispatch does not receive this read.
+    [...readListeners].forEach((listener) => listener(read));
   }
 
-  function dispatchExternalRead(uid) {
-    const orderedUid = uid && correctByteOrder(uid, externalReader?.isByteOrderReversed);
-    dispatcher.dispatchDebouncedRead(orderedUid, { isExternal: true });
+  function subscribeToReads(listener) {
+    readListeners.add(listener);
+    return () => {
+      readListeners.delete(listener);
+    };
   }
 
   function setExternalReader(reader) {
@@ -109,38 +124,51 @@ export function createCardReader() {
 
     disconnectReader?.();
     disconnectReader = null;
-    setStateField("isKeyboardMode", reader?.profile === "keyboard");
-    if (!reader) {
-      setExternalStatus("none");
-    } else if (reader.profile === "keyboard") {
-      setExternalStatus("ready");
+    const isKeyboardMode = reader?.profile === "keyboard";
+    if (!reader || isKeyboardMode) {
+      updateState({ isKeyboardMode, externalStatus: reader ? "ready" : "none" });
     } else {
-      disconnectReader = maintainReaderConnection({
+      disconnectReader = drivers.maintainReaderConnection({
         reader,
-        onUid: dispatchExternalRead,
-        onStatusChange: setExternalStatus,
+        presenceTracker: externalTracker,
+        onStatusChange: handleConnectionStatus,
       });
     }
+  }
+
+  function handleConnectionStatus(externalStatus) {
+    if (externalStatus === "ready") externalTracker.reportPollingResumed();
+    updateState({ isKeyboardMode: false, externalStatus });
   }
 
   function submitKeyboardInput(text) {
     // A reader that terminates with CR LF submits an empty second line.
     if (text.trim() !== "") {
-      dispatchExternalRead(decodeKeyboardUid(text));
+      externalTracker.reportDetection(decodeKeyboardUid(text));
     }
   }
 
+  function start() {
+    // No reader reaches the app while it is in the background.
+    drivers.subscribeToForeground(() => {
+      phoneTracker.reportPollingResumed();
+      externalTracker.reportPollingResumed();
+    });
+    return nfcReader.start();
+  }
+
   return {
-    start: nfcReader.start,
+    start,
     getState: store.getState,
     subscribeToState: store.subscribe,
-    subscribeToReads: dispatcher.subscribeToReads,
+    subscribeToReads,
     startSession: nfcReader.startSession,
     setSessionMessage: nfcReader.setSessionMessage,
     stopSession: nfcReader.stopSession,
+    finishSession: nfcReader.finishSession,
     openNfcSettings: nfcReader.openNfcSettings,
-    openAppSettings: () => Linking.openSettings().catch(ignoreError),
-    scanForReaders,
+    openAppSettings: drivers.openAppSettings,
+    scanForReaders: drivers.scanForReaders,
     setExternalReader,
     submitKeyboardInput,
   };

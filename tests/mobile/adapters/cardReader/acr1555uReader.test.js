@@ -2,6 +2,7 @@ import { PERIPHERAL_ID, bleMock } from "../support/bleModuleMock.js";
 import { simulateAcr1555u } from "../support/acr1555uSimulator.js";
 import { UID, registerCardReaderHooks, startCardReader } from "../support/cardReaderHarness.js";
 import {
+  EMPTY_FIELD_POLL_COUNT,
   NOTIFICATION_SETUP_DELAY_MS,
   POLL_INTERVAL_MS,
   RESPONSE_TIMEOUT_MS,
@@ -9,8 +10,8 @@ import {
 
 registerCardReaderHooks();
 
-async function pairReader() {
-  const simulator = simulateAcr1555u();
+async function pairReader(simulatorState) {
+  const simulator = Object.assign(simulateAcr1555u(), simulatorState);
   const { cardReader, reads } = await startCardReader();
   cardReader.setExternalReader({ profile: "acr1555u", id: PERIPHERAL_ID, name: "ACR1555U" });
   await jest.advanceTimersByTimeAsync(NOTIFICATION_SETUP_DELAY_MS);
@@ -40,15 +41,30 @@ test("reads a card that stays on the reader once", async () => {
   expect(reads).toHaveLength(1);
 });
 
-test("reads a card again after it is removed and presented", async () => {
-  const { reads, simulator } = await pairReader();
-
-  for (const cardUid of [UID, null, UID]) {
-    simulator.cardUid = cardUid;
+test.each([
+  { emptyPollCount: EMPTY_FIELD_POLL_COUNT - 1, readCount: 1 },
+  { emptyPollCount: EMPTY_FIELD_POLL_COUNT, readCount: 2 },
+])(
+  "delivers $readCount reads of a card that is absent for $emptyPollCount polls",
+  async ({ emptyPollCount, readCount }) => {
+    const { reads, simulator } = await pairReader();
+    simulator.cardUid = UID;
     await runPolls(10);
-  }
 
-  expect(reads).toHaveLength(2);
+    simulator.cardUid = null;
+    await runPolls(emptyPollCount);
+    simulator.cardUid = UID;
+    await runPolls(1);
+
+    expect(reads).toHaveLength(readCount);
+  },
+);
+
+test("reports a card that is present at the first connection as resting", async () => {
+  const { cardReader, reads } = await pairReader({ cardUid: UID });
+
+  expect(reads).toEqual([]);
+  expect(cardReader.getState().restingUid).toBe(UID);
 });
 
 test("does not read a card again when it stays on the reader through a reconnect", async () => {

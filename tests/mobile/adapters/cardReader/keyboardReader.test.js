@@ -30,6 +30,7 @@ test.each([
   ["the shifted Arabic layout", "04\u06501لآ2}3]4\u064F5[6"],
   ["the shifted Arabic layout with a ligature", "04\u06501\uFEF52}3]4\u064F5[6"],
   ["Apple's Arabic layout", "٠٤ش١ز٢ذ٣ي٤ث٥ب٦"],
+  ["the Hebrew layout", "04ש1נ2ב3ג4ק5כ6"],
 ])("decodes %s", async (_description, text) => {
   expect(await submitLine(text)).toEqual([{ uid: UID, isExternal: true }]);
 });

@@ -12,13 +12,14 @@ import {
   CLOSE_TIMEOUT_MS,
   REOPEN_DELAY_MS,
   WATCHDOG_TIMEOUT_MS,
-} from "../../../../mobile/src/adapters/cardReader/nfc/createIosNfcSession.js";
+} from "../../../../mobile/src/adapters/cardReader/nfc/createIosNfcSheet.js";
+import { RESULT_TIMEOUT_MS } from "../../../../mobile/src/adapters/cardReader/nfc/createNfcSession.js";
 
 registerCardReaderHooks();
 
-async function openSession({ isContinuous = false } = {}) {
+async function openSession(options) {
   const { cardReader, reads } = await startCardReader();
-  const outcome = cardReader.startSession({ message: "3.500 JD", isContinuous });
+  const outcome = cardReader.startSession({ message: "3.500 JD", ...options });
   await flushPromises();
   return { cardReader, reads, outcome };
 }
@@ -97,30 +98,24 @@ describeOnPlatform("ios", () => {
     expect(reads).toEqual([]);
   });
 
-  test("opens the next session REOPEN_DELAY_MS after the previous one closes", async () => {
-    const { cardReader } = await openSession();
+  test.each([
+    { errorName: "userCancel", elapsedMs: REOPEN_DELAY_MS - 1, sessionCount: 1 },
+    { errorName: "userCancel", elapsedMs: REOPEN_DELAY_MS, sessionCount: 2 },
+    { errorName: "systemBusy", elapsedMs: BUSY_REOPEN_DELAY_MS - 1, sessionCount: 1 },
+    { errorName: "systemBusy", elapsedMs: BUSY_REOPEN_DELAY_MS, sessionCount: 2 },
+  ])(
+    "has opened $sessionCount of 2 sessions $elapsedMs ms after $errorName ends the first",
+    async ({ errorName, elapsedMs, sessionCount }) => {
+      const { cardReader, outcome } = await openSession();
+      nfcMock.invalidateSession(IOS_ERROR_CODES[errorName]);
+      await outcome;
 
-    cardReader.stopSession();
-    cardReader.startSession({ message: "2.000 JD" });
-    await jest.advanceTimersByTimeAsync(REOPEN_DELAY_MS - 1);
-    expect(nfcMock.session).toBeNull();
-    await jest.advanceTimersByTimeAsync(1);
+      cardReader.startSession({ message: "2.000 JD" });
+      await jest.advanceTimersByTimeAsync(elapsedMs);
 
-    expect(nfcMock.session.alertMessage).toBe("2.000 JD");
-  });
-
-  test("waits BUSY_REOPEN_DELAY_MS after a busy session", async () => {
-    const { cardReader, outcome } = await openSession();
-    nfcMock.invalidateSession(IOS_ERROR_CODES.systemBusy);
-    await outcome;
-
-    cardReader.startSession({ message: "2.000 JD" });
-    await jest.advanceTimersByTimeAsync(BUSY_REOPEN_DELAY_MS - 1);
-    expect(nfcMock.session).toBeNull();
-
-    await jest.advanceTimersByTimeAsync(1);
-    expect(nfcMock.session.alertMessage).toBe("2.000 JD");
-  });
+      expect(nfcMock.sessionCount).toBe(sessionCount);
+    },
+  );
 
   test("startSession cancels the previous session", async () => {
     const { cardReader, outcome } = await openSession();
@@ -186,5 +181,51 @@ describeOnPlatform("ios", () => {
     await tapCard(UID);
 
     expect(await outcome).toBe("cancelled");
+  });
+
+  describe("after the tap of a payment session", () => {
+    let cardReader;
+
+    beforeEach(async () => {
+      ({ cardReader } = await openSession({ pendingMessage: "Card read" }));
+      await tapCard(UID);
+    });
+
+    test("the sheet shows pendingMessage", () => {
+      expect(nfcMock.session.alertMessage).toBe("Card read");
+    });
+
+    test("stopSession leaves the sheet open", async () => {
+      cardReader.stopSession();
+      await flushPromises();
+
+      expect(nfcMock.closedSheet).toBeNull();
+    });
+
+    test.each([
+      { isSuccess: true, message: "Charged", mark: "success" },
+      { isSuccess: false, message: "Short balance", mark: "error" },
+    ])(
+      "finishSession closes the sheet with the $mark mark",
+      async ({ isSuccess, message, mark }) => {
+        cardReader.finishSession({ isSuccess, message });
+        await flushPromises();
+
+        expect(nfcMock.closedSheet).toEqual({ mark, message });
+      },
+    );
+
+    test("the sheet closes with the error mark after RESULT_TIMEOUT_MS", async () => {
+      await jest.advanceTimersByTimeAsync(RESULT_TIMEOUT_MS);
+
+      expect(nfcMock.closedSheet).toEqual({ mark: "error", message: "Card read" });
+    });
+
+    test("startSession does not wait for the result", async () => {
+      cardReader.startSession({ message: "2.000 JD" });
+      await jest.advanceTimersByTimeAsync(REOPEN_DELAY_MS);
+
+      expect(nfcMock.session.alertMessage).toBe("2.000 JD");
+    });
   });
 });

@@ -1,4 +1,4 @@
-import { Linking, Platform } from "react-native";
+import { Linking, NativeModules, Platform } from "react-native";
 import {
   UID,
   flushPromises,
@@ -28,6 +28,7 @@ test("starts ready, requiring a session only on iOS", async () => {
     requiresSession: Platform.OS === "ios",
     externalStatus: "none",
     isKeyboardMode: false,
+    restingUid: null,
   });
 });
 
@@ -37,6 +38,14 @@ test("reports unsupported without NFC hardware", async () => {
   const { cardReader } = await startCardReader();
 
   expect(cardReader.getState().nfcStatus).toBe("unsupported");
+});
+
+test("start rethrows a programming error instead of reporting an NFC status", async () => {
+  jest.spyOn(NativeModules.NfcManager, "isSupported").mockImplementation(() => {
+    throw new TypeError("callback is not a function");
+  });
+
+  await expect(startCardReader()).rejects.toThrow(TypeError);
 });
 
 test("returns the same state object while no field changes", async () => {

@@ -3,7 +3,7 @@ import { PERIPHERAL_ID, bleMock } from "./bleModuleMock.js";
 import { nfcMock } from "./nfcModuleMock.js";
 import { AppState, PermissionsAndroid, Platform } from "react-native";
 import { BleManager } from "react-native-ble-plx";
-import { createCardReader } from "../../../../mobile/src/adapters/cardReader/createCardReader.js";
+import { createNativeCardReader } from "../../../../mobile/src/adapters/cardReader/createNativeCardReader.js";
 
 export const UID = "04A1B2C3D4E5F6";
 export const OTHER_UID = "04112233445566";
@@ -40,7 +40,7 @@ export function setBluetoothPermission(isGranted) {
 
 /** Returns a started CardReader, and the array to which a subscriber appends its reads. */
 export async function startCardReader() {
-  cardReader = createCardReader();
+  cardReader = createNativeCardReader();
   const reads = [];
   cardReader.subscribeToReads((read) => reads.push(read));
   await cardReader.start();

@@ -18,6 +18,7 @@ export const nfcMock = {
       // iOS
       session: null,
       sessionCount: 0,
+      closedSheet: null,
       ignoresInvalidation: false,
     });
   },
@@ -49,6 +50,16 @@ export const nfcMock = {
     requestCallback?.(`NFCError:${errorCode}`);
   },
 };
+
+function closeSheet(closedSheet, callback) {
+  if (!nfcMock.session) {
+    callback("Not even registered");
+  } else if (!nfcMock.ignoresInvalidation) {
+    nfcMock.closedSheet = closedSheet;
+    nfcMock.invalidateSession(IOS_ERROR_CODES.userCancel);
+    callback();
+  }
+}
 
 NativeModules.NfcManager = {
   addListener() {},
@@ -108,11 +119,10 @@ NativeModules.NfcManager = {
   },
 
   cancelTechnologyRequest(callback) {
-    if (!nfcMock.session) {
-      callback("Not even registered");
-    } else if (!nfcMock.ignoresInvalidation) {
-      nfcMock.invalidateSession(IOS_ERROR_CODES.userCancel);
-      callback();
-    }
+    closeSheet({ mark: "success", message: nfcMock.session?.alertMessage }, callback);
+  },
+
+  invalidateSessionWithError(message, callback) {
+    closeSheet({ mark: "error", message }, callback);
   },
 };

@@ -10,6 +10,8 @@ import {
 } from "./ccidMessages.js";
 
 export const POLL_INTERVAL_MS = 200;
+// A card at the edge of the field is missing from single polls.
+export const EMPTY_FIELD_POLL_COUNT = 3;
 export const RESPONSE_TIMEOUT_MS = 3000;
 // react-native-ble-plx does not report when notifications become enabled.
 export const NOTIFICATION_SETUP_DELAY_MS = 500;
@@ -65,20 +67,28 @@ export const acr1555uProfile = {
   defaultName: "ACR1555U",
   namePattern: /ACR1555/i,
 
-  async readCards({ connection, onReady, onUid }) {
+  async readCards({ connection, onReady, onDetection, onRestingCard, onEmptyField }) {
     const sendCommand = createCommandSender(connection);
     await waitForDelay(NOTIFICATION_SETUP_DELAY_MS);
 
-    // A card that is already present is skipped: it may have been charged before a reconnect.
-    let previousStatus = await sendCommand(GET_SLOT_STATUS_COMMAND);
+    // A card that is already present is resting: it may have been charged before a reconnect.
+    const initialStatus = await sendCommand(GET_SLOT_STATUS_COMMAND);
+    let uid = initialStatus.isCardPresent ? await readUid(sendCommand) : null;
+    let emptyPollCount = initialStatus.isCardPresent ? 0 : 1;
     onReady();
 
     while (connection.isOpen()) {
-      const status = await sendCommand(GET_SLOT_STATUS_COMMAND);
-      if (status.isCardPresent && !previousStatus.isCardPresent) {
-        onUid(await readUid(sendCommand));
+      const { isCardPresent } = await sendCommand(GET_SLOT_STATUS_COMMAND);
+      if (!isCardPresent) {
+        emptyPollCount += 1;
+        if (emptyPollCount === EMPTY_FIELD_POLL_COUNT) onEmptyField();
+      } else if (emptyPollCount === 0) {
+        onRestingCard(uid);
+      } else {
+        emptyPollCount = 0;
+        uid = await readUid(sendCommand);
+        onDetection(uid);
       }
-      previousStatus = status;
       await waitForDelay(POLL_INTERVAL_MS);
     }
   },

@@ -1,6 +1,7 @@
 import { AppState } from "react-native";
 import { BleManager, State } from "react-native-ble-plx";
 import { getRetryDelayMs } from "../../../utils/retryDelay.js";
+import { handleNativeError } from "../../nativeErrors.js";
 import { hasConnectPermission } from "./bluetoothPermissions.js";
 import { openReaderConnection } from "./openReaderConnection.js";
 
@@ -18,7 +19,7 @@ async function getBluetoothState(bleManager) {
 }
 
 /** Connects to `reader` and reconnects on failure, until the returned function is called. */
-export function maintainReaderConnection({ reader, onUid, onStatusChange }) {
+export function maintainReaderConnection({ reader, presenceTracker, onStatusChange }) {
   // The constructor returns a singleton.
   const bleManager = new BleManager();
   let disconnectedStatus = "connecting";
@@ -58,7 +59,7 @@ export function maintainReaderConnection({ reader, onUid, onStatusChange }) {
       closeConnection = openReaderConnection({
         bleManager,
         reader,
-        onUid,
+        presenceTracker,
         onReady: handleReady,
         onFailure: handleFailure,
       });
@@ -68,7 +69,9 @@ export function maintainReaderConnection({ reader, onUid, onStatusChange }) {
 
   async function updateConnection() {
     // When the state query fails, attempt a connection, whose failure schedules a retry.
-    const state = await getBluetoothState(bleManager).catch(() => State.PoweredOn);
+    const state = await getBluetoothState(bleManager).catch(
+      handleNativeError(() => State.PoweredOn),
+    );
     if (!isStopped) {
       applyBluetoothState(state);
     }

@@ -6,10 +6,10 @@ export const nordicUartProfile = {
   serviceUuid: "6e400001-b5a3-f393-e0a9-e50e24dcca9e",
   defaultName: "Nordic UART",
 
-  async readCards({ connection, onReady, onUid }) {
+  async readCards({ connection, onReady, onDetection }) {
     const decodeNotification = createUidLineDecoder();
     connection.monitorCharacteristic(NOTIFY_CHARACTERISTIC_UUID, (bytes) => {
-      decodeNotification(bytes).forEach((uid) => onUid(uid));
+      decodeNotification(bytes).forEach((uid) => onDetection(uid));
     });
     onReady();
   },

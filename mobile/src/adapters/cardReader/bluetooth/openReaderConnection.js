@@ -1,5 +1,5 @@
 import { fromByteArray, toByteArray } from "base64-js";
-import { ignoreError } from "../../ignoreError.js";
+import { ignoreNativeError } from "../../nativeErrors.js";
 import { applyTimeout } from "../timers.js";
 import { READER_PROFILES, hasService } from "./readerProfiles.js";
 
@@ -12,14 +12,14 @@ const REQUESTED_MTU = 247;
  * Makes one connection attempt and runs the reader's profile on it. Calls `onFailure` at most once.
  * Returns a function that closes the connection, after which no callback is called.
  */
-export function openReaderConnection({ bleManager, reader, onReady, onUid, onFailure }) {
+export function openReaderConnection({ bleManager, reader, presenceTracker, onReady, onFailure }) {
   const { serviceUuid, readCards } = READER_PROFILES[reader.profile];
   const subscriptions = [];
   let isOpen = true;
 
   function cancelDeviceConnection() {
     // Rejects when the device is already disconnected.
-    bleManager.cancelDeviceConnection(reader.id).catch(ignoreError);
+    bleManager.cancelDeviceConnection(reader.id).catch(ignoreNativeError);
   }
 
   function closeConnection() {
@@ -102,11 +102,16 @@ export function openReaderConnection({ bleManager, reader, onReady, onUid, onFai
           writeCharacteristic,
         },
         onReady: guardCallback(onReady),
-        onUid: guardCallback(onUid),
+        onDetection: guardCallback(presenceTracker.reportDetection),
+        onRestingCard: guardCallback(presenceTracker.reportRestingCard),
+        onEmptyField: guardCallback(presenceTracker.reportEmptyField),
       });
     }
   }
 
-  runConnection().catch(failConnection);
+  runConnection().catch((error) => {
+    failConnection();
+    ignoreNativeError(error);
+  });
   return closeConnection;
 }

@@ -3,7 +3,8 @@ import { nordicUartProfile } from "./nordicUartProfile.js";
 
 /**
  * A profile has a lower-case `serviceUuid`, a `defaultName`, an optional `namePattern`, and
- * `readCards({ connection, onReady, onUid })`, which rejects when the reader stops responding.
+ * `readCards({ connection, onReady, onDetection, onRestingCard, onEmptyField })`, which rejects when
+ * the reader stops responding.
  */
 export const READER_PROFILES = { acr1555u: acr1555uProfile, nordic_uart: nordicUartProfile };
 

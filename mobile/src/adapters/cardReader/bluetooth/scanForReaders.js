@@ -1,5 +1,5 @@
 import { BleErrorCode, BleManager, ScanMode, State } from "react-native-ble-plx";
-import { ignoreError } from "../../ignoreError.js";
+import { handleNativeError, ignoreNativeError } from "../../nativeErrors.js";
 import { requestScanPermission } from "./bluetoothPermissions.js";
 import { identifyReader } from "./readerProfiles.js";
 
@@ -29,7 +29,7 @@ export function scanForReaders({ onReader, onError }) {
     stateSubscription?.remove();
     if (isScanning) {
       isScanning = false;
-      bleManager.stopDeviceScan().catch(ignoreError);
+      bleManager.stopDeviceScan().catch(ignoreNativeError);
     }
   }
 
@@ -64,7 +64,7 @@ export function scanForReaders({ onReader, onError }) {
       // No service filter: a reader may advertise only its name.
       bleManager
         .startDeviceScan(null, { scanMode: ScanMode.LowLatency }, handleScanResult)
-        .catch(handleError);
+        .catch(handleNativeError(handleError));
     }
   }
 
@@ -77,6 +77,6 @@ export function scanForReaders({ onReader, onError }) {
     }
   }
 
-  startScan().catch(handleError);
+  startScan().catch(handleNativeError(handleError));
   return stopScan;
 }

@@ -1,7 +1,7 @@
 import { normalizeUid, reverseUidBytes } from "@naqra/domain/uid";
 import { AppState } from "react-native";
 import NfcManager, { NfcAdapter, NfcEvents } from "react-native-nfc-manager";
-import { ignoreError } from "../../ignoreError.js";
+import { handleNativeError, ignoreNativeError } from "../../nativeErrors.js";
 
 const READER_MODE_OPTIONS = {
   isReaderModeEnabled: true,
@@ -20,7 +20,7 @@ function getTagUid({ id, techTypes }) {
 }
 
 /** Keeps reader mode registered permanently, so that Android never routes a tap to another app. */
-export function createAndroidNfcReader({ onUid, onStatusChange }) {
+export function createAndroidNfcReader({ presenceTracker, onStateChange }) {
   async function registerReaderMode() {
     if (!(await NfcManager.isSupported())) {
       return "unsupported";
@@ -32,14 +32,16 @@ export function createAndroidNfcReader({ onUid, onStatusChange }) {
 
   async function refreshRegistration() {
     // Registration rejects while no activity is attached. The next foreground event retries it.
-    onStatusChange(await registerReaderMode().catch(() => "off"));
+    onStateChange({ nfcStatus: await registerReaderMode().catch(handleNativeError(() => "off")) });
   }
 
   function handleAdapterStateChange({ state }) {
     if (state === "on") {
+      // Android discovers a resting card again.
+      presenceTracker.reportPollingResumed();
       refreshRegistration();
     } else {
-      onStatusChange("off");
+      onStateChange({ nfcStatus: "off" });
     }
   }
 
@@ -52,14 +54,17 @@ export function createAndroidNfcReader({ onUid, onStatusChange }) {
 
   return {
     async start() {
-      NfcManager.setEventListener(NfcEvents.DiscoverTag, (tag) => onUid(getTagUid(tag)));
+      NfcManager.setEventListener(NfcEvents.DiscoverTag, (tag) =>
+        presenceTracker.reportDetection(getTagUid(tag)),
+      );
       NfcManager.setEventListener(NfcEvents.StateChanged, handleAdapterStateChange);
       AppState.addEventListener("change", handleAppStateChange);
       await refreshRegistration();
     },
-    openNfcSettings: () => NfcManager.goToNfcSetting().catch(ignoreError),
+    openNfcSettings: () => NfcManager.goToNfcSetting().catch(ignoreNativeError),
     startSession: async () => "completed",
     setSessionMessage() {},
     stopSession() {},
+    finishSession() {},
   };
 }

@@ -1,5 +1,7 @@
 import NfcManager from "react-native-nfc-manager";
-import { createIosNfcSession } from "./createIosNfcSession.js";
+import { handleNativeError } from "../../nativeErrors.js";
+import { createIosNfcSheet } from "./createIosNfcSheet.js";
+import { createSessionQueue } from "./createSessionQueue.js";
 
 async function startNfcManager() {
   if (!(await NfcManager.isSupported())) {
@@ -9,27 +11,16 @@ async function startNfcManager() {
   return "ready";
 }
 
-/** Serialises sessions: Core NFC allows one, and can hang when the next begins too early. */
-export function createIosNfcReader({ onUid, onStatusChange }) {
-  let latestSession = null;
-  let sessionQueue = Promise.resolve();
-
+export function createIosNfcReader({ presenceTracker, onStateChange }) {
   return {
+    ...createSessionQueue({ createSheet: createIosNfcSheet, presenceTracker }),
+
     async start() {
-      onStatusChange(await startNfcManager().catch(() => "unsupported"));
+      onStateChange({ requiresSession: true });
+      const nfcStatus = await startNfcManager().catch(handleNativeError(() => "unsupported"));
+      onStateChange({ nfcStatus });
     },
 
-    startSession({ message, isContinuous = false }) {
-      latestSession?.cancel();
-      const session = createIosNfcSession({ message, isContinuous, onUid });
-      latestSession = session;
-      const outcome = sessionQueue.then(session.readCards);
-      sessionQueue = outcome.then(session.closeSheet);
-      return outcome;
-    },
-
-    setSessionMessage: (message) => latestSession?.setMessage(message),
-    stopSession: () => latestSession?.cancel(),
     // iOS has no NFC switch.
     async openNfcSettings() {},
   };

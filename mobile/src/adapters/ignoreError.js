@@ -1,2 +1,0 @@
-/** Rejection handler for a best-effort native call whose failure needs no recovery. */
-export function ignoreError() {}
