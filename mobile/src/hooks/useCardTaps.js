@@ -37,17 +37,19 @@ export function useCardTaps({
     }
   }, isEnabled);
 
-  async function startSession() {
-    const outcome = await cardReader.startSession({
-      message: sessionMessage,
-      isContinuous,
-      pendingMessage: isPayment ? t("reader.pendingMessage") : undefined,
-    });
+  function handleSessionOutcome(outcome) {
     if (outcome === "completed" || outcome === "cancelled") return;
     // iOS ends every session after 60 s, which is the normal end of a continuous one.
     if (isContinuous && outcome === "timeout") return;
     setLastAttempt({ errorCode: outcome });
     onReadError?.();
+  }
+
+  function startSession() {
+    const pendingMessage = isPayment ? t("reader.pendingMessage") : undefined;
+    cardReader
+      .startSession({ message: sessionMessage, isContinuous, pendingMessage })
+      .then(handleSessionOutcome);
   }
 
   function restartSession() {

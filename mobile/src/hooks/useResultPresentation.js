@@ -4,13 +4,14 @@ import { AccessibilityInfo } from "react-native";
 import { useRuntime } from "./useRuntime.js";
 
 /** Vibrates and announces a result once, and deletes its saved record when the user leaves it. */
-export function useResultPresentation({ operation }, { vibration, announcement }) {
+export function useResultPresentation({ operation, errorCode }, { vibration, announcement }) {
   const { adapters, offlineClient, overlayStore } = useRuntime();
   const navigation = useNavigation();
 
   const presentResult = useEffectEvent(() => {
     overlayStore.getState().hideToast();
     adapters.haptics.vibrate(vibration);
+    adapters.cardReader.finishSession({ isSuccess: !errorCode, message: announcement });
     AccessibilityInfo.announceForAccessibility(announcement);
   });
 

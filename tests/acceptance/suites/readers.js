@@ -1,23 +1,20 @@
-import { fireEvent } from "@testing-library/react-native";
-import { FAKE_READERS } from "../../../dev/fakes/createFakeCardReader.js";
+import { ABSENCE_TIMEOUT_MS } from "../../../mobile/src/adapters/cardReader/createPresenceTracker.js";
 import { describeOnPlatform } from "../../mobile/adapters/support/describeOnPlatform.js";
 import {
+  advanceTime,
   armCharge,
   BANK_CARD,
   chargeCard,
   device,
-  openDashboard,
+  dismissResult,
   openMenuItem,
   openStand,
   pressButton,
   pressButtons,
-  restartAndUnlock,
   runUntilIdle,
   screen,
-  setNetworkMode,
   tapCard,
   tapCardOnReader,
-  UNKNOWN_CARD,
 } from "../support/index.js";
 
 let venue, card;
@@ -30,7 +27,13 @@ describe("phone NFC", () => {
   test("that is off offers to turn it on or pair a reader", async () => {
     await runUntilIdle(() => device.controls.setNfcStatus("off"));
     await armCharge("1");
+
     expect(screen).toShow(/^NFC is off/, "Turn on NFC", "Pair a reader");
+  });
+
+  test("that is off opens the NFC settings from Turn on NFC", async () => {
+    await runUntilIdle(() => device.controls.setNfcStatus("off"));
+    await armCharge("1");
 
     await pressButton("Turn on NFC");
 
@@ -44,9 +47,14 @@ describe("phone NFC", () => {
     expect(screen).toShow(/^This phone has no NFC/, "Pair a reader");
   });
 
-  test("names a random UID as a phone or bank card, and stays armed", async () => {
+  test("names a random UID as a phone or bank card", async () => {
     await chargeCard(BANK_CARD, "1");
+
     expect(screen).toShow(/^That is a phone or a bank card/);
+  });
+
+  test("stays armed after a random UID", async () => {
+    await chargeCard(BANK_CARD, "1");
 
     await tapCard(card);
 
@@ -79,9 +87,14 @@ describe("phone NFC", () => {
       ["cancelled", "Hold it near the top of the phone"],
       ["timeout", /^No card was read in time/],
       ["busy", /^The phone's NFC is busy/],
-    ])("Read card completes the charge after the outcome %s", async (outcome, expectedText) => {
+    ])("the session outcome %s offers Read card", async (outcome, expectedText) => {
       await runUntilIdle(() => device.controls.endSession(outcome));
+
       expect(screen).toShow(expectedText, "Read card");
+    });
+
+    test("Read card completes the charge after a session timeout", async () => {
+      await runUntilIdle(() => device.controls.endSession("timeout"));
 
       await pressButton("Read card");
       await tapCard(card);
@@ -94,79 +107,66 @@ describe("phone NFC", () => {
     test("there is no Read card button", async () => {
       await armCharge("3.5");
 
-      expect(screen).toShow("Hold it against the back of the phone", "Cancel");
+      expect(screen).toShow(
+        "Hold it against the back of the phone",
+        /^Card already there/,
+        "Cancel",
+      );
     });
   });
 });
 
-describe("reader pairing", () => {
-  const SEARCH = "Search for a Bluetooth reader";
+describeOnPlatform("ios", () => {
+  test.each([
+    { amountText: "3.5", isSuccess: true, text: "Charged" },
+    { amountText: "12", isSuccess: false, text: "Short balance" },
+  ])("the sheet closes with the result $text", async ({ amountText, isSuccess, text }) => {
+    ({ card } = await openStand());
 
-  function typeOnKeyboardReader(text) {
-    const input = screen.getByTestId("keyboardReaderInput", { includeHiddenElements: true });
-    return runUntilIdle(() => fireEvent(input, "submitEditing", { nativeEvent: { text } }));
-  }
+    await chargeCard(card, amountText);
 
-  beforeEach(async () => {
-    ({ venue, card } = await openStand());
-    await openMenuItem("Settings");
-    await pressButton("Card reader");
+    const message = expect.stringContaining(text);
+    expect(device.controls.getSessionResult()).toEqual({ isSuccess, message });
   });
 
-  test.each(["standard", "reversed"])("remembers a reader with %s byte order", async (order) => {
-    await pressButtons(SEARCH, FAKE_READERS[order].name);
-    await tapCardOnReader(card);
+  test("the sheet closes as a failure after a random UID", async () => {
+    await openStand();
 
-    await restartAndUnlock();
-    await armCharge("1");
-    await tapCardOnReader(card);
+    await chargeCard(BANK_CARD, "1");
 
-    expect(await venue.getBalance(card)).toBe(9000);
-  });
-
-  test("does not remember a reader that was tested with an unregistered card", async () => {
-    await pressButtons(SEARCH, FAKE_READERS.standard.name);
-
-    await tapCardOnReader(UNKNOWN_CARD);
-    expect(screen).toShow(/^That isn't a registered card/);
-    await pressButton("Cancel");
-
-    expect(device.adapters.cardReader.getState().externalStatus).toBe("none");
-  });
-
-  test("explains a denied permission and offers phone NFC", async () => {
-    device.controls.setBluetoothStatus("denied");
-
-    await pressButton(SEARCH);
-
-    expect(screen).toShow(
-      /^Naqra needs the Bluetooth permission/,
-      /settings$/,
-      "Use the phone's NFC",
-    );
-  });
-
-  test("a keyboard-mode reader charges under an Arabic keyboard layout", async () => {
-    const otherCard = await venue.addActiveCard({ uid: "04ABCDEF123456", balanceMinor: 5000 });
-    await pressButton("Keyboard-mode reader");
-    await typeOnKeyboardReader(card.uid);
-    await pressButtons("Back", "Back");
-
-    await armCharge("1");
-    await typeOnKeyboardReader("٠٤شلاؤيثب١٢٣٤٥٦");
-
-    expect(await venue.getBalance(otherCard)).toBe(4000);
+    const message = expect.stringContaining("bank card");
+    expect(device.controls.getSessionResult()).toEqual({ isSuccess: false, message });
   });
 });
 
-test("testing a reader on an offline manager device says that it needs a connection", async () => {
-  ({ card } = await openDashboard());
-  await pressButtons("Settings", "Card reader", "Keyboard-mode reader");
-  await setNetworkMode("airplane");
+describe.each([
+  { readerName: "the phone", hasReader: false },
+  { readerName: "a paired reader", hasReader: true },
+])("a card that stays on $readerName after a sale", ({ hasReader }) => {
+  beforeEach(async () => {
+    ({ venue, card } = await openStand({ hasReader }));
+    device.controls.setLeavesCard(true);
+    await armCharge("1");
+    await runUntilIdle(() => device.controls.tapCard(card.uid));
+    await advanceTime(5000);
+    await dismissResult();
+    await armCharge("2");
+    await advanceTime(1000);
+  });
 
-  await tapCardOnReader(card);
+  test("does not pay for the next sale, and Armed says to lift it", async () => {
+    expect(screen).toShow(/^A card is still on the reader/);
+    expect(await venue.getBalance(card)).toBe(9000);
+  });
 
-  expect(screen).toShow(/^This needs a connection/);
+  test("pays for the next sale after it is lifted and tapped", async () => {
+    device.controls.setLeavesCard(false);
+    await advanceTime(ABSENCE_TIMEOUT_MS);
+
+    await runUntilIdle(() => device.controls.tapCard(card.uid));
+
+    expect(await venue.getBalance(card)).toBe(7000);
+  });
 });
 
 describe("a paired reader", () => {

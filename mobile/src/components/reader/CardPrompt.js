@@ -17,7 +17,8 @@ import TapTarget from "./TapTarget.js";
 /**
  * Waits for a card and calls `onCard(uid)`, or `onReadError()` for an attempt that gave no UID. On
  * an iPhone it offers the button that opens the NFC sheet: `sessionMessage` is the sheet's text,
- * `startsSession` opens it at once, and `isContinuous` keeps it open for many cards.
+ * `startsSession` opens it at once, and `isContinuous` keeps it open for many cards. With
+ * `isPayment` the sheet stays open until `cardReader.finishSession`.
  */
 export default function CardPrompt({
   title,
@@ -25,6 +26,7 @@ export default function CardPrompt({
   onReadError,
   isBusy,
   isCompact,
+  isPayment,
   sessionMessage = title,
   startsSession,
   isContinuous,
@@ -37,6 +39,7 @@ export default function CardPrompt({
     onCard,
     onReadError,
     isEnabled: !isBusy,
+    isPayment,
     sessionMessage,
     startsSession,
     isContinuous,
@@ -71,6 +74,12 @@ export default function CardPrompt({
           <Typography color={colors.secondary} isCentered>
             {isBusy ? t("reader.cardRead") : getHint()}
           </Typography>
+          {/* Android and some external readers never report that a card has stayed. */}
+          {isPayment && !isBusy && !needsSession && !errorText && (
+            <Typography variant="caption" isCentered>
+              {t("reader.hints.restingCard")}
+            </Typography>
+          )}
         </View>
       </>
     );

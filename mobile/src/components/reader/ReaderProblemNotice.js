@@ -4,45 +4,40 @@ import { theme } from "../../constants/theme.js";
 import { useAdapters } from "../../hooks/useAdapters.js";
 import { useIosAnnouncement } from "../../hooks/useIosAnnouncement.js";
 import { useLocale } from "../../hooks/useLocale.js";
-import { useReaderStatus } from "../../hooks/useReaderStatus.js";
+import { useReaderState } from "../../hooks/useReaderState.js";
 import ButtonRow from "../ui/ButtonRow.js";
 import Notice from "../ui/Notice.js";
 import PillButton from "../ui/PillButton.js";
+import { getReaderAdvice } from "./getReaderAdvice.js";
 
 /** Says why cards cannot be read and offers the fix. Renders nothing while a reader is ready. */
 export default function ReaderProblemNotice() {
   const { t } = useLocale();
   const navigation = useNavigation();
   const { cardReader } = useAdapters();
-  const { status } = useReaderStatus();
-  const message = status === "ready" ? null : t(`reader.problems.${status}`);
+  const advice = getReaderAdvice(useReaderState());
+  const message = advice?.messageKeys.map((key) => t(key)).join(" ");
   useIosAnnouncement(message);
-  if (!message) return null;
+  if (!advice) return null;
 
+  const handlersByAction = {
+    enableNfc: cardReader.openNfcSettings,
+    openSettings: cardReader.openAppSettings,
+    pair: () => navigation.navigate("ReaderPairing"),
+  };
   return (
     <View style={styles.notice}>
       <Notice tone="warning" message={message} />
-      {status !== "connecting" && status !== "lost" && (
+      {advice.actions.length > 0 && (
         <ButtonRow>
-          {status === "nfc_off" && (
+          {advice.actions.map((action, index) => (
             <PillButton
-              variant="tint"
-              label={t("reader.enableNfc")}
-              onPress={cardReader.openNfcSettings}
+              key={action}
+              variant={index === 0 ? "tint" : "outline"}
+              label={t(`reader.${action}`)}
+              onPress={handlersByAction[action]}
             />
-          )}
-          {status === "bluetooth_denied" && (
-            <PillButton
-              variant="tint"
-              label={t("reader.openSettings")}
-              onPress={cardReader.openAppSettings}
-            />
-          )}
-          <PillButton
-            variant="outline"
-            label={t("reader.pair")}
-            onPress={() => navigation.navigate("ReaderPairing")}
-          />
+          ))}
         </ButtonRow>
       )}
     </View>

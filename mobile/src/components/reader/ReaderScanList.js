@@ -16,7 +16,7 @@ export default function ReaderScanList({ onSelect, onUsePhoneNfc }) {
   const { t } = useLocale();
   const { cardReader } = useAdapters();
   const { nfcStatus } = useReaderState();
-  const { readers, errorCode } = useReaderScan();
+  const { readers, errorCode, restartScan } = useReaderScan();
 
   if (errorCode) {
     return (
@@ -29,7 +29,18 @@ export default function ReaderScanList({ onSelect, onUsePhoneNfc }) {
             onPress={cardReader.openAppSettings}
           />
         )}
-        {nfcStatus !== "unsupported" && (
+        {errorCode !== "bluetooth_unsupported" && (
+          <PillButton variant="outline" label={t("reader.searchAgain")} onPress={restartScan} />
+        )}
+        {nfcStatus === "off" && (
+          <PillButton
+            variant="tint"
+            icon={NfcIcon}
+            label={t("reader.enableNfc")}
+            onPress={cardReader.openNfcSettings}
+          />
+        )}
+        {nfcStatus === "ready" && (
           <PillButton
             variant="tint"
             icon={NfcIcon}

@@ -13,7 +13,7 @@ export default function ReaderTest({ reader, onPaired }) {
   const { colors } = useTheme();
   const { t } = useLocale();
   const { externalStatus } = useReaderState();
-  const { isPending, error } = useReaderTest(reader, onPaired);
+  const { isFirstCard, isPending, error } = useReaderTest(reader, onPaired);
   const isReady = externalStatus === "ready";
 
   return (
@@ -23,7 +23,7 @@ export default function ReaderTest({ reader, onPaired }) {
       )}
       <TapTarget isBusy={isPending || !isReady} />
       <Typography variant="heading" isCentered>
-        {t("reader.testTitle")}
+        {isFirstCard ? t("reader.firstCardTestTitle") : t("reader.testTitle")}
       </Typography>
       <Typography color={colors.secondary} isCentered>
         {reader.profile === "keyboard" ? t("reader.keyboardTestHint") : t("reader.testHint")}

@@ -1,13 +1,18 @@
 import { StyleSheet, TextInput, View } from "react-native";
 import { theme } from "../../constants/theme.js";
 import { useFieldFocus } from "../../hooks/useFieldFocus.js";
+import { useKeyboardReaderCapture } from "../../hooks/useKeyboardReaderCapture.js";
 import { useLocale } from "../../hooks/useLocale.js";
 import { useTheme } from "../../hooks/useTheme.js";
 import { hasArabicLetters } from "../../utils/language.js";
+import FallbackKeysButton from "../reader/FallbackKeysButton.js";
 import FieldLayout from "./FieldLayout.js";
 import { selectStyles } from "./selectStyles.js";
 
-/** `isLtr` is for content that never reads right to left, such as an email address or a UID. */
+/**
+ * `isLtr` is for content that never reads right to left, such as an email address or a UID.
+ * `hasFallbackKeys` is for a reference that staff must be able to type without a system keyboard.
+ */
 export default function TextField({
   label,
   isLabelHidden,
@@ -15,14 +20,16 @@ export default function TextField({
   hint,
   isLtr,
   endElement,
-  multiline,
+  hasFallbackKeys,
   onBlur,
   ...inputProps
 }) {
   const { colors, name: appearanceName, styles } = useTheme(createStyles);
   const { isRtl } = useLocale();
   const { isFocused, handleFocus, handleBlur } = useFieldFocus();
-  const isArabic = !isLtr && (inputProps.value ? hasArabicLetters(inputProps.value) : isRtl);
+  const capturingInputProps = useKeyboardReaderCapture(inputProps);
+  const { value, maxLength, multiline, onChangeText } = inputProps;
+  const isArabic = !isLtr && (value ? hasArabicLetters(value) : isRtl);
   const inputStyle = {
     fontFamily: theme.fonts[isArabic ? "arabic" : "latin"].regular,
     // Unlike Text, TextInput aligns to the physical side.
@@ -35,7 +42,6 @@ export default function TextField({
       <View style={selectStyles(styles, "frame", { focused: isFocused, invalid: errorText })}>
         <TextInput
           aria-label={label}
-          multiline={multiline}
           maxFontSizeMultiplier={theme.maxFontScale}
           placeholderTextColor={colors.secondary}
           keyboardAppearance={appearanceName}
@@ -44,9 +50,17 @@ export default function TextField({
             handleBlur();
             onBlur?.();
           }}
-          {...inputProps}
+          {...capturingInputProps}
           style={[selectStyles(styles, "input", { multiline }), inputStyle]}
         />
+        {hasFallbackKeys && inputProps.editable !== false && (
+          <FallbackKeysButton
+            fieldLabel={label}
+            value={value}
+            maxLength={maxLength}
+            onChangeText={onChangeText}
+          />
+        )}
         {endElement}
       </View>
     </FieldLayout>

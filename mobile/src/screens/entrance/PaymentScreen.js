@@ -104,6 +104,7 @@ export default function PaymentScreen({ route }) {
             errorText={t("validation.slipRef")}
             maxLength={MAX_SLIP_REF_LENGTH}
             isLtr
+            hasFallbackKeys
             autoCapitalize="characters"
             autoCorrect={false}
             enterKeyHint="done"

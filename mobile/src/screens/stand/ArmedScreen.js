@@ -54,6 +54,7 @@ export default function ArmedScreen({ navigation, route }) {
         title={t("reader.tapCard")}
         sessionMessage={t("reader.payMessage", { amount: formatAmountWithSymbol(amountMinor) })}
         startsSession
+        isPayment
         isBusy={isPending}
         onCard={chargeCard}
       />

@@ -48,5 +48,15 @@ export const READER_SCENARIO = {
       callControl("setReaderLost", true),
     ),
     "bluetooth-denied": callControl("setBluetoothStatus", "denied"),
+    "bluetooth-denied-nfc-off": callControl("setNfcStatus", "off"),
+    "resting-card": runSteps(
+      pressControls("common.cancel"),
+      callControl("setBluetoothStatus", "on"),
+      callControl("setReaderLost", false),
+      callControl("setLeavesCard", true),
+      callControl("tapCard", DEMO_CARDS.highBalance.uid),
+      pressControls("keypad.arm"),
+      waitForText("reader.liftCard"),
+    ),
   },
 };

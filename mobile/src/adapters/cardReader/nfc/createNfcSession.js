@@ -64,7 +64,8 @@ export function createNfcSession({
 
   /** Resolves when the next session may begin. */
   async function closeSheet() {
-    await sheet.close(await pendingResult);
+    const unpaidResult = isPayment ? { isSuccess: false, message } : null;
+    await sheet.close(await (pendingResult ?? unpaidResult));
   }
 
   return {
