@@ -1,6 +1,7 @@
 import { isRandomUid } from "@naqra/domain/uid";
 import { useEffect, useEffectEvent, useState } from "react";
 import { useAdapters } from "./useAdapters.js";
+import { useFeedback } from "./useFeedback.js";
 import { useLocale } from "./useLocale.js";
 import { useReaderState } from "./useReaderState.js";
 import { useReaderStatus } from "./useReaderStatus.js";
@@ -21,7 +22,8 @@ export function useCardTaps({
   isContinuous,
 }) {
   const { t } = useLocale();
-  const { cardReader, haptics } = useAdapters();
+  const { cardReader } = useAdapters();
+  const playFeedback = useFeedback();
   const { needsSession } = useReaderStatus();
   const { restingUid } = useReaderState();
   const [lastAttempt, setLastAttempt] = useState({});
@@ -30,7 +32,7 @@ export function useCardTaps({
     const errorCode = read.errorCode ?? (isRandomUid(read.uid) ? "random_uid" : null);
     setLastAttempt({ uid: read.uid, errorCode });
     if (errorCode) {
-      haptics.vibrate("error");
+      playFeedback("error");
       onReadError?.();
     } else {
       onCard?.(read.uid);
