@@ -2,7 +2,7 @@ import axios from "axios";
 import { reloadAppAsync } from "expo";
 import Constants from "expo-constants";
 import { Fragment } from "react";
-import { Platform } from "react-native";
+import { Appearance, Platform } from "react-native";
 import { createCrypto } from "../../mobile/src/adapters/createCrypto.js";
 import { createDocumentPicker } from "../../mobile/src/adapters/createDocumentPicker.js";
 import { createFileStorage } from "../../mobile/src/adapters/createFileStorage.js";
@@ -10,6 +10,7 @@ import { createHaptics } from "../../mobile/src/adapters/createHaptics.js";
 import { createKeepAwake } from "../../mobile/src/adapters/createKeepAwake.js";
 import { createSecureStorage } from "../../mobile/src/adapters/createSecureStorage.js";
 import { createSharing } from "../../mobile/src/adapters/createSharing.js";
+import { createSounds } from "../../mobile/src/adapters/createSounds.js";
 import { createWebSocket } from "../../mobile/src/adapters/createWebSocket.js";
 import { setLayoutDirection } from "../../mobile/src/adapters/setLayoutDirection.js";
 import { createFakeAdapters } from "../fakes/createFakeAdapters.js";
@@ -32,8 +33,10 @@ export function createNativeDevice({ apiPort }) {
     haptics: createHaptics(),
     keepAwake: createKeepAwake(),
     secureStorage: createSecureStorage(),
+    setColorScheme: Appearance.setColorScheme,
     setLayoutDirection,
     sharing: createSharing(),
+    sounds: createSounds(),
     restartApp: () => reloadAppAsync(),
   });
   return { adapters, controls, isPanelVisible: true, AppFrame: Fragment };

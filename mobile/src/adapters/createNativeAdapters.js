@@ -2,6 +2,7 @@ import axios from "axios";
 import { reloadAppAsync } from "expo";
 import Constants from "expo-constants";
 import * as SplashScreen from "expo-splash-screen";
+import { Appearance } from "react-native";
 import { createNativeCardReader } from "./cardReader/createNativeCardReader.js";
 import { createCrashReporter } from "./crashReporter/createCrashReporter.js";
 import { createCrypto } from "./createCrypto.js";
@@ -12,6 +13,7 @@ import { createKeepAwake } from "./createKeepAwake.js";
 import { createNetworkStatus } from "./createNetworkStatus.js";
 import { createSecureStorage } from "./createSecureStorage.js";
 import { createSharing } from "./createSharing.js";
+import { createSounds } from "./createSounds.js";
 import { createWebSocket } from "./createWebSocket.js";
 import { setLayoutDirection } from "./setLayoutDirection.js";
 
@@ -37,8 +39,10 @@ export function createNativeAdapters() {
     keepAwake: createKeepAwake(),
     networkStatus: createNetworkStatus(),
     secureStorage: createSecureStorage(),
+    setColorScheme: Appearance.setColorScheme,
     setLayoutDirection,
     sharing: createSharing(),
+    sounds: createSounds(),
     splashScreen: { hide: () => SplashScreen.hide() },
     restartApp: () => reloadAppAsync(),
   };

@@ -1,3 +1,4 @@
+import "./support/audioModuleMock.js";
 import "./support/bleModuleMock.js";
 import "./support/nfcModuleMock.js";
 import { reloadAppAsync } from "expo";
