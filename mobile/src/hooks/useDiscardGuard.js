@@ -3,7 +3,10 @@ import { useRef } from "react";
 import { useConfirmation } from "./useConfirmation.js";
 import { useLocale } from "./useLocale.js";
 
-/** Asks before the user leaves a form with changes. Returns a function that leaves without asking. */
+/**
+ * Asks before the user leaves a form with changes. Returns a function that leaves without asking.
+ * `popToTop` is never prevented, because it ends the flow of a card that is no longer selected.
+ */
 export function useDiscardGuard(hasChanges) {
   const { t } = useLocale();
   const navigation = useNavigation();
@@ -13,6 +16,7 @@ export function useDiscardGuard(hasChanges) {
   usePreventRemove(hasChanges, async ({ data }) => {
     const mayLeave =
       isSavedRef.current ||
+      data.action.type === "POP_TO_TOP" ||
       (await requestConfirmation({
         title: t("discard.title"),
         message: t("discard.message"),

@@ -4,6 +4,7 @@ import { createI18n } from "../lib/createI18n.js";
 import { createQueryClient } from "../lib/createQueryClient.js";
 import { createOfflineClient } from "../offline/createOfflineClient.js";
 import { createServices } from "../services/createServices.js";
+import { createEntranceStore } from "../stores/createEntranceStore.js";
 import { createOverlayStore } from "../stores/createOverlayStore.js";
 import { createPreferencesStore } from "../stores/createPreferencesStore.js";
 import { createResultStore } from "../stores/createResultStore.js";
@@ -59,6 +60,7 @@ export function createRuntime(adapters) {
     sessionStore,
     queueStore,
     saleStore: createSaleStore(),
+    entranceStore: createEntranceStore(),
     resultStore: createResultStore(adapters, offlineClient),
     overlayStore: createOverlayStore(),
   };

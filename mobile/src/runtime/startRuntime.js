@@ -53,7 +53,7 @@ export function startRuntime(runtime) {
     }),
     watchValue(sessionStore, "staffId", () => {
       saleStore.getState().clearSale();
-      overlayStore.getState().answerConfirmation(false);
+      overlayStore.getState().closeModals();
     }),
     watchValue(queueStore, "profile", (profile) => {
       const { staffId, lockDevice } = sessionStore.getState();

@@ -8,6 +8,7 @@ export function createOverlayStore() {
     toastHeight: 0,
     /** `{ title, message, confirmLabel, isDestructive, resolve }` */
     confirmation: null,
+    isMenuOpen: false,
     /** While a text field has the focus, a keyboard-mode reader must not take it. */
     focusedFieldId: null,
 
@@ -22,6 +23,12 @@ export function createOverlayStore() {
     answerConfirmation(isConfirmed) {
       get().confirmation?.resolve(isConfirmed);
       set({ confirmation: null });
+    },
+
+    openMenu: () => set({ isMenuOpen: true }),
+    closeModals() {
+      get().answerConfirmation(false);
+      set({ isMenuOpen: false });
     },
 
     focusField: (focusedFieldId) => set({ focusedFieldId }),

@@ -18,7 +18,7 @@ import {
 const KEYBOARD_READER = { profile: "keyboard", id: "keyboard", name: null };
 const OTHER_UID = "04ABCDEF123456";
 
-let venue, reads;
+let venue, card, reads;
 
 function getSlipField() {
   return screen.getByLabelText("Slip reference");
@@ -38,10 +38,9 @@ async function typeLine(text, { caretIndex, keyIntervalMs }) {
 }
 
 beforeEach(async () => {
-  const fixture = await createVenueWithCard();
-  venue = fixture.venue;
+  ({ venue, card } = await createVenueWithCard());
   await openHomeScreen(venue.entrance, KEYBOARD_READER);
-  await tapCardOnReader(fixture.card);
+  await tapCardOnReader(card);
   await pressButtons("Top up", "Terminal");
   reads = [];
   device.adapters.cardReader.subscribeToReads((read) => reads.push(read));
@@ -59,8 +58,16 @@ describe("in a text field that holds 047", () => {
     expect(reads).toEqual([{ uid: OTHER_UID, isExternal: true }]);
   });
 
-  test("a reader's line leaves the text unchanged", async () => {
-    await typeLine("08A1B2C3", { caretIndex: 3, keyIntervalMs: 20 });
+  test("a reader's line of another card closes Top up and selects that card", async () => {
+    const otherCard = await venue.addActiveCard({ label: "B-0002" });
+
+    await typeLine(otherCard.uid, { caretIndex: 3, keyIntervalMs: 20 });
+
+    expect(screen).toShow(/^Another card was tapped/, "Card B-0002");
+  });
+
+  test("a reader's line of the selected card leaves the text unchanged", async () => {
+    await typeLine(card.uid, { caretIndex: 3, keyIntervalMs: 20 });
     await advanceTime(BURST_TIMEOUT_MS);
 
     expect(getSlipField()).toHaveDisplayValue("047");

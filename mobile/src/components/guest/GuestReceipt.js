@@ -7,6 +7,7 @@ import { useBalanceUrl } from "../../hooks/queries/cards.js";
 import { useFormatters } from "../../hooks/useFormatters.js";
 import { useLocale } from "../../hooks/useLocale.js";
 import { useTheme } from "../../hooks/useTheme.js";
+import CardNameBadge from "../cards/CardNameBadge.js";
 import Amount from "../ui/Amount.js";
 import IconButton from "../ui/IconButton.js";
 import Typography from "../ui/Typography.js";
@@ -24,8 +25,11 @@ export default function GuestReceipt({ result: { operation, card, isOffline }, o
   return (
     <View style={styles.receipt}>
       <ScrollView contentContainerStyle={styles.content}>
-        <View style={styles.checkCircle}>
-          <CheckIcon size={32} strokeWidth={3} color={onAccent} />
+        <View style={styles.heading}>
+          <View style={styles.checkCircle}>
+            <CheckIcon size={24} strokeWidth={3} color={onAccent} />
+          </View>
+          <CardNameBadge card={card} />
         </View>
         <Typography variant="title" color={primary} isCentered>
           {t(`guest.done.${operation.type}`, {
@@ -90,8 +94,9 @@ const createStyles = ({ colors }) =>
       gap: theme.spacing.tight,
       padding: theme.spacing.gap,
     },
+    heading: { flexDirection: "row", alignItems: "center", gap: theme.spacing.tight },
     checkCircle: {
-      padding: theme.spacing.screen,
+      padding: theme.spacing.tight,
       borderRadius: theme.radii.round,
       backgroundColor: colors.accent,
     },

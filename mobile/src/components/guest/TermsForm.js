@@ -5,6 +5,7 @@ import { useTermsAnswer } from "../../hooks/queries/cards.js";
 import { useLocale } from "../../hooks/useLocale.js";
 import { useQueueStatus } from "../../hooks/useQueueStatus.js";
 import { useVenue } from "../../hooks/useVenue.js";
+import CardNameBadge from "../cards/CardNameBadge.js";
 import ScreenLayout from "../shell/ScreenLayout.js";
 import ErrorNotice from "../ui/ErrorNotice.js";
 import FieldRow from "../ui/FieldRow.js";
@@ -15,7 +16,8 @@ import Panel from "../ui/Panel.js";
 import PillButton from "../ui/PillButton.js";
 import Typography from "../ui/Typography.js";
 
-export default function TermsForm({ card, onToggleLanguage, onAnswered }) {
+/** Renders in the guest's language, except `staffWarning`, which is already translated. */
+export default function TermsForm({ card, staffWarning, onToggleLanguage, onAnswered }) {
   const { t, language } = useLocale();
   const venue = useVenue();
   const isOffline = useQueueStatus((status) => status.isOffline);
@@ -49,7 +51,13 @@ export default function TermsForm({ card, onToggleLanguage, onAnswered }) {
   );
 
   return (
-    <ScreenLayout title={t("terms.title")} subtitle={venue.name} footer={footer}>
+    <ScreenLayout
+      title={t("terms.title")}
+      subtitle={venue.name}
+      headerEnd={<CardNameBadge card={card} />}
+      footer={footer}
+    >
+      {staffWarning && <Notice tone="warning" message={staffWarning} />}
       <LanguageControl onToggle={onToggleLanguage} />
       <Panel hasRows>
         <ListRow

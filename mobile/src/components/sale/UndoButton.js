@@ -9,9 +9,15 @@ import { formatCountdown } from "../../utils/formatCountdown.js";
 import PillButton from "../ui/PillButton.js";
 
 /** Counts down `undoWindow` and closes it at zero. A press calls `onPress(undoWindow)`. */
-export default function UndoButton({ undoWindow, showsAmount, onPress, ...buttonProps }) {
+export default function UndoButton({
+  undoWindow,
+  showsAmount,
+  showsCard,
+  onPress,
+  ...buttonProps
+}) {
   const { t } = useLocale();
-  const { formatNumber } = useFormatters();
+  const { formatNumber, joinParts } = useFormatters();
   const closeUndoWindow = useResults((results) => results.closeUndoWindow);
   const seconds = useCountdown({
     deadlineMs: undoWindow.expiresAtMs,
@@ -22,11 +28,13 @@ export default function UndoButton({ undoWindow, showsAmount, onPress, ...button
     time: formatCountdown(seconds),
     amount: formatNumber(getChargeTotalMinor(undoWindow.operation)),
   };
+  const label = showsAmount ? t("result.undoAmount", values) : t("result.undo", values);
   return (
     <PillButton
       variant="tint"
       icon={Undo2Icon}
-      label={showsAmount ? t("result.undoAmount", values) : t("result.undo", values)}
+      label={showsCard ? joinParts(label, t("card.name", { name: undoWindow.cardName })) : label}
+      actionKey={undoWindow.operation.id}
       onPress={() => onPress(undoWindow)}
       {...buttonProps}
     />

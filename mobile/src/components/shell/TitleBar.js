@@ -4,7 +4,6 @@ import ArrowLeftIcon from "lucide-react-native/icons/arrow-left";
 import ArrowRightIcon from "lucide-react-native/icons/arrow-right";
 import MenuIcon from "lucide-react-native/icons/menu";
 import TreePineIcon from "lucide-react-native/icons/tree-pine";
-import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { theme } from "../../constants/theme.js";
@@ -25,7 +24,9 @@ export default function TitleBar({ title, subtitle, hasMenu, onBack, isBusy, end
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
   const isFestive = useVenue()?.festiveTheme;
-  const [isMenuOpen, setIsMenuOpen] = useState(false);
+  const isMenuOpen = useOverlay((overlay) => hasMenu && overlay.isMenuOpen);
+  const openMenu = useOverlay((overlay) => overlay.openMenu);
+  const closeModals = useOverlay((overlay) => overlay.closeModals);
   // The bar grows under a long toast, which would otherwise cover the first field.
   const toastHeight = useOverlay((overlay) => (overlay.toast ? overlay.toastHeight : 0));
   const color = isFestive ? theme.festive.foreground : undefined;
@@ -45,7 +46,7 @@ export default function TitleBar({ title, subtitle, hasMenu, onBack, isBusy, end
           color={color}
           label={t("menu.open")}
           isDisabled={isBusy}
-          onPress={() => setIsMenuOpen(true)}
+          onPress={openMenu}
         />
       )}
       {onBack && (
@@ -78,7 +79,7 @@ export default function TitleBar({ title, subtitle, hasMenu, onBack, isBusy, end
           <TreePineIcon size={24} color={color} />
         </View>
       )}
-      {isMenuOpen && <MenuPanel onClose={() => setIsMenuOpen(false)} />}
+      {isMenuOpen && <MenuPanel onClose={closeModals} />}
     </View>
   );
 }

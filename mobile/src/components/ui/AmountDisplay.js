@@ -7,16 +7,16 @@ import Amount from "./Amount.js";
 import Panel from "./Panel.js";
 
 /** Shows the amount that is being entered. `amountText` is the typed part. */
-export default function AmountDisplay({ amountMinor, amountText, children }) {
+export default function AmountDisplay({ amountMinor, amountText, size = "hero", style, children }) {
   const { colors } = useTheme();
   const { fractionDigits } = CURRENCIES[useVenue().currency];
   const untypedCount = amountText ? countUntypedCharacters(amountText, fractionDigits) : 0;
   return (
-    <Panel style={styles.panel}>
+    <Panel style={[styles.panel, style]}>
       <View style={styles.amount} aria-live="polite">
         <Amount
           amountMinor={amountMinor}
-          size="hero"
+          size={size}
           color={amountMinor === 0 && !amountText ? colors.secondary : colors.text}
           untypedCount={untypedCount}
         />

@@ -6,7 +6,7 @@ import Touchable from "./Touchable.js";
 import Typography from "./Typography.js";
 
 /** Each of `options` is `{ value, label, icon }`. */
-export default function SegmentedControl({ label, options, value, onChange }) {
+export default function SegmentedControl({ label, options, value, isDisabled, onChange }) {
   const { colors, styles } = useTheme(createStyles);
   return (
     <View style={styles.track} role="radiogroup" aria-label={label}>
@@ -19,6 +19,7 @@ export default function SegmentedControl({ label, options, value, onChange }) {
             role="radio"
             aria-checked={isSelected}
             label={option.label}
+            isDisabled={isDisabled}
             onPress={() => onChange(option.value)}
             style={selectStyles(styles, "segment", { selected: isSelected })}
           >

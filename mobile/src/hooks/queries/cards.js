@@ -51,17 +51,25 @@ export function useCardUpdate(cardId) {
   });
 }
 
+/** Returns a function that stores the card of a write's response in its lookup and offline cache. */
+function useCardCaching() {
+  const { offlineClient, queryClient } = useRuntime();
+  return function cacheCard(card) {
+    offlineClient.cacheCard(card);
+    const { queryKey } = getLookupOptions(offlineClient, card.uid);
+    queryClient.setQueryData(queryKey, (lookup) => lookup && { ...lookup, card });
+  };
+}
+
 export function useTermsAnswer(uid) {
-  const {
-    services: { cardApi },
-    offlineClient,
-  } = useRuntime();
+  const { cardApi } = useRuntime().services;
+  const cacheCard = useCardCaching();
   return useAction(
     async ({ cardId, ...answer }) => {
       // A card that was tapped offline has no id.
       const id = cardId ?? (await cardApi.lookUpCard(uid)).card.id;
       const { card } = await cardApi.recordTermsAnswer(id, answer);
-      offlineClient.cacheCard(card);
+      cacheCard(card);
       return card;
     },
     { invalidates: [queryKeys.cards], isErrorInline: true },
@@ -81,12 +89,13 @@ export function useSpareCardCheck() {
 }
 
 export function useCardReplacement() {
-  const { services, offlineClient } = useRuntime();
+  const { cardApi } = useRuntime().services;
+  const cacheCard = useCardCaching();
   return useAction(
     async ({ oldCardId, newUid }) => {
-      const { card, oldCard } = await services.cardApi.replaceCard(oldCardId, newUid);
-      offlineClient.cacheCard(oldCard);
-      offlineClient.cacheCard(card);
+      const { card, oldCard } = await cardApi.replaceCard(oldCardId, newUid);
+      cacheCard(oldCard);
+      cacheCard(card);
       return card;
     },
     { invalidates: [queryKeys.cards] },

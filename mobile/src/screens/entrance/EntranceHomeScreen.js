@@ -1,20 +1,23 @@
 import PlusIcon from "lucide-react-native/icons/plus";
+import XIcon from "lucide-react-native/icons/x";
+import { StyleSheet, View } from "react-native";
 import CardOverview from "../../components/cards/CardOverview.js";
+import TopupUndoList from "../../components/entrance/TopupUndoList.js";
 import CardPrompt from "../../components/reader/CardPrompt.js";
-import UndoButton from "../../components/sale/UndoButton.js";
 import ScreenLayout from "../../components/shell/ScreenLayout.js";
 import ButtonRow from "../../components/ui/ButtonRow.js";
 import Notice from "../../components/ui/Notice.js";
 import PillButton from "../../components/ui/PillButton.js";
-import { useCardLookup, useCardRefresh } from "../../hooks/queries/cards.js";
+import { theme } from "../../constants/theme.js";
+import { useCardLookup } from "../../hooks/queries/cards.js";
+import { useCardSelection } from "../../hooks/useCardSelection.js";
+import { useEntrance } from "../../hooks/useEntrance.js";
 import { useFormatters } from "../../hooks/useFormatters.js";
 import { useKeepAwake } from "../../hooks/useKeepAwake.js";
 import { useLocale } from "../../hooks/useLocale.js";
 import { useOperationSubmission } from "../../hooks/useOperationSubmission.js";
 import { useResultNavigation } from "../../hooks/useResultNavigation.js";
-import { useSale } from "../../hooks/useSale.js";
 import { useSignedInStaff } from "../../hooks/useSignedInStaff.js";
-import { useUndoWindows } from "../../hooks/useUndoWindows.js";
 import { useVenue } from "../../hooks/useVenue.js";
 
 const MOVEMENT_COUNT = 2;
@@ -24,28 +27,17 @@ export default function EntranceHomeScreen({ navigation }) {
   const { joinParts, describeError } = useFormatters();
   const venue = useVenue();
   const staffMember = useSignedInStaff();
-  const uid = useSale((sale) => sale.cardUid);
-  const selectCard = useSale((sale) => sale.selectCard);
-  const [undoWindow = null] = useUndoWindows();
+  const uid = useEntrance((entrance) => entrance.selectedUid);
+  const isFlowInterrupted = useEntrance((entrance) => entrance.isFlowInterrupted);
+  const deselectCard = useEntrance((entrance) => entrance.deselectCard);
   const { submitUndo, isPending } = useOperationSubmission();
   const lookup = useCardLookup(uid);
-  const refreshCard = useCardRefresh();
   useKeepAwake();
   useResultNavigation();
+  useCardSelection();
 
   const card = lookup.data?.card;
   const statusErrorCode = { hold: "card_on_hold", replaced: "card_replaced" }[card?.status];
-
-  // Above another guest's card, Undo would seem to concern that card.
-  const isUndoVisible = undoWindow !== null && (!uid || uid === undoWindow.operation.cardUid);
-
-  async function handleCard(tappedUid) {
-    selectCard(tappedUid);
-    const tappedCard = (await refreshCard(tappedUid))?.card;
-    if (tappedCard?.status === "spare" && navigation.isFocused()) {
-      navigation.navigate("Terms", { card: tappedCard });
-    }
-  }
 
   function startTopup() {
     if (card.status === "spare") navigation.navigate("Terms", { card });
@@ -56,6 +48,16 @@ export default function EntranceHomeScreen({ navigation }) {
     if (card?.status === "hold") navigation.navigate("ReplaceCard", { uid });
     else navigation.navigate("FindLostCard");
   }
+
+  const clearButton = uid && (
+    <PillButton
+      variant="outline"
+      icon={XIcon}
+      label={t("entrance.clearCard")}
+      isDisabled={isPending}
+      onPress={deselectCard}
+    />
+  );
 
   const footer = (
     <>
@@ -76,7 +78,7 @@ export default function EntranceHomeScreen({ navigation }) {
           <PillButton
             variant="outline"
             label={t("entrance.refund")}
-            isDisabled={card?.status !== "active" || card.balanceMinor <= 0}
+            isDisabled={isPending || card?.status !== "active" || card.balanceMinor <= 0}
             onPress={() => navigation.navigate("Payment", { type: "refund", card })}
           />
         )}
@@ -84,7 +86,7 @@ export default function EntranceHomeScreen({ navigation }) {
       <PillButton
         icon={PlusIcon}
         label={t("payment.titles.topup")}
-        isDisabled={!card || Boolean(statusErrorCode)}
+        isDisabled={isPending || !card || Boolean(statusErrorCode)}
         onPress={startTopup}
       />
     </>
@@ -95,31 +97,28 @@ export default function EntranceHomeScreen({ navigation }) {
       hasMenu
       title={t("deviceRoles.entrance")}
       subtitle={joinParts(staffMember.name, venue.name)}
+      headerEnd={clearButton}
       footer={footer}
     >
-      {isUndoVisible && (
-        <UndoButton
-          key={undoWindow.operation.id}
-          undoWindow={undoWindow}
-          showsAmount
-          isLoading={isPending}
-          onPress={submitUndo}
-        />
+      <TopupUndoList selectedUid={uid} isBusy={isPending} onUndo={submitUndo} />
+      {isFlowInterrupted && <Notice tone="warning" message={t("entrance.flowInterrupted")} />}
+      {uid && (
+        <View style={styles.overview}>
+          <CardOverview lookup={lookup} movementCount={MOVEMENT_COUNT}>
+            {statusErrorCode && <Notice tone="warning" message={describeError(statusErrorCode)} />}
+          </CardOverview>
+        </View>
       )}
       <CardPrompt
         title={uid ? t("reader.tapAnother") : t("reader.tapCard")}
         sessionMessage={t("reader.tapCard")}
         isCompact={Boolean(uid)}
         isBusy={isPending}
-        onCard={handleCard}
-        // Otherwise the next top-up would be booked on the previously selected card.
-        onReadError={() => selectCard(null)}
+        // A failed iPhone session delivers no read, although the next guest may have tapped.
+        onReadError={deselectCard}
       />
-      {uid && (
-        <CardOverview lookup={lookup} movementCount={MOVEMENT_COUNT}>
-          {statusErrorCode && <Notice tone="warning" message={describeError(statusErrorCode)} />}
-        </CardOverview>
-      )}
     </ScreenLayout>
   );
 }
+
+const styles = StyleSheet.create({ overview: { flexGrow: 1, gap: theme.spacing.gap } });

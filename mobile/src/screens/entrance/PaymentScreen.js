@@ -1,52 +1,55 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { parseAmount } from "@naqra/domain/amount";
-import { APPROVED, evaluateCardOperation } from "@naqra/domain/cardChecks";
+import { APPROVED } from "@naqra/domain/cardChecks";
 import { MAX_SLIP_REF_LENGTH } from "@naqra/domain/limits";
+import { evaluateOperation } from "@naqra/domain/operations";
 import { paymentSchema } from "@naqra/domain/schemas/operation";
-import { formatCardName } from "@naqra/domain/uid";
 import BanknoteIcon from "lucide-react-native/icons/banknote";
 import CreditCardIcon from "lucide-react-native/icons/credit-card";
-import { Fragment } from "react";
+import { useState } from "react";
 import { useController, useForm } from "react-hook-form";
-import { Keyboard, useWindowDimensions } from "react-native";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
-import PresetChips from "../../components/sale/PresetChips.js";
+import CardNameBadge from "../../components/cards/CardNameBadge.js";
+import PaymentSummary from "../../components/entrance/PaymentSummary.js";
+import PresetChips from "../../components/entrance/PresetChips.js";
 import ScreenLayout from "../../components/shell/ScreenLayout.js";
-import AmountDisplay from "../../components/ui/AmountDisplay.js";
-import FieldRow from "../../components/ui/FieldRow.js";
 import FormField from "../../components/ui/FormField.js";
-import Notice from "../../components/ui/Notice.js";
 import NumberPad from "../../components/ui/NumberPad.js";
 import PillButton from "../../components/ui/PillButton.js";
 import SegmentedControl from "../../components/ui/SegmentedControl.js";
+import { useCardLookup } from "../../hooks/queries/cards.js";
 import { useAmountInput } from "../../hooks/useAmountInput.js";
 import { useBusinessDate } from "../../hooks/useBusinessDate.js";
 import { useFormatters } from "../../hooks/useFormatters.js";
+import { useKeyboardDismissal } from "../../hooks/useKeyboardDismissal.js";
 import { useLocale } from "../../hooks/useLocale.js";
 import { useOperationSubmission } from "../../hooks/useOperationSubmission.js";
 import { useQueueStatus } from "../../hooks/useQueueStatus.js";
 import { useVenue } from "../../hooks/useVenue.js";
 
-const SHORT_SCREEN_HEIGHT = 720;
 const TOPUP_PRESETS = { JOD: ["5", "10", "20", "50"], ILS: ["20", "50", "100", "200"] };
 
-/** Records a top-up or a refund, as `route.params.type` says, for the card that was tapped. */
+/** Records a top-up or a refund, according to `route.params.type`, for `route.params.card`. */
 export default function PaymentScreen({ route }) {
-  const { type, card } = route.params;
+  const { type, card: initialCard } = route.params;
   const { t } = useLocale();
-  const { formatAmountWithSymbol, joinParts, describeError, currencySymbol } = useFormatters();
-  const { height } = useWindowDimensions();
-  const insets = useSafeAreaInsets();
+  const { formatAmountWithSymbol, describeError, currencySymbol } = useFormatters();
   const venue = useVenue();
   const businessDate = useBusinessDate();
   const isOffline = useQueueStatus((status) => status.isOffline);
-  const { amountText, amountMinor, pressKey, selectPreset } = useAmountInput();
+  const dismissKeyboard = useKeyboardDismissal();
   const { submitOperation, isPending } = useOperationSubmission();
-  const { control, handleSubmit, formState } = useForm({
+  const { control, handleSubmit } = useForm({
     resolver: zodResolver(paymentSchema),
     defaultValues: { method: "cash", slipRef: "" },
   });
   const { field: methodField } = useController({ control, name: "method" });
+
+  // Confirm freezes the card and the inputs, so the screen keeps showing what was submitted.
+  const [confirmedCard, setConfirmedCard] = useState(null);
+  const isConfirmed = confirmedCard !== null;
+  const lookup = useCardLookup(initialCard.uid);
+  const card = confirmedCard ?? lookup.data?.card ?? initialCard;
+  const balanceText = formatAmountWithSymbol(card.balanceMinor);
 
   const presets =
     type === "topup"
@@ -56,19 +59,26 @@ export default function PaymentScreen({ route }) {
         }))
       : [
           {
-            label: t("payment.wholeBalance", { amount: formatAmountWithSymbol(card.balanceMinor) }),
+            label: t("payment.wholeBalance", { amount: balanceText }),
             amountMinor: card.balanceMinor,
           },
         ];
+  const { amountText, amountMinor, presetIndex, pressKey, selectPreset } = useAmountInput({
+    presets,
+  });
+  const isWholeBalanceLoading = type === "refund" && presetIndex !== null && lookup.isFetching;
+
+  function handlePreset(index) {
+    selectPreset(index);
+    // A stand can charge the card while this screen is open.
+    if (type === "refund") lookup.refetch();
+  }
 
   function getRefusalText() {
+    if (isConfirmed) return null;
     if (type === "refund" && isOffline) return t("payment.refundNeedsConnection");
-    const outcome = evaluateCardOperation({
-      operation: { type, amountMinor },
-      card,
-      venue,
-      businessDate,
-    });
+    const operation = { type, amountMinor };
+    const outcome = evaluateOperation({ operation, card, venue, businessDate });
     if (outcome === "max_balance_exceeded") {
       return t("payment.maxBalance", { amount: formatAmountWithSymbol(venue.maxBalanceMinor) });
     }
@@ -77,7 +87,8 @@ export default function PaymentScreen({ route }) {
 
   const refusalText = getRefusalText();
   const submitForm = handleSubmit(({ method, slipRef }) => {
-    Keyboard.dismiss();
+    dismissKeyboard();
+    setConfirmedCard(card);
     submitOperation({
       type,
       cardUid: card.uid,
@@ -87,53 +98,49 @@ export default function PaymentScreen({ route }) {
     });
   });
 
-  const isTerminal = methodField.value === "terminal";
-  // A short screen has no room for another row below the keys.
-  const isShortScreen = height - insets.top - insets.bottom < SHORT_SCREEN_HEIGHT;
-  const hasMessage = Boolean(refusalText) || (isTerminal && Boolean(formState.errors.slipRef));
-  const FooterFields = isTerminal && isShortScreen ? FieldRow : Fragment;
-  const footer = (
-    <>
-      {refusalText && <Notice tone="danger" message={refusalText} />}
-      <FooterFields>
-        {isTerminal && (
-          <FormField
-            control={control}
-            name="slipRef"
-            label={t("payment.slipRef")}
-            errorText={t("validation.slipRef")}
-            maxLength={MAX_SLIP_REF_LENGTH}
-            isLtr
-            hasFallbackKeys
-            autoCapitalize="characters"
-            autoCorrect={false}
-            enterKeyHint="done"
-          />
-        )}
-        <PillButton
-          label={t("payment.confirm", { amount: formatAmountWithSymbol(amountMinor) })}
-          isDisabled={amountMinor === 0 || Boolean(refusalText)}
-          isLoading={isPending}
-          onPress={submitForm}
-        />
-      </FooterFields>
-    </>
+  const slipField = methodField.value === "terminal" && (
+    <FormField
+      control={control}
+      name="slipRef"
+      label={t("payment.slipRef")}
+      errorText={t("validation.slipRef")}
+      maxLength={MAX_SLIP_REF_LENGTH}
+      isLtr
+      hasFallbackKeys
+      readOnly={isConfirmed}
+      autoCapitalize="characters"
+      autoCorrect={false}
+      enterKeyHint="done"
+    />
   );
 
   return (
     <ScreenLayout
       title={t(`payment.titles.${type}`)}
-      subtitle={joinParts(
-        t("payment.balance", { amount: formatAmountWithSymbol(card.balanceMinor) }),
-        t("card.name", { name: formatCardName(card) }),
-      )}
-      footer={footer}
+      subtitle={t("payment.balance", { amount: balanceText })}
+      headerEnd={<CardNameBadge card={card} />}
+      footer={
+        <PillButton
+          label={t("payment.confirm", { amount: formatAmountWithSymbol(amountMinor) })}
+          isDisabled={amountMinor === 0 || Boolean(refusalText) || isWholeBalanceLoading}
+          isLoading={isPending}
+          onPress={submitForm}
+        />
+      }
     >
-      <AmountDisplay amountMinor={amountMinor} amountText={amountText} />
-      {!(isShortScreen && hasMessage) && (
-        <PresetChips presets={presets} amountMinor={amountMinor} onSelect={selectPreset} />
-      )}
-      <NumberPad onKey={pressKey} />
+      <PaymentSummary
+        amountMinor={amountMinor}
+        amountText={amountText}
+        refusalText={refusalText}
+        slipField={slipField}
+      />
+      <PresetChips
+        presets={presets}
+        selectedIndex={presetIndex}
+        isDisabled={isConfirmed}
+        onSelect={handlePreset}
+      />
+      <NumberPad onKey={pressKey} isDisabled={isConfirmed} />
       <SegmentedControl
         label={t("payment.method")}
         options={[
@@ -141,6 +148,7 @@ export default function PaymentScreen({ route }) {
           { value: "terminal", label: t("methods.terminal"), icon: CreditCardIcon },
         ]}
         value={methodField.value}
+        isDisabled={isConfirmed}
         onChange={methodField.onChange}
       />
     </ScreenLayout>

@@ -12,7 +12,6 @@ import { useCardLookup, useCardReplacement, useSpareCardCheck } from "../../hook
 import { useConfirmation } from "../../hooks/useConfirmation.js";
 import { useFormatters } from "../../hooks/useFormatters.js";
 import { useLocale } from "../../hooks/useLocale.js";
-import { useSale } from "../../hooks/useSale.js";
 import { useTheme } from "../../hooks/useTheme.js";
 import { useToast } from "../../hooks/useToast.js";
 
@@ -22,14 +21,12 @@ export default function ReplaceCardScreen({ navigation, route }) {
   const { formatAmountWithSymbol, describeError } = useFormatters();
   const showToast = useToast();
   const requestConfirmation = useConfirmation();
-  const selectCard = useSale((sale) => sale.selectCard);
   const lookup = useCardLookup(route.params.uid);
   const spareCheck = useSpareCardCheck();
   const replacement = useCardReplacement();
   const card = lookup.data?.card;
 
-  function handleReplaced(newCard) {
-    selectCard(newCard.uid);
+  function handleReplaced() {
     showToast(t("replace.done"));
     navigation.popToTop();
   }

@@ -37,36 +37,32 @@ export default function ShowGuestScreen({ navigation, route }) {
     <View style={[styles.screen, { paddingTop: insets.top, paddingBottom: insets.bottom }]}>
       <StatusBar style={statusBarStyle} />
       <View style={styles.content}>
+        {operation.type === "topup" && (
+          <View style={styles.titleRow}>
+            <Typography variant="heading" role="heading" style={styles.title}>
+              {t("guest.title")}
+            </Typography>
+            {undoWindow && (
+              <UndoButton
+                undoWindow={undoWindow}
+                variant="outline"
+                isLoading={isPending}
+                onPress={submitUndo}
+              />
+            )}
+          </View>
+        )}
         <GuestLanguage initialLanguage={card.termsLang}>
           {(toggleLanguage) => <GuestReceipt result={result} onToggleLanguage={toggleLanguage} />}
         </GuestLanguage>
-        {operation.type === "refund" ? (
+        {operation.type === "refund" && (
           <Notice
             tone="warning"
             icon={HandCoinsIcon}
             message={t(`guest.payOut.${operation.method}`, { amount })}
           />
-        ) : (
-          <Typography variant="caption" role="heading" isCentered>
-            {t("guest.title")}
-          </Typography>
         )}
-        <View style={styles.actions}>
-          {undoWindow && (
-            <UndoButton
-              undoWindow={undoWindow}
-              variant="outline"
-              isLoading={isPending}
-              onPress={submitUndo}
-            />
-          )}
-          <PillButton
-            label={t("common.done")}
-            isDisabled={isPending}
-            onPress={navigation.goBack}
-            style={styles.done}
-          />
-        </View>
+        <PillButton label={t("common.done")} isDisabled={isPending} onPress={navigation.goBack} />
       </View>
     </View>
   );
@@ -78,9 +74,10 @@ const createStyles = ({ colors }) =>
     content: {
       flex: 1,
       gap: theme.spacing.tight,
-      paddingVertical: theme.spacing.gap,
+      paddingVertical: theme.spacing.tight,
       paddingHorizontal: theme.spacing.screen,
     },
-    actions: { flexDirection: "row", gap: theme.spacing.tight },
-    done: { flex: 1 },
+    // The row keeps its height when Undo expires.
+    titleRow: { flexDirection: "row", alignItems: "center", minHeight: theme.sizes.touchTarget },
+    title: { flex: 1 },
   });

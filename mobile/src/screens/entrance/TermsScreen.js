@@ -1,11 +1,13 @@
 import GuestLanguage from "../../components/guest/GuestLanguage.js";
 import TermsForm from "../../components/guest/TermsForm.js";
+import { useEntrance } from "../../hooks/useEntrance.js";
 import { useLocale } from "../../hooks/useLocale.js";
 import { useToast } from "../../hooks/useToast.js";
 
 export default function TermsScreen({ navigation, route }) {
   const { t } = useLocale();
   const showToast = useToast();
+  const isFlowInterrupted = useEntrance((entrance) => entrance.isFlowInterrupted);
 
   function handleAnswered(card) {
     if (card.termsAnswer === "accepted") {
@@ -21,6 +23,7 @@ export default function TermsScreen({ navigation, route }) {
       {(toggleLanguage) => (
         <TermsForm
           card={route.params.card}
+          staffWarning={isFlowInterrupted && t("entrance.flowInterrupted")}
           onToggleLanguage={toggleLanguage}
           onAnswered={handleAnswered}
         />

@@ -41,12 +41,10 @@ export const ENTRANCE_SCENARIO = {
       pressControls("entrance.refund", "payment.wholeBalance"),
     ),
     "show-guest-refund": confirmPayment,
-    "topup-over-limit": runSteps(
-      pressControls("common.done"),
-      tapCard(DEMO_CARDS.highBalance),
-      pressControls("payment.titles.topup"),
-      typeDigits("9999"),
-    ),
+    "tap-deferred": runSteps(tapCard(DEMO_CARDS.highBalance), waitForText("entrance.tapDeferred")),
+    "card-changed": runSteps(pressControls("common.done"), waitForText("entrance.flowInterrupted")),
+    "topup-over-limit": runSteps(pressControls("payment.titles.topup"), typeDigits("9999")),
+    "topup-over-limit-terminal": pressControls("methods.terminal"),
     "find-card": openScreen("replace.title"),
     "find-card-match": runSteps(
       fillField("cards.search", DEMO_CARDS.highBalance.label),

@@ -1,0 +1,30 @@
+import { formatCardName } from "@naqra/domain/uid";
+import { StyleSheet, View } from "react-native";
+import { theme } from "../../constants/theme.js";
+import { useLocale } from "../../hooks/useLocale.js";
+import { useTheme } from "../../hooks/useTheme.js";
+import Typography from "../ui/Typography.js";
+
+/** Names the card that a screen acts on. A long label keeps its end, where labels differ. */
+export default function CardNameBadge({ card }) {
+  const { t } = useLocale();
+  const { colors, styles } = useTheme(createStyles);
+  return (
+    <View style={styles.badge}>
+      <Typography variant="lead" color={colors.panel} numberOfLines={1} ellipsizeMode="middle">
+        {t("card.name", { name: formatCardName(card) })}
+      </Typography>
+    </View>
+  );
+}
+
+const createStyles = ({ colors }) =>
+  StyleSheet.create({
+    badge: {
+      maxWidth: 184,
+      paddingVertical: 6,
+      paddingHorizontal: theme.spacing.gap,
+      borderRadius: theme.radii.notice,
+      backgroundColor: colors.text,
+    },
+  });

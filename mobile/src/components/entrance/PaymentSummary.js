@@ -1,0 +1,60 @@
+import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { theme } from "../../constants/theme.js";
+import { useTheme } from "../../hooks/useTheme.js";
+import AmountDisplay from "../ui/AmountDisplay.js";
+import Typography from "../ui/Typography.js";
+
+const SHORT_SCREEN_HEIGHT = 720;
+
+/**
+ * Shows the amount, `refusalText` and `slipField` in an area whose height does not depend on them,
+ * so the controls below it keep their positions.
+ */
+export default function PaymentSummary({ amountMinor, amountText, refusalText, slipField }) {
+  const { colors } = useTheme();
+  const { height } = useWindowDimensions();
+  const insets = useSafeAreaInsets();
+  const isShortScreen = height - insets.top - insets.bottom < SHORT_SCREEN_HEIGHT;
+
+  function getAmountSize() {
+    if (isShortScreen && slipField) return "metric";
+    return isShortScreen && refusalText ? "headline" : "hero";
+  }
+
+  return (
+    <View style={[styles.summary, isShortScreen ? styles.row : styles.column]}>
+      <View style={isShortScreen ? styles.cell : styles.amount}>
+        <AmountDisplay
+          amountMinor={amountMinor}
+          amountText={amountText}
+          size={getAmountSize()}
+          style={styles.amount}
+        >
+          {refusalText && (
+            <Typography
+              variant="badge"
+              role="alert"
+              aria-live="polite"
+              color={colors.danger}
+              isCentered
+              style={styles.refusal}
+            >
+              {refusalText}
+            </Typography>
+          )}
+        </AmountDisplay>
+      </View>
+      {slipField && <View style={isShortScreen && styles.cell}>{slipField}</View>}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { gap: theme.spacing.tight },
+  column: { minHeight: 176 },
+  row: { flexDirection: "row", minHeight: 80 },
+  cell: { flex: 1 },
+  amount: { flexGrow: 1 },
+  refusal: { paddingHorizontal: theme.spacing.gap, paddingBottom: 4 },
+});

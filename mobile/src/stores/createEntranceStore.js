@@ -1,0 +1,33 @@
+import { createStore } from "zustand";
+
+const EMPTY_SELECTION = {
+  /** Null after a read that gave no venue card. */
+  lastTappedUid: null,
+  /** Always `lastTappedUid` or null. */
+  selectedUid: null,
+  /** True while the last tap waits for a write to end or for a result to be dismissed. */
+  isTapDeferred: false,
+  /** True when the last tap ended a flow or was deferred. */
+  isFlowInterrupted: false,
+};
+
+/** Holds the entrance's selected card. `useCardSelection` feeds it every read and result. */
+export function createEntranceStore() {
+  return createStore((set, get) => ({
+    ...EMPTY_SELECTION,
+
+    recordTap: (uid) => set({ lastTappedUid: uid, selectedUid: uid }),
+    deferTap: () => set({ isTapDeferred: true }),
+    completeTap: ({ isFlowInterrupted }) => set({ isTapDeferred: false, isFlowInterrupted }),
+    deselectCard: () => set({ selectedUid: null, isFlowInterrupted: false }),
+    resetSelection: () => set(EMPTY_SELECTION),
+
+    applyResult({ target, errorCode }) {
+      const { lastTappedUid, isTapDeferred, deselectCard } = get();
+      if (errorCode || isTapDeferred) return;
+      // An undone top-up is usually followed by the correct amount on the same card.
+      if (target?.cardUid === lastTappedUid) set({ selectedUid: lastTappedUid });
+      else deselectCard();
+    },
+  }));
+}
