@@ -1,4 +1,5 @@
 import { getBalanceChangeMinor, getMovementType } from "../movementTypes.js";
+import { normalizeText } from "../text.js";
 import { getMovementTimeMs, selectBookingDay } from "./bookingDay.js";
 import { indexMovement } from "./state.js";
 
@@ -9,6 +10,10 @@ function getReportingTime({ ledgerCommand, target, dayId, isReceivedAfterClose }
     ? ledgerCommand.receivedAtMs
     : getMovementTimeMs(ledgerCommand);
   return new Date(timeMs).toISOString();
+}
+
+function toStoredText(text) {
+  return normalizeText(text ?? "") || null;
 }
 
 /** Appends one movement and applies it to `card`. No other function changes a balance. */
@@ -27,10 +32,10 @@ function bookMovement(ledger, ledgerCommand, card, draft) {
     type: draft.type,
     amountMinor: draft.amountMinor,
     method: draft.method ?? null,
-    slipRef: draft.slipRef ?? null,
-    note: draft.note ?? null,
-    reason: draft.reason ?? null,
-    items: draft.items ?? null,
+    slipRef: toStoredText(draft.slipRef),
+    note: toStoredText(draft.note),
+    reason: toStoredText(draft.reason),
+    items: draft.items?.map((item) => ({ ...item, name: normalizeText(item.name) })) ?? null,
     refMovementId: target?.id ?? null,
     parentMovementId: draft.parentMovementId,
     isCancel: draft.isCancel ?? false,

@@ -7,11 +7,11 @@ import {
   MAX_ITEM_QUANTITY,
   sumItemsMinor,
 } from "../saleItems.js";
-import { amountSchema, createTextSchema, idSchema } from "../schemas/fields.js";
+import { amountSchema, createVerbatimTextSchema, idSchema } from "../schemas/fields.js";
 import { cardFields, createOperationSchema, createOptionalTextSchema } from "./shared/fields.js";
 
 const itemSchema = z.strictObject({
-  name: createTextSchema({ maxLength: MAX_NAME_LENGTH }),
+  name: createVerbatimTextSchema({ maxLength: MAX_NAME_LENGTH }),
   amountMinor: amountSchema,
   quantity: z.int().min(1).max(MAX_ITEM_QUANTITY),
 });

@@ -4,7 +4,6 @@ import { normalizeDigits } from "../digits.js";
 import {
   MAX_LABEL_LENGTH,
   MAX_NAME_LENGTH,
-  MAX_NOTE_LENGTH,
   MAX_REASON_LENGTH,
   MAX_SLIP_REF_LENGTH,
 } from "../limits.js";
@@ -56,7 +55,6 @@ export const idSchema = z.guid().toLowerCase();
 export const nameSchema = createTextSchema({ maxLength: MAX_NAME_LENGTH });
 export const reasonSchema = createTextSchema({ minLength: 3, maxLength: MAX_REASON_LENGTH });
 export const labelSchema = createNullableTextSchema(MAX_LABEL_LENGTH);
-export const noteSchema = createNullableTextSchema(MAX_NOTE_LENGTH);
 export const slipRefSchema = digitTextSchema
   .nullable()
   .pipe(createNullableTextSchema(MAX_SLIP_REF_LENGTH));

@@ -52,6 +52,7 @@ export function useFormatters() {
     joinParts,
     formatDate: (date) => formatFullDate(date, language),
     formatDay: (date) => formatWeekdayDate(date, language),
+    describeMovementType: (type) => t([`movementTypes.${type}`, "movement.unknownType"]),
     describeError: (errorCode) => t([`errors.${errorCode}`, "errors.internal_error"]),
   };
 }

@@ -1,4 +1,3 @@
-import { getBalanceChangeMinor } from "@naqra/domain/movementTypes";
 import { describeCashReturn } from "../utils/describeCashReturn.js";
 import { useFormatters } from "./useFormatters.js";
 import { useLocale } from "./useLocale.js";
@@ -12,7 +11,7 @@ export function useReviewText() {
     const effectText = t(`movement.reversalEffects.${movement.type}`, {
       stand: movement.standName,
       amount: formatAmountWithSymbol(movement.amountMinor),
-      balance: formatAmountWithSymbol(movement.cardBalanceMinor - getBalanceChangeMinor(movement)),
+      balance: formatAmountWithSymbol(movement.cardBalanceMinor - movement.balanceChangeMinor),
     });
     return [effectText, describeCashReturn(movement, { t, formatAmountWithSymbol })]
       .filter(Boolean)

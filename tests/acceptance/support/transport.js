@@ -9,6 +9,7 @@ export function createTransport() {
   const newTasks = [];
   const socketEvents = new EventEmitter();
   let pause = null;
+  let transformBody = (text) => text;
 
   async function sendRequest(config) {
     // The app's own deadline runs on fake timers. A socket timeout would run on real time.
@@ -16,7 +17,7 @@ export function createTransport() {
     newTasks.push(request);
     const response = await request;
     if (config.url === pause?.path) await pause.promise;
-    return response;
+    return { ...response, data: transformBody(response.data) };
   }
 
   function recordSocketEvent() {
@@ -35,6 +36,11 @@ export function createTransport() {
     createHttpClient: (config) => axios.create({ ...config, adapter: sendRequest, proxy: false }),
     createWebSocket,
     waitForSocketEvent: () => once(socketEvents, "event"),
+
+    /** Replaces `searchText` in every later response body, to imitate another server version. */
+    replaceResponseText(searchText, replacementText) {
+      transformBody = (text) => text.replaceAll(searchText, replacementText);
+    },
 
     /** The server applies requests to `path`, but the app waits. Returns `resumeResponses`. */
     pauseResponses(path) {

@@ -7,7 +7,7 @@ import ValueRow from "../ui/ValueRow.js";
 export default function MovementFields({ movement }) {
   const { t, language } = useLocale();
   const { formatTime, formatAmountWithSymbol } = useFormatters();
-  const facts = [
+  const fields = [
     [t("movement.time"), formatTime(movement.occurredAt)],
     [t("movement.receivedOffline"), movement.offline && formatTime(movement.receivedAt)],
     [t("movements.stand"), movement.standName],
@@ -24,7 +24,7 @@ export default function MovementFields({ movement }) {
   ];
   return (
     <Panel hasRows>
-      {facts
+      {fields
         .filter(([, value]) => value)
         .map(([label, value]) => (
           <ValueRow key={label} label={label} value={isolateText(value, language)} />

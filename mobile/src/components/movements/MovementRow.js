@@ -1,8 +1,9 @@
-import { formatMovementAmount, getBalanceChangeMinor } from "@naqra/domain/movementTypes";
+import { formatMovementAmount, getMovementType, MOVEMENT_TYPES } from "@naqra/domain/movementTypes";
 import ArrowLeftRightIcon from "lucide-react-native/icons/arrow-left-right";
 import BanknoteIcon from "lucide-react-native/icons/banknote";
 import HandCoinsIcon from "lucide-react-native/icons/hand-coins";
 import PlusIcon from "lucide-react-native/icons/plus";
+import ReceiptTextIcon from "lucide-react-native/icons/receipt-text";
 import ShoppingBagIcon from "lucide-react-native/icons/shopping-bag";
 import Undo2Icon from "lucide-react-native/icons/undo-2";
 import { useDeviceRole } from "../../hooks/useDeviceRole.js";
@@ -23,6 +24,15 @@ const APPEARANCE_BY_TYPE = {
   transfer_in: { icon: ArrowLeftRightIcon, tone: "violet" },
 };
 const COMPENSATION_APPEARANCE = { icon: Undo2Icon, tone: "warning" };
+const NEUTRAL_APPEARANCE = { icon: ReceiptTextIcon, tone: "neutral" };
+
+/** A newer server can send a type that this version of the app does not know. */
+function getAppearance(type) {
+  const isCompensation = MOVEMENT_TYPES.includes(type) && getMovementType(type).isCompensation;
+  return isCompensation
+    ? COMPENSATION_APPEARANCE
+    : (APPEARANCE_BY_TYPE[type] ?? NEUTRAL_APPEARANCE);
+}
 
 function getBadge(movement) {
   if (movement.isQueued) return { key: "waiting", tone: "warning" };
@@ -36,13 +46,12 @@ function getBadge(movement) {
 export default function MovementRow({ movement, isStandView, onPress }) {
   const { colors } = useTheme();
   const { t } = useLocale();
-  const { formatNumber, formatTime, joinParts } = useFormatters();
+  const { formatNumber, formatTime, joinParts, describeMovementType } = useFormatters();
   const { currency } = useVenue();
   const role = useDeviceRole();
-  const { type, method, standName, note, occurredAt } = movement;
+  const { type, method, standName, note, occurredAt, balanceChangeMinor } = movement;
   const badge = getBadge(movement);
   const methodName = (type === "topup" || type === "refund") && method && t(`methods.${method}`);
-  const balanceChangeMinor = getBalanceChangeMinor(movement);
   const isCredit = !isStandView && balanceChangeMinor > 0;
   const amountText =
     isStandView && balanceChangeMinor !== 0
@@ -51,8 +60,8 @@ export default function MovementRow({ movement, isStandView, onPress }) {
 
   return (
     <ListRow
-      {...(APPEARANCE_BY_TYPE[type] ?? COMPENSATION_APPEARANCE)}
-      title={t(`movementTypes.${type}`)}
+      {...getAppearance(type)}
+      title={describeMovementType(type)}
       subtitle={joinParts(
         formatTime(occurredAt),
         methodName || (role === "manager" ? standName : note),

@@ -19,7 +19,7 @@ import ValueRow from "../ui/ValueRow.js";
 
 export default function PendingReviewList() {
   const { t } = useLocale();
-  const { formatTime, joinParts } = useFormatters();
+  const { formatTime, joinParts, describeMovementType } = useFormatters();
   const navigation = useNavigation();
   const query = usePendingReviews();
   const acceptance = useMovementAcceptance();
@@ -32,7 +32,7 @@ export default function PendingReviewList() {
         <ListRow
           title={movement.standName}
           subtitle={joinParts(
-            t(`movementTypes.${type}`),
+            describeMovementType(type),
             formatTime(movement.occurredAt),
             movement.staffName,
           )}

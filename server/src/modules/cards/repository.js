@@ -1,7 +1,11 @@
+import { CACHE_ROW_FIELDS } from "@naqra/domain/cacheRow";
 import { toSearchKey } from "@naqra/domain/text";
+import { snakeCase } from "es-toolkit";
 import { executeStatement, queryRow, queryRows } from "../../database/query.js";
 import { CARD_COLUMNS } from "../../ledger/cardColumns.js";
 import { PAGE_SIZE } from "../../lib/pagination.js";
+
+const CACHE_ROW_COLUMNS = CACHE_ROW_FIELDS.map(snakeCase).join(", ");
 
 export function findCard(database, venueId, cardId) {
   return queryRow(database, `SELECT ${CARD_COLUMNS} FROM cards WHERE venue_id = $1 AND id = $2`, [
@@ -119,7 +123,7 @@ export function updateCard(database, { id, label, status, termsAnswer, termsLang
 export async function listCacheRows(database, venueId, { afterVersion, limit }) {
   const { rows } = await executeStatement(
     database,
-    `SELECT uid_hash, status, balance_minor, valid_until, version FROM cards
+    `SELECT ${CACHE_ROW_COLUMNS} FROM cards
      WHERE venue_id = $1 AND version > $2 ORDER BY version LIMIT $3`,
     [venueId, afterVersion, limit],
   );

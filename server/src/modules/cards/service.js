@@ -1,3 +1,4 @@
+import { answerTerms, changeCardStatus } from "@naqra/domain/cardLifecycle";
 import { MIN_ENTRANCE_QUERY_LENGTH } from "@naqra/domain/limits";
 import { toSearchKey } from "@naqra/domain/text";
 import { formatCardName, hashUid, stripUidFormatting } from "@naqra/domain/uid";
@@ -68,27 +69,26 @@ export async function registerCards({ pool }, { venueId }, cards) {
 export function changeCard({ pool, clock }, caller, cardId, changes) {
   return runWithVenueLock(pool, caller.venueId, async (client) => {
     const card = requireRecord(await findCard(client, caller.venueId, cardId), "card", cardId);
-    if (changes.status && changes.status !== card.status) {
-      if (card.status === "spare") throw new ApiError("card_not_activated", { card });
-      if (card.status === "replaced") throw new ApiError("card_replaced", { card });
+    const { status = card.status, ...otherChanges } = changes;
+    const result = changeCardStatus(card, status);
+    if (result.status === "rejected") throw new ApiError(result.code, { card });
+    if (result.status === "applied") {
       await insertActivityEntry(client, caller, {
-        action: changes.status === "hold" ? "card_held" : "card_reactivated",
+        action: status === "hold" ? "card_held" : "card_reactivated",
         details: { name: formatCardName(card) },
         timeMs: clock.now(),
       });
     }
-    return updateCard(client, { ...card, ...changes });
+    return updateCard(client, { ...result.card, ...otherChanges });
   });
 }
 
 export function recordTermsAnswer({ pool, clock }, { venueId }, cardId, answer) {
   return runWithVenueLock(pool, venueId, async (client) => {
     const card = requireRecord(await findCard(client, venueId, cardId), "card", cardId);
-    const isAccepted = answer.termsAnswer === "accepted";
-    if (card.status === "active" && isAccepted) return card;
-    if (card.status !== "spare") throw new ApiError("card_not_spare", { card });
-    const status = isAccepted ? "active" : "spare";
-    return updateCard(client, { ...card, ...answer, status, termsAt: new Date(clock.now()) });
+    const result = answerTerms(card, { ...answer, termsAt: new Date(clock.now()).toISOString() });
+    if (result.status === "rejected") throw new ApiError(result.code, { card });
+    return result.status === "applied" ? updateCard(client, result.card) : card;
   });
 }
 

@@ -1,3 +1,4 @@
+import { toPublicMovement } from "@naqra/domain/ledger/publicMovement";
 import { MOVEMENT_TYPES } from "@naqra/domain/movementTypes";
 import { idSchema } from "@naqra/domain/schemas/fields";
 import { operationSchema } from "@naqra/domain/schemas/operation";
@@ -8,7 +9,6 @@ import { createOptionalParameter, DEVICE_ROLES, idParamsSchema } from "../../lib
 import { cardSchema } from "../cards/responses.js";
 import { managerMovementSchema, movementPageSchema, movementSchema } from "./responses.js";
 import { acceptMovement, getMovementDetails, getMovementPage } from "./service.js";
-import { toPublicMovement } from "./views.js";
 
 const filtersSchema = z.object({
   review: createOptionalParameter(z.enum(["none", "pending", "accepted", "reversed"])),

@@ -1,8 +1,6 @@
 import { toPublicMovement } from "@naqra/domain/ledger/publicMovement";
 import { formatCardName } from "@naqra/domain/uid";
 
-export { toPublicMovement };
-
 /** Returns what `device` may see of a movement row that has display fields. */
 export function toDeviceMovement(row, device) {
   const { cardUid, cardLabel, ...movement } = toPublicMovement(row);

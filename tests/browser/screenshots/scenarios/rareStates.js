@@ -10,6 +10,15 @@ function failFileReads() {
   };
 }
 
+/** Makes the movement list show each charge as a type that only a newer server knows. */
+function renameChargeType({ page }) {
+  return page.route(/\/movements(\?|$)/, async (route) => {
+    const response = await route.fetch();
+    const body = (await response.text()).replaceAll('"type":"charge"', '"type":"voucher"');
+    await route.fulfill({ response, body });
+  });
+}
+
 const reloadPage = ({ page }) => page.reload();
 
 export const RARE_STATE_SCENARIOS = [
@@ -25,6 +34,11 @@ export const RARE_STATE_SCENARIOS = [
         scrollToText("day.notInDrawer"),
       ),
       activity: openScreen("activity.title"),
+      "unknown-type": runSteps(
+        renameChargeType,
+        openScreen("movements.title"),
+        waitForText("movement.unknownType"),
+      ),
     },
   },
   {
