@@ -27,6 +27,18 @@ const IMPORT_ZONES = [
   { target: "./mobile/src/components", from: "./mobile/src/screens" },
   { target: "./mobile/src/hooks", from: MOBILE_VIEWS },
   { target: MOBILE_DATA, from: [...MOBILE_VIEWS, "./mobile/src/hooks"] },
+  {
+    target: ["./mobile/src/!(AppRoot).js", "./mobile/src/!(runtime)/**"],
+    from: "./mobile/src/runtime",
+    message: "Only AppRoot.js imports runtime/. Use useRuntime.",
+  },
+  { target: "./mobile/src/runtime", from: [...MOBILE_VIEWS, "./mobile/src/navigation"] },
+  {
+    target: "./mobile/src/lib",
+    from: "./mobile/src",
+    except: ["./lib", "./locales"],
+    message: "lib/ holds library setup and error classes, and imports only locales/.",
+  },
   { target: "./server/src/ledger", from: SERVER_MODULES },
   ...SERVER_MODULE_NAMES.map((name) => ({
     target: `${SERVER_MODULES}/!(${name})/**`,
@@ -34,6 +46,40 @@ const IMPORT_ZONES = [
     message: "A module does not call another module's service.",
   })),
 ];
+
+// Jest and the browser preview have these APIs, so only a device would show the failure.
+const HERMES_MESSAGE = "Hermes does not implement it.";
+const ITERATOR_HELPER = "/^(map|filter|take|drop|flatMap|reduce|toArray|forEach|some|every|find)$/";
+const ITERATOR_METHOD = "/^(keys|values|entries|matchAll)$/";
+
+const HERMES_RULES = {
+  "no-restricted-globals": ["error", { name: "Iterator", message: HERMES_MESSAGE }],
+  "no-restricted-properties": [
+    "error",
+    { property: "toSorted", message: `${HERMES_MESSAGE} Sort a copy.` },
+    { object: "Object", property: "groupBy", message: `${HERMES_MESSAGE} Use es-toolkit.` },
+    { object: "Map", property: "groupBy", message: `${HERMES_MESSAGE} Use es-toolkit.` },
+    { object: "Array", property: "fromAsync", message: HERMES_MESSAGE },
+    {
+      object: "Intl",
+      allowProperties: ["Collator", "DateTimeFormat", "NumberFormat", "getCanonicalLocales"],
+      message: HERMES_MESSAGE,
+    },
+  ],
+  "no-restricted-syntax": [
+    "error",
+    {
+      selector:
+        `MemberExpression[property.name=${ITERATOR_HELPER}] > CallExpression.object` +
+        `[callee.property.name=${ITERATOR_METHOD}][callee.object.name!="Object"]`,
+      message: "Hermes has no iterator helpers. Spread the iterator into an array first.",
+    },
+    {
+      selector: 'ImportDeclaration[source.value="@date-fns/tz"]',
+      message: "@date-fns/tz fails on named zones in Hermes. Use the server's utcOffsetMinutes.",
+    },
+  ],
+};
 
 export default defineConfig([
   globalIgnores(["**/dist", "**/.expo", "*/android", "*/ios", "test-results", "screenshots"]),
@@ -66,6 +112,10 @@ export default defineConfig([
   {
     files: ["tests/{mobile,acceptance}/**", "tests/support/setupJest.js"],
     languageOptions: { globals: globals.jest },
+  },
+  {
+    files: ["{domain,mobile}/src/**", "{mobile,dev}/index.js", "dev/{fakes,panel,platform}/**"],
+    rules: HERMES_RULES,
   },
   {
     files: ["domain/**"],
