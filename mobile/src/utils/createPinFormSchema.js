@@ -1,5 +1,4 @@
-import { normalizeDigits } from "@naqra/domain/digits";
-import { pinSchema } from "@naqra/domain/schemas/fields";
+import { digitTextSchema, pinSchema } from "@naqra/domain/schemas/fields";
 import { z } from "zod";
 
 export const EMPTY_PIN_VALUES = { pin: "", pinConfirmation: "" };
@@ -7,6 +6,6 @@ export const EMPTY_PIN_VALUES = { pin: "", pinConfirmation: "" };
 /** Returns the schema of a form that has NewPinFields and the fields of `shape`. */
 export function createPinFormSchema(shape) {
   return z
-    .object({ pin: pinSchema, pinConfirmation: z.string().overwrite(normalizeDigits), ...shape })
+    .object({ pin: pinSchema, pinConfirmation: digitTextSchema, ...shape })
     .refine(({ pin, pinConfirmation }) => pin === pinConfirmation, { path: ["pinConfirmation"] });
 }

@@ -9,5 +9,5 @@ export function formatPercent(basisPoints) {
 
 /** Returns basis points, or null. A phone's decimal key types a point, a comma or ٫. */
 export function parsePercent(text) {
-  return parseDecimal(text.trim().replace(/[,٫]/, "."), PERCENT_FRACTION_DIGITS);
+  return parseDecimal(text.replace(/[,٫]/, "."), PERCENT_FRACTION_DIGITS);
 }

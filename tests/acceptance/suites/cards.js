@@ -37,6 +37,15 @@ test("a search lists only the matching cards", async () => {
   expect(screen).not.toShow("Card A-0001");
 });
 
+test("a search ignores Arabic spelling variants and direction marks", async () => {
+  await venue.addSpareCard({ label: "هبة أحمد" });
+
+  await searchCards("\u200Fهبه احمد");
+
+  expect(screen).toShow("Card هبة أحمد", "Spare");
+  expect(screen).not.toShow("Card A-0001");
+});
+
 test("a card is put on hold", async () => {
   await pressButtons("Card A-0001", "Put on hold");
 
@@ -63,7 +72,7 @@ test("a new label appears in the list", async () => {
 describe("Register spares", () => {
   beforeEach(() => pressButton("Register spares"));
 
-  test("adds each new card once, with no touch between taps", async () => {
+  test("adds each new card once, with no button press between reads", async () => {
     for (const uid of [...NEW_UIDS, NEW_UIDS[0], card.uid]) {
       await runUntilIdle(() => device.controls.tapCardOnPhone(uid));
     }
@@ -103,7 +112,7 @@ describe("Import cards", () => {
     expect(await listCardLabels()).toEqual(["A-0001", "B-1", "B-2"]);
   });
 
-  test("takes a typed sample and another label column", async () => {
+  test("accepts a typed sample and another label column", async () => {
     await pickFile(CARD_LIST);
     await fillFields({ "Or type its chip number, as a phone reads it": "04:a1:b2:c3:d4:e5:02" });
 
@@ -129,7 +138,7 @@ describe("Import cards", () => {
     expect(await venue.getCard(card)).toMatchObject({ label: "A-0001", balanceMinor: 10_000 });
   });
 
-  test("reports a damaged row by line number, and offers no import", async () => {
+  test("reports a malformed row by line number, and offers no import", async () => {
     await previewFile(`${CARD_LIST}B-3;04A1B2;East\n`);
 
     expect(screen).toShow("Line 4", /^No valid chip number/);

@@ -31,13 +31,24 @@ async function enterCode(code) {
   await pressButton("Pair this phone");
 }
 
-test("a shared code binds a device to its stand, whatever the case and spaces", async () => {
+test("a shared code binds a device to its stand, ignoring case and spaces", async () => {
   await openHomeScreen(venue.manager);
   await pressButtons("Pairing codes", "New pairing code", "Mulled Drinks", "Share the code");
   const code = device.adapters.sharing.sharedTexts[0].slice(-8).toLowerCase();
   killApp();
 
   await enterCode(`${code.slice(0, 4)} ${code.slice(4)}`);
+
+  expect(screen).toShow("Mulled Drinks", "Winter Market", "Samir", "Enter your PIN");
+});
+
+test("the whole shared message is accepted as the code", async () => {
+  await openHomeScreen(venue.manager);
+  await pressButtons("Pairing codes", "New pairing code", "Mulled Drinks", "Share the code");
+  const [message] = device.adapters.sharing.sharedTexts;
+  killApp();
+
+  await enterCode(message);
 
   expect(screen).toShow("Mulled Drinks", "Winter Market", "Samir", "Enter your PIN");
 });

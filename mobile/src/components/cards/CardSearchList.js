@@ -1,4 +1,5 @@
 import { MAX_LABEL_LENGTH } from "@naqra/domain/limits";
+import { normalizeText } from "@naqra/domain/text";
 import { formatCardName } from "@naqra/domain/uid";
 import CreditCardIcon from "lucide-react-native/icons/credit-card";
 import SearchIcon from "lucide-react-native/icons/search";
@@ -17,7 +18,7 @@ import CardStatusPill from "./CardStatusPill.js";
 export default function CardSearchList({ minQueryLength, promptProps, onSelect }) {
   const { t } = useLocale();
   const [text, setText] = useState("");
-  const query = useDebouncedValue(text.trim());
+  const query = useDebouncedValue(normalizeText(text));
   const isSearchable = query.length >= minQueryLength;
   const isEnabled = isSearchable || query !== "";
   // A shorter text can still be a whole label.

@@ -1,3 +1,4 @@
+import { toSearchKey } from "@naqra/domain/text";
 import { useQuery } from "@tanstack/react-query";
 import { useRef } from "react";
 import { AppError } from "../../lib/errors.js";
@@ -94,7 +95,8 @@ export function useAccountBinding() {
       !stands.some(({ id }) => id === binding.standId);
     newStandIdRef.current ??= isLostStand ? binding.standId : getId("stand");
     const standId = newStandIdRef.current;
-    if (stands.some(({ id, name }) => name === newStand.name && id !== standId)) {
+    const nameKey = toSearchKey(newStand.name);
+    if (stands.some(({ id, name }) => toSearchKey(name) === nameKey && id !== standId)) {
       throw new AppError("duplicate_stand");
     }
     return standId;

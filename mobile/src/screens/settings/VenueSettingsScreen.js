@@ -1,7 +1,6 @@
-import { normalizeDigits } from "@naqra/domain/digits";
+import { digitTextSchema } from "@naqra/domain/schemas/fields";
 import { VENUE_TYPES, venueSettingsSchema } from "@naqra/domain/schemas/venue";
 import { useWatch } from "react-hook-form";
-import { z } from "zod";
 import ScreenLayout from "../../components/shell/ScreenLayout.js";
 import AmountField from "../../components/ui/AmountField.js";
 import FormField from "../../components/ui/FormField.js";
@@ -17,10 +16,7 @@ import { useLocale } from "../../hooks/useLocale.js";
 import { useVenue } from "../../hooks/useVenue.js";
 
 const formSchema = venueSettingsSchema.omit({ termsAr: true, termsEn: true }).extend({
-  validityDays: z
-    .string()
-    .transform((text) => Number(normalizeDigits(text)))
-    .pipe(venueSettingsSchema.shape.validityDays),
+  validityDays: digitTextSchema.transform(Number).pipe(venueSettingsSchema.shape.validityDays),
 });
 
 const HOUR_OPTIONS = Array.from({ length: 24 }, (_, hour) => ({
