@@ -31,7 +31,7 @@ export function listGuestEvents(context, cardUid) {
     return { amountMinor: priceMinor };
   }
 
-  async function buyProduct() {
+  async function bookPurchase() {
     const stand = random.pickItem(stands);
     const client = random.pickItem(stand.clients);
     const product = random.pickItem(stand.products);
@@ -46,7 +46,7 @@ export function listGuestEvents(context, cardUid) {
     }
   }
 
-  async function leaveVenue() {
+  async function bookExitRefund() {
     if (balanceMinor > 0 && random.getBoolean(REFUND_PROBABILITY)) {
       await refundCard(context, cardUid, balanceMinor);
     }
@@ -56,8 +56,8 @@ export function listGuestEvents(context, cardUid) {
   const exitProgress = Math.min(entryProgress + 0.35, 1);
   const purchaseEvents = Array.from({ length: random.pickItem(PURCHASE_COUNTS) }, () => ({
     progress: random.getNumber(entryProgress, exitProgress),
-    run: buyProduct,
+    run: bookPurchase,
   }));
-  const exitEvents = exitProgress < 1 ? [{ progress: exitProgress, run: leaveVenue }] : [];
+  const exitEvents = exitProgress < 1 ? [{ progress: exitProgress, run: bookExitRefund }] : [];
   return [{ progress: entryProgress, run: enterVenue }, ...purchaseEvents, ...exitEvents];
 }

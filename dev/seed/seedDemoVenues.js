@@ -6,7 +6,7 @@ import { createRandom } from "../createRandom.js";
 import { DEMO_PASSWORD } from "../demoData.js";
 import { MARKET_PROFILE } from "./marketProfile.js";
 import { NIGHT_PROFILE } from "./nightProfile.js";
-import { CLOSED_DAYS, seedTrade } from "./seedTrade.js";
+import { CLOSED_DAYS, seedMovements } from "./seedMovements.js";
 import { setUpVenue } from "./setUpVenue.js";
 
 const DAY_MS = 24 * 60 * 60 * 1000;
@@ -52,7 +52,7 @@ async function seedVenue({ pool, config, nowMs }, profile) {
     const random = createRandom(profile.randomSeed);
     const context = { profile, venue, manager, entrance, stands, clock, random, nowMs };
 
-    await seedTrade(context);
+    await seedMovements(context);
     await signOutDevices(context);
     const pairingCode = await createPairingCode(context);
 
@@ -65,7 +65,7 @@ async function seedVenue({ pool, config, nowMs }, profile) {
 }
 
 /**
- * Creates each missing demo venue through the HTTP API, with trade up to `nowMs`. Resolves with
+ * Creates each missing demo venue through the HTTP API, with movements up to `nowMs`. Resolves with
  * `{ email, venueId, pairingCode }` for each. Only ids and pairing codes differ between runs.
  */
 export async function seedDemoVenues({ pool, config, nowMs }) {

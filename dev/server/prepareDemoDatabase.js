@@ -5,8 +5,8 @@ import { createDevelopmentConfig } from "./config.js";
 import { createDatabase, getDatabaseUrl, hasDatabase } from "./database.js";
 
 /**
- * Creates, migrates and seeds the database, skipping whatever is already done. The seeded trade
- * ends at `nowMs`. `seededVenues` lists only the venues that this call created.
+ * Creates, migrates and seeds the database, skipping completed steps. The seeded movements
+ * end at `nowMs`. `seededVenues` lists only the venues that this call created.
  */
 export async function prepareDemoDatabase({ databaseName, nowMs = Date.now() }) {
   if (!(await hasDatabase(databaseName))) await createDatabase(databaseName);

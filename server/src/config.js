@@ -29,8 +29,8 @@ function parseEnvironment(schema, environment) {
   const nonEmptyEntries = Object.entries(environment).filter(([, value]) => value !== "");
   const { data, error } = schema.safeParse(Object.fromEntries(nonEmptyEntries));
   if (error) {
-    const problems = error.issues.map(({ path, message }) => `${path.join(".")}: ${message}`);
-    throw new Error(`Invalid configuration. ${problems.join("; ")}`);
+    const issueTexts = error.issues.map(({ path, message }) => `${path.join(".")}: ${message}`);
+    throw new Error(`Invalid configuration. ${issueTexts.join("; ")}`);
   }
   return data;
 }

@@ -3,7 +3,7 @@ import { test } from "node:test";
 import { sumDayTotals } from "@naqra/domain/dayTotals";
 import { createTestLedger } from "./support/testLedger.js";
 
-test("leaves no cash when a request that arrived after a close is cancelled", () => {
+test("cash totals are 0 when an operation received after a close is cancelled", () => {
   const ledger = createTestLedger();
   ledger.submitTopup(10_000);
   const refundFields = { type: "refund", cardUid: "card", method: "cash", amountMinor: 4000 };

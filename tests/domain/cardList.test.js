@@ -60,7 +60,7 @@ describe("registers nothing and reports", () => {
       4,
       "invalid_uid",
     ],
-    ["a damaged first card", HEX_LIST.replace(CARDS[0].uid, "#VALUE!"), 2, "invalid_uid"],
+    ["a malformed first card row", HEX_LIST.replace(CARDS[0].uid, "#VALUE!"), 2, "invalid_uid"],
     [
       "a truncated first card with a text label",
       HEX_LIST.replace(`${CARDS[0].uid},0101`, "04C7D91A5B,VIP 1"),

@@ -94,7 +94,7 @@ describe("PIN", () => {
     assert.equal(await hashPin({ pin: "123456", saltHex, sha256 }), pinHash);
   });
 
-  test("verifies the right PIN with an asynchronous digest function", async () => {
+  test("verifies the correct PIN with an asynchronous digest function", async () => {
     const sha256Async = async (bytes) => sha256(bytes);
 
     assert.equal(await verifyPin({ pin: "123456", pinHash, sha256: sha256Async }), true);

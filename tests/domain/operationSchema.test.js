@@ -83,7 +83,7 @@ for (const [description, fields] of [
   });
 }
 
-test("operationSchema gives ids, UIDs and times one spelling", () => {
+test("operationSchema normalizes ids, UIDs and times", () => {
   const operation = operationSchema.parse({
     ...CHARGE,
     id: CHARGE.id.toUpperCase(),

@@ -2,7 +2,7 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 import { createTestLedger } from "./support/testLedger.js";
 
-test("a refusal keeps the balance that it saw when a top-up follows in the batch", () => {
+test("a refusal's card is unchanged by a later top-up in the same batch", () => {
   const ledger = createTestLedger();
   const { code, card } = ledger.submitCharge(5000);
 

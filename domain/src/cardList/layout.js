@@ -8,7 +8,7 @@ const DELIMITERS = ["\t", ";", ","];
 const ERROR_VALUE_OR_NUMBER = /^#.|^(?=.*\d)(0x)?[\dA-F\s:.,-]+$/i;
 const SCIENTIFIC_NOTATION = /^\d([.,]\d+)?E[+-]?\d+$/i;
 
-/** Removes direction marks, outer spaces, and the ="…" that protects text in a spreadsheet. */
+/** Removes format characters, outer spaces, and the ="…" that protects text in a spreadsheet. */
 function cleanCell(cell) {
   return normalizeText(cell).replace(/^="(.*)"$/, "$1");
 }
@@ -35,7 +35,7 @@ function resemblesUid(cell, sampleCell) {
   return SCIENTIFIC_NOTATION.test(cell) || hexDigitCount >= referenceLength * 0.75;
 }
 
-/** Distinguishes a damaged first card from a title or header row. */
+/** Distinguishes a malformed first card row from a title or header row. */
 function resemblesCardRow({ cells }, sampleCells, uidColumnIndex) {
   const maskDigits = (cell) => cell.replace(/\d/g, "0");
   return cells.some((cell, columnIndex) => {

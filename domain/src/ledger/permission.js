@@ -28,7 +28,7 @@ export function evaluatePermission(ledger, { operation, device, isQueued, signed
   if (!typesByRole[device.role].includes(operation.type)) return "wrong_role";
 
   const staffMember = ledger.staffById.get(operation.staffId);
-  // A queued operation stands even if its staff member has been disabled since.
+  // A queued operation is booked even if its staff member has been disabled since.
   if (isQueued) return isStaffOfDevice(staffMember, device) ? APPROVED : "wrong_staff";
   if (operation.staffId !== signedInStaffId) return "wrong_staff";
   return evaluateSignedInStaff(staffMember, device);

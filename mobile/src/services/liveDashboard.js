@@ -1,7 +1,7 @@
 import { getRetryDelayMs } from "../utils/retryDelay.js";
 
-// The server sends the dashboard at least every 15 s, so a longer silence means a dead socket.
-const SILENCE_TIMEOUT_MS = 35_000;
+// The server sends the dashboard at least every 15 s, so this is two missed heartbeats.
+const IDLE_TIMEOUT_MS = 35_000;
 const BASE_RECONNECT_DELAY_MS = 1000;
 const MAX_RECONNECT_DELAY_MS = 30_000;
 
@@ -38,7 +38,7 @@ export function connectLiveDashboard({ createWebSocket, apiUrl }, { token, onDas
 
   function handleMessage({ data }) {
     failureCount = 0;
-    restartTimer(handleDrop, SILENCE_TIMEOUT_MS);
+    restartTimer(handleDrop, IDLE_TIMEOUT_MS);
     onDashboard(JSON.parse(data));
   }
 
@@ -48,7 +48,7 @@ export function connectLiveDashboard({ createWebSocket, apiUrl }, { token, onDas
     socket.onclose = handleDrop;
     // A close event follows every error event.
     socket.onerror = () => {};
-    restartTimer(handleDrop, SILENCE_TIMEOUT_MS);
+    restartTimer(handleDrop, IDLE_TIMEOUT_MS);
   }
 
   openSocket();

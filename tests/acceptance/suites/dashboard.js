@@ -52,18 +52,30 @@ describe("a connected dashboard", () => {
     expect(screen).toShow("To review", "−12.000");
   });
 
-  test("refetches what it missed, and reconnects, after a network drop", async () => {
+  async function disconnectDashboard() {
     await setNetworkMode("server_down");
     await waitForLiveText("Connecting");
+  }
+
+  test("refetches a charge that was booked during an outage", async () => {
+    await disconnectDashboard();
     await venue.stand.bookCharge(card, 3500);
 
     await restoreInternet();
 
     expect(screen).toShow("Charged today · 1 sale", "3.500");
-    await waitForLiveText("Live");
   });
 
-  test("is live again after the background", async () => {
+  test("reconnects after an outage", async () => {
+    await disconnectDashboard();
+
+    await restoreInternet();
+
+    await waitForLiveText("Live");
+    expect(screen).not.toShow("Connecting");
+  });
+
+  test("reconnects when the app returns from the background", async () => {
     await suspendApp(MINUTE_MS);
 
     await venue.stand.bookCharge(card, 1000);
@@ -109,10 +121,16 @@ describe("with a charge of 3.500", () => {
     expect(await venue.getBalance(card)).toBe(10_000);
   });
 
-  test("a reversed charge links to its reversal instead of offering Reverse", async () => {
+  test("a reversed charge has no Reverse button", async () => {
     await pressButton("Charge");
     await reverseMovement("Spilled drink");
+
     expect(screen).not.toShow(/^(Reverse|Confirm reversal)$/);
+  });
+
+  test("a reversed charge links to its reversal", async () => {
+    await pressButton("Charge");
+    await reverseMovement("Spilled drink");
 
     await pressButton("This movement was taken back");
 
@@ -127,20 +145,27 @@ describe("with a charge of 3.500", () => {
     expect(await venue.getBalance(card)).toBe(6500);
   });
 
-  test("a reversal whose response is lost credits once when it is retried", async () => {
-    await pressButton("Charge");
-    await setNetworkMode("responses_lost");
-    await reverseMovement("Spilled drink");
-    expect(screen).toShow(/^This needs a connection/);
+  describe("a reversal whose response is lost", () => {
+    beforeEach(async () => {
+      await pressButton("Charge");
+      await setNetworkMode("responses_lost");
+      await reverseMovement("Spilled drink");
+    });
 
-    await setNetworkMode("online");
-    await pressButton("Confirm reversal");
+    test("shows a connection error", () => {
+      expect(screen).toShow(/^This needs a connection/);
+    });
 
-    expect(screen).toShow("Reversed");
-    expect(await venue.getBalance(card)).toBe(10_000);
+    test("credits once when it is retried", async () => {
+      await setNetworkMode("online");
+      await pressButton("Confirm reversal");
+
+      expect(screen).toShow("Reversed");
+      expect(await venue.getBalance(card)).toBe(10_000);
+    });
   });
 
-  test("the partly spent top-up cannot be reversed", async () => {
+  test("a top-up above the card's balance cannot be reversed", async () => {
     await pressButton("Top-up");
     await reverseMovement("Wrong amount");
 
@@ -148,7 +173,7 @@ describe("with a charge of 3.500", () => {
   });
 });
 
-test("reversing a top-up takes it off the card", async () => {
+test("reversing a top-up debits the card", async () => {
   ({ venue, card } = await openDashboard());
 
   await pressButton("Top-up");
@@ -157,7 +182,7 @@ test("reversing a top-up takes it off the card", async () => {
   expect(await venue.getBalance(card)).toBe(0);
 });
 
-test("reversing a split says how much cash to return", async () => {
+test("reversing a split shows the cash amount to return", async () => {
   ({ venue, card } = await createVenueWithCard({ type: "night" }));
   await venue.stand.bookCharge(card, 10_000, { cashPart: { id: randomUUID(), amountMinor: 3000 } });
   await openHomeScreen(venue.manager);

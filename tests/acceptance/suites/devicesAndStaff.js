@@ -75,16 +75,18 @@ describe("Staff", () => {
     expect(screen).toShow("Someone here already has this PIN. Choose another.");
   });
 
-  test("resets a PIN, after which only the new one unlocks", async () => {
+  test.each([
+    ["accepts the new PIN", "135790", "Seller: Samir"],
+    ["refuses the old PIN", TEST_PIN, "Wrong PIN. Try again."],
+  ])("resets a PIN, after which the device %s", async (_title, pin, expectedText) => {
     await pressButton("Samir");
     await fillNewPin("135790");
     await pressButton("Save");
     await launchStandDevice();
 
-    await pressKeys(TEST_PIN);
-    expect(screen).toShow("Wrong PIN. Try again.");
-    await pressKeys("135790");
-    expect(screen).toShow("Seller: Samir");
+    await pressKeys(pin);
+
+    expect(screen).toShow(expectedText);
   });
 
   test("disables a seller", async () => {

@@ -49,19 +49,31 @@ test("Switch person lists only this stand's staff", async () => {
   expect(listScreenTexts().slice(2).sort()).toEqual(["Nour", "Samir", "Who is using this phone?"]);
 });
 
+test("typed digits are masked", async () => {
+  await openPinLock();
+
+  await pressKeys("73");
+
+  expect(screen).toShow("Samir", "Enter your PIN");
+});
+
 test("the toggle reveals the typed digits", async () => {
   await openPinLock();
   await pressKeys("73");
-  expect(screen).toShow("Samir", "Enter your PIN");
 
   await pressButton("Show PIN");
 
   expect(screen).toShow("Samir", "7", "3", "Enter your PIN");
 });
 
-test("the right PIN unlocks after four wrong ones", async () => {
+test("four wrong PINs cause no lockout", async () => {
   await failPinEntry(4);
+
   expect(screen).toShow("Wrong PIN. Try again.");
+});
+
+test("the correct PIN unlocks after four wrong ones", async () => {
+  await failPinEntry(4);
 
   await pressKeys(TEST_PIN);
 

@@ -45,14 +45,22 @@ describeOnPlatform("android", () => {
     expect(await listCharges(venue)).toEqual([]);
   });
 
-  test("the back button does not abandon a request in flight", async () => {
-    const resumeResponses = device.transport.pauseResponses("/movements");
+  test("the back button is ignored while a request is in flight", async () => {
+    device.transport.pauseResponses("/movements");
     await chargeCard(card, "1");
 
     await pressHardwareBack();
+
     expect(screen).toShow("One moment");
+  });
+
+  test("a response that follows a back button press opens Result", async () => {
+    const resumeResponses = device.transport.pauseResponses("/movements");
+    await chargeCard(card, "1");
+    await pressHardwareBack();
 
     await runUntilIdle(resumeResponses);
+
     expect(screen).toShow("Charged");
   });
 
@@ -64,7 +72,7 @@ describeOnPlatform("android", () => {
     expect(getButton("Arm")).toBeDisabled();
   });
 
-  test("the back button leaves the app instead of passing PIN lock", async () => {
+  test("the back button exits the app instead of bypassing PIN lock", async () => {
     const exitApp = jest.spyOn(BackHandler, "exitApp");
     await openMenuItem("Switch person");
 
@@ -85,16 +93,21 @@ describeOnPlatform("android", () => {
   });
 });
 
-test.each([
+describe.each([
   ["a stand", openStand],
   ["the entrance", openEntrance],
-])("the screen stays awake at %s until the device is locked", async (_title, openRole) => {
-  await openRole();
-  expect(device.adapters.keepAwake.isActive()).toBe(true);
+])("keep-awake at %s", (_title, openRole) => {
+  beforeEach(() => openRole());
 
-  await openMenuItem("Switch person");
+  test("is active while the device is unlocked", () => {
+    expect(device.adapters.keepAwake.isActive()).toBe(true);
+  });
 
-  expect(device.adapters.keepAwake.isActive()).toBe(false);
+  test("is inactive after the device is locked", async () => {
+    await openMenuItem("Switch person");
+
+    expect(device.adapters.keepAwake.isActive()).toBe(false);
+  });
 });
 
 describe("after an error in a screen", () => {

@@ -62,18 +62,25 @@ describe("an offline charge of 12.000 on a card with 10.000", () => {
   });
 });
 
-test("a sync failure is listed until it is marked as settled", async () => {
-  await syncOfflineCharge(venue, UNKNOWN_CARD, 1500);
-  await openHomeScreen(venue.manager);
+describe("a sync failure", () => {
+  beforeEach(async () => {
+    await syncOfflineCharge(venue, UNKNOWN_CARD, 1500);
+    await openHomeScreen(venue.manager);
+    await pressButton("1 offline movement couldn't be recorded");
+  });
 
-  await pressButton("1 offline movement couldn't be recorded");
-  expect(screen).toShow("Charge", /^Mulled Drinks/, "1.500", /^The card isn't registered here/);
-  await pressButtons("Mark as settled", "Remove");
+  test("is listed with its stand, amount and reason", () => {
+    expect(screen).toShow("Charge", /^Mulled Drinks/, "1.500", /^The card isn't registered here/);
+  });
 
-  expect(screen).toShow("Everything was recorded");
+  test("is removed from the list when it is dismissed", async () => {
+    await pressButtons("Mark as settled", "Remove");
+
+    expect(screen).toShow("Everything was recorded");
+  });
 });
 
-test("an earlier open day is called out on the dashboard", async () => {
+test("the dashboard links to an earlier open day", async () => {
   await setTime("2027-01-08T12:00:00Z");
   await openHomeScreen(venue.manager);
 
@@ -82,7 +89,7 @@ test("an earlier open day is called out on the dashboard", async () => {
   expect(screen).toShow("Close the day", "Thursday 7 January");
 });
 
-test("expected cash is cash top-ups less cash refunds, in total and per person", async () => {
+test("expected cash is cash top-ups less cash refunds, in total and per staff member", async () => {
   await venue.entrance.bookTopup(card, 20_000, { method: "terminal", slipRef: "A1" });
   await venue.entrance.bookRefund(card, 1500);
   await openHomeScreen(venue.manager);
@@ -113,7 +120,7 @@ describe("with an unsynced stand device", () => {
     expect(screen).toShow("Closed without these phones", "Mulled Drinks");
   });
 
-  test("a top-up during the confirmation refuses the close and shows the new figure", async () => {
+  test("a top-up during the confirmation refuses the close and shows the new total", async () => {
     await pressButtons("Close without these phones", "Close the day");
     await venue.entrance.bookTopup(card, 5000);
 
@@ -134,11 +141,13 @@ describe("a closed day", () => {
     await openHomeScreen(venue.manager);
   });
 
-  test("keeps its figures after a late top-up, which the dashboard reports", async () => {
+  test("has its late top-up reported on the dashboard", () => {
     expect(screen).toShow(
       /^Movements that arrived after an earlier close: 1. Their cash \(5.000 JD\)/,
     );
+  });
 
+  test("keeps its totals after a late top-up", async () => {
     await pressButtons("Days and closing", "Closed");
 
     expect(screen).toShow("Expected cash", "10.000", "Counted cash", "10.000");
@@ -151,7 +160,7 @@ describe("a closed day", () => {
   });
 });
 
-test("Close day points out a stand that sold without commission", async () => {
+test("Close day warns of a stand that sold without commission", async () => {
   await venue.stand.bookCharge(card, 1000);
   await openHomeScreen(venue.manager);
 

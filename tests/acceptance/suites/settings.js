@@ -35,16 +35,23 @@ test("a restart keeps the language", async () => {
   expect(screen).toShow("جاهز للدفع");
 });
 
-test("a change to a night venue reaches a stand's wording in both languages", async () => {
-  const { venue } = await openStand();
+describe("after a change to a night venue", () => {
+  beforeEach(async () => {
+    const { venue } = await openStand();
+    await venue.changeSettings({ type: "night" });
+    await advanceTime(SYNC_INTERVAL_MS);
+  });
 
-  await venue.changeSettings({ type: "night" });
-  await advanceTime(SYNC_INTERVAL_MS);
+  test("a stand shows the English night wording", () => {
+    expect(screen).toShow("Staff: Samir");
+    expect(screen).toShow("Tonight at this outlet");
+  });
 
-  expect(screen).toShow("Staff: Samir");
-  expect(screen).toShow("Tonight at this outlet");
-  await openMenuItem("العربية");
-  expect(screen).toShow("الليلة في نقطة البيع");
+  test("a stand shows the Arabic night wording", async () => {
+    await openMenuItem("العربية");
+
+    expect(screen).toShow("الليلة في نقطة البيع");
+  });
 });
 
 test("the Christmas look leaves the result's colour unchanged", async () => {
@@ -93,9 +100,11 @@ describe("the manager", () => {
     });
   });
 
-  test("sees the Christmas look as soon as it is saved", async () => {
+  test("sees no Christmas gradient by default", () => {
     expect(screen.UNSAFE_queryAllByType(LinearGradient)).toHaveLength(0);
+  });
 
+  test("sees the Christmas look as soon as it is saved", async () => {
     await pressButtons("Venue settings", "Christmas look", "Save");
 
     expect(screen.UNSAFE_queryAllByType(LinearGradient)).not.toHaveLength(0);
@@ -121,7 +130,7 @@ describe("the manager", () => {
       expect(await getSavedVenue()).toMatchObject({ termsAr: "شروط جديدة", termsEn: "New terms" });
     });
 
-    test("is told offline that saving needs a connection, and keeps the text", async () => {
+    test("keeps the text after a save fails offline", async () => {
       await setNetworkMode("airplane");
       await pressButton("Save");
 
@@ -129,7 +138,7 @@ describe("the manager", () => {
       expect(screen.getByLabelText("Terms in English")).toHaveDisplayValue("New terms");
     });
 
-    test("is asked before leaving without saving", async () => {
+    test("must confirm discarding them", async () => {
       await pressButton("Back");
 
       expect(screen).toShow("Leave without saving?");

@@ -88,7 +88,7 @@ describe("the activity log", () => {
     await pressButton("Activity log");
   }
 
-  test("says who held, reactivated and replaced a card", async () => {
+  test("records who held, reactivated and replaced a card", async () => {
     await venue.holdCard(card);
     await venue.manager.patch(`/cards/${card.id}`, { status: "active" });
     await venue.replaceCard(card);
@@ -100,7 +100,7 @@ describe("the activity log", () => {
     expect(screen).toShow("Card A-0001 put on hold", "Maha · 15:00");
   });
 
-  test("says who reset a PIN", async () => {
+  test("records who reset a PIN", async () => {
     await venue.manager.patch(`/staff/${venue.stand.staffId}`, { pin: "135790" });
 
     await openActivityLog();
@@ -108,7 +108,7 @@ describe("the activity log", () => {
     expect(screen).toShow("PIN reset for Samir", "Maha · 15:00");
   });
 
-  test("says who bound and revoked a device", async () => {
+  test("records who bound and revoked a device", async () => {
     const { id } = await venue.addDevice(venue.stand);
     await venue.manager.delete(`/devices/${id}`);
 

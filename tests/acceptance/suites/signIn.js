@@ -25,6 +25,11 @@ async function openSignIn() {
   return venue;
 }
 
+async function openStandSetup() {
+  await signIn(await openSignIn());
+  await pressButton("New stand");
+}
+
 test("the first launch is in Arabic and right-to-left", async () => {
   const forceRTL = jest.spyOn(I18nManager, "forceRTL");
 
@@ -51,16 +56,23 @@ test("an account without a venue is refused", async () => {
   expect(screen).toShow(/^No venue is linked to this account/);
 });
 
-test("an offline sign-in offers a retry", async () => {
-  const venue = await openSignIn();
-  await setNetworkMode("airplane");
-  await signIn(venue);
-  expect(screen).toShow(/^This needs a connection/);
+describe("an offline sign-in", () => {
+  beforeEach(async () => {
+    const venue = await openSignIn();
+    await setNetworkMode("airplane");
+    await signIn(venue);
+  });
 
-  await setNetworkMode("online");
-  await pressButton("Try again");
+  test("shows a connection error", () => {
+    expect(screen).toShow(/^This needs a connection/);
+  });
 
-  expect(screen).toShow("What is this phone for?", "Winter Market");
+  test("succeeds when it is retried online", async () => {
+    await setNetworkMode("online");
+    await pressButton("Try again");
+
+    expect(screen).toShow("What is this phone for?", "Winter Market");
+  });
 });
 
 test("a device that was offline before setup is online after it", async () => {
@@ -75,33 +87,26 @@ test("a device that was offline before setup is online after it", async () => {
   expect(screen).not.toShow(/^Offline/);
 });
 
-describe("the show/hide toggle", () => {
-  async function expectVisibilityToggle(label) {
-    expect(screen.getByLabelText(label)).toHaveProp("secureTextEntry", true);
-    await pressButton(`Show ${label}`);
-    expect(screen.getByLabelText(label)).toHaveProp("secureTextEntry", false);
-    await pressButton(`Hide ${label}`);
-    expect(screen.getByLabelText(label)).toHaveProp("secureTextEntry", true);
-  }
+describe.each([
+  { label: "Password", openForm: launchApp },
+  { label: "PIN (6 digits)", openForm: openStandSetup },
+  { label: "Repeat the PIN", openForm: openStandSetup },
+])("the $label field", ({ label, openForm }) => {
+  test.each([
+    { title: "is masked by default", buttonNames: [], isMasked: true },
+    { title: "is revealed by Show", buttonNames: [`Show ${label}`], isMasked: false },
+    { title: "is masked by Hide", buttonNames: [`Show ${label}`, `Hide ${label}`], isMasked: true },
+  ])("$title", async ({ buttonNames, isMasked }) => {
+    await openForm();
 
-  test("reveals and hides the password", async () => {
-    await launchApp();
+    await pressButtons(...buttonNames);
 
-    await expectVisibilityToggle("Password");
-  });
-
-  test("reveals and hides each field of a new PIN", async () => {
-    await signIn(await openSignIn());
-    await pressButton("New stand");
-
-    await expectVisibilityToggle("PIN (6 digits)");
-    await expectVisibilityToggle("Repeat the PIN");
+    expect(screen.getByLabelText(label)).toHaveProp("secureTextEntry", isMasked);
   });
 });
 
 test("Stand setup refuses two different PINs", async () => {
-  await signIn(await openSignIn());
-  await pressButton("New stand");
+  await openStandSetup();
 
   await fillFields({ "PIN (6 digits)": "246810", "Repeat the PIN": "246811" });
   await pressButton("Start selling");
@@ -133,7 +138,7 @@ test("an expired account token returns setup to sign-in", async () => {
   expect(screen).toShow("Sign in with the venue account");
 });
 
-test("sign-out deletes the token and survives a restart", async () => {
+test("sign-out deletes the token and persists across a restart", async () => {
   await openStand();
 
   await openMenuItem("Settings");
@@ -144,11 +149,13 @@ test("sign-out deletes the token and survives a restart", async () => {
   expect(device.secureItems.size).toBe(0);
 });
 
-test("a new stand cannot take the name of an existing one", async () => {
-  await signIn(await openSignIn());
-  await pressButton("New stand");
+test.each(["Mulled Drinks", "mulled  drinks"])(
+  'the stand name "%s" is a duplicate',
+  async (standName) => {
+    await openStandSetup();
 
-  await submitStandSetup({ standName: "Mulled Drinks", pin: "246810" });
+    await submitStandSetup({ standName, pin: "246810" });
 
-  expect(screen).toShow(/^This name is taken/);
-});
+    expect(screen).toShow(/^This name is taken/);
+  },
+);

@@ -25,9 +25,14 @@ for (const { language, direction, validUntil } of PAGE_VARIANTS) {
   });
 }
 
-test("the balance page opens in Arabic and links to English", async ({ page, server }) => {
+test("the balance page defaults to Arabic", async ({ page, server }) => {
   await page.goto(await createBalanceUrl(server));
+
   await expect(page.getByRole("heading", { name: "رصيد بطاقتك" })).toBeVisible();
+});
+
+test("the Arabic balance page links to the English one", async ({ page, server }) => {
+  await page.goto(await createBalanceUrl(server));
 
   await page.getByRole("link", { name: "English" }).click();
 

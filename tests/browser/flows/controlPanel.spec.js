@@ -15,7 +15,7 @@ async function pressDemoCard(device, name) {
 test.describe("in a wide window", () => {
   test.use({ viewport: { width: 1280, height: 720 } });
 
-  test("a demo card is read only while the panel has NFC on", async ({ openDevice }) => {
+  test("a demo card is not read while the panel has NFC off", async ({ openDevice }) => {
     const stand = await openDevice({ role: "stand", hasPanel: true });
     await armCharge(stand, "5");
 
@@ -23,6 +23,12 @@ test.describe("in a wide window", () => {
     await pressDemoCard(stand, "On hold");
     await expect(stand.getText("reader.problems.nfc_off")).toBeVisible();
     await expect(stand.page.getByText("Not read")).toBeVisible();
+  });
+
+  test("a demo card is read after the panel turns NFC on again", async ({ openDevice }) => {
+    const stand = await openDevice({ role: "stand", hasPanel: true });
+    await armCharge(stand, "5");
+    await selectPanelOption(stand, "Phone NFC", "Off");
 
     await selectPanelOption(stand, "Phone NFC", "On");
     await pressDemoCard(stand, "High balance");

@@ -13,7 +13,7 @@ function padName(prefix) {
 }
 
 export const FULL_CARD = { uid: "04F1C35E2B7180", label: padName("VIP-2026 (A) سوار") };
-const SPENT_CARDS = buildCardBatch({ firstNumber: 1, cardCount: 12 });
+const CHARGED_CARDS = buildCardBatch({ firstNumber: 1, cardCount: 12 });
 
 export const LIMIT_PRICES = [
   { name: padName("طبق"), amountMinor: 12_500 },
@@ -50,14 +50,14 @@ export async function createLimitVenue(server, demoProfile) {
   const { manager, entrance, stands } = await setUpVenue({ ...server, profile }, credentials);
   const [seller] = stands[0].clients;
   const context = { manager, entrance, random: createRandom(profile.randomSeed) };
-  const cards = [FULL_CARD, ...SPENT_CARDS];
+  const cards = [FULL_CARD, ...CHARGED_CARDS];
   const note = "2 × Latte".padEnd(MAX_NOTE_LENGTH, PADDING_TEXT);
   const charge = { type: "charge", amountMinor: MAX_AMOUNT_MINOR, note };
 
   await manager.sendRequest("POST", "/cards", { cards });
   for (const { uid } of cards) await issueCard(context, uid, MAX_AMOUNT_MINOR);
-  for (const { uid } of SPENT_CARDS) await seller.submitOperation({ ...charge, cardUid: uid });
-  await seller.syncOperations([{ ...charge, cardUid: SPENT_CARDS[0].uid }]);
+  for (const { uid } of CHARGED_CARDS) await seller.submitOperation({ ...charge, cardUid: uid });
+  await seller.syncOperations([{ ...charge, cardUid: CHARGED_CARDS[0].uid }]);
   return profile;
 }
 
@@ -66,7 +66,7 @@ export async function createLateMovementVenue(server, demoProfile) {
   const profile = await createEmptyVenue(server, demoProfile);
   const credentials = { email: profile.account.email, password: DEMO_PASSWORD };
   const { manager, entrance } = await setUpVenue({ ...server, profile }, credentials);
-  const [card] = SPENT_CARDS;
+  const [card] = CHARGED_CARDS;
   await manager.sendRequest("POST", "/cards", { cards: [card] });
   await issueCard({ manager, entrance, random: createRandom(profile.randomSeed) }, card.uid, 5000);
   const createdAtDevice = new Date(server.clock.now()).toISOString();

@@ -37,8 +37,8 @@ function selectRows(range, { afterVersion, limit }) {
 }
 
 /**
- * Every device of a busy venue asks for the same thousands of changed cards. This keeps them in
- * memory and reads only the newer changes for each request, so a result is never out of date.
+ * Every device of a busy venue requests the same thousands of changed cards. This keeps them in
+ * memory and reads only the newer changes for each request, so a result is never stale.
  */
 export function createCardChangeCache(pool, limits = DEFAULT_LIMITS) {
   const rangesByVenueId = new Map();

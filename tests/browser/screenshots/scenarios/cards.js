@@ -9,7 +9,10 @@ import {
   waitForText,
 } from "../steps.js";
 
-const DAMAGED_CARD_LIST = { ...SUPPLIER_CARD_LIST, text: `${SUPPLIER_CARD_LIST.text}\n1201,04C7` };
+const MALFORMED_CARD_LIST = {
+  ...SUPPLIER_CARD_LIST,
+  text: `${SUPPLIER_CARD_LIST.text}\n1201,04C7`,
+};
 
 export const CARD_SCENARIO = {
   name: "cards",
@@ -23,11 +26,11 @@ export const CARD_SCENARIO = {
     registered: runSteps(tapCard(SUPPLIER_CARDS[1]), tapCard(DEMO_CARDS.spare)),
     import: pressControls("common.back", "cardImport.title"),
     "import-sample": runSteps(
-      callControl("setPickedFile", DAMAGED_CARD_LIST),
+      callControl("setPickedFile", MALFORMED_CARD_LIST),
       pressControls("cardImport.pick"),
     ),
     "import-wrong-sample": tapCard(DEMO_CARDS.spare),
-    "import-damaged": tapCard(SUPPLIER_CARDS[0]),
+    "import-malformed": tapCard(SUPPLIER_CARDS[0]),
     "import-preview": runSteps(
       callControl("setPickedFile", SUPPLIER_CARD_LIST),
       pressControls("cardImport.pickAnother"),

@@ -35,7 +35,7 @@ async function closeLatestDay({ manager }, cashDifferenceMinor) {
 }
 
 /** Registers the cards, then books the closed days and the current day in chronological order. */
-export async function seedTrade(context) {
+export async function seedMovements(context) {
   const { manager, profile } = context;
   const spareCards = [...GUEST_CARDS];
 
