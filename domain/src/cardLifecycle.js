@@ -1,3 +1,5 @@
+import { APPROVED } from "./cardChecks.js";
+
 // A transition returns `{ status, card }` with status `applied`, or `duplicate` when the card is
 // already in that state; or `{ status: "rejected", code, card }`. It never changes its argument.
 
@@ -16,4 +18,15 @@ export function answerTerms(card, { termsAnswer, termsLang, termsAt }) {
   if (card.status !== "spare") return { status: "rejected", code: "card_not_spare", card };
   const status = isAccepted ? "active" : "spare";
   return { status: "applied", card: { ...card, status, termsAnswer, termsLang, termsAt } };
+}
+
+export function isCardReplaceable(card) {
+  return card.status === "active" || card.status === "hold";
+}
+
+export function evaluateReplacement({ oldCard, newCard }) {
+  if (oldCard.status === "replaced") return "card_replaced";
+  if (!isCardReplaceable(oldCard)) return "card_not_activated";
+  if (!newCard) return "unknown_card";
+  return newCard.status === "spare" ? APPROVED : "card_not_spare";
 }

@@ -1,13 +1,9 @@
 import assert from "node:assert/strict";
 import { describe, test } from "node:test";
 import { addDaysToDate } from "@naqra/domain/businessDate";
-import {
-  evaluateCardOperation,
-  evaluateCharge,
-  evaluateReplacement,
-  evaluateTopup,
-  extendValidUntil,
-} from "@naqra/domain/cardChecks";
+import { evaluateCharge, evaluateTopup, extendValidUntil } from "@naqra/domain/cardChecks";
+import { evaluateReplacement } from "@naqra/domain/cardLifecycle";
+import { evaluateOperation } from "@naqra/domain/operations";
 import fc from "fast-check";
 import { assertProperty } from "./support/property.js";
 import { buildCard, NIGHT_VENUE } from "./support/testLedger.js";
@@ -113,7 +109,7 @@ describe("top-up", () => {
 
 function evaluateAtVenue(operation, card, settings) {
   const venue = { ...NIGHT_VENUE, ...settings };
-  return evaluateCardOperation({ operation, card, venue, businessDate });
+  return evaluateOperation({ operation, card, venue, businessDate });
 }
 
 describe("refund", () => {

@@ -1,4 +1,5 @@
-import { APPROVED, evaluateReplacement } from "../cardChecks.js";
+import { APPROVED } from "../cardChecks.js";
+import { evaluateReplacement } from "../cardLifecycle.js";
 import { bookMovements } from "./bookMovements.js";
 
 function transferBalance(ledger, ledgerCommand, { oldCard, newCard }) {

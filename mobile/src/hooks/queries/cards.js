@@ -1,4 +1,5 @@
-import { APPROVED, evaluateReplacement } from "@naqra/domain/cardChecks";
+import { APPROVED } from "@naqra/domain/cardChecks";
+import { evaluateReplacement } from "@naqra/domain/cardLifecycle";
 import { useQuery } from "@tanstack/react-query";
 import { AppError, ignoreAppError } from "../../lib/errors.js";
 import { useAction } from "../useAction.js";

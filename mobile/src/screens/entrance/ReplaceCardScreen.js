@@ -1,4 +1,4 @@
-import { evaluateReplacement, isCardReplaceable } from "@naqra/domain/cardChecks";
+import { evaluateReplacement, isCardReplaceable } from "@naqra/domain/cardLifecycle";
 import { formatCardName } from "@naqra/domain/uid";
 import WifiOffIcon from "lucide-react-native/icons/wifi-off";
 import { StyleSheet } from "react-native";
