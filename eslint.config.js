@@ -47,6 +47,12 @@ const IMPORT_ZONES = [
   })),
 ];
 
+const UNGUARDED_CONTROLS = {
+  group: ["react-native", "react-native-gesture-handler"],
+  importNamePattern: "^(Pressable|Touchable.*|.*Button)$",
+  message: "Use components/ui/Touchable.js, which applies the press guard.",
+};
+
 // Jest and the browser preview have these APIs, so only a device would show the failure.
 const HERMES_MESSAGE = "Hermes does not implement it.";
 const ITERATOR_HELPER = "/^(map|filter|take|drop|flatMap|reduce|toArray|forEach|some|every|find)$/";
@@ -124,6 +130,12 @@ export default defineConfig([
   {
     files: ["{domain,server,mobile,dev}/**"],
     rules: { "import/no-extraneous-dependencies": "error" },
+  },
+  {
+    files: ["mobile/src/**"],
+    // StartupFailure renders without the providers that Touchable needs.
+    ignores: ["mobile/src/components/{ui/Touchable,shell/StartupFailure}.js"],
+    rules: { "no-restricted-imports": ["error", { patterns: [UNGUARDED_CONTROLS] }] },
   },
   {
     files: ["mobile/src/offline/**"],
