@@ -2,7 +2,7 @@ import {
   createVenueWithCard,
   fillFields,
   getSharedCsvLines,
-  normalizeText,
+  normalizeScreenText,
   openHomeScreen,
   openMenuItem,
   pressButton,
@@ -125,7 +125,7 @@ describe("the activity log", () => {
 
     expect(screen).toShow(
       "Terms in English",
-      `Before: ${normalizeText(venue.termsEn)}`,
+      `Before: ${normalizeScreenText(venue.termsEn)}`,
       "After: No refunds after closing.",
     );
   });

@@ -6,7 +6,7 @@ import {
   enterTopup,
   getButton,
   getInheritedStyle,
-  normalizeText,
+  normalizeScreenText,
   openEntrance,
   openHomeScreen,
   pressButton,
@@ -70,7 +70,11 @@ describe("Terms", () => {
     await pressButton("English");
 
     expect(screen).toShow("Winter Market holds your money");
-    expect(screen).toShow("Your balance is valid for 30 days", /./, normalizeText(venue.termsEn));
+    expect(screen).toShow(
+      "Your balance is valid for 30 days",
+      /./,
+      normalizeScreenText(venue.termsEn),
+    );
   });
 
   test("store a decline with its language", async () => {

@@ -2,7 +2,7 @@ import { screen } from "@testing-library/react-native";
 
 const DIRECTIONAL_ISOLATES = /[\u2068\u2069]/g;
 
-export function normalizeText(text) {
+export function normalizeScreenText(text) {
   return text.replace(DIRECTIONAL_ISOLATES, "").replace(/\s/g, " ");
 }
 
@@ -13,7 +13,7 @@ function joinText(node) {
 function listTexts(node) {
   // The navigator hides every screen below the top one.
   if (node.props["aria-hidden"]) return [];
-  if (node.type === "Text") return [normalizeText(joinText(node))];
+  if (node.type === "Text") return [normalizeScreenText(joinText(node))];
   return (node.children ?? []).flatMap(listTexts);
 }
 
