@@ -1,7 +1,9 @@
 import { toCacheRow } from "@naqra/domain/cacheRow";
+import { sumStandTotals } from "@naqra/domain/dayTotals";
 import { isSyncFailure } from "@naqra/domain/ledger/applyOperation";
 import { toPublicMovement } from "@naqra/domain/ledger/publicMovement";
 import { operationSchema } from "@naqra/domain/schemas/operation";
+import { mergeCashParts, STAND_DAY_MOVEMENT_COUNT } from "@naqra/domain/standDay";
 import { UTC_OFFSET_MINUTES } from "./createVenueState.js";
 
 const CARD_HISTORY_LENGTH = 10;
@@ -59,13 +61,37 @@ function getProfile({ ledger }, { stand }, knownProfileHash) {
   return profileHash === knownProfileHash ? { profileHash } : { ...profile, profileHash };
 }
 
-function postSync(state, { device }, { operations, cardCursor, cardLimit, profileHash }) {
+function getStandDayUpdate({ ledger, movements, clock }, { stand }, knownHash) {
+  if (stand.kind === "entrance" || knownHash === undefined) return {};
+  const businessDate = ledger.getBusinessDate(clock.now());
+  const dayIds = ledger.days.filter(({ date }) => date === businessDate).map(({ id }) => id);
+  const dayMovements = movements.filter(
+    ({ standId, dayId }) => standId === stand.id && dayIds.includes(dayId),
+  );
+  const standDayHash = `${businessDate}/${dayMovements.length}`;
+  if (standDayHash === knownHash) return { standDayHash };
+
+  const totals = sumStandTotals(
+    dayMovements.map((movement) => ({ ...movement, movementCount: 1 })),
+  );
+  const latestMovements = dayMovements.slice(-STAND_DAY_MOVEMENT_COUNT).map(toPublicMovement);
+  const standDay = {
+    businessDate,
+    ...totals,
+    movements: mergeCashParts(latestMovements.reverse()),
+  };
+  return { standDay, standDayHash };
+}
+
+function postSync(state, { device }, request) {
+  const { operations, cardCursor, cardLimit, profileHash, standDayHash } = request;
   const results = operations.map((operation) => bookQueuedOperation(state, device, operation));
   const touchedCards = results.map(({ card }) => card).filter(Boolean);
   const body = {
     results: results.map(({ status }, index) => ({ id: operations[index].id, status })),
     ...getCardPage(state, { afterVersion: cardCursor ?? 0, cardLimit }, touchedCards),
     ...getProfile(state, device, profileHash),
+    ...getStandDayUpdate(state, device, standDayHash),
     serverTime: new Date(state.clock.now()).toISOString(),
     utcOffsetMinutes: UTC_OFFSET_MINUTES,
   };

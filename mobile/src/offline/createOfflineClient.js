@@ -97,6 +97,7 @@ export function createOfflineClient({
   function clearVenueData() {
     if (hasQueuedOperations()) throw new AppError("queue_not_empty");
     pendingSubmission.clearRecord();
+    state.standDay.clearRecord();
     // The profile is deleted first: without it, a sync ignores the cursor of a partly deleted cache.
     profile.clearValue();
     cardCache.clearCache();
@@ -128,8 +129,8 @@ export function createOfflineClient({
     clearVenueData,
     getPendingResult: pendingSubmission.getResult,
     dismissResult: pendingSubmission.dismissResult,
+    getStandDay: state.standDay.getCurrentDay,
     cacheCard: (card) => cacheCard(state, card),
-    listQueuedMovements: () => toQueuedMovements(state, state.listQueuedEntries()),
     /** Returns the status's `undoableOperations` whose undo window is still open. */
     listUndoableOperations: () =>
       filterByUndoWindow(pendingSubmission.getUndoableOperations(), getTimestamp()),

@@ -4,6 +4,7 @@ import { openCardCache } from "./openCardCache.js";
 import { getEntryCardUid, openOperationQueue } from "./openOperationQueue.js";
 import { openPendingSubmission } from "./openPendingSubmission.js";
 import { openServerClock } from "./openServerClock.js";
+import { openStandDay } from "./openStandDay.js";
 import { openStoredValue } from "./openStoredValue.js";
 
 /** Opens the device's stored state, and completes the writes that a process kill interrupted. */
@@ -11,6 +12,8 @@ export function openOfflineState({ fileStorage, clock }) {
   const queue = openOperationQueue(fileStorage);
   const pendingSubmission = openPendingSubmission(fileStorage, queue);
   const cardCache = openCardCache(fileStorage);
+  const serverClock = openServerClock(fileStorage, clock);
+  const profile = openStoredValue(fileStorage, "profile");
 
   // An acknowledged entry that stayed in the queue would be applied to its cached card twice.
   const { lastOperationId } = cardCache.getCheckpoint();
@@ -40,9 +43,10 @@ export function openOfflineState({ fileStorage, clock }) {
     cardCache,
     listQueuedEntries,
     listQueuedCardEntries,
-    serverClock: openServerClock(fileStorage, clock),
+    serverClock,
     /** `{ venue, stand, staff, profileHash }` from the last sync. */
-    profile: openStoredValue(fileStorage, "profile"),
+    profile,
+    standDay: openStandDay(fileStorage, { serverClock, profile, listQueuedEntries }),
     syncLimits: createSyncLimits(),
     connectivity: createConnectivity(listQueuedEntries),
   };

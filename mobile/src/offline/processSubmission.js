@@ -9,6 +9,7 @@ async function decideOnline(state, movementApi, submission) {
   try {
     const { card } = await movementApi.postOperation(submission.operation);
     cacheCard(state, card);
+    state.standDay.addBookedEntry(submission, card);
     return createFinalDecision(submission, { card });
   } catch (error) {
     if (!(error instanceof RequestError)) throw error;

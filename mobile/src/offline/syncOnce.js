@@ -21,13 +21,16 @@ function selectBatch({ listQueuedEntries, syncLimits }) {
 function buildSyncRequest(state) {
   const operations = selectBatch(state);
   const profile = state.profile.getValue();
+  const remainingOperationCount = countQueuedOrInFlight(state) - operations.length;
   return {
     operations,
-    remainingOperationCount: countQueuedOrInFlight(state) - operations.length,
+    remainingOperationCount,
     // Without a profile, a cursor is left over from an interrupted clearVenueData.
     cardCursor: profile ? state.cardCache.getCheckpoint().cursor : null,
     cardLimit: state.syncLimits.getCardLimit(),
     profileHash: profile?.profileHash,
+    // The server may already have booked a remaining operation, so its stand day is not requested.
+    standDayHash: remainingOperationCount === 0 ? state.standDay.getRecord().hash : undefined,
   };
 }
 
@@ -62,9 +65,10 @@ function saveCardsAndDequeue({ cardCache, pendingSubmission, queue }, operations
  * Returns true when another sync must follow at once.
  */
 export async function syncOnce(state, { syncApi, appVersion, getDeviceId }) {
-  const { queue, cardCache, profile, serverClock, connectivity } = state;
+  const { queue, cardCache, profile, standDay, serverClock, connectivity } = state;
   const deviceId = getDeviceId();
   const request = buildSyncRequest(state);
+  const standDayRecord = standDay.getRecord();
   const response = await sendTimedSync(state, syncApi, { ...request, appVersion });
   // The response belongs to a binding that ended while the request was in flight.
   if (getDeviceId() !== deviceId) return false;
@@ -73,6 +77,12 @@ export async function syncOnce(state, { syncApi, appVersion, getDeviceId }) {
   // Only a sync without operations can overlap an online request. Its cards may include that
   // request's effect, which the queue would apply again, so a later sync delivers them instead.
   const areCardsUsable = request.operations.length > 0 || countQueuedOrInFlight(state) === 0;
+  // The server's stand day may also lack a sale that was booked while the sync was in flight.
+  if (response.standDayHash && areCardsUsable && standDay.getRecord() === standDayRecord) {
+    standDay.saveServerCopy(response, request.operations);
+  } else {
+    standDay.addSyncedOperations(request.operations);
+  }
   if (areCardsUsable) saveCardsAndDequeue(state, request.operations, response);
 
   const needsAllCards = isCardCacheObsolete(state, response);

@@ -128,7 +128,7 @@ test("lists the parts of a queued split and of its undo", async () => {
   const cashPart = { id: randomUUID(), amountMinor: 3000 };
   await stand.submitUndo(await stand.submitCharge(10_000, { cashPart }));
 
-  const movements = stand.client.listQueuedMovements();
+  const { movements } = await stand.client.lookUpCard(CARD_UID);
 
   expect(movements).toMatchObject([
     { balanceChangeMinor: 10_000, parts: [{ type: "cash_part_void", amountMinor: 3000 }] },

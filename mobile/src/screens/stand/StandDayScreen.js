@@ -1,60 +1,69 @@
+import { getSalesChangeMinor } from "@naqra/domain/standDay";
+import { sumBy } from "es-toolkit";
 import ClockIcon from "lucide-react-native/icons/clock";
+import ReceiptTextIcon from "lucide-react-native/icons/receipt-text";
 import SalesHeadline from "../../components/dashboard/SalesHeadline.js";
-import MovementsPanel from "../../components/movements/MovementsPanel.js";
+import StandDayRow from "../../components/sale/StandDayRow.js";
 import ScreenLayout from "../../components/shell/ScreenLayout.js";
-import ListPlaceholder from "../../components/skeletons/ListPlaceholder.js";
+import Amount from "../../components/ui/Amount.js";
+import ListRow from "../../components/ui/ListRow.js";
 import Notice from "../../components/ui/Notice.js";
-import QueryError from "../../components/ui/QueryError.js";
-import { useStandDay } from "../../hooks/queries/standDay.js";
+import Panel from "../../components/ui/Panel.js";
+import Typography from "../../components/ui/Typography.js";
 import { useFormatters } from "../../hooks/useFormatters.js";
 import { useLocale } from "../../hooks/useLocale.js";
 import { useStand } from "../../hooks/useStand.js";
-
-const MOVEMENT_COUNT = 20;
+import { useStandDay } from "../../hooks/useStandDay.js";
 
 export default function StandDayScreen() {
   const { t } = useLocale();
-  const { formatAmountWithSymbol } = useFormatters();
+  const { formatAmountWithSymbol, formatTime } = useFormatters();
   const stand = useStand();
-  const { query, serverDay, queuedMovements, queuedTotals } = useStandDay();
-
-  function renderContent() {
-    if (!serverDay && queuedMovements.length === 0) {
-      return query.isError ? (
-        <QueryError query={query} />
-      ) : (
-        <ListPlaceholder heights={[112, 280]} />
-      );
-    }
-    const movements = [...queuedMovements, ...(serverDay?.movements ?? [])].slice(
-      0,
-      MOVEMENT_COUNT,
-    );
-    return (
-      <>
-        <SalesHeadline
-          title={serverDay ? undefined : t("movements.badges.waiting")}
-          chargedMinor={(serverDay?.chargedMinor ?? 0) + queuedTotals.chargedMinor}
-          chargeCount={(serverDay?.chargeCount ?? 0) + queuedTotals.chargeCount}
-          cashPartMinor={(serverDay?.cashPartMinor ?? 0) + queuedTotals.cashPartMinor}
-        />
-        {!serverDay && <Notice tone="warning" message={t("standDay.waitingOnly")} />}
-        {serverDay && queuedMovements.length > 0 && (
-          <Notice
-            icon={ClockIcon}
-            message={t("standDay.includesWaiting", {
-              amount: formatAmountWithSymbol(queuedTotals.chargedMinor),
-            })}
-          />
-        )}
-        <MovementsPanel movements={movements} isStandView />
-      </>
-    );
-  }
+  const { day, isOffline, refreshDay } = useStandDay();
+  const { chargedMinor, chargeCount, cashPartMinor, queuedMinor, movements, syncedAt } = day;
+  const undoneIds = new Set(movements.map((movement) => movement.refMovementId));
+  const unlistedMinor = chargedMinor - sumBy(movements, getSalesChangeMinor);
+  const time = syncedAt && formatTime(syncedAt);
 
   return (
-    <ScreenLayout title={t("standDay.title")} subtitle={stand.name} onRefresh={query.refetch}>
-      {renderContent()}
+    <ScreenLayout title={t("standDay.title")} subtitle={stand.name} onRefresh={refreshDay}>
+      <SalesHeadline
+        chargedMinor={chargedMinor}
+        chargeCount={chargeCount}
+        cashPartMinor={cashPartMinor}
+      >
+        <Typography variant="caption">
+          {syncedAt
+            ? t(isOffline ? "standDay.updatedBeforeOffline" : "standDay.updated", { time })
+            : t("standDay.neverUpdated")}
+        </Typography>
+      </SalesHeadline>
+      {queuedMinor !== 0 && (
+        <Notice
+          icon={ClockIcon}
+          message={t("standDay.includesQueued", { amount: formatAmountWithSymbol(queuedMinor) })}
+        />
+      )}
+      <Panel title={t("movements.latest")} hasRows={movements.length > 0}>
+        {movements.length === 0 && (
+          <Typography variant="caption">{t("movements.empty")}</Typography>
+        )}
+        {movements.map((movement) => (
+          <StandDayRow
+            key={movement.id}
+            movement={movement}
+            isUndone={undoneIds.has(movement.id)}
+          />
+        ))}
+        {unlistedMinor !== 0 && (
+          <ListRow
+            icon={ReceiptTextIcon}
+            tone="neutral"
+            title={t("standDay.earlierSales")}
+            endElement={<Amount amountMinor={unlistedMinor} />}
+          />
+        )}
+      </Panel>
     </ScreenLayout>
   );
 }

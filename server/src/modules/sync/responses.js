@@ -3,8 +3,9 @@ import { mapValues } from "es-toolkit";
 import { z } from "zod";
 import { createPageSchema } from "../../lib/responses.js";
 import { cardSchema } from "../cards/responses.js";
+import { listedMovementSchema } from "../movements/responses.js";
 import { deviceStaffMemberSchema } from "../staff/responses.js";
-import { standSchema } from "../stands/responses.js";
+import { standDaySchema, standSchema } from "../stands/responses.js";
 import { venueSchema } from "../venues/responses.js";
 
 const describedCardFields = mapValues(cardSchema.shape, (schema, name) => schema.describe(name));
@@ -15,6 +16,20 @@ const operationResultSchema = z.object({
   status: z.enum(["applied", "duplicate", "ignored", "rejected"]),
 });
 
+const standDayMovementSchema = listedMovementSchema
+  .pick({
+    id: true,
+    type: true,
+    amountMinor: true,
+    items: true,
+    note: true,
+    refMovementId: true,
+    occurredAt: true,
+    staffName: true,
+    cardName: true,
+  })
+  .extend({ cashPartMinor: z.int() });
+
 export const syncResponseSchema = z.object({
   results: z.array(operationResultSchema),
   cards: z.array(cacheRowSchema),
@@ -24,6 +39,8 @@ export const syncResponseSchema = z.object({
   stand: standSchema.nullish(),
   staff: z.array(deviceStaffMemberSchema).optional(),
   profileHash: z.string(),
+  standDay: standDaySchema.extend({ movements: z.array(standDayMovementSchema) }).optional(),
+  standDayHash: z.string().optional(),
   serverTime: z.iso.datetime(),
   utcOffsetMinutes: z.number(),
 });

@@ -15,6 +15,7 @@ const syncRequestSchema = z.object({
   cardCursor: z.int().min(0).nullable().default(null),
   cardLimit: z.int().min(1).max(MAX_CARDS_PER_SYNC).default(MAX_CARDS_PER_SYNC),
   profileHash: z.string().nullish(),
+  standDayHash: z.string().nullish(),
   appVersion: appVersionSchema.nullish(),
 });
 

@@ -4,13 +4,14 @@ import { requireRecord } from "../../errors.js";
 import { runWithVenueLock } from "../../ledger/venueLock.js";
 import { createPage } from "../../lib/pagination.js";
 import { computeFingerprint } from "../../lib/sha256.js";
-import { getUtcOffsetMinutes } from "../../lib/venueTime.js";
+import { getUtcOffsetMinutes, getVenueBusinessDate } from "../../lib/venueTime.js";
 import { markDeviceSynced } from "../devices/repository.js";
 import { listDeviceStaff } from "../staff/repository.js";
 import { findStand } from "../stands/repository.js";
 import { findVenue } from "../venues/repository.js";
 import { bookQueuedOperations } from "./queuedOperations.js";
 import { dismissSyncFailure, listMovementAmounts, listSyncFailures } from "./repository.js";
+import { getStandDayUpdate } from "./standDay.js";
 
 function addTouchedCards(pageRows, touchedCards) {
   if (touchedCards.length === 0) return pageRows;
@@ -54,9 +55,11 @@ export async function syncDevice(context, caller, request) {
   const { results, touchedCards } = await bookQueuedOperations(context, caller, request.operations);
 
   const venue = await findVenue(pool, caller.venueId);
-  const [cardPage, profile] = await Promise.all([
+  const businessDate = getVenueBusinessDate(venue, clock.now());
+  const [cardPage, profile, standDayUpdate] = await Promise.all([
     getCardPage(cardChangeCache, caller, { ...request, touchedCards }),
     getProfile(pool, { device, venue, knownProfileHash: request.profileHash }),
+    getStandDayUpdate(pool, { device, businessDate, knownHash: request.standDayHash }),
   ]);
   const timeMs = clock.now();
   await markDeviceSynced(pool, device.id, {
@@ -68,6 +71,7 @@ export async function syncDevice(context, caller, request) {
     results,
     ...cardPage,
     ...profile,
+    ...standDayUpdate,
     serverTime: new Date(timeMs).toISOString(),
     utcOffsetMinutes: getUtcOffsetMinutes(venue, timeMs),
   };

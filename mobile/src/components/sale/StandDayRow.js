@@ -1,0 +1,46 @@
+import { getSalesChangeMinor } from "@naqra/domain/standDay";
+import ShoppingBagIcon from "lucide-react-native/icons/shopping-bag";
+import Undo2Icon from "lucide-react-native/icons/undo-2";
+import { useFormatters } from "../../hooks/useFormatters.js";
+import { useLocale } from "../../hooks/useLocale.js";
+import { isolateText } from "../../utils/language.js";
+import Amount from "../ui/Amount.js";
+import ListRow from "../ui/ListRow.js";
+import StatusPill from "../ui/StatusPill.js";
+
+/** A sale, or the compensation of one. The amount is its effect on the stand's charged total. */
+export default function StandDayRow({ movement, isUndone }) {
+  const { t, language } = useLocale();
+  const { formatAmountWithSymbol, formatTime, joinParts } = useFormatters();
+  const { type, items, note, cashPartMinor, isQueued } = movement;
+  const isSale = type === "charge";
+  const itemTexts = (items ?? []).map(({ name, quantity }) =>
+    quantity === 1 ? name : `${isolateText(name, language)} ×${quantity}`,
+  );
+  const cashText =
+    cashPartMinor !== 0 &&
+    t(isSale ? "standDay.cashTaken" : "standDay.cashReturned", {
+      amount: formatAmountWithSymbol(Math.abs(cashPartMinor)),
+    });
+
+  function renderBadge() {
+    if (isUndone) return <StatusPill tone="neutral" label={t("standDay.undone")} />;
+    return isQueued && <StatusPill tone="warning" label={t("movements.badges.waiting")} />;
+  }
+
+  return (
+    <ListRow
+      icon={isSale ? ShoppingBagIcon : Undo2Icon}
+      tone={isSale ? "neutral" : "warning"}
+      title={(isSale && joinParts(...itemTexts, note)) || t(`movementTypes.${type}`)}
+      subtitle={joinParts(
+        formatTime(movement.occurredAt),
+        movement.staffName,
+        t("card.name", { name: movement.cardName }),
+        cashText,
+      )}
+      badge={renderBadge()}
+      endElement={<Amount amountMinor={getSalesChangeMinor(movement)} />}
+    />
+  );
+}
