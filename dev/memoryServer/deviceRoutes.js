@@ -3,7 +3,7 @@ import { sumStandTotals } from "@naqra/domain/dayTotals";
 import { isSyncFailure } from "@naqra/domain/ledger/applyOperation";
 import { toPublicMovement } from "@naqra/domain/ledger/publicMovement";
 import { operationSchema } from "@naqra/domain/schemas/operation";
-import { mergeCashParts, STAND_DAY_MOVEMENT_COUNT } from "@naqra/domain/standDay";
+import { toStandDayMovements, STAND_DAY_MOVEMENT_COUNT } from "@naqra/domain/standDay";
 import { UTC_OFFSET_MINUTES } from "./createVenueState.js";
 
 const CARD_HISTORY_LENGTH = 10;
@@ -78,7 +78,7 @@ function getStandDayUpdate({ ledger, movements, clock }, { stand }, knownHash) {
   const standDay = {
     businessDate,
     ...totals,
-    movements: mergeCashParts(latestMovements.reverse()),
+    movements: toStandDayMovements(latestMovements.reverse()),
   };
   return { standDay, standDayHash };
 }

@@ -3,7 +3,7 @@ import { sumStandTotals } from "./dayTotals.js";
 import { getAccountChangeMinor, getMovementType } from "./movementTypes.js";
 
 // A stand day is `{ businessDate, chargedMinor, chargeCount, cashPartMinor, movements }`. It lists
-// the latest charges and their compensations, newest first, each with a signed `cashPartMinor`.
+// the latest charges and their compensations, newest first.
 
 export const STAND_DAY_MOVEMENT_COUNT = 20;
 
@@ -11,19 +11,17 @@ function createEmptyStandDay(businessDate) {
   return { businessDate, ...sumStandTotals([]), movements: [] };
 }
 
-/** Returns the signed effect of a listed movement on `chargedMinor`. */
-export function getSalesChangeMinor(movement) {
-  return getAccountChangeMinor(movement, "sales");
-}
-
-/** Replaces the parts in `movements` with `cashPartMinor` on their parents. */
-export function mergeCashParts(movements) {
+/** Omits the parts, and gives each movement its signed share of `chargedMinor` and `cashPartMinor`. */
+export function toStandDayMovements(movements) {
   return movements
     .filter(({ type }) => !getMovementType(type).isPart)
     .map((movement) => {
       const parts = movements.filter((part) => part.parentMovementId === movement.id);
-      const cashChangeMinor = sumBy(parts, (part) => getAccountChangeMinor(part, "split_cash"));
-      return { ...movement, cashPartMinor: cashChangeMinor };
+      return {
+        ...movement,
+        chargedMinor: getAccountChangeMinor(movement, "sales"),
+        cashPartMinor: sumBy(parts, (part) => getAccountChangeMinor(part, "split_cash")),
+      };
     });
 }
 
@@ -40,11 +38,10 @@ export function addToStandDay(standDay, movement) {
   );
   if (isListed) return standDay;
 
-  const change = sumStandTotals([{ ...movement, movementCount: 1 }]);
   return {
     businessDate: standDay.businessDate,
-    chargedMinor: standDay.chargedMinor + change.chargedMinor,
-    chargeCount: standDay.chargeCount + change.chargeCount,
+    chargedMinor: standDay.chargedMinor + movement.chargedMinor,
+    chargeCount: standDay.chargeCount + Math.sign(movement.chargedMinor),
     cashPartMinor: standDay.cashPartMinor + movement.cashPartMinor,
     movements: [movement, ...standDay.movements].slice(0, STAND_DAY_MOVEMENT_COUNT),
   };

@@ -1,6 +1,6 @@
 import { listMovements, toTargetMovement } from "@naqra/domain/operations";
 import { SELLING_STAND_KINDS } from "@naqra/domain/schemas/venue";
-import { addToStandDay, advanceStandDay, mergeCashParts } from "@naqra/domain/standDay";
+import { addToStandDay, advanceStandDay, toStandDayMovements } from "@naqra/domain/standDay";
 import { formatCardName } from "@naqra/domain/uid";
 import { getEntryCardUid } from "./openOperationQueue.js";
 import { openStoredValue } from "./openStoredValue.js";
@@ -39,18 +39,20 @@ export function openStandDay(fileStorage, { serverClock, profile, listQueuedEntr
       operation,
       target: target && toTargetMovement(target),
     });
-    const [{ type, amountMinor, cashPartMinor, items, note }] = mergeCashParts([
+    const [{ type, chargedMinor, cashPartMinor, items, note }] = toStandDayMovements([
       movement,
       ...parts.map((part) => ({ ...part, parentMovementId: movement.id })),
     ]);
     const cardName = formatCardName({ uid: getEntryCardUid(entry), label: cardLabel });
-    return { type, amountMinor, cashPartMinor, items, note, cardName };
+    return { type, chargedMinor, cashPartMinor, items, note, cardName };
   }
 
   /** A cancel has an effect only when `day` lists its target. */
   function toCancelMovement(day, { refMovementId }) {
     const target = day.movements.find(({ id }) => id === refMovementId);
-    return target && { ...target, type: "undo", cashPartMinor: -target.cashPartMinor };
+    if (!target) return null;
+    const { chargedMinor, cashPartMinor, cardName } = target;
+    return { type: "undo", chargedMinor: -chargedMinor, cashPartMinor: -cashPartMinor, cardName };
   }
 
   function applyEntry(previousDay, entry) {

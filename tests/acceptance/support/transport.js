@@ -7,6 +7,7 @@ const sendHttpRequest = axios.getAdapter("http");
 /** Real HTTP and WebSocket connections for one launch of the app. */
 export function createTransport() {
   const newTasks = [];
+  const requestPaths = [];
   const socketEvents = new EventEmitter();
   let pause = null;
   let transformBody = (text) => text;
@@ -15,6 +16,7 @@ export function createTransport() {
     // The app's own deadline runs on fake timers. A socket timeout would run on real time.
     const request = sendHttpRequest({ ...config, timeout: 0 });
     newTasks.push(request);
+    requestPaths.push(config.url);
     const response = await request;
     if (config.url === pause?.path) await pause.promise;
     return { ...response, data: transformBody(response.data) };
@@ -35,6 +37,7 @@ export function createTransport() {
     takeNewTasks: () => newTasks.splice(0),
     createHttpClient: (config) => axios.create({ ...config, adapter: sendRequest, proxy: false }),
     createWebSocket,
+    requestPaths,
     waitForSocketEvent: () => once(socketEvents, "event"),
 
     /** Replaces `searchText` in every later response body, to imitate another server version. */

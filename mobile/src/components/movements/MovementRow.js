@@ -42,21 +42,18 @@ function getBadge(movement) {
   return null;
 }
 
-/** The sign is the effect on the card, or on the stand's sales when `isStandView` is true. */
-export default function MovementRow({ movement, isStandView, onPress }) {
+/** The sign is the effect on the card. */
+export default function MovementRow({ movement, onPress }) {
   const { colors } = useTheme();
   const { t } = useLocale();
-  const { formatNumber, formatTime, joinParts, describeMovementType } = useFormatters();
+  const { formatTime, joinParts, describeMovementType } = useFormatters();
   const { currency } = useVenue();
   const role = useDeviceRole();
   const { type, method, standName, note, occurredAt, balanceChangeMinor } = movement;
   const badge = getBadge(movement);
   const methodName = (type === "topup" || type === "refund") && method && t(`methods.${method}`);
-  const isCredit = !isStandView && balanceChangeMinor > 0;
-  const amountText =
-    isStandView && balanceChangeMinor !== 0
-      ? formatNumber(-balanceChangeMinor)
-      : formatMovementAmount(movement, currency);
+  const isCredit = balanceChangeMinor > 0;
+  const amountText = formatMovementAmount(movement, currency);
 
   return (
     <ListRow

@@ -6,7 +6,7 @@ import Typography from "../ui/Typography.js";
 import MovementRow from "./MovementRow.js";
 
 /** On a manager's device, each row opens the movement's details. */
-export default function MovementsPanel({ movements, isStandView }) {
+export default function MovementsPanel({ movements }) {
   const { t } = useLocale();
   const navigation = useNavigation();
   const isManager = useDeviceRole() === "manager";
@@ -24,7 +24,6 @@ export default function MovementsPanel({ movements, isStandView }) {
         <MovementRow
           key={movement.id}
           movement={movement}
-          isStandView={isStandView}
           onPress={
             isManager
               ? () => navigation.push("MovementDetail", { movementId: movement.id })

@@ -1,4 +1,3 @@
-import { getSalesChangeMinor } from "@naqra/domain/standDay";
 import ShoppingBagIcon from "lucide-react-native/icons/shopping-bag";
 import Undo2Icon from "lucide-react-native/icons/undo-2";
 import { useFormatters } from "../../hooks/useFormatters.js";
@@ -11,7 +10,7 @@ import StatusPill from "../ui/StatusPill.js";
 /** A sale, or the compensation of one. The amount is its effect on the stand's charged total. */
 export default function StandDayRow({ movement, isUndone }) {
   const { t, language } = useLocale();
-  const { formatAmountWithSymbol, formatTime, joinParts } = useFormatters();
+  const { formatAmountWithSymbol, formatTime, joinParts, describeMovementType } = useFormatters();
   const { type, items, note, cashPartMinor, isQueued } = movement;
   const isSale = type === "charge";
   const itemTexts = (items ?? []).map(({ name, quantity }) =>
@@ -32,7 +31,7 @@ export default function StandDayRow({ movement, isUndone }) {
     <ListRow
       icon={isSale ? ShoppingBagIcon : Undo2Icon}
       tone={isSale ? "neutral" : "warning"}
-      title={(isSale && joinParts(...itemTexts, note)) || t(`movementTypes.${type}`)}
+      title={(isSale && joinParts(...itemTexts, note)) || describeMovementType(type)}
       subtitle={joinParts(
         formatTime(movement.occurredAt),
         movement.staffName,
@@ -40,7 +39,7 @@ export default function StandDayRow({ movement, isUndone }) {
         cashText,
       )}
       badge={renderBadge()}
-      endElement={<Amount amountMinor={getSalesChangeMinor(movement)} />}
+      endElement={<Amount amountMinor={movement.chargedMinor} />}
     />
   );
 }

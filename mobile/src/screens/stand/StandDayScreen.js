@@ -1,4 +1,3 @@
-import { getSalesChangeMinor } from "@naqra/domain/standDay";
 import { sumBy } from "es-toolkit";
 import ClockIcon from "lucide-react-native/icons/clock";
 import ReceiptTextIcon from "lucide-react-native/icons/receipt-text";
@@ -22,7 +21,7 @@ export default function StandDayScreen() {
   const { day, isOffline, refreshDay } = useStandDay();
   const { chargedMinor, chargeCount, cashPartMinor, queuedMinor, movements, syncedAt } = day;
   const undoneIds = new Set(movements.map((movement) => movement.refMovementId));
-  const unlistedMinor = chargedMinor - sumBy(movements, getSalesChangeMinor);
+  const unlistedMinor = chargedMinor - sumBy(movements, (movement) => movement.chargedMinor);
   const time = syncedAt && formatTime(syncedAt);
 
   return (

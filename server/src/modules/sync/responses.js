@@ -20,7 +20,6 @@ const standDayMovementSchema = listedMovementSchema
   .pick({
     id: true,
     type: true,
-    amountMinor: true,
     items: true,
     note: true,
     refMovementId: true,
@@ -28,7 +27,7 @@ const standDayMovementSchema = listedMovementSchema
     staffName: true,
     cardName: true,
   })
-  .extend({ cashPartMinor: z.int() });
+  .extend({ chargedMinor: z.int(), cashPartMinor: z.int() });
 
 export const syncResponseSchema = z.object({
   results: z.array(operationResultSchema),

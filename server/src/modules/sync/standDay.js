@@ -1,5 +1,5 @@
 import { sumStandTotals } from "@naqra/domain/dayTotals";
-import { mergeCashParts, STAND_DAY_MOVEMENT_COUNT } from "@naqra/domain/standDay";
+import { toStandDayMovements, STAND_DAY_MOVEMENT_COUNT } from "@naqra/domain/standDay";
 import { sumBy } from "es-toolkit";
 import { readSnapshot } from "../../database/query.js";
 import { computeFingerprint } from "../../lib/sha256.js";
@@ -23,7 +23,7 @@ async function readStandDay(client, device, businessDate) {
   const dayIds = await listDayIdsOfDate(client, venueId, businessDate);
   const limit = STAND_DAY_MOVEMENT_COUNT;
   const rows = await listLatestMovements(client, venueId, { dayIds, standId, limit });
-  const movements = mergeCashParts(rows.map((row) => toDeviceMovement(row, device)));
+  const movements = toStandDayMovements(rows.map((row) => toDeviceMovement(row, device)));
   return { standDay: { ...totals, movements }, standDayHash };
 }
 
