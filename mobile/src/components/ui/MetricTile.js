@@ -28,6 +28,12 @@ const styles = StyleSheet.create({
     paddingHorizontal: theme.spacing.gap,
     borderRadius: theme.radii.tile,
   },
-  header: { flexDirection: "row", alignItems: "center", gap: theme.spacing.tight },
-  label: { flex: 1 },
+  header: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    gap: theme.spacing.tight,
+  },
+  // On a 320-point screen, the label wraps below the icon instead of overflowing.
+  label: { flexGrow: 1, flexBasis: 80 },
 });
