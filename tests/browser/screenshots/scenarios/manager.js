@@ -14,7 +14,6 @@ import {
   tapCard,
   typeDigits,
   waitForText,
-  waitForToastExpiry,
 } from "../steps.js";
 
 /** The night venue's seed leaves one device unsynced. */
@@ -43,11 +42,7 @@ export const CLOSING_SCENARIO = {
       (device) => device.fillField("movement.reason", device.profile.reversalReason),
       pressControls("movement.confirmReversal"),
     ),
-    "sync-failures": runSteps(
-      pressControls("common.back"),
-      waitForToastExpiry("movement.reversed"),
-      pressControls("review.failuresTab"),
-    ),
+    "sync-failures": runSteps(pressControls("common.back"), pressControls("review.failuresTab")),
     "sync-failure-dialog": pressControls("review.dismiss"),
     days: runSteps(pressControls("review.dismissConfirm"), openScreen("days.title")),
     "open-day": pressControls("days.statuses.open"),
@@ -92,7 +87,7 @@ export const ADMINISTRATION_SCENARIO = {
     "venue-card-rules": scrollToText("settingNames.validityDays"),
     "discard-dialog": pressControls("settingNames.festiveTheme", "common.back"),
     "look-toggled": pressControls("common.goBack", "common.save"),
-    "staff-choice": runSteps(waitForToastExpiry("common.saved"), openScreen("menu.switchPerson")),
+    "staff-choice": openScreen("menu.switchPerson"),
   },
 };
 
