@@ -1,5 +1,5 @@
 import { DEVICE_COMPENSATION_TYPES } from "@naqra/domain/movementTypes";
-import { getChargeTotalMinor } from "../utils/chargeTotal.js";
+import { getSaleTotalMinor } from "@naqra/domain/saleItems";
 import { queryKeys } from "./queries/queryKeys.js";
 import { useAction } from "./useAction.js";
 import { useRuntime } from "./useRuntime.js";
@@ -24,6 +24,12 @@ export function useOperationSubmission() {
     runAction({ fields, target });
   }
 
+  /** Ignores every read after the first of one arming. */
+  function submitArmedCharge(cardUid) {
+    const armedCharge = saleStore.getState().takeArmedCharge();
+    if (armedCharge) submitOperation({ type: "charge", cardUid, ...armedCharge });
+  }
+
   function submitUndo({ operation: target, expiresAtMs }) {
     // The button can outlive its deadline by one tick after the app returns to the foreground.
     if (adapters.clock.now() > expiresAtMs) {
@@ -38,13 +44,13 @@ export function useOperationSubmission() {
 
   /** Charges the whole balance of a short-balance result, and records the rest as cash. */
   function submitSplit({ operation, card: { balanceMinor } }) {
-    const { cardUid, note } = operation;
+    const { cardUid, items, note } = operation;
     const cashPart = {
       id: adapters.crypto.createUuid(),
-      amountMinor: getChargeTotalMinor(operation) - balanceMinor,
+      amountMinor: getSaleTotalMinor(operation) - balanceMinor,
     };
-    submitOperation({ type: "charge", cardUid, note, amountMinor: balanceMinor, cashPart });
+    submitOperation({ type: "charge", cardUid, items, note, amountMinor: balanceMinor, cashPart });
   }
 
-  return { submitOperation, submitUndo, submitSplit, isPending };
+  return { submitOperation, submitArmedCharge, submitUndo, submitSplit, isPending };
 }

@@ -3,7 +3,7 @@ export function createStandApi(client) {
     listStands: () => client.get("/stands"),
     createStand: (stand) => client.post("/stands", stand),
     updateStand: (standId, settings) => client.patch(`/stands/${standId}`, settings),
-    updatePrices: (standId, prices) => client.put(`/stands/${standId}/prices`, { prices }),
+    updatePrices: (standId, body) => client.put(`/stands/${standId}/prices`, body),
     getStandDay: (standId) => client.get(`/stands/${standId}/today`),
   };
 }

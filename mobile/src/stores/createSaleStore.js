@@ -1,33 +1,115 @@
+import { isEqual } from "es-toolkit";
 import { createStore } from "zustand";
 import { applyAmountKey, BACKSPACE_KEY } from "../utils/amountInput.js";
+import {
+  changeItemQuantity,
+  getItemQuantity,
+  isDraftChargeable,
+  listOrderedItems,
+  toChargeFields,
+} from "../utils/saleDraft.js";
 
-const EMPTY_DRAFT = { amountText: "", items: [], note: "" };
-const EMPTY_SALE = { draft: EMPTY_DRAFT, isDraftRefused: false, armedCharge: null, cardUid: null };
+const EMPTY_SALE = {
+  draft: { amountText: "", items: [], note: "" },
+  /** A refused draft stays for another card, but the next key or price starts a new sale. */
+  isDraftRefused: false,
+  /** The amount was typed before Keypad lost the focus, so the next key does not extend it. */
+  isAmountStale: false,
+  /** The charge fields at the time of arming. A later price change does not alter them. */
+  armedCharge: null,
+  /** Keypad itself waits for the card. */
+  isQuickArmed: false,
+};
 
-/** Holds the sale in progress: a stand's amount, or the card that the entrance is serving. */
+/** Holds a stand's sale in progress. */
 export function createSaleStore() {
   return createStore((set, get) => {
-    /** A refused amount stays for another card, but the next input starts a new sale. */
-    function editDraft(getChanges) {
-      const draft = get().isDraftRefused ? EMPTY_DRAFT : get().draft;
-      set({ draft: { ...draft, ...getChanges(draft) }, isDraftRefused: false });
+    /** Every edit disarms. */
+    function editDraft(changes) {
+      set({ draft: { ...get().draft, ...changes }, isDraftRefused: false, isQuickArmed: false });
+    }
+
+    function setAmountText(amountText) {
+      editDraft({ amountText });
+      set({ isAmountStale: false });
+    }
+
+    function changeQuantity(price, quantityChange) {
+      editDraft({ items: changeItemQuantity(get().draft.items, price, quantityChange) });
+    }
+
+    function deleteLastInput() {
+      const { draft } = get();
+      const lastItem = listOrderedItems(draft).at(-1);
+      if (draft.amountText === "" && lastItem) changeQuantity(lastItem, -1);
+      else setAmountText(draft.amountText.slice(0, -1));
+    }
+
+    function discardRefusedDraft() {
+      if (get().isDraftRefused) set(EMPTY_SALE);
+    }
+
+    /** Unlike an edit by the seller, a change of price leaves a refused draft refused. */
+    function repriceItems(items) {
+      const { draft } = get();
+      if (!isEqual(items, draft.items)) set({ draft: { ...draft, items }, isQuickArmed: false });
     }
 
     return {
       ...EMPTY_SALE,
 
-      pressKey: (key, fractionDigits) =>
-        editDraft(({ amountText, items }) =>
-          key === BACKSPACE_KEY && amountText === ""
-            ? { items: items.slice(0, -1) }
-            : { amountText: applyAmountKey(amountText, key, { fractionDigits }) },
-        ),
-      addItem: (price) => editDraft(({ items }) => ({ items: [...items, price] })),
-      setNote: (note) => set({ draft: { ...get().draft, note } }),
-      selectCard: (cardUid) => set({ cardUid }),
+      pressKey(key, fractionDigits) {
+        if (key === BACKSPACE_KEY) {
+          deleteLastInput();
+          return;
+        }
+        discardRefusedDraft();
+        const amountText = get().isAmountStale ? "" : get().draft.amountText;
+        setAmountText(applyAmountKey(amountText, key, { fractionDigits }));
+      },
+      addItem(price) {
+        discardRefusedDraft();
+        const isNewOrder = listOrderedItems(get().draft).length === 0;
+        if (isNewOrder && get().isAmountStale) setAmountText("");
+        changeQuantity(price, 1);
+      },
+      changeQuantity,
+      clearAmount: () => setAmountText(""),
+      setNote: (note) => set({ draft: { ...get().draft, note }, isQuickArmed: false }),
       clearSale: () => set(EMPTY_SALE),
 
-      armCharge: (armedCharge) => set({ armedCharge }),
+      /** Keypad calls it when it regains the focus. */
+      resumeSale: () =>
+        set(({ draft }) => ({
+          draft: { ...draft, items: listOrderedItems(draft) },
+          isAmountStale: true,
+          isQuickArmed: false,
+        })),
+
+      applyPrices: (prices) =>
+        repriceItems(
+          get().draft.items.map((item) => ({
+            ...item,
+            ...prices.find(({ name }) => name === item.name),
+          })),
+        ),
+
+      /** Follows a rename or a removal, which `applyPrices` cannot match by name. */
+      replaceItemPrice({ oldPrice, newPrice }) {
+        const { items } = get().draft;
+        const quantity = getItemQuantity(items, oldPrice.name);
+        if (quantity === 0) return;
+        const otherItems = items.filter(({ name }) => name !== oldPrice.name);
+        repriceItems(newPrice ? changeItemQuantity(otherItems, newPrice, quantity) : otherItems);
+      },
+
+      /** Returns the armed charge, or null when the draft cannot be charged. */
+      armSale(currency, { isQuickArmed = false } = {}) {
+        const { draft } = get();
+        if (!isDraftChargeable(draft, currency)) return null;
+        set({ armedCharge: toChargeFields(draft, currency), isQuickArmed });
+        return get().armedCharge;
+      },
 
       /** Returns the armed charge to the first caller only, so one arming accepts one read. */
       takeArmedCharge() {
@@ -36,15 +118,9 @@ export function createSaleStore() {
         return armedCharge;
       },
 
-      recordResult({ operation, target, errorCode }) {
-        if (errorCode) {
-          if (operation.type === "charge") set({ isDraftRefused: true });
-        } else if (operation.type === "charge" || operation.type === "topup") {
-          set(EMPTY_SALE);
-        } else {
-          // After a mistyped top-up, the same guest needs the right amount.
-          set({ cardUid: operation.type === "topup_void" ? target.cardUid : null });
-        }
+      recordResult({ operation, errorCode }) {
+        if (operation.type !== "charge") return;
+        set(errorCode ? { isDraftRefused: true, isQuickArmed: false } : EMPTY_SALE);
       },
     };
   });

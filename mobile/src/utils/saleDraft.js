@@ -1,24 +1,49 @@
-import { parseAmount } from "@naqra/domain/amount";
-import { MAX_NOTE_LENGTH } from "@naqra/domain/limits";
-import { sumBy } from "es-toolkit";
+import { MAX_AMOUNT_MINOR, parseAmount } from "@naqra/domain/amount";
+import { MAX_ITEM_COUNT, MAX_ITEM_QUANTITY, sumItemsMinor } from "@naqra/domain/saleItems";
+import { clamp } from "es-toolkit";
 
-// A draft is `{ amountText, items, note }`. `items` holds one price per press of a price button.
+// A draft is `{ amountText, items, note }`. An item is `{ name, amountMinor, quantity }`, and keeps
+// its index at quantity 0, so that no line of the order moves while the seller changes it.
 
-export function getDraftAmountMinor({ amountText, items }, currency) {
-  return sumBy(items, (item) => item.amountMinor) + (parseAmount(amountText, currency) ?? 0);
+export function getTypedAmountMinor({ amountText }, currency) {
+  return parseAmount(amountText, currency) ?? 0;
 }
 
-export function countItems(items, name) {
-  return items.filter((item) => item.name === name).length;
+export function getDraftAmountMinor(draft, currency) {
+  return sumItemsMinor(draft.items) + getTypedAmountMinor(draft, currency);
 }
 
-/** Returns the items and the typed note as one line, such as "Tea ×2 · Cake · no sugar". */
-export function getDraftNote({ items, note }) {
-  const itemTexts = [...new Set(items.map((item) => item.name))].map((name) => {
-    const quantity = countItems(items, name);
-    return quantity === 1 ? name : `${name} ×${quantity}`;
-  });
-  const text = [...itemTexts, note.trim()].filter(Boolean).join(" · ");
-  // Truncation can split a surrogate pair, and the server rejects an operation with half of one.
-  return text.slice(0, MAX_NOTE_LENGTH).replace(/[\0\uD800-\uDFFF]/gu, "");
+export function getItemQuantity(items, name) {
+  return items.find((item) => item.name === name)?.quantity ?? 0;
+}
+
+export function listOrderedItems({ items }) {
+  return items.filter(({ quantity }) => quantity > 0);
+}
+
+/** Returns `items` with `quantityChange` added to the line of `price`, which is created if absent. */
+export function changeItemQuantity(items, { name, amountMinor }, quantityChange) {
+  const quantity = clamp(getItemQuantity(items, name) + quantityChange, 0, MAX_ITEM_QUANTITY);
+  const changedItem = { name, amountMinor, quantity };
+  return items.some((item) => item.name === name)
+    ? items.map((item) => (item.name === name ? changedItem : item))
+    : [...items, changedItem];
+}
+
+export function isDraftChargeable(draft, currency) {
+  const amountMinor = getDraftAmountMinor(draft, currency);
+  const itemCount = listOrderedItems(draft).length;
+  return amountMinor > 0 && amountMinor <= MAX_AMOUNT_MINOR && itemCount <= MAX_ITEM_COUNT;
+}
+
+/** Returns the fields that `draft` gives to a `charge` operation. */
+export function toChargeFields(draft, currency) {
+  const items = listOrderedItems(draft);
+  // The field's maxLength can split a surrogate pair, and the server rejects half of one.
+  const note = draft.note.replace(/[\0\uD800-\uDFFF]/gu, "").trim();
+  return {
+    amountMinor: getDraftAmountMinor(draft, currency),
+    items: items.length > 0 ? items : undefined,
+    note: note || undefined,
+  };
 }

@@ -8,19 +8,21 @@ import { selectStyles } from "../ui/selectStyles.js";
 import Touchable from "../ui/Touchable.js";
 import Typography from "../ui/Typography.js";
 
-function PriceButton({ price, quantity, onAdd }) {
+/** The name is never truncated, because two names can differ only at the end. */
+function PriceButton({ price, quantity, isBusy, onAdd }) {
   const { colors, styles } = useTheme(createStyles);
   const { formatAmountWithSymbol } = useFormatters();
   return (
     <Touchable
       label={`${price.name} ${formatAmountWithSymbol(price.amountMinor)}`}
+      isBusy={isBusy}
       onPress={() => onAdd(price)}
       style={selectStyles(styles, "button", { selected: quantity > 0 })}
     >
-      <Typography variant="strong" numberOfLines={2}>
+      <Typography variant="strong">
         {price.name}
       </Typography>
-      <View style={styles.figures}>
+      <View style={styles.amounts}>
         <Amount amountMinor={price.amountMinor} color={colors.primary} />
         {quantity > 0 && <Amount text={`×${quantity}`} />}
       </View>
@@ -45,7 +47,7 @@ const createStyles = ({ colors }) =>
       backgroundColor: colors.panel,
     },
     selected: { borderColor: colors.accent, backgroundColor: colors.tint },
-    figures: {
+    amounts: {
       flexDirection: "row",
       flexWrap: "wrap",
       columnGap: theme.spacing.tight,

@@ -1,13 +1,33 @@
+import { useCallback } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { theme } from "../../constants/theme.js";
+import { useOverlay } from "../../hooks/useOverlay.js";
+import { usePreferences } from "../../hooks/usePreferences.js";
 import { useSale } from "../../hooks/useSale.js";
-import { countItems } from "../../utils/saleDraft.js";
+import { useVenue } from "../../hooks/useVenue.js";
+import { getItemQuantity } from "../../utils/saleDraft.js";
 import PriceButton from "./PriceButton.js";
 
 /** Scrolls by itself, so that the amount above it stays visible. */
-export default function PriceGrid({ prices }) {
+export default function PriceGrid({ prices, isBusy }) {
   const items = useSale((sale) => sale.draft.items);
   const addItem = useSale((sale) => sale.addItem);
+  const armSale = useSale((sale) => sale.armSale);
+  const isQuickSale = usePreferences((preferences) => preferences.isQuickSale);
+  const hideToast = useOverlay((overlay) => overlay.hideToast);
+  const { currency } = useVenue();
+
+  const handlePrice = useCallback(
+    (price) => {
+      addItem(price);
+      if (!isQuickSale) return;
+      // A "Not charged" toast would contradict the prompt.
+      hideToast();
+      armSale(currency, { isQuickArmed: true });
+    },
+    [addItem, armSale, currency, hideToast, isQuickSale],
+  );
+
   return (
     <View style={styles.frame}>
       <ScrollView
@@ -20,8 +40,9 @@ export default function PriceGrid({ prices }) {
           <PriceButton
             key={index}
             price={price}
-            quantity={countItems(items, price.name)}
-            onAdd={addItem}
+            quantity={getItemQuantity(items, price.name)}
+            isBusy={isBusy}
+onAdd={handlePrice}
           />
         ))}
       </ScrollView>
@@ -30,6 +51,6 @@ export default function PriceGrid({ prices }) {
 }
 
 const styles = StyleSheet.create({
-  frame: { flexGrow: 1, minHeight: 4 * theme.sizes.key + 3 * theme.spacing.tight },
+  frame: { flexGrow: 1, minHeight: 2 * theme.sizes.key },
   grid: { flexDirection: "row", flexWrap: "wrap", gap: theme.spacing.tight },
 });

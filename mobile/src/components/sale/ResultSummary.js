@@ -8,16 +8,16 @@ export default function ResultSummary({ description }) {
   const {
     tone,
     icon: Icon,
-    word,
+    title,
     amountLabel,
     amountMinor,
-    figures,
+    amountRows,
     nextStep,
     warning,
   } = description;
   const { background, foreground, panel } = theme.results[tone];
   const { height } = useWindowDimensions();
-  const iconSize = Math.min(64, Math.round(height / 15));
+  const iconSize = Math.min(64, Math.round(height / 18));
 
   return (
     <View style={styles.summary}>
@@ -25,7 +25,7 @@ export default function ResultSummary({ description }) {
         <Icon size={iconSize} strokeWidth={2.5} color={background} />
       </View>
       <Typography variant="result" role="heading" color={foreground} isCentered>
-        {word}
+        {title}
       </Typography>
       <View style={styles.amount}>
         {amountLabel && (
@@ -33,22 +33,22 @@ export default function ResultSummary({ description }) {
             {amountLabel}
           </Typography>
         )}
-        <Amount amountMinor={amountMinor} size="hero" color={foreground} />
+        {amountMinor !== undefined && <Amount amountMinor={amountMinor} size="hero" color={foreground} />}
       </View>
-      {figures.length > 0 && (
-        <View style={[styles.figures, { backgroundColor: panel }]}>
-          {figures.map((figure) => (
+      {amountRows.length > 0 && (
+        <View style={[styles.amountRows, { backgroundColor: panel }]}>
+          {amountRows.map((row) => (
             <View
-              key={figure.label}
+              key={row.label}
               accessible
-              style={figures.length === 1 ? styles.amount : styles.figureRow}
+              style={amountRows.length === 1 ? styles.amount : styles.amountRow}
             >
-              <Typography color={foreground} style={styles.figureLabel}>
-                {figure.label}
+              <Typography color={foreground} style={styles.rowLabel}>
+                {row.label}
               </Typography>
               <Amount
-                amountMinor={figure.amountMinor}
-                size={figures.length === 1 ? "headline" : "metric"}
+                amountMinor={row.amountMinor}
+                size={amountRows.length === 1 ? "headline" : "metric"}
                 color={foreground}
                 hasSymbol
               />
@@ -69,21 +69,21 @@ export default function ResultSummary({ description }) {
 }
 
 const styles = StyleSheet.create({
-  summary: { flexGrow: 1, alignItems: "center", justifyContent: "center", gap: theme.spacing.gap },
+  summary: { flexGrow: 1, alignItems: "center", justifyContent: "center", gap: theme.spacing.tight },
   iconCircle: { borderRadius: theme.radii.round },
   amount: { alignItems: "center" },
-  figures: {
+  amountRows: {
     alignSelf: "stretch",
     gap: 4,
     paddingVertical: theme.spacing.gap,
     paddingHorizontal: theme.spacing.screen,
     borderRadius: theme.radii.panel,
   },
-  figureRow: {
+  amountRow: {
     flexDirection: "row",
     alignItems: "center",
     justifyContent: "space-between",
     gap: theme.spacing.gap,
   },
-  figureLabel: { flexShrink: 1 },
+  rowLabel: { flexShrink: 1 },
 });

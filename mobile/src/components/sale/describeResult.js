@@ -1,4 +1,5 @@
 import { isSplitAllowed } from "@naqra/domain/cardChecks";
+import { getSaleTotalMinor } from "@naqra/domain/saleItems";
 import ArrowLeftRightIcon from "lucide-react-native/icons/arrow-left-right";
 import BanIcon from "lucide-react-native/icons/ban";
 import BanknoteIcon from "lucide-react-native/icons/banknote";
@@ -11,7 +12,6 @@ import HardDriveIcon from "lucide-react-native/icons/hard-drive";
 import TriangleAlertIcon from "lucide-react-native/icons/triangle-alert";
 import Undo2Icon from "lucide-react-native/icons/undo-2";
 import WifiOffIcon from "lucide-react-native/icons/wifi-off";
-import { getChargeTotalMinor } from "../../utils/chargeTotal.js";
 import { describeCashReturn } from "../../utils/describeCashReturn.js";
 
 const REFUSAL_ICONS = {
@@ -25,89 +25,103 @@ const REFUSAL_ICONS = {
   interrupted: CircleAlertIcon,
 };
 
-function describeCharge({ operation }, { t, balanceFigure }) {
-  const common = { tone: "success", vibration: "success", word: t("result.charged") };
+function describeCharge({ operation }, { t, balanceRow }) {
+  const commonFields = { tone: "success", feedbackKind: "success", title: t("result.charged") };
   if (!operation.cashPart) {
     return {
-      ...common,
+      ...commonFields,
       icon: CheckIcon,
       amountMinor: operation.amountMinor,
-      figures: [balanceFigure],
+      amountRows: [balanceRow],
       nextStep: t("result.handOver"),
+      isPlainCharge: true,
     };
   }
   return {
-    ...common,
+    ...commonFields,
     icon: BanknoteIcon,
     amountLabel: t("result.collectCash"),
     amountMinor: operation.cashPart.amountMinor,
-    figures: [{ label: t("result.fromCard"), amountMinor: operation.amountMinor }, balanceFigure],
+    amountRows: [{ label: t("result.fromCard"), amountMinor: operation.amountMinor }, balanceRow],
     nextStep: t("result.collectThenHandOver"),
   };
 }
 
 function describeCompensation({ target, card }, context) {
-  const { t, balanceFigure } = context;
+  const { t, balanceRow } = context;
   const movement = { ...target, cashPartMinor: target.cashPart?.amountMinor ?? 0 };
+  const cardPartRow = { label: t("result.returnedToCard"), amountMinor: target.amountMinor };
   return {
     tone: "neutral",
-    vibration: "warning",
+    feedbackKind: "warning",
     icon: Undo2Icon,
-    word: target.type === "charge" ? t("result.undone") : t("result.topupUndone"),
+    title: target.type === "charge" ? t("result.undone") : t("result.topupUndone"),
     amountLabel: target.cashPart ? t("result.cashToReturn") : undefined,
     amountMinor: (target.cashPart ?? target).amountMinor,
-    figures: card ? [balanceFigure] : [],
+    amountRows: [target.cashPart && cardPartRow, card && balanceRow].filter(Boolean),
     nextStep: describeCashReturn(movement, context) ?? t("result.backOnCard"),
   };
 }
 
 function describeShortBalance({ operation, card, isOffline }, { t, venue }) {
-  const totalMinor = getChargeTotalMinor(operation);
+  const totalMinor = getSaleTotalMinor(operation);
   const canSplit = isSplitAllowed(venue) && card.balanceMinor > 0;
   return {
     tone: "warning",
-    vibration: "warning",
+    feedbackKind: "warning",
     icon: TriangleAlertIcon,
-    word: t("result.shortBalance"),
+    title: t("result.shortBalance"),
     amountLabel: isOffline ? t("card.lastKnownBalance") : t("result.onCard"),
     amountMinor: card.balanceMinor,
-    figures: [
+    amountRows: [
       { label: t("result.toPay"), amountMinor: totalMinor },
       { label: t("result.missing"), amountMinor: totalMinor - card.balanceMinor },
     ],
     nextStep: canSplit ? t("result.splitOrTopUp") : t("result.sendToTopUp"),
     canSplit,
+    canChangeOrder: true,
   };
 }
 
 function describeRefusal({ operation, target, errorCode }, { t, describeError }) {
-  const hasOwnWord = operation.type === "charge" && errorCode in REFUSAL_ICONS;
+  const hasSpecificTitle = operation.type === "charge" && errorCode in REFUSAL_ICONS;
   const failureText = t(`result.failures.${operation.type}`);
   return {
     tone: "danger",
-    vibration: "error",
+    feedbackKind: "error",
     icon: REFUSAL_ICONS[errorCode] ?? CircleAlertIcon,
-    word: hasOwnWord ? t(`result.refusals.${errorCode}.word`) : failureText,
-    amountLabel: hasOwnWord ? failureText : undefined,
-    amountMinor: getChargeTotalMinor(target ?? operation),
-    figures: [],
-    nextStep: hasOwnWord ? t(`result.refusals.${errorCode}.nextStep`) : describeError(errorCode),
+    title: hasSpecificTitle ? t(`result.refusals.${errorCode}.word`) : failureText,
+    amountLabel: hasSpecificTitle ? failureText : undefined,
+    amountMinor: getSaleTotalMinor(target ?? operation),
+    amountRows: [],
+    nextStep: hasSpecificTitle ? t(`result.refusals.${errorCode}.nextStep`) : describeError(errorCode),
     warning: operation.type === "topup" ? t("result.returnPayment") : undefined,
+  };
+}
+
+/** Returns what the Result screen shows when another card is tapped on a successful charge. */
+export function describeUnarmedTap(t) {
+  return {
+    tone: "danger",
+    icon: CircleXIcon,
+    title: t("result.failures.charge"),
+    amountRows: [],
+    nextStep: t("result.unarmedTap.nextStep"),
   };
 }
 
 /** Returns what the Result screen shows for a result of `offlineClient.submitOperation`. */
 export function describeResult(result, { t, venue, formatAmountWithSymbol, describeError }) {
   const { operation, target, errorCode, card, isOffline } = result;
-  const balanceFigure = {
+  const balanceRow = {
     label: isOffline ? t("card.lastKnownBalance") : t("result.balanceLeft"),
     amountMinor: card?.balanceMinor,
   };
-  const context = { t, venue, formatAmountWithSymbol, describeError, balanceFigure };
+  const context = { t, venue, formatAmountWithSymbol, describeError, balanceRow };
 
   if (errorCode === "short_balance" && operation.type === "charge") {
     // A replayed refusal carries the current card, which may have been topped up since.
-    return card.balanceMinor < getChargeTotalMinor(operation)
+    return card.balanceMinor < getSaleTotalMinor(operation)
       ? describeShortBalance(result, context)
       : describeRefusal({ ...result, errorCode: "balance_changed" }, context);
   }

@@ -1,30 +1,30 @@
-import { CURRENCIES, MAX_AMOUNT_MINOR } from "@naqra/domain/amount";
+import { CURRENCIES } from "@naqra/domain/amount";
 import CalculatorIcon from "lucide-react-native/icons/calculator";
-import NfcIcon from "lucide-react-native/icons/nfc";
 import TagsIcon from "lucide-react-native/icons/tags";
-import { useCallback, useState } from "react";
+import { useCallback, useEffect, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import ReaderStatusPill from "../../components/reader/ReaderStatusPill.js";
+import ArmButton from "../../components/sale/ArmButton.js";
 import KeypadShortcuts from "../../components/sale/KeypadShortcuts.js";
 import PriceGrid from "../../components/sale/PriceGrid.js";
-import SaleNote from "../../components/sale/SaleNote.js";
+import SaleDetails from "../../components/sale/SaleDetails.js";
+import SalePrompt from "../../components/sale/SalePrompt.js";
 import ScreenLayout from "../../components/shell/ScreenLayout.js";
 import AmountDisplay from "../../components/ui/AmountDisplay.js";
 import IconButton from "../../components/ui/IconButton.js";
 import NumberPad from "../../components/ui/NumberPad.js";
-import PillButton from "../../components/ui/PillButton.js";
 import { theme } from "../../constants/theme.js";
 import { useStandDayPrefetch } from "../../hooks/queries/standDay.js";
 import { useKeepAwake } from "../../hooks/useKeepAwake.js";
-import { useKeyboardDismissal } from "../../hooks/useKeyboardDismissal.js";
 import { useLocale } from "../../hooks/useLocale.js";
 import { useOperationSubmission } from "../../hooks/useOperationSubmission.js";
 import { useResultNavigation } from "../../hooks/useResultNavigation.js";
 import { useSale } from "../../hooks/useSale.js";
 import { useSignedInStaff } from "../../hooks/useSignedInStaff.js";
 import { useStand } from "../../hooks/useStand.js";
+import { useUnarmedTaps } from "../../hooks/useUnarmedTaps.js";
 import { useVenue } from "../../hooks/useVenue.js";
-import { getDraftAmountMinor, getDraftNote } from "../../utils/saleDraft.js";
+import { getDraftAmountMinor, listOrderedItems } from "../../utils/saleDraft.js";
 
 export default function KeypadScreen({ navigation }) {
   const { t } = useLocale();
@@ -32,16 +32,21 @@ export default function KeypadScreen({ navigation }) {
   const stand = useStand();
   const staffMember = useSignedInStaff();
   const draft = useSale((sale) => sale.draft);
+  const isQuickArmed = useSale((sale) => sale.isQuickArmed);
   const pressKey = useSale((sale) => sale.pressKey);
-  const armCharge = useSale((sale) => sale.armCharge);
-  const { submitUndo, isPending } = useOperationSubmission();
-  const dismissKeyboard = useKeyboardDismissal();
+  const resumeSale = useSale((sale) => sale.resumeSale);
+  const { submitUndo, isPending: isUndoing } = useOperationSubmission();
+  const { submitArmedCharge, isPending: isCharging } = useOperationSubmission();
   const [prefersDigits, setPrefersDigits] = useState(false);
   useKeepAwake();
   useResultNavigation();
   useStandDayPrefetch();
+  useUnarmedTaps();
+  useEffect(() => navigation.addListener("focus", resumeSale), [navigation, resumeSale]);
 
   const amountMinor = getDraftAmountMinor(draft, currency);
+  const isBusy = isUndoing || isCharging;
+  const hasItems = listOrderedItems(draft).length > 0;
   const hasPrices = stand.prices.length > 0;
   const showsPrices = hasPrices && !prefersDigits;
   const handleKey = useCallback(
@@ -49,14 +54,8 @@ export default function KeypadScreen({ navigation }) {
     [pressKey, currency],
   );
 
-  function armSale() {
-    dismissKeyboard();
-    armCharge({ amountMinor, note: getDraftNote(draft) || undefined });
-    navigation.navigate("Armed", { amountMinor });
-  }
-
   const footer = (
-    <View style={styles.actions}>
+    <View style={styles.footer}>
       {hasPrices && (
         <IconButton
           isOutlined
@@ -65,13 +64,21 @@ export default function KeypadScreen({ navigation }) {
           onPress={() => setPrefersDigits(showsPrices)}
         />
       )}
-      <PillButton
-        icon={NfcIcon}
-        label={t("keypad.arm")}
-        isDisabled={amountMinor === 0 || amountMinor > MAX_AMOUNT_MINOR || isPending}
-        onPress={armSale}
-        style={styles.arm}
-      />
+      <View style={styles.mainAction}>
+        {isQuickArmed ? (
+          <SalePrompt
+            isCompact
+            amountMinor={amountMinor}
+            isBusy={isBusy}
+            onCard={submitArmedCharge}
+          />
+        ) : (
+          <ArmButton
+            isDisabled={isBusy}
+            onArmed={(charge) => navigation.navigate("Armed", { charge })}
+          />
+        )}
+      </View>
     </View>
   );
 
@@ -83,19 +90,23 @@ export default function KeypadScreen({ navigation }) {
       headerEnd={<ReaderStatusPill />}
       footer={footer}
     >
-      <KeypadShortcuts onUndo={submitUndo} isBusy={isPending} />
-      <AmountDisplay
-        amountMinor={amountMinor}
-        amountText={draft.items.length === 0 ? draft.amountText : ""}
-      >
-        <SaleNote />
-      </AmountDisplay>
-      {showsPrices ? <PriceGrid prices={stand.prices} /> : <NumberPad onKey={handleKey} />}
+      <View style={styles.header}>
+        <KeypadShortcuts onUndo={submitUndo} isUndoing={isUndoing} isBusy={isBusy} />
+        <AmountDisplay amountMinor={amountMinor} amountText={hasItems ? "" : draft.amountText}>
+          <SaleDetails hasPrices={hasPrices || hasItems} isBusy={isCharging} />
+        </AmountDisplay>
+      </View>
+      {showsPrices ? (
+        <PriceGrid prices={stand.prices} isBusy={isCharging} />
+      ) : (
+        <NumberPad onKey={handleKey} isDisabled={isCharging} />
+      )}
     </ScreenLayout>
   );
 }
 
 const styles = StyleSheet.create({
-  actions: { flexDirection: "row", alignItems: "center", gap: theme.spacing.tight },
-  arm: { flex: 1 },
+  header: { gap: theme.spacing.tight },
+  footer: { flexDirection: "row", alignItems: "center", gap: theme.spacing.tight },
+  mainAction: { flex: 1, justifyContent: "center", minHeight: theme.sizes.mainAction },
 });

@@ -1,37 +1,55 @@
 import { StatusBar } from "expo-status-bar";
-import BanknoteIcon from "lucide-react-native/icons/banknote";
-import { Pressable, ScrollView, StyleSheet, View } from "react-native";
+import { ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { describeResult } from "../../components/sale/describeResult.js";
+import { describeResult, describeUnarmedTap } from "../../components/sale/describeResult.js";
+import RefusalActions from "../../components/sale/RefusalActions.js";
+import ResultHeader from "../../components/sale/ResultHeader.js";
 import ResultSummary from "../../components/sale/ResultSummary.js";
 import UndoButton from "../../components/sale/UndoButton.js";
 import PillButton from "../../components/ui/PillButton.js";
+import Touchable from "../../components/ui/Touchable.js";
 import { theme } from "../../constants/theme.js";
+import { useAutoDismissal } from "../../hooks/useAutoDismissal.js";
 import { useBackGuard } from "../../hooks/useBackGuard.js";
 import { useFormatters } from "../../hooks/useFormatters.js";
 import { useLocale } from "../../hooks/useLocale.js";
 import { useOperationSubmission } from "../../hooks/useOperationSubmission.js";
+import { usePreferences } from "../../hooks/usePreferences.js";
 import { useResultPresentation } from "../../hooks/useResultPresentation.js";
 import { useUndoWindows } from "../../hooks/useUndoWindows.js";
 import { useVenue } from "../../hooks/useVenue.js";
+import { getResultCardName } from "../../utils/resultCardName.js";
 
+/** `unarmedTap` is `{ cardName, timestamp }` of another card's tap, which covers the result. */
 export default function ResultScreen({ navigation, route }) {
-  const { result } = route.params;
+  const { result, unarmedTap } = route.params;
+  const { operation } = result;
   const { t } = useLocale();
   const { formatAmountWithSymbol, describeError } = useFormatters();
   const insets = useSafeAreaInsets();
   const venue = useVenue();
-  const undoWindow = useUndoWindows().find((entry) => entry.operation.id === result.operation.id);
+  const isQuickSale = usePreferences((preferences) => preferences.isQuickSale);
+  const undoWindow = useUndoWindows().find((entry) => entry.operation.id === operation.id);
   const { submitUndo, submitSplit, isPending } = useOperationSubmission();
   useBackGuard();
 
   const description = describeResult(result, { t, venue, formatAmountWithSymbol, describeError });
-  const { tone, vibration, word, amountLabel, amountMinor, nextStep, canSplit } = description;
-  const { background, foreground } = theme.results[tone];
-  const announcement = [word, amountLabel, formatAmountWithSymbol(amountMinor), nextStep]
+  const { feedbackKind, title, amountLabel, amountMinor, nextStep, isPlainCharge } = description;
+  const announcement = [title, amountLabel, formatAmountWithSymbol(amountMinor), nextStep]
     .filter(Boolean)
     .join(". ");
-  useResultPresentation(result, { vibration, announcement });
+  useResultPresentation(result, { vibration: feedbackKind, announcement });
+  useAutoDismissal(isQuickSale && isPlainCharge && !unarmedTap && !isPending);
+
+  const visibleDescription = unarmedTap ? describeUnarmedTap(t) : description;
+  const { tone } = visibleDescription;
+  const { background, foreground } = theme.results[tone];
+
+  function dismissResult() {
+    // A split's cash instruction must outlast the tap that covered it.
+    if (unarmedTap && !isPlainCharge) navigation.setParams({ unarmedTap: null });
+    else navigation.goBack();
+  }
 
   return (
     <View
@@ -41,45 +59,45 @@ export default function ResultScreen({ navigation, route }) {
       ]}
     >
       <StatusBar style={tone === "warning" ? "dark" : "light"} />
-      <ScrollView keyboardShouldPersistTaps="always" contentContainerStyle={styles.scrollContent}>
-        <Pressable
-          accessible={false}
-          disabled={isPending}
-          onPress={() => navigation.goBack()}
-          style={styles.body}
-        >
-          <ResultSummary description={description} />
-        </Pressable>
-      </ScrollView>
-      <View style={styles.actions}>
-        {undoWindow && (
+      <ResultHeader
+        cardName={unarmedTap?.cardName ?? getResultCardName(result)}
+        timestamp={unarmedTap?.timestamp ?? operation.createdAtDevice}
+        color={foreground}
+      >
+        {undoWindow && !unarmedTap && (
           <UndoButton
             undoWindow={undoWindow}
-            isLarge
+            showsAmount={Boolean(operation.cashPart)}
             palette={{ background, border: foreground, foreground }}
             isLoading={isPending}
             onPress={submitUndo}
           />
         )}
-        {canSplit && (
-          <PillButton
-            icon={BanknoteIcon}
-            label={t("result.split")}
-            palette={{
-              background: foreground,
-              border: foreground,
-              foreground: theme.results.neutral.foreground,
-            }}
-            isLoading={isPending}
-            onPress={() => submitSplit(result)}
-          />
-        )}
+      </ResultHeader>
+      <ScrollView keyboardShouldPersistTaps="always" contentContainerStyle={styles.scrollContent}>
+        <Touchable
+          isSurface
+          actionKey={tone}
+          isBusy={isPending}
+          onPress={dismissResult}
+          style={styles.body}
+        >
+          <ResultSummary description={visibleDescription} />
+        </Touchable>
+      </ScrollView>
+      <View style={styles.actions}>
+        <RefusalActions
+          result={result}
+          description={visibleDescription}
+          isBusy={isPending}
+          onSplit={submitSplit}
+        />
         <PillButton
           isLarge={false}
           label={tone === "success" ? t("result.nextSale") : t("result.dismiss")}
           palette={{ background, border: background, foreground }}
           isDisabled={isPending}
-          onPress={navigation.goBack}
+          onPress={dismissResult}
         />
       </View>
     </View>
@@ -89,6 +107,6 @@ export default function ResultScreen({ navigation, route }) {
 const styles = StyleSheet.create({
   screen: { flex: 1 },
   scrollContent: { flexGrow: 1 },
-  body: { flexGrow: 1, paddingVertical: theme.spacing.gap, paddingHorizontal: 24 },
+  body: { flexGrow: 1, paddingBottom: theme.spacing.tight, paddingHorizontal: 24 },
   actions: { gap: 4, paddingHorizontal: 24, paddingBottom: 4 },
 });

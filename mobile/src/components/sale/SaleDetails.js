@@ -7,22 +7,30 @@ import { theme } from "../../constants/theme.js";
 import { useLocale } from "../../hooks/useLocale.js";
 import { useSale } from "../../hooks/useSale.js";
 import { useTheme } from "../../hooks/useTheme.js";
-import { getDraftNote } from "../../utils/saleDraft.js";
+import { listOrderedItems } from "../../utils/saleDraft.js";
 import IconButton from "../ui/IconButton.js";
 import TextField from "../ui/TextField.js";
 import Touchable from "../ui/Touchable.js";
 import Typography from "../ui/Typography.js";
+import OrderSummary from "./OrderSummary.js";
 
-export default function SaleNote() {
-  const { colors } = useTheme();
+/** The row under the amount: the note, the order of a stand that `hasPrices`, and Clear. */
+export default function SaleDetails({ hasPrices, isBusy }) {
   const { t } = useLocale();
+  const { colors } = useTheme();
   const draft = useSale((sale) => sale.draft);
   const setNote = useSale((sale) => sale.setNote);
   const clearSale = useSale((sale) => sale.clearSale);
-  const [isEditing, setIsEditing] = useState(false);
-  const noteText = getDraftNote(draft);
+  const [isEditingNote, setIsEditingNote] = useState(false);
+  const note = draft.note.trim();
+  const hasInput = Boolean(note || draft.amountText) || listOrderedItems(draft).length > 0;
+  const noteButtonProps = {
+    label: note || t("keypad.addNote"),
+    isBusy,
+    onPress: () => setIsEditingNote(true),
+  };
 
-  if (isEditing) {
+  if (isEditingNote) {
     return (
       <View style={styles.field}>
         <TextField
@@ -34,29 +42,35 @@ export default function SaleNote() {
           enterKeyHint="done"
           value={draft.note}
           onChangeText={setNote}
-          onBlur={() => setIsEditing(false)}
+          onBlur={() => setIsEditingNote(false)}
         />
       </View>
     );
   }
   return (
     <View style={styles.row}>
-      <Touchable
-        label={noteText || t("keypad.addNote")}
-        onPress={() => setIsEditing(true)}
-        style={styles.note}
-      >
-        <PencilIcon size={14} color={colors.secondary} />
-        <Typography variant="caption" numberOfLines={2} style={styles.noteText}>
-          {noteText || t("keypad.addNote")}
-        </Typography>
-      </Touchable>
-      <View style={styles.clear}>
-        {Boolean(noteText || draft.amountText) && (
+      <View style={styles.iconSlot}>
+        {hasPrices && (
+          <IconButton icon={PencilIcon} color={colors.secondary} {...noteButtonProps} />
+        )}
+      </View>
+      {hasPrices ? (
+        <OrderSummary isBusy={isBusy} style={styles.center} />
+      ) : (
+        <Touchable {...noteButtonProps} style={styles.center}>
+          <PencilIcon size={14} color={colors.secondary} />
+          <Typography variant="caption" numberOfLines={2} style={styles.noteText}>
+            {noteButtonProps.label}
+          </Typography>
+        </Touchable>
+      )}
+      <View style={styles.iconSlot}>
+        {hasInput && (
           <IconButton
             icon={CircleXIcon}
             color={colors.secondary}
             label={t("keypad.clear")}
+            isBusy={isBusy}
             onPress={clearSale}
           />
         )}
@@ -67,12 +81,9 @@ export default function SaleNote() {
 
 const styles = StyleSheet.create({
   field: { paddingHorizontal: theme.spacing.tight, paddingBottom: theme.spacing.tight },
-  row: {
-    flexDirection: "row",
-    marginTop: -theme.spacing.tight,
-    paddingStart: theme.sizes.touchTarget,
-  },
-  note: {
+  row: { flexDirection: "row", marginTop: -theme.spacing.tight },
+  iconSlot: { width: theme.sizes.touchTarget },
+  center: {
     flex: 1,
     flexDirection: "row",
     alignItems: "center",
@@ -81,5 +92,4 @@ const styles = StyleSheet.create({
     minHeight: theme.sizes.touchTarget,
   },
   noteText: { flexShrink: 1 },
-  clear: { width: theme.sizes.touchTarget },
 });

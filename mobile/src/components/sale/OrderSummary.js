@@ -1,0 +1,57 @@
+import { useNavigation } from "@react-navigation/native";
+import { View } from "react-native";
+import { useFormatters } from "../../hooks/useFormatters.js";
+import { useLocale } from "../../hooks/useLocale.js";
+import { useSale } from "../../hooks/useSale.js";
+import { useTheme } from "../../hooks/useTheme.js";
+import { useVenue } from "../../hooks/useVenue.js";
+import { isolateText } from "../../utils/language.js";
+import { getTypedAmountMinor, listOrderedItems } from "../../utils/saleDraft.js";
+import Chevron from "../ui/Chevron.js";
+import Touchable from "../ui/Touchable.js";
+import SlotText from "./SlotText.js";
+
+/** Names the parts of the total, as in "5.000 + Tea ×2 · no sugar", and opens the Order screen. */
+export default function OrderSummary({ isBusy, style }) {
+  const { t, language } = useLocale();
+  const { colors } = useTheme();
+  const { formatNumber } = useFormatters();
+  const { currency } = useVenue();
+  const navigation = useNavigation();
+  const draft = useSale((sale) => sale.draft);
+  const isDraftRefused = useSale((sale) => sale.isDraftRefused);
+  const items = listOrderedItems(draft);
+  const note = isolateText(draft.note.trim(), language);
+
+  if (items.length === 0) {
+    return (
+      <View style={style}>
+        {note !== "" && <SlotText color={colors.secondary}>{note}</SlotText>}
+      </View>
+    );
+  }
+
+  // The typed amount is first, so that the truncation of a long order never hides it.
+  const typedAmountMinor = getTypedAmountMinor(draft, currency);
+  const orderText = [
+    typedAmountMinor > 0 && formatNumber(typedAmountMinor),
+    ...items.map(({ name, quantity }) => `${isolateText(name, language)} ×${quantity}`),
+  ]
+    .filter(Boolean)
+    .join(" + ");
+  const summary = note ? `${orderText} · ${note}` : orderText;
+  const color = isDraftRefused ? colors.danger : colors.primary;
+
+  return (
+    <Touchable
+      label={`${t("order.change")}: ${summary}`}
+      actionKey="changeOrder"
+      isBusy={isBusy}
+      onPress={() => navigation.navigate("Order")}
+      style={style}
+    >
+      <SlotText color={color}>{isDraftRefused ? t("order.unpaid", { summary }) : summary}</SlotText>
+      <Chevron color={color} />
+    </Touchable>
+  );
+}
