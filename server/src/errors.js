@@ -36,6 +36,7 @@ export const API_ERRORS = {
   review_not_pending: [409, "The movement's review is not pending"],
   duplicate_pin: [409, "pin is in use by another staff member of the stand"],
   last_manager: [409, "The last active manager cannot be disabled"],
+  prices_changed: [409, "pricesVersion differs from the stand's current pricesVersion"],
   day_closed: [409, "The day is closed"],
   pending_reviews: [409, "The day has movements with a pending review"],
   devices_unsynced: [409, "A device is not synced and overrideUnsynced is false"],

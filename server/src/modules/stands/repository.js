@@ -36,14 +36,24 @@ export function insertStand(database, { id, venueId, name, kind, timeMs }) {
   );
 }
 
-export function updateStand(database, venueId, standId, { name, commissionBasisPoints, prices }) {
+export function updateStand(database, venueId, standId, { name, commissionBasisPoints }) {
   return queryRow(
     database,
     `UPDATE stands SET
        name = coalesce($3, name),
-       commission_basis_points = coalesce($4, commission_basis_points),
-       prices = coalesce($5, prices)
+       commission_basis_points = coalesce($4, commission_basis_points)
      WHERE venue_id = $1 AND id = $2 RETURNING *`,
-    [venueId, standId, name, commissionBasisPoints, JSON.stringify(prices)],
+    [venueId, standId, name, commissionBasisPoints],
+  );
+}
+
+/** Returns undefined when `pricesVersion` is given and differs from the stand's. */
+export function updateStandPrices(database, venueId, standId, { prices, pricesVersion }) {
+  return queryRow(
+    database,
+    `UPDATE stands SET prices = $3, prices_version = prices_version + 1
+     WHERE venue_id = $1 AND id = $2 AND prices_version = coalesce($4, prices_version)
+     RETURNING *`,
+    [venueId, standId, JSON.stringify(prices), pricesVersion],
   );
 }

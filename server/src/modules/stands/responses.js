@@ -14,6 +14,7 @@ const listedStandSchema = z.object({
 
 export const standSchema = listedStandSchema.extend({
   prices: z.array(z.object({ name: z.string(), amountMinor: z.int() })),
+  pricesVersion: z.int(),
 });
 
 export const standListSchema = z.object({ stands: z.array(listedStandSchema) });

@@ -40,11 +40,11 @@ export default async function registerStandRoutes(app, context) {
     config: { roles: ["stand", "manager"] },
     schema: {
       params: idParamsSchema,
-      body: z.object({ prices: priceListSchema }),
+      body: z.object({ prices: priceListSchema, pricesVersion: z.int32().nonnegative().optional() }),
       response: { 200: z.object({ stand: standSchema }) },
     },
     async handler({ caller, params, body }) {
-      return { stand: await changeStandPrices(context, caller, params.id, body.prices) };
+      return { stand: await changeStandPrices(context, caller, params.id, body) };
     },
   });
 

@@ -9,7 +9,7 @@ import { listTotalGroups } from "../days/totalsRepository.js";
 import { listLatestMovements } from "../movements/repository.js";
 import { toDeviceMovement } from "../movements/views.js";
 import { findVenue } from "../venues/repository.js";
-import { findStand, updateStand } from "./repository.js";
+import { findStand, updateStand, updateStandPrices } from "./repository.js";
 import { insertStandWithStaff } from "./standSetup.js";
 
 const LATEST_MOVEMENT_COUNT = 20;
@@ -42,9 +42,11 @@ export function changeStandSettings({ pool, clock }, caller, standId, settings) 
   });
 }
 
-export async function changeStandPrices({ pool }, caller, standId, prices) {
+export async function changeStandPrices({ pool }, caller, standId, priceList) {
   await requireAccessibleStand(pool, caller, standId);
-  return updateStand(pool, caller.venueId, standId, { prices });
+  const stand = await updateStandPrices(pool, caller.venueId, standId, priceList);
+  if (!stand) throw new ApiError("prices_changed");
+  return stand;
 }
 
 export async function getStandDay({ pool, clock }, caller, standId) {
