@@ -37,6 +37,7 @@ import VenueSettingsScreen from "../screens/settings/VenueSettingsScreen.js";
 import ArmedScreen from "../screens/stand/ArmedScreen.js";
 import CheckCardScreen from "../screens/stand/CheckCardScreen.js";
 import KeypadScreen from "../screens/stand/KeypadScreen.js";
+import OrderScreen from "../screens/stand/OrderScreen.js";
 import PriceFormScreen from "../screens/stand/PriceFormScreen.js";
 import PricesScreen from "../screens/stand/PricesScreen.js";
 import ResultScreen from "../screens/stand/ResultScreen.js";
@@ -55,6 +56,7 @@ export const SCREEN_GROUPS = {
   locked: { PinLock: PinLockScreen, ResetPin: ResetPinScreen },
   stand: {
     Keypad: KeypadScreen,
+    Order: OrderScreen,
     Armed: ArmedScreen,
     Result: ResultScreen,
     CheckCard: CheckCardScreen,

@@ -1,5 +1,6 @@
 import { MAX_AMOUNT_MINOR, parseAmount } from "@naqra/domain/amount";
 import { MAX_ITEM_COUNT, MAX_ITEM_QUANTITY, sumItemsMinor } from "@naqra/domain/saleItems";
+import { normalizeText } from "@naqra/domain/text";
 import { clamp } from "es-toolkit";
 
 // A draft is `{ amountText, items, note }`. An item is `{ name, amountMinor, quantity }`, and keeps
@@ -40,7 +41,7 @@ export function isDraftChargeable(draft, currency) {
 export function toChargeFields(draft, currency) {
   const items = listOrderedItems(draft);
   // The field's maxLength can split a surrogate pair, and the server rejects half of one.
-  const note = draft.note.replace(/[\0\uD800-\uDFFF]/gu, "").trim();
+  const note = normalizeText(draft.note.replace(/[\0\uD800-\uDFFF]/gu, ""));
   return {
     amountMinor: getDraftAmountMinor(draft, currency),
     items: items.length > 0 ? items : undefined,

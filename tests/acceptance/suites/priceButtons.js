@@ -1,10 +1,9 @@
 import {
-  createVenueWithCard,
+  advanceTime,
   device,
   fillAmountField,
   fillFields,
   listCharges,
-  openHomeScreen,
   openMenuItem,
   openStand,
   pressButton,
@@ -13,21 +12,10 @@ import {
   runUntilIdle,
   screen,
   setNetworkMode,
+  SYNC_INTERVAL_MS,
   tapCard,
 } from "../support/index.js";
-
-const PRICES = [
-  { name: "Tea", amountMinor: 1250 },
-  { name: "Cake", amountMinor: 2000 },
-];
-
-async function openStandWithPrices(prices = PRICES) {
-  const fixture = await createVenueWithCard();
-  const { stand } = fixture.venue;
-  await stand.put(`/stands/${stand.standId}/prices`, { prices });
-  await openHomeScreen(stand);
-  return fixture;
-}
+import { CAKE, openStandWithPrices, putPrices, TEA } from "../support/priceFlows.js";
 
 async function addPrice(name) {
   await openMenuItem("Price buttons");
@@ -43,10 +31,10 @@ test("a one-item sale is two touches and a tap", async () => {
   await pressButtons("Tea", "Arm");
   await runUntilIdle(() => device.controls.tapCardOnPhone(card.uid));
 
-  expect(await listCharges(venue)).toMatchObject([{ amountMinor: 1250, note: "Tea" }]);
+  expect(await listCharges(venue)).toMatchObject([{ amountMinor: 1250, items: [{ ...TEA, quantity: 1 }] }]);
 });
 
-test("prices add up and fill the note after an offline cold start", async () => {
+test("prices add up and are sent as items after an offline cold start", async () => {
   const { venue, card } = await openStandWithPrices();
   await setNetworkMode("airplane");
   await restartAndUnlock();
@@ -55,7 +43,51 @@ test("prices add up and fill the note after an offline cold start", async () => 
   await tapCard(card);
   await setNetworkMode("online");
 
-  expect(await listCharges(venue)).toMatchObject([{ amountMinor: 4500, note: "Tea ×2 · Cake" }]);
+  expect(await listCharges(venue)).toMatchObject([{ amountMinor: 4500, note: null, items: [{ ...TEA, quantity: 2 }, { ...CAKE, quantity: 1 }] }]);
+});
+
+test("another phone's price change updates the open sale", async () => {
+  const { venue } = await openStandWithPrices();
+  await pressButtons("Tea", "Tea");
+
+  await putPrices(venue, [{ ...TEA, amountMinor: 2000 }]);
+  await advanceTime(SYNC_INTERVAL_MS);
+
+  expect(screen).toShow("4.000", "JD", "Tea ×2");
+});
+
+describe("saving a renamed price", () => {
+  let venue;
+
+  beforeEach(async () => {
+    ({ venue } = await openStandWithPrices());
+    await pressButtons("Tea", "Tea");
+    await openMenuItem("Price buttons");
+    await pressButton("Tea");
+    await fillFields({ Item: "Mint tea" });
+  });
+
+  test("updates the open sale", async () => {
+    await pressButtons("Save", "Back");
+
+    expect(screen).toShow("2.500", "JD", "Mint tea ×2");
+  });
+
+  test("keeps another phone's change of a different price", async () => {
+    await putPrices(venue, [TEA, { ...CAKE, amountMinor: 3000 }]);
+
+    await pressButton("Save");
+
+    expect(screen).toShow("Mint tea", "1.250", "Cake", "3.000");
+  });
+
+  test("is refused after another phone's change of that price", async () => {
+    await putPrices(venue, [{ ...TEA, amountMinor: 1500 }, CAKE]);
+
+    await pressButton("Save");
+
+    expect(screen).toShow(/^Not saved: another phone has just changed the prices/);
+  });
 });
 
 test("a new price appears on Keypad", async () => {
@@ -68,7 +100,7 @@ test("a new price appears on Keypad", async () => {
 });
 
 test("removing the last price restores the plain keypad", async () => {
-  await openStandWithPrices(PRICES.slice(0, 1));
+  await openStandWithPrices({ prices: [TEA] });
 
   await openMenuItem("Price buttons");
   await pressButtons("Tea", "Remove this price", "Back");
@@ -94,9 +126,7 @@ test("adding a price needs a connection", async () => {
 });
 
 test("a 25th price cannot be added", async () => {
-  await openStandWithPrices(
-    Array.from({ length: 24 }, (_, index) => ({ name: `Item ${index}`, amountMinor: 100 })),
-  );
+  await openStandWithPrices({ prices: Array.from({ length: 24 }, (_, index) => ({ name: `Item ${index}`, amountMinor: 100 })) });
 
   await openMenuItem("Price buttons");
 

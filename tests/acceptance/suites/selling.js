@@ -96,14 +96,14 @@ const REFUSAL = { color: "red", vibration: "error", balanceMinor: 10_000 };
 
 test.each([
   {
-    word: "Charged",
+    title: "Charged",
     color: "green",
     vibration: "success",
     balanceMinor: 0,
     nextStep: "Hand the order to the guest",
   },
   {
-    word: "Short balance",
+    title: "Short balance",
     color: "amber",
     vibration: "warning",
     balanceMinor: 9999,
@@ -112,46 +112,46 @@ test.each([
   },
   {
     ...REFUSAL,
-    word: "Expired",
+    title: "Expired",
     nextStep: "Send the guest to the entrance: a top-up renews it",
     changeCard: () => suspendApp(31 * DAY_MS),
   },
   {
     ...REFUSAL,
-    word: "On hold",
+    title: "On hold",
     nextStep: "Send the guest to the entrance",
     changeCard: (venue, card) => venue.holdCard(card),
   },
   {
     ...REFUSAL,
-    word: "Replaced",
+    title: "Replaced",
     balanceMinor: 0,
     nextStep: "Ask for the new card, or send the guest to the entrance",
     changeCard: (venue, card) => venue.replaceCard(card),
   },
   {
     ...REFUSAL,
-    word: "Not activated",
+    title: "Not activated",
     nextStep: "Send the guest to the entrance to activate it",
     getOtherCard: (venue) => venue.addSpareCard(),
   },
   {
     ...REFUSAL,
-    word: "Not this venue",
+    title: "Not this venue",
     nextStep: "Send the guest to the entrance for a card",
     getOtherCard: () => UNKNOWN_CARD,
   },
-])("Result $word is $color, with its vibration, next step and announcement", async (row) => {
+])("Result $title is $color, with its vibration, next step and announcement", async (row) => {
   const { venue, card } = await openStand();
   await row.changeCard?.(venue, card);
 
   await chargeCard((await row.getOtherCard?.(venue)) ?? card, "10");
 
-  expect(getBackgroundColor(row.word)).toBe(RESULT_COLORS[row.color]);
+  expect(getBackgroundColor(row.title)).toBe(RESULT_COLORS[row.color]);
   expect(screen).toShow(row.nextStep);
   expect(device.adapters.haptics.patterns).toEqual([row.vibration]);
   expect(AccessibilityInfo.announceForAccessibility.mock.calls).toEqual([
-    [expect.stringMatching(`^${row.word}\\. .+\\. ${row.nextStep}$`)],
+    [expect.stringMatching(`^${row.title}\\. .+\\. ${row.nextStep}$`)],
   ]);
   expect(await venue.getBalance(card)).toBe(row.balanceMinor);
 });
@@ -193,15 +193,22 @@ describe("Undo on Keypad", () => {
     expect(await venue.getBalance(card)).toBe(6500);
   });
 
-  test("is refused, and not offered again, after the manager's reversal", async () => {
-    const [charge] = await listCharges(venue);
-    await venue.manager.bookCompensation("reversal", charge);
+  describe("after the manager's reversal", () => {
+    beforeEach(async () => {
+      const [charge] = await listCharges(venue);
+      await venue.manager.bookCompensation("reversal", charge);
+      await pressButton(/^Undo/);
+    });
 
-    await pressButton(/^Undo/);
-    expect(screen).toShow("Not undone", "3.500", "JD", "It has already been undone or reversed.");
-    await dismissResult();
+    test("is refused", () => {
+      expect(screen).toShow("Not undone", "3.500", "JD", "It has already been undone or reversed.");
+    });
 
-    expect(screen).not.toShow(/^Undo/);
+    test("is not offered again", async () => {
+      await dismissResult();
+
+      expect(screen).not.toShow(/^Undo/);
+    });
   });
 });
 

@@ -47,12 +47,21 @@ test("a split is refused when the balance has changed", async () => {
   expect(await getTotals(venue)).toMatchObject({ chargedMinor: 0, cashPartMinor: 0 });
 });
 
+test("a split's Undo names the whole amount", async () => {
+  await openShortBalance();
+
+  await pressButton(SPLIT);
+  await dismissResult();
+
+  expect(screen).toShow("Undo 5.000 · 1:00");
+});
+
 test("undoing a split says how much cash to return", async () => {
   const { venue } = await openShortBalance();
 
   await pressButtons(SPLIT, /^Undo/);
 
-  expect(screen).toShow("Cash to give back", "3.000");
+  expect(screen).toShow("Cash to give back", "3.000", "JD", "Back on the card", "2.000");
   expect(screen).toShow("Balance left", "2.000", "JD", "Give the guest 3.000 JD back in cash.");
   expect(await getTotals(venue)).toMatchObject({ chargedMinor: 0, cashPartMinor: 0 });
 });

@@ -7,6 +7,7 @@ import Undo2Icon from "lucide-react-native/icons/undo-2";
 import { useState } from "react";
 import MovementFields from "../../components/movements/MovementFields.js";
 import ReversalForm from "../../components/movements/ReversalForm.js";
+import ItemList from "../../components/sale/ItemList.js";
 import ScreenLayout from "../../components/shell/ScreenLayout.js";
 import Amount from "../../components/ui/Amount.js";
 import ListRow from "../../components/ui/ListRow.js";
@@ -68,6 +69,13 @@ export default function MovementDetailScreen({ navigation, route }) {
             />
           )}
         </Panel>
+        {movement.items?.length > 0 && (
+          <ItemList
+            title={t("order.title")}
+            items={movement.items}
+            totalMinor={movement.amountMinor + movement.cashPartMinor}
+          />
+        )}
         <MovementFields movement={movement} />
       </>
     );

@@ -35,6 +35,7 @@ export default function KeypadScreen({ navigation }) {
   const isQuickArmed = useSale((sale) => sale.isQuickArmed);
   const pressKey = useSale((sale) => sale.pressKey);
   const resumeSale = useSale((sale) => sale.resumeSale);
+  const applyPrices = useSale((sale) => sale.applyPrices);
   const { submitUndo, isPending: isUndoing } = useOperationSubmission();
   const { submitArmedCharge, isPending: isCharging } = useOperationSubmission();
   const [prefersDigits, setPrefersDigits] = useState(false);
@@ -42,6 +43,7 @@ export default function KeypadScreen({ navigation }) {
   useResultNavigation();
   useStandDayPrefetch();
   useUnarmedTaps();
+  useEffect(() => applyPrices(stand.prices), [applyPrices, stand.prices]);
   useEffect(() => navigation.addListener("focus", resumeSale), [navigation, resumeSale]);
 
   const amountMinor = getDraftAmountMinor(draft, currency);
