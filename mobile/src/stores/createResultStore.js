@@ -34,7 +34,9 @@ export function createResultStore({ clock }, { listUndoableOperations, serverClo
     recordResult: (result) =>
       set({ lastResult: result, undoWindows: updateUndoWindows(get().undoWindows, result) }),
     closeUndoWindow: (operationId) =>
-      set({ undoWindows: get().undoWindows.filter(({ operation }) => operation.id !== operationId) }),
+      set({
+        undoWindows: get().undoWindows.filter(({ operation }) => operation.id !== operationId),
+      }),
     clearUndoWindows: () => set({ undoWindows: [] }),
   }));
 }

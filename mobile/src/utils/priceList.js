@@ -1,3 +1,4 @@
+import { toSearchKey } from "@naqra/domain/text";
 import { isEqual } from "es-toolkit";
 import { AppError } from "../lib/errors.js";
 
@@ -14,8 +15,13 @@ export function replacePrice(prices, { oldPrice, newPrice }) {
     return prices;
   }
   if (!isEqual(currentPrice, oldPrice)) throw new AppError("prices_changed");
-  if (sameNamePrice && sameNamePrice !== currentPrice) throw new AppError("duplicate_price");
+
+  const otherPrices = prices.filter((price) => price !== currentPrice);
+  if (newPrice === null) return otherPrices;
+  const isNameInUse = otherPrices.some(
+    ({ name }) => toSearchKey(name) === toSearchKey(newPrice.name),
+  );
+  if (isNameInUse && newPrice.name !== oldPrice?.name) throw new AppError("duplicate_price");
   if (oldPrice === null) return [...prices, newPrice];
-  if (newPrice === null) return prices.filter((price) => price !== currentPrice);
   return prices.map((price) => (price === currentPrice ? newPrice : price));
 }

@@ -31,7 +31,9 @@ test("a one-item sale is two touches and a tap", async () => {
   await pressButtons("Tea", "Arm");
   await runUntilIdle(() => device.controls.tapCardOnPhone(card.uid));
 
-  expect(await listCharges(venue)).toMatchObject([{ amountMinor: 1250, items: [{ ...TEA, quantity: 1 }] }]);
+  expect(await listCharges(venue)).toMatchObject([
+    { amountMinor: 1250, items: [{ ...TEA, quantity: 1 }] },
+  ]);
 });
 
 test("prices add up and are sent as items after an offline cold start", async () => {
@@ -43,7 +45,16 @@ test("prices add up and are sent as items after an offline cold start", async ()
   await tapCard(card);
   await setNetworkMode("online");
 
-  expect(await listCharges(venue)).toMatchObject([{ amountMinor: 4500, note: null, items: [{ ...TEA, quantity: 2 }, { ...CAKE, quantity: 1 }] }]);
+  expect(await listCharges(venue)).toMatchObject([
+    {
+      amountMinor: 4500,
+      note: null,
+      items: [
+        { ...TEA, quantity: 2 },
+        { ...CAKE, quantity: 1 },
+      ],
+    },
+  ]);
 });
 
 test("another phone's price change updates the open sale", async () => {
@@ -126,7 +137,9 @@ test("adding a price needs a connection", async () => {
 });
 
 test("a 25th price cannot be added", async () => {
-  await openStandWithPrices({ prices: Array.from({ length: 24 }, (_, index) => ({ name: `Item ${index}`, amountMinor: 100 })) });
+  await openStandWithPrices({
+    prices: Array.from({ length: 24 }, (_, index) => ({ name: `Item ${index}`, amountMinor: 100 })),
+  });
 
   await openMenuItem("Price buttons");
 

@@ -2,11 +2,9 @@ import { fireEvent } from "@testing-library/react-native";
 import { AUTO_DISMISSAL_DELAY_MS } from "../../../mobile/src/hooks/useAutoDismissal.js";
 import {
   advanceTime,
-  device,
   listCharges,
   pressButton,
   pressButtons,
-  runUntilIdle,
   screen,
   tapCard,
   tapCardOnReader,
@@ -23,7 +21,7 @@ async function sellTea(card) {
   await advanceTime(AUTO_DISMISSAL_DELAY_MS);
 }
 
-test("three drinks for three taps take three presses", async () => {
+test("three sales of one drink take three presses", async () => {
   const { venue, card } = await openQuickSale();
   const pressSpy = jest.spyOn(fireEvent, "press");
 

@@ -10,6 +10,7 @@ import {
   CLOSING_SCENARIO,
   FAILURE_SCENARIO,
 } from "./scenarios/manager.js";
+import { ORDER_SCENARIO } from "./scenarios/order.js";
 import { RARE_STATE_SCENARIOS } from "./scenarios/rareStates.js";
 import { READER_SCENARIO } from "./scenarios/reader.js";
 import { NEW_VENUE_SCENARIO, SETUP_SCENARIO } from "./scenarios/setup.js";
@@ -43,6 +44,7 @@ const SCENARIOS = [
   ...RARE_STATE_SCENARIOS,
   ...LIMIT_SCENARIOS,
   ...WORDING_SCENARIOS,
+  ORDER_SCENARIO,
   SPLIT_SCENARIO,
   GUEST_PAGE_SCENARIO,
 ];

@@ -42,7 +42,7 @@ export default function PriceGrid({ prices, isBusy }) {
             price={price}
             quantity={getItemQuantity(items, price.name)}
             isBusy={isBusy}
-onAdd={handlePrice}
+            onAdd={handlePrice}
           />
         ))}
       </ScrollView>

@@ -33,7 +33,9 @@ export default function ResultSummary({ description }) {
             {amountLabel}
           </Typography>
         )}
-        {amountMinor !== undefined && <Amount amountMinor={amountMinor} size="hero" color={foreground} />}
+        {amountMinor !== undefined && (
+          <Amount amountMinor={amountMinor} size="hero" color={foreground} />
+        )}
       </View>
       {amountRows.length > 0 && (
         <View style={[styles.amountRows, { backgroundColor: panel }]}>
@@ -69,7 +71,12 @@ export default function ResultSummary({ description }) {
 }
 
 const styles = StyleSheet.create({
-  summary: { flexGrow: 1, alignItems: "center", justifyContent: "center", gap: theme.spacing.tight },
+  summary: {
+    flexGrow: 1,
+    alignItems: "center",
+    justifyContent: "center",
+    gap: theme.spacing.tight,
+  },
   iconCircle: { borderRadius: theme.radii.round },
   amount: { alignItems: "center" },
   amountRows: {

@@ -94,7 +94,9 @@ function describeRefusal({ operation, target, errorCode }, { t, describeError })
     amountLabel: hasSpecificTitle ? failureText : undefined,
     amountMinor: getSaleTotalMinor(target ?? operation),
     amountRows: [],
-    nextStep: hasSpecificTitle ? t(`result.refusals.${errorCode}.nextStep`) : describeError(errorCode),
+    nextStep: hasSpecificTitle
+      ? t(`result.refusals.${errorCode}.nextStep`)
+      : describeError(errorCode),
     warning: operation.type === "topup" ? t("result.returnPayment") : undefined,
   };
 }

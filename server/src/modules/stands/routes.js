@@ -40,7 +40,10 @@ export default async function registerStandRoutes(app, context) {
     config: { roles: ["stand", "manager"] },
     schema: {
       params: idParamsSchema,
-      body: z.object({ prices: priceListSchema, pricesVersion: z.int32().nonnegative().optional() }),
+      body: z.object({
+        prices: priceListSchema,
+        pricesVersion: z.int32().nonnegative().optional(),
+      }),
       response: { 200: z.object({ stand: standSchema }) },
     },
     async handler({ caller, params, body }) {
