@@ -1,14 +1,17 @@
 import { DEVICE_COMPENSATION_TYPES } from "@naqra/domain/movementTypes";
 import { getSaleTotalMinor } from "@naqra/domain/saleItems";
+import { useEffect } from "react";
 import { queryKeys } from "./queries/queryKeys.js";
 import { useAction } from "./useAction.js";
+import { useLocale } from "./useLocale.js";
 import { useRuntime } from "./useRuntime.js";
 
 /** Submits a stand's or the entrance's operation, online or offline. */
 export function useOperationSubmission() {
   const { adapters, offlineClient, sessionStore, saleStore, resultStore } = useRuntime();
+  const { t } = useLocale();
 
-  const { runAction, isPending } = useAction(
+  const { runAction, isPending, error } = useAction(
     async ({ fields, target }) => {
       const { staffId } = sessionStore.getState();
       const operation = offlineClient.createOperation({ ...fields, staffId });
@@ -19,6 +22,12 @@ export function useOperationSubmission() {
     },
     { invalidates: [queryKeys.cards, queryKeys.standDay] },
   );
+
+  // A submission that throws has no result screen to close the iOS sheet.
+  useEffect(() => {
+    if (!error) return;
+    adapters.cardReader.finishSession({ isSuccess: false, message: t("errors.internal_error") });
+  }, [adapters, error, t]);
 
   function submitOperation(fields, target) {
     runAction({ fields, target });

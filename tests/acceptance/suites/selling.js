@@ -92,13 +92,14 @@ describe("one arming", () => {
   });
 });
 
-const REFUSAL = { color: "red", vibration: "error", balanceMinor: 10_000 };
+const REFUSAL = { color: "red", vibration: "error", sound: "refusal", balanceMinor: 10_000 };
 
 test.each([
   {
     title: "Charged",
     color: "green",
     vibration: "success",
+    sound: "success",
     balanceMinor: 0,
     nextStep: "Hand the order to the guest",
   },
@@ -106,6 +107,7 @@ test.each([
     title: "Short balance",
     color: "amber",
     vibration: "warning",
+    sound: "refusal",
     balanceMinor: 9999,
     nextStep: "Send the guest to the entrance to top up",
     changeCard: (venue, card) => venue.stand.bookCharge(card, 1),
@@ -141,7 +143,7 @@ test.each([
     nextStep: "Send the guest to the entrance for a card",
     getOtherCard: () => UNKNOWN_CARD,
   },
-])("Result $title is $color, with its vibration, next step and announcement", async (row) => {
+])("Result $title is $color, with its feedback, next step and announcement", async (row) => {
   const { venue, card } = await openStand();
   await row.changeCard?.(venue, card);
 
@@ -150,6 +152,7 @@ test.each([
   expect(getBackgroundColor(row.title)).toBe(RESULT_COLORS[row.color]);
   expect(screen).toShow(row.nextStep);
   expect(device.adapters.haptics.patterns).toEqual([row.vibration]);
+  expect(device.adapters.sounds.playedNames).toEqual([row.sound]);
   expect(AccessibilityInfo.announceForAccessibility.mock.calls).toEqual([
     [expect.stringMatching(`^${row.title}\\. .+\\. ${row.nextStep}$`)],
   ]);

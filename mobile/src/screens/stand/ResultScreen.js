@@ -38,7 +38,7 @@ export default function ResultScreen({ navigation, route }) {
   const announcement = [title, amountLabel, formatAmountWithSymbol(amountMinor), nextStep]
     .filter(Boolean)
     .join(". ");
-  useResultPresentation(result, { vibration: feedbackKind, announcement });
+  useResultPresentation(result, { feedbackKind, announcement });
   useAutoDismissal(isQuickSale && isPlainCharge && !unarmedTap && !isPending);
 
   const visibleDescription = unarmedTap ? describeUnarmedTap(t) : description;
