@@ -20,7 +20,7 @@ export function useOperationSubmission() {
       if (sessionStore.getState().staffId === staffId) saleStore.getState().recordResult(result);
       resultStore.getState().recordResult(result);
     },
-    { invalidates: [queryKeys.cards, queryKeys.standDay] },
+    { invalidates: [queryKeys.cards] },
   );
 
   // A submission that throws has no result screen to close the iOS sheet.

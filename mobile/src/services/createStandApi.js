@@ -4,6 +4,5 @@ export function createStandApi(client) {
     createStand: (stand) => client.post("/stands", stand),
     updateStand: (standId, settings) => client.patch(`/stands/${standId}`, settings),
     updatePrices: (standId, body) => client.put(`/stands/${standId}/prices`, body),
-    getStandDay: (standId) => client.get(`/stands/${standId}/today`),
   };
 }

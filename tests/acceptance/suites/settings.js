@@ -23,7 +23,7 @@ test("the menu switches the language", async () => {
 
   await openMenuItem("العربية");
 
-  expect(getInheritedStyle("جاهز للدفع", "direction")).toBe("rtl");
+  expect(getInheritedStyle("تحصيل", "direction")).toBe("rtl");
 });
 
 test("a restart keeps the language", async () => {
@@ -32,7 +32,7 @@ test("a restart keeps the language", async () => {
 
   await restartAndUnlock();
 
-  expect(screen).toShow("جاهز للدفع");
+  expect(screen).toShow("تحصيل");
 });
 
 describe("after a change to a night venue", () => {

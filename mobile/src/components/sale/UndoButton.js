@@ -1,15 +1,15 @@
 import { UNDO_WINDOW_MS } from "@naqra/domain/movementTypes";
+import { getSaleTotalMinor } from "@naqra/domain/saleItems";
 import Undo2Icon from "lucide-react-native/icons/undo-2";
 import { useCountdown } from "../../hooks/useCountdown.js";
 import { useFormatters } from "../../hooks/useFormatters.js";
 import { useLocale } from "../../hooks/useLocale.js";
 import { useResults } from "../../hooks/useResults.js";
-import { getChargeTotalMinor } from "../../utils/chargeTotal.js";
 import { formatCountdown } from "../../utils/formatCountdown.js";
 import PillButton from "../ui/PillButton.js";
 
 /** Counts down `undoWindow` and closes it at zero. A press calls `onPress(undoWindow)`. */
-export default function UndoButton({
+export default function UndoButton({ component: Button = PillButton,
   undoWindow,
   showsAmount,
   showsCard,
@@ -26,11 +26,11 @@ export default function UndoButton({
   });
   const values = {
     time: formatCountdown(seconds),
-    amount: formatNumber(getChargeTotalMinor(undoWindow.operation)),
+    amount: formatNumber(getSaleTotalMinor(undoWindow.operation)),
   };
   const label = showsAmount ? t("result.undoAmount", values) : t("result.undo", values);
   return (
-    <PillButton
+    <Button
       variant="tint"
       icon={Undo2Icon}
       label={showsCard ? joinParts(label, t("card.name", { name: undoWindow.cardName })) : label}

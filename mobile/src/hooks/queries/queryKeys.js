@@ -14,7 +14,6 @@ export const queryKeys = {
   settlement: ["settlement"],
   setupOptions: ["setupOptions"],
   staff: ["staff"],
-  standDay: ["standDay"],
   stands: ["stands"],
   syncFailures: ["syncFailures"],
 };

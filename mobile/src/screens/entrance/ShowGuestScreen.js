@@ -29,7 +29,7 @@ export default function ShowGuestScreen({ navigation, route }) {
   const amount = formatAmountWithSymbol(operation.amountMinor);
   useBackGuard();
   useResultPresentation(result, {
-    vibration: "success",
+    feedbackKind: "success",
     announcement: t(`guest.done.${operation.type}`, { amount }),
   });
 

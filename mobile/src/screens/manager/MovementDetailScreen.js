@@ -22,7 +22,7 @@ import { describeCashReturn } from "../../utils/describeCashReturn.js";
 
 export default function MovementDetailScreen({ navigation, route }) {
   const { t } = useLocale();
-  const { formatAmountWithSymbol } = useFormatters();
+  const { formatAmountWithSymbol, describeMovementType } = useFormatters();
   const query = useMovement(route.params.movementId);
   const [isReversing, setIsReversing] = useState(Boolean(route.params.startsReversal));
 
@@ -36,7 +36,7 @@ export default function MovementDetailScreen({ navigation, route }) {
       isReversing && compensationId && describeCashReturn(movement, { t, formatAmountWithSymbol });
     return (
       <>
-        <Panel title={t(`movementTypes.${type}`)}>
+        <Panel title={describeMovementType(type)}>
           <Amount amountMinor={movement.amountMinor} size="headline" />
         </Panel>
         {paybackText && <Notice tone="warning" icon={BanknoteIcon} message={paybackText} />}

@@ -14,7 +14,6 @@ import AmountDisplay from "../../components/ui/AmountDisplay.js";
 import IconButton from "../../components/ui/IconButton.js";
 import NumberPad from "../../components/ui/NumberPad.js";
 import { theme } from "../../constants/theme.js";
-import { useStandDayPrefetch } from "../../hooks/queries/standDay.js";
 import { useKeepAwake } from "../../hooks/useKeepAwake.js";
 import { useLocale } from "../../hooks/useLocale.js";
 import { useOperationSubmission } from "../../hooks/useOperationSubmission.js";
@@ -41,7 +40,6 @@ export default function KeypadScreen({ navigation }) {
   const [prefersDigits, setPrefersDigits] = useState(false);
   useKeepAwake();
   useResultNavigation();
-  useStandDayPrefetch();
   useUnarmedTaps();
   useEffect(() => applyPrices(stand.prices), [applyPrices, stand.prices]);
   useEffect(() => navigation.addListener("focus", resumeSale), [navigation, resumeSale]);
