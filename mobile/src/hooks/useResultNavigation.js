@@ -21,13 +21,14 @@ export function useResultNavigation() {
   const { offlineClient, resultStore, sessionStore } = useRuntime();
   const navigation = useNavigation();
   useEffect(() => {
-    function showOwnResult(result) {
-      const { staffId } = sessionStore.getState();
-      if (result?.operation.staffId === staffId) showResult(navigation, result);
-    }
-    showOwnResult(offlineClient.getPendingResult());
+    const isOwnResult = ({ operation }) => operation.staffId === sessionStore.getState().staffId;
+    const pendingResult = offlineClient.getPendingResult();
+    if (pendingResult && isOwnResult(pendingResult)) showResult(navigation, pendingResult);
+
     return resultStore.subscribe(({ lastResult }, previousState) => {
-      if (lastResult !== previousState.lastResult) showOwnResult(lastResult);
+      if (lastResult === previousState.lastResult) return;
+      // A success that arrives after a change of staff concerns a guest who has paid and is waiting.
+      if (isOwnResult(lastResult) || !lastResult.errorCode) showResult(navigation, lastResult);
     });
   }, [offlineClient, resultStore, sessionStore, navigation]);
 }

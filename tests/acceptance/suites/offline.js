@@ -197,7 +197,7 @@ describe("with an empty queue", () => {
     expect(await venue.getBalance(card)).toBe(6500);
   });
 
-  test("a result that arrives after a change of seller is still shown", async () => {
+  test("a success that arrives after a change of seller is shown as the previous seller's", async () => {
     const { standId, staffId } = venue.stand;
     const resumeResponses = device.transport.pauseResponses("/movements");
     await chargeCard(card, "3.5");
@@ -208,7 +208,7 @@ describe("with an empty queue", () => {
 
     await runUntilIdle(resumeResponses);
 
-    expect(screen).toShow("Charged", "3.500");
+    expect(screen).toShow(/By the previous person on this phone$/, /^Undo/, "Charged", "3.500");
   });
 
   test("a full disk refuses the charge", async () => {

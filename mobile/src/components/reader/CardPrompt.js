@@ -55,8 +55,13 @@ export default function CardPrompt({
   function renderTitleRow() {
     return (
       <View style={styles.compactTitle}>
-        <NfcIcon size={20} color={colors.accent} />
-        <Typography variant="badge" color={colors.primary} isCentered style={styles.compactText}>
+        <NfcIcon size={isPayment ? 28 : 20} color={colors.accent} />
+        <Typography
+          variant={isPayment ? "title" : "badge"}
+          color={colors.primary}
+          isCentered
+          style={styles.compactText}
+        >
           {title}
         </Typography>
       </View>

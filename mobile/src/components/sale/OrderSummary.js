@@ -21,7 +21,7 @@ export default function OrderSummary({ isBusy, style }) {
   const draft = useSale((sale) => sale.draft);
   const isDraftRefused = useSale((sale) => sale.isDraftRefused);
   const items = listOrderedItems(draft);
-  const note = isolateText(draft.note.trim(), language);
+  const note = draft.note.trim();
 
   if (items.length === 0) {
     return (
@@ -35,11 +35,11 @@ export default function OrderSummary({ isBusy, style }) {
   const typedAmountMinor = getTypedAmountMinor(draft, currency);
   const orderText = [
     typedAmountMinor > 0 && formatNumber(typedAmountMinor),
-    ...items.map(({ name, quantity }) => `${isolateText(name, language)} ×${quantity}`),
+    ...items.map(({ name, quantity }) => `${isolateText(name, language)}\u00A0×${quantity}`),
   ]
     .filter(Boolean)
     .join(" + ");
-  const summary = note ? `${orderText} · ${note}` : orderText;
+  const summary = note ? `${orderText} · ${isolateText(note, language)}` : orderText;
   const color = isDraftRefused ? colors.danger : colors.primary;
 
   return (

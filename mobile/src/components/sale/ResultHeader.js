@@ -5,9 +5,9 @@ import { useLocale } from "../../hooks/useLocale.js";
 import Typography from "../ui/Typography.js";
 
 /** Names a result's card and time. `children` is Undo, far from the press for the next sale. */
-export default function ResultHeader({ cardName, timestamp, color, children }) {
+export default function ResultHeader({ cardName, timestamp, isOtherStaff, color, children }) {
   const { t } = useLocale();
-  const { formatTime } = useFormatters();
+  const { formatTime, joinParts } = useFormatters();
   return (
     <View style={styles.header}>
       <View accessible style={styles.texts}>
@@ -15,7 +15,7 @@ export default function ResultHeader({ cardName, timestamp, color, children }) {
           {t("card.name", { name: cardName })}
         </Typography>
         <Typography variant="caption" color={color}>
-          {formatTime(timestamp)}
+          {joinParts(formatTime(timestamp), isOtherStaff && t("result.byOtherStaff"))}
         </Typography>
       </View>
       {children}

@@ -9,7 +9,8 @@ import { formatCountdown } from "../../utils/formatCountdown.js";
 import PillButton from "../ui/PillButton.js";
 
 /** Counts down `undoWindow` and closes it at zero. A press calls `onPress(undoWindow)`. */
-export default function UndoButton({ component: Button = PillButton,
+export default function UndoButton({
+  component: Button = PillButton,
   undoWindow,
   showsAmount,
   showsCard,

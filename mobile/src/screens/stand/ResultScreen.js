@@ -16,6 +16,7 @@ import { useLocale } from "../../hooks/useLocale.js";
 import { useOperationSubmission } from "../../hooks/useOperationSubmission.js";
 import { usePreferences } from "../../hooks/usePreferences.js";
 import { useResultPresentation } from "../../hooks/useResultPresentation.js";
+import { useSession } from "../../hooks/useSession.js";
 import { useUndoWindows } from "../../hooks/useUndoWindows.js";
 import { useVenue } from "../../hooks/useVenue.js";
 import { getResultCardName } from "../../utils/resultCardName.js";
@@ -29,6 +30,7 @@ export default function ResultScreen({ navigation, route }) {
   const insets = useSafeAreaInsets();
   const venue = useVenue();
   const isQuickSale = usePreferences((preferences) => preferences.isQuickSale);
+  const staffId = useSession((session) => session.staffId);
   const undoWindow = useUndoWindows().find((entry) => entry.operation.id === operation.id);
   const { submitUndo, submitSplit, isPending } = useOperationSubmission();
   useBackGuard();
@@ -62,6 +64,7 @@ export default function ResultScreen({ navigation, route }) {
       <ResultHeader
         cardName={unarmedTap?.cardName ?? getResultCardName(result)}
         timestamp={unarmedTap?.timestamp ?? operation.createdAtDevice}
+        isOtherStaff={!unarmedTap && operation.staffId !== staffId}
         color={foreground}
       >
         {undoWindow && !unarmedTap && (
