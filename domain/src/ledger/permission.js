@@ -1,16 +1,5 @@
 import { APPROVED } from "../cardChecks.js";
-
-const ONLINE_TYPES_BY_ROLE = {
-  stand: ["charge", "undo"],
-  entrance: ["topup", "topup_void", "refund"],
-  manager: ["reversal", "topup_void"],
-};
-
-const QUEUED_TYPES_BY_ROLE = {
-  stand: ["charge", "undo", "cancel"],
-  entrance: ["topup", "topup_void", "cancel"],
-  manager: [],
-};
+import { isOperationPermitted } from "../operations.js";
 
 /** Managers and manager devices both have a null `standId`. */
 function isStaffOfDevice(staffMember, device) {
@@ -24,8 +13,7 @@ export function evaluateSignedInStaff(staffMember, device) {
 }
 
 export function evaluatePermission(ledger, { operation, device, isQueued, signedInStaffId }) {
-  const typesByRole = isQueued ? QUEUED_TYPES_BY_ROLE : ONLINE_TYPES_BY_ROLE;
-  if (!typesByRole[device.role].includes(operation.type)) return "wrong_role";
+  if (!isOperationPermitted(operation, { role: device.role, isQueued })) return "wrong_role";
 
   const staffMember = ledger.staffById.get(operation.staffId);
   // A queued operation is booked even if its staff member has been disabled since.

@@ -10,11 +10,11 @@ function failFileReads() {
   };
 }
 
-/** Makes the movement list show each charge as a type that only a newer server knows. */
-function renameChargeType({ page }) {
+/** Makes the movement list show its latest top-up as a type that only a newer server knows. */
+function renameMovementType({ page }) {
   return page.route(/\/movements(\?|$)/, async (route) => {
     const response = await route.fetch();
-    const body = (await response.text()).replaceAll('"type":"charge"', '"type":"voucher"');
+    const body = (await response.text()).replace('"type":"topup"', '"type":"voucher"');
     await route.fulfill({ response, body });
   });
 }
@@ -35,7 +35,7 @@ export const RARE_STATE_SCENARIOS = [
       ),
       activity: openScreen("activity.title"),
       "unknown-type": runSteps(
-        renameChargeType,
+        renameMovementType,
         openScreen("movements.title"),
         waitForText("movement.unknownType"),
       ),
