@@ -48,7 +48,7 @@ const IMPORT_ZONES = [
 ];
 
 const UNGUARDED_CONTROLS = {
-  group: ["react-native", "react-native-gesture-handler"],
+  regex: "^react-native(-gesture-handler)?$",
   importNamePattern: "^(Pressable|Touchable.*|.*Button)$",
   message: "Use components/ui/Touchable.js, which applies the press guard.",
 };
