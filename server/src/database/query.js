@@ -1,4 +1,4 @@
-import { camelCase, memoize } from "es-toolkit";
+import { camelCase } from "es-toolkit";
 import pg from "pg";
 import { ApiError } from "../errors.js";
 import { computeFingerprint } from "../lib/sha256.js";
@@ -13,8 +13,6 @@ function translateDriverError(error) {
     error instanceof pg.DatabaseError && !UNAVAILABLE_SQLSTATE.test(error.code);
   return isStatementError ? error : new ApiError("database_unavailable", { cause: error });
 }
-
-const getColumnKey = memoize(camelCase);
 
 /**
  * Returns a statement that each connection parses once. PostgreSQL may then reuse one plan for all
@@ -40,7 +38,7 @@ export async function executeStatement(database, statement, values) {
 /** Returns the rows of a statement as objects with camelCase keys. */
 export async function queryRows(database, statement, values) {
   const { fields, rows } = await executeStatement(database, statement, values);
-  const keys = fields.map((field) => getColumnKey(field.name));
+  const keys = fields.map((field) => camelCase(field.name));
   return rows.map((row) => {
     const record = {};
     keys.forEach((key, index) => {

@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
 import { createLedgerState } from "@naqra/domain/ledger/state";
-import { compact, memoize, uniq, uniqBy } from "es-toolkit";
+import { compact, uniq, uniqBy } from "es-toolkit";
 import { prepareStatement, queryRows } from "../database/query.js";
 import { getVenueBusinessDate } from "../lib/venueTime.js";
 import { CARD_COLUMNS } from "./cardColumns.js";
@@ -70,8 +70,7 @@ export async function loadLedger(
     days,
     staff,
     refusals,
-    // The online operations of a batch share one time, and a time zone lookup is slow.
-    getBusinessDate: memoize((timeMs) => getVenueBusinessDate(venue, timeMs)),
+    getBusinessDate: (timeMs) => getVenueBusinessDate(venue, timeMs),
     createId: randomUUID,
   });
 }

@@ -26,8 +26,7 @@ export default async function registerMovementRoutes(app, context) {
   app.post("/movements", {
     // The ledger checks the staff member after deduplication, so a replay always succeeds.
     config: { roles: DEVICE_ROLES, skipStaffCheck: true },
-    // The response is small and no browser renders it, so both would only cost throughput.
-    compress: false,
+    // No browser renders the response, and the security headers add 9% to a charge's CPU time.
     helmet: false,
     schema: {
       body: operationSchema,
