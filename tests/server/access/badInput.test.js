@@ -157,31 +157,43 @@ test("a bad token, staff id or query string causes no 5xx on any route", async (
   );
 });
 
-test("any bad operation in a sync leaves the next one booked and the failure list readable", async () => {
-  const { venue, stand, card } = await createVenueWithCard(server);
-  const buildRequest = () => ({
-    body: {
-      operations: [
-        stand.buildCharge(card, 1, { note: "Tea", ...buildCashPart(1) }),
-        stand.buildCharge(card, 1),
-      ],
-    },
+describe("any invalid operation in a sync", () => {
+  /** Calls `assertOutcome({ venue, results })` after each sync of an invalid and a valid charge. */
+  async function assertSyncProperty(assertOutcome) {
+    const { venue, stand, card } = await createVenueWithCard(server);
+    const buildRequest = () => ({
+      body: {
+        operations: [
+          stand.buildCharge(card, 1, { note: "Tea", ...buildCashPart(1) }),
+          stand.buildCharge(card, 1),
+        ],
+      },
+    });
+    const paths = listPaths(buildRequest().body.operations[0], ["body", "operations", 0]);
+    // The JSON parser refuses a whole body that has a __proto__ key.
+    const parsableJson = badJson.filter((json) => !json.includes("__proto__"));
+
+    await assertProperty(
+      fc.asyncProperty(fc.constantFrom(...paths), parsableJson, async (path, json) => {
+        const request = replaceField(buildRequest(), path, json);
+
+        const { results } = await requireSuccess(sendRouteRequest(stand, "POST /sync", request));
+
+        await assertOutcome({ venue, results });
+      }),
+      { numRuns: paths.length * (RUNS_PER_FIELD / 2), unbiased: true },
+    );
+  }
+
+  test("does not block the next operation", async () => {
+    await assertSyncProperty(({ results }) => assert.equal(results[1].status, "applied"));
   });
-  const paths = listPaths(buildRequest().body.operations[0], ["body", "operations", 0]);
-  // The JSON parser refuses a whole body that has a __proto__ key.
-  const parsableJson = badJson.filter((json) => !json.includes("__proto__"));
 
-  await assertProperty(
-    fc.asyncProperty(fc.constantFrom(...paths), parsableJson, async (path, json) => {
-      const request = replaceField(buildRequest(), path, json);
-
-      const { results } = await requireSuccess(sendRouteRequest(stand, "POST /sync", request));
-
-      assert.equal(results[1].status, "applied");
-      await venue.listSyncFailures();
-    }),
-    { numRuns: paths.length * (RUNS_PER_FIELD / 2), unbiased: true },
-  );
+  test("leaves GET /sync-failures readable", async () => {
+    await assertSyncProperty(async ({ venue }) => {
+      assert.equal((await venue.manager.get("/sync-failures")).status, 200);
+    });
+  });
 });
 
 for (const [description, contentType, payload] of [

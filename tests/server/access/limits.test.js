@@ -61,7 +61,7 @@ for (const [excessCount, expectedStatuses] of [
   });
 }
 
-describe("with 20,000 operations waiting for a venue", () => {
+describe("with 20,000 operations in a venue's write queue", () => {
   /** Resolves with `submitReplays(fixture, count)`, which queues copies of `fixture.operation`. */
   async function fillWriteQueue(context, fixture) {
     const ledgerWriter = createLedgerWriter(server);
@@ -79,7 +79,7 @@ describe("with 20,000 operations waiting for a venue", () => {
     return submitReplays;
   }
 
-  test("its next operation is refused at once", async (context) => {
+  test("its next operation is refused immediately", async (context) => {
     const fixture = await createVenueWithCharge(server);
     const submitReplays = await fillWriteQueue(context, fixture);
 
@@ -95,30 +95,43 @@ describe("with 20,000 operations waiting for a venue", () => {
   });
 });
 
-test("the request rate is limited per device, not per address", async () => {
-  const app = Fastify();
-  app.addHook("onRequest", async (request) => {
-    request.caller = { device: request.params };
+describe("with a limit of 3 requests per device", () => {
+  /** The request path is the caller's device id. */
+  async function createRateLimitedClient() {
+    const app = Fastify();
+    app.addHook("onRequest", async (request) => {
+      request.caller = { device: request.params };
+    });
+    await app.register(errorMapping);
+    await app.register(rateLimits, { maxRequestsPerDevice: 3 });
+    app.get("/:id", async () => ({}));
+    return createApiClient({ app });
+  }
+
+  test("a device's further requests return 429", async () => {
+    const client = await createRateLimitedClient();
+
+    const responses = await runConcurrently(5, () => client.get("/first-device"));
+
+    assert.deepEqual(countStatuses(responses), { 200: 3, 429: 2 });
   });
-  await app.register(errorMapping);
-  await app.register(rateLimits, { maxRequestsPerDevice: 3 });
-  app.get("/:id", async () => ({}));
-  const client = createApiClient({ app });
 
-  const responses = await runConcurrently(5, () => client.get("/first-device"));
+  test("another device at the same address is not limited", async () => {
+    const client = await createRateLimitedClient();
+    await runConcurrently(5, () => client.get("/first-device"));
 
-  assert.deepEqual(countStatuses(responses), { 200: 3, 429: 2 });
-  assert.equal((await client.get("/second-device")).status, 200);
+    assert.equal((await client.get("/second-device")).status, 200);
+  });
 });
 
-test("a locked venue leaves database connections for other venues", async () => {
+test("a locked venue does not exhaust the connection pool", async () => {
   const [lockedVenue, otherVenue] = await runConcurrently(2, () => createTestVenue(server));
   const lock = await holdVenueLock(server, lockedVenue);
-  const waitingWrites = runConcurrently(20, () => lockedVenue.addSpareCard());
+  const blockedWrites = runConcurrently(20, () => lockedVenue.addSpareCard());
   await lock.waitForBlockedTransactions(2);
 
   const card = await otherVenue.addSpareCard().finally(lock.release);
 
-  await waitingWrites;
+  await blockedWrites;
   assert.equal(card.status, "spare");
 });

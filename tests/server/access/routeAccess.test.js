@@ -66,27 +66,31 @@ function testPermittedRoles(route, roles, buildRequest) {
   });
 }
 
-function testRefusedCallers(route, roles, sendAs) {
-  test("refuses no token and a revoked device", async () => {
-    for (const client of [createApiClient(server), ...Object.values(revokedDevices)]) {
-      assertError(await sendAs(client), 401, "invalid_token");
-    }
+function testRefusedCallers(route, roles, sendRequestAs) {
+  test("refuses a request without a token", async () => {
+    assertError(await sendRequestAs(createApiClient(server)), 401, "invalid_token");
+  });
+
+  test("refuses a revoked device", async () => {
+    const responses = await Promise.all(Object.values(revokedDevices).map(sendRequestAs));
+
+    for (const response of responses) assertError(response, 401, "invalid_token");
   });
 
   const refusedRoles = ANYONE.filter((role) => role !== "anonymous" && !roles.includes(role));
   test(`refuses ${refusedRoles.join(", ")}`, async () => {
     for (const role of refusedRoles) {
-      assertError(await sendAs(getClient(server, fixture.venue, role)), 403, "wrong_role");
+      assertError(await sendRequestAs(getClient(server, fixture.venue, role)), 403, "wrong_role");
     }
   });
 
   if (route.includes(" /stands/:id") && roles.includes("stand")) {
     test("refuses another stand", async () => {
-      assertError(await sendAs(otherStand), 403, "wrong_stand");
+      assertError(await sendRequestAs(otherStand), 403, "wrong_stand");
     });
   } else {
-    test("shows another stand nothing of this stand", async () => {
-      const { body } = await sendAs(await fixture.venue.addDevice(otherStand));
+    test("returns none of this stand's ids to another stand", async () => {
+      const { body } = await sendRequestAs(await fixture.venue.addDevice(otherStand));
 
       const { standId, staffId } = fixture.stand;
       assert.doesNotMatch(JSON.stringify(body), new RegExp(`${standId}|${staffId}`));
@@ -94,8 +98,8 @@ function testRefusedCallers(route, roles, sendAs) {
   }
 }
 
-function testOtherVenue(route, roles, { buildRequest, sendAs }) {
-  test("gives another venue nothing of this venue", async () => {
+function testOtherVenue(route, roles, { buildRequest, sendRequestAs }) {
+  test("returns none of this venue's ids to another venue", async () => {
     const otherVenue = await createTestVenue(server);
     const { venue, manager, stand, card, charge, dayId } = fixture;
     const ids = [venue.id, manager.staffId, stand.id, stand.standId, card.id, charge.id, dayId];
@@ -103,7 +107,7 @@ function testOtherVenue(route, roles, { buildRequest, sendAs }) {
     for (const role of roles) {
       const { parameter } = buildRequest(fixture, role);
 
-      const { status, body } = await sendAs(getClient(server, otherVenue, role));
+      const { status, body } = await sendRequestAs(getClient(server, otherVenue, role));
 
       // A not_found message repeats the id in the request's own path.
       const bodyText = JSON.stringify(body).replace(`with id ${parameter} in this venue`, "");
@@ -114,22 +118,26 @@ function testOtherVenue(route, roles, { buildRequest, sendAs }) {
   });
 }
 
-function testStaffCheck(route, roles, sendAs) {
+function testStaffCheck(route, roles, sendRequestAs) {
   const deviceRoles = roles.filter((role) => role !== "account");
   if (route.startsWith("GET") || route === "POST /sync" || deviceRoles.length === 0) return;
 
-  test("needs an active staff member of the device", async () => {
-    for (const role of deviceRoles) {
-      assertError(await sendAs(devicesWithDisabledStaff[role]), 403, "staff_disabled");
+  for (const role of deviceRoles) {
+    test(`refuses a disabled staff member of the ${role} device`, async () => {
+      assertError(await sendRequestAs(devicesWithDisabledStaff[role]), 403, "staff_disabled");
+    });
+
+    test(`refuses another stand's staff member on the ${role} device`, async () => {
       const device = createTestDevice(server, { ...fixture[role], staffId: otherStand.staffId });
-      assertError(await sendAs(device), 403, "wrong_staff");
-    }
-  });
+
+      assertError(await sendRequestAs(device), 403, "wrong_staff");
+    });
+  }
 }
 
 for (const [route, roles, buildRequest = () => ({})] of ROUTE_TABLE) {
   /** The request names this venue's records and the client's own staff member. */
-  function sendAs(client) {
+  function sendRequestAs(client) {
     const request = buildRequest(fixture, client.role);
     if (request.body?.staffId) request.body.staffId = client.staffId;
     return sendRouteRequest(client, route, request);
@@ -139,9 +147,9 @@ for (const [route, roles, buildRequest = () => ({})] of ROUTE_TABLE) {
     // The dashboard tests open /live over a real socket.
     if (route !== "GET /live") testPermittedRoles(route, roles, buildRequest);
     if (roles === ANYONE) return;
-    testRefusedCallers(route, roles, sendAs);
-    testOtherVenue(route, roles, { buildRequest, sendAs });
-    testStaffCheck(route, roles, sendAs);
+    testRefusedCallers(route, roles, sendRequestAs);
+    testOtherVenue(route, roles, { buildRequest, sendRequestAs });
+    testStaffCheck(route, roles, sendRequestAs);
   });
 }
 

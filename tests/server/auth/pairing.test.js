@@ -79,17 +79,24 @@ describe("a pairing code", () => {
     });
   });
 
-  test("is listed for the manager until it is used", async () => {
-    const { venue, code, pairingCode } = await createVenueWithCode();
-    const listCodes = async () => (await venue.manager.get("/pairing-codes")).body.pairingCodes;
-    assert.deepEqual(await listCodes(), [pairingCode]);
+  test("is listed for the manager while unredeemed", async () => {
+    const { venue, pairingCode } = await createVenueWithCode();
 
-    await redeemCode(code);
+    const { body } = await venue.manager.get("/pairing-codes");
 
-    assert.deepEqual(await listCodes(), []);
+    assert.deepEqual(body.pairingCodes, [pairingCode]);
   });
 
-  test("can be repeated by the same device after a lost response", async () => {
+  test("is not listed after its redemption", async () => {
+    const { venue, code } = await createVenueWithCode();
+    await redeemCode(code);
+
+    const { body } = await venue.manager.get("/pairing-codes");
+
+    assert.deepEqual(body.pairingCodes, []);
+  });
+
+  test("can be redeemed again by the same device after a lost response", async () => {
     const { code } = await createVenueWithCode();
     const { device } = await requireSuccess(redeemCode(code));
 
@@ -188,7 +195,7 @@ describe("a code for a new stand", () => {
     assertRecords(staff, [{ role: "seller", standId: stand.id }]);
   });
 
-  test("cannot open an existing stand", async () => {
+  test("cannot reuse an existing stand's id", async () => {
     const { venue, code } = await createVenueWithNewStandCode();
     const newStand = buildNewStand();
     await venue.addStand(newStand);
@@ -206,10 +213,16 @@ describe("a code for a new stand", () => {
     );
   });
 
-  test("stays unused after a request without newStand", async () => {
+  test("requires newStand", async () => {
     const { code } = await createVenueWithNewStandCode();
 
     assertError(await redeemCode(code), 400, "invalid_input");
+  });
+
+  test("remains redeemable after a request without newStand", async () => {
+    const { code } = await createVenueWithNewStandCode();
+    await redeemCode(code);
+
     assert.equal((await redeemCode(code, { newStand: buildNewStand() })).status, 200);
   });
 });

@@ -57,7 +57,7 @@ describe("sign-in", () => {
     return venue;
   }
 
-  test("is rate-limited after 10 failures, even with the right password", async () => {
+  test("is rate-limited after 10 failures, even with the correct password", async () => {
     const response = await signIn((await createVenueWithFailedSignIns(10)).email);
 
     assertError(response, 429, "rate_limited");
@@ -147,10 +147,12 @@ describe("binding", () => {
   });
 });
 
-test("a revoked device leaves the device list", async () => {
+test("the device list omits a revoked device", async () => {
   const { manager, entrance, stand } = await createTestVenue(server);
 
-  assert.equal((await manager.delete(`/devices/${stand.id}`)).status, 204);
+  const { status } = await manager.delete(`/devices/${stand.id}`);
+
+  assert.equal(status, 204);
   assert.deepEqual(listIds((await manager.get("/devices")).body.devices), [
     manager.id,
     entrance.id,

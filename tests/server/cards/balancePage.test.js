@@ -33,7 +33,7 @@ describe("the balance link", () => {
     assert.equal(Buffer.from(token, "base64url").length, 16);
   });
 
-  test("stays the same for a card", async () => {
+  test("is stable for a card", async () => {
     const fixture = await createVenueWithCard(server);
 
     assert.equal(await getBalanceUrl(fixture), await getBalanceUrl(fixture));
@@ -87,7 +87,7 @@ describe("the balance page", () => {
     assert.equal((await getPage(fixture)).body.match(/<li>/g).length, 10);
   });
 
-  test("follows two replacements", async () => {
+  test("resolves a chain of two replacements", async () => {
     const fixture = await createVenueWithCard(server);
     const { venue, stand, card } = fixture;
     const { pathname } = new URL(await getBalanceUrl(fixture));
@@ -136,7 +136,7 @@ describe("the balance page", () => {
     assert.equal((await getPage(await createVenueWithCard(server), "?lang=fr")).status, 200);
   });
 
-  test("tells the guest that an unknown link is not valid", async () => {
+  test("returns a 404 page for an unknown token", async () => {
     const { status, body } = await guest.get(`/balance/${"A".repeat(22)}?lang=en`);
 
     assert.equal(status, 404);

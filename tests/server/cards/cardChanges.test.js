@@ -87,7 +87,7 @@ describe("terms", () => {
     assert.equal((await answerTermsOfSpareCard("declined", "accepted")).body.card.status, "active");
   });
 
-  test("a repeated acceptance keeps the first time", async () => {
+  test("a repeated acceptance keeps the first termsAt", async () => {
     assert.equal(
       (await answerTermsOfSpareCard("accepted", "accepted")).body.card.termsAt,
       START_TIME,
@@ -98,7 +98,7 @@ describe("terms", () => {
     assertError(await answerTermsOfSpareCard("accepted", "declined"), 409, "card_not_spare");
   });
 
-  test("accepting does not lift a hold", async () => {
+  test("accepting does not reactivate a held card", async () => {
     const { venue, entrance, card } = await createVenueWithCard(server);
     await venue.holdCard(card);
 

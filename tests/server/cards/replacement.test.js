@@ -19,7 +19,7 @@ function sendReplacement(entrance, oldCard, newCard) {
   return entrance.post(`/cards/${oldCard.id}/replace`, { newUid: newCard.uid });
 }
 
-test("carries the balance, validUntil and terms answer to the new card", async () => {
+test("copies the balance, validUntil and termsAnswer to the new card", async () => {
   const { venue, card } = await createVenueWithCard(server, { balanceMinor: 4000 });
   server.clock.advanceTime(DAY_MS);
 
@@ -33,7 +33,7 @@ test("carries the balance, validUntil and terms answer to the new card", async (
   });
 });
 
-test("leaves the old card empty and replaced", async () => {
+test("sets the old card to replaced with a zero balance", async () => {
   const { venue, card } = await createVenueWithCard(server);
 
   const { id } = await venue.replaceCard(card);
@@ -100,7 +100,7 @@ for (const [description, code, getNewCard] of [
   });
 }
 
-test("two racing replacements of one card move its balance once", async () => {
+test("two racing replacements of one card transfer its balance once", async () => {
   const { venue, entrance, card } = await createVenueWithCard(server);
   const spareCards = [await venue.addSpareCard(), await venue.addSpareCard()];
   const requests = spareCards.map((spareCard) => () => sendReplacement(entrance, card, spareCard));
@@ -111,7 +111,7 @@ test("two racing replacements of one card move its balance once", async () => {
   assert.deepEqual(await Promise.all(spareCards.map(venue.getBalance)), [10_000, 0]);
 });
 
-test("a replacement racing a charge moves what the charge leaves", async () => {
+test("a replacement racing a charge transfers the remaining balance", async () => {
   const { venue, entrance, stand, card } = await createVenueWithCard(server);
   const spareCard = await venue.addSpareCard();
 

@@ -22,7 +22,7 @@ const serverUrl = await server.listen();
 const ABNORMAL_CLOSURE = 1006;
 
 describe("the dashboard", () => {
-  test("shows today's totals and the money on cards", async () => {
+  test("returns today's totals and cardBalanceMinor", async () => {
     const { venue, manager, entrance, stand, card } = await createVenueWithCharge(server);
     await entrance.bookTopup(card, 2000, { method: "terminal", slipRef: "A1" });
     await entrance.bookRefund(card, 400);
@@ -75,7 +75,7 @@ describe("the dashboard", () => {
     ]);
   });
 
-  test("starts a new business date empty, and names the earlier open day", async () => {
+  test("has no movements on a new business date, and lists the earlier day in openDays", async () => {
     const { venue, dayId } = await createVenueWithCharge(server);
 
     server.clock.advanceTime(DAY_MS);
@@ -138,7 +138,7 @@ describe("the live dashboard", () => {
     assert.ok(live.dashboards.length < 20);
   });
 
-  test("never carries another venue's figures", async (context) => {
+  test("never pushes another venue's totals", async (context) => {
     const { live } = await createVenueWithSubscriber(context);
     const other = await createVenueWithSubscriber(context);
 
@@ -193,7 +193,7 @@ describe("a subscriber", () => {
     return { live, serverSocket, ...liveDashboards };
   }
 
-  test("that answers each ping stays connected", async (context) => {
+  test("that responds to each ping stays connected", async (context) => {
     const { serverSocket, sendHeartbeats } = await subscribeWithManualHeartbeat(context);
 
     sendHeartbeats();

@@ -1,5 +1,5 @@
 import assert from "node:assert/strict";
-import { test } from "node:test";
+import { describe, test } from "node:test";
 import { prepareStatement, queryRows, runTransaction } from "@naqra/server/database/query";
 import { createEmptyDatabase } from "../../support/server/index.js";
 
@@ -22,14 +22,27 @@ test("a transaction that throws writes nothing", async (context) => {
   assert.deepEqual(await queryRows(pool, "SELECT * FROM items"), []);
 });
 
-test("a prepared statement that a migration outdates fails only once", async (context) => {
-  const pool = await createPoolWithTable(context);
-  const statement = prepareStatement("SELECT * FROM items");
-  const listItems = () => runTransaction(pool, (client) => queryRows(client, statement));
-  await listItems();
+describe("a prepared statement that a migration invalidates", () => {
+  /** Resolves with a function that executes the statement in a transaction. */
+  async function createInvalidatedStatement(context) {
+    const pool = await createPoolWithTable(context);
+    const statement = prepareStatement("SELECT * FROM items");
+    const listItems = () => runTransaction(pool, (client) => queryRows(client, statement));
+    await listItems();
+    await pool.query("ALTER TABLE items ADD COLUMN name text");
+    return listItems;
+  }
 
-  await pool.query("ALTER TABLE items ADD COLUMN name text");
+  test("fails at its next execution", async (context) => {
+    const listItems = await createInvalidatedStatement(context);
 
-  await assert.rejects(listItems(), { code: "0A000" });
-  assert.deepEqual(await listItems(), []);
+    await assert.rejects(listItems(), { code: "0A000" });
+  });
+
+  test("succeeds on a retry", async (context) => {
+    const listItems = await createInvalidatedStatement(context);
+    await Promise.allSettled([listItems()]);
+
+    assert.deepEqual(await listItems(), []);
+  });
 });

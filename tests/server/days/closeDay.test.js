@@ -56,7 +56,7 @@ describe("day details", () => {
     assertRecords(stands, [{ id: stand.standId, cashPartMinor: 3000 }]);
   });
 
-  test("count a manager's void against the staff member who took the cash", async () => {
+  test("count a manager's void against the top-up's staff member", async () => {
     const { venue, manager, entrance, card, dayId } = await createVenueWithCard(server);
     const { id } = await venue.addStaffMember({ role: "entrance", standId: entrance.standId });
     const secondEntrance = await venue.addDevice({ ...entrance, staffId: id });
@@ -93,7 +93,7 @@ describe("closing a day", () => {
     assertError(await sendClose(), 409, "day_closed");
   });
 
-  test("is refused when the expected cash is out of date", async () => {
+  test("is refused when cashExpectedMinor is stale", async () => {
     const { entrance, card, sendClose } = await prepareClose();
     await entrance.bookTopup(card, 1);
 
@@ -129,7 +129,7 @@ describe("closing a day", () => {
     assert.deepEqual(listIds(body.day.skippedDevices), [neverSyncedDevice.id]);
   });
 
-  test("does not wait for a revoked device", async () => {
+  test("ignores an unsynced device that is revoked", async () => {
     const { venue, manager, stand, sendClose } = await prepareClose();
     await manager.delete(`/devices/${(await venue.addDevice(stand)).id}`);
 

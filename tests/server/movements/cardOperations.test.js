@@ -5,6 +5,7 @@ import {
   assertFields,
   buildCashPart,
   createVenueWithCard,
+  createVenueWithCharge,
   DAY_MS,
   setUpTestServer,
   START_TIME,
@@ -70,14 +71,19 @@ for (const [code, createRefusedCard] of Object.entries({
   card_on_hold: (venue, card) => venue.holdCard(card),
   card_not_activated: (venue) => venue.addSpareCard(),
 })) {
-  test(`a charge, a top-up and a refund all check for ${code}`, async () => {
-    const { venue, entrance, stand, card } = await createVenueWithCard(server);
-    const refusedCard = await createRefusedCard(venue, card);
+  for (const [type, getSender] of [
+    ["charge", ({ stand }) => stand.sendCharge],
+    ["topup", ({ entrance }) => entrance.sendTopup],
+    ["refund", ({ entrance }) => entrance.sendRefund],
+  ]) {
+    test(`a ${type} checks for ${code}`, async () => {
+      const { venue, card } = await createVenueWithCard(server);
+      const refusedCard = await createRefusedCard(venue, card);
+      const sendOperation = getSender(venue);
 
-    for (const sendOperation of [stand.sendCharge, entrance.sendTopup, entrance.sendRefund]) {
       assertError(await sendOperation(refusedCard, 1), 409, code);
-    }
-  });
+    });
+  }
 }
 
 describe("top-up", () => {
@@ -93,7 +99,7 @@ describe("top-up", () => {
     assertFields(body.movement, { method: "terminal", slipRef: "A123" });
   });
 
-  test("by terminal needs slipRef", async () => {
+  test("by terminal requires slipRef", async () => {
     const { entrance, card } = await createVenueWithCard(server);
 
     assertError(await entrance.sendTopup(card, 1, { method: "terminal" }), 400, "invalid_input");
@@ -119,7 +125,7 @@ describe("top-up", () => {
     ["JOD", 1_000_000],
     ["ILS", 500_000],
   ]) {
-    test(`stops at the default maximum of ${balanceMinor} minor units of ${currency}`, async () => {
+    test(`cannot exceed the default maximum of ${balanceMinor} minor units of ${currency}`, async () => {
       const { entrance, card } = await createVenueWithCard(server, { currency, balanceMinor });
 
       assertError(await entrance.sendTopup(card, 1), 409, "max_balance_exceeded");
@@ -151,7 +157,7 @@ describe("refund", () => {
 describe("split", () => {
   const createNightVenue = () => createVenueWithCard(server, { type: "night", balanceMinor: 2000 });
 
-  test("empties the card and records the cash part", async () => {
+  test("debits the whole balance and records the cash part", async () => {
     const { venue, stand, card } = await createNightVenue();
     const split = stand.buildCharge(card, 2000, buildCashPart(3000));
 
@@ -192,30 +198,24 @@ describe("split", () => {
 });
 
 describe("permission", () => {
-  test("a stand cannot top up or refund", async () => {
-    const { stand, card } = await createVenueWithCard(server);
+  for (const [role, type, sendOperation] of [
+    ["stand", "topup", (device, { card }) => device.sendTopup(card, 1)],
+    ["stand", "refund", (device, { card }) => device.sendRefund(card, 1)],
+    ["entrance", "charge", (device, { card }) => device.sendCharge(card, 1)],
+    ["manager", "charge", (device, { card }) => device.sendCharge(card, 1)],
+    [
+      "stand",
+      "reversal",
+      (device, { charge }) => device.sendCompensation("reversal", charge, { reason: "Wrong" }),
+    ],
+    ["stand", "cancel", (device, { charge }) => device.sendCompensation("cancel", charge)],
+  ]) {
+    test(`an online ${type} from the ${role} device returns wrong_role`, async () => {
+      const fixture = await createVenueWithCharge(server);
 
-    assertError(await stand.sendTopup(card, 1), 403, "wrong_role");
-    assertError(await stand.sendRefund(card, 1), 403, "wrong_role");
-  });
-
-  test("only a stand can charge", async () => {
-    const { manager, entrance, card } = await createVenueWithCard(server);
-
-    assertError(await entrance.sendCharge(card, 1), 403, "wrong_role");
-    assertError(await manager.sendCharge(card, 1), 403, "wrong_role");
-  });
-
-  test("a stand cannot send a reversal or a cancel online", async () => {
-    const { stand, card } = await createVenueWithCard(server);
-    const charge = await stand.bookCharge(card, 1);
-
-    const reversalResponse = await stand.sendCompensation("reversal", charge, { reason: "Wrong" });
-    const cancelResponse = await stand.sendCompensation("cancel", charge);
-
-    assertError(reversalResponse, 403, "wrong_role");
-    assertError(cancelResponse, 403, "wrong_role");
-  });
+      assertError(await sendOperation(fixture[role], fixture), 403, "wrong_role");
+    });
+  }
 
   test("another stand's staff member cannot charge", async () => {
     const { venue, entrance, stand, card } = await createVenueWithCard(server);

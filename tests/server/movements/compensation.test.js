@@ -97,7 +97,6 @@ describe("reversal", () => {
     await venue.closeDay(charge.dayId);
 
     assertError(await manager.sendCompensation("reversal", charge), 409, "day_closed");
-    assert.equal((await venue.getMovement(charge)).isReversible, false);
   });
 
   test("cannot target another venue's charge", async () => {
@@ -161,7 +160,7 @@ describe("top-up void", () => {
     assert.equal((await manager.sendCompensation("topup_void", topup)).status, 201);
   });
 
-  test("by a manager needs a reason", async () => {
+  test("by a manager requires a reason", async () => {
     const { manager, topup } = await createVenueWithTopup();
 
     const response = await manager.sendCompensation("topup_void", topup, { reason: undefined });
@@ -169,7 +168,7 @@ describe("top-up void", () => {
     assertError(response, 400, "reason_required");
   });
 
-  test("is refused when the money is spent", async () => {
+  test("is refused when the balance is below the top-up's amount", async () => {
     const { entrance, stand, card, topup } = await createVenueWithTopup();
     await stand.bookCharge(card, 1);
 
@@ -190,6 +189,13 @@ describe("movement detail", () => {
     assertFields(await venue.getMovement(charge), { isReversible: true, compensationId: null });
   });
 
+  test("marks a charge in a closed day as not reversible", async () => {
+    const { venue, charge } = await createVenueWithCharge(server);
+    await venue.closeDay(charge.dayId);
+
+    assert.equal((await venue.getMovement(charge)).isReversible, false);
+  });
+
   test("links an undone charge to its compensation", async () => {
     const { venue, stand, charge } = await createVenueWithCharge(server);
     const { id } = await stand.bookCompensation("undo", charge);
@@ -197,7 +203,7 @@ describe("movement detail", () => {
     assertFields(await venue.getMovement(charge), { isReversible: false, compensationId: id });
   });
 
-  test("states the cash to return for a split", async () => {
+  test("includes cashPartMinor for a split", async () => {
     const { venue, stand, card } = await createVenueWithCard(server, { type: "night" });
     const charge = await stand.bookCharge(card, 10_000, buildCashPart(750));
 

@@ -56,7 +56,7 @@ describe("a repeated id", () => {
     assert.equal((await stand.sendCharge(card, 1, { id: charge.id })).status, 201);
   });
 
-  test("stays refused online after the cause of the refusal is gone", async () => {
+  test("returns the stored refusal online after the balance becomes sufficient", async () => {
     const { entrance, stand, card } = await createVenueWithCard(server);
     const operation = stand.buildCharge(card, 11_000);
     await stand.sendOperation(operation);
@@ -147,7 +147,7 @@ describe("a charge racing a close", () => {
     return details.map(({ day, totals }) => [day.status, totals.chargedMinor]);
   }
 
-  test("is in the closed day when it gets the lock first", async () => {
+  test("is in the closed day when it acquires the lock first", async () => {
     const { venue, requests } = await createRace();
 
     await raceRequests(server, venue, requests);
@@ -155,7 +155,7 @@ describe("a charge racing a close", () => {
     assert.deepEqual(await listDayCharges(venue), [["closed", 700]]);
   });
 
-  test("is only in a new day when the close gets the lock first", async () => {
+  test("is only in a new day when the close acquires the lock first", async () => {
     const { venue, requests } = await createRace();
 
     await raceRequests(server, venue, requests.toReversed());

@@ -1,5 +1,5 @@
 import assert from "node:assert/strict";
-import { describe, test } from "node:test";
+import { before, describe, test } from "node:test";
 import { fetchJson } from "../../support/server/chargeLoad.js";
 import {
   assertFields,
@@ -93,21 +93,24 @@ describe("the admin command", { concurrency: 2 }, () => {
     assert.match(output, new RegExp(`${id}.*Winter Market.*${email}`));
   });
 
-  test("reset-password replaces the password and its tokens, and keeps devices bound", async () => {
-    const { email, manager, getAccountClient } = await createTestVenue(server);
+  describe("reset-password", () => {
+    let venue;
 
-    await runAdminCommand(database, ["reset-password", "--email", email], "a new password");
+    before(async () => {
+      venue = await createTestVenue(server);
+      await runAdminCommand(database, ["reset-password", "--email", venue.email], "a new password");
+    });
 
-    const responses = [
-      await signIn(email, "a new password"),
-      await signIn(email, TEST_PASSWORD),
-      await getAccountClient().get("/venue"),
-      await manager.get("/venue"),
-    ];
-    assert.deepEqual(
-      responses.map(({ status }) => status),
-      [200, 401, 401, 200],
-    );
+    for (const [description, sendRequest, expectedStatus] of [
+      ["stores the new password", () => signIn(venue.email, "a new password"), 200],
+      ["invalidates the old password", () => signIn(venue.email, TEST_PASSWORD), 401],
+      ["invalidates account tokens", () => venue.getAccountClient().get("/venue"), 401],
+      ["keeps device tokens valid", () => venue.manager.get("/venue"), 200],
+    ]) {
+      test(description, async () => {
+        assert.equal((await sendRequest()).status, expectedStatus);
+      });
+    }
   });
 
   test("reset-password refuses an unknown email", async () => {
@@ -127,7 +130,7 @@ describe("the admin command", { concurrency: 2 }, () => {
   });
 });
 
-describe("the server stops with one message", { concurrency: 2 }, () => {
+describe("the server exits with one message", { concurrency: 2 }, () => {
   test("without DATABASE_URL and JWT_SECRET", async () => {
     assertFailure(
       await runScript("main.js", {}),
@@ -173,7 +176,7 @@ describe("the server stops with one message", { concurrency: 2 }, () => {
 });
 
 describe("migrate", () => {
-  test("applies each migration once when two commands run at once", async (context) => {
+  test("applies each migration once when two commands run concurrently", async (context) => {
     const emptyEnvironment = await createEmptyEnvironment(context);
 
     const results = await runConcurrently(2, () => runScript("migrate.js", emptyEnvironment));

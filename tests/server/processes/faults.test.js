@@ -2,6 +2,7 @@ import assert from "node:assert/strict";
 import { execFile } from "node:child_process";
 import { describe, test } from "node:test";
 import { promisify } from "node:util";
+import { difference } from "es-toolkit";
 import { fetchJson, startChargeLoad } from "../../support/server/chargeLoad.js";
 import { startDatabaseProxy } from "../../support/server/databaseProxy.js";
 import {
@@ -113,7 +114,7 @@ test("SIGTERM under load finishes the requests in flight and exits 0", async (co
   await assertBookedOnce(context, { venue, loads: [load] });
 });
 
-test("losing every database connection gives 503s, then charges and live totals resume", async (context) => {
+test("losing every database connection returns 503s, then charges and live totals resume", async (context) => {
   const venue = await createVenueForLoad();
   const proxy = await startDatabaseProxy(context, server.database);
   const { url } = await startServerProcess(context, getServerEnvironment(proxy));
@@ -140,18 +141,24 @@ describe("two processes on one database", () => {
     return { venue: await createVenueForLoad(), getUrl: (index) => processes[index % 2].url };
   }
 
-  test("book each charge once and push both processes' totals to the manager", async (context) => {
+  test("book each charge once", async (context) => {
+    const { venue, getUrl } = await startTwoProcesses(context);
+
+    const load = startChargeLoad(context, { ...venue, getUrl });
+    await load.waitForCharges(200);
+
+    await assertBookedOnce(context, { venue, loads: [load] });
+  });
+
+  test("push one process's charges to a subscriber of the other", async (context) => {
     const { venue, getUrl } = await startTwoProcesses(context);
     const live = await openLiveDashboard(context, getUrl(0), venue.manager);
 
-    const sharedLoad = startChargeLoad(context, { ...venue, getUrl });
-    await sharedLoad.waitForCharges(200);
-    await sharedLoad.stopClients();
-    await waitForLiveBalance(live, sharedLoad);
-    const otherProcessLoad = startChargeLoad(context, { ...venue, getUrl: () => getUrl(1) });
+    const load = startChargeLoad(context, { ...venue, getUrl: () => getUrl(1) });
     await waitForNotifiedPushes(live);
+    await load.stopClients();
 
-    await assertBookedOnce(context, { venue, loads: [sharedLoad, otherProcessLoad] });
+    await assert.doesNotReject(waitForLiveBalance(live, load));
   });
 
   test("book 10 of 50 charges, each sent to both, on a card that covers 10", async (context) => {
@@ -189,21 +196,31 @@ describe("a pg_dump restored into a new database", () => {
     return restoredDatabase;
   }
 
-  test("holds each charge acknowledged before the dump, and deduplicates its retry", async (context) => {
+  async function restoreBackupUnderLoad(context) {
     const venue = await createVenueForLoad();
     const { url } = await startServerProcess(context, environment);
     const load = startChargeLoad(context, { ...venue, getUrl: () => url });
     await load.waitForCharges(100);
     const idsBeforeDump = [...load.acknowledgedIds];
-
     const database = await restoreBackup(context);
-
     await load.stopClients();
-    const restoredIds = new Set(await listChargeIds(database, venue));
-    assert.ok(idsBeforeDump.every((id) => restoredIds.has(id)));
-    await load.repeatCharges(
-      (await startServerProcess(context, getServerEnvironment(database))).url,
-    );
+    return { venue, load, idsBeforeDump, database };
+  }
+
+  test("contains each charge acknowledged before the dump", async (context) => {
+    const { venue, idsBeforeDump, database } = await restoreBackupUnderLoad(context);
+
+    const restoredIds = await listChargeIds(database, venue);
+
+    assert.deepEqual(difference(idsBeforeDump, restoredIds), []);
+  });
+
+  test("books each retried charge once", async (context) => {
+    const { venue, load, database } = await restoreBackupUnderLoad(context);
+    const { url } = await startServerProcess(context, getServerEnvironment(database));
+
+    await load.repeatCharges(url);
+
     await assertBookedOnce(context, { venue, loads: [load], database });
   });
 

@@ -131,10 +131,16 @@ describe("a download of 40 MB", () => {
     assert.ok(results.flatMap(({ rows }) => rows).length < ROW_COUNT);
   });
 
-  test("that is abandoned is closed by the idle timeout", async (context) => {
+  test("has an idle timeout of 60 s", async (context) => {
     const { response, serverSocket } = await startDownload();
     context.after(() => response.destroy());
+
     assert.equal(serverSocket.timeout, 60_000);
+  });
+
+  test("that is never read is closed by the idle timeout", async (context) => {
+    const { response, serverSocket } = await startDownload();
+    context.after(() => response.destroy());
 
     serverSocket.setTimeout(50);
 

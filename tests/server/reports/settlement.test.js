@@ -66,7 +66,7 @@ describe("settlement", () => {
     );
   });
 
-  test("leaves out an open day, and shows its effect in the reconciliation", async () => {
+  test("excludes an open day from the totals and reports it as openDayChangeMinor", async () => {
     const { manager, stand, card } = await createVenueWithSettledDay();
     await stand.bookCharge(card, 1000);
 
@@ -145,16 +145,16 @@ describe("a generated 10-day market", () => {
     ];
     await Promise.all(stands.map((stand) => setCommission({ ...venue, stand }, 1250)));
     const card = await venue.addActiveCard();
-    const unsentCharges = [];
+    const queuedCharges = [];
 
     for (const sales of salesByDay) {
       const { dayId } = await venue.entrance.bookTopup(card, 50_000);
       await venue.entrance.bookRefund(card, 1234);
-      for (const { stand, charge } of unsentCharges.splice(0)) await stand.syncOperations([charge]);
+      for (const { stand, charge } of queuedCharges.splice(0)) await stand.syncOperations([charge]);
       for (const sale of sales) {
         const stand = stands[sale.standIndex];
         if (sale.outcome !== "late") await bookSale({ ...sale, stand, card });
-        else unsentCharges.push({ stand, charge: stand.buildCharge(card, sale.amountMinor) });
+        else queuedCharges.push({ stand, charge: stand.buildCharge(card, sale.amountMinor) });
       }
       clock.advanceTime(DAY_MS);
       await venue.closeDay(dayId);

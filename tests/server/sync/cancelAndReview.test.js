@@ -16,7 +16,7 @@ import {
 const server = await setUpTestServer();
 
 function cancelOperation(device, target) {
-  return device.flushQueue([device.buildCompensation("cancel", target)]);
+  return device.sendQueue([device.buildCompensation("cancel", target)]);
 }
 
 describe("cancel", () => {
@@ -48,7 +48,7 @@ describe("cancel", () => {
     return { stand, charge };
   }
 
-  test("keeps a delayed online request from being booked", async () => {
+  test("prevents a delayed online request from being booked", async () => {
     const { stand, charge } = await createVenueWithCancelledId();
 
     assertError(await stand.sendOperation(charge), 409, "request_cancelled");
@@ -57,7 +57,7 @@ describe("cancel", () => {
   test("makes the server ignore a queued operation with the cancelled id", async () => {
     const { stand, charge } = await createVenueWithCancelledId();
 
-    assert.deepEqual(await stand.flushQueue([charge]), ["ignored"]);
+    assert.deepEqual(await stand.sendQueue([charge]), ["ignored"]);
   });
 
   test("sent twice credits once", async () => {
@@ -65,7 +65,7 @@ describe("cancel", () => {
     const cancel = stand.buildCompensation("cancel", charge);
     await stand.syncOperations([cancel]);
 
-    assert.deepEqual(await stand.flushQueue([cancel]), ["duplicate"]);
+    assert.deepEqual(await stand.sendQueue([cancel]), ["duplicate"]);
     assert.equal(await venue.getBalance(card), 10_000);
   });
 
@@ -115,7 +115,7 @@ describe("a queued charge", () => {
     assert.equal((await venue.getMovement(charge)).review, "none");
   });
 
-  test("on a twice-replaced card lands on the current card, for review", async () => {
+  test("on a twice-replaced card is booked on the last card of the chain with a pending review", async () => {
     const { venue, stand, card } = await createVenueWithCard(server);
     const currentCard = await venue.replaceCard(await venue.replaceCard(card));
     const charge = stand.buildCharge(card, 1000);
@@ -132,7 +132,7 @@ describe("a queued charge", () => {
 });
 
 describe("review", () => {
-  test("Accept keeps the sale and leaves the card negative", async () => {
+  test("acceptance keeps the charge and the negative balance", async () => {
     const { venue, manager, charge } = await createVenueWithOverdraft(server);
 
     const { body } = await manager.post(`/movements/${charge.id}/accept`);
@@ -141,7 +141,7 @@ describe("review", () => {
     assert.equal((await venue.getDashboard()).totals.chargedMinor, 12_000);
   });
 
-  test("Accept can be repeated", async () => {
+  test("acceptance is idempotent", async () => {
     const { manager, charge } = await createVenueWithOverdraft(server);
 
     const responses = await runConcurrently(2, () =>
@@ -151,13 +151,13 @@ describe("review", () => {
     assert.deepEqual(countStatuses(responses), { 200: 2 });
   });
 
-  test("the next top-up pays off a negative balance", async () => {
+  test("a top-up is added to a negative balance", async () => {
     const { entrance, card } = await createVenueWithOverdraft(server);
 
     assert.equal((await entrance.sendTopup(card, 5000)).body.card.balanceMinor, 3000);
   });
 
-  test("Reverse restores the card and resolves the review", async () => {
+  test("a reversal restores the balance and resolves the review", async () => {
     const { venue, manager, charge } = await createVenueWithOverdraft(server);
 
     await manager.bookCompensation("reversal", charge);
@@ -165,7 +165,7 @@ describe("review", () => {
     assertFields(await venue.getMovement(charge), { review: "reversed", cardBalanceMinor: 10_000 });
   });
 
-  test("Accept is refused after Reverse", async () => {
+  test("acceptance is refused after a reversal", async () => {
     const { manager, charge } = await createVenueWithOverdraft(server);
     await manager.bookCompensation("reversal", charge);
 

@@ -92,7 +92,7 @@ describe("a sync response", () => {
     });
   }
 
-  test("carries a hash of a reset PIN that the device can verify", async () => {
+  test("contains a hash of a reset PIN that the device can verify", async () => {
     const { manager, stand } = await createTestVenue(server);
     const { profileHash } = await stand.syncOperations();
     await manager.patch(`/staff/${stand.staffId}`, { pin: "004711" });

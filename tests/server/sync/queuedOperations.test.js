@@ -31,7 +31,7 @@ describe("a queued operation", () => {
   test("that was already booked online is a duplicate", async () => {
     const { venue, stand, card, operation } = await createVenueWithCharge(server);
 
-    assert.deepEqual(await stand.flushQueue([operation]), ["duplicate"]);
+    assert.deepEqual(await stand.sendQueue([operation]), ["duplicate"]);
     assert.equal(await venue.getBalance(card), 6500);
   });
 
@@ -40,14 +40,14 @@ describe("a queued operation", () => {
     const charge = stand.buildCharge(card, 12_000);
     await stand.sendOperation(charge);
 
-    assert.deepEqual(await stand.flushQueue([charge]), ["applied"]);
+    assert.deepEqual(await stand.sendQueue([charge]), ["applied"]);
   });
 
   test("is booked although its staff member is disabled", async () => {
     const { venue, stand, card } = await createVenueWithCard(server);
     await venue.disableStaffMember(stand.staffId);
 
-    assert.deepEqual(await stand.flushQueue([stand.buildCharge(card, 1)]), ["applied"]);
+    assert.deepEqual(await stand.sendQueue([stand.buildCharge(card, 1)]), ["applied"]);
   });
 
   test("is booked after its revoked device is bound again", async () => {
@@ -56,7 +56,7 @@ describe("a queued operation", () => {
 
     const reboundDevice = await venue.bindDevice(stand);
 
-    assert.deepEqual(await reboundDevice.flushQueue([stand.buildCharge(card, 1)]), ["applied"]);
+    assert.deepEqual(await reboundDevice.sendQueue([stand.buildCharge(card, 1)]), ["applied"]);
   });
 
   test("tops up a held card beyond maxBalanceMinor, without review", async () => {
@@ -87,18 +87,18 @@ describe("a queued operation", () => {
     assertFields((await venue.getDashboard()).totals, { chargedMinor: 2000, cashPartMinor: 3000 });
   });
 
-  test("undoes a charge of the same sync, whatever their age", async () => {
+  test("undoes a charge of the same sync, regardless of their age", async () => {
     const { venue, stand, card } = await createVenueWithCard(server);
     const charge = stand.buildCharge(card, 3500);
     const operations = [charge, stand.buildCompensation("undo", charge)];
     clock.advanceTime(3 * DAY_MS);
 
-    assert.deepEqual(await stand.flushQueue(operations), ["applied", "applied"]);
+    assert.deepEqual(await stand.sendQueue(operations), ["applied", "applied"]);
     assert.equal(await venue.getBalance(card), 10_000);
   });
 });
 
-describe("ahead of a valid operation, rejects and lists", () => {
+describe("a sync that ends with a valid operation rejects and lists", () => {
   for (const [description, code, buildOperation] of [
     ["a malformed operation", "invalid_input", ({ stand, card }) => stand.buildCharge(card, -1)],
     ["a null operation", "invalid_input", () => null],
@@ -126,7 +126,7 @@ describe("ahead of a valid operation, rejects and lists", () => {
       const { venue, stand, card } = fixture;
       const operation = await buildOperation(fixture);
 
-      const statuses = await stand.flushQueue([operation, stand.buildCharge(card, 500)]);
+      const statuses = await stand.sendQueue([operation, stand.buildCharge(card, 500)]);
 
       assert.deepEqual(statuses, ["rejected", "applied"]);
       assertRecords(await venue.listSyncFailures(), [{ status: "rejected", code, operation }]);
@@ -137,13 +137,13 @@ describe("ahead of a valid operation, rejects and lists", () => {
 test("rejects a queued refund", async () => {
   const { entrance, card } = await createVenueWithCard(server);
 
-  assert.deepEqual(await entrance.flushQueue([entrance.buildRefund(card, 1)]), ["rejected"]);
+  assert.deepEqual(await entrance.sendQueue([entrance.buildRefund(card, 1)]), ["rejected"]);
 });
 
 test("rejects a manager's queued reversal", async () => {
   const { manager, charge } = await createVenueWithCharge(server);
 
-  assert.deepEqual(await manager.flushQueue([manager.buildCompensation("reversal", charge)]), [
+  assert.deepEqual(await manager.sendQueue([manager.buildCompensation("reversal", charge)]), [
     "rejected",
   ]);
 });
@@ -152,7 +152,7 @@ test("ignores and lists a queued undo of a charge that the manager has reversed"
   const { venue, manager, stand, card, charge } = await createVenueWithCharge(server);
   await manager.bookCompensation("reversal", charge);
 
-  assert.deepEqual(await stand.flushQueue([stand.buildCompensation("undo", charge)]), ["ignored"]);
+  assert.deepEqual(await stand.sendQueue([stand.buildCompensation("undo", charge)]), ["ignored"]);
   assert.equal(await venue.getBalance(card), 10_000);
   assertRecords(await venue.listSyncFailures(), [{ status: "ignored", amountMinor: 3500 }]);
 });
@@ -177,10 +177,10 @@ describe("a sync failure", () => {
     const { venue, operation } = await createVenueWithSyncFailure();
     await venue.addActiveCard({ uid: operation.cardUid });
 
-    assert.deepEqual(await venue.stand.flushQueue([operation]), ["rejected"]);
+    assert.deepEqual(await venue.stand.sendQueue([operation]), ["rejected"]);
   });
 
-  test("leaves the list when the manager dismisses it", async () => {
+  test("is not listed after the manager dismisses it", async () => {
     const { venue } = await createVenueWithSyncFailure();
     const [{ id }] = await venue.listSyncFailures();
 

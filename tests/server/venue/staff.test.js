@@ -31,7 +31,7 @@ describe("a PIN", () => {
     );
   });
 
-  test("cannot be reset to a colleague's", async () => {
+  test("cannot be reset to that of another staff member of the stand", async () => {
     const { manager, stand } = await createVenueWithSeller();
 
     assertError(
@@ -68,7 +68,7 @@ describe("staff", () => {
     assertError(await manager.post("/staff", body), 400, "invalid_input");
   });
 
-  test("can sell again after being enabled", async () => {
+  test("can charge after being re-enabled", async () => {
     const { venue, manager, stand, card } = await createVenueWithCard(server);
     await venue.disableStaffMember(stand.staffId);
 
@@ -77,7 +77,7 @@ describe("staff", () => {
     assert.equal((await stand.sendCharge(card, 1)).status, 201);
   });
 
-  test("keep their last active manager", async () => {
+  test("cannot disable the last active manager", async () => {
     const { manager } = await createTestVenue(server);
 
     assertError(
@@ -87,7 +87,7 @@ describe("staff", () => {
     );
   });
 
-  test("keep one manager when two are disabled at once", async () => {
+  test("keep one manager when two are disabled concurrently", async () => {
     const venue = await createTestVenue(server);
     const managerIds = [venue.manager.staffId, (await venue.addStaffMember()).id];
     const requests = managerIds.map(
@@ -119,7 +119,7 @@ describe("the account token", () => {
   }
 });
 
-test("an entrance staff member without standId joins the venue's entrance", async () => {
+test("an entrance staff member without standId is assigned to the venue's entrance", async () => {
   const venue = await createTestVenue(server);
 
   const staffMember = await venue.addStaffMember({ role: "entrance", standId: null });

@@ -107,7 +107,7 @@ describe("price buttons", () => {
     amountMinor: 1500,
   }));
 
-  test("reach the stand's device at its next sync", async () => {
+  test("are in the next sync response of the stand's device", async () => {
     const { manager, stand } = await createTestVenue(server);
     const { profileHash } = await stand.syncOperations();
 
@@ -116,7 +116,7 @@ describe("price buttons", () => {
     assert.deepEqual((await stand.syncOperations([], { profileHash })).stand.prices, prices);
   });
 
-  test("survive a rename of the stand", async () => {
+  test("are unchanged by a rename of the stand", async () => {
     const { manager, stand } = await createTestVenue(server);
     await stand.put(`/stands/${stand.standId}/prices`, { prices });
 

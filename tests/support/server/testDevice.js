@@ -61,7 +61,7 @@ export function createTestDevice(server, binding) {
     bookCompensation: (...args) => bookOperation(builders.buildCompensation(...args)),
     syncOperations,
     /** Syncs `operations` and resolves with the status of each. */
-    async flushQueue(operations) {
+    async sendQueue(operations) {
       const { results } = await syncOperations(operations);
       return results.map(({ status }) => status);
     },
