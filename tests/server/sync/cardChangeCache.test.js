@@ -21,7 +21,7 @@ async function createVenueWithCards() {
     pool.query("UPDATE cards SET version = nextval('card_versions') WHERE uid = $1", [
       cards[index].uid,
     ]);
-  return { venueId: venue.id, changeCard };
+  return { venue, changeCard };
 }
 
 /** `rowCounts` receives the number of rows that each of the cache's queries returns. */
@@ -36,12 +36,12 @@ function createObservedCache() {
 }
 
 test("reads only the cards that changed since the previous request", async () => {
-  const { venueId, changeCard } = await createVenueWithCards();
+  const { venue, changeCard } = await createVenueWithCards();
   const { cache, rowCounts } = createObservedCache();
-  await cache.listChangedCards(venueId, ALL_CARDS);
+  await cache.listChangedCards(venue, ALL_CARDS);
   await changeCard(0);
 
-  await cache.listChangedCards(venueId, ALL_CARDS);
+  await cache.listChangedCards(venue, ALL_CARDS);
 
   assert.deepEqual(rowCounts, [CARD_COUNT, 1]);
 });
@@ -50,15 +50,15 @@ test("evicts the oldest venue beyond maxVenueCount", async () => {
   const [first, second] = await Promise.all([createVenueWithCards(), createVenueWithCards()]);
   const { cache, rowCounts } = createObservedCache();
 
-  for (const { venueId } of [first, second, first]) {
-    await cache.listChangedCards(venueId, ALL_CARDS);
+  for (const { venue } of [first, second, first]) {
+    await cache.listChangedCards(venue, ALL_CARDS);
   }
 
   assert.deepEqual(rowCounts, [CARD_COUNT, CARD_COUNT, CARD_COUNT]);
 });
 
 test("returns the database's rows for any changes and concurrent requests", async () => {
-  const { venueId, changeCard } = await createVenueWithCards();
+  const { venue, changeCard } = await createVenueWithCards();
   const request = fc.record({ versionLag: fc.nat(10), limit: fc.integer({ min: 1, max: 9 }) });
   const step = fc.record({
     cardIndexes: fc.array(fc.nat(CARD_COUNT - 1), { maxLength: 5 }),
@@ -69,15 +69,15 @@ test("returns the database's rows for any changes and concurrent requests", asyn
     const cache = createCardChangeCache(pool, { ...LIMITS, maxRowCount: 6 });
     for (const { cardIndexes, requests } of steps) {
       for (const index of cardIndexes) await changeCard(index);
-      const { version } = fromCacheRow((await listCacheRows(pool, venueId, ALL_CARDS)).at(-1));
+      const { version } = fromCacheRow((await listCacheRows(pool, venue.id, ALL_CARDS)).at(-1));
       const pages = requests.map(({ versionLag, limit }) => ({
         afterVersion: version - versionLag,
         limit,
       }));
 
       assert.deepEqual(
-        await Promise.all(pages.map((page) => cache.listChangedCards(venueId, page))),
-        await Promise.all(pages.map((page) => listCacheRows(pool, venueId, page))),
+        await Promise.all(pages.map((page) => cache.listChangedCards(venue, page))),
+        await Promise.all(pages.map((page) => listCacheRows(pool, venue.id, page))),
       );
     }
   }

@@ -52,6 +52,19 @@ describe("cards in a sync", () => {
     assert.deepEqual(cards, [buildCacheRow(body.card)]);
   });
 
+  test("are read from the database again after cardCacheId changes", async () => {
+    const { venue, manager, stand, card } = await createVenueWithCard(server);
+    await requireSuccess(manager.post("/cards", { cards: buildNewCards(100) }));
+    await stand.syncOperations();
+    // A recovery that loses commits changes a balance without assigning a newer version.
+    await server.pool.query("UPDATE cards SET balance_minor = 0 WHERE id = $1", [card.id]);
+    await server.pool.query("UPDATE venues SET card_cache_id = DEFAULT WHERE id = $1", [venue.id]);
+
+    const { cards } = await stand.syncOperations();
+
+    assert.deepEqual(cards[0], buildCacheRow({ ...card, balanceMinor: 0 }));
+  });
+
   test("are not sent to a manager device", async () => {
     const { manager } = await createVenueWithCard(server);
 

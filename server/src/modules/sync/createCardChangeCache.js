@@ -39,35 +39,36 @@ function selectRows(range, { afterVersion, limit }) {
 /**
  * Every device of a busy venue requests the same thousands of changed cards. This keeps them in
  * memory and reads only the newer changes for each request, so a result is never stale.
+ * Ranges are keyed by `venue.cardCacheId`, which changes after a recovery that loses commits.
  */
 export function createCardChangeCache(pool, limits = DEFAULT_LIMITS) {
-  const rangesByVenueId = new Map();
+  const rangesByCacheId = new Map();
 
   /** Returns null when the venue's range cannot provide the page. */
-  async function readFromRange(venueId, { afterVersion, limit }) {
-    const range = rangesByVenueId.get(venueId);
+  async function readFromRange(venue, { afterVersion, limit }) {
+    const range = rangesByCacheId.get(venue.cardCacheId);
     if (!range || afterVersion < range.startVersion) return null;
-    const newRows = await listCacheRows(pool, venueId, { afterVersion: range.endVersion, limit });
+    const newRows = await listCacheRows(pool, venue.id, { afterVersion: range.endVersion, limit });
     appendRows(range, newRows, limits.maxRowCount);
     const isComplete = newRows.length < limit && afterVersion >= range.startVersion;
     return isComplete ? selectRows(range, { afterVersion, limit }) : null;
   }
 
   /** A last page with `minRowCount` rows or more starts a new range. */
-  async function readFromDatabase(venueId, { afterVersion, limit }) {
-    const rows = await listCacheRows(pool, venueId, { afterVersion, limit });
+  async function readFromDatabase(venue, { afterVersion, limit }) {
+    const rows = await listCacheRows(pool, venue.id, { afterVersion, limit });
     if (rows.length < limits.minRowCount || rows.length === limit) return rows;
     const range = createRange(afterVersion);
     appendRows(range, rows, limits.maxRowCount);
-    rangesByVenueId.set(venueId, range);
-    const [oldestVenueId] = rangesByVenueId.keys();
-    if (rangesByVenueId.size > limits.maxVenueCount) rangesByVenueId.delete(oldestVenueId);
+    rangesByCacheId.set(venue.cardCacheId, range);
+    const [oldestCacheId] = rangesByCacheId.keys();
+    if (rangesByCacheId.size > limits.maxVenueCount) rangesByCacheId.delete(oldestCacheId);
     return rows;
   }
 
   /** Returns the same rows as `listCacheRows`. */
-  async function listChangedCards(venueId, page) {
-    return (await readFromRange(venueId, page)) ?? readFromDatabase(venueId, page);
+  async function listChangedCards(venue, page) {
+    return (await readFromRange(venue, page)) ?? readFromDatabase(venue, page);
   }
 
   return { listChangedCards };

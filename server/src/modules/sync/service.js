@@ -22,14 +22,14 @@ function addTouchedCards(pageRows, touchedCards) {
 
 async function getCardPage(
   cardChangeCache,
-  { venueId, role },
+  { venue, role },
   { cardCursor, cardLimit, touchedCards },
 ) {
   if (role === "manager") return { cards: [], cardCursor, hasMoreCards: false };
 
   const afterVersion = cardCursor ?? 0;
   const limit = cardLimit + 1;
-  const rows = await cardChangeCache.listChangedCards(venueId, { afterVersion, limit });
+  const rows = await cardChangeCache.listChangedCards(venue, { afterVersion, limit });
   const pageRows = rows.slice(0, cardLimit);
   return {
     cards: addTouchedCards(pageRows, touchedCards),
@@ -57,7 +57,7 @@ export async function syncDevice(context, caller, request) {
   const venue = await findVenue(pool, caller.venueId);
   const businessDate = getVenueBusinessDate(venue, clock.now());
   const [cardPage, profile, standDayUpdate] = await Promise.all([
-    getCardPage(cardChangeCache, caller, { ...request, touchedCards }),
+    getCardPage(cardChangeCache, { venue, role: caller.role }, { ...request, touchedCards }),
     getProfile(pool, { device, venue, knownProfileHash: request.profileHash }),
     getStandDayUpdate(pool, { device, businessDate, knownHash: request.standDayHash }),
   ]);
