@@ -41,11 +41,11 @@ export function useCardSelection() {
     };
   }
 
-  async function openSelectedCard({ isFlowInterrupted }) {
+  async function openSelectedCard(noticeCode = null) {
     const { selectedUid, completeTap } = entranceStore.getState();
     overlayStore.getState().closeModals();
     if (!navigation.isFocused()) navigation.popToTop();
-    completeTap({ isFlowInterrupted });
+    completeTap(noticeCode);
     if (!selectedUid) return;
 
     const card = (await refreshCard(selectedUid))?.card;
@@ -69,7 +69,7 @@ export function useCardSelection() {
     recordTap(uid);
 
     if (navigation.isFocused() && !isWriting && !isConfirming) {
-      openSelectedCard({ isFlowInterrupted: false });
+      openSelectedCard();
       return;
     }
     if (uid === lastTappedUid) return;
@@ -78,17 +78,17 @@ export function useCardSelection() {
       deferTap();
     } else if (result) {
       // A guest's phone that scans the QR code can be read as a random UID.
-      if (uid) openSelectedCard({ isFlowInterrupted: false });
+      if (uid) openSelectedCard();
     } else if (isConfirming || !READING_SCREEN_NAMES.includes(screenName)) {
       playFeedback("warning");
-      openSelectedCard({ isFlowInterrupted: true });
+      openSelectedCard("flowInterrupted");
     }
   });
 
   const resumeDeferredTap = useEffectEvent(() => {
     const { result, isWriting } = getScreenState();
     if (entranceStore.getState().isTapDeferred && !isWriting && !result) {
-      openSelectedCard({ isFlowInterrupted: true });
+      openSelectedCard(navigation.isFocused() ? "cardChanged" : "flowInterrupted");
     }
   });
 

@@ -7,8 +7,8 @@ const EMPTY_SELECTION = {
   selectedUid: null,
   /** True while the last tap waits for a write to end or for a result to be dismissed. */
   isTapDeferred: false,
-  /** True when the last tap ended a flow or was deferred. */
-  isFlowInterrupted: false,
+  /** "flowInterrupted" when the last tap closed a screen, "cardChanged" when it only waited. */
+  noticeCode: null,
 };
 
 /** Holds the entrance's selected card. `useCardSelection` feeds it every read and result. */
@@ -18,8 +18,8 @@ export function createEntranceStore() {
 
     recordTap: (uid) => set({ lastTappedUid: uid, selectedUid: uid }),
     deferTap: () => set({ isTapDeferred: true }),
-    completeTap: ({ isFlowInterrupted }) => set({ isTapDeferred: false, isFlowInterrupted }),
-    deselectCard: () => set({ selectedUid: null, isFlowInterrupted: false }),
+    completeTap: (noticeCode) => set({ isTapDeferred: false, noticeCode }),
+    deselectCard: () => set({ selectedUid: null, noticeCode: null }),
     resetSelection: () => set(EMPTY_SELECTION),
 
     applyResult({ target, errorCode }) {

@@ -1,3 +1,4 @@
+import { FAKE_READERS } from "../../../dev/fakes/createFakeCardReader.js";
 import {
   BANK_CARD,
   device,
@@ -15,7 +16,7 @@ import {
   TEST_PIN,
 } from "../support/index.js";
 
-const CARD_CHANGED_TEXT = "Another card was tapped. Anything unconfirmed was cancelled.";
+const INTERRUPTION_TEXT = "Another card was tapped. Anything unconfirmed was cancelled.";
 
 let venue, cardA, cardB;
 
@@ -68,7 +69,7 @@ describe("a tap of another card", () => {
 
     await tapCardOnReader(cardB);
 
-    expect(screen).toShow(CARD_CHANGED_TEXT, "Card B-0002", "Active", "2.000");
+    expect(screen).toShow(INTERRUPTION_TEXT, "Card B-0002", "Active", "2.000");
     expect(getButton("Top up")).toBeEnabled();
   });
 
@@ -93,12 +94,12 @@ describe("a tap of another card", () => {
     await tapCardOnReader(cardB);
 
     expect(screen).toShow("Card B-0002", "Active", "2.000");
-    expect(screen).not.toShow(CARD_CHANGED_TEXT);
+    expect(screen).not.toShow(INTERRUPTION_TEXT);
   });
 
   test.each([
     ["a refund", refundCardA, /^Give the guest 10.000 JD/],
-    ["an undone top-up", openUndoneResult, /5.000 JD/],
+    ["an undone top-up", openUndoneResult, /give back the cash you took for the 5.000 JD/],
   ])("keeps the cash instruction of %s", async (_title, openResult, expectedInstruction) => {
     await openResult();
 
@@ -114,7 +115,7 @@ test("a bank card on Top up closes it and clears the selection", async () => {
 
   await tapCardOnReader(BANK_CARD);
 
-  expect(screen).toShow(CARD_CHANGED_TEXT);
+  expect(screen).toShow(INTERRUPTION_TEXT);
   expect(getButton("Top up")).toBeDisabled();
 });
 
@@ -167,7 +168,7 @@ describe("while Confirm waits for its response", () => {
 
     await runUntilIdle(resumeResponses);
 
-    expect(screen).toShow(/ A-0001$/);
+    expect(screen).toShow("Show the guest", "Card A-0001");
     expect(screen).toShow("Give the guest 10.000 JD in cash");
   });
 
@@ -177,7 +178,7 @@ describe("while Confirm waits for its response", () => {
     await runUntilIdle(resumeResponses);
     await pressButton("Done");
 
-    expect(screen).toShow(CARD_CHANGED_TEXT, "Card B-0002");
+    expect(screen).toShow("Another card was tapped in the meantime.", "Card B-0002");
   });
 });
 
@@ -207,7 +208,7 @@ describe("with two spare cards", () => {
     await tapCardOnReader(secondSpare);
     await runUntilIdle(resumeResponses);
 
-    expect(screen).toShow("شروط البطاقة", venue.name, "بطاقة S-2", CARD_CHANGED_TEXT);
+    expect(screen).toShow("شروط البطاقة", venue.name, "بطاقة S-2", INTERRUPTION_TEXT);
   });
 
   test("an outdated lookup does not open Terms", async () => {
@@ -238,6 +239,16 @@ describe("Whole balance", () => {
 
     expect(getButton("Confirm 7.000 JD")).toBeEnabled();
   });
+});
+
+test("a tap in the reader test leaves no card selected", async () => {
+  await openMenuItem("Settings");
+  await pressButtons("Card reader", "Search for a Bluetooth reader", FAKE_READERS.reversed.name);
+
+  await tapCardOnReader(cardB);
+  await pressButtons("Back", "Back");
+
+  expect(getButton("Top up")).toBeDisabled();
 });
 
 test("Clear card deselects the card", async () => {

@@ -6,6 +6,7 @@ import {
   getTotals,
   openEntrance,
   pressButton,
+  pressButtonAt,
   pressButtons,
   pressKeys,
   restoreInternet,
@@ -53,6 +54,16 @@ describe("a refund", () => {
     expect(await venue.listMovements("type=refund")).toMatchObject([
       { amountMinor: 4000, method: "terminal", slipRef: "R77" },
     ]);
+  });
+
+  test("keeps its payout instruction after a double press on Confirm", async () => {
+    await pressKeys("4");
+
+    await pressButtonAt(/^Confirm/);
+    await advanceTime(300);
+    await pressButtonAt("Done");
+
+    expect(screen).toShow("Give the guest 4.000 JD in cash");
   });
 
   test("is blocked above the balance", async () => {

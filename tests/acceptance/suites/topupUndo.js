@@ -1,10 +1,12 @@
 import {
   advanceTime,
   dismissResult,
+  enterTopup,
   getButton,
   getTotals,
   openEntrance,
   pressButton,
+  pressButtonAt,
   pressButtons,
   restartAndUnlock,
   screen,
@@ -24,6 +26,17 @@ test("Undo on Show the guest voids the top-up", async () => {
 
   expect(screen).toShow("Top-up undone", "50.000", "JD", "Balance left", "10.000");
   expect(await getTotals(venue)).toMatchObject({ cashTopupMinor: 10_000 });
+});
+
+test("a second press at the position of Confirm does not activate Undo", async () => {
+  await pressButton("Done");
+  await enterTopup(card, "5");
+
+  await pressButtonAt(/^Confirm/);
+  await advanceTime(300);
+  await pressButtonAt(/^Undo/);
+
+  expect(await venue.getBalance(card)).toBe(65_000);
 });
 
 test("Undo leaves the card selected", async () => {
@@ -56,7 +69,8 @@ test("Undo keeps its deadline across a restart", async () => {
 
   await restartAndUnlock();
 
-  expect(screen).toShow("Undo 50.000 · 0:40 · Card A-0001");
+  // The stored operation has the card's UID but no label.
+  expect(screen).toShow(`Undo 50.000 · 0:40 · Card …${card.uid.slice(-6)}`);
 });
 
 describe("20 s later, after a top-up of another card", () => {

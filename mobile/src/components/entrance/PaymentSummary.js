@@ -8,8 +8,8 @@ import Typography from "../ui/Typography.js";
 const SHORT_SCREEN_HEIGHT = 720;
 
 /**
- * Shows the amount, `refusalText` and `slipField` in an area whose height does not depend on them,
- * so the controls below it keep their positions.
+ * Shows the amount, `refusalText` and `slipField` in one area. The amount shrinks to make room for
+ * the other two, so that no control below moves into another's position.
  */
 export default function PaymentSummary({ amountMinor, amountText, refusalText, slipField }) {
   const { colors } = useTheme();

@@ -28,7 +28,7 @@ export default function EntranceHomeScreen({ navigation }) {
   const venue = useVenue();
   const staffMember = useSignedInStaff();
   const uid = useEntrance((entrance) => entrance.selectedUid);
-  const isFlowInterrupted = useEntrance((entrance) => entrance.isFlowInterrupted);
+  const noticeCode = useEntrance((entrance) => entrance.noticeCode);
   const deselectCard = useEntrance((entrance) => entrance.deselectCard);
   const { submitUndo, isPending } = useOperationSubmission();
   const lookup = useCardLookup(uid);
@@ -101,7 +101,7 @@ export default function EntranceHomeScreen({ navigation }) {
       footer={footer}
     >
       <TopupUndoList selectedUid={uid} isBusy={isPending} onUndo={submitUndo} />
-      {isFlowInterrupted && <Notice tone="warning" message={t("entrance.flowInterrupted")} />}
+      {noticeCode && <Notice tone="warning" message={t(`entrance.notices.${noticeCode}`)} />}
       {uid && (
         <View style={styles.overview}>
           <CardOverview lookup={lookup} movementCount={MOVEMENT_COUNT}>

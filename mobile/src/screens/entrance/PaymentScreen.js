@@ -107,7 +107,7 @@ export default function PaymentScreen({ route }) {
       maxLength={MAX_SLIP_REF_LENGTH}
       isLtr
       hasFallbackKeys
-      readOnly={isConfirmed}
+      editable={!isConfirmed}
       autoCapitalize="characters"
       autoCorrect={false}
       enterKeyHint="done"

@@ -2,6 +2,7 @@ import { StatusBar } from "expo-status-bar";
 import HandCoinsIcon from "lucide-react-native/icons/hand-coins";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import CardNameBadge from "../../components/cards/CardNameBadge.js";
 import GuestLanguage from "../../components/guest/GuestLanguage.js";
 import GuestReceipt from "../../components/guest/GuestReceipt.js";
 import UndoButton from "../../components/sale/UndoButton.js";
@@ -37,21 +38,20 @@ export default function ShowGuestScreen({ navigation, route }) {
     <View style={[styles.screen, { paddingTop: insets.top, paddingBottom: insets.bottom }]}>
       <StatusBar style={statusBarStyle} />
       <View style={styles.content}>
-        {operation.type === "topup" && (
-          <View style={styles.titleRow}>
-            <Typography variant="heading" role="heading" style={styles.title}>
-              {t("guest.title")}
-            </Typography>
-            {undoWindow && (
-              <UndoButton
-                undoWindow={undoWindow}
-                variant="outline"
-                isLoading={isPending}
-                onPress={submitUndo}
-              />
-            )}
-          </View>
-        )}
+        <View style={styles.titleRow}>
+          <Typography variant="heading" role="heading" style={styles.title}>
+            {t("guest.title")}
+          </Typography>
+          {undoWindow && (
+            <UndoButton
+              undoWindow={undoWindow}
+              variant="outline"
+              isLoading={isPending}
+              onPress={submitUndo}
+            />
+          )}
+          {operation.type === "refund" && <CardNameBadge card={card} />}
+        </View>
         <GuestLanguage initialLanguage={card.termsLang}>
           {(toggleLanguage) => <GuestReceipt result={result} onToggleLanguage={toggleLanguage} />}
         </GuestLanguage>

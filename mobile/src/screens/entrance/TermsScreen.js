@@ -7,7 +7,7 @@ import { useToast } from "../../hooks/useToast.js";
 export default function TermsScreen({ navigation, route }) {
   const { t } = useLocale();
   const showToast = useToast();
-  const isFlowInterrupted = useEntrance((entrance) => entrance.isFlowInterrupted);
+  const noticeCode = useEntrance((entrance) => entrance.noticeCode);
 
   function handleAnswered(card) {
     if (card.termsAnswer === "accepted") {
@@ -23,7 +23,7 @@ export default function TermsScreen({ navigation, route }) {
       {(toggleLanguage) => (
         <TermsForm
           card={route.params.card}
-          staffWarning={isFlowInterrupted && t("entrance.flowInterrupted")}
+          staffWarning={noticeCode && t(`entrance.notices.${noticeCode}`)}
           onToggleLanguage={toggleLanguage}
           onAnswered={handleAnswered}
         />

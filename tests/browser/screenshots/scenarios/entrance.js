@@ -42,7 +42,10 @@ export const ENTRANCE_SCENARIO = {
     ),
     "show-guest-refund": confirmPayment,
     "tap-deferred": runSteps(tapCard(DEMO_CARDS.highBalance), waitForText("entrance.tapDeferred")),
-    "card-changed": runSteps(pressControls("common.done"), waitForText("entrance.flowInterrupted")),
+    "card-changed": runSteps(
+      pressControls("common.done"),
+      waitForText("entrance.notices.cardChanged"),
+    ),
     "topup-over-limit": runSteps(pressControls("payment.titles.topup"), typeDigits("9999")),
     "topup-over-limit-terminal": pressControls("methods.terminal"),
     "find-card": openScreen("replace.title"),
