@@ -2,6 +2,7 @@ import {
   advanceTime,
   chargeCard,
   countTexts,
+  device,
   dismissResult,
   openStand,
   pressButton,
@@ -15,6 +16,16 @@ let venue, card;
 
 beforeEach(async () => {
   ({ venue, card } = await openStand());
+});
+
+test("a sale sends one request", async () => {
+  const { requestPaths } = device.transport;
+  const previousRequestCount = requestPaths.length;
+
+  await chargeCard(card, "1");
+  await dismissResult();
+
+  expect(requestPaths.slice(previousRequestCount)).toEqual(["/movements"]);
 });
 
 test("a sync adds another device's sale to the open screen, with its items and card", async () => {
@@ -55,5 +66,5 @@ test("an offline restart shows the total and the time of the last sync", async (
 
   await pressButton("Today at this stand");
 
-  expect(screen).toShow("Charged today · 1 sale", "1.000", /^Updated 15:00\. Since then/);
+  expect(screen).toShow("Charged today · 1 sale", "1.000", "JD", /^Updated 15:00\. Since then/);
 });

@@ -12,7 +12,7 @@ import {
 } from "./scenarios/manager.js";
 import { ORDER_SCENARIO } from "./scenarios/order.js";
 import { RARE_STATE_SCENARIOS } from "./scenarios/rareStates.js";
-import { READER_SCENARIO } from "./scenarios/reader.js";
+import { KEYBOARD_READER_SCENARIO, READER_SCENARIO } from "./scenarios/reader.js";
 import { NEW_VENUE_SCENARIO, SETUP_SCENARIO } from "./scenarios/setup.js";
 import { SALE_SCENARIO, SPLIT_SCENARIO } from "./scenarios/stand.js";
 import { WORDING_SCENARIOS } from "./scenarios/wording.js";
@@ -39,6 +39,7 @@ const SCENARIOS = [
   SETUP_SCENARIO,
   CARD_SCENARIO,
   READER_SCENARIO,
+  KEYBOARD_READER_SCENARIO,
   NEW_VENUE_SCENARIO,
   FAILURE_SCENARIO,
   ...RARE_STATE_SCENARIOS,

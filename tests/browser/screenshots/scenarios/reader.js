@@ -2,6 +2,7 @@ import { DEMO_CARDS } from "../../../../dev/demoData.js";
 import { FAKE_READERS } from "../../../../dev/fakes/createFakeCardReader.js";
 import {
   callControl,
+  openScreen,
   pressControls,
   pressLiteral,
   runSteps,
@@ -58,5 +59,23 @@ export const READER_SCENARIO = {
       pressControls("keypad.arm"),
       waitForText("reader.liftCard"),
     ),
+  },
+};
+
+export const KEYBOARD_READER_SCENARIO = {
+  name: "keyboard-reader",
+  role: "entrance",
+  steps: {
+    slip: runSteps(
+      callControl("setRequiresSession", true),
+      openScreen("settings.title", "reader.title", "reader.keyboard"),
+      tapCard(DEMO_CARDS.lowBalance),
+      waitForText("reader.forget"),
+      pressControls("common.back", "common.back"),
+      tapCard(DEMO_CARDS.highBalance),
+      pressControls("payment.titles.topup", "methods.terminal"),
+    ),
+    digits: pressControls("reader.fallbackKeys.open"),
+    letters: pressControls("reader.fallbackKeys.letters"),
   },
 };
