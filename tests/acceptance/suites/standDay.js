@@ -35,7 +35,7 @@ test("a sync adds another device's sale to the open screen, with its items and c
 
   await advanceTime(SYNC_INTERVAL_MS);
 
-  expect(screen).toShow("Tea ×2", /^15:00 · .+ · Card A-0001$/, "1.500");
+  expect(screen).toShow("Tea ×2", /^15:00 · .+\sCard A-0001$/, "1.500");
 });
 
 test("an undone sale is marked, and its undo has a negative amount", async () => {

@@ -1,6 +1,7 @@
 import DeleteIcon from "lucide-react-native/icons/delete";
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
+import { theme } from "../../constants/theme.js";
 import { useLocale } from "../../hooks/useLocale.js";
 import { useTheme } from "../../hooks/useTheme.js";
 import Touchable from "../ui/Touchable.js";
@@ -57,7 +58,7 @@ const createStyles = ({ colors }) =>
       alignItems: "center",
       justifyContent: "center",
       width: "18%",
-      minHeight: 44,
+      minHeight: theme.sizes.touchTarget,
       borderWidth: 1,
       borderColor: colors.border,
       borderRadius: 10,

@@ -21,6 +21,10 @@ export default function StandDayRow({ movement, isUndone }) {
     t(isSale ? "standDay.cashTaken" : "standDay.cashReturned", {
       amount: formatAmountWithSymbol(Math.abs(cashPartMinor)),
     });
+  const subtitleLines = [
+    joinParts(formatTime(movement.occurredAt), movement.staffName),
+    joinParts(t("card.name", { name: movement.cardName }), cashText),
+  ];
 
   function renderBadge() {
     if (isUndone) return <StatusPill tone="neutral" label={t("standDay.undone")} />;
@@ -32,12 +36,7 @@ export default function StandDayRow({ movement, isUndone }) {
       icon={isSale ? ShoppingBagIcon : Undo2Icon}
       tone={isSale ? "neutral" : "warning"}
       title={(isSale && joinParts(...itemTexts, note)) || describeMovementType(type)}
-      subtitle={joinParts(
-        formatTime(movement.occurredAt),
-        movement.staffName,
-        t("card.name", { name: movement.cardName }),
-        cashText,
-      )}
+      subtitle={subtitleLines.join("\n")}
       badge={renderBadge()}
       endElement={<Amount amountMinor={movement.chargedMinor} />}
     />
