@@ -1,14 +1,12 @@
 import { getBalanceChangeMinor, getMovementType } from "../movementTypes.js";
 import { normalizeText } from "../text.js";
-import { getMovementTimeMs, selectBookingDay } from "./bookingDay.js";
+import { getMovementTimeMs, isClockSetBack, selectBookingDay } from "./bookingDay.js";
 import { indexMovement } from "./state.js";
 
 /** Returns the time at which hourly totals count the movement. */
-function getReportingTime({ ledgerCommand, target, dayId, isReceivedAfterClose }) {
+function getReportingTime(ledgerCommand, target, { dayId, isDatedByReceipt }) {
   if (target?.dayId === dayId) return target.reportingTime;
-  const timeMs = isReceivedAfterClose
-    ? ledgerCommand.receivedAtMs
-    : getMovementTimeMs(ledgerCommand);
+  const timeMs = isDatedByReceipt ? ledgerCommand.receivedAtMs : getMovementTimeMs(ledgerCommand);
   return new Date(timeMs).toISOString();
 }
 
@@ -20,11 +18,11 @@ function toStoredText(text) {
 function bookMovement(ledger, ledgerCommand, card, draft) {
   const { id = ledger.createId(), target } = draft;
   const { operation, device } = ledgerCommand;
-  const { dayId, isReceivedAfterClose } = selectBookingDay(ledger, ledgerCommand, target);
+  const bookingDay = selectBookingDay(ledger, ledgerCommand, target);
   const movement = {
     id,
     venueId: ledger.venue.id,
-    dayId,
+    dayId: bookingDay.dayId,
     cardId: card.id,
     standId: target?.standId ?? device.standId,
     staffId: operation.staffId,
@@ -43,12 +41,13 @@ function bookMovement(ledger, ledgerCommand, card, draft) {
     occurredAt: new Date(getMovementTimeMs(ledgerCommand)).toISOString(),
     receivedAt: new Date(ledgerCommand.receivedAtMs).toISOString(),
     offline: ledgerCommand.isQueued,
-    isReceivedAfterClose,
+    isReceivedAfterClose: bookingDay.isReceivedAfterClose,
+    isClockSetBack: isClockSetBack(ledgerCommand),
     review: draft.reviewReason ? "pending" : "none",
     reviewReason: draft.reviewReason ?? null,
     // A void lowers the expected cash of the staff member who recorded the top-up.
     reportingStaffId: target?.staffId ?? operation.staffId,
-    reportingTime: getReportingTime({ ledgerCommand, target, dayId, isReceivedAfterClose }),
+    reportingTime: getReportingTime(ledgerCommand, target, bookingDay),
     fingerprint: id === operation.id ? ledgerCommand.fingerprint : null,
   };
 

@@ -9,8 +9,17 @@ export function getMovementTimeMs({ operation, device, isQueued, receivedAtMs })
   return Math.min(Math.max(createdAtMs, Date.parse(device.firstBoundAt)), receivedAtMs);
 }
 
+/** True when a queued operation may have occurred later than its `createdAtDevice`. */
+export function isClockSetBack({ operation, isQueued, isDeviceClockBehind }) {
+  return isQueued && Boolean(operation.isClockSetBack || isDeviceClockBehind);
+}
+
+function findOpenDay(ledger, date) {
+  return ledger.days.find((day) => day.date === date && day.status === "open");
+}
+
 function getOrCreateOpenDay(ledger, date) {
-  const openDay = ledger.days.find((day) => day.date === date && day.status === "open");
+  const openDay = findOpenDay(ledger, date);
   if (openDay) return openDay;
   const newDay = { id: ledger.createId(), date, status: "open", closedAt: null };
   ledger.days.push(newDay);
@@ -18,7 +27,10 @@ function getOrCreateOpenDay(ledger, date) {
   return newDay;
 }
 
-/** Selects the day of a new movement. `target` is the movement that it compensates, if any. */
+/**
+ * Selects the day of a new movement. `target` is the movement that it compensates, if any.
+ * `isDatedByReceipt` is true when the movement counts at its time of receipt instead of its own.
+ */
 export function selectBookingDay(ledger, ledgerCommand, target) {
   const timeMs = getMovementTimeMs(ledgerCommand);
   const businessDate = ledger.getBusinessDate(timeMs);
@@ -28,6 +40,9 @@ export function selectBookingDay(ledger, ledgerCommand, target) {
       (day) =>
         day.date === businessDate && day.status === "closed" && Date.parse(day.closedAt) > timeMs,
     );
+  // A time from a clock that was set back never opens a day.
+  const isDatedByReceipt =
+    isReceivedAfterClose || (isClockSetBack(ledgerCommand) && !findOpenDay(ledger, businessDate));
 
   if (target && isDayOpen(ledger, target.dayId)) {
     // A queued void returned its cash at once, so it goes on the same cash line as its target.
@@ -35,10 +50,9 @@ export function selectBookingDay(ledger, ledgerCommand, target) {
     return {
       dayId: target.dayId,
       isReceivedAfterClose: isQueuedCashVoid ? target.isReceivedAfterClose : isReceivedAfterClose,
+      isDatedByReceipt,
     };
   }
-  const date = isReceivedAfterClose
-    ? ledger.getBusinessDate(ledgerCommand.receivedAtMs)
-    : businessDate;
-  return { dayId: getOrCreateOpenDay(ledger, date).id, isReceivedAfterClose };
+  const date = isDatedByReceipt ? ledger.getBusinessDate(ledgerCommand.receivedAtMs) : businessDate;
+  return { dayId: getOrCreateOpenDay(ledger, date).id, isReceivedAfterClose, isDatedByReceipt };
 }

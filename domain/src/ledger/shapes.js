@@ -27,6 +27,7 @@
  * @property {{ name: string, amountMinor: number, quantity: number }[] | null} items
  * @property {boolean} offline true when it came from a device's queue
  * @property {boolean} isReceivedAfterClose true when it occurred before a close and arrived after it
+ * @property {boolean} isClockSetBack true when it was queued while its device's clock was set back
  * @property {"none" | "pending" | "accepted" | "reversed"} review
  * @property {string | null} fingerprint null unless `id` is an operation's id
  */
@@ -46,6 +47,7 @@
  * @property {{ id: string, role: string, standId: string | null, firstBoundAt: string }} device
  * @property {string} fingerprint the result of `serializeOperation`, or a hash of it
  * @property {boolean} isQueued true when the operation comes from a device's offline queue
+ * @property {boolean} [isDeviceClockBehind] true when the sync that carried it found the clock behind
  * @property {string} [signedInStaffId] the staff member who sent an online operation
  * @property {number} receivedAtMs the server's time
  */

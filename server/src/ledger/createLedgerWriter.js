@@ -51,7 +51,11 @@ export function createLedgerWriter({ pool, clock }) {
   }
 
   /** Resolves, after the commit, with one `applyOperation` result for each of `operations`. */
-  async function submitOperations({ venueId, device, staffId }, operations, { isQueued }) {
+  async function submitOperations(
+    { venueId, device, staffId },
+    operations,
+    { isQueued, isDeviceClockBehind },
+  ) {
     if (operations.length === 0) return [];
     const queue = queuesByVenueId.get(venueId) ?? { jobs: [], operationCount: 0 };
     if (queue.operationCount + operations.length > MAX_WAITING_OPERATION_COUNT) {
@@ -61,6 +65,7 @@ export function createLedgerWriter({ pool, clock }) {
       operation,
       device,
       isQueued,
+      isDeviceClockBehind,
       signedInStaffId: staffId,
       fingerprint: computeFingerprint(serializeOperation(operation, device.id)),
     }));

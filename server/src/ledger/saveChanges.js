@@ -6,14 +6,15 @@ const INSERT_MOVEMENTS = prepareStatement(`
     type, amount_minor, method, slip_ref, note, reason, items,
     ref_movement_id, parent_movement_id, is_cancel,
     created_at_device, occurred_at, received_at, offline, is_received_after_close,
-    review, review_reason, reporting_staff_id, reporting_time, fingerprint
+    is_clock_set_back, review, review_reason, reporting_staff_id, reporting_time, fingerprint
   )
   SELECT $1, * FROM json_to_recordset($2) AS movement (
     id uuid, "dayId" uuid, "cardId" uuid, "standId" uuid, "staffId" uuid, "deviceId" uuid,
     type text, "amountMinor" bigint, method text, "slipRef" text, note text, reason text,
     items jsonb, "refMovementId" uuid, "parentMovementId" uuid, "isCancel" boolean,
     "createdAtDevice" timestamptz, "occurredAt" timestamptz,
-    "receivedAt" timestamptz, offline boolean, "isReceivedAfterClose" boolean, review text,
+    "receivedAt" timestamptz, offline boolean, "isReceivedAfterClose" boolean,
+    "isClockSetBack" boolean, review text,
     "reviewReason" text, "reportingStaffId" uuid, "reportingTime" timestamptz, fingerprint text
   )`);
 

@@ -28,6 +28,7 @@ export const movementSchema = z.object({
   receivedAt: z.iso.datetime(),
   offline: z.boolean(),
   isReceivedAfterClose: z.boolean(),
+  isClockSetBack: z.boolean(),
   review: z.enum(["none", "pending", "accepted", "reversed"]),
   reviewReason: z.string().nullable(),
 });
