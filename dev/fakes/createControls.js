@@ -20,7 +20,7 @@ function generateHex(byteCount) {
 
 /** One interface to all the fakes, for the control panel and for tests. */
 export function createControls(
-  { cardReader, network, fileStorage, documentPicker },
+  { cardReader, network, fileStorage, documentPicker, restartApp },
   initialSettings,
 ) {
   const store = createStore(() => ({ ...DEFAULT_SETTINGS, ...initialSettings }));
@@ -50,6 +50,12 @@ export function createControls(
     return newCardUid ? tapCard(newCardUid) : tapNewCard();
   }
 
+  /** Discards everything that is not flushed, and restarts the app. */
+  function cutPower() {
+    fileStorage.cutPower();
+    return restartApp();
+  }
+
   applySettings(store.getState());
   store.subscribe(applySettings);
 
@@ -66,6 +72,8 @@ export function createControls(
     getSessionResult: cardReader.getSessionResult,
     subscribeToSession: cardReader.subscribeToSession,
     endSession: cardReader.endSession,
+
+    cutPower,
 
     getSettings: store.getState,
     subscribeToSettings: store.subscribe,

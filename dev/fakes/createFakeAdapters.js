@@ -26,6 +26,7 @@ export function createFakeAdapters({
   secureItems,
   systemPicker,
   settings,
+  restartApp = async () => {},
   ...adapterOverrides
 }) {
   const cardReader = createFakeCardReader();
@@ -34,7 +35,10 @@ export function createFakeAdapters({
   const documentPicker = createFakeDocumentPicker(systemPicker);
 
   return {
-    controls: createControls({ cardReader, network, fileStorage, documentPicker }, settings),
+    controls: createControls(
+      { cardReader, network, fileStorage, documentPicker, restartApp },
+      settings,
+    ),
     adapters: {
       apiUrl,
       appVersion: "1.0.0",
@@ -56,7 +60,7 @@ export function createFakeAdapters({
       sharing: createFakeSharing(),
       sounds: createFakeSounds(),
       splashScreen: { hide() {} },
-      async restartApp() {},
+      restartApp,
       ...adapterOverrides,
     },
   };

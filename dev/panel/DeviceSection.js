@@ -1,6 +1,8 @@
 import { useSyncExternalStore } from "react";
 import { Platform, StyleSheet, View } from "react-native";
 import OptionGroup from "./OptionGroup.js";
+import PanelButton from "./PanelButton.js";
+import PanelSection from "./PanelSection.js";
 
 const NETWORK_OPTIONS = [
   { value: "online", title: "Online" },
@@ -89,12 +91,17 @@ export default function DeviceSection({ controls }) {
       />
       {/* A development build uses the native file storage, which cannot be scripted. */}
       {Platform.OS === "web" && (
-        <OptionGroup
-          title="Storage"
-          options={STORAGE_OPTIONS}
-          value={settings.isDiskFull}
-          onChange={controls.setDiskFull}
-        />
+        <>
+          <OptionGroup
+            title="Storage"
+            options={STORAGE_OPTIONS}
+            value={settings.isDiskFull}
+            onChange={controls.setDiskFull}
+          />
+          <PanelSection title="Power">
+            <PanelButton title="Cut the power" onPress={controls.cutPower} />
+          </PanelSection>
+        </>
       )}
     </View>
   );

@@ -1,3 +1,4 @@
+import assert from "node:assert/strict";
 import { createDisk } from "./disk.js";
 import { connectOfflineClient, createNodeCrypto } from "./support/connectOfflineClient.js";
 import { createHttpClientFactory } from "./support/httpTransport.js";
@@ -20,7 +21,9 @@ export function createDevice({ clock, network, random, screenRecord, errors }, n
     undoTarget: null,
     startApp,
     submitOperation,
+    dismissResult,
   };
+  const dismissedIds = new Set();
 
   function createAdapters(app) {
     return {
@@ -40,9 +43,18 @@ export function createDevice({ clock, network, random, screenRecord, errors }, n
 
   function displayResult(app, result) {
     if (app.isKilled) return;
+    const { id } = result.operation;
+    assert.ok(!dismissedIds.has(id), `Operation ${id} was displayed after its dismissal`);
     screenRecord.recordResult(result);
     const isUndoable = !result.errorCode && ["charge", "topup"].includes(result.operation.type);
     device.undoTarget = isUndoable ? result.operation : null;
+  }
+
+  /** On a full disk, a result whose record holds the only copy of a queue entry stays pending. */
+  function dismissResult({ operation }) {
+    const { app } = device;
+    app.client.dismissResult(operation.id);
+    if (!app.isKilled && !app.client.getPendingResult()) dismissedIds.add(operation.id);
   }
 
   function startApp() {

@@ -4,6 +4,7 @@ import { createFakeFileStorage } from "../../dev/fakes/createFakeFileStorage.js"
 export function createDisk(files = new Map()) {
   const fileStorage = createFakeFileStorage(files);
   let scheduledFaults = [];
+  let areFlushesIgnored = false;
 
   function injectDueFaults() {
     for (const fault of scheduledFaults) fault.remainingStepCount -= 1;
@@ -14,8 +15,13 @@ export function createDisk(files = new Map()) {
 
   return {
     setDiskFull: fileStorage.setDiskFull,
+    cutPower: fileStorage.cutPower,
 
-    /** Calls `inject` after `stepCount` more writes, renames and deletions. */
+    ignoreFlushes() {
+      areFlushesIgnored = true;
+    },
+
+    /** Calls `inject` after `stepCount` more writes, flushes, renames and deletions. */
     scheduleFault(stepCount, inject) {
       scheduledFaults.push({ remainingStepCount: stepCount, inject });
     },
@@ -34,12 +40,19 @@ export function createDisk(files = new Map()) {
           injectDueFaults();
         };
       }
+      function wrapFlush(flushPath) {
+        return wrapStep((path) => {
+          if (!areFlushesIgnored) flushPath(path);
+        });
+      }
       return {
         listFiles: fileStorage.listFiles,
         readFile: fileStorage.readFile,
         writeFile: wrapStep(fileStorage.writeFile),
         renameFile: wrapStep(fileStorage.renameFile),
         deleteFile: wrapStep(fileStorage.deleteFile),
+        flushFile: wrapFlush(fileStorage.flushFile),
+        flushDirectory: wrapFlush(fileStorage.flushDirectory),
       };
     },
   };

@@ -1,8 +1,8 @@
 import { millisecondsInHour } from "date-fns/constants";
 import { LINK_STATES } from "./network.js";
 
-// More than the number of writes, renames and deletions of one submission.
-const MAX_STORAGE_STEP_COUNT = 14;
+// More than the number of writes, flushes, renames and deletions of one submission.
+const MAX_STORAGE_STEP_COUNT = 24;
 
 export function fireSyncTimer(simulation, { app }) {
   app.syncTimers.firePendingTimers();
@@ -32,6 +32,21 @@ export function killApp(simulation, device) {
 export function scheduleKill(simulation, device) {
   const stepCount = simulation.random.getInteger(1, MAX_STORAGE_STEP_COUNT);
   device.disk.scheduleFault(stepCount, () => killApp(simulation, device));
+}
+
+/** Each unflushed change is lost or kept independently of the others. */
+export function cutPower({ random, log }, device) {
+  log(`  ${device.name} loses power`);
+  device.app.isKilled = true;
+  device.disk.cutPower({
+    isChangeLost: () => random.getBoolean(),
+    getKeptLength: (length) => random.pickItem([0, Math.floor(length / 2), length]),
+  });
+}
+
+export function schedulePowerCut(simulation, device) {
+  const stepCount = simulation.random.getInteger(1, MAX_STORAGE_STEP_COUNT);
+  device.disk.scheduleFault(stepCount, () => cutPower(simulation, device));
 }
 
 export function scheduleFullDisk({ random }, { disk }) {

@@ -23,8 +23,10 @@ const ACTIONS = [
   [24, environment.fireRequestTimeouts],
   [10, environment.deliverDelayedMessage],
   [10, environment.changeLinkState],
-  [3, environment.killApp],
-  [8, environment.scheduleKill],
+  [2, environment.killApp],
+  [5, environment.scheduleKill],
+  [2, environment.cutPower],
+  [5, environment.schedulePowerCut],
   [2, environment.scheduleFullDisk],
   [10, environment.freeDiskSpace],
   [3, environment.changeDeviceClock],
@@ -135,12 +137,14 @@ async function readLedger({ server, devices, issuedCards }) {
 /**
  * Runs one seed and resolves with `{ ledger, submissions }`. Rejects with the replay command when
  * an invariant fails. `log(line)` receives the trace, which is the same for each run of a seed.
+ * `areFlushesIgnored` models storage that never flushes, on which a run is expected to fail.
  */
-export async function runSimulation(backend, seed, log = () => {}) {
+export async function runSimulation(backend, seed, log = () => {}, { areFlushesIgnored } = {}) {
   try {
     const simulation = await createSimulation(backend, seed, log);
     const { random, devices, screenRecord } = simulation;
     await initializeVenue(simulation);
+    if (areFlushesIgnored) for (const { disk } of devices) disk.ignoreFlushes();
     for (let stepIndex = 0; stepIndex < STEP_COUNT; stepIndex += 1) {
       await runStep(simulation, random.pickWeighted(ACTIONS), random.pickItem(devices));
     }

@@ -51,6 +51,19 @@ test("the fixed seeds reach every required case", async () => {
   assert.deepEqual([...missingCases], []);
 });
 
+test("power loss fails the simulation when nothing is flushed", async () => {
+  async function runSeedsWithoutFlushes() {
+    for (let seed = 1; seed <= MEMORY_SEED_COUNT; seed += 1) {
+      await runSimulation(memoryBackend, seed, () => {}, { areFlushesIgnored: true });
+    }
+  }
+
+  await assert.rejects(
+    runSeedsWithoutFlushes,
+    ({ cause }) => cause instanceof assert.AssertionError,
+  );
+});
+
 test("a seed replays with the same trace", async () => {
   assert.deepEqual(await recordTrace(memoryBackend, 1), await recordTrace(memoryBackend, 1));
 });

@@ -78,7 +78,7 @@ export function runStaffAction(simulation, device) {
     splitCharge(simulation, device, result);
     return;
   }
-  if (result && random.getBoolean()) client.dismissResult(result.operation.id);
+  if (result && random.getBoolean()) device.dismissResult(result);
   const runAction = random.pickWeighted(ACTIONS_BY_ROLE[device.binding.role]);
   runAction(simulation, device);
 }

@@ -10,6 +10,8 @@ function isApiSuccess({ status, headers, data }) {
 }
 
 function toRequestError(response) {
+  // A proxy refuses a large body with a page of its own, and does not forward the request.
+  if (response?.status === 413) return new RequestError("too_large", { isRefusal: true });
   const { code, message, card } = response?.data ?? {};
   if (typeof code !== "string" || typeof message !== "string") {
     return new RequestError("no_connection");

@@ -1,5 +1,5 @@
 import { fromCacheRow, getRowUidHash, getRowVersion } from "@naqra/domain/cacheRow";
-import { sumBy } from "es-toolkit";
+import { isEqual, sumBy } from "es-toolkit";
 import { openRecordDirectory } from "./openRecordDirectory.js";
 
 const MAX_SEGMENT_COUNT = 200;
@@ -51,7 +51,7 @@ export function openCardCache(fileStorage) {
   for (const { sequence, value } of records) if (value) loadSegment(sequence, value);
   // The rows of a damaged segment are unknown, so the next sync starts from the first card.
   const damagedSequences = records.filter(({ value }) => !value).map(({ sequence }) => sequence);
-  if (damagedSequences.length > 0) checkpoint = INITIAL_CHECKPOINT;
+  if (damagedSequences.length > 0) checkpoint = { ...checkpoint, cursor: null };
 
   function deleteDamagedSegments() {
     for (const sequence of damagedSequences.splice(0)) deleteRecord(sequence);
@@ -68,7 +68,7 @@ export function openCardCache(fileStorage) {
     /** Throws a StorageError, and leaves the cache unchanged, when the write fails. */
     saveRows(rows, newCheckpoint = checkpoint) {
       const newerRows = rows.filter(isNewerRow);
-      if (newerRows.length === 0 && newCheckpoint.cursor === checkpoint.cursor) return;
+      if (newerRows.length === 0 && isEqual(newCheckpoint, checkpoint)) return;
       appendSegment({ rows: newerRows, checkpoint: newCheckpoint });
       deleteDamagedSegments();
     },

@@ -7,7 +7,7 @@ import { openServerClock } from "./openServerClock.js";
 import { openStandDay } from "./openStandDay.js";
 import { openStoredValue } from "./openStoredValue.js";
 
-/** Opens the device's stored state, and completes the writes that a process kill interrupted. */
+/** Opens the device's stored state, and completes the writes that were interrupted. */
 export function openOfflineState({ fileStorage, clock }) {
   const queue = openOperationQueue(fileStorage);
   const pendingSubmission = openPendingSubmission(fileStorage, queue);

@@ -15,7 +15,7 @@ function createDamagedEntry({ sequence, damagedText }) {
  * An entry is `{ operation, target }`; `target` is the operation that an undo or void compensates.
  */
 export function openOperationQueue(fileStorage) {
-  const { records, appendRecord, deleteRecord } = openRecordDirectory(fileStorage, "queue");
+  const { records, appendRecord, deleteRecordsDurably } = openRecordDirectory(fileStorage, "queue");
   const entries = [];
 
   // `operationId` and `cardUid` are copied out because each tap scans the whole queue for them.
@@ -30,10 +30,8 @@ export function openOperationQueue(fileStorage) {
   }
 
   function deleteOldestEntries(entryCount) {
-    for (const { sequence } of entries.slice(0, entryCount)) {
-      deleteRecord(sequence);
-      entries.shift();
-    }
+    deleteRecordsDurably(entries.slice(0, entryCount).map(({ sequence }) => sequence));
+    entries.splice(0, entryCount);
   }
 
   for (const record of records) {

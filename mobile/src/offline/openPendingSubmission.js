@@ -5,14 +5,20 @@ import { updateUndoableOperations } from "./undoableOperations.js";
 
 const EMPTY_RECORD = { submission: null, result: null, queueEntry: null, undoableOperations: [] };
 
+function restoreRecord(storedRecord) {
+  const record = storedRecord.getValue() ?? EMPTY_RECORD;
+  // A fallback is outdated: its submission has had a result, or its result has been dismissed.
+  return storedRecord.isFallback() ? { ...EMPTY_RECORD, queueEntry: record.queueEntry } : record;
+}
+
 /**
  * Opens the record of the one submission whose result has not been dismissed. `result` is null
- * while the submission is in flight, and `queueEntry` is set until the queue has its own file.
- * `undoableOperations` shares the record so that one write saves an undo and removes its target.
+ * while the submission is in flight. One write saves a result with its `queueEntry` and its effect
+ * on `undoableOperations`. Once the queue has its own file, the next write drops `queueEntry`.
  */
 export function openPendingSubmission(fileStorage, queue) {
   const storedRecord = openStoredValue(fileStorage, "pending");
-  let record = storedRecord.getValue() ?? EMPTY_RECORD;
+  let record = restoreRecord(storedRecord);
 
   function isInFlight() {
     return record.submission !== null && record.result === null;
@@ -25,6 +31,10 @@ export function openPendingSubmission(fileStorage, queue) {
     return isSaved;
   }
 
+  function buildIdleRecord() {
+    return { ...EMPTY_RECORD, undoableOperations: record.undoableOperations };
+  }
+
   function buildDecidedRecord({ result, queueEntry }) {
     const undoableOperations = updateUndoableOperations(record.undoableOperations, result);
     return { ...record, result, queueEntry, undoableOperations };
@@ -35,16 +45,21 @@ export function openPendingSubmission(fileStorage, queue) {
     if (!record.queueEntry) return true;
     if (!tryWrite(() => queue.enqueueEntry(record.queueEntry))) return false;
     record = { ...record, queueEntry: null };
-    // If this write fails, a restart enqueues the entry again and the server deduplicates it.
-    saveRecord(record);
     return true;
   }
 
   /** Returns false when storage fails, or the record holds the only copy of a queue entry. */
   function deleteSubmission() {
     if (!moveEntryToQueue() || !tryWrite(storedRecord.clearValue)) return false;
-    record = { ...EMPTY_RECORD, undoableOperations: record.undoableOperations };
+    record = buildIdleRecord();
     return true;
+  }
+
+  /** Returns false when `newRecord` is not saved. A full disk still permits deleting the old one. */
+  function replaceRecord(newRecord) {
+    if (moveEntryToQueue() && saveRecord(newRecord)) return true;
+    deleteSubmission();
+    return false;
   }
 
   /** Decides a submission that is in flight in the same way as a restart would. */
@@ -77,18 +92,31 @@ export function openPendingSubmission(fileStorage, queue) {
   return {
     isInFlight,
     saveDecision,
-    moveEntryToQueue,
     interruptSubmission,
     getResult: () => record.result,
     getQueueEntry: () => record.queueEntry,
     getUndoableOperations: () => record.undoableOperations,
 
     /** Replaces the previous submission. Returns false when `submission` could not be saved. */
-    saveSubmission: (submission) => deleteSubmission() && saveRecord({ ...record, submission }),
+    saveSubmission: (submission) => replaceRecord({ ...buildIdleRecord(), submission }),
+
+    /** Saves a submission that needs no request, with its decision. Returns false on failure. */
+    saveDecidedSubmission(submission, decision) {
+      if (!replaceRecord({ ...buildDecidedRecord(decision), submission })) return false;
+      moveEntryToQueue();
+      return true;
+    },
+
+    /** Leaves the entry to the queue alone, so that a restart does not enqueue it a second time. */
+    releaseQueueEntry() {
+      const savedRecord = storedRecord.getValue();
+      if (moveEntryToQueue() && savedRecord && savedRecord !== record) saveRecord(record);
+    },
 
     dismissResult(operationId) {
       if (!record.result || record.result.operation.id !== operationId) return;
-      if (deleteSubmission() && record.undoableOperations.length > 0) saveRecord(record);
+      if (record.undoableOperations.length > 0) replaceRecord(buildIdleRecord());
+      else deleteSubmission();
     },
 
     /** The caller must check that nothing is queued or in flight. */

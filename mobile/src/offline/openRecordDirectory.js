@@ -1,5 +1,6 @@
 import { StorageError } from "../lib/errors.js";
 import { FORMAT_VERSION, migrateRecord } from "./storageFormat.js";
+import { tryWrite } from "./tryWrite.js";
 
 const RECORD_FILE_NAME = /^(\d+)\.json$/;
 const SEQUENCE_DIGIT_COUNT = 12;
@@ -33,8 +34,8 @@ function changeFile(callAdapter) {
 /**
  * Opens a directory of immutable JSON files, ordered by the sequence number in their names.
  *
- * `records` holds the files found at opening as `{ sequence, value }`. A file that a power loss
- * truncated has no `value`, and its content is in `damagedText`.
+ * `records` holds the files found at opening as `{ sequence, value }`. A file that is not valid
+ * JSON has no `value`, and its content is in `damagedText`.
  */
 export function openRecordDirectory(fileStorage, directory) {
   function getPath(sequence) {
@@ -48,6 +49,23 @@ export function openRecordDirectory(fileStorage, directory) {
     return { sequence, value: migrateRecord(directory, record) };
   }
 
+  function flushDirectory() {
+    changeFile(() => fileStorage.flushDirectory(directory));
+  }
+
+  /** A power loss can undo the deletion until the directory is next flushed. */
+  function deleteRecord(sequence) {
+    changeFile(() => fileStorage.deleteFile(getPath(sequence)));
+  }
+
+  function deleteAndFlush(deletedSequences) {
+    if (deletedSequences.length === 0) return;
+    for (const sequence of deletedSequences) deleteRecord(sequence);
+    flushDirectory();
+  }
+
+  // A killed process can leave a rename or deletion unflushed, and this one is about to rely on it.
+  tryWrite(flushDirectory);
   const sequences = fileStorage
     .listFiles(directory)
     .filter((fileName) => RECORD_FILE_NAME.test(fileName))
@@ -57,19 +75,32 @@ export function openRecordDirectory(fileStorage, directory) {
 
   return {
     records: sequences.map(readRecord),
+    deleteRecord,
 
-    /** Returns the record's sequence number. The rename makes the write atomic. */
+    /** Returns the record's sequence number. The write is atomic and survives a power loss. */
     appendRecord(value) {
       const temporaryPath = `${directory}/record.tmp`;
       const text = serializeRecord(value);
-      changeFile(() => fileStorage.writeFile(temporaryPath, text));
-      changeFile(() => fileStorage.renameFile(temporaryPath, getPath(lastSequence + 1)));
+      changeFile(() => {
+        fileStorage.writeFile(temporaryPath, text);
+        fileStorage.flushFile(temporaryPath);
+        fileStorage.renameFile(temporaryPath, getPath(lastSequence + 1));
+      });
       lastSequence += 1;
+      try {
+        flushDirectory();
+      } catch (error) {
+        // The caller treats the record as unsaved, so a restart must not find it.
+        deleteRecord(lastSequence);
+        throw error;
+      }
       return lastSequence;
     },
 
-    deleteRecord(sequence) {
-      changeFile(() => fileStorage.deleteFile(getPath(sequence)));
+    /** The last record is deleted after the others are flushed, so none of them outlives it. */
+    deleteRecordsDurably(deletedSequences) {
+      deleteAndFlush(deletedSequences.slice(0, -1));
+      deleteAndFlush(deletedSequences.slice(-1));
     },
   };
 }

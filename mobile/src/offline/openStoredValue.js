@@ -1,34 +1,43 @@
+import { partition } from "es-toolkit";
 import { openRecordDirectory } from "./openRecordDirectory.js";
 
 /**
  * Stores one mutable object. The file system cannot replace a file atomically, so each save is a
- * new file. The previous one remains as the fallback for a save that a power loss truncates.
+ * new file. The previous one remains as the fallback for a damaged file.
  */
 export function openStoredValue(fileStorage, directory) {
-  const { records, appendRecord, deleteRecord } = openRecordDirectory(fileStorage, directory);
+  const { records, appendRecord, deleteRecord, deleteRecordsDurably } = openRecordDirectory(
+    fileStorage,
+    directory,
+  );
+  let sequences = records.map(({ sequence }) => sequence);
   let currentRecord = records.findLast((record) => record.value) ?? null;
-  const obsoleteRecords = records.filter((record) => record !== currentRecord);
 
-  function deleteObsoleteRecords() {
-    for (const { sequence } of obsoleteRecords) deleteRecord(sequence);
-    obsoleteRecords.length = 0;
+  function deleteOlderRecords() {
+    const [olderSequences, remainingSequences] = partition(
+      sequences,
+      (sequence) => sequence < currentRecord.sequence,
+    );
+    for (const sequence of olderSequences) deleteRecord(sequence);
+    sequences = remainingSequences;
   }
 
   return {
     getValue: () => currentRecord?.value ?? null,
 
+    /** True when a later value was saved and its file is damaged. */
+    isFallback: () => currentRecord !== null && currentRecord.sequence !== sequences.at(-1),
+
     /** Throws a StorageError, and leaves the value unchanged, when the write fails. */
     saveValue(value) {
-      deleteObsoleteRecords();
-      const sequence = appendRecord(value);
-      if (currentRecord) obsoleteRecords.push(currentRecord);
-      currentRecord = { sequence, value };
+      if (currentRecord) deleteOlderRecords();
+      currentRecord = { sequence: appendRecord(value), value };
+      sequences.push(currentRecord.sequence);
     },
 
-    /** The current record is deleted last, so an interrupted call restores no earlier value. */
     clearValue() {
-      deleteObsoleteRecords();
-      if (currentRecord) deleteRecord(currentRecord.sequence);
+      deleteRecordsDurably(sequences);
+      sequences = [];
       currentRecord = null;
     },
   };

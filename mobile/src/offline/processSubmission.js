@@ -30,35 +30,42 @@ function decideOffline(state, submission, { card, wasSent }) {
     : createFinalDecision(submission, { errorCode: outcome, card, isOffline: true });
 }
 
-async function decideSubmission(state, movementApi, { submission, cardKey }) {
-  const { connectivity } = state;
-  // Read before sending: a lookup during the request could cache the effect of this operation.
-  const card = findLocalCard(state, cardKey);
-  if (connectivity.isOffline()) return decideOffline(state, submission, { card, wasSent: false });
-
-  const onlineDecision = await decideOnline(state, movementApi, submission);
-  if (onlineDecision) return onlineDecision;
-  connectivity.markUnreachable();
-  return decideOffline(state, submission, { card, wasSent: true });
+function createStorageFailure(submission) {
+  return createFinalDecision(submission, { errorCode: "storage_failed" }).result;
 }
 
-/** Saves the submission, sends it unless the device is offline, and returns the result to show. */
-export async function processSubmission(state, movementApi, { submission, cardKey }) {
-  const { pendingSubmission } = state;
-  // The server books a queued undo or void whatever its age, so the device enforces the window.
-  if (submission.target && isUndoExpired(submission)) {
-    pendingSubmission.dismissResult(submission.target.id);
-    return createFinalDecision(submission, { errorCode: "undo_expired" }).result;
-  }
-  if (!pendingSubmission.saveSubmission(submission)) {
-    return createFinalDecision(submission, { errorCode: "storage_failed" }).result;
-  }
+function submitOffline(state, submission, card) {
+  const decision = decideOffline(state, submission, { card, wasSent: false });
+  const isSaved = state.pendingSubmission.saveDecidedSubmission(submission, decision);
+  return isSaved ? decision.result : createStorageFailure(submission);
+}
+
+/** The submission is saved before its request, so that a restart can cancel it. */
+async function submitOnline(state, movementApi, { submission, card }) {
+  const { pendingSubmission, connectivity } = state;
+  if (!pendingSubmission.saveSubmission(submission)) return createStorageFailure(submission);
   try {
-    const decision = await decideSubmission(state, movementApi, { submission, cardKey });
+    const onlineDecision = await decideOnline(state, movementApi, submission);
+    if (!onlineDecision) connectivity.markUnreachable();
+    const decision = onlineDecision ?? decideOffline(state, submission, { card, wasSent: true });
     return pendingSubmission.saveDecision(decision);
   } catch (error) {
     // The server may have booked the operation, and the caller receives no result.
     pendingSubmission.interruptSubmission("interrupted");
     throw error;
   }
+}
+
+/** Sends the submission unless the device is offline, and returns its result once it is flushed. */
+export async function processSubmission(state, movementApi, { submission, cardKey }) {
+  // The server books a queued undo or void whatever its age, so the device enforces the window.
+  if (submission.target && isUndoExpired(submission)) {
+    state.pendingSubmission.dismissResult(submission.target.id);
+    return createFinalDecision(submission, { errorCode: "undo_expired" }).result;
+  }
+  // Read before sending: a lookup during the request could cache the effect of this operation.
+  const card = findLocalCard(state, cardKey);
+  return state.connectivity.isOffline()
+    ? submitOffline(state, submission, card)
+    : submitOnline(state, movementApi, { submission, card });
 }

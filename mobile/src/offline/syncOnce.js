@@ -1,21 +1,7 @@
-import { takeWhile } from "es-toolkit";
-
-// A UTF-16 code unit takes at most 3 bytes in UTF-8, so a batch fits the body limit of 1 MiB.
-const MAX_BATCH_JSON_LENGTH = 300_000;
+import { selectBatch, sendBatch } from "./syncBatch.js";
 
 function countQueuedOrInFlight({ listQueuedEntries, pendingSubmission }) {
   return listQueuedEntries().length + (pendingSubmission.isInFlight() ? 1 : 0);
-}
-
-/** Returns the oldest queued operations that fit in one request, and at least one. */
-function selectBatch({ listQueuedEntries, syncLimits }) {
-  const entries = listQueuedEntries().slice(0, syncLimits.getOperationLimit());
-  const operations = entries.map((entry) => entry.operation);
-  let jsonLength = 0;
-  return takeWhile(operations, (operation) => {
-    jsonLength += JSON.stringify(operation).length;
-    return operation === operations[0] || jsonLength <= MAX_BATCH_JSON_LENGTH;
-  });
 }
 
 function buildSyncRequest(state) {
@@ -34,15 +20,6 @@ function buildSyncRequest(state) {
   };
 }
 
-async function sendTimedSync({ syncLimits, serverClock }, syncApi, request) {
-  const startTimeMs = serverClock.getTimeMs();
-  try {
-    return await syncApi.postSync(request);
-  } finally {
-    syncLimits.recordDuration(serverClock.getTimeMs() - startTimeMs);
-  }
-}
-
 /** True after the server was restored from a backup, which lacks the newest cached cards. */
 function isCardCacheObsolete({ profile }, { venue }) {
   const knownVenue = profile.getValue()?.venue;
@@ -56,7 +33,7 @@ function isCardCacheObsolete({ profile }, { venue }) {
 function saveCardsAndDequeue({ cardCache, pendingSubmission, queue }, operations, response) {
   const lastOperationId = operations.at(-1)?.id ?? cardCache.getCheckpoint().lastOperationId;
   cardCache.saveRows(response.cards, { cursor: response.cardCursor, lastOperationId });
-  pendingSubmission.moveEntryToQueue();
+  pendingSubmission.releaseQueueEntry();
   queue.deleteOldestEntries(operations.length);
 }
 
@@ -69,9 +46,10 @@ export async function syncOnce(state, { syncApi, appVersion, getDeviceId }) {
   const deviceId = getDeviceId();
   const request = buildSyncRequest(state);
   const standDayRecord = standDay.getRecord();
-  const response = await sendTimedSync(state, syncApi, { ...request, appVersion });
+  const response = await sendBatch(state, syncApi, { ...request, appVersion });
   // The response belongs to a binding that ended while the request was in flight.
   if (getDeviceId() !== deviceId) return false;
+  if (!response) return true;
 
   serverClock.saveServerTime(response);
   // Only a sync without operations can overlap an online request. Its cards may include that

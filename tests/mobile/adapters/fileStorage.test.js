@@ -1,9 +1,15 @@
+import { durableStorageModule } from "./support/durableStorageModuleMock.js";
 import { File, Paths } from "expo-file-system";
 import { createFileStorage } from "../../../mobile/src/adapters/createFileStorage.js";
+import { openRecordDirectory } from "../../../mobile/src/offline/openRecordDirectory.js";
+import { describeOnPlatform } from "./support/describeOnPlatform.js";
 
 // jest-expo backs expo-file-system with the library's own in-memory native module.
 const fileStorage = createFileStorage();
 
+const { flushPath, excludeFromBackup } = durableStorageModule;
+
+beforeEach(() => jest.clearAllMocks());
 afterEach(() => Paths.document.list().forEach((entry) => entry.delete()));
 
 test("writeFile creates missing directories under the document directory", () => {
@@ -76,4 +82,27 @@ test("deleteFile removes the file", () => {
 
 test("deleteFile ignores a missing file", () => {
   expect(() => fileStorage.deleteFile("queue/1.json")).not.toThrow();
+});
+
+test("the first record flushes the new directory's parent, the file and the directory", () => {
+  openRecordDirectory(fileStorage, "queue").appendRecord({});
+
+  const flushedNames = flushPath.mock.calls.map(([uri]) => Paths.basename(uri));
+  expect(flushedNames).toEqual([Paths.document.name, "record.tmp", "queue"]);
+});
+
+test("flushFile throws when the native flush fails", () => {
+  expect(() => fileStorage.flushFile("missing.json")).toThrow("ENOENT");
+});
+
+test("flushDirectory ignores a missing directory", () => {
+  expect(() => fileStorage.flushDirectory("queue")).not.toThrow();
+});
+
+describeOnPlatform("ios", () => {
+  test("excludes the document directory from iCloud backup", () => {
+    createFileStorage();
+
+    expect(excludeFromBackup.mock.calls).toEqual([[Paths.document.uri]]);
+  });
 });

@@ -1,5 +1,6 @@
 import "./support/audioModuleMock.js";
 import "./support/bleModuleMock.js";
+import "./support/durableStorageModuleMock.js";
 import "./support/nfcModuleMock.js";
 import { reloadAppAsync } from "expo";
 import { notificationAsync } from "expo-haptics";

@@ -1,8 +1,7 @@
 import { createTestVenue, loseResponse } from "./support/index.js";
 
-// The writes are, in order: the submission, its result and, offline, its queue entry.
+// The first write saves the submission. Offline it includes the result, and the queue file follows.
 const SUBMISSION_WRITE_COUNT = 1;
-const SUBMISSION_AND_RESULT_WRITE_COUNT = 2;
 
 test("sends nothing and returns storage_failed when the submission cannot be saved", async () => {
   const { stand } = await createTestVenue();
@@ -17,7 +16,7 @@ test("sends nothing and returns storage_failed when the submission cannot be sav
 test("books nothing when an offline result cannot be saved", async () => {
   const { stand, listBookedTypes } = await createTestVenue();
   stand.disconnectNetwork();
-  stand.fillDiskAfterWrites(SUBMISSION_WRITE_COUNT);
+  stand.fileStorage.setDiskFull(true);
 
   const result = await stand.submitCharge(3500);
   await stand.reconnectNetwork();
@@ -60,7 +59,7 @@ test("sends the cancel of a lost response while the disk is still full", async (
 test("treats a saved success as queued when its queue file cannot be written", async () => {
   const { stand } = await createTestVenue();
   stand.disconnectNetwork();
-  stand.fillDiskAfterWrites(SUBMISSION_AND_RESULT_WRITE_COUNT);
+  stand.fillDiskAfterWrites(SUBMISSION_WRITE_COUNT);
 
   const result = await stand.submitCharge(3500);
   stand.client.dismissResult(result.operation.id);

@@ -29,7 +29,7 @@ describe("storage", () => {
     ]);
   });
 
-  test("writes under a temporary name and then renames", async () => {
+  test("flushes a temporary file, renames it and flushes the directory", async () => {
     const { stand } = await createVenueWithQueue([]);
     stand.beforeStorageStep = jest.fn();
 
@@ -39,7 +39,9 @@ describe("storage", () => {
       stand.beforeStorageStep.mock.calls.filter(([, path]) => path.startsWith("queue")),
     ).toEqual([
       ["writeFile", "queue/record.tmp"],
+      ["flushFile", "queue/record.tmp"],
       ["renameFile", "queue/record.tmp"],
+      ["flushDirectory", "queue"],
     ]);
   });
 

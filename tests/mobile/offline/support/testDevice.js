@@ -5,10 +5,12 @@ import { deliverRequest, loseRequest } from "./transports.js";
 
 export const CARD_UID = "04A1B2C3D4E5F6";
 
-/** Calls `device.beforeStorageStep(methodName, path)` before each change to a file. */
+const STORAGE_STEP_NAMES = ["writeFile", "flushFile", "renameFile", "deleteFile", "flushDirectory"];
+
+/** Calls `device.beforeStorageStep(methodName, path)` before each change or flush. */
 function observeStorageSteps(device) {
   const { fileStorage } = device;
-  const observedMethods = ["writeFile", "renameFile", "deleteFile"].map((methodName) => [
+  const observedMethods = STORAGE_STEP_NAMES.map((methodName) => [
     methodName,
     (path, ...args) => {
       device.beforeStorageStep(methodName, path);
