@@ -45,6 +45,7 @@ function bookMovement(ledger, ledgerCommand, card, draft) {
     isClockSetBack: isClockSetBack(ledgerCommand),
     review: draft.reviewReason ? "pending" : "none",
     reviewReason: draft.reviewReason ?? null,
+    replacedCardId: draft.replacedCardId ?? null,
     // A void lowers the expected cash of the staff member who recorded the top-up.
     reportingStaffId: target?.staffId ?? operation.staffId,
     reportingTime: getReportingTime(ledgerCommand, target, bookingDay),

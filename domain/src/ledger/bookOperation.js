@@ -27,7 +27,8 @@ export function bookOperation(ledger, ledgerCommand, { card, target }) {
   const currentCard = getCurrentCard(ledger, card.id);
   const bookingContext = { ...context, card: currentCard };
   const [ownDraft, ...otherDrafts] = listMovements(bookingContext);
-  const drafts = [{ ...ownDraft, reviewReason }, ...otherDrafts];
+  const replacedCardId = reviewReason === "card_replaced" ? card.id : null;
+  const drafts = [{ ...ownDraft, reviewReason, replacedCardId }, ...otherDrafts];
   Object.assign(currentCard, getCardChanges(bookingContext));
   const [movement] = bookMovements(ledger, ledgerCommand, currentCard, drafts);
   return { status: "applied", movement, card: currentCard };

@@ -2,7 +2,14 @@ import { getBalanceChangeMinor } from "../movementTypes.js";
 
 /** Returns a Movement as the API shows it, without the fields that only the ledger uses. */
 export function toPublicMovement(movement) {
-  const { sequence, fingerprint, reportingStaffId, reportingTime, ...publicFields } = movement;
+  const {
+    sequence,
+    fingerprint,
+    reportingStaffId,
+    reportingTime,
+    replacedCardId,
+    ...publicFields
+  } = movement;
   return {
     ...publicFields,
     balanceChangeMinor: getBalanceChangeMinor(movement),

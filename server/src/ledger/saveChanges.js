@@ -6,7 +6,8 @@ const INSERT_MOVEMENTS = prepareStatement(`
     type, amount_minor, method, slip_ref, note, reason, items,
     ref_movement_id, parent_movement_id, is_cancel,
     created_at_device, occurred_at, received_at, offline, is_received_after_close,
-    is_clock_set_back, review, review_reason, reporting_staff_id, reporting_time, fingerprint
+    is_clock_set_back, review, review_reason, replaced_card_id,
+    reporting_staff_id, reporting_time, fingerprint
   )
   SELECT $1, * FROM json_to_recordset($2) AS movement (
     id uuid, "dayId" uuid, "cardId" uuid, "standId" uuid, "staffId" uuid, "deviceId" uuid,
@@ -15,7 +16,8 @@ const INSERT_MOVEMENTS = prepareStatement(`
     "createdAtDevice" timestamptz, "occurredAt" timestamptz,
     "receivedAt" timestamptz, offline boolean, "isReceivedAfterClose" boolean,
     "isClockSetBack" boolean, review text,
-    "reviewReason" text, "reportingStaffId" uuid, "reportingTime" timestamptz, fingerprint text
+    "reviewReason" text, "replacedCardId" uuid,
+    "reportingStaffId" uuid, "reportingTime" timestamptz, fingerprint text
   )`);
 
 const UPDATE_CARDS = prepareStatement(`

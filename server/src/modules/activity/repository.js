@@ -31,6 +31,16 @@ export function listActivityEntries(database, venueId, beforeSequence) {
   );
 }
 
+/** Returns the entries whose `details.cardId` is one of `cardIds`, oldest first. */
+export function listCardActivityEntries(database, venueId, cardIds) {
+  return queryRows(
+    database,
+    `SELECT details ->> 'cardId' AS card_id, action, created_at FROM activity_entries
+     WHERE venue_id = $1 AND details ->> 'cardId' = ANY($2) ORDER BY sequence`,
+    [venueId, cardIds],
+  );
+}
+
 /** Returns one row per business date and staff member, with a total for each correction kind. */
 export function listStaffCorrections(database, venueId, offset) {
   return queryRows(

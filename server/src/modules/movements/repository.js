@@ -36,9 +36,11 @@ export function listCardMovements(database, cardId) {
   );
 }
 
-export function listMovements(database, venueId, { review, standId, dayId, type, cursor, limit }) {
+export function listMovements(database, venueId, filters) {
+  const { review, reviewReason, standId, dayId, type, cursor, limit } = filters;
   const { filterSql, values } = buildFilterSql([venueId, limit], {
     "review = ?": review,
+    "review_reason = ?": reviewReason,
     "stand_id = ?": standId,
     "day_id = ?": dayId,
     "type = ?": type,

@@ -49,6 +49,8 @@ export const redactedMovementSchema = movementSchema
 export const managerMovementSchema = listedMovementSchema.extend({
   cardUid: z.string(),
   cardBalanceMinor: z.int(),
+  cardHeldAt: z.iso.datetime().nullable(),
+  cardReplacedAt: z.iso.datetime().nullable(),
   cashPartMinor: z.int(),
   compensationId: z.guid().nullable(),
   isDayOpen: z.boolean(),

@@ -5,6 +5,7 @@ import { runWithVenueLock } from "../../ledger/venueLock.js";
 import { createPage, PAGE_SIZE } from "../../lib/pagination.js";
 import { listCurrentCards } from "../cards/repository.js";
 import { listOpenDays } from "../days/repository.js";
+import { listCardBlockTimes } from "../reviews/cardHistory.js";
 import { findMovement, listMovements, listReferringMovements } from "./repository.js";
 import { toDeviceMovement } from "./views.js";
 
@@ -12,18 +13,20 @@ import { toDeviceMovement } from "./views.js";
 async function addManagerDetails(database, { venueId, device }, rows) {
   const movementIds = rows.map((row) => row.id);
   const cardIds = rows.map((row) => row.cardId);
-  const [referringMovements, currentCards, openDays] = await Promise.all([
+  const [referringMovements, currentCards, openDays, blockTimes] = await Promise.all([
     listReferringMovements(database, venueId, movementIds),
     listCurrentCards(database, cardIds),
     listOpenDays(database, venueId),
+    listCardBlockTimes(database, venueId, rows),
   ]);
 
-  return rows.map((row) => {
+  return rows.map((row, index) => {
     const parts = referringMovements.filter(({ parentMovementId }) => parentMovementId === row.id);
     const compensation = referringMovements.find(({ refMovementId }) => refMovementId === row.id);
     const isDayOpen = openDays.some((day) => day.id === row.dayId);
     return {
       ...toDeviceMovement(row, device),
+      ...blockTimes[index],
       cardBalanceMinor: currentCards.find((card) => card.originalId === row.cardId).balanceMinor,
       cashPartMinor: parts.find(({ type }) => type === "cash_part")?.amountMinor ?? 0,
       compensationId: compensation?.id ?? null,
