@@ -1,3 +1,4 @@
+import { SPARE_CARD_FIELDS } from "@naqra/domain/cardLifecycle";
 import { getDeviceRole, getStaffRole } from "@naqra/domain/roles";
 import { hashUid } from "@naqra/domain/uid";
 
@@ -31,7 +32,17 @@ export function createSetupActions({ crypto, clock, ledger, devicesById, saveCar
     async addCard({ uid, status = "active", balanceMinor = 0, validUntil = null }) {
       const id = crypto.createUuid();
       const uidHash = await hashUid({ venueId: ledger.venue.id, uid, sha256: crypto.sha256 });
-      const card = { id, uid, uidHash, status, balanceMinor, validUntil, replacedBy: null };
+      const card = {
+        ...SPARE_CARD_FIELDS,
+        id,
+        uid,
+        uidHash,
+        status,
+        balanceMinor,
+        validUntil,
+        termsAnswer: status === "spare" ? "none" : "accepted",
+        isDepositDue: balanceMinor === 0 && validUntil === null,
+      };
       saveCard(card);
       return { ...card };
     },

@@ -15,6 +15,9 @@ const DEFAULT_VENUE = {
   maxBalanceMinor: 1_000_000,
   splitPaymentAllowed: true,
   refundsAllowed: true,
+  offlineAllowanceMinor: 0,
+  cardDepositMinor: 0,
+  contactPhone: null,
 };
 
 /** Holds the records of one venue, as the database does for the real server. */

@@ -1,5 +1,23 @@
 import { APPROVED } from "./cardChecks.js";
 
+/** The fields of a card that no guest has used. */
+export const SPARE_CARD_FIELDS = {
+  status: "spare",
+  balanceMinor: 0,
+  promoMinor: 0,
+  depositMinor: 0,
+  isDepositDue: true,
+  validUntil: null,
+  termsAnswer: "none",
+  termsLang: null,
+  termsAt: null,
+  holderName: null,
+  holdReason: null,
+  replacedBy: null,
+  replacesCardId: null,
+  returnedAt: null,
+};
+
 // A transition returns `{ status, card }` with status `applied`, or `duplicate` when the card is
 // already in that state; or `{ status: "rejected", code, card }`. It never changes its argument.
 

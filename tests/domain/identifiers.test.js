@@ -126,7 +126,7 @@ describe("pairing code", () => {
 });
 
 test("converts a cache row to a card and back", () => {
-  const row = ["0123456789abcdef", "active", 6500, "2027-02-06", 12];
+  const row = ["0123456789abcdef", "active", 6500, "2027-02-06", 12, "accepted", 500, false];
 
   assert.equal(fromCacheRow(row).balanceMinor, 6500);
   assert.deepEqual(toCacheRow(fromCacheRow(row)), row);

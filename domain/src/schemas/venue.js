@@ -1,12 +1,30 @@
 import { z } from "zod";
+import { MAX_AMOUNT_MINOR } from "../amount.js";
 import { MAX_PASSWORD_LENGTH, MAX_PRICE_COUNT, MAX_TERMS_LENGTH } from "../limits.js";
 import { MAX_BASIS_POINTS } from "../settlement.js";
-import { amountSchema, createTextSchema, emailSchema, nameSchema, pinSchema } from "./fields.js";
+import {
+  amountSchema,
+  createTextSchema,
+  digitTextSchema,
+  emailSchema,
+  nameSchema,
+  pinSchema,
+} from "./fields.js";
 
 export const VENUE_TYPES = ["market", "night"];
 export const SELLING_STAND_KINDS = ["stand", "bar", "kitchen"];
 
 const termsSchema = createTextSchema({ maxLength: MAX_TERMS_LENGTH });
+
+/** An amount of 0 turns its feature off. */
+const featureAmountSchema = z.int().min(0).max(MAX_AMOUNT_MINOR);
+
+/** An empty string becomes null. */
+const contactPhoneSchema = digitTextSchema
+  .max(30)
+  .regex(/^(\+?[\d ()-]{2,}\d)?$/, "must be a phone number")
+  .transform((text) => text || null)
+  .nullable();
 
 export const credentialsSchema = z.object({
   email: emailSchema,
@@ -24,6 +42,9 @@ export const venueSettingsSchema = z.object({
   refundsAllowed: z.boolean(),
   maxBalanceMinor: amountSchema,
   dayStartHour: z.int().min(0).max(23),
+  offlineAllowanceMinor: featureAmountSchema,
+  cardDepositMinor: featureAmountSchema,
+  contactPhone: contactPhoneSchema,
 });
 
 export const standKindSchema = z.enum([...SELLING_STAND_KINDS, "entrance"]);

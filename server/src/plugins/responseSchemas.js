@@ -1,4 +1,4 @@
-import { memoize } from "es-toolkit";
+import { memoize, omit } from "es-toolkit";
 import fastifyPlugin from "fastify-plugin";
 import { z } from "zod";
 import { API_ERRORS } from "../errors.js";
@@ -13,11 +13,19 @@ const errorSchema = z
   })
   .describe("An error");
 
+/** Applies to every response and error body that has a `card`. */
+async function omitHolderNameForStand({ caller }, _reply, body) {
+  if (caller?.role !== "stand" || !body.card) return body;
+  return { ...body, card: omit(body.card, ["holderName"]) };
+}
+
 /** Requires `schema.response` of each route, and sends only the fields that it lists. */
 export default fastifyPlugin(async function registerResponseSchemas(app) {
   // Every route shares errorSchema, which is compiled once.
   const getSerializer = memoize(createSerializer);
   app.setSerializerCompiler(({ schema }) => getSerializer(schema));
+
+  app.addHook("preSerialization", omitHolderNameForStand);
 
   app.addHook("onRoute", (route) => {
     if (!route.schema?.response) {

@@ -110,8 +110,8 @@ test("PUT /devices/:id omits tokenVersion", async () => {
 });
 
 test("a refusal's card has the fields of a card lookup", async () => {
-  const { venue, stand, card } = await createVenueWithCard(server);
-  const expectedCard = await venue.getCard(card);
+  const { stand, card } = await createVenueWithCard(server);
+  const expectedCard = (await stand.get(`/cards/${card.uid}`)).body.card;
 
   const { body } = await stand.post("/movements", stand.buildCharge(card, 10_001));
 

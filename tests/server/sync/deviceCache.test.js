@@ -16,9 +16,18 @@ import {
 
 const server = await setUpTestServer();
 
-function buildCacheRow({ venueId, uid, status, balanceMinor, validUntil, version }) {
+function buildCacheRow({ venueId, uid, status, balanceMinor, validUntil, version, ...card }) {
   const uidHash = hash("sha256", `${venueId}:${uid}`).slice(0, 16);
-  return [uidHash, status, balanceMinor, validUntil, version];
+  return [
+    uidHash,
+    status,
+    balanceMinor,
+    validUntil,
+    version,
+    card.termsAnswer,
+    card.promoMinor,
+    card.isDepositDue,
+  ];
 }
 
 describe("cards in a sync", () => {

@@ -15,9 +15,17 @@ import { useEditForm } from "../../hooks/useEditForm.js";
 import { useLocale } from "../../hooks/useLocale.js";
 import { useVenue } from "../../hooks/useVenue.js";
 
-const formSchema = venueSettingsSchema.omit({ termsAr: true, termsEn: true }).extend({
-  validityDays: digitTextSchema.transform(Number).pipe(venueSettingsSchema.shape.validityDays),
-});
+const formSchema = venueSettingsSchema
+  .omit({
+    termsAr: true,
+    termsEn: true,
+    offlineAllowanceMinor: true,
+    cardDepositMinor: true,
+    contactPhone: true,
+  })
+  .extend({
+    validityDays: digitTextSchema.transform(Number).pipe(venueSettingsSchema.shape.validityDays),
+  });
 
 const HOUR_OPTIONS = Array.from({ length: 24 }, (_, hour) => ({
   value: hour,

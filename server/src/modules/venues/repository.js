@@ -30,7 +30,8 @@ export function updateVenue(database, venue) {
     `UPDATE venues SET
        name = $2, type = $3, festive_theme = $4, terms_ar = $5, terms_en = $6, validity_days = $7,
        split_payment_allowed = $8, refunds_allowed = $9, max_balance_minor = $10,
-       day_start_hour = $11
+       day_start_hour = $11, offline_allowance_minor = $12, card_deposit_minor = $13,
+       contact_phone = $14
      WHERE id = $1 RETURNING *`,
     [
       venue.id,
@@ -44,6 +45,9 @@ export function updateVenue(database, venue) {
       venue.refundsAllowed,
       venue.maxBalanceMinor,
       venue.dayStartHour,
+      venue.offlineAllowanceMinor,
+      venue.cardDepositMinor,
+      venue.contactPhone,
     ],
   );
 }

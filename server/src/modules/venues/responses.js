@@ -16,6 +16,9 @@ export const venueSchema = z.object({
   festiveTheme: z.boolean(),
   splitPaymentAllowed: z.boolean(),
   refundsAllowed: z.boolean(),
+  offlineAllowanceMinor: z.int(),
+  cardDepositMinor: z.int(),
+  contactPhone: z.string().nullable(),
   cardCacheId: z.guid(),
   createdAt: z.iso.datetime(),
 });
