@@ -51,7 +51,9 @@ export default function OrderSummary({ isBusy, style }) {
       style={style}
     >
       <SlotText color={color}>{isDraftRefused ? t("order.unpaid", { summary }) : summary}</SlotText>
-      <Chevron color={color} />
+      <View>
+        <Chevron color={color} />
+      </View>
     </Touchable>
   );
 }

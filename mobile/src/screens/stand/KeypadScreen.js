@@ -13,6 +13,7 @@ import ScreenLayout from "../../components/shell/ScreenLayout.js";
 import AmountDisplay from "../../components/ui/AmountDisplay.js";
 import IconButton from "../../components/ui/IconButton.js";
 import NumberPad from "../../components/ui/NumberPad.js";
+import { selectStyles } from "../../components/ui/selectStyles.js";
 import { theme } from "../../constants/theme.js";
 import { useKeepAwake } from "../../hooks/useKeepAwake.js";
 import { useLocale } from "../../hooks/useLocale.js";
@@ -90,9 +91,13 @@ export default function KeypadScreen({ navigation }) {
       headerEnd={<ReaderStatusPill />}
       footer={footer}
     >
-      <View style={styles.header}>
+      <View style={selectStyles(styles, "header", { headerAboveKeys: !showsPrices })}>
         <KeypadShortcuts onUndo={submitUndo} isUndoing={isUndoing} isBusy={isBusy} />
-        <AmountDisplay amountMinor={amountMinor} amountText={hasItems ? "" : draft.amountText}>
+        <AmountDisplay
+          amountMinor={amountMinor}
+          amountText={hasItems ? "" : draft.amountText}
+          style={styles.amount}
+        >
           <SaleDetails hasPrices={hasPrices || hasItems} isBusy={isCharging} />
         </AmountDisplay>
       </View>
@@ -107,6 +112,8 @@ export default function KeypadScreen({ navigation }) {
 
 const styles = StyleSheet.create({
   header: { gap: theme.spacing.tight },
+  headerAboveKeys: { flexGrow: 0.25 },
+  amount: { flexGrow: 1 },
   footer: { flexDirection: "row", alignItems: "center", gap: theme.spacing.tight },
   mainAction: { flex: 1, justifyContent: "center", minHeight: theme.sizes.mainAction },
 });
