@@ -1,5 +1,5 @@
 import { useFonts } from "expo-font";
-import { useEffect, useState } from "react";
+import { useEffect } from "react";
 import { useStore } from "zustand";
 import KeyboardReaderInput from "./components/reader/KeyboardReaderInput.js";
 import AppProviders from "./components/shell/AppProviders.js";
@@ -8,17 +8,16 @@ import CrashBoundary from "./components/shell/CrashBoundary.js";
 import CrashNotice from "./components/shell/CrashNotice.js";
 import { FONT_FILES } from "./constants/fontFiles.js";
 import RootNavigator from "./navigation/RootNavigator.js";
-import { createRuntime } from "./runtime/createRuntime.js";
-import { startRuntime } from "./runtime/startRuntime.js";
+import { getRuntime, retainRuntime } from "./runtime/sharedRuntime.js";
 
-/** Builds the runtime once, and renders the screens when fonts and the session are loaded. */
+/** Starts the runtime, and renders the screens when fonts and the session are loaded. */
 export default function AppRoot({ adapters }) {
-  const [runtime] = useState(() => createRuntime(adapters));
+  const runtime = getRuntime(adapters);
   const [areFontsLoaded, fontError] = useFonts(FONT_FILES);
   const isRestored = useStore(runtime.sessionStore, (session) => session.isRestored);
   const isReady = isRestored && (areFontsLoaded || Boolean(fontError));
 
-  useEffect(() => startRuntime(runtime), [runtime]);
+  useEffect(() => retainRuntime(runtime), [runtime]);
 
   useEffect(() => {
     if (isReady) adapters.splashScreen.hide();

@@ -153,7 +153,8 @@ test("the app offers a restart when its storage cannot be opened", async () => {
   });
   const logError = jest.spyOn(console, "error").mockImplementationOnce(() => {});
 
-  render(<App adapters={device.adapters} />);
+  // A new process has a new adapters object.
+  render(<App adapters={{ ...device.adapters }} />);
   await pressButton("Restart Naqra");
 
   expect(logError.mock.calls[0]).toContain(error);
