@@ -44,6 +44,7 @@ export function createFakeAdapters({
       appVersion: "1.0.0",
       deviceName: null,
       clock: { now: () => Date.now() },
+      uptimeClock: { now: () => performance.now() },
       createHttpClient: network.createHttpClient,
       createWebSocket: network.createWebSocket,
       cardReader,

@@ -3,6 +3,11 @@ import { millisecondsInDay, millisecondsInHour, millisecondsInMinute } from "dat
 // Dates are "YYYY-MM-DD" strings, which sort chronologically. All arithmetic is in UTC, so the
 // time zone of the process or device has no effect.
 
+/** `transitions` are `{ startsAt, utcOffsetMinutes }`, oldest first. Undefined before the first. */
+export function findUtcOffsetMinutes(transitions, timeMs) {
+  return transitions.findLast(({ startsAt }) => Date.parse(startsAt) <= timeMs)?.utcOffsetMinutes;
+}
+
 /** Returns the venue's local time as "YYYY-MM-DD HH:mm:ss". */
 export function formatLocalDateTime(timeMs, utcOffsetMinutes) {
   const localTime = new Date(timeMs + utcOffsetMinutes * millisecondsInMinute);

@@ -16,13 +16,16 @@ import registerDeviceRoutes from "./modules/devices/routes.js";
 import registerHealthRoutes from "./modules/health/routes.js";
 import registerMovementRoutes from "./modules/movements/routes.js";
 import registerPairingRoutes from "./modules/pairing/routes.js";
+import registerReviewRoutes from "./modules/reviews/routes.js";
 import registerSettlementRoutes from "./modules/settlement/routes.js";
 import registerStaffRoutes from "./modules/staff/routes.js";
 import registerStandRoutes from "./modules/stands/routes.js";
 import { createCardChangeCache } from "./modules/sync/createCardChangeCache.js";
 import registerSyncRoutes from "./modules/sync/routes.js";
+import registerSyncFailureRoutes from "./modules/syncFailures/routes.js";
 import registerVenueRoutes from "./modules/venues/routes.js";
 import authentication from "./plugins/authentication.js";
+import cacheControl from "./plugins/cacheControl.js";
 import errorMapping, { sendError } from "./plugins/errorMapping.js";
 import gracefulShutdown from "./plugins/gracefulShutdown.js";
 import optionalJsonBody from "./plugins/optionalJsonBody.js";
@@ -48,10 +51,12 @@ const ROUTE_PLUGINS = [
   registerHealthRoutes,
   registerMovementRoutes,
   registerPairingRoutes,
+  registerReviewRoutes,
   registerSettlementRoutes,
   registerStaffRoutes,
   registerStandRoutes,
   registerSyncRoutes,
+  registerSyncFailureRoutes,
   registerVenueRoutes,
 ];
 
@@ -76,6 +81,7 @@ export async function buildApp({ pool, config, clock }) {
 
   app.setValidatorCompiler(validatorCompiler);
   await app.register(errorMapping);
+  await app.register(cacheControl);
   await app.register(optionalJsonBody);
   await app.register(gracefulShutdown);
   await app.register(fastifyHelmet);

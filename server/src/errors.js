@@ -34,6 +34,7 @@ export const API_ERRORS = {
   id_conflict: [409, "id is in use with different fields or by another device"],
   request_cancelled: [409, "The device cancelled this operation id"],
   review_not_pending: [409, "The movement's review is not pending"],
+  reviews_changed: [409, "movementCount or amountMinor differs from the group's pending reviews"],
   duplicate_pin: [409, "pin is in use by another staff member of the stand"],
   last_manager: [409, "The last active manager cannot be disabled"],
   prices_changed: [409, "pricesVersion differs from the stand's current pricesVersion"],

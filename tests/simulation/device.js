@@ -29,6 +29,7 @@ export function createDevice({ clock, network, random, screenRecord, errors }, n
     return {
       fileStorage: device.disk.openFileStorage(app),
       clock: { now: () => clock.now() + device.clockOffsetMs },
+      uptimeClock: clock,
       crypto: createNodeCrypto(random.createUuid),
       createHttpClient: createHttpClientFactory(async (request) =>
         app.isKilled ? null : network.sendRequest(request, device.linkState),

@@ -29,6 +29,7 @@ export function createNativeAdapters() {
     appVersion: Constants.expoConfig.version,
     deviceName: Constants.deviceName || null,
     clock: { now: () => Date.now() },
+    uptimeClock: { now: () => performance.now() },
     createHttpClient: (config) => axios.create(config),
     createWebSocket,
     cardReader: createNativeCardReader(),

@@ -36,11 +36,14 @@ export function useFormatters() {
       .join(" · ");
   }
 
+  function formatVenueTime(timeMs) {
+    return formatLocalDateTime(timeMs, serverClock.getUtcOffsetMinutes(timeMs));
+  }
+
   /** Includes the date unless it is the venue's current date. */
   function formatTime(timestamp) {
-    const utcOffsetMinutes = serverClock.getUtcOffsetMinutes();
-    const [date, time] = formatLocalDateTime(Date.parse(timestamp), utcOffsetMinutes).split(" ");
-    const isToday = formatLocalDateTime(serverClock.getTimeMs(), utcOffsetMinutes).startsWith(date);
+    const [date, time] = formatVenueTime(Date.parse(timestamp)).split(" ");
+    const isToday = formatVenueTime(serverClock.getTimeMs()).startsWith(date);
     return isToday ? time.slice(0, 5) : `${formatDayAndMonth(date, language)} ${time.slice(0, 5)}`;
   }
 

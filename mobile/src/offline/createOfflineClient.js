@@ -48,9 +48,15 @@ export function createOfflineClient({
     return new Date(serverClock.getTimeMs()).toISOString();
   }
 
-  /** Adds `id` and `createdAtDevice` to the fields of an operation. */
+  /** Adds `id`, `createdAtDevice` and, when it is true, `isClockSetBack` to `fields`. */
   function createOperation(fields) {
-    return { ...fields, id: crypto.createUuid(), createdAtDevice: getTimestamp() };
+    const { timeMs, isClockSetBack } = serverClock.readTime();
+    const operation = {
+      ...fields,
+      id: crypto.createUuid(),
+      createdAtDevice: new Date(timeMs).toISOString(),
+    };
+    return isClockSetBack ? { ...operation, isClockSetBack } : operation;
   }
 
   /** `target` is the operation that an undo or void compensates. Resolves with the result. */

@@ -23,7 +23,7 @@ export function createQueuedDecision(submission, card) {
 
 /** The screen shows a refusal, and a cancel reverts the operation if its request arrived. */
 export function createCancelDecision(submission, { errorCode, card }) {
-  const { id: refMovementId, staffId, createdAtDevice } = submission.operation;
+  const { id: refMovementId, staffId, createdAtDevice, isClockSetBack } = submission.operation;
   // With its target's time, the cancel falls on the same side of a day's close as the target.
   const cancel = {
     id: submission.cancelId,
@@ -31,6 +31,7 @@ export function createCancelDecision(submission, { errorCode, card }) {
     refMovementId,
     staffId,
     createdAtDevice,
+    isClockSetBack,
   };
   return {
     result: createResult(submission, { errorCode, card, isOffline: true }),

@@ -8,11 +8,11 @@ import { openStandDay } from "./openStandDay.js";
 import { openStoredValue } from "./openStoredValue.js";
 
 /** Opens the device's stored state, and completes the writes that were interrupted. */
-export function openOfflineState({ fileStorage, clock }) {
+export function openOfflineState(adapters) {
+  const { fileStorage } = adapters;
   const queue = openOperationQueue(fileStorage);
   const pendingSubmission = openPendingSubmission(fileStorage, queue);
   const cardCache = openCardCache(fileStorage);
-  const serverClock = openServerClock(fileStorage, clock);
   const profile = openStoredValue(fileStorage, "profile");
 
   // An acknowledged entry that stayed in the queue would be applied to its cached card twice.
@@ -37,6 +37,8 @@ export function openOfflineState({ fileStorage, clock }) {
     ];
   }
 
+  const serverClock = openServerClock(adapters, { profile, queuedEntries: listQueuedEntries() });
+
   return {
     queue,
     pendingSubmission,
@@ -44,7 +46,7 @@ export function openOfflineState({ fileStorage, clock }) {
     listQueuedEntries,
     listQueuedCardEntries,
     serverClock,
-    /** `{ venue, stand, staff, profileHash }` from the last sync. */
+    /** `{ venue, stand, staff, utcOffsetTransitions, profileHash }` from the last sync. */
     profile,
     standDay: openStandDay(fileStorage, { serverClock, profile, listQueuedEntries }),
     syncLimits: createSyncLimits(),

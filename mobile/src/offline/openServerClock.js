@@ -1,46 +1,99 @@
-import { getBusinessDate } from "@naqra/domain/businessDate";
-import { millisecondsInHour } from "date-fns/constants";
+import { findUtcOffsetMinutes, getBusinessDate } from "@naqra/domain/businessDate";
+import { millisecondsInHour, millisecondsInMinute } from "date-fns/constants";
 import { openStoredValue } from "./openStoredValue.js";
 import { tryWrite } from "./tryWrite.js";
 
-const UNSYNCED_STATE = { offsetMs: 0, lastServerTimeMs: 0, utcOffsetMinutes: 0 };
+const UNSYNCED_STATE = {
+  offsetMs: 0,
+  lastServerTimeMs: 0,
+  lastSyncUptimeMs: Infinity,
+  utcOffsetMinutes: 0,
+  // The sum of the corrections that syncs made while older operations stayed in the queue.
+  queueLagMs: 0,
+};
 
-// Limits the error when a device clock that was set back is then set forward.
-const MAX_ELAPSED_MS = millisecondsInHour;
+// Automatic time adjustments move a clock back by less than this.
+const SET_BACK_TOLERANCE_MS = millisecondsInMinute;
+// A smaller step back is never followed, so that it cannot reopen an undo window.
+const MIN_CORRECTION_MS = millisecondsInHour;
 
-/** Estimates the server's time from the device's clock and the last sync. */
-export function openServerClock(fileStorage, deviceClock) {
+/**
+ * Returns the earliest time that can follow `reading` at `uptimeMs`. Uptime pauses during sleep
+ * and restarts at boot, so it can undercount the elapsed time but never overcount it.
+ */
+function getEarliestTimeMs(reading, uptimeMs) {
+  return reading.timeMs + Math.max(uptimeMs - reading.uptimeMs, 0);
+}
+
+/** Returns 0 for an empty queue. A damaged entry has no time. */
+function getNewestEntryTimeMs(entries) {
+  const entry = entries.findLast(({ operation }) => operation.createdAtDevice);
+  return entry ? Date.parse(entry.operation.createdAtDevice) : 0;
+}
+
+/**
+ * Estimates the server's time from the device's `clock` and the last sync. `uptimeClock`, which
+ * the user cannot set, keeps the estimate running when `clock` is set back.
+ */
+export function openServerClock({ fileStorage, clock, uptimeClock }, { profile, queuedEntries }) {
   const storedState = openStoredValue(fileStorage, "clock");
-  let state = storedState.getValue() ?? UNSYNCED_STATE;
-  let lastReading = { timeMs: state.lastServerTimeMs, deviceTimeMs: deviceClock.now() };
+  const getUptimeMs = () => Math.floor(uptimeClock.now());
+  let state = { ...UNSYNCED_STATE, ...storedState.getValue() };
+  let latestReading = { timeMs: getNewestEntryTimeMs(queuedEntries), uptimeMs: getUptimeMs() };
 
-  function estimateTimeMs(deviceTimeMs) {
-    const correctedTimeMs = deviceTimeMs + state.offsetMs;
-    if (correctedTimeMs >= state.lastServerTimeMs) return correctedTimeMs;
-    // The device's clock was set back. Time continues from lastReading, so undo windows still end.
-    const elapsedMs = Math.max(deviceTimeMs - lastReading.deviceTimeMs, 0);
-    return lastReading.timeMs + Math.min(elapsedMs, MAX_ELAPSED_MS);
+  /** Returns `{ timeMs, isClockSetBack }`. `timeMs` is never before the last server time. */
+  function readTime() {
+    const uptimeMs = getUptimeMs();
+    const clockTimeMs = clock.now() + state.offsetMs;
+    const syncReading = { timeMs: state.lastServerTimeMs, uptimeMs: state.lastSyncUptimeMs };
+    const minTimeMs = getEarliestTimeMs(syncReading, uptimeMs);
+    const timeMs = Math.max(clockTimeMs, minTimeMs, getEarliestTimeMs(latestReading, uptimeMs));
+    latestReading = { timeMs, uptimeMs };
+
+    const setBackMs = timeMs - clockTimeMs;
+    // The clock may have been ahead. Staying ahead would refuse valid cards as expired.
+    const isCorrection =
+      setBackMs >= MIN_CORRECTION_MS && clockTimeMs >= minTimeMs - SET_BACK_TOLERANCE_MS;
+    return {
+      timeMs: isCorrection ? Math.max(clockTimeMs, minTimeMs) : timeMs,
+      isClockSetBack: setBackMs > SET_BACK_TOLERANCE_MS,
+    };
+  }
+
+  const getTimeMs = () => readTime().timeMs;
+
+  function getUtcOffsetMinutes(timeMs) {
+    const transitions = profile.getValue()?.utcOffsetTransitions ?? [];
+    return findUtcOffsetMinutes(transitions, timeMs) ?? state.utcOffsetMinutes;
   }
 
   return {
-    /** Never earlier than the last server time. */
-    getTimeMs() {
-      const deviceTimeMs = deviceClock.now();
-      lastReading = { timeMs: estimateTimeMs(deviceTimeMs), deviceTimeMs };
-      return lastReading.timeMs;
-    },
+    readTime,
+    getTimeMs,
+    getUtcOffsetMinutes,
 
-    getUtcOffsetMinutes: () => state.utcOffsetMinutes,
+    /** Returns the current time by the estimate that dated the queued operations. */
+    getQueueTimeMs: () => getTimeMs() - state.queueLagMs,
 
     getBusinessDate({ dayStartHour }, timeMs) {
-      return getBusinessDate({ timeMs, utcOffsetMinutes: state.utcOffsetMinutes, dayStartHour });
+      return getBusinessDate({
+        timeMs,
+        utcOffsetMinutes: getUtcOffsetMinutes(timeMs),
+        dayStartHour,
+      });
     },
 
-    saveServerTime({ serverTime, utcOffsetMinutes }) {
+    saveServerTime({ serverTime, utcOffsetMinutes }, { hasRemainingOperations }) {
       const timeMs = Date.parse(serverTime);
-      const deviceTimeMs = deviceClock.now();
-      lastReading = { timeMs, deviceTimeMs };
-      state = { offsetMs: timeMs - deviceTimeMs, lastServerTimeMs: timeMs, utcOffsetMinutes };
+      const uptimeMs = getUptimeMs();
+      state = {
+        offsetMs: timeMs - clock.now(),
+        lastServerTimeMs: timeMs,
+        lastSyncUptimeMs: uptimeMs,
+        utcOffsetMinutes,
+        queueLagMs: hasRemainingOperations ? state.queueLagMs + timeMs - getTimeMs() : 0,
+      };
+      latestReading = { timeMs, uptimeMs };
       // A failed write does not fail the sync. A restart then uses the previous offsetMs.
       tryWrite(() => storedState.saveValue(state));
     },

@@ -11,6 +11,8 @@ function buildSyncRequest(state) {
   return {
     operations,
     remainingOperationCount,
+    // The server compares it with its own time, which reveals a step back that the device missed.
+    deviceTimeMs: state.serverClock.getQueueTimeMs(),
     // Without a profile, a cursor is left over from an interrupted clearVenueData.
     cardCursor: profile ? state.cardCache.getCheckpoint().cursor : null,
     cardLimit: state.syncLimits.getCardLimit(),
@@ -51,7 +53,9 @@ export async function syncOnce(state, { syncApi, appVersion, getDeviceId }) {
   if (getDeviceId() !== deviceId) return false;
   if (!response) return true;
 
-  serverClock.saveServerTime(response);
+  serverClock.saveServerTime(response, {
+    hasRemainingOperations: request.remainingOperationCount > 0,
+  });
   // Only a sync without operations can overlap an online request. Its cards may include that
   // request's effect, which the queue would apply again, so a later sync delivers them instead.
   const areCardsUsable = request.operations.length > 0 || countQueuedOrInFlight(state) === 0;
@@ -66,8 +70,8 @@ export async function syncOnce(state, { syncApi, appVersion, getDeviceId }) {
   const needsAllCards = isCardCacheObsolete(state, response);
   if (needsAllCards) cardCache.clearCache();
 
-  const { venue, stand, staff, profileHash } = response;
-  if (venue) profile.saveValue({ venue, stand, staff, profileHash });
+  const { venue, stand, staff, utcOffsetTransitions, profileHash } = response;
+  if (venue) profile.saveValue({ venue, stand, staff, utcOffsetTransitions, profileHash });
   connectivity.markReachable();
   cardCache.compactSegments();
   const hasMoreCards = needsAllCards || (areCardsUsable && response.hasMoreCards);

@@ -1,8 +1,31 @@
-import { tzOffset } from "@date-fns/tz";
+import { tzOffset, tzScan } from "@date-fns/tz";
 import { formatLocalDateTime, getBusinessDate } from "@naqra/domain/businessDate";
+
+const PAST_TRANSITION_YEARS = 5;
+const transitionsByZoneAndYear = new Map();
 
 export function getUtcOffsetMinutes(venue, timeMs) {
   return tzOffset(venue.timeZone, new Date(timeMs));
+}
+
+function scanTransitions(venue, year) {
+  const start = new Date(Date.UTC(year - PAST_TRANSITION_YEARS, 0));
+  const end = new Date(Date.UTC(year + 2, 0));
+  const initialOffset = { date: start, offset: getUtcOffsetMinutes(venue, start.getTime()) };
+  return [initialOffset, ...tzScan(venue.timeZone, { start, end })].map(({ date, offset }) => ({
+    startsAt: date.toISOString(),
+    utcOffsetMinutes: offset,
+  }));
+}
+
+/** Returns the venue's UTC offsets, oldest first, until the end of the year after `timeMs`. */
+export function listUtcOffsetTransitions(venue, timeMs) {
+  const year = new Date(timeMs).getUTCFullYear();
+  const key = `${venue.timeZone} ${year}`;
+  if (!transitionsByZoneAndYear.has(key)) {
+    transitionsByZoneAndYear.set(key, scanTransitions(venue, year));
+  }
+  return transitionsByZoneAndYear.get(key);
 }
 
 export function getVenueBusinessDate(venue, timeMs) {

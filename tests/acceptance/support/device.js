@@ -86,6 +86,7 @@ async function renderApp({ files, secureItems, settings }) {
     setLayoutDirection,
     restartApp: jest.fn(),
     clock: { now: () => timeMs },
+    uptimeClock: { now: () => timeMs },
     // Web Crypto hashes on another thread, which runUntilIdle cannot observe.
     crypto: createNodeCrypto(randomUUID),
   });

@@ -1,4 +1,4 @@
-import { millisecondsInHour } from "date-fns/constants";
+import { millisecondsInHour, millisecondsInMinute } from "date-fns/constants";
 import { advanceTime, createTestVenue } from "./support/index.js";
 
 function resetClockTo1970(device) {
@@ -98,4 +98,112 @@ test.each([
   const result = await stand.submitCharge(1000);
 
   expect(result.errorCode).toBe(expectedErrorCode);
+});
+
+describe("isClockSetBack", () => {
+  /** Moves the time without the uptime, as on a device that is asleep or switched off. */
+  function suspendDevice(durationMs) {
+    jest.setSystemTime(Date.now() + durationMs);
+  }
+
+  async function createOfflineStand() {
+    const { server, stand } = await createTestVenue();
+    stand.disconnectNetwork();
+    return { server, stand };
+  }
+
+  test.each([
+    ["unchanged", 0, undefined],
+    ["adjusted by 5 s", -5000, undefined],
+    ["set forward", millisecondsInHour, undefined],
+    ["set back to after the last sync", -5 * millisecondsInMinute, true],
+    ["set back to before the last sync", -millisecondsInHour, true],
+  ])("with a clock that is %s (%i ms) is %s", async (_, clockOffsetMs, expectedValue) => {
+    const { stand } = await createOfflineStand();
+    await advanceTime(10 * millisecondsInMinute);
+    stand.clockOffsetMs = clockOffsetMs;
+
+    const { operation } = await stand.submitCharge(1000);
+
+    expect(operation.isClockSetBack).toBe(expectedValue);
+  });
+
+  test("is set from the uptime when the clock changed while the app was closed", async () => {
+    const { stand } = await createOfflineStand();
+    stand.client.stopSync();
+    await advanceTime(3 * millisecondsInHour);
+    stand.clockOffsetMs = -2 * millisecondsInHour;
+    await stand.restartApp();
+
+    const { operation } = await stand.submitCharge(1000);
+
+    expect(operation).toMatchObject({
+      isClockSetBack: true,
+      createdAtDevice: "2027-01-07T15:00:00.000Z",
+    });
+  });
+
+  test("is set from the newest queued operation when the uptime has not advanced", async () => {
+    const { stand } = await createOfflineStand();
+    suspendDevice(3 * millisecondsInHour);
+    await stand.submitCharge(1000);
+    stand.clockOffsetMs = -2 * millisecondsInHour;
+    await stand.restartApp();
+
+    const { operation } = await stand.submitCharge(1000);
+
+    expect(operation.isClockSetBack).toBe(true);
+  });
+
+  test("is absent once a sync has measured the clock's new offset", async () => {
+    const { stand } = await createOfflineStand();
+    stand.clockOffsetMs = -millisecondsInHour;
+    await stand.reconnectNetwork();
+
+    const { operation } = await stand.submitCharge(1000);
+
+    expect(operation).not.toHaveProperty("isClockSetBack");
+  });
+
+  test("is left to the server, through each batch's deviceTimeMs, without local evidence", async () => {
+    const { stand } = await createOfflineStand();
+    const deviceTimeMs = Date.now() + millisecondsInHour;
+    suspendDevice(3 * millisecondsInHour);
+    stand.clockOffsetMs = -2 * millisecondsInHour;
+    for (let index = 0; index < 501; index += 1) await stand.submitCharge(1);
+    stand.requests.length = 0;
+
+    await stand.reconnectNetwork();
+
+    const batches = stand.requests
+      .map(({ body }) => body)
+      .filter(({ operations }) => operations.length > 0);
+    expect(batches.length).toBeGreaterThan(1);
+    expect(new Set(batches.map((batch) => batch.deviceTimeMs))).toEqual(new Set([deviceTimeMs]));
+  });
+});
+
+test("keeps an undo window closed when the clock is set back to the time of the sale", async () => {
+  const { stand } = await createTestVenue();
+  stand.disconnectNetwork();
+  jest.setSystemTime(Date.now() + millisecondsInHour);
+  const charge = await stand.submitCharge(1000);
+  await advanceTime(5 * millisecondsInMinute);
+  stand.clockOffsetMs = -5 * millisecondsInMinute;
+
+  const result = await stand.submitUndo(charge);
+
+  expect(result.errorCode).toBe("undo_expired");
+});
+
+test("accepts a valid card after a clock that was a year ahead is corrected offline", async () => {
+  const { stand } = await createTestVenue({ card: { validUntil: "2027-01-07" } });
+  stand.disconnectNetwork();
+  stand.clockOffsetMs = 365 * 24 * millisecondsInHour;
+  await stand.submitCharge(1000);
+  stand.clockOffsetMs = 0;
+
+  const result = await stand.submitCharge(1000);
+
+  expect(result.errorCode).toBeNull();
 });

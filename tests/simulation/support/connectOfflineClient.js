@@ -35,7 +35,7 @@ export function connectOfflineClient({
     },
   });
   const offlineClient = createOfflineClient({
-    adapters: { appVersion: "1.0.0", ...adapters },
+    adapters: { appVersion: "1.0.0", uptimeClock: adapters.clock, ...adapters },
     services: createServices(apiClient),
     getDeviceId: () => binding.id,
     timers: syncTimers,

@@ -147,6 +147,21 @@ export const ROUTE_TABLE = [
   ],
   ["GET /movements/:id", MANAGER, ({ charge }) => ({ parameter: charge.id })],
   ["POST /movements/:id/accept", MANAGER, ({ charge }) => ({ parameter: charge.id })],
+  ["GET /review-groups", MANAGER],
+  [
+    "POST /review-groups/accept",
+    MANAGER,
+    ({ stand: { standId } }) => ({
+      body: {
+        standId,
+        reviewReason: "short_balance",
+        type: "charge",
+        movementCount: 1,
+        amountMinor: 12_000,
+        lastSequence: 1,
+      },
+    }),
+  ],
   [
     "POST /sync",
     DEVICES,
@@ -165,6 +180,11 @@ export const ROUTE_TABLE = [
     "POST /sync-failures/:id/dismiss",
     MANAGER,
     ({ syncFailure }) => ({ parameter: syncFailure.id }),
+  ],
+  [
+    "POST /sync-failures/dismiss",
+    MANAGER,
+    ({ syncFailure }) => ({ body: { newestFailureId: syncFailure.id } }),
   ],
 
   ["GET /dashboard", MANAGER],

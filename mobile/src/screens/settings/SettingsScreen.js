@@ -28,11 +28,12 @@ export default function SettingsScreen({ navigation }) {
   const requestConfirmation = useConfirmation();
   const signOut = useSignOut();
   const hasQueuedOperations = useQueueStatus((status) => status.queuedOperationCount > 0);
+  const isOffline = useQueueStatus((status) => status.isOffline);
 
   async function confirmSignOut() {
     const isConfirmed = await requestConfirmation({
       title: t("settings.signOutTitle"),
-      message: t("settings.signOutMessage"),
+      message: t(isOffline ? "settings.signOutOfflineMessage" : "settings.signOutMessage"),
       confirmLabel: t("settings.signOut"),
       isDestructive: true,
     });

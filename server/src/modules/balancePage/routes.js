@@ -29,7 +29,7 @@ export default async function registerBalancePageRoutes(app, context) {
     async handler({ params, query }, reply) {
       const content = await findBalanceContent(context, params.token);
       const language = query.lang ?? content?.card.termsLang ?? "ar";
-      reply.type("text/html; charset=utf-8").header("Cache-Control", "no-store");
+      reply.type("text/html; charset=utf-8");
       if (!content) return reply.code(404).send(renderNotFoundPage(language));
       return renderBalancePage(content, language);
     },

@@ -9,7 +9,7 @@ import { listHourGroups, listTotalGroups, sumCardBalances } from "../days/totals
 import { countPendingReviews, listLatestMovements } from "../movements/repository.js";
 import { toDeviceMovement } from "../movements/views.js";
 import { listStands } from "../stands/repository.js";
-import { countSyncFailures } from "../sync/repository.js";
+import { countSyncFailures } from "../syncFailures/repository.js";
 import { findVenue } from "../venues/repository.js";
 
 const LATEST_MOVEMENT_COUNT = 20;

@@ -5,13 +5,19 @@ import { operationSchema } from "@naqra/domain/schemas/operation";
 import { z } from "zod";
 import { ApiError } from "../../errors.js";
 import { cursorSchema } from "../../lib/pagination.js";
-import { createOptionalParameter, DEVICE_ROLES, idParamsSchema } from "../../lib/routeOptions.js";
+import {
+  codeSchema,
+  createOptionalParameter,
+  DEVICE_ROLES,
+  idParamsSchema,
+} from "../../lib/routeOptions.js";
 import { cardSchema } from "../cards/responses.js";
 import { managerMovementSchema, movementPageSchema, movementSchema } from "./responses.js";
 import { acceptMovement, getMovementDetails, getMovementPage } from "./service.js";
 
 const filtersSchema = z.object({
   review: createOptionalParameter(z.enum(["none", "pending", "accepted", "reversed"])),
+  reviewReason: createOptionalParameter(codeSchema),
   standId: createOptionalParameter(idSchema),
   dayId: createOptionalParameter(idSchema),
   type: createOptionalParameter(z.enum(MOVEMENT_TYPES)),

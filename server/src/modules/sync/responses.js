@@ -1,7 +1,6 @@
 import { toCacheRow } from "@naqra/domain/cacheRow";
 import { mapValues } from "es-toolkit";
 import { z } from "zod";
-import { createPageSchema } from "../../lib/responses.js";
 import { cardSchema } from "../cards/responses.js";
 import { listedMovementSchema } from "../movements/responses.js";
 import { deviceStaffMemberSchema } from "../staff/responses.js";
@@ -29,6 +28,11 @@ const standDayMovementSchema = listedMovementSchema
   })
   .extend({ chargedMinor: z.int(), cashPartMinor: z.int() });
 
+const utcOffsetTransitionSchema = z.object({
+  startsAt: z.iso.datetime(),
+  utcOffsetMinutes: z.number(),
+});
+
 export const syncResponseSchema = z.object({
   results: z.array(operationResultSchema),
   cards: z.array(cacheRowSchema),
@@ -37,23 +41,10 @@ export const syncResponseSchema = z.object({
   venue: venueSchema.optional(),
   stand: standSchema.nullish(),
   staff: z.array(deviceStaffMemberSchema).optional(),
+  utcOffsetTransitions: z.array(utcOffsetTransitionSchema).optional(),
   profileHash: z.string(),
   standDay: standDaySchema.extend({ movements: z.array(standDayMovementSchema) }).optional(),
   standDayHash: z.string().optional(),
   serverTime: z.iso.datetime(),
   utcOffsetMinutes: z.number(),
 });
-
-const syncFailureSchema = z.object({
-  id: z.guid(),
-  status: z.enum(["rejected", "ignored"]),
-  code: z.string(),
-  operation: z.unknown().describe("The operation as it was sent, which may be malformed"),
-  amountMinor: z.int().nullable(),
-  receivedAt: z.iso.datetime(),
-  deviceId: z.guid(),
-  deviceLabel: z.string(),
-  standName: z.string().nullable(),
-});
-
-export const syncFailurePageSchema = createPageSchema("syncFailures", syncFailureSchema);

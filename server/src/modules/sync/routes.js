@@ -1,11 +1,9 @@
 import { MAX_CARDS_PER_SYNC, MAX_OPERATIONS_PER_SYNC } from "@naqra/domain/limits";
 import { appVersionSchema } from "@naqra/domain/schemas/fields";
 import { z } from "zod";
-import { pageQuerySchema } from "../../lib/pagination.js";
-import { NO_CONTENT_RESPONSE } from "../../lib/responses.js";
-import { DEVICE_ROLES, idParamsSchema } from "../../lib/routeOptions.js";
-import { syncFailurePageSchema, syncResponseSchema } from "./responses.js";
-import { dismissFailure, getSyncFailurePage, syncDevice } from "./service.js";
+import { DEVICE_ROLES } from "../../lib/routeOptions.js";
+import { syncResponseSchema } from "./responses.js";
+import { syncDevice } from "./service.js";
 
 const SYNC_BODY_LIMIT_BYTES = 1024 * 1024;
 
@@ -16,6 +14,7 @@ const syncRequestSchema = z.object({
   cardLimit: z.int().min(1).max(MAX_CARDS_PER_SYNC).default(MAX_CARDS_PER_SYNC),
   profileHash: z.string().nullish(),
   standDayHash: z.string().nullish(),
+  deviceTimeMs: z.number().optional(),
   appVersion: appVersionSchema.nullish(),
 });
 
@@ -25,20 +24,5 @@ export default async function registerSyncRoutes(app, context) {
     bodyLimit: SYNC_BODY_LIMIT_BYTES,
     schema: { body: syncRequestSchema, response: { 200: syncResponseSchema } },
     handler: ({ caller, body }) => syncDevice(context, caller, body),
-  });
-
-  app.get("/sync-failures", {
-    config: { roles: ["manager"] },
-    schema: { querystring: pageQuerySchema, response: { 200: syncFailurePageSchema } },
-    handler: ({ caller, query }) => getSyncFailurePage(context, caller, query.cursor),
-  });
-
-  app.post("/sync-failures/:id/dismiss", {
-    config: { roles: ["manager"] },
-    schema: { params: idParamsSchema, response: NO_CONTENT_RESPONSE },
-    async handler({ caller, params }, reply) {
-      await dismissFailure(context, caller, params.id);
-      return reply.code(204).send();
-    },
   });
 }

@@ -77,6 +77,7 @@ export function createTestDevice({ server, crypto }, binding) {
         crypto,
         fileStorage: observeStorageSteps(device),
         clock: { now: () => Date.now() + device.clockOffsetMs },
+        uptimeClock: { now: () => performance.now() },
         createHttpClient: createHttpClientFactory(sendRequest),
         crashReporter: { captureException: device.captureException },
       },
