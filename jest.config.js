@@ -8,6 +8,7 @@ const TRANSPILED_PACKAGE_PREFIXES = [
   "@sentry",
   "@shopify/flash-list",
   "lucide-react-native",
+  "saxen",
   "standard-navigation",
 ];
 
