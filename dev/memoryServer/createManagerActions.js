@@ -4,6 +4,8 @@ import { evaluateDayClosing, sumExpectedCash } from "@naqra/domain/dayClosing";
 import { sumDayTotals, sumStandTotals } from "@naqra/domain/dayTotals";
 import { toPublicMovement } from "@naqra/domain/ledger/publicMovement";
 import { replaceCard } from "@naqra/domain/ledger/replaceCard";
+import { deleteSpareCard, returnCard } from "@naqra/domain/ledger/returnCard";
+import { writeOffCard } from "@naqra/domain/ledger/writeOffCard";
 import { MANAGER_COMPENSATION_TYPES } from "@naqra/domain/movementTypes";
 
 /** Returns what the `manager` device reads and changes, as direct calls without HTTP. */
@@ -30,6 +32,32 @@ export function createManagerActions(state, manager) {
     return { day: { ...day, cashExpectedMinor: sumExpectedCash(groups) }, totals, stands };
   }
 
+  /** Applies a ledger rule that takes a StaffCommand, and returns its result. */
+  function applyCardRule(applyRule, device, fields) {
+    const staffCommand = { device, staffId: device.staffId, receivedAtMs: clock.now() };
+    const result = applyRule(ledger, { ...fields, ...staffCommand });
+    state.commitChanges();
+    return result;
+  }
+
+  /** Returns false when a ledger rule refuses. */
+  function bookManagerOperation(fields) {
+    const { staffId } = manager;
+    const operation = {
+      id: crypto.createUuid(),
+      createdAtDevice: getTimestamp(),
+      staffId,
+      ...fields,
+    };
+    const caller = { device: manager, signedInStaffId: staffId, isQueued: false };
+    return state.bookOperation(operation, caller).status === "applied";
+  }
+
+  function createPromoAction(type) {
+    return ({ uid }, amountMinor) =>
+      bookManagerOperation({ type, cardUid: uid, amountMinor, reason: "Volunteer meal" });
+  }
+
   return {
     getDay,
     getCard: ({ uid }) => ({ ...ledger.cardsByUid.get(uid) }),
@@ -41,38 +69,26 @@ export function createManagerActions(state, manager) {
     /** Returns the days, oldest first. */
     listDays: () => [...ledger.days].sort((first, second) => first.date.localeCompare(second.date)),
 
-    setCardStatus({ id }, status) {
-      const result = changeCardStatus(ledger.cardsById.get(id), status);
+    setCardStatus({ id }, status, holdReason) {
+      const result = changeCardStatus(ledger.cardsById.get(id), status, { holdReason });
       if (result.status === "rejected") {
         throw new Error(`Status ${status} was refused with ${result.code}`);
       }
       state.saveCard(result.card);
     },
 
-    replaceCard(entrance, oldCard, newCard) {
-      replaceCard(ledger, {
-        oldCardId: oldCard.id,
-        newUid: newCard.uid,
-        device: entrance,
-        staffId: entrance.staffId,
-        receivedAtMs: clock.now(),
-      });
-      state.commitChanges();
-    },
+    replaceCard: (entrance, { id }, { uid }) =>
+      applyCardRule(replaceCard, entrance, { oldCardId: id, newUid: uid }),
+    returnCard: ({ id }, device = manager) => applyCardRule(returnCard, device, { cardId: id }),
+    deleteCard: ({ id }) => applyCardRule(deleteSpareCard, manager, { cardId: id }),
+    writeOffCard: ({ id }, before) => applyCardRule(writeOffCard, manager, { cardId: id, before }),
+    grantPromo: createPromoAction("promo_grant"),
+    revokePromo: createPromoAction("promo_revoke"),
 
     /** Reverses a charge or voids a top-up. Returns false when a ledger rule refuses. */
     reverseMovement(target) {
-      const { staffId } = manager;
-      const operation = {
-        id: crypto.createUuid(),
-        type: MANAGER_COMPENSATION_TYPES[target.type],
-        refMovementId: target.id,
-        reason: "Wrong amount",
-        createdAtDevice: getTimestamp(),
-        staffId,
-      };
-      const caller = { device: manager, signedInStaffId: staffId, isQueued: false };
-      return state.bookOperation(operation, caller).status === "applied";
+      const type = MANAGER_COMPENSATION_TYPES[target.type];
+      return bookManagerOperation({ type, refMovementId: target.id, reason: "Wrong amount" });
     },
 
     acceptMovement({ id }) {

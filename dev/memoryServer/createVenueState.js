@@ -1,6 +1,6 @@
 import { getBusinessDate } from "@naqra/domain/businessDate";
 import { applyOperation } from "@naqra/domain/ledger/applyOperation";
-import { createEmptyChanges, createLedgerState } from "@naqra/domain/ledger/state";
+import { createEmptyChanges, createLedgerState, indexCard } from "@naqra/domain/ledger/state";
 import { serializeOperation } from "@naqra/domain/schemas/operation";
 
 /** Asia/Amman, which has no daylight saving time. */
@@ -35,13 +35,12 @@ export function createVenueState({ clock, crypto, venue: venueFields }) {
 
   function saveCard(card) {
     lastCardVersion += 1;
-    card.version = lastCardVersion;
-    ledger.cardsById.set(card.id, card);
-    ledger.cardsByUid.set(card.uid, card);
+    if (!card.returnedAt) card.version = lastCardVersion;
+    indexCard(ledger, card);
   }
 
   function commitChanges() {
-    for (const card of ledger.changes.cards) saveCard(card);
+    for (const card of [...ledger.changes.cards, ...ledger.changes.newCards]) saveCard(card);
     movements.push(...ledger.changes.movements);
     ledger.changes = createEmptyChanges();
   }

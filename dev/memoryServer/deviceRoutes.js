@@ -42,7 +42,7 @@ function bookQueuedOperation(state, device, operation) {
 }
 
 function getCardPage({ ledger }, { afterVersion, cardLimit }, touchedCards) {
-  const changedCards = [...ledger.cardsById.values()]
+  const changedCards = [...ledger.cardsByUid.values()]
     .filter((card) => card.version > afterVersion)
     .sort((first, second) => first.version - second.version);
   const pageCards = changedCards.slice(0, cardLimit);
@@ -86,7 +86,7 @@ function getStandDayUpdate({ ledger, movements, clock }, { stand }, knownHash) {
 function postSync(state, { device }, request) {
   const { operations, cardCursor, cardLimit, profileHash, standDayHash } = request;
   const results = operations.map((operation) => bookQueuedOperation(state, device, operation));
-  const touchedCards = results.map(({ card }) => card).filter(Boolean);
+  const touchedCards = results.map(({ card }) => card).filter((card) => card && !card.returnedAt);
   const body = {
     results: results.map(({ status }, index) => ({ id: operations[index].id, status })),
     ...getCardPage(state, { afterVersion: cardCursor ?? 0, cardLimit }, touchedCards),

@@ -10,8 +10,9 @@ const OUTCOME_BY_STATUS = {
   active: APPROVED,
 };
 
-function evaluateCardStatus(card) {
-  return card ? OUTCOME_BY_STATUS[card.status] : "unknown_card";
+export function evaluateCardStatus(card) {
+  if (!card) return "unknown_card";
+  return card.returnedAt ? "card_returned" : OUTCOME_BY_STATUS[card.status];
 }
 
 /** A card is valid through the whole of its `validUntil` business date. */
@@ -23,11 +24,17 @@ export function evaluateCharge({ card, amountMinor, businessDate }) {
   const statusOutcome = evaluateCardStatus(card);
   if (statusOutcome !== APPROVED) return statusOutcome;
   if (isCardExpired(card, businessDate)) return "card_expired";
-  return evaluateDebit({ card, amountMinor });
+  return card.balanceMinor < amountMinor ? "short_balance" : APPROVED;
 }
 
-export function evaluateDebit({ card, amountMinor }) {
-  return card.balanceMinor < amountMinor ? "short_balance" : APPROVED;
+/** Returns the part of the balance that is not free credit. It is negative on a card in debt. */
+export function getPaidBalanceMinor(card) {
+  return card.balanceMinor - card.promoMinor;
+}
+
+/** Evaluates a debit that free credit cannot pay. A debit of 0 or less is never refused. */
+export function evaluatePaidDebit({ card, amountMinor }) {
+  return amountMinor > 0 && getPaidBalanceMinor(card) < amountMinor ? "short_balance" : APPROVED;
 }
 
 export function evaluateTopup({ card, amountMinor, maxBalanceMinor }) {

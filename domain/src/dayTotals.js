@@ -32,6 +32,8 @@ export function sumDayTotals(groups) {
     terminalTopupMinor: sumNet(terminalGroups, "topup"),
     cashRefundMinor: sumNet(cashGroups, "refund"),
     terminalRefundMinor: sumNet(terminalGroups, "refund"),
+    promoMinor: sumNet(groups, "promo_grant") - sumNet(groups, "promo_revoke"),
+    depositMinor: sumNet(groups, "deposit") - sumNet(groups, "deposit_return"),
     reversedMinor: sumBy(reversalGroups, (group) => group.amountMinor),
     lateCashMinor: sumNet(lateCashGroups, "topup") - sumNet(lateCashGroups, "refund"),
     // Unlike late cash, this is also part of the two terminal totals.

@@ -4,7 +4,7 @@ import { formatAmount } from "./amount.js";
 export const UNDO_WINDOW_MS = 60_000;
 
 /** The accounts in the order in which money passes from the guest to the venue. */
-export const ACCOUNTS = ["tender", "transfer", "card", "sales", "split_cash"];
+export const ACCOUNTS = ["tender", "transfer", "card", "sales", "split_cash", "deposits", "venue"];
 
 /**
  * Each movement moves `amountMinor` from the account `from` to the account `to`.
@@ -41,6 +41,25 @@ const MOVEMENT_TABLE = {
   },
   transfer_out: { from: "card", to: "transfer" },
   transfer_in: { from: "transfer", to: "card" },
+  deposit: {
+    from: "card",
+    to: "deposits",
+    partOf: "topup",
+    compensatedBy: { parent: "deposit_void" },
+    reconciliationTerm: "depositMinor",
+  },
+  deposit_return: {
+    from: "deposits",
+    to: "card",
+    partOf: "refund",
+    compensatedBy: { parent: "deposit_return_void" },
+    reconciliationTerm: "depositMinor",
+  },
+  deposit_forfeit: { from: "deposits", to: "venue" },
+  promo_grant: { from: "venue", to: "card", reconciliationTerm: "promoMinor" },
+  promo_revoke: { from: "card", to: "venue", reconciliationTerm: "promoMinor" },
+  write_off: { from: "card", to: "venue", reconciliationTerm: "writeOffMinor" },
+  debt_write_off: { from: "venue", to: "card", reconciliationTerm: "writeOffMinor" },
 };
 
 /** A compensating type is its target's type with the accounts exchanged. */

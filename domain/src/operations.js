@@ -1,8 +1,11 @@
 import { APPROVED } from "./cardChecks.js";
+import { getBalancesAfter } from "./cardFunds.js";
 import { sumBalanceChanges } from "./dayTotals.js";
 import { DEVICE_COMPENSATION_TYPES, UNDO_WINDOW_MS } from "./movementTypes.js";
 import { cancel } from "./operations/cancel.js";
 import { charge } from "./operations/charge.js";
+import { promoGrant } from "./operations/promoGrant.js";
+import { promoRevoke } from "./operations/promoRevoke.js";
 import { refund } from "./operations/refund.js";
 import { reversal } from "./operations/reversal.js";
 import { topup } from "./operations/topup.js";
@@ -15,6 +18,7 @@ import { undo } from "./operations/undo.js";
  * @property {object} card the card before the operation
  * @property {object} venue
  * @property {string} businessDate the business date of the operation
+ * @property {string} [occurredAt] the time that the ledger gives the operation
  * @property {object} [target] the movement that the operation compensates, with its `parts`
  */
 
@@ -37,13 +41,25 @@ import { undo } from "./operations/undo.js";
  * @property {(context: OperationContext) => string} evaluateOperation APPROVED or an error code
  * @property {(context: OperationContext) => string} [evaluateQueuedOperation] APPROVED or a review
  *   reason. A queued operation has already happened, so no check refuses it
+ * @property {(context: OperationContext) => boolean} [needsConnection] true when a device must not
+ *   queue the operation for this card
  * @property {(context: OperationContext) => MovementDraft[]} listMovements
  * @property {(operation: object) => string[]} [listPartIds] the ids that the device gave its parts
  * @property {(context: OperationContext) => object} [getCardChanges] changes other than the balance
  */
 
 /** @type {OperationModule[]} */
-export const OPERATION_MODULES = [charge, topup, refund, undo, reversal, topupVoid, cancel];
+export const OPERATION_MODULES = [
+  charge,
+  topup,
+  refund,
+  undo,
+  reversal,
+  topupVoid,
+  cancel,
+  promoGrant,
+  promoRevoke,
+];
 
 const MODULES_BY_TYPE = new Map(
   OPERATION_MODULES.map((operationModule) => [
@@ -86,9 +102,15 @@ function addBalanceChange(context) {
   return { ...context, balanceChangeMinor: sumBalanceChanges(listMovements(context)) };
 }
 
-/** The check of the server for an online operation, and of a device before it queues one. */
+/** The check of the server for an online operation. */
 export function evaluateOperation(context) {
   return getOperationModule(context.operation).evaluateOperation(addBalanceChange(context));
+}
+
+/** The check of a device before it queues an operation. */
+export function evaluateOfflineOperation(context) {
+  const { needsConnection } = getOperationModule(context.operation);
+  return needsConnection?.(context) ? "no_connection" : evaluateOperation(context);
 }
 
 /** Returns the reason for which a manager must review a queued operation, or null. */
@@ -103,14 +125,11 @@ export function getCardChanges(context) {
   return getOperationModule(context.operation).getCardChanges?.(context) ?? {};
 }
 
-/** Returns a copy of `context.card` as it is after the operation. */
+/** Returns a copy of a device's cached card, `context.card`, as it is after the operation. */
 export function applyOperationToCard(context) {
-  const { card, balanceChangeMinor } = addBalanceChange(context);
-  return {
-    ...card,
-    ...getCardChanges(context),
-    balanceMinor: card.balanceMinor + balanceChangeMinor,
-  };
+  const card = { ...context.card, ...getCardChanges(context) };
+  for (const draft of listMovements(context)) Object.assign(card, getBalancesAfter(card, draft));
+  return card;
 }
 
 /** Returns the `target` of a context from the target's operation, which is all that a device has. */

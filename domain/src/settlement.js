@@ -1,11 +1,18 @@
 import { groupBy, mapValues, sumBy } from "es-toolkit";
-import { sumBalanceChanges, sumStandTotals } from "./dayTotals.js";
+import { sumBalanceChanges, sumNet, sumStandTotals } from "./dayTotals.js";
 import { getBalanceChangeMinor, getMovementType } from "./movementTypes.js";
 
 export const MAX_BASIS_POINTS = 10_000;
 
 /** The sign with which each `reconciliationTerm` of the movement table enters the equation. */
-export const RECONCILIATION_SIGN_BY_TERM = { topupMinor: 1, chargedMinor: -1, refundMinor: -1 };
+export const RECONCILIATION_SIGN_BY_TERM = {
+  topupMinor: 1,
+  promoMinor: 1,
+  chargedMinor: -1,
+  depositMinor: -1,
+  refundMinor: -1,
+  writeOffMinor: -1,
+};
 
 /** Rounds to the nearest minor unit, and a half away from zero. */
 export function getCommissionMinor({ chargedMinor, commissionBasisPoints }) {
@@ -44,6 +51,7 @@ export function sumSettlements(settlements) {
 /**
  * Returns the terms of the equation for a date range:
  * opening balances + each signed term of its closed days + the change of its open days = closing.
+ * A forfeited deposit changes no card balance, so `forfeitedDepositMinor` is not a term.
  */
 export function reconcileBalances({
   openingBalanceMinor,
@@ -63,5 +71,6 @@ export function reconcileBalances({
     ...terms,
     openDayChangeMinor: sumBalanceChanges(openGroups),
     closingBalanceMinor,
+    forfeitedDepositMinor: sumNet(closedGroups, "deposit_forfeit"),
   };
 }

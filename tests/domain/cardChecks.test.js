@@ -12,6 +12,7 @@ const businessDate = "2027-01-07";
 const amounts = fc.integer({ min: 1, max: 20 });
 const cards = fc.record({
   status: fc.constantFrom("spare", "active", "hold", "replaced"),
+  promoMinor: fc.constant(0),
   balanceMinor: fc.integer({ min: -5, max: 20 }),
   validUntil: fc.constantFrom(null, "2027-01-06", "2027-01-07", "2027-01-08"),
 });

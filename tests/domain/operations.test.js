@@ -63,7 +63,10 @@ test("applyOperationToCard debits only the card part of a split", () => {
 test("applyOperationToCard credits a top-up and extends validUntil", () => {
   const card = applyOperationToCard(buildContext(TOPUP, { balanceMinor: 1000 }));
 
-  assert.deepEqual(card, buildCard({ balanceMinor: 6000, validUntil: "2027-02-06" }));
+  assert.deepEqual(
+    card,
+    buildCard({ balanceMinor: 6000, validUntil: "2027-02-06", isDepositDue: false }),
+  );
 });
 
 test("evaluateOperation approves an undo on a held card in debt", () => {

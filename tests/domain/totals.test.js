@@ -30,9 +30,34 @@ const GROUPS = [
 ];
 
 for (const [changeMinor, expectedTypes] of [
-  [5, ["refund_void", "reversal", "topup", "transfer_in", "undo"]],
-  [-5, ["charge", "refund", "topup_void", "transfer_out"]],
-  [0, ["cash_part", "cash_part_void"]],
+  [
+    5,
+    [
+      "debt_write_off",
+      "deposit_return",
+      "deposit_void",
+      "promo_grant",
+      "refund_void",
+      "reversal",
+      "topup",
+      "transfer_in",
+      "undo",
+    ],
+  ],
+  [
+    -5,
+    [
+      "charge",
+      "deposit",
+      "deposit_return_void",
+      "promo_revoke",
+      "refund",
+      "topup_void",
+      "transfer_out",
+      "write_off",
+    ],
+  ],
+  [0, ["cash_part", "cash_part_void", "deposit_forfeit"]],
 ]) {
   test(`an amount of 5 changes the balance by ${changeMinor} for ${expectedTypes.join(", ")}`, () => {
     const types = MOVEMENT_TYPES.filter(
@@ -53,6 +78,8 @@ describe("day totals", () => {
       cashRefundMinor: 3000,
       terminalRefundMinor: 600,
       cashPartMinor: 200,
+      promoMinor: 0,
+      depositMinor: 0,
       reversedMinor: 300,
       lateCashMinor: 0,
       lateTerminalMinor: 0,

@@ -1,4 +1,5 @@
-import { getBalanceChangeMinor, getMovementType } from "../movementTypes.js";
+import { getBalancesAfter, getDraftPromoMinor } from "../cardFunds.js";
+import { getAccountChangeMinor, getMovementType } from "../movementTypes.js";
 import { normalizeText } from "../text.js";
 import { getMovementTimeMs, isClockSetBack, selectBookingDay } from "./bookingDay.js";
 import { indexMovement } from "./state.js";
@@ -29,6 +30,7 @@ function bookMovement(ledger, ledgerCommand, card, draft) {
     deviceId: device.id,
     type: draft.type,
     amountMinor: draft.amountMinor,
+    promoMinor: getDraftPromoMinor(card, draft),
     method: draft.method ?? null,
     slipRef: toStoredText(draft.slipRef),
     note: toStoredText(draft.note),
@@ -36,6 +38,7 @@ function bookMovement(ledger, ledgerCommand, card, draft) {
     items: draft.items?.map((item) => ({ ...item, name: normalizeText(item.name) })) ?? null,
     refMovementId: target?.id ?? null,
     parentMovementId: draft.parentMovementId,
+    previousCard: draft.type === "topup" ? { validUntil: card.validUntil } : null,
     isCancel: draft.isCancel ?? false,
     createdAtDevice: operation.createdAtDevice,
     occurredAt: new Date(getMovementTimeMs(ledgerCommand)).toISOString(),
@@ -54,7 +57,8 @@ function bookMovement(ledger, ledgerCommand, card, draft) {
 
   indexMovement(ledger, movement);
   ledger.changes.movements.push(movement);
-  card.balanceMinor += getBalanceChangeMinor(movement);
+  Object.assign(card, getBalancesAfter(card, draft));
+  card.depositMinor += getAccountChangeMinor(movement, "deposits");
   ledger.changes.cards.add(card);
   return movement;
 }

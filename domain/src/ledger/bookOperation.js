@@ -1,4 +1,5 @@
 import { APPROVED } from "../cardChecks.js";
+import { getBalanceChangeMinor } from "../movementTypes.js";
 import {
   evaluateOperation,
   getCardChanges,
@@ -7,6 +8,7 @@ import {
 } from "../operations.js";
 import { getMovementTimeMs } from "./bookingDay.js";
 import { bookMovements } from "./bookMovements.js";
+import { acceptCoveredReviews } from "./coveredReviews.js";
 import { getCurrentCard } from "./state.js";
 
 /**
@@ -15,8 +17,10 @@ import { getCurrentCard } from "./state.js";
  */
 export function bookOperation(ledger, ledgerCommand, { card, target }) {
   const { operation, isQueued } = ledgerCommand;
-  const businessDate = ledger.getBusinessDate(getMovementTimeMs(ledgerCommand));
-  const context = { operation, card, target, venue: ledger.venue, businessDate };
+  const timeMs = getMovementTimeMs(ledgerCommand);
+  const businessDate = ledger.getBusinessDate(timeMs);
+  const occurredAt = new Date(timeMs).toISOString();
+  const context = { operation, card, target, venue: ledger.venue, businessDate, occurredAt };
 
   // A queued operation has already happened, so a failed check leads to a review, not a refusal.
   const outcome = isQueued ? APPROVED : evaluateOperation(context);
@@ -29,7 +33,9 @@ export function bookOperation(ledger, ledgerCommand, { card, target }) {
   const [ownDraft, ...otherDrafts] = listMovements(bookingContext);
   const replacedCardId = reviewReason === "card_replaced" ? card.id : null;
   const drafts = [{ ...ownDraft, reviewReason, replacedCardId }, ...otherDrafts];
-  Object.assign(currentCard, getCardChanges(bookingContext));
+  const cardChanges = getCardChanges(bookingContext);
   const [movement] = bookMovements(ledger, ledgerCommand, currentCard, drafts);
+  Object.assign(currentCard, cardChanges);
+  if (isQueued && getBalanceChangeMinor(movement) > 0) acceptCoveredReviews(ledger, currentCard);
   return { status: "applied", movement, card: currentCard };
 }

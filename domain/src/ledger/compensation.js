@@ -9,6 +9,7 @@ import { REQUEST_CANCELLED } from "../operations/cancel.js";
 import { isDayOpen } from "./bookingDay.js";
 import { bookOperation } from "./bookOperation.js";
 import { getCurrentCard, listParts, recordRefusal } from "./state.js";
+import { getCardChangesAfterVoid } from "./topupVoidEffects.js";
 
 // The undo window plus the 10 s for which the undo ledgerCommand may be in transit.
 const MAX_TARGET_AGE_MS = UNDO_WINDOW_MS + 10_000;
@@ -21,6 +22,12 @@ function evaluateDeadline(ledger, { operation, device, receivedAtMs }, target) {
   return isExpired ? "undo_expired" : APPROVED;
 }
 
+/** A deposit that has been returned or forfeited cannot be voided. */
+function isPartCompensable(part, card) {
+  if (part.type !== "deposit") return true;
+  return part.cardId === card.id && card.depositMinor >= part.amountMinor;
+}
+
 function compensateMovement(ledger, ledgerCommand, target) {
   const card = getCurrentCard(ledger, target.cardId);
   if (ledger.compensatedMovementIds.has(target.id)) {
@@ -31,9 +38,12 @@ function compensateMovement(ledger, ledgerCommand, target) {
     : evaluateDeadline(ledger, ledgerCommand, target);
   if (outcome !== APPROVED) return { status: "rejected", code: outcome, card };
 
-  const parts = listParts(ledger, target.id);
+  const parts = listParts(ledger, target.id).filter((part) => isPartCompensable(part, card));
   const result = bookOperation(ledger, ledgerCommand, { card, target: { ...target, parts } });
-  if (result.status === "applied" && target.review === "pending") {
+  if (result.status !== "applied") return result;
+
+  if (target.type === "topup") Object.assign(card, getCardChangesAfterVoid(ledger, card, target));
+  if (target.review === "pending") {
     target.review = "reversed";
     ledger.changes.reversedReviewIds.push(target.id);
   }

@@ -8,6 +8,7 @@ export function toPublicMovement(movement) {
     reportingStaffId,
     reportingTime,
     replacedCardId,
+    previousCard,
     ...publicFields
   } = movement;
   return {

@@ -2,14 +2,20 @@
 // and dates are business dates as YYYY-MM-DD.
 
 /**
- * @typedef {object} Card
+ * @typedef {object} Card One guest's use of one card.
  * @property {string} id
  * @property {string} uid
  * @property {"spare" | "active" | "hold" | "replaced"} status
  * @property {number} balanceMinor the sum of its movements; queued operations can make it negative
+ * @property {number} promoMinor the free credit in `balanceMinor`; it exceeds it on a card in debt
+ * @property {number} depositMinor the deposit held for the card, outside `balanceMinor`
+ * @property {boolean} isDepositDue
+ * @property {"lost" | "disputed" | null} holdReason
+ * @property {string | null} returnedAt
+ * @property {string | null} replacesCardId the id of the card whose balance it took over
  * @property {string | null} validUntil the last date on which it can be charged
  * @property {string | null} replacedBy the id of the card that took over its balance
- * @property {number} version increases with each saved change
+ * @property {number} version increases with each saved change, until the card is returned
  */
 
 /**
@@ -17,10 +23,12 @@
  * @property {string} id
  * @property {string} type one of MOVEMENT_TYPES, which gives the direction
  * @property {number} amountMinor a positive integer
+ * @property {number} promoMinor the part of `amountMinor` that is free credit
+ * @property {{ validUntil: string | null } | null} previousCard what a top-up's void restores
  * @property {"cash" | "terminal" | "card" | null} method
  * @property {string} cardId
  * @property {string} dayId
- * @property {string} standId for a compensation, the stand of its target
+ * @property {string | null} standId the stand of its target, or of its device; a manager has none
  * @property {string | null} refMovementId the movement that it compensates
  * @property {string | null} parentMovementId the movement that it is a part of
  * @property {boolean} isCancel true when a `cancel` operation booked it

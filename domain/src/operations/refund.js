@@ -1,8 +1,8 @@
-import { evaluateCharge } from "../cardChecks.js";
+import { APPROVED, evaluateCardStatus, getPaidBalanceMinor, isCardExpired } from "../cardChecks.js";
 import {
   createPaymentOperationSchema,
+  listPaymentMovements,
   paymentSchema,
-  toPaymentMovement,
 } from "./shared/payment.js";
 
 export const refund = {
@@ -11,10 +11,16 @@ export const refund = {
   onlineRoles: ["entrance"],
   queuedRoles: [],
 
-  evaluateOperation({ card, balanceChangeMinor, venue, businessDate }) {
-    if (!venue.refundsAllowed) return "refunds_not_allowed";
-    return evaluateCharge({ card, amountMinor: -balanceChangeMinor, businessDate });
+  evaluateOperation({ operation: { amountMinor, depositMinor }, card, venue, businessDate }) {
+    // The deposit is paid back also on an expired card, and with refunds off.
+    const balancePartMinor = amountMinor - (depositMinor ?? 0);
+    if (balancePartMinor > 0 && !venue.refundsAllowed) return "refunds_not_allowed";
+    const statusOutcome = evaluateCardStatus(card);
+    if (statusOutcome !== APPROVED) return statusOutcome;
+    if (depositMinor && depositMinor !== card.depositMinor) return "deposit_mismatch";
+    if (balancePartMinor > 0 && isCardExpired(card, businessDate)) return "card_expired";
+    return balancePartMinor > getPaidBalanceMinor(card) ? "short_balance" : APPROVED;
   },
 
-  listMovements: ({ operation }) => [toPaymentMovement(operation)],
+  listMovements: ({ operation }) => listPaymentMovements(operation, "deposit_return"),
 };

@@ -1,23 +1,77 @@
-import { evaluateTopup, extendValidUntil } from "../cardChecks.js";
+import { z } from "zod";
+import {
+  APPROVED,
+  evaluatePaidDebit,
+  evaluateTopup,
+  extendValidUntil,
+  getPaidBalanceMinor,
+} from "../cardChecks.js";
 import {
   createPaymentOperationSchema,
+  listPaymentMovements,
   paymentSchema,
-  toPaymentMovement,
 } from "./shared/payment.js";
 
+function isActivation({ operation, card }) {
+  return Boolean(operation.acceptedTermsLang) && card.status === "spare";
+}
+
+function getActivationChanges(context) {
+  if (!isActivation(context)) return {};
+  const { operation, occurredAt = operation.createdAtDevice } = context;
+  return {
+    status: "active",
+    termsAnswer: "accepted",
+    termsLang: operation.acceptedTermsLang,
+    termsAt: occurredAt,
+  };
+}
+
+function evaluateOperation(context) {
+  const { operation, balanceChangeMinor, venue } = context;
+  const { maxBalanceMinor } = venue;
+  const card = { ...context.card, ...getActivationChanges(context) };
+  const outcome = evaluateTopup({ card, amountMinor: balanceChangeMinor, maxBalanceMinor });
+  if (outcome !== APPROVED) return outcome;
+  if (operation.depositMinor && !card.isDepositDue) return "deposit_not_due";
+  return evaluatePaidDebit({ card, amountMinor: -balanceChangeMinor });
+}
+
+function isDeclineOverridden(context) {
+  return isActivation(context) && context.card.termsAnswer === "declined";
+}
+
 export const topup = {
-  schema: createPaymentOperationSchema("topup"),
+  schema: createPaymentOperationSchema("topup", {
+    acceptedTermsLang: z.enum(["ar", "en"]).nullish(),
+  }),
   normalizedTextSchema: paymentSchema,
   onlineRoles: ["entrance"],
   queuedRoles: ["entrance"],
+  evaluateOperation,
 
-  evaluateOperation({ card, balanceChangeMinor, venue: { maxBalanceMinor } }) {
-    return evaluateTopup({ card, amountMinor: balanceChangeMinor, maxBalanceMinor });
+  evaluateQueuedOperation(context) {
+    if (context.card.returnedAt) return "card_returned";
+    return isDeclineOverridden(context) ? "terms_declined" : evaluateOperation(context);
   },
 
-  listMovements: ({ operation }) => [toPaymentMovement(operation)],
+  needsConnection(context) {
+    const isInDebt = getPaidBalanceMinor(context.card) < 0;
+    return isDeclineOverridden(context) || (isActivation(context) && isInDebt);
+  },
 
-  getCardChanges({ card: { validUntil }, venue: { validityDays }, businessDate }) {
-    return { validUntil: extendValidUntil({ validUntil, businessDate, validityDays }) };
+  listMovements: ({ operation }) => listPaymentMovements(operation, "deposit"),
+
+  getCardChanges(context) {
+    const {
+      card: { validUntil },
+      venue: { validityDays },
+      businessDate,
+    } = context;
+    return {
+      ...getActivationChanges(context),
+      validUntil: extendValidUntil({ validUntil, businessDate, validityDays }),
+      isDepositDue: false,
+    };
   },
 };

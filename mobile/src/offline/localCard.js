@@ -3,7 +3,7 @@ import { getBalanceChangeMinor } from "@naqra/domain/movementTypes";
 import {
   applyOperationToCard,
   canQueueOperation,
-  evaluateOperation,
+  evaluateOfflineOperation,
   listMovements,
   toTargetMovement,
 } from "@naqra/domain/operations";
@@ -42,7 +42,7 @@ export function findLocalCard(state, { uid, uidHash }) {
 export function evaluateEntry(state, card, entry) {
   if (!canQueueOperation(entry.operation)) return "no_connection";
   if (!card && entry.operation.type !== "undo") return "card_not_cached";
-  return evaluateOperation({ ...createOperationContext(state, entry), card });
+  return evaluateOfflineOperation({ ...createOperationContext(state, entry), card });
 }
 
 function toQueuedMovement(state, entry) {

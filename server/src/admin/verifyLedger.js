@@ -1,27 +1,31 @@
 import { sumClosingTotals } from "@naqra/domain/dayClosing";
-import { getBalanceChangeMinor, MOVEMENT_TYPES } from "@naqra/domain/movementTypes";
-import { groupBy } from "es-toolkit";
+import { getAccountChangeMinor } from "@naqra/domain/movementTypes";
+import { groupBy, sumBy } from "es-toolkit";
 import { queryRows, readSnapshot } from "../database/query.js";
+import { findCardMismatches } from "./verifyCards.js";
 
-async function findBalanceMismatches(client) {
-  const signs = MOVEMENT_TYPES.map((type) => getBalanceChangeMinor({ type, amountMinor: 1 }));
+/** `findCardMismatches` covers the accounts `card` and `deposits`, which each card stores. */
+const ACCOUNT_RULES = {
+  transfer: { requirement: "0", isValid: (sumMinor) => sumMinor === 0 },
+  sales: { requirement: "0 or more", isValid: (sumMinor) => sumMinor >= 0 },
+  split_cash: { requirement: "0 or more", isValid: (sumMinor) => sumMinor >= 0 },
+};
+
+async function findAccountMismatches(client) {
   const rows = await queryRows(
     client,
-    `SELECT id, balance_minor, coalesce(movement_sum, 0)::bigint AS movement_sum
-     FROM cards LEFT JOIN (
-       SELECT card_id, sum(amount_minor * sign) AS movement_sum
-       FROM movements JOIN unnest($1::text[], $2::int[]) AS signs (type, sign) USING (type)
-       GROUP BY card_id
-     ) AS sums ON card_id = id
-     WHERE balance_minor <> coalesce(movement_sum, 0)`,
-    [MOVEMENT_TYPES, signs],
+    "SELECT venue_id, type, sum(amount_minor)::bigint AS amount_minor FROM movements GROUP BY 1, 2",
   );
-  return rows.map(
-    ({ id, balanceMinor, movementSum }) =>
-      `Card ${id}: balanceMinor is ${balanceMinor}, its movements sum to ${movementSum}`,
+  return Object.entries(groupBy(rows, ({ venueId }) => venueId)).flatMap(([venueId, groups]) =>
+    Object.entries(ACCOUNT_RULES).flatMap(([account, { requirement, isValid }]) => {
+      const sumMinor = sumBy(groups, (group) => getAccountChangeMinor(group, account));
+      if (isValid(sumMinor)) return [];
+      return [`Venue ${venueId}: the ${account} account is ${sumMinor}, expected ${requirement}`];
+    }),
   );
 }
 
+/** A void skips a deposit that the card has stopped holding. */
 async function findPartMismatches(client) {
   const rows = await queryRows(
     client,
@@ -32,7 +36,11 @@ async function findPartMismatches(client) {
          = (part.parent_movement_id, part.venue_id)
      WHERE NOT EXISTS (
        SELECT FROM movements WHERE (ref_movement_id, venue_id) = (part.id, part.venue_id)
-     )`,
+     ) AND NOT (part.type = 'deposit' AND EXISTS (
+       SELECT FROM movements
+       WHERE card_id = part.card_id AND type IN ('deposit_return', 'deposit_forfeit')
+         AND sequence BETWEEN part.sequence AND compensation.sequence
+     ))`,
   );
   return rows.map(
     ({ id, type }) => `Movement ${id}: this ${type} is not compensated, but its parent is`,
@@ -99,7 +107,8 @@ async function findClosedDayMismatches(client) {
 /** Recomputes every balance and day total from the movements. Returns one line per mismatch. */
 export function verifyLedger(pool) {
   return readSnapshot(pool, async (client) => [
-    ...(await findBalanceMismatches(client)),
+    ...(await findCardMismatches(client)),
+    ...(await findAccountMismatches(client)),
     ...(await findPartMismatches(client)),
     ...(await findTotalMismatches(client)),
     ...(await findHourMismatches(client)),

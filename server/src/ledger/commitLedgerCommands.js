@@ -1,16 +1,20 @@
 import { applyOperation } from "@naqra/domain/ledger/applyOperation";
 import { listOperationIds } from "@naqra/domain/operations";
 import { runTransaction } from "../database/query.js";
-import { loadLedger } from "./loadLedger.js";
-import { saveChanges } from "./saveChanges.js";
+import { applyLedgerRule } from "./applyLedgerRule.js";
 
 function getLedgerKeys(ledgerCommands) {
   const operations = ledgerCommands.map((ledgerCommand) => ledgerCommand.operation);
   const queuedCommands = ledgerCommands.filter((ledgerCommand) => ledgerCommand.isQueued);
+  const queuedOperations = queuedCommands.map((ledgerCommand) => ledgerCommand.operation);
+  const queuedTopups = queuedOperations.filter((operation) => operation.type === "topup");
   return {
     operationIds: operations.flatMap(listOperationIds),
     targetIds: operations.map((operation) => operation.refMovementId),
     cardUids: operations.map((operation) => operation.cardUid),
+    historyUids: queuedTopups.map((operation) => operation.cardUid),
+    queuedUids: queuedOperations.map((operation) => operation.cardUid),
+    queuedSince: queuedOperations.map((operation) => operation.createdAtDevice).sort()[0],
     staffIds: operations.map((operation) => operation.staffId),
     // Only a day that closed after a device was first bound can make its queued operation late.
     closedSince: queuedCommands.map((ledgerCommand) => ledgerCommand.device.firstBoundAt).sort()[0],
@@ -19,13 +23,14 @@ function getLedgerKeys(ledgerCommands) {
 
 /** Applies `ledgerCommands` in order, in one transaction. Resolves with their results. */
 export function commitLedgerCommands({ pool, clock }, venueId, ledgerCommands) {
-  return runTransaction(pool, async (client) => {
-    const ledger = await loadLedger(client, venueId, getLedgerKeys(ledgerCommands));
+  function applyCommands(ledger) {
     const receivedAtMs = clock.now();
-    const results = ledgerCommands.map((ledgerCommand) =>
+    return ledgerCommands.map((ledgerCommand) =>
       applyOperation(ledger, { ...ledgerCommand, receivedAtMs }),
     );
-    await saveChanges(client, ledger);
-    return results;
-  });
+  }
+
+  return runTransaction(pool, (client) =>
+    applyLedgerRule(client, venueId, getLedgerKeys(ledgerCommands), applyCommands),
+  );
 }

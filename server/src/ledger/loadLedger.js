@@ -1,19 +1,23 @@
 import { randomUUID } from "node:crypto";
-import { createLedgerState } from "@naqra/domain/ledger/state";
-import { compact, uniq, uniqBy } from "es-toolkit";
+import { createLedgerState, indexMovement, listReplacementChain } from "@naqra/domain/ledger/state";
+import { compact, difference, sortBy, uniq, uniqBy } from "es-toolkit";
 import { prepareStatement, queryRows } from "../database/query.js";
 import { getVenueBusinessDate } from "../lib/venueTime.js";
 import { CARD_COLUMNS } from "./cardColumns.js";
 import { lockVenue } from "./venueLock.js";
 
-/** Returns a function that selects the venue's rows whose `keyColumn` is one of `keys`. */
-function createKeyLookup(table, keyColumn, columns = "*") {
+/**
+ * Returns a function that selects the venue's rows whose `keyColumn` is one of `keys`, and that
+ * meet the SQL `condition`. Its parameters start at $3.
+ */
+function createKeyLookup(table, keyColumn, { columns = "*", condition = "true" } = {}) {
   const statement = prepareStatement(
-    `SELECT ${columns} FROM ${table} WHERE venue_id = $1 AND ${keyColumn} = ANY($2)`,
+    `SELECT ${columns} FROM ${table} WHERE venue_id = $1 AND ${keyColumn} = ANY($2) AND (${condition})`,
   );
-  return async function selectByKeys(client, venueId, keys) {
+  return async function selectByKeys(client, venueId, keys, ...conditionValues) {
     const uniqueKeys = uniq(compact(keys));
-    return uniqueKeys.length > 0 ? queryRows(client, statement, [venueId, uniqueKeys]) : [];
+    if (uniqueKeys.length === 0) return [];
+    return queryRows(client, statement, [venueId, uniqueKeys, ...conditionValues]);
   };
 }
 
@@ -21,9 +25,20 @@ const selectMovements = createKeyLookup("movements", "id");
 const selectCompensations = createKeyLookup("movements", "ref_movement_id");
 const selectParts = createKeyLookup("movements", "parent_movement_id");
 const selectRefusals = createKeyLookup("refusals", "id");
-const selectStaff = createKeyLookup("staff", "id", "id, stand_id, active");
-const selectCardsById = createKeyLookup("cards", "id", CARD_COLUMNS);
-const selectCardsByUid = createKeyLookup("cards", "uid", CARD_COLUMNS);
+const selectStaff = createKeyLookup("staff", "id", { columns: "id, stand_id, active" });
+const selectCardsById = createKeyLookup("cards", "id", { columns: CARD_COLUMNS });
+const selectCardsByUid = createKeyLookup("cards", "uid", {
+  columns: CARD_COLUMNS,
+  condition: "returned_at IS NULL",
+});
+const selectReturnedCards = createKeyLookup("cards", "uid", {
+  columns: CARD_COLUMNS,
+  condition: "returned_at >= $3",
+});
+// No rule reads a card's unreviewed charges, which are most of its movements. A spare has none.
+const selectHistory = createKeyLookup("movements", "card_id", {
+  condition: "type <> 'charge' OR review <> 'none'",
+});
 
 const SELECT_DAYS = prepareStatement(`
   SELECT id, date, status, closed_at FROM days
@@ -39,18 +54,36 @@ async function addRelatedCards(client, venueId, cards, cardIds) {
   return addRelatedCards(client, venueId, [...cards, ...relatedCards], []);
 }
 
+/** Selects the rows of each of `uids` that is missing from `cards`, because its spare was deleted. */
+function selectDeletedCards(client, venueId, uids, cards) {
+  const missingUids = difference(
+    uids,
+    cards.map(({ uid }) => uid),
+  );
+  return selectReturnedCards(client, venueId, missingUids, "-infinity");
+}
+
+function listHistoryCardIds(ledger, { targets, historyUids }) {
+  const uids = new Set(historyUids);
+  const cards = [...ledger.cardsById.values()].filter(({ uid }) => uids.has(uid));
+  return [...cards.map(({ id }) => id), ...targets.map(({ cardId }) => cardId)]
+    .flatMap((cardId) => listReplacementChain(ledger, cardId))
+    .map(({ id }) => id);
+}
+
 /**
  * Takes the venue lock and reads the part of the venue's ledger that a batch needs.
- * `targetIds` names the movements to compensate; their parts and compensations are read too.
+ *
+ * - `targetIds`: the movements to compensate, with their parts, compensations and card history.
+ * - `historyUids`: the `cardUids` whose history is read too.
+ * - `queuedUids`: the `cardUids` whose rows returned since `queuedSince` are read too.
  */
-export async function loadLedger(
-  client,
-  venueId,
-  { operationIds = [], targetIds = [], cardUids, cardIds = [], staffIds = [], closedSince = null },
-) {
+export async function loadLedger(client, venueId, keys) {
+  const { operationIds = [], targetIds = [], staffIds = [], closedSince = null } = keys;
+  const { cardIds = [], cardUids = [], historyUids = [], queuedUids = [], queuedSince } = keys;
   const ids = [...operationIds, ...targetIds];
   // The statements share a round trip and run in order, so every read follows the lock.
-  const [venue, movements, compensations, parts, refusals, staff, tappedCards, days] =
+  const [venue, movements, compensations, parts, refusals, staff, days, ...cardLists] =
     await Promise.all([
       lockVenue(client, venueId),
       selectMovements(client, venueId, ids),
@@ -58,19 +91,31 @@ export async function loadLedger(
       selectParts(client, venueId, targetIds),
       selectRefusals(client, venueId, ids),
       selectStaff(client, venueId, staffIds),
-      selectCardsByUid(client, venueId, cardUids),
       queryRows(client, SELECT_DAYS, [venueId, closedSince]),
+      selectCardsByUid(client, venueId, cardUids),
+      selectReturnedCards(client, venueId, queuedUids, queuedSince),
     ]);
+  const tappedCards = cardLists.flat();
+  tappedCards.push(...(await selectDeletedCards(client, venueId, queuedUids, tappedCards)));
   const relatedCardIds = [...cardIds, ...movements.map((movement) => movement.cardId)];
 
-  return createLedgerState({
+  const ledger = createLedgerState({
     venue,
     cards: await addRelatedCards(client, venueId, tappedCards, relatedCardIds),
-    movements: uniqBy([...movements, ...compensations, ...parts], ({ id }) => id),
     days,
     staff,
     refusals,
     getBusinessDate: (timeMs) => getVenueBusinessDate(venue, timeMs),
     createId: randomUUID,
   });
+
+  const targets = movements.filter(({ id }) => targetIds.includes(id));
+  const historyCardIds = listHistoryCardIds(ledger, { targets, historyUids });
+  const history = await selectHistory(client, venueId, historyCardIds);
+  const allMovements = uniqBy(
+    [...movements, ...compensations, ...parts, ...history],
+    ({ id }) => id,
+  );
+  for (const movement of sortBy(allMovements, ["sequence"])) indexMovement(ledger, movement);
+  return ledger;
 }

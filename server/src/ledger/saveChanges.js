@@ -1,4 +1,7 @@
-import { executeStatement, prepareStatement, queryRows } from "../database/query.js";
+import { executeStatement, prepareStatement } from "../database/query.js";
+import { endBalanceLinks } from "./endBalanceLinks.js";
+import { insertPromoActivity } from "./promoActivity.js";
+import { saveCards } from "./saveCards.js";
 
 const INSERT_MOVEMENTS = prepareStatement(`
   INSERT INTO movements (
@@ -7,7 +10,7 @@ const INSERT_MOVEMENTS = prepareStatement(`
     ref_movement_id, parent_movement_id, is_cancel,
     created_at_device, occurred_at, received_at, offline, is_received_after_close,
     is_clock_set_back, review, review_reason, replaced_card_id,
-    reporting_staff_id, reporting_time, fingerprint
+    reporting_staff_id, reporting_time, fingerprint, promo_minor, previous_card
   )
   SELECT $1, * FROM json_to_recordset($2) AS movement (
     id uuid, "dayId" uuid, "cardId" uuid, "standId" uuid, "staffId" uuid, "deviceId" uuid,
@@ -17,19 +20,9 @@ const INSERT_MOVEMENTS = prepareStatement(`
     "receivedAt" timestamptz, offline boolean, "isReceivedAfterClose" boolean,
     "isClockSetBack" boolean, review text,
     "reviewReason" text, "replacedCardId" uuid,
-    "reportingStaffId" uuid, "reportingTime" timestamptz, fingerprint text
+    "reportingStaffId" uuid, "reportingTime" timestamptz, fingerprint text,
+    "promoMinor" bigint, "previousCard" jsonb
   )`);
-
-const UPDATE_CARDS = prepareStatement(`
-  UPDATE cards SET
-    version = nextval('card_versions'),
-    (balance_minor, valid_until, status, terms_answer, terms_lang, terms_at, replaced_by) = (
-      SELECT * FROM jsonb_to_record($2::jsonb -> cards.id::text) AS card (
-        "balanceMinor" bigint, "validUntil" date, status text,
-        "termsAnswer" text, "termsLang" text, "termsAt" timestamptz, "replacedBy" uuid
-      )
-    )
-  WHERE id = ANY($1) RETURNING id, version`);
 
 function insertDays(client, venueId, days) {
   return executeStatement(
@@ -43,17 +36,6 @@ function insertDays(client, venueId, days) {
 /** The table's trigger adds the movements to day_totals. */
 function insertMovements(client, venueId, movements) {
   return executeStatement(client, INSERT_MOVEMENTS, [venueId, JSON.stringify(movements)]);
-}
-
-/** Also assigns each card object its new `version`. */
-async function updateCards(client, cards) {
-  const cardsById = Object.fromEntries(cards.map((card) => [card.id, card]));
-  const rows = await queryRows(client, UPDATE_CARDS, [
-    Object.keys(cardsById),
-    JSON.stringify(cardsById),
-  ]);
-  const versionsById = new Map(rows.map(({ id, version }) => [id, version]));
-  for (const card of cards) card.version = versionsById.get(card.id);
 }
 
 function upsertRefusals(client, venueId, refusals) {
@@ -79,12 +61,17 @@ export function resolveReviews(client, venueId, movementIds, review) {
 }
 
 /** Writes `ledger.changes` in one round trip. The statements run in the order listed. */
-export async function saveChanges(client, { venue, changes }) {
-  const { days, movements, cards, reversedReviewIds, refusalsById } = changes;
+export async function saveChanges(client, ledger) {
+  const { venue, changes } = ledger;
+  const { days, movements, emptiedCardIds, acceptedReviewIds, reversedReviewIds, refusalsById } =
+    changes;
   await Promise.all([
     days.length > 0 && insertDays(client, venue.id, days),
     movements.length > 0 && insertMovements(client, venue.id, movements),
-    cards.size > 0 && updateCards(client, [...cards]),
+    saveCards(client, venue.id, changes),
+    insertPromoActivity(client, ledger),
+    emptiedCardIds.length > 0 && endBalanceLinks(client, emptiedCardIds),
+    acceptedReviewIds.length > 0 && resolveReviews(client, venue.id, acceptedReviewIds, "accepted"),
     reversedReviewIds.length > 0 && resolveReviews(client, venue.id, reversedReviewIds, "reversed"),
     refusalsById.size > 0 && upsertRefusals(client, venue.id, [...refusalsById.values()]),
   ]);

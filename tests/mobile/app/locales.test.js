@@ -149,7 +149,9 @@ describe("there is a text for every", () => {
 
   test("activity action", () => {
     // An action ends in a past participle. Error codes are removed first, because some do too.
-    const source = readSource("server/src/modules").replace(/ApiError\("\w+"/g, "");
+    const source = (
+      readSource("server/src/modules") + readSource("server/src/ledger", /Activity\.js$/)
+    ).replace(/ApiError\("\w+"/g, "");
     const actions = listSnakeCaseLiterals(source).filter((name) =>
       /(ed|_held|_reset|_bound|_out|_overridden)$/.test(name),
     );

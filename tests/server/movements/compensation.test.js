@@ -138,12 +138,12 @@ describe("top-up void", () => {
     return { ...fixture, topup: await fixture.entrance.bookTopup(fixture.card, 5000) };
   }
 
-  test("debits the card and leaves validUntil unchanged", async () => {
+  test("debits the card and restores validUntil", async () => {
     const { entrance, topup } = await createVenueWithTopup();
 
     const { body } = await entrance.sendCompensation("topup_void", topup);
 
-    assertFields(body.card, { balanceMinor: 0, validUntil: "2027-02-06" });
+    assertFields(body.card, { balanceMinor: 0, validUntil: null });
   });
 
   test("by the entrance expires after 60 s", async () => {

@@ -198,6 +198,10 @@ describe("a generated 10-day market", () => {
       topupMinor: 5 * 50_000,
       chargedMinor: sumRecords(recordsByDay.slice(3, 8).flat(), CSV_SIGNS),
       refundMinor: 5 * 1234,
+      promoMinor: 0,
+      depositMinor: 0,
+      writeOffMinor: 0,
+      forfeitedDepositMinor: 0,
       openDayChangeMinor: 0,
       closingBalanceMinor: sumRecords(recordsByDay.slice(0, 8).flat(), balanceSigns),
     });

@@ -124,8 +124,22 @@ export const ROUTE_TABLE = [
   ["POST /cards", MANAGER, () => ({ body: { cards: [{ ...buildNewCards(1)[0], label: "A" }] } })],
   [
     "PATCH /cards/:id",
-    MANAGER,
-    ({ card }) => ({ parameter: card.id, body: { status: "hold", label: "A" } }),
+    ["manager", "entrance"],
+    ({ card }, role) => ({
+      parameter: card.id,
+      body: {
+        status: "hold",
+        holdReason: "lost",
+        holderName: "Ali",
+        ...(role === "manager" && { label: "A" }),
+      },
+    }),
+  ],
+  ["DELETE /cards/:id", MANAGER, ({ spareCard }) => ({ parameter: spareCard.id })],
+  [
+    "POST /cards/:id/return",
+    ["manager", "entrance"],
+    ({ spareCard }) => ({ parameter: spareCard.id }),
   ],
   [
     "POST /cards/:id/terms",

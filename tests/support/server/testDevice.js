@@ -17,6 +17,7 @@ function createOperationBuilders(clock, { role, staffId }) {
     buildCharge: createCardOperationBuilder({ type: "charge" }),
     buildTopup: createCardOperationBuilder({ type: "topup", method: "cash" }),
     buildRefund: createCardOperationBuilder({ type: "refund", method: "cash" }),
+    buildGrant: createCardOperationBuilder({ type: "promo_grant", reason: "Volunteer meal" }),
     /** `type` is `undo`, `topup_void`, `reversal` or `cancel`. */
     buildCompensation(type, target, fields) {
       const reason = role === "manager" ? { reason: "Wrong amount" } : {};
@@ -53,11 +54,13 @@ export function createTestDevice(server, binding) {
     sendCharge: (...args) => sendOperation(builders.buildCharge(...args)),
     sendTopup: (...args) => sendOperation(builders.buildTopup(...args)),
     sendRefund: (...args) => sendOperation(builders.buildRefund(...args)),
+    sendGrant: (...args) => sendOperation(builders.buildGrant(...args)),
     sendCompensation: (...args) => sendOperation(builders.buildCompensation(...args)),
     bookOperation,
     bookCharge: (...args) => bookOperation(builders.buildCharge(...args)),
     bookTopup: (...args) => bookOperation(builders.buildTopup(...args)),
     bookRefund: (...args) => bookOperation(builders.buildRefund(...args)),
+    bookGrant: (...args) => bookOperation(builders.buildGrant(...args)),
     bookCompensation: (...args) => bookOperation(builders.buildCompensation(...args)),
     syncOperations,
     /** Syncs `operations` and resolves with the status of each. */

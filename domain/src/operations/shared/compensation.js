@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { APPROVED, evaluateDebit } from "../../cardChecks.js";
+import { APPROVED, evaluatePaidDebit } from "../../cardChecks.js";
 import { getMovementType } from "../../movementTypes.js";
 import { reasonSchema } from "../../schemas/fields.js";
 
@@ -19,8 +19,7 @@ export function listCompensations(target, { type, ...fields }) {
 
 /** A compensation ignores the card's status and expiry, and a credit is never refused. */
 function evaluateOperation({ card, balanceChangeMinor }) {
-  if (balanceChangeMinor >= 0) return APPROVED;
-  return evaluateDebit({ card, amountMinor: -balanceChangeMinor });
+  return evaluatePaidDebit({ card, amountMinor: -balanceChangeMinor });
 }
 
 /** The rules of an operation that books its own type against the movement in `refMovementId`. */
@@ -34,5 +33,12 @@ export const compensationRules = {
 
   listMovements({ operation: { id, type, reason }, target }) {
     return listCompensations(target, { id, type, reason });
+  },
+
+  // After a void, the ledger corrects `isDepositDue` from the card's history, which a device lacks.
+  getCardChanges({ target }) {
+    const partTypes = target.parts.map(({ type }) => type);
+    if (partTypes.includes("deposit")) return { isDepositDue: true };
+    return partTypes.includes("deposit_return") ? { isDepositDue: false } : {};
   },
 };

@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { MAX_AMOUNT_MINOR } from "../../amount.js";
 import { normalizeDigits } from "../../digits.js";
 import { MAX_SLIP_REF_LENGTH } from "../../limits.js";
 import { slipRefSchema } from "../../schemas/fields.js";
@@ -24,11 +25,20 @@ export const paymentSchema = requireSlipRef(
   z.object({ method: methodSchema, slipRef: slipRefSchema.optional() }),
 );
 
-export function createPaymentOperationSchema(type) {
-  const fields = { ...cardFields, method: methodSchema, slipRef: slipRefField };
+export function createPaymentOperationSchema(type, otherFields) {
+  const fields = {
+    ...cardFields,
+    method: methodSchema,
+    slipRef: slipRefField,
+    depositMinor: z.int().min(0).max(MAX_AMOUNT_MINOR).nullish(),
+    ...otherFields,
+  };
   return requireSlipRef(createOperationSchema(type, fields));
 }
 
-export function toPaymentMovement({ id, type, amountMinor, method, slipRef }) {
-  return { id, type, amountMinor, method, slipRef };
+/** Returns the payment's own draft, and a part of `depositType` for its `depositMinor`. */
+export function listPaymentMovements(operation, depositType) {
+  const { id, type, amountMinor, method, slipRef, depositMinor } = operation;
+  const movement = { id, type, amountMinor, method, slipRef };
+  return depositMinor ? [movement, { type: depositType, amountMinor: depositMinor }] : [movement];
 }

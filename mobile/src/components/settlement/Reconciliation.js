@@ -2,6 +2,11 @@ import { useLocale } from "../../hooks/useLocale.js";
 import Panel from "../ui/Panel.js";
 import ValueRow from "../ui/ValueRow.js";
 
+/** A venue that does not use a feature has no row for it. */
+function renderNonZeroRow(label, amountMinor) {
+  return amountMinor ? <ValueRow label={label} amountMinor={amountMinor} /> : null;
+}
+
 export default function Reconciliation({ settlement }) {
   const { t } = useLocale();
   const { reconciliation, openDayCount, expiredBalanceMinor, negativeBalanceMinor } = settlement;
@@ -13,8 +18,11 @@ export default function Reconciliation({ settlement }) {
           amountMinor={reconciliation.openingBalanceMinor}
         />
         <ValueRow label={t("settlement.topups")} amountMinor={reconciliation.topupMinor} />
+        {renderNonZeroRow(t("settlement.freeCredit"), reconciliation.promoMinor)}
         <ValueRow label={t("settlement.charges")} amountMinor={-reconciliation.chargedMinor} />
+        {renderNonZeroRow(t("settlement.deposits"), -reconciliation.depositMinor)}
         <ValueRow label={t("totals.refunds")} amountMinor={-reconciliation.refundMinor} />
+        {renderNonZeroRow(t("settlement.writeOffs"), -reconciliation.writeOffMinor)}
         {openDayCount > 0 && (
           <ValueRow
             label={t("settlement.openDayChange")}
@@ -27,6 +35,14 @@ export default function Reconciliation({ settlement }) {
           isTotal
         />
       </Panel>
+      {reconciliation.forfeitedDepositMinor > 0 && (
+        <Panel hasRows>
+          <ValueRow
+            label={t("settlement.forfeitedDeposits")}
+            amountMinor={reconciliation.forfeitedDepositMinor}
+          />
+        </Panel>
+      )}
       <Panel title={t("settlement.now")} hasRows>
         <ValueRow label={t("settlement.expired")} amountMinor={expiredBalanceMinor} />
         <ValueRow label={t("settlement.negative")} amountMinor={negativeBalanceMinor} />

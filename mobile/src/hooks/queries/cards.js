@@ -81,9 +81,9 @@ export function useTermsAnswer(uid) {
 export function useSpareCardCheck() {
   const { cardApi } = useRuntime().services;
   return useAction(async ({ oldUid, newUid }) => {
-    const { card: newCard } = await cardApi.lookUpCard(newUid);
+    const { card: newCard, movements: newCardMovements } = await cardApi.lookUpCard(newUid);
     const { card: oldCard } = await cardApi.lookUpCard(oldUid);
-    const outcome = evaluateReplacement({ oldCard, newCard });
+    const outcome = evaluateReplacement({ oldCard, newCard, newCardMovements });
     if (outcome !== APPROVED) throw new AppError(outcome);
     return { oldCard, newCard };
   });

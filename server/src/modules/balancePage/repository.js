@@ -14,3 +14,11 @@ export async function upsertBalanceToken(database, cardId, newToken) {
 export function findBalanceLink(database, token) {
   return queryRow(database, "SELECT card_id FROM balance_links WHERE token = $1", [token]);
 }
+
+/** Returns the sequence after which a card's movements appear on its balance page. */
+export async function getLinkStartSequence(database, cardId) {
+  const card = await queryRow(database, "SELECT link_start_sequence FROM cards WHERE id = $1", [
+    cardId,
+  ]);
+  return card.linkStartSequence;
+}

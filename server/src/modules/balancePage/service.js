@@ -4,7 +4,7 @@ import { getVenueBusinessDate } from "../../lib/venueTime.js";
 import { findCard, listCurrentCards } from "../cards/repository.js";
 import { listCardMovements } from "../movements/repository.js";
 import { findVenue } from "../venues/repository.js";
-import { findBalanceLink, upsertBalanceToken } from "./repository.js";
+import { findBalanceLink, getLinkStartSequence, upsertBalanceToken } from "./repository.js";
 
 const TOKEN_BYTE_LENGTH = 16;
 const TOKEN_PATTERN = /^[\w-]{22}$/;
@@ -22,9 +22,11 @@ export async function findBalanceContent({ pool, clock }, token) {
   const link = TOKEN_PATTERN.test(token) && (await findBalanceLink(pool, token));
   if (!link) return null;
   const [card] = await listCurrentCards(pool, [link.cardId]);
-  const [venue, movements] = await Promise.all([
+  const [venue, cardMovements, startSequence] = await Promise.all([
     findVenue(pool, card.venueId),
     listCardMovements(pool, card.id),
+    getLinkStartSequence(pool, card.id),
   ]);
+  const movements = cardMovements.filter(({ sequence }) => sequence > startSequence);
   return { venue, card, movements, businessDate: getVenueBusinessDate(venue, clock.now()) };
 }

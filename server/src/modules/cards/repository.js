@@ -3,6 +3,7 @@ import { toSearchKey } from "@naqra/domain/text";
 import { snakeCase } from "es-toolkit";
 import { executeStatement, queryRow, queryRows } from "../../database/query.js";
 import { CARD_COLUMNS } from "../../ledger/cardColumns.js";
+import { insertSearchKeys } from "../../ledger/searchKeys.js";
 import { PAGE_SIZE } from "../../lib/pagination.js";
 
 const CACHE_ROW_COLUMNS = CACHE_ROW_FIELDS.map(snakeCase).join(", ");
@@ -15,10 +16,11 @@ export function findCard(database, venueId, cardId) {
 }
 
 export function findCardByUid(database, venueId, uid) {
-  return queryRow(database, `SELECT ${CARD_COLUMNS} FROM cards WHERE venue_id = $1 AND uid = $2`, [
-    venueId,
-    uid,
-  ]);
+  return queryRow(
+    database,
+    `SELECT ${CARD_COLUMNS} FROM cards WHERE venue_id = $1 AND uid = $2 AND returned_at IS NULL`,
+    [venueId, uid],
+  );
 }
 
 /** Follows `replacedBy` from each of `cardIds`. `originalId` names the card a row stands for. */
@@ -36,9 +38,11 @@ export function listCurrentCards(database, cardIds) {
 }
 
 export async function hasAnyCard(database, venueId) {
-  const card = await queryRow(database, "SELECT id FROM cards WHERE venue_id = $1 LIMIT 1", [
-    venueId,
-  ]);
+  const card = await queryRow(
+    database,
+    "SELECT id FROM cards WHERE venue_id = $1 AND returned_at IS NULL LIMIT 1",
+    [venueId],
+  );
   return card !== undefined;
 }
 
@@ -47,7 +51,8 @@ export function listCardsWithLabel(database, venueId, label) {
     database,
     `SELECT ${CARD_COLUMNS} FROM cards WHERE id = ANY(ARRAY(
        SELECT card_id FROM card_search_keys WHERE venue_id = $1 AND label = $2 LIMIT $3
-     ))`,
+     ))
+     ORDER BY returned_at DESC NULLS FIRST`,
     [venueId, toSearchKey(label), PAGE_SIZE],
   );
 }
@@ -78,16 +83,6 @@ export function searchCards(database, venueId, { labelPart, uidPart, offset }) {
   );
 }
 
-function insertSearchKeys(database, venueId, cards) {
-  const keys = cards.map(({ id, uid, label }) => ({ id, uid, label: label && toSearchKey(label) }));
-  return executeStatement(
-    database,
-    `INSERT INTO card_search_keys (venue_id, card_id, uid, label)
-     SELECT $1, * FROM json_to_recordset($2) AS key (id uuid, uid text, label text)`,
-    [venueId, JSON.stringify(keys)],
-  );
-}
-
 /**
  * Skips each UID that is already registered, and returns the number of inserted cards. The caller
  * holds the venue lock.
@@ -97,7 +92,7 @@ export async function insertCards(database, venueId, cards) {
     database,
     `INSERT INTO cards (venue_id, uid, uid_hash, label)
      SELECT $1, * FROM json_to_recordset($2) AS card (uid text, "uidHash" text, label text)
-     ON CONFLICT (uid, venue_id) DO NOTHING RETURNING id, uid, label`,
+     ON CONFLICT (uid, venue_id) WHERE returned_at IS NULL DO NOTHING RETURNING id, uid, label`,
     [venueId, JSON.stringify(cards)],
   );
   await insertSearchKeys(database, venueId, insertedCards);
@@ -105,7 +100,9 @@ export async function insertCards(database, venueId, cards) {
 }
 
 /** Writes the fields that hold no money. The caller holds the venue lock. */
-export function updateCard(database, { id, label, status, termsAnswer, termsLang, termsAt }) {
+export function updateCard(database, card) {
+  const { id, label, status, termsAnswer, termsLang, termsAt, holderName, holdReason } = card;
+  const labelKey = label && toSearchKey(label);
   return queryRow(
     database,
     `WITH search_key AS (
@@ -113,9 +110,10 @@ export function updateCard(database, { id, label, status, termsAnswer, termsLang
      )
      UPDATE cards SET
        label = $2, status = $3, terms_answer = $4, terms_lang = $5, terms_at = $6,
-       version = nextval('card_versions')
+       holder_name = $8, hold_reason = $9,
+       version = CASE WHEN returned_at IS NULL THEN nextval('card_versions') ELSE version END
      WHERE id = $1 RETURNING ${CARD_COLUMNS}`,
-    [id, label, status, termsAnswer, termsLang, termsAt, label && toSearchKey(label)],
+    [id, label, status, termsAnswer, termsLang, termsAt, labelKey, holderName, holdReason],
   );
 }
 
@@ -124,7 +122,7 @@ export async function listCacheRows(database, venueId, { afterVersion, limit }) 
   const { rows } = await executeStatement(
     database,
     `SELECT ${CACHE_ROW_COLUMNS} FROM cards
-     WHERE venue_id = $1 AND version > $2 ORDER BY version LIMIT $3`,
+     WHERE venue_id = $1 AND version > $2 AND returned_at IS NULL ORDER BY version LIMIT $3`,
     [venueId, afterVersion, limit],
   );
   return rows;

@@ -1,3 +1,4 @@
+import { HOLD_REASONS } from "@naqra/domain/cardLifecycle";
 import { z } from "zod";
 import { createPageSchema } from "../../lib/responses.js";
 import { listedMovementSchema, redactedMovementSchema } from "../movements/responses.js";
@@ -14,7 +15,7 @@ export const cardSchema = z.object({
   depositMinor: z.int(),
   isDepositDue: z.boolean(),
   holderName: z.string().nullish().describe("Never sent to a stand"),
-  holdReason: z.enum(["lost", "disputed"]).nullable(),
+  holdReason: z.enum(HOLD_REASONS).nullable(),
   returnedAt: z.iso.datetime().nullable(),
   validUntil: z.iso.date().nullable(),
   termsAnswer: z.enum(["none", "accepted", "declined"]),

@@ -1,3 +1,4 @@
+import { HOLD_REASONS } from "@naqra/domain/cardLifecycle";
 import { MAX_CARDS_PER_REQUEST, MAX_LABEL_LENGTH } from "@naqra/domain/limits";
 import {
   createTextSchema,
@@ -7,7 +8,15 @@ import {
 } from "@naqra/domain/schemas/fields";
 import { z } from "zod";
 import { cursorSchema } from "../../lib/pagination.js";
+import { NO_CONTENT_RESPONSE } from "../../lib/responses.js";
 import { DEVICE_ROLES, idParamsSchema } from "../../lib/routeOptions.js";
+import {
+  changeCard,
+  deleteCard,
+  recordTermsAnswer,
+  replaceLostCard,
+  returnUsedCard,
+} from "./lifecycleService.js";
 import {
   cardLookupSchema,
   cardPageSchema,
@@ -15,14 +24,7 @@ import {
   cardReplacementSchema,
   cardSchema,
 } from "./responses.js";
-import {
-  changeCard,
-  findMatchingCards,
-  lookUpCard,
-  recordTermsAnswer,
-  registerCards,
-  replaceLostCard,
-} from "./service.js";
+import { findMatchingCards, lookUpCard, registerCards } from "./service.js";
 
 const REGISTRATION_BODY_LIMIT_BYTES = 2 * 1024 * 1024;
 
@@ -35,7 +37,12 @@ const searchSchema = z.object({
 const newCardSchema = z.object({ uid: registrableUidSchema, label: labelSchema.optional() });
 
 const cardChangesSchema = z
-  .strictObject({ status: z.enum(["hold", "active"]), label: labelSchema })
+  .strictObject({
+    status: z.enum(["hold", "active"]),
+    holdReason: z.enum(HOLD_REASONS),
+    label: labelSchema,
+    holderName: labelSchema,
+  })
   .partial();
 
 const termsAnswerSchema = z.object({
@@ -70,7 +77,7 @@ export default async function registerCardRoutes(app, context) {
   });
 
   app.patch("/cards/:id", {
-    config: { roles: ["manager"] },
+    config: { roles: ["entrance", "manager"] },
     schema: {
       params: idParamsSchema,
       body: cardChangesSchema,
@@ -78,6 +85,23 @@ export default async function registerCardRoutes(app, context) {
     },
     async handler({ caller, params, body }) {
       return { card: await changeCard(context, caller, params.id, body) };
+    },
+  });
+
+  app.delete("/cards/:id", {
+    config: { roles: ["manager"] },
+    schema: { params: idParamsSchema, response: NO_CONTENT_RESPONSE },
+    async handler({ caller, params }, reply) {
+      await deleteCard(context, caller, params.id);
+      return reply.code(204).send();
+    },
+  });
+
+  app.post("/cards/:id/return", {
+    config: { roles: ["entrance", "manager"] },
+    schema: { params: idParamsSchema, response: { 200: z.object({ card: cardSchema }) } },
+    async handler({ caller, params }) {
+      return { card: await returnUsedCard(context, caller, params.id) };
     },
   });
 

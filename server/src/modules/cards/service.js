@@ -1,23 +1,13 @@
-import { answerTerms, changeCardStatus } from "@naqra/domain/cardLifecycle";
 import { MIN_ENTRANCE_QUERY_LENGTH } from "@naqra/domain/limits";
 import { toSearchKey } from "@naqra/domain/text";
-import { formatCardName, hashUid, stripUidFormatting } from "@naqra/domain/uid";
-import { ApiError, requireRecord } from "../../errors.js";
-import { bookReplacement } from "../../ledger/bookReplacement.js";
+import { hashUid, stripUidFormatting } from "@naqra/domain/uid";
+import { ApiError } from "../../errors.js";
 import { runWithVenueLock } from "../../ledger/venueLock.js";
 import { createPage, PAGE_SIZE } from "../../lib/pagination.js";
 import { computeSha256 } from "../../lib/sha256.js";
-import { insertActivityEntry } from "../activity/repository.js";
 import { listCardMovements } from "../movements/repository.js";
 import { toDeviceMovement } from "../movements/views.js";
-import {
-  findCard,
-  findCardByUid,
-  insertCards,
-  listCardsWithLabel,
-  searchCards,
-  updateCard,
-} from "./repository.js";
+import { findCardByUid, insertCards, listCardsWithLabel, searchCards } from "./repository.js";
 
 export async function lookUpCard({ pool }, { venueId, device }, uid) {
   const card = await findCardByUid(pool, venueId, uid);
@@ -64,47 +54,4 @@ export async function registerCards({ pool }, { venueId }, cards) {
     insertCards(client, venueId, hashedCards),
   );
   return { createdCount, duplicateCount: cards.length - createdCount };
-}
-
-export function changeCard({ pool, clock }, caller, cardId, changes) {
-  return runWithVenueLock(pool, caller.venueId, async (client) => {
-    const card = requireRecord(await findCard(client, caller.venueId, cardId), "card", cardId);
-    const { status = card.status, ...otherChanges } = changes;
-    const result = changeCardStatus(card, status);
-    if (result.status === "rejected") throw new ApiError(result.code, { card });
-    if (result.status === "applied") {
-      await insertActivityEntry(client, caller, {
-        action: status === "hold" ? "card_held" : "card_reactivated",
-        details: { name: formatCardName(card) },
-        timeMs: clock.now(),
-      });
-    }
-    return updateCard(client, { ...result.card, ...otherChanges });
-  });
-}
-
-export function recordTermsAnswer({ pool, clock }, { venueId }, cardId, answer) {
-  return runWithVenueLock(pool, venueId, async (client) => {
-    const card = requireRecord(await findCard(client, venueId, cardId), "card", cardId);
-    const result = answerTerms(card, { ...answer, termsAt: new Date(clock.now()).toISOString() });
-    if (result.status === "rejected") throw new ApiError(result.code, { card });
-    return result.status === "applied" ? updateCard(client, result.card) : card;
-  });
-}
-
-export function replaceLostCard({ pool, clock }, caller, { oldCardId, newUid }) {
-  const { venueId, device, staffId } = caller;
-  return runWithVenueLock(pool, venueId, async (client, venue) => {
-    const replacement = { oldCardId, newUid, device, staffId, receivedAtMs: clock.now() };
-    const { status, code, card, oldCard } = await bookReplacement(client, venue, replacement);
-    if (status === "rejected") throw new ApiError(code, { card: oldCard });
-    if (status === "applied") {
-      await insertActivityEntry(client, caller, {
-        action: "card_replaced",
-        details: { oldName: formatCardName(oldCard), name: formatCardName(card) },
-        timeMs: replacement.receivedAtMs,
-      });
-    }
-    return { card, oldCard };
-  });
 }

@@ -75,7 +75,7 @@ export function listReportRows(database, venueId, { dayId, afterSequence, limit 
        SELECT * FROM movements WHERE venue_id = $1 AND day_id = $2 AND sequence > $3
        ORDER BY sequence LIMIT $4
      ) AS movement
-     JOIN stands ON stands.id = movement.stand_id
+     LEFT JOIN stands ON stands.id = movement.stand_id
      JOIN staff ON staff.id = movement.staff_id
      JOIN cards ON cards.id = movement.card_id
      ORDER BY movement.sequence`,

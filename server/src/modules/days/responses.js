@@ -32,6 +32,8 @@ export const dayTotalsSchema = salesTotalsSchema.extend({
   terminalTopupMinor: z.int(),
   cashRefundMinor: z.int(),
   terminalRefundMinor: z.int(),
+  promoMinor: z.int(),
+  depositMinor: z.int(),
   reversedMinor: z.int(),
   lateCashMinor: z.int(),
   lateTerminalMinor: z.int(),

@@ -11,7 +11,7 @@ function queryMovementRows(database, pageSql, values) {
        movement.*, stands.name AS stand_name, staff.name AS staff_name,
        cards.uid AS card_uid, cards.label AS card_label
      FROM (${pageSql}) AS movement
-     JOIN stands ON stands.id = movement.stand_id
+     LEFT JOIN stands ON stands.id = movement.stand_id
      JOIN staff ON staff.id = movement.staff_id
      JOIN cards ON cards.id = movement.card_id
      ORDER BY movement.sequence DESC`,

@@ -9,12 +9,13 @@ export const movementSchema = z.object({
   venueId: z.guid(),
   dayId: z.guid(),
   cardId: z.guid(),
-  standId: z.guid(),
+  standId: z.guid().nullable(),
   staffId: z.guid(),
   deviceId: z.guid(),
   type: z.enum(MOVEMENT_TYPES),
   amountMinor: z.int(),
   balanceChangeMinor: z.int(),
+  promoMinor: z.int(),
   method: z.enum(["cash", "terminal", "card"]).nullable(),
   slipRef: z.string().nullable(),
   note: z.string().nullable(),
@@ -35,7 +36,7 @@ export const movementSchema = z.object({
 
 /** A movement with the names that a list shows. */
 export const listedMovementSchema = movementSchema.extend({
-  standName: z.string(),
+  standName: z.string().nullable(),
   staffName: z.string(),
   cardName: z.string(),
   cardUid: z.string().optional().describe("Sent to a manager only"),

@@ -24,8 +24,12 @@ const reconciliationSchema = z.object({
   topupMinor: z.int(),
   chargedMinor: z.int(),
   refundMinor: z.int(),
+  promoMinor: z.int(),
+  depositMinor: z.int(),
+  writeOffMinor: z.int(),
   openDayChangeMinor: z.int(),
   closingBalanceMinor: z.int(),
+  forfeitedDepositMinor: z.int().describe("Not a term: it changes no card balance"),
 });
 
 export const settlementSchema = z.object({

@@ -28,11 +28,12 @@ export async function bookQueuedOperations(context, caller, request) {
 
   const failures = outcomes.filter(({ operation, result }) => isSyncFailure(operation, result));
   if (failures.length > 0) await recordSyncFailures(context, caller.device, failures);
+  const touchedCards = new Set(outcomes.map(({ result }) => result.card));
   return {
     results: outcomes.map(({ operation, result }) => ({
       id: operation?.id ?? null,
       status: result.status,
     })),
-    touchedCards: [...new Set(outcomes.map(({ result }) => result.card).filter(Boolean))],
+    touchedCards: [...touchedCards].filter((card) => card && !card.returnedAt),
   };
 }

@@ -56,3 +56,11 @@ export function updateVenue(database, venue) {
 export function renewCardCacheIds(database) {
   return executeStatement(database, "UPDATE venues SET card_cache_id = gen_random_uuid()");
 }
+
+export function renewCardCacheId(database, venueId) {
+  return executeStatement(
+    database,
+    "UPDATE venues SET card_cache_id = gen_random_uuid() WHERE id = $1",
+    [venueId],
+  );
+}

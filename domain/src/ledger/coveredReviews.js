@@ -1,0 +1,33 @@
+import { APPROVED, evaluateCharge } from "../cardChecks.js";
+import { TOPUP_COVERED_CODES } from "../offlineAllowance.js";
+import { listCardMovements } from "./state.js";
+
+function isAwaitingTopup({ type, review, reviewReason }) {
+  return type === "charge" && review === "pending" && TOPUP_COVERED_CODES.includes(reviewReason);
+}
+
+/** Returns true when a queued top-up occurred before `charge` and was booked after it. */
+function hasDelayedTopup(movements, charge) {
+  return movements
+    .slice(movements.indexOf(charge))
+    .some(
+      ({ type, offline, occurredAt }) =>
+        type === "topup" && offline && occurredAt <= charge.occurredAt,
+    );
+}
+
+/** Accepts each charge of `card` that is in review only because it arrived before its top-up. */
+export function acceptCoveredReviews(ledger, card) {
+  const movements = listCardMovements(ledger, card.id).filter(
+    ({ id }) => !ledger.compensatedMovementIds.has(id),
+  );
+  for (const charge of movements.filter(isAwaitingTopup)) {
+    const businessDate = ledger.getBusinessDate(Date.parse(charge.occurredAt));
+    // A charge of 0 is approved when the card is active, valid and not negative.
+    const outcome = evaluateCharge({ card, amountMinor: 0, businessDate });
+    if (outcome === APPROVED && hasDelayedTopup(movements, charge)) {
+      charge.review = "accepted";
+      ledger.changes.acceptedReviewIds.push(charge.id);
+    }
+  }
+}

@@ -1,0 +1,30 @@
+import { takeRightWhile } from "es-toolkit";
+import { listCardMovements, listReplacementChain } from "./state.js";
+
+/**
+ * Undoes the renewals of every top-up after the last top-up or grant that is still in effect, so
+ * the order of voids does not matter. A top-up without `previousCard` restores nothing.
+ */
+function getRestoredValidUntil(ledger, card, topup) {
+  const renewals = listReplacementChain(ledger, topup.cardId)
+    .flatMap(({ id }) => listCardMovements(ledger, id))
+    .filter(({ type }) => type === "topup" || type === "promo_grant");
+  const voidedTopups = takeRightWhile(renewals, ({ id }) => ledger.compensatedMovementIds.has(id));
+  const firstVoidedTopup = voidedTopups.find(({ previousCard }) => previousCard);
+  return (firstVoidedTopup?.previousCard ?? card).validUntil;
+}
+
+function isDepositDue(ledger, card) {
+  const hasTopup = listCardMovements(ledger, card.id).some(
+    ({ id, type }) => type === "topup" && !ledger.compensatedMovementIds.has(id),
+  );
+  return card.depositMinor === 0 && !hasTopup && !card.replacesCardId;
+}
+
+/** Returns the fields that `card`, which holds the balance, has once `topup` has been voided. */
+export function getCardChangesAfterVoid(ledger, card, topup) {
+  return {
+    validUntil: getRestoredValidUntil(ledger, card, topup),
+    isDepositDue: isDepositDue(ledger, card),
+  };
+}
