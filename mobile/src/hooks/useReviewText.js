@@ -2,10 +2,10 @@ import { describeCashReturn } from "../utils/describeCashReturn.js";
 import { useFormatters } from "./useFormatters.js";
 import { useLocale } from "./useLocale.js";
 
-/** Returns functions that say what a manager's decision does to the stand, the card and the cash. */
+/** Returns functions that name a review group, and say what a manager's decision does. */
 export function useReviewText() {
   const { t } = useLocale();
-  const { formatAmountWithSymbol } = useFormatters();
+  const { formatAmountWithSymbol, joinParts } = useFormatters();
 
   function describeReversal(movement) {
     const effectText = t(`movement.reversalEffects.${movement.type}`, {
@@ -24,10 +24,21 @@ export function useReviewText() {
       cardBalanceMinor < 0
         ? t("review.staysNegative", { balance })
         : t("review.keepsBalance", { balance });
-    return type === "charge"
-      ? `${t("review.keepsSale", { stand: standName })} ${cardText}`
-      : cardText;
+    if (type === "charge") return `${t("review.keepsSale", { stand: standName })} ${cardText}`;
+    return type === "topup" ? `${t("review.keepsTopup")} ${cardText}` : cardText;
   }
 
-  return { describeReversal, describeAcceptance };
+  function getGroupStandName({ standName }) {
+    return standName ?? t("review.allStands");
+  }
+
+  function getReasonLabel({ reviewReason }) {
+    return t([`review.reasonLabels.${reviewReason}`, "review.otherReason"]);
+  }
+
+  function describeGroup(group) {
+    return joinParts(getGroupStandName(group), getReasonLabel(group));
+  }
+
+  return { describeReversal, describeAcceptance, describeGroup, getGroupStandName, getReasonLabel };
 }

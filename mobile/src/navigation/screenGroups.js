@@ -25,6 +25,7 @@ import NewPairingCodeScreen from "../screens/manager/NewPairingCodeScreen.js";
 import OfflineReviewScreen from "../screens/manager/OfflineReviewScreen.js";
 import PairingCodesScreen from "../screens/manager/PairingCodesScreen.js";
 import RegisterCardsScreen from "../screens/manager/RegisterCardsScreen.js";
+import ReviewGroupScreen from "../screens/manager/ReviewGroupScreen.js";
 import SettlementScreen from "../screens/manager/SettlementScreen.js";
 import StaffDetailScreen from "../screens/manager/StaffDetailScreen.js";
 import StandDetailScreen from "../screens/manager/StandDetailScreen.js";
@@ -81,6 +82,7 @@ export const SCREEN_GROUPS = {
     Movements: MovementsScreen,
     MovementDetail: MovementDetailScreen,
     OfflineReview: OfflineReviewScreen,
+    ReviewGroup: ReviewGroupScreen,
     Days: DaysScreen,
     Day: DayScreen,
     Cards: CardsScreen,

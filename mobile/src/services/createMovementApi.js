@@ -11,5 +11,7 @@ export function createMovementApi(client) {
     listMovements: (params) => client.get("/movements", { params }),
     getMovement: (movementId) => client.get(`/movements/${movementId}`),
     acceptMovement: (movementId) => client.post(`/movements/${movementId}/accept`, {}),
+    listReviewGroups: () => client.get("/review-groups"),
+    acceptReviewGroup: (group) => client.post("/review-groups/accept", group),
   };
 }

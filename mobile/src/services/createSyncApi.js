@@ -13,5 +13,7 @@ export function createSyncApi(client) {
     },
     listSyncFailures: (params) => client.get("/sync-failures", { params }),
     dismissSyncFailure: (failureId) => client.post(`/sync-failures/${failureId}/dismiss`, {}),
+    dismissSyncFailures: (newestFailureId) =>
+      client.post("/sync-failures/dismiss", { newestFailureId }),
   };
 }

@@ -1,4 +1,5 @@
 import CalendarCheckIcon from "lucide-react-native/icons/calendar-check";
+import CheckCheckIcon from "lucide-react-native/icons/check-check";
 import CreditCardIcon from "lucide-react-native/icons/credit-card";
 import KeyRoundIcon from "lucide-react-native/icons/key-round";
 import LockIcon from "lucide-react-native/icons/lock";
@@ -10,9 +11,11 @@ import UserIcon from "lucide-react-native/icons/user";
 import { useActivityEntries } from "../../hooks/queries/activity.js";
 import { useFormatters } from "../../hooks/useFormatters.js";
 import { useLocale } from "../../hooks/useLocale.js";
+import { useReviewText } from "../../hooks/useReviewText.js";
 import DeviceRow from "../team/DeviceRow.js";
 import ListRow from "../ui/ListRow.js";
 import RecordList from "../ui/RecordList.js";
+import ValueRow from "../ui/ValueRow.js";
 import SettingChange from "./SettingChange.js";
 
 const ICONS_BY_SUBJECT = {
@@ -21,6 +24,7 @@ const ICONS_BY_SUBJECT = {
   pin: LockIcon,
   device: SmartphoneIcon,
   pairing: KeyRoundIcon,
+  reviews: CheckCheckIcon,
   settings: SettingsIcon,
   stand: StoreIcon,
   day: CalendarCheckIcon,
@@ -30,6 +34,7 @@ const ICONS_BY_SUBJECT = {
 export default function ActivityEntryList() {
   const { t } = useLocale();
   const { formatTime, formatDay, joinParts } = useFormatters();
+  const { describeGroup } = useReviewText();
   const query = useActivityEntries();
 
   function renderEntry({ action, details, staffName, createdAt }) {
@@ -52,6 +57,15 @@ export default function ActivityEntryList() {
           })}
           subtitle={joinParts(actorName, formatTime(createdAt))}
         />
+        {action === "reviews_accepted" && (
+          <ValueRow
+            label={joinParts(
+              describeGroup(details),
+              t("review.movementCount", { count: details.movementCount }),
+            )}
+            amountMinor={details.amountMinor}
+          />
+        )}
         {changes.map((change) => (
           <SettingChange key={change.field} {...change} />
         ))}

@@ -1,83 +1,60 @@
-import { useNavigation } from "@react-navigation/native";
-import CheckIcon from "lucide-react-native/icons/check";
 import CircleCheckIcon from "lucide-react-native/icons/circle-check";
-import Undo2Icon from "lucide-react-native/icons/undo-2";
-import { StyleSheet, View } from "react-native";
-import { theme } from "../../constants/theme.js";
-import { useMovementAcceptance, usePendingReviews } from "../../hooks/queries/reviews.js";
-import { useFormatters } from "../../hooks/useFormatters.js";
+import {
+  useMovementAcceptance,
+  usePendingReviews,
+  useReviewGroups,
+} from "../../hooks/queries/reviews.js";
+import { useGroupAcceptance } from "../../hooks/useGroupAcceptance.js";
 import { useLocale } from "../../hooks/useLocale.js";
-import { useReviewText } from "../../hooks/useReviewText.js";
-import Amount from "../ui/Amount.js";
-import ButtonRow from "../ui/ButtonRow.js";
-import ListRow from "../ui/ListRow.js";
-import Notice from "../ui/Notice.js";
-import PillButton from "../ui/PillButton.js";
+import { countMovements, getReviewGroupKey, listVenueGroups } from "../../utils/reviewGroups.js";
 import RecordList from "../ui/RecordList.js";
-import Typography from "../ui/Typography.js";
-import ValueRow from "../ui/ValueRow.js";
+import ReviewGroupItem from "./ReviewGroupItem.js";
+import ReviewItem from "./ReviewItem.js";
+
+// Up to this many movements are listed below their groups, so deciding one takes a single press.
+const MAX_INLINE_MOVEMENT_COUNT = 10;
+
+function isGroup(record) {
+  return "movementCount" in record;
+}
+
+/** Returns a query whose `data` is the groups, then the movements if there are few of them. */
+function useReviewRecords() {
+  const groupQuery = useReviewGroups();
+  const standGroups = groupQuery.data ?? [];
+  const movementCount = countMovements(standGroups);
+  const hasInlineMovements = movementCount > 0 && movementCount <= MAX_INLINE_MOVEMENT_COUNT;
+  const movementQuery = usePendingReviews({}, { enabled: hasInlineMovements });
+
+  const venueGroups = listVenueGroups(standGroups).filter(({ standCount }) => standCount > 1);
+  const groups = [...venueGroups, ...standGroups];
+  if (!hasInlineMovements) return { ...groupQuery, data: groupQuery.data && groups };
+  return {
+    ...movementQuery,
+    data: movementQuery.data && [
+      ...groups.filter((group) => group.movementCount > 1),
+      ...movementQuery.data,
+    ],
+    refetch: () => Promise.all([groupQuery.refetch(), movementQuery.refetch()]),
+  };
+}
 
 export default function PendingReviewList() {
   const { t } = useLocale();
-  const { formatTime, joinParts, describeMovementType } = useFormatters();
-  const navigation = useNavigation();
-  const query = usePendingReviews();
+  const query = useReviewRecords();
   const acceptance = useMovementAcceptance();
-  const { describeAcceptance, describeReversal } = useReviewText();
-
-  function renderReview(movement) {
-    const { id, type, isReversible } = movement;
-    return (
-      <View style={styles.review}>
-        <ListRow
-          title={movement.standName}
-          subtitle={joinParts(
-            describeMovementType(type),
-            formatTime(movement.occurredAt),
-            movement.staffName,
-          )}
-          endElement={<Amount amountMinor={movement.amountMinor} size="metric" />}
-        />
-        <Notice tone="warning" message={t(`review.reasons.${movement.reviewReason}`)} />
-        <ValueRow
-          label={t("review.currentBalance", { name: movement.cardName })}
-          amountMinor={movement.cardBalanceMinor}
-        />
-        <Typography variant="caption">
-          {t("review.ifAccepted", { effect: describeAcceptance(movement) })}
-        </Typography>
-        {isReversible && (
-          <Typography variant="caption">
-            {t("review.ifReversed", { effect: describeReversal(movement) })}
-          </Typography>
-        )}
-        <ButtonRow>
-          <PillButton
-            variant="tint"
-            icon={CheckIcon}
-            label={t("review.accept")}
-            isLoading={acceptance.isPending && acceptance.input === id}
-            onPress={() => acceptance.runAction(id)}
-          />
-          {isReversible && (
-            <PillButton
-              variant="dangerOutline"
-              icon={Undo2Icon}
-              label={t("movement.reverse")}
-              onPress={() =>
-                navigation.navigate("MovementDetail", { movementId: id, startsReversal: true })
-              }
-            />
-          )}
-        </ButtonRow>
-      </View>
-    );
-  }
-
+  const groupAcceptance = useGroupAcceptance();
   return (
     <RecordList
       query={query}
-      renderRecord={renderReview}
+      getKey={(record) => (isGroup(record) ? getReviewGroupKey(record) : record.id)}
+      renderRecord={(record) =>
+        isGroup(record) ? (
+          <ReviewGroupItem group={record} groupAcceptance={groupAcceptance} />
+        ) : (
+          <ReviewItem movement={record} acceptance={acceptance} />
+        )
+      }
       emptyProps={{
         icon: CircleCheckIcon,
         title: t("review.empty"),
@@ -86,7 +63,3 @@ export default function PendingReviewList() {
     />
   );
 }
-
-const styles = StyleSheet.create({
-  review: { gap: theme.spacing.tight, paddingBottom: theme.spacing.gap },
-});

@@ -5,12 +5,18 @@ import CircleAlertIcon from "lucide-react-native/icons/circle-alert";
 import CircleCheckIcon from "lucide-react-native/icons/circle-check";
 import { StyleSheet, View } from "react-native";
 import { theme } from "../../constants/theme.js";
-import { useSyncFailureDismissal, useSyncFailures } from "../../hooks/queries/reviews.js";
+import {
+  useSyncFailureBulkDismissal,
+  useSyncFailureCount,
+  useSyncFailureDismissal,
+  useSyncFailures,
+} from "../../hooks/queries/reviews.js";
 import { useConfirmation } from "../../hooks/useConfirmation.js";
 import { useFormatters } from "../../hooks/useFormatters.js";
 import { useLocale } from "../../hooks/useLocale.js";
 import Amount from "../ui/Amount.js";
 import ListRow from "../ui/ListRow.js";
+import Notice from "../ui/Notice.js";
 import PillButton from "../ui/PillButton.js";
 import RecordList from "../ui/RecordList.js";
 import Typography from "../ui/Typography.js";
@@ -21,6 +27,8 @@ export default function SyncFailureList() {
   const requestConfirmation = useConfirmation();
   const query = useSyncFailures();
   const dismissal = useSyncFailureDismissal();
+  const bulkDismissal = useSyncFailureBulkDismissal();
+  const failureCount = useSyncFailureCount();
 
   async function confirmDismissal(failureId) {
     const isConfirmed = await requestConfirmation({
@@ -31,7 +39,18 @@ export default function SyncFailureList() {
     if (isConfirmed) dismissal.runAction(failureId);
   }
 
-  function renderFailure({ id, code, operation, amountMinor, standName, deviceLabel, receivedAt }) {
+  async function confirmBulkDismissal() {
+    const [newestFailure] = query.data;
+    const isConfirmed = await requestConfirmation({
+      title: t("review.dismissAllTitle", { total: failureCount }),
+      message: t("review.dismissMessage"),
+      confirmLabel: t("review.dismissConfirm"),
+    });
+    if (isConfirmed) bulkDismissal.runAction(newestFailure.id);
+  }
+
+  function renderFailure(failure) {
+    const { id, code, operation, amountMinor, standName, deviceLabel, receivedAt } = failure;
     // A rejected operation can have any shape.
     const typeName = MOVEMENT_TYPES.includes(operation?.type)
       ? t(`movementTypes.${operation.type}`)
@@ -53,6 +72,9 @@ export default function SyncFailureList() {
         <Typography>
           {t([`review.failureReasons.${code}`, "review.failureReasons.other"])}
         </Typography>
+        {failure.omittedCount > 0 && (
+          <Notice tone="warning" message={t("review.omitted", { total: failure.omittedCount })} />
+        )}
         <PillButton
           variant="outline"
           label={t("review.dismiss")}
@@ -66,6 +88,17 @@ export default function SyncFailureList() {
   return (
     <RecordList
       query={query}
+      header={
+        failureCount > 1 && (
+          <PillButton
+            variant="tint"
+            label={t("review.dismissAll", { total: failureCount })}
+            actionKey="dismissAll"
+            isLoading={bulkDismissal.isPending}
+            onPress={confirmBulkDismissal}
+          />
+        )
+      }
       renderRecord={renderFailure}
       emptyProps={{
         icon: CircleCheckIcon,

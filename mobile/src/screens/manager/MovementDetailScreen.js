@@ -7,6 +7,7 @@ import Undo2Icon from "lucide-react-native/icons/undo-2";
 import { useState } from "react";
 import MovementFields from "../../components/movements/MovementFields.js";
 import ReversalForm from "../../components/movements/ReversalForm.js";
+import CardBlockTimes from "../../components/review/CardBlockTimes.js";
 import ItemList from "../../components/sale/ItemList.js";
 import ScreenLayout from "../../components/shell/ScreenLayout.js";
 import Amount from "../../components/ui/Amount.js";
@@ -42,6 +43,8 @@ export default function MovementDetailScreen({ navigation, route }) {
         {paybackText && <Notice tone="warning" icon={BanknoteIcon} message={paybackText} />}
         {!isDayOpen && <Notice icon={LockIcon} message={t("movement.dayClosed")} />}
         {movement.isReceivedAfterClose && <Notice icon={ClockIcon} message={t("movement.late")} />}
+        {movement.isClockSetBack && <Notice tone="warning" message={t("review.clockSetBack")} />}
+        {(movement.cardHeldAt || movement.cardReplacedAt) && <CardBlockTimes movement={movement} />}
         <Panel hasRows>
           <ListRow
             icon={CreditCardIcon}
