@@ -12,6 +12,7 @@ export function useResultPresentation({ operation, errorCode }, { feedbackKind, 
 
   const presentResult = useEffectEvent(() => {
     overlayStore.getState().hideToast();
+    overlayStore.getState().closeModals();
     playFeedback(feedbackKind);
     adapters.cardReader.finishSession({ isSuccess: !errorCode, message: announcement });
     AccessibilityInfo.announceForAccessibility(announcement);
