@@ -4,6 +4,7 @@ import {
   advanceTime,
   listCharges,
   pressButton,
+  pressButtonAt,
   pressButtons,
   screen,
   tapCard,
@@ -58,6 +59,26 @@ test("Undo is available after the result has closed by itself", async () => {
   await pressButton(/^Undo 1.250/);
 
   expect(await venue.getBalance(card)).toBe(10_000);
+});
+
+test("a press that was aimed at the closing result does not join the next sale", async () => {
+  const { venue, card } = await openQuickSale();
+  await sellTea(card);
+
+  await pressButtonAt("Cake");
+  await sellTea(card);
+
+  expect(await venue.getBalance(card)).toBe(10_000 - 2 * TEA.amountMinor);
+});
+
+test("a result closes the menu that was opened over an armed sale", async () => {
+  const { card } = await openQuickSale({ hasReader: true });
+  await pressButtons("Tea", "Menu");
+
+  await tapCardOnReader(card);
+
+  expect(screen).toShow("Charged", "1.250");
+  expect(screen).not.toShow("Switch person");
 });
 
 test("a refusal waits for the seller", async () => {

@@ -10,7 +10,7 @@ import { getPressPosition } from "../support/Device.js";
 import { test } from "../support/fixtures.js";
 
 const PRESS_INTERVAL_MS = 500;
-const PAUSE_DURATION_MS = 1000;
+const PAUSE_DURATION_MS = 1500;
 const COUNTDOWN_PATTERN = /\b[01]:\d\d\b/g;
 
 async function readScreen(device) {
