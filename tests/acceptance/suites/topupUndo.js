@@ -69,8 +69,7 @@ test("Undo keeps its deadline across a restart", async () => {
 
   await restartAndUnlock();
 
-  // The stored operation has the card's UID but no label.
-  expect(screen).toShow(`Undo 50.000 · 0:40 · Card …${card.uid.slice(-6)}`);
+  expect(screen).toShow("Undo 50.000 · 0:40 · Card A-0001");
 });
 
 describe("20 s later, after a top-up of another card", () => {
