@@ -122,10 +122,10 @@ export function createFakeCardReader() {
     tapCardOnPhone: (uid) => detectOnPhone(uid, { isNewTap: true }),
     tapCardOnReader: (uid) => detectOnReader(uid, { isNewTap: true }),
     /** As `tapCard`, but the card stays in the field until `liftCard`. */
-    leaveCard(uid) {
+    leaveCard(uid, { isNewTap = true } = {}) {
       liftCard();
       restingCardTimer = setInterval(detectCard, DETECTION_INTERVAL_MS, uid, { isNewTap: false });
-      return detectCard(uid, { isNewTap: true });
+      return detectCard(uid, { isNewTap });
     },
     liftCard,
     /** Takes `nfcStatus`, `requiresSession`, `bluetoothStatus` and `isReaderLost`. */

@@ -35,6 +35,13 @@ function watchAppState({ adapters: { clock }, sessionStore, offlineClient, query
   return () => subscription.remove();
 }
 
+/** Returns the card of the undismissed result, or else of the last operation that was not undone. */
+function getLastCardUid(offlineClient) {
+  const result = offlineClient.getPendingResult();
+  const [undoableOperation] = offlineClient.getStatus().undoableOperations;
+  return (result?.target ?? result?.operation ?? undoableOperation)?.cardUid;
+}
+
 /** Starts everything that runs outside React. Returns a function that stops it. */
 export function startRuntime(runtime) {
   const { adapters, offlineClient, queryClient, resultStore } = runtime;
@@ -70,7 +77,7 @@ export function startRuntime(runtime) {
     offlineClient.stopSync,
     () => queryClient.clear(),
   ];
-  adapters.cardReader.start();
+  adapters.cardReader.start({ lastUid: getLastCardUid(offlineClient) });
   sessionStore.getState().restoreSession();
 
   return function stopRuntime() {

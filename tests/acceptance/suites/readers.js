@@ -11,6 +11,7 @@ import {
   openStand,
   pressButton,
   pressButtons,
+  restartAndUnlock,
   runUntilIdle,
   screen,
   tapCard,
@@ -167,6 +168,23 @@ describe.each([
 
     expect(await venue.getBalance(card)).toBe(7000);
   });
+});
+
+test("a card that stays on a reader across a restart does not pay when the reader connects", async () => {
+  ({ venue, card } = await openStand({ hasReader: true }));
+  await armCharge("1");
+  await tapCardOnReader(card);
+  await dismissResult();
+  await runUntilIdle(() => device.controls.setReaderLost(true));
+  await restartAndUnlock();
+  await advanceTime(5000);
+  await armCharge("2");
+
+  await runUntilIdle(() => device.controls.setReaderLost(false));
+  await runUntilIdle(() => device.adapters.cardReader.leaveCard(card.uid, { isNewTap: false }));
+
+  expect(screen).toShow(/^A card is still on the reader/);
+  expect(await venue.getBalance(card)).toBe(9000);
 });
 
 describe("a paired reader", () => {

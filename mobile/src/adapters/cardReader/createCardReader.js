@@ -28,7 +28,9 @@ import { decodeKeyboardUid } from "./decodeKeyboardUid.js";
  *   "scan_failed"} ScanErrorCode
  *
  * @typedef {object} CardReader
- * @property {() => Promise<void>} start Call once at launch. A hardware failure sets a status.
+ * @property {(options?: { lastUid?: string | null }) => Promise<void>} start Call once at launch,
+ *   after `setExternalReader`. The card `lastUid` is presumed to be still on the reader. A hardware
+ *   failure sets a status.
  * @property {() => CardReaderState} getState Returns the same object until a field changes.
  * @property {(listener: (state: CardReaderState) => void) => () => void} subscribeToState
  * @property {(listener: (read: CardRead) => void) => () => void} subscribeToReads Delivers one read
@@ -148,7 +150,12 @@ export function createCardReader(drivers) {
     }
   }
 
-  function start() {
+  function start({ lastUid = null } = {}) {
+    phoneTracker.restoreLastCard(lastUid);
+    // The external tracker holds UIDs in the reader's byte order.
+    externalTracker.restoreLastCard(
+      lastUid && externalReader?.isByteOrderReversed ? reverseUidBytes(lastUid) : lastUid,
+    );
     // No reader reaches the app while it is in the background.
     drivers.subscribeToForeground(() => {
       phoneTracker.reportPollingResumed();

@@ -59,5 +59,17 @@ export function createPresenceTracker({ onTap, onRestingChange }) {
     if (lastUid) markPresent(lastUid, RESUME_TIMEOUT_MS);
   }
 
-  return { reportDetection, reportRestingCard, reportEmptyField, reportPollingResumed };
+  /** A restart is a polling gap too. `uid` is the last card of the previous process. */
+  function restoreLastCard(uid) {
+    lastUid = uid;
+    reportPollingResumed();
+  }
+
+  return {
+    reportDetection,
+    reportRestingCard,
+    reportEmptyField,
+    reportPollingResumed,
+    restoreLastCard,
+  };
 }

@@ -143,6 +143,19 @@ describeOnPlatform("ios", () => {
     },
   });
 
+  test("the first payment session skips the last card of the previous process", async () => {
+    ({ cardReader, reads } = await startCardReader({ lastUid: UID }));
+    await jest.advanceTimersByTimeAsync(POLLING_GAP_MS);
+    startPaymentSession();
+    await flushPromises();
+
+    emitTag(UID);
+    await flushPromises();
+
+    expect(reads).toEqual([]);
+    expect(cardReader.getState().restingUid).toBe(UID);
+  });
+
   test("a session that is not a payment delivers a resting card", async () => {
     ({ cardReader, reads } = await startCardReader());
     startPaymentSession();

@@ -39,11 +39,11 @@ export function setBluetoothPermission(isGranted) {
 }
 
 /** Returns a started CardReader, and the array to which a subscriber appends its reads. */
-export async function startCardReader() {
+export async function startCardReader(options) {
   cardReader = createNativeCardReader();
   const reads = [];
   cardReader.subscribeToReads((read) => reads.push(read));
-  await cardReader.start();
+  await cardReader.start(options);
   return { cardReader, reads };
 }
 
