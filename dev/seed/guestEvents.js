@@ -1,4 +1,5 @@
 import { randomUUID } from "node:crypto";
+import { splitSaleTotal } from "@naqra/domain/saleItems";
 import { issueCard, refundCard, topUpCard } from "./cardActions.js";
 
 const PURCHASE_COUNTS = [2, 3, 4, 5];
@@ -24,8 +25,7 @@ export function listGuestEvents(context, cardUid) {
   async function preparePayment(priceMinor) {
     if (priceMinor <= balanceMinor) return { amountMinor: priceMinor };
     if (profile.hasSplitPayments && balanceMinor > 0 && random.getBoolean(SPLIT_PROBABILITY)) {
-      const cashPart = { id: randomUUID(), amountMinor: priceMinor - balanceMinor };
-      return { amountMinor: balanceMinor, cashPart };
+      return splitSaleTotal(priceMinor, { balanceMinor, partId: randomUUID() });
     }
     await topUpCard(context, cardUid, random.pickItem(profile.topupAmountsMinor));
     return { amountMinor: priceMinor };

@@ -13,3 +13,11 @@ export function sumItemsMinor(items) {
 export function getSaleTotalMinor({ amountMinor, cashPart }) {
   return amountMinor + (cashPart?.amountMinor ?? 0);
 }
+
+/** Returns the fields of a `charge` that takes `balanceMinor` from the card and the rest in cash. */
+export function splitSaleTotal(totalMinor, { balanceMinor, partId }) {
+  return {
+    amountMinor: balanceMinor,
+    cashPart: { id: partId, amountMinor: totalMinor - balanceMinor },
+  };
+}

@@ -11,17 +11,26 @@ function createEmptyStandDay(businessDate) {
   return { businessDate, ...sumStandTotals([]), movements: [] };
 }
 
-/** Omits the parts, and gives each movement its signed share of `chargedMinor` and `cashPartMinor`. */
+/** Returns the signed share of a movement and its `parts` in the amounts of a stand day. */
+export function getStandDayShare(movement, parts) {
+  return {
+    chargedMinor: getAccountChangeMinor(movement, "sales"),
+    cashPartMinor: sumBy(parts, (part) => getAccountChangeMinor(part, "split_cash")),
+  };
+}
+
+/** Returns the share of the compensation of a stand day's movement. */
+export function negateStandDayShare({ chargedMinor, cashPartMinor }) {
+  return { chargedMinor: -chargedMinor, cashPartMinor: -cashPartMinor };
+}
+
+/** Omits the parts, and adds its share to each other movement. */
 export function toStandDayMovements(movements) {
   return movements
     .filter(({ type }) => !getMovementType(type).isPart)
     .map((movement) => {
       const parts = movements.filter((part) => part.parentMovementId === movement.id);
-      return {
-        ...movement,
-        chargedMinor: getAccountChangeMinor(movement, "sales"),
-        cashPartMinor: sumBy(parts, (part) => getAccountChangeMinor(part, "split_cash")),
-      };
+      return { ...movement, ...getStandDayShare(movement, parts) };
     });
 }
 

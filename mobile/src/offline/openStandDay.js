@@ -1,6 +1,11 @@
 import { listMovements, toTargetMovement } from "@naqra/domain/operations";
 import { SELLING_STAND_KINDS } from "@naqra/domain/schemas/venue";
-import { addToStandDay, advanceStandDay, toStandDayMovements } from "@naqra/domain/standDay";
+import {
+  addToStandDay,
+  advanceStandDay,
+  getStandDayShare,
+  negateStandDayShare,
+} from "@naqra/domain/standDay";
 import { formatCardName } from "@naqra/domain/uid";
 import { getEntryCardUid } from "./openOperationQueue.js";
 import { openStoredValue } from "./openStoredValue.js";
@@ -39,20 +44,16 @@ export function openStandDay(fileStorage, { serverClock, profile, listQueuedEntr
       operation,
       target: target && toTargetMovement(target),
     });
-    const [{ type, chargedMinor, cashPartMinor, items, note }] = toStandDayMovements([
-      movement,
-      ...parts.map((part) => ({ ...part, parentMovementId: movement.id })),
-    ]);
+    const { type, items, note } = movement;
     const cardName = formatCardName({ uid: getEntryCardUid(entry), label: cardLabel });
-    return { type, chargedMinor, cashPartMinor, items, note, cardName };
+    return { type, items, note, cardName, ...getStandDayShare(movement, parts) };
   }
 
   /** A cancel has an effect only when `day` lists its target. */
   function toCancelMovement(day, { refMovementId }) {
     const target = day.movements.find(({ id }) => id === refMovementId);
     if (!target) return null;
-    const { chargedMinor, cashPartMinor, cardName } = target;
-    return { type: "undo", chargedMinor: -chargedMinor, cashPartMinor: -cashPartMinor, cardName };
+    return { type: "undo", cardName: target.cardName, ...negateStandDayShare(target) };
   }
 
   function applyEntry(previousDay, entry) {
