@@ -1,3 +1,4 @@
+import { APPROVED } from "@naqra/domain/cardChecks";
 import { isRandomUid } from "@naqra/domain/uid";
 import { useNavigation } from "@react-navigation/native";
 import { useEffect, useEffectEvent } from "react";
@@ -5,6 +6,7 @@ import { useCardRefresh } from "./queries/cards.js";
 import { useFeedback } from "./useFeedback.js";
 import { useLocale } from "./useLocale.js";
 import { useRuntime } from "./useRuntime.js";
+import { useTopupCheck } from "./useTopupCheck.js";
 
 /** These screens ask for a tap and handle it themselves. A different card closes any other. */
 const READING_SCREEN_NAMES = ["CheckCard", "FindLostCard", "ReplaceCard", "ReaderPairing"];
@@ -30,6 +32,7 @@ export function useCardSelection() {
   const navigation = useNavigation();
   const refreshCard = useCardRefresh();
   const playFeedback = useFeedback();
+  const evaluateAnyTopup = useTopupCheck();
 
   function getScreenState() {
     const { name, params } = navigation.getState().routes.at(-1);
@@ -48,12 +51,14 @@ export function useCardSelection() {
     completeTap(noticeCode);
     if (!selectedUid) return;
 
-    const card = (await refreshCard(selectedUid))?.card;
+    const lookupData = await refreshCard(selectedUid);
+    const needsTerms =
+      lookupData?.card.status === "spare" && evaluateAnyTopup(lookupData) === APPROVED;
     const isOutdated =
       entranceStore.getState().selectedUid !== selectedUid ||
       !navigation.isFocused() ||
       overlayStore.getState().isMenuOpen;
-    if (card?.status === "spare" && !isOutdated) navigation.navigate("Terms", { card });
+    if (needsTerms && !isOutdated) navigation.navigate("Terms", { card: lookupData.card });
   }
 
   function deferTap() {

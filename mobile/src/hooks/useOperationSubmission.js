@@ -1,5 +1,6 @@
 import { DEVICE_COMPENSATION_TYPES } from "@naqra/domain/movementTypes";
 import { getSaleTotalMinor } from "@naqra/domain/saleItems";
+import { omit } from "es-toolkit";
 import { useEffect } from "react";
 import { queryKeys } from "./queries/queryKeys.js";
 import { useAction } from "./useAction.js";
@@ -12,10 +13,10 @@ export function useOperationSubmission() {
   const { t } = useLocale();
 
   const { runAction, isPending, error } = useAction(
-    async ({ fields, target }) => {
+    async ({ fields, target, usesAllowance }) => {
       const { staffId } = sessionStore.getState();
       const operation = offlineClient.createOperation({ ...fields, staffId });
-      const result = await offlineClient.submitOperation(operation, target);
+      const result = await offlineClient.submitOperation(operation, target, { usesAllowance });
       // Another staff member can unlock the device and start a sale before the response arrives.
       if (sessionStore.getState().staffId === staffId) saleStore.getState().recordResult(result);
       resultStore.getState().recordResult(result);
@@ -61,5 +62,20 @@ export function useOperationSubmission() {
     submitOperation({ type: "charge", cardUid, items, note, amountMinor: balanceMinor, cashPart });
   }
 
-  return { submitOperation, submitArmedCharge, submitUndo, submitSplit, isPending };
+  /** Repeats a refused charge under a new id, because a queued cancel may block the first. */
+  function submitOnAllowance({ operation }) {
+    runAction({
+      fields: omit(operation, ["id", "createdAtDevice", "isClockSetBack"]),
+      usesAllowance: true,
+    });
+  }
+
+  return {
+    submitOperation,
+    submitArmedCharge,
+    submitUndo,
+    submitSplit,
+    submitOnAllowance,
+    isPending,
+  };
 }

@@ -59,12 +59,15 @@ export function createOfflineClient({
     return isClockSetBack ? { ...operation, isClockSetBack } : operation;
   }
 
-  /** `target` is the operation that an undo or void compensates. Resolves with the result. */
-  async function submitOperation(operation, target = null) {
+  /**
+   * Resolves with the result. `target` is the operation that an undo or void compensates. With
+   * `usesAllowance`, an offline charge may use the venue's `offlineAllowanceMinor`.
+   */
+  async function submitOperation(operation, target = null, { usesAllowance } = {}) {
     if (isSubmitting) throw new Error("submitOperation was called during another submission");
     isSubmitting = true;
     try {
-      const submission = { operation, target, cancelId: crypto.createUuid() };
+      const submission = { operation, target, cancelId: crypto.createUuid(), usesAllowance };
       const cardKey = await getCardKey(getEntryCardUid(submission));
       return await processSubmission(state, movementApi, { submission, cardKey });
     } finally {

@@ -1,10 +1,12 @@
-// A submission is `{ operation, target, cancelId }`. A decision is `{ result, queueEntry }`: what the
-// screen shows, and what is enqueued so that the ledger agrees with it.
+// A submission is `{ operation, target, cancelId, usesAllowance }`. A decision is
+// `{ result, queueEntry }`: what the screen shows, and what is enqueued so that the ledger agrees.
 //
 // A result is `{ operation, target, errorCode, card, isOffline }`. `errorCode` is null on success.
+// A refusal can also have `isWithinAllowance`, when the charge succeeds with `usesAllowance`, and
+// `isCancelQueued`, when the server may hold the operation until the next sync.
 
-function createResult({ operation, target }, { errorCode = null, card = null, isOffline = false }) {
-  return { operation, target, errorCode, card, isOffline };
+function createResult({ operation, target }, { card = null, ...otherFields }) {
+  return { operation, target, errorCode: null, card, isOffline: false, ...otherFields };
 }
 
 /** The outcome is certain: the server responded, or nothing was sent. */
@@ -22,7 +24,7 @@ export function createQueuedDecision(submission, card) {
 }
 
 /** The screen shows a refusal, and a cancel reverts the operation if its request arrived. */
-export function createCancelDecision(submission, { errorCode, card }) {
+export function createCancelDecision(submission, resultFields) {
   const { id: refMovementId, staffId, createdAtDevice, isClockSetBack } = submission.operation;
   // With its target's time, the cancel falls on the same side of a day's close as the target.
   const cancel = {
@@ -34,7 +36,7 @@ export function createCancelDecision(submission, { errorCode, card }) {
     isClockSetBack,
   };
   return {
-    result: createResult(submission, { errorCode, card, isOffline: true }),
+    result: createResult(submission, { ...resultFields, isOffline: true, isCancelQueued: true }),
     queueEntry: { operation: cancel, target: null },
   };
 }

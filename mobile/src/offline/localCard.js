@@ -1,5 +1,6 @@
 import { toCacheRow } from "@naqra/domain/cacheRow";
 import { getBalanceChangeMinor } from "@naqra/domain/movementTypes";
+import { isWithinOfflineAllowance } from "@naqra/domain/offlineAllowance";
 import {
   applyOperationToCard,
   canQueueOperation,
@@ -43,6 +44,15 @@ export function evaluateEntry(state, card, entry) {
   if (!canQueueOperation(entry.operation)) return "no_connection";
   if (!card && entry.operation.type !== "undo") return "card_not_cached";
   return evaluateOfflineOperation({ ...createOperationContext(state, entry), card });
+}
+
+/** Returns true for a charge that a local card refuses and the venue's offline allowance covers. */
+export function isEntryWithinAllowance(state, card, entry) {
+  const { type, cashPart, amountMinor } = entry.operation;
+  if (!card || type !== "charge" || cashPart) return false;
+  const { venue, businessDate } = createOperationContext(state, entry);
+  const cachedBalanceMinor = state.cardCache.findCard(card.uidHash).balanceMinor;
+  return isWithinOfflineAllowance({ card, cachedBalanceMinor, amountMinor, venue, businessDate });
 }
 
 function toQueuedMovement(state, entry) {

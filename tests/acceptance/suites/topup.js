@@ -20,11 +20,10 @@ import {
   UNKNOWN_CARD,
 } from "../support/index.js";
 
-async function openTerms(networkMode = "online") {
+async function openTerms() {
   const venue = await server.createVenue();
   const card = await venue.addSpareCard();
   await openHomeScreen(venue.entrance);
-  await setNetworkMode(networkMode);
   await tapCard(card);
   return { venue, card };
 }
@@ -91,23 +90,6 @@ describe("Terms", () => {
     await pressButtons("English", "Decline", "Top up");
 
     expect(screen).toShow("شروط البطاقة");
-  });
-
-  test("report that an answer needs a connection", async () => {
-    await openTerms("airplane");
-
-    await pressButtons("English", "Accept");
-
-    expect(screen).toShow("Saving the answer needs a connection.");
-  });
-
-  test("do not queue an answer that was given offline", async () => {
-    const { venue, card } = await openTerms("airplane");
-    await pressButtons("English", "Accept");
-
-    await setNetworkMode("online");
-
-    expect(await venue.getCard(card)).toMatchObject({ termsAnswer: "none" });
   });
 });
 

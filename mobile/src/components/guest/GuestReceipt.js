@@ -1,15 +1,18 @@
 import CheckIcon from "lucide-react-native/icons/check";
 import LanguagesIcon from "lucide-react-native/icons/languages";
+import WifiOffIcon from "lucide-react-native/icons/wifi-off";
 import { ScrollView, StyleSheet, View } from "react-native";
 import QRCode from "react-native-qrcode-svg";
 import { theme } from "../../constants/theme.js";
 import { useBalanceUrl } from "../../hooks/queries/cards.js";
 import { useFormatters } from "../../hooks/useFormatters.js";
 import { useLocale } from "../../hooks/useLocale.js";
+import { useOfflineTopupText } from "../../hooks/useOfflineTopupText.js";
 import { useTheme } from "../../hooks/useTheme.js";
 import CardNameBadge from "../cards/CardNameBadge.js";
 import Amount from "../ui/Amount.js";
 import IconButton from "../ui/IconButton.js";
+import Notice from "../ui/Notice.js";
 import Typography from "../ui/Typography.js";
 
 const QR_CODE_SIZE = 112;
@@ -20,6 +23,8 @@ export default function GuestReceipt({ result: { operation, card, isOffline }, o
   const { t, language } = useLocale();
   const { formatDate, formatAmountWithSymbol } = useFormatters();
   const balanceUrl = useBalanceUrl(isOffline ? null : card.id);
+  const { acceptedTermsLang } = operation;
+  const offlineText = useOfflineTopupText({ acceptedTermsLang, isForGuest: true });
   const { primary, secondaryStrong, onAccent } = colors;
 
   return (
@@ -48,6 +53,11 @@ export default function GuestReceipt({ result: { operation, card, isOffline }, o
             {formatDate(card.validUntil)}
           </Typography>
         </View>
+        {isOffline && (
+          <View style={styles.notice}>
+            <Notice tone="warning" icon={WifiOffIcon} message={offlineText} />
+          </View>
+        )}
         {balanceUrl && (
           <View style={styles.link} accessible role="img" aria-label={t("guest.scan")}>
             <View style={styles.qrCode}>
@@ -101,6 +111,7 @@ const createStyles = ({ colors }) =>
       backgroundColor: colors.accent,
     },
     group: { alignItems: "center" },
+    notice: { alignSelf: "stretch" },
     link: {
       flexDirection: "row",
       alignSelf: "stretch",

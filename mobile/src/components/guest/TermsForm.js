@@ -1,9 +1,10 @@
+import { APPROVED } from "@naqra/domain/cardChecks";
 import CalendarIcon from "lucide-react-native/icons/calendar";
 import WalletIcon from "lucide-react-native/icons/wallet";
-import WifiOffIcon from "lucide-react-native/icons/wifi-off";
 import { useTermsAnswer } from "../../hooks/queries/cards.js";
 import { useLocale } from "../../hooks/useLocale.js";
 import { useQueueStatus } from "../../hooks/useQueueStatus.js";
+import { useTopupCheck } from "../../hooks/useTopupCheck.js";
 import { useVenue } from "../../hooks/useVenue.js";
 import CardNameBadge from "../cards/CardNameBadge.js";
 import ScreenLayout from "../shell/ScreenLayout.js";
@@ -21,23 +22,21 @@ export default function TermsForm({ card, staffWarning, onToggleLanguage, onAnsw
   const { t, language } = useLocale();
   const venue = useVenue();
   const isOffline = useQueueStatus((status) => status.isOffline);
-  const { runAction, isPending, error, input } = useTermsAnswer(card.uid);
+  const { runAction, isPending, error, input } = useTermsAnswer(card);
+  const evaluateAnyTopup = useTopupCheck();
+  const canAnswer = evaluateAnyTopup({ card, isOffline }) === APPROVED;
 
   function getButtonProps(termsAnswer) {
     return {
-      isDisabled: isPending,
+      isDisabled: isPending || !canAnswer,
       isLoading: isPending && input.termsAnswer === termsAnswer,
-      onPress: () => runAction({ cardId: card.id, termsAnswer, termsLang: language }, onAnswered),
+      onPress: () => runAction({ termsAnswer, termsLang: language }, onAnswered),
     };
   }
 
   const footer = (
     <>
-      {isOffline ? (
-        <Notice tone="warning" icon={WifiOffIcon} message={t("terms.needsConnection")} />
-      ) : (
-        <ErrorNotice error={error} />
-      )}
+      <ErrorNotice error={error} />
       <FieldRow>
         <PillButton
           variant="outline"
@@ -55,6 +54,7 @@ export default function TermsForm({ card, staffWarning, onToggleLanguage, onAnsw
       title={t("terms.title")}
       subtitle={venue.name}
       headerEnd={<CardNameBadge card={card} />}
+      offlineMessage={canAnswer ? t("terms.offline") : t("terms.needsConnection")}
       footer={footer}
     >
       {staffWarning && <Notice tone="warning" message={staffWarning} />}

@@ -7,11 +7,12 @@ import ButtonRow from "../ui/ButtonRow.js";
 import PillButton from "../ui/PillButton.js";
 
 /** The ways to continue a refused sale. `description` comes from `describeResult`. */
-export default function RefusalActions({ result, description, isBusy, onSplit }) {
+export default function RefusalActions({ result, description, isBusy, onSplit, onAllowance }) {
   const { t } = useLocale();
   const navigation = useNavigation();
   const hasItems = useSale((sale) => sale.draft.items.length > 0);
   const { background, foreground } = theme.results[description.tone];
+  const outlinePalette = { background, border: foreground, foreground };
 
   return (
     <>
@@ -29,11 +30,20 @@ export default function RefusalActions({ result, description, isBusy, onSplit })
         />
       )}
       <ButtonRow>
+        {description.canUseAllowance && (
+          <PillButton
+            isLarge={false}
+            label={t("result.useAllowance")}
+            palette={outlinePalette}
+            isDisabled={isBusy}
+            onPress={() => onAllowance(result)}
+          />
+        )}
         {description.canChangeOrder && hasItems && (
           <PillButton
             isLarge={false}
             label={t("order.change")}
-            palette={{ background, border: foreground, foreground }}
+            palette={outlinePalette}
             isDisabled={isBusy}
             onPress={() => navigation.replace("Order", { balanceMinor: result.card.balanceMinor })}
           />

@@ -1,4 +1,5 @@
 import { isSplitAllowed } from "@naqra/domain/cardChecks";
+import { TOPUP_COVERED_CODES } from "@naqra/domain/offlineAllowance";
 import { getSaleTotalMinor } from "@naqra/domain/saleItems";
 import ArrowLeftRightIcon from "lucide-react-native/icons/arrow-left-right";
 import BanIcon from "lucide-react-native/icons/ban";
@@ -25,7 +26,7 @@ const REFUSAL_ICONS = {
   interrupted: CircleAlertIcon,
 };
 
-function describeCharge({ operation }, { t, balanceRow }) {
+function describeCharge({ operation, card, isOffline }, { t, balanceRow }) {
   const commonFields = { tone: "success", feedbackKind: "success", title: t("result.charged") };
   if (!operation.cashPart) {
     return {
@@ -34,6 +35,7 @@ function describeCharge({ operation }, { t, balanceRow }) {
       amountMinor: operation.amountMinor,
       amountRows: [balanceRow],
       nextStep: t("result.handOver"),
+      warning: isOffline && card.balanceMinor < 0 ? t("result.topupNotIncluded") : undefined,
       isPlainCharge: true,
     };
   }
@@ -101,6 +103,31 @@ function describeRefusal({ operation, target, errorCode }, { t, describeError })
   };
 }
 
+function describeFailure(result, context) {
+  const { operation, errorCode, card } = result;
+  if (errorCode !== "short_balance" || operation.type !== "charge") {
+    return describeRefusal(result, context);
+  }
+  // A replayed refusal carries the current card, which may have been topped up since.
+  return card.balanceMinor < getSaleTotalMinor(operation)
+    ? describeShortBalance(result, context)
+    : describeRefusal({ ...result, errorCode: "balance_changed" }, context);
+}
+
+/** Returns the fields that differ when the device refused without the server. */
+function describeOfflineRefusal(result, { t, isQueueEmpty, formatAmountWithSymbol }) {
+  const { operation, errorCode, isWithinAllowance, isCancelQueued } = result;
+  const fields = { canUseAllowance: isWithinAllowance };
+  if (operation.type === "charge" && TOPUP_COVERED_CODES.includes(errorCode)) {
+    fields.nextStep = t("result.topupNotArrived");
+  }
+  if (isCancelQueued && !isQueueEmpty && operation.type !== "topup") {
+    const amount = formatAmountWithSymbol(operation.amountMinor);
+    fields.warning = t("result.amountHeld", { amount });
+  }
+  return fields;
+}
+
 /** Returns what the Result screen shows when another card is tapped on a successful charge. */
 export function describeUnarmedTap(t) {
   return {
@@ -113,20 +140,17 @@ export function describeUnarmedTap(t) {
 }
 
 /** Returns what the Result screen shows for a result of `offlineClient.submitOperation`. */
-export function describeResult(result, { t, venue, formatAmountWithSymbol, describeError }) {
-  const { operation, target, errorCode, card, isOffline } = result;
+export function describeResult(result, { t, ...otherContext }) {
+  const { target, errorCode, card, isOffline } = result;
   const balanceRow = {
     label: isOffline ? t("card.lastKnownBalance") : t("result.balanceLeft"),
     amountMinor: card?.balanceMinor,
   };
-  const context = { t, venue, formatAmountWithSymbol, describeError, balanceRow };
+  const context = { ...otherContext, t, balanceRow };
 
-  if (errorCode === "short_balance" && operation.type === "charge") {
-    // A replayed refusal carries the current card, which may have been topped up since.
-    return card.balanceMinor < getSaleTotalMinor(operation)
-      ? describeShortBalance(result, context)
-      : describeRefusal({ ...result, errorCode: "balance_changed" }, context);
+  if (errorCode) {
+    const description = describeFailure(result, context);
+    return isOffline ? { ...description, ...describeOfflineRefusal(result, context) } : description;
   }
-  if (errorCode) return describeRefusal(result, context);
   return target ? describeCompensation(result, context) : describeCharge(result, context);
 }

@@ -19,7 +19,8 @@ function getOfflineMessage(t, { role, queuedOperationCount }) {
   return role === "entrance" ? t("connectivity.entrance") : t("connectivity.offline");
 }
 
-export default function ConnectivityBar() {
+/** `offlineMessage` replaces the message of the device's role. */
+export default function ConnectivityBar({ offlineMessage }) {
   const { tones } = useTheme();
   const { t } = useLocale();
   const role = useDeviceRole();
@@ -29,9 +30,8 @@ export default function ConnectivityBar() {
   if (isOffline && !isVisible) setIsVisible(true);
 
   const isFocused = useIsFocused();
-  useIosAnnouncement(
-    role && isOffline && isFocused && getOfflineMessage(t, { role, queuedOperationCount }),
-  );
+  const message = offlineMessage ?? getOfflineMessage(t, { role, queuedOperationCount });
+  useIosAnnouncement(role && isOffline && isFocused && message);
 
   useEffect(() => {
     if (isOffline || !isVisible) return undefined;
@@ -46,9 +46,7 @@ export default function ConnectivityBar() {
     <View style={[styles.bar, { backgroundColor: background }]} aria-live="polite">
       <Icon size={16} color={foreground} />
       <Typography variant="badge" color={foreground} style={styles.message}>
-        {isOffline
-          ? getOfflineMessage(t, { role, queuedOperationCount })
-          : t("connectivity.online")}
+        {isOffline ? message : t("connectivity.online")}
       </Typography>
     </View>
   );

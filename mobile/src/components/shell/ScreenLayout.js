@@ -20,6 +20,7 @@ export default function ScreenLayout({
   hasMenu,
   onBack,
   headerEnd,
+  offlineMessage,
   footer,
   hasList,
   onRefresh,
@@ -43,7 +44,7 @@ export default function ScreenLayout({
         isBusy={isBusy}
         endElement={headerEnd}
       />
-      <ConnectivityBar />
+      <ConnectivityBar offlineMessage={offlineMessage} />
       {hasList ? (
         <View style={styles.list}>{children}</View>
       ) : (

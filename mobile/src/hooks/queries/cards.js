@@ -1,7 +1,7 @@
 import { APPROVED } from "@naqra/domain/cardChecks";
 import { evaluateReplacement } from "@naqra/domain/cardLifecycle";
 import { useQuery } from "@tanstack/react-query";
-import { AppError, ignoreAppError } from "../../lib/errors.js";
+import { AppError, ignoreAppError, RequestError } from "../../lib/errors.js";
 import { useAction } from "../useAction.js";
 import { useDeviceRole } from "../useDeviceRole.js";
 import { usePagedQuery } from "../usePagedQuery.js";
@@ -62,19 +62,32 @@ function useCardCaching() {
   };
 }
 
-export function useTermsAnswer(uid) {
-  const { cardApi } = useRuntime().services;
+/**
+ * Resolves with the answer, the `card` and `isRecorded`. An acceptance that is not recorded must be
+ * sent with the guest's top-up.
+ */
+export function useTermsAnswer(card) {
+  const { offlineClient, services } = useRuntime();
+  const { cardApi } = services;
   const cacheCard = useCardCaching();
-  return useAction(
-    async ({ cardId, ...answer }) => {
+
+  async function recordAnswer(answer) {
+    const unrecordedAnswer = { ...answer, card, isRecorded: false };
+    if (offlineClient.getStatus().isOffline) return unrecordedAnswer;
+    try {
       // A card that was tapped offline has no id.
-      const id = cardId ?? (await cardApi.lookUpCard(uid)).card.id;
-      const { card } = await cardApi.recordTermsAnswer(id, answer);
-      cacheCard(card);
-      return card;
-    },
-    { invalidates: [queryKeys.cards], isErrorInline: true },
-  );
+      const cardId = card.id ?? (await cardApi.lookUpCard(card.uid)).card.id;
+      const response = await cardApi.recordTermsAnswer(cardId, answer);
+      cacheCard(response.card);
+      return { ...answer, card: response.card, isRecorded: true };
+    } catch (error) {
+      const isResponseMissing = error instanceof RequestError && !error.isRefusal;
+      if (isResponseMissing && answer.termsAnswer === "accepted") return unrecordedAnswer;
+      throw error;
+    }
+  }
+
+  return useAction(recordAnswer, { invalidates: [queryKeys.cards], isErrorInline: true });
 }
 
 /** Resolves with the current `{ oldCard, newCard }` when `newUid` can replace `oldUid`. */

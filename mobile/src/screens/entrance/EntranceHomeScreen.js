@@ -1,3 +1,4 @@
+import { APPROVED } from "@naqra/domain/cardChecks";
 import PlusIcon from "lucide-react-native/icons/plus";
 import XIcon from "lucide-react-native/icons/x";
 import { StyleSheet, View } from "react-native";
@@ -16,15 +17,17 @@ import { useFormatters } from "../../hooks/useFormatters.js";
 import { useKeepAwake } from "../../hooks/useKeepAwake.js";
 import { useLocale } from "../../hooks/useLocale.js";
 import { useOperationSubmission } from "../../hooks/useOperationSubmission.js";
+import { useQueueStatus } from "../../hooks/useQueueStatus.js";
 import { useResultNavigation } from "../../hooks/useResultNavigation.js";
 import { useSignedInStaff } from "../../hooks/useSignedInStaff.js";
+import { useTopupCheck } from "../../hooks/useTopupCheck.js";
 import { useVenue } from "../../hooks/useVenue.js";
 
 const MOVEMENT_COUNT = 2;
 
 export default function EntranceHomeScreen({ navigation }) {
   const { t } = useLocale();
-  const { joinParts, describeError } = useFormatters();
+  const { joinParts, describeError, formatAmountWithSymbol } = useFormatters();
   const venue = useVenue();
   const staffMember = useSignedInStaff();
   const uid = useEntrance((entrance) => entrance.selectedUid);
@@ -32,12 +35,23 @@ export default function EntranceHomeScreen({ navigation }) {
   const deselectCard = useEntrance((entrance) => entrance.deselectCard);
   const { submitUndo, isPending } = useOperationSubmission();
   const lookup = useCardLookup(uid);
+  const isOffline = useQueueStatus((status) => status.isOffline);
+  const evaluateAnyTopup = useTopupCheck();
   useKeepAwake();
   useResultNavigation();
   useCardSelection();
 
   const card = lookup.data?.card;
-  const statusErrorCode = { hold: "card_on_hold", replaced: "card_replaced" }[card?.status];
+  const topupRefusalText = card && getTopupRefusalText();
+
+  function getTopupRefusalText() {
+    const outcome = evaluateAnyTopup({ card, isOffline });
+    if (outcome === "no_connection") return t("entrance.termsNeedConnection");
+    if (outcome === "max_balance_exceeded") {
+      return t("payment.maxBalance", { amount: formatAmountWithSymbol(venue.maxBalanceMinor) });
+    }
+    return outcome === APPROVED ? null : describeError(outcome);
+  }
 
   function startTopup() {
     if (card.status === "spare") navigation.navigate("Terms", { card });
@@ -86,7 +100,7 @@ export default function EntranceHomeScreen({ navigation }) {
       <PillButton
         icon={PlusIcon}
         label={t("payment.titles.topup")}
-        isDisabled={isPending || !card || Boolean(statusErrorCode)}
+        isDisabled={isPending || !card || Boolean(topupRefusalText)}
         onPress={startTopup}
       />
     </>
@@ -105,7 +119,7 @@ export default function EntranceHomeScreen({ navigation }) {
       {uid && (
         <View style={styles.overview}>
           <CardOverview lookup={lookup} movementCount={MOVEMENT_COUNT}>
-            {statusErrorCode && <Notice tone="warning" message={describeError(statusErrorCode)} />}
+            {topupRefusalText && <Notice tone="warning" message={topupRefusalText} />}
           </CardOverview>
         </View>
       )}

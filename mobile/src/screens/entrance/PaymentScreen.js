@@ -2,7 +2,7 @@ import { zodResolver } from "@hookform/resolvers/zod";
 import { parseAmount } from "@naqra/domain/amount";
 import { APPROVED } from "@naqra/domain/cardChecks";
 import { MAX_SLIP_REF_LENGTH } from "@naqra/domain/limits";
-import { evaluateOperation } from "@naqra/domain/operations";
+import { evaluateOfflineOperation, evaluateOperation } from "@naqra/domain/operations";
 import { paymentSchema } from "@naqra/domain/schemas/operation";
 import BanknoteIcon from "lucide-react-native/icons/banknote";
 import CreditCardIcon from "lucide-react-native/icons/credit-card";
@@ -22,20 +22,25 @@ import { useBusinessDate } from "../../hooks/useBusinessDate.js";
 import { useFormatters } from "../../hooks/useFormatters.js";
 import { useKeyboardDismissal } from "../../hooks/useKeyboardDismissal.js";
 import { useLocale } from "../../hooks/useLocale.js";
+import { useOfflineTopupText } from "../../hooks/useOfflineTopupText.js";
 import { useOperationSubmission } from "../../hooks/useOperationSubmission.js";
 import { useQueueStatus } from "../../hooks/useQueueStatus.js";
 import { useVenue } from "../../hooks/useVenue.js";
 
 const TOPUP_PRESETS = { JOD: ["5", "10", "20", "50"], ILS: ["20", "50", "100", "200"] };
 
-/** Records a top-up or a refund, according to `route.params.type`, for `route.params.card`. */
+/**
+ * Records a top-up or a refund, according to `route.params.type`, for `route.params.card`. A top-up
+ * carries `acceptedTermsLang` when the server has not recorded the guest's acceptance.
+ */
 export default function PaymentScreen({ route }) {
-  const { type, card: initialCard } = route.params;
+  const { type, card: initialCard, acceptedTermsLang } = route.params;
   const { t } = useLocale();
   const { formatAmountWithSymbol, describeError, currencySymbol } = useFormatters();
   const venue = useVenue();
   const businessDate = useBusinessDate();
   const isOffline = useQueueStatus((status) => status.isOffline);
+  const offlineTopupText = useOfflineTopupText({ acceptedTermsLang });
   const dismissKeyboard = useKeyboardDismissal();
   const { submitOperation, isPending } = useOperationSubmission();
   const { control, handleSubmit } = useForm({
@@ -68,6 +73,8 @@ export default function PaymentScreen({ route }) {
   });
   const isWholeBalanceLoading = type === "refund" && presetIndex !== null && lookup.isFetching;
 
+  const operation = { type, cardUid: card.uid, amountMinor, acceptedTermsLang };
+
   function handlePreset(index) {
     selectPreset(index);
     // A stand can charge the card while this screen is open.
@@ -77,8 +84,8 @@ export default function PaymentScreen({ route }) {
   function getRefusalText() {
     if (isConfirmed) return null;
     if (type === "refund" && isOffline) return t("payment.refundNeedsConnection");
-    const operation = { type, amountMinor };
-    const outcome = evaluateOperation({ operation, card, venue, businessDate });
+    const context = { operation, card, venue, businessDate };
+    const outcome = isOffline ? evaluateOfflineOperation(context) : evaluateOperation(context);
     if (outcome === "max_balance_exceeded") {
       return t("payment.maxBalance", { amount: formatAmountWithSymbol(venue.maxBalanceMinor) });
     }
@@ -90,9 +97,7 @@ export default function PaymentScreen({ route }) {
     dismissKeyboard();
     setConfirmedCard(card);
     submitOperation({
-      type,
-      cardUid: card.uid,
-      amountMinor,
+      ...operation,
       method,
       slipRef: method === "terminal" ? slipRef : undefined,
     });
@@ -119,6 +124,7 @@ export default function PaymentScreen({ route }) {
       title={t(`payment.titles.${type}`)}
       subtitle={t("payment.balance", { amount: balanceText })}
       headerEnd={<CardNameBadge card={card} />}
+      offlineMessage={type === "topup" ? offlineTopupText : undefined}
       footer={
         <PillButton
           label={t("payment.confirm", { amount: formatAmountWithSymbol(amountMinor) })}

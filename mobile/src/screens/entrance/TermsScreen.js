@@ -9,11 +9,12 @@ export default function TermsScreen({ navigation, route }) {
   const showToast = useToast();
   const noticeCode = useEntrance((entrance) => entrance.noticeCode);
 
-  function handleAnswered(card) {
-    if (card.termsAnswer === "accepted") {
-      navigation.replace("Payment", { type: "topup", card });
+  function handleAnswered({ card, termsAnswer, termsLang, isRecorded }) {
+    if (termsAnswer === "accepted") {
+      const acceptedTermsLang = isRecorded ? undefined : termsLang;
+      navigation.replace("Payment", { type: "topup", card, acceptedTermsLang });
     } else {
-      showToast(t("terms.declined"), "warning");
+      showToast(isRecorded ? t("terms.declined") : t("terms.declineNotSaved"), "warning");
       navigation.goBack();
     }
   }

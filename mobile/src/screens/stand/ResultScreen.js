@@ -15,6 +15,7 @@ import { useFormatters } from "../../hooks/useFormatters.js";
 import { useLocale } from "../../hooks/useLocale.js";
 import { useOperationSubmission } from "../../hooks/useOperationSubmission.js";
 import { usePreferences } from "../../hooks/usePreferences.js";
+import { useQueueStatus } from "../../hooks/useQueueStatus.js";
 import { useResultPresentation } from "../../hooks/useResultPresentation.js";
 import { useSession } from "../../hooks/useSession.js";
 import { useUndoWindows } from "../../hooks/useUndoWindows.js";
@@ -32,10 +33,17 @@ export default function ResultScreen({ navigation, route }) {
   const isQuickSale = usePreferences((preferences) => preferences.isQuickSale);
   const staffId = useSession((session) => session.staffId);
   const undoWindow = useUndoWindows().find((entry) => entry.operation.id === operation.id);
-  const { submitUndo, submitSplit, isPending } = useOperationSubmission();
+  const isQueueEmpty = useQueueStatus((status) => status.queuedOperationCount === 0);
+  const { submitUndo, submitSplit, submitOnAllowance, isPending } = useOperationSubmission();
   useBackGuard();
 
-  const description = describeResult(result, { t, venue, formatAmountWithSymbol, describeError });
+  const description = describeResult(result, {
+    t,
+    venue,
+    isQueueEmpty,
+    formatAmountWithSymbol,
+    describeError,
+  });
   const { feedbackKind, title, amountLabel, amountMinor, nextStep, isPlainCharge } = description;
   const announcement = [title, amountLabel, formatAmountWithSymbol(amountMinor), nextStep]
     .filter(Boolean)
@@ -94,6 +102,7 @@ export default function ResultScreen({ navigation, route }) {
           description={visibleDescription}
           isBusy={isPending}
           onSplit={submitSplit}
+          onAllowance={submitOnAllowance}
         />
         <PillButton
           isLarge={false}
