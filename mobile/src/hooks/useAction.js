@@ -17,7 +17,7 @@ export function useAction(performAction, { invalidates = [], isErrorInline = fal
   // `isPending` changes only on the next render, which is too late for a double press.
   const isInFlightRef = useRef(false);
 
-  const { mutate, isPending, error, variables } = useMutation({
+  const { mutate, isPending, error, variables, reset } = useMutation({
     mutationFn: (input) => performAction(input),
     onError(actionError) {
       if (!(actionError instanceof AppError)) {
@@ -37,5 +37,10 @@ export function useAction(performAction, { invalidates = [], isErrorInline = fal
     mutate(input, { onSuccess: (output) => onSuccess?.(output) });
   }
 
-  return { runAction, isPending, error, input: variables };
+  function clearError() {
+    // Resetting a mutation in flight would drop its `onSuccess`.
+    if (!isInFlightRef.current) reset();
+  }
+
+  return { runAction, clearError, isPending, error, input: variables };
 }

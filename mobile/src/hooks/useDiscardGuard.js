@@ -6,8 +6,9 @@ import { useLocale } from "./useLocale.js";
 /**
  * Asks before the user leaves a form with changes. Returns a function that leaves without asking.
  * `popToTop` is never prevented, because it ends the flow of a card that is no longer selected.
+ * `dialogTexts` overrides the dialog's `title`, `message` or `confirmLabel`.
  */
-export function useDiscardGuard(hasChanges) {
+export function useDiscardGuard(hasChanges, dialogTexts) {
   const { t } = useLocale();
   const navigation = useNavigation();
   const requestConfirmation = useConfirmation();
@@ -21,6 +22,7 @@ export function useDiscardGuard(hasChanges) {
         title: t("discard.title"),
         message: t("discard.message"),
         confirmLabel: t("discard.confirm"),
+        ...dialogTexts,
         isDestructive: true,
       }));
     if (mayLeave) navigation.dispatch(data.action);
