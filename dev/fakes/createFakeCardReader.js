@@ -94,12 +94,12 @@ export function createFakeCardReader() {
     return true;
   }
 
-  function detectOnPhone(uid, { isNewTap }) {
+  function detectOnPhone(uid, { isNewTap, chip }) {
     const { nfcStatus, requiresSession } = cardReader.getState();
     if (nfcStatus !== "ready") return false;
     if (isNewTap) phoneTracker.reportEmptyField();
-    if (requiresSession) return sheet.presentCard(uid);
-    phoneTracker.reportDetection(uid);
+    if (requiresSession) return sheet.presentCard(uid, chip);
+    phoneTracker.reportDetection(uid, chip);
     return true;
   }
 
@@ -119,7 +119,8 @@ export function createFakeCardReader() {
      * neither can read. A null `uid` is an unreadable card.
      */
     tapCard: (uid) => detectCard(uid, { isNewTap: true }),
-    tapCardOnPhone: (uid) => detectOnPhone(uid, { isNewTap: true }),
+    /** `chip` is an optional `{ isIsoDep }`. */
+    tapCardOnPhone: (uid, chip) => detectOnPhone(uid, { isNewTap: true, chip }),
     tapCardOnReader: (uid) => detectOnReader(uid, { isNewTap: true }),
     /** As `tapCard`, but the card stays in the field until `liftCard`. */
     leaveCard(uid, { isNewTap = true } = {}) {

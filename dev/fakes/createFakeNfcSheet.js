@@ -39,7 +39,7 @@ export function createFakeNfcSheet() {
 
   return {
     createSheet,
-    presentCard: (uid) => settleDetection({ uid }),
+    presentCard: (uid, chip) => settleDetection({ uid, ...chip }),
     endSession: (outcome) => settleDetection({ outcome }),
     /** Returns null while the sheet is closed. */
     getMessage: () => store.getState().message,

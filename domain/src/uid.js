@@ -24,6 +24,11 @@ export function isRandomUid(uid) {
   return uid.length === 8 && uid.startsWith("08");
 }
 
+/** A 4-byte UID on an ISO-DEP (ISO 14443-4) chip is a bank card's, or a DESFire random ID. */
+export function isPossibleBankCard({ uid, isIsoDep = false }) {
+  return isIsoDep && uid.length === 8;
+}
+
 export function reverseUidBytes(uid) {
   return uid.match(/../g).reverse().join("");
 }

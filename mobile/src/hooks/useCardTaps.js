@@ -1,4 +1,4 @@
-import { isRandomUid } from "@naqra/domain/uid";
+import { isPossibleBankCard, isRandomUid } from "@naqra/domain/uid";
 import { useEffect, useEffectEvent, useState } from "react";
 import { useAdapters } from "./useAdapters.js";
 import { useFeedback } from "./useFeedback.js";
@@ -6,6 +6,12 @@ import { useLocale } from "./useLocale.js";
 import { useReaderState } from "./useReaderState.js";
 import { useReaderStatus } from "./useReaderStatus.js";
 import { useReads } from "./useReads.js";
+
+function getReadErrorCode(read, { isRegistration }) {
+  if (read.errorCode) return read.errorCode;
+  if (isRegistration && isPossibleBankCard(read)) return "unregistrable_card";
+  return isRandomUid(read.uid) ? "random_uid" : null;
+}
 
 /**
  * Waits for a venue card. `errorText` describes the last read or session that gave no UID, or a
@@ -17,6 +23,7 @@ export function useCardTaps({
   onReadError,
   isEnabled,
   isPayment,
+  isRegistration,
   sessionMessage,
   startsSession,
   isContinuous,
@@ -29,7 +36,7 @@ export function useCardTaps({
   const [lastAttempt, setLastAttempt] = useState({});
 
   const isSubscribed = useReads((read) => {
-    const errorCode = read.errorCode ?? (isRandomUid(read.uid) ? "random_uid" : null);
+    const errorCode = getReadErrorCode(read, { isRegistration });
     setLastAttempt({ uid: read.uid, errorCode });
     if (errorCode) {
       playFeedback("error");

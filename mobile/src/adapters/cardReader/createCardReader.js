@@ -22,6 +22,7 @@ import { decodeKeyboardUid } from "./decodeKeyboardUid.js";
  * @property {string} [uid] Normalized, and identical on every platform and reader. May be random.
  * @property {"unreadable_card"} [errorCode]
  * @property {boolean} isExternal False for phone NFC.
+ * @property {true} [isIsoDep] The chip supports ISO 14443-4. Only phone NFC reports it.
  *
  * @typedef {"completed" | "cancelled" | "timeout" | "busy" | "failed"} SessionOutcome
  * @typedef {"bluetooth_denied" | "bluetooth_off" | "bluetooth_unsupported" | "location_off" |
@@ -81,7 +82,7 @@ export function createCardReader(drivers) {
   let disconnectReader = null;
 
   const phoneTracker = createPresenceTracker({
-    onTap: (uid) => dispatchRead(uid, { isExternal: false }),
+    onTap: (uid, chip) => dispatchRead(uid, { ...chip, isExternal: false }),
     onRestingChange: (uid) => updateState({ restingUid: uid }),
   });
   const externalTracker = createPresenceTracker({
@@ -103,8 +104,9 @@ export function createCardReader(drivers) {
     return uid && correctByteOrder(uid, externalReader?.isByteOrderReversed);
   }
 
-  function dispatchRead(uid, { isExternal }) {
+  function dispatchRead(uid, { isExternal, isIsoDep }) {
     const read = uid ? { uid, isExternal } : { errorCode: "unreadable_card", isExternal };
+    if (isIsoDep) read.isIsoDep = true;
     // Iterate over a copy, so that a listener added during dispatch does not receive this read.
     [...readListeners].forEach((listener) => listener(read));
   }

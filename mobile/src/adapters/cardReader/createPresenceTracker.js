@@ -37,15 +37,15 @@ export function createPresenceTracker({ onTap, onRestingChange }) {
     setRestingUid(uid);
   }
 
-  /** Returns true when the detection is a tap. */
-  function reportDetection(uid) {
+  /** Returns true when the detection is a tap. `onTap` also receives `chip`. */
+  function reportDetection(uid, chip) {
     if (absenceTimersByUid.has(uid)) {
       reportRestingCard(uid);
       return false;
     }
     markPresent(uid, ABSENCE_TIMEOUT_MS);
     setRestingUid(null);
-    onTap(uid);
+    onTap(uid, chip);
     return true;
   }
 

@@ -18,7 +18,8 @@ import TapTarget from "./TapTarget.js";
  * Waits for a card and calls `onCard(uid)`, or `onReadError()` for an attempt that gave no UID. On
  * an iPhone it offers the button that opens the NFC sheet: `sessionMessage` is the sheet's text,
  * `startsSession` opens it at once, and `isContinuous` keeps it open for many cards. With
- * `isPayment` the sheet stays open until `cardReader.finishSession`.
+ * `isPayment` the sheet stays open until `cardReader.finishSession`. `isRegistration` also refuses
+ * a card that may be a bank card.
  */
 export default function CardPrompt({
   title,
@@ -27,6 +28,7 @@ export default function CardPrompt({
   isBusy,
   isCompact,
   isPayment,
+  isRegistration,
   sessionMessage = title,
   startsSession,
   isContinuous,
@@ -40,6 +42,7 @@ export default function CardPrompt({
     onReadError,
     isEnabled: !isBusy,
     isPayment,
+    isRegistration,
     sessionMessage,
     startsSession,
     isContinuous,

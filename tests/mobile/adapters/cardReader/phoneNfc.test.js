@@ -61,6 +61,15 @@ test("delivers the UID of an NTAG card", async () => {
   expect(await readTag({ id: UID })).toEqual([{ uid: UID, isExternal: false }]);
 });
 
+test("marks the read of an ISO-DEP card", async () => {
+  const tag = Platform.select({
+    android: { id: "1A2B3C04", techTypes: ["android.nfc.tech.IsoDep", "android.nfc.tech.NfcA"] },
+    ios: { id: "1A2B3C04", tech: "IsoDep" },
+  });
+
+  expect(await readTag(tag)).toEqual([{ uid: "1A2B3C04", isExternal: false, isIsoDep: true }]);
+});
+
 test("delivers the same ISO 15693 UID on both platforms", async () => {
   const tag = Platform.select({
     android: { id: "AD3C117E000104E0", techTypes: ["android.nfc.tech.NfcV"] },

@@ -55,7 +55,9 @@ export function createAndroidNfcReader({ presenceTracker, onStateChange }) {
   return {
     async start() {
       NfcManager.setEventListener(NfcEvents.DiscoverTag, (tag) =>
-        presenceTracker.reportDetection(getTagUid(tag)),
+        presenceTracker.reportDetection(getTagUid(tag), {
+          isIsoDep: tag.techTypes?.includes("android.nfc.tech.IsoDep"),
+        }),
       );
       NfcManager.setEventListener(NfcEvents.StateChanged, handleAdapterStateChange);
       AppState.addEventListener("change", handleAppStateChange);

@@ -49,7 +49,7 @@ export function createIosNfcSheet() {
   async function readTag() {
     await requestTag();
     const tag = await NfcManager.getTag({ readNdef: false });
-    return { uid: normalizeUid(tag.id ?? "") };
+    return { uid: normalizeUid(tag.id ?? ""), isIsoDep: tag.tech === NfcTech.IsoDep };
   }
 
   function handleSessionEnd(error) {
@@ -58,7 +58,7 @@ export function createIosNfcSheet() {
     return { outcome };
   }
 
-  /** Resolves to `{ uid }`, or to `{ outcome }` when the session has ended. */
+  /** Resolves to `{ uid, isIsoDep }`, or to `{ outcome }` when the session has ended. */
   function detectCard() {
     return applyTimeout(readTag(), WATCHDOG_TIMEOUT_MS).catch(handleNativeError(handleSessionEnd));
   }

@@ -53,7 +53,9 @@ export function createNfcSession({
 
       if (acceptsRestingCard) presenceTracker.reportEmptyField();
       acceptsRestingCard = false;
-      const isTap = presenceTracker.reportDetection(detection.uid);
+      const isTap = presenceTracker.reportDetection(detection.uid, {
+        isIsoDep: detection.isIsoDep,
+      });
       if (isTap && !isContinuous) {
         if (isPayment) startWaitingForResult();
         return "completed";
