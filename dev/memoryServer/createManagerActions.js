@@ -1,35 +1,32 @@
 import { APPROVED } from "@naqra/domain/cardChecks";
 import { changeCardStatus } from "@naqra/domain/cardLifecycle";
-import { evaluateDayClosing, sumExpectedCash } from "@naqra/domain/dayClosing";
-import { sumDayTotals, sumStandTotals } from "@naqra/domain/dayTotals";
+import { evaluateDayClosing, sumExpectedCash, sumTotalsWithCash } from "@naqra/domain/dayClosing";
+import { sumStandTotals } from "@naqra/domain/dayTotals";
+import { toUnexplainedLateCash } from "@naqra/domain/lateCash";
 import { toPublicMovement } from "@naqra/domain/ledger/publicMovement";
 import { replaceCard } from "@naqra/domain/ledger/replaceCard";
 import { deleteSpareCard, returnCard } from "@naqra/domain/ledger/returnCard";
 import { writeOffCard } from "@naqra/domain/ledger/writeOffCard";
 import { MANAGER_COMPENSATION_TYPES } from "@naqra/domain/movementTypes";
+import { getDayCash } from "./createCashActions.js";
 
 /** Returns what the `manager` device reads and changes, as direct calls without HTTP. */
 export function createManagerActions(state, manager) {
   const { clock, crypto, ledger, movements, devicesById } = state;
   const getTimestamp = () => new Date(clock.now()).toISOString();
 
-  function listDayGroups(dayId) {
-    return movements
-      .filter((movement) => movement.dayId === dayId)
-      .map((movement) => ({ ...movement, movementCount: 1 }));
-  }
-
   function getDay(dayId) {
     const day = ledger.days.find(({ id }) => id === dayId);
-    const groups = listDayGroups(dayId);
-    const totals = sumDayTotals(groups);
+    const dayCash = getDayCash(state, dayId);
+    const { groups } = dayCash;
+    const totals = sumTotalsWithCash(groups, dayCash);
     const stands = [...devicesById.values()]
       .filter(({ role }) => role === "stand")
       .map(({ stand }) => ({
         ...stand,
         ...sumStandTotals(groups.filter(({ standId }) => standId === stand.id)),
       }));
-    return { day: { ...day, cashExpectedMinor: sumExpectedCash(groups) }, totals, stands };
+    return { day: { ...day, cashExpectedMinor: sumExpectedCash(groups, dayCash) }, totals, stands };
   }
 
   /** Applies a ledger rule that takes a StaffCommand, and returns its result. */
@@ -96,18 +93,27 @@ export function createManagerActions(state, manager) {
     },
 
     /** Closes a day without regard to unsynced devices. Throws when another rule refuses. */
-    closeDay(dayId) {
+    closeDay(dayId, countedMinor) {
       const day = ledger.days.find(({ id }) => id === dayId);
-      const groups = listDayGroups(dayId);
+      const dayCash = getDayCash(state, dayId);
+      const { groups, lateMovements } = dayCash;
+      const cashExpectedMinor = sumExpectedCash(groups, dayCash);
       const outcome = evaluateDayClosing({
         day,
         groups,
-        closing: { cashExpectedMinor: sumExpectedCash(groups) },
+        dayCash,
+        closing: { cashExpectedMinor },
         pendingReviewCount: groups.filter(({ review }) => review === "pending").length,
         unsyncedDeviceCount: 0,
       });
       if (outcome !== APPROVED) throw new Error(`Closing day ${dayId} was refused with ${outcome}`);
-      Object.assign(day, { status: "closed", closedAt: getTimestamp() });
+      Object.assign(day, {
+        status: "closed",
+        closedAt: getTimestamp(),
+        cashExpectedMinor,
+        cashCountedMinor: countedMinor ?? cashExpectedMinor,
+        unexplainedLateCash: toUnexplainedLateCash(lateMovements),
+      });
     },
   };
 }

@@ -1,3 +1,4 @@
+import { createCashActions } from "./createCashActions.js";
 import { createManagerActions } from "./createManagerActions.js";
 import { createSetupActions } from "./createSetupActions.js";
 import { createVenueState } from "./createVenueState.js";
@@ -14,6 +15,7 @@ export function createMemoryServer({ clock, crypto, venue }) {
 
   return {
     ...setupActions,
+    ...createCashActions(state),
     ...createManagerActions(state, addManager()),
 
     /** Takes `{ method, url, headers, body }` and returns `{ status, text }`, with JSON text. */

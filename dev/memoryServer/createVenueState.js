@@ -32,6 +32,13 @@ export function createVenueState({ clock, crypto, venue: venueFields }) {
   });
   const movements = [];
   let lastCardVersion = 0;
+  let lastSequence = 0;
+
+  /** Movements, cash entries and cash counts share one order. */
+  function createSequence() {
+    lastSequence += 1;
+    return lastSequence;
+  }
 
   function saveCard(card) {
     lastCardVersion += 1;
@@ -41,6 +48,7 @@ export function createVenueState({ clock, crypto, venue: venueFields }) {
 
   function commitChanges() {
     for (const card of [...ledger.changes.cards, ...ledger.changes.newCards]) saveCard(card);
+    for (const movement of ledger.changes.movements) movement.sequence = createSequence();
     movements.push(...ledger.changes.movements);
     ledger.changes = createEmptyChanges();
   }
@@ -59,6 +67,9 @@ export function createVenueState({ clock, crypto, venue: venueFields }) {
     crypto,
     ledger,
     movements,
+    cashEntries: [],
+    cashCounts: [],
+    createSequence,
     devicesById: new Map(),
     syncFailuresByKey: new Map(),
     saveCard,

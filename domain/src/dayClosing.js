@@ -1,17 +1,34 @@
 import { APPROVED } from "./cardChecks.js";
 import { sumBalanceChanges, sumDayTotals } from "./dayTotals.js";
+import { isVenueCash, sumEntryTotals } from "./drawers.js";
+import { sumUnexplainedCash } from "./lateCash.js";
 
 const MAX_SYNC_AGE_MS = 60_000;
 
-export function sumExpectedCash(groups) {
-  const { cashTopupMinor, cashRefundMinor } = sumDayTotals(groups);
-  return cashTopupMinor - cashRefundMinor;
+/** Adds the cash entries to `sumDayTotals`, and separates the unexplained part of its late cash. */
+export function sumTotalsWithCash(groups, { entries = [], lateMovements = [] } = {}) {
+  const totals = sumDayTotals(groups);
+  const unexplainedLateCashMinor = sumUnexplainedCash(lateMovements);
+  return {
+    ...totals,
+    ...sumEntryTotals(entries.filter(isVenueCash)),
+    lateCashMinor: totals.lateCashMinor - unexplainedLateCashMinor,
+    unexplainedLateCashMinor,
+  };
+}
+
+/** `dayCash` has the day's `entries` and `lateMovements`. */
+export function sumExpectedCash(groups, dayCash) {
+  const totals = sumTotalsWithCash(groups, dayCash);
+  const receivedMinor =
+    totals.cashTopupMinor + totals.cashInMinor + totals.unexplainedLateCashMinor;
+  return receivedMinor - totals.cashRefundMinor - totals.cashOutMinor;
 }
 
 /** Returns the totals that a day stores when it closes. */
-export function sumClosingTotals(groups) {
+export function sumClosingTotals(groups, dayCash) {
   return {
-    cashExpectedMinor: sumExpectedCash(groups),
+    cashExpectedMinor: sumExpectedCash(groups, dayCash),
     cardBalanceChangeMinor: sumBalanceChanges(groups),
   };
 }
@@ -32,11 +49,14 @@ export function evaluateDayClosing({
   day,
   closing,
   groups,
+  dayCash,
   pendingReviewCount,
   unsyncedDeviceCount,
 }) {
   if (day.status === "closed") return "day_closed";
   if (pendingReviewCount > 0) return "pending_reviews";
   if (unsyncedDeviceCount > 0 && !closing.overrideUnsynced) return "devices_unsynced";
-  return closing.cashExpectedMinor === sumExpectedCash(groups) ? APPROVED : "totals_changed";
+  return closing.cashExpectedMinor === sumExpectedCash(groups, dayCash)
+    ? APPROVED
+    : "totals_changed";
 }

@@ -10,6 +10,7 @@ import registerActivityRoutes from "./modules/activity/routes.js";
 import registerAuthRoutes from "./modules/auth/routes.js";
 import registerBalancePageRoutes from "./modules/balancePage/routes.js";
 import registerCardRoutes from "./modules/cards/routes.js";
+import registerCashRoutes from "./modules/cash/routes.js";
 import registerDashboardRoutes from "./modules/dashboard/routes.js";
 import registerDayRoutes from "./modules/days/routes.js";
 import registerDeviceRoutes from "./modules/devices/routes.js";
@@ -45,6 +46,7 @@ const ROUTE_PLUGINS = [
   registerAuthRoutes,
   registerBalancePageRoutes,
   registerCardRoutes,
+  registerCashRoutes,
   registerDashboardRoutes,
   registerDayRoutes,
   registerDeviceRoutes,

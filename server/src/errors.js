@@ -43,6 +43,8 @@ export const API_ERRORS = {
   duplicate_pin: [409, "pin is in use by another staff member of the stand"],
   last_manager: [409, "The last active manager cannot be disabled"],
   prices_changed: [409, "pricesVersion differs from the stand's current pricesVersion"],
+  operations_queued: [409, "The device's last sync left queued operations"],
+  already_counted: [409, "shiftIndex is not the open shift, or replacesCountId is replaced"],
   day_closed: [409, "The day is closed"],
   pending_reviews: [409, "The day has movements with a pending review"],
   devices_unsynced: [409, "A device is not synced and overrideUnsynced is false"],

@@ -3,6 +3,7 @@ import { getAccountChangeMinor } from "@naqra/domain/movementTypes";
 import { groupBy, sumBy } from "es-toolkit";
 import { queryRows, readSnapshot } from "../database/query.js";
 import { findCardMismatches } from "./verifyCards.js";
+import { findLateCashMismatches, loadAllCash } from "./verifyCash.js";
 
 /** `findCardMismatches` covers the accounts `card` and `deposits`, which each card stores. */
 const ACCOUNT_RULES = {
@@ -87,7 +88,7 @@ async function findHourMismatches(client) {
   );
 }
 
-async function findClosedDayMismatches(client) {
+async function findClosedDayMismatches(client, { entries, lateMovements }) {
   const days = await queryRows(client, "SELECT * FROM days WHERE status = 'closed'");
   const groups = await queryRows(
     client,
@@ -95,13 +96,26 @@ async function findClosedDayMismatches(client) {
        count(*) AS movement_count, sum(amount_minor)::bigint AS amount_minor
      FROM movements GROUP BY 1, 2, 3, 4`,
   );
-  const groupsByDayId = groupBy(groups, ({ dayId }) => dayId);
+  const [groupsByDayId, entriesByDayId, lateMovementsByDayId] = [
+    groups,
+    entries,
+    lateMovements,
+  ].map((records) => groupBy(records, ({ dayId }) => dayId));
   return days.flatMap((day) => {
-    const expectedTotals = sumClosingTotals(groupsByDayId[day.id] ?? []);
+    const dayCash = {
+      entries: entriesByDayId[day.id],
+      lateMovements: lateMovementsByDayId[day.id],
+    };
+    const expectedTotals = sumClosingTotals(groupsByDayId[day.id] ?? [], dayCash);
     return Object.entries(expectedTotals)
       .filter(([field, sum]) => day[field] !== sum)
       .map(([field, sum]) => `Day ${day.id}: ${field} is ${day[field]}, its movements give ${sum}`);
   });
+}
+
+async function findCashMismatches(client) {
+  const cash = await loadAllCash(client);
+  return [...(await findClosedDayMismatches(client, cash)), ...findLateCashMismatches(cash)];
 }
 
 /** Recomputes every balance and day total from the movements. Returns one line per mismatch. */
@@ -112,6 +126,6 @@ export function verifyLedger(pool) {
     ...(await findPartMismatches(client)),
     ...(await findTotalMismatches(client)),
     ...(await findHourMismatches(client)),
-    ...(await findClosedDayMismatches(client)),
+    ...(await findCashMismatches(client)),
   ]);
 }

@@ -39,8 +39,13 @@ describe("the dashboard", () => {
       cashRefundMinor: 400,
       terminalRefundMinor: 0,
       cashPartMinor: 0,
+      promoMinor: 0,
+      depositMinor: 0,
       reversedMinor: 50,
+      cashInMinor: 0,
+      cashOutMinor: 0,
       lateCashMinor: 0,
+      unexplainedLateCashMinor: 0,
       lateTerminalMinor: 0,
     });
   });

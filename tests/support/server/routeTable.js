@@ -1,5 +1,6 @@
 import { randomUUID } from "node:crypto";
 import { createApiClient, requireSuccess } from "./apiClient.js";
+import { buildCashCount, buildCashEntry } from "./cashActions.js";
 import {
   buildBinding,
   buildNewCards,
@@ -205,6 +206,18 @@ export const ROUTE_TABLE = [
   ["GET /live", MANAGER],
   ["GET /activity", MANAGER, buildPageRequest],
   ["GET /activity/corrections", MANAGER, buildPageRequest],
+  ["GET /drawers", MANAGER],
+  ["GET /shifts", ["entrance", "stand"]],
+  [
+    "POST /cash-entries",
+    MANAGER,
+    ({ entrance }) => ({ body: buildCashEntry(entrance, 5000, { reason: "Float" }) }),
+  ],
+  [
+    "POST /cash-counts",
+    DEVICES,
+    (fixture, role) => ({ body: buildCashCount(fixture[role] ?? fixture.entrance, 5000) }),
+  ],
   ["GET /days", MANAGER, buildPageRequest],
   ["GET /days/:id", MANAGER, ({ dayId }) => ({ parameter: dayId })],
   ["GET /days/:id/report.csv", MANAGER, ({ dayId }) => ({ parameter: dayId })],

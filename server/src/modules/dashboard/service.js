@@ -1,11 +1,13 @@
-import { sumDayTotals, sumNet } from "@naqra/domain/dayTotals";
+import { sumTotalsWithCash } from "@naqra/domain/dayClosing";
+import { sumNet } from "@naqra/domain/dayTotals";
 import { groupBy, sumBy } from "es-toolkit";
 import { readSnapshot } from "../../database/query.js";
 import { getVenueBusinessDate } from "../../lib/venueTime.js";
 import { hasAnyCard } from "../cards/repository.js";
+import { loadCashTotals } from "../cash/dayCash.js";
 import { listDayIdsOfDate, listOpenDays } from "../days/repository.js";
 import { listStandTotals } from "../days/standTotals.js";
-import { listHourGroups, listTotalGroups, sumCardBalances } from "../days/totalsRepository.js";
+import { listHourGroups, sumCardBalances } from "../days/totalsRepository.js";
 import { countPendingReviews, listLatestMovements } from "../movements/repository.js";
 import { toDeviceMovement } from "../movements/views.js";
 import { listStands } from "../stands/repository.js";
@@ -23,16 +25,16 @@ function listHourlyCharges(hourGroups) {
 
 async function getTodayTotals(client, venueId, businessDate) {
   const dayIds = await listDayIdsOfDate(client, venueId, businessDate);
-  const [standGroups, hourGroups, stands, movements] = await Promise.all([
-    listTotalGroups(client, { dayIds, groupColumns: ["stand_id"] }),
+  const [dayCash, hourGroups, stands, movements] = await Promise.all([
+    loadCashTotals(client, venueId, { dayIds, groupColumns: ["stand_id"] }),
     listHourGroups(client, dayIds),
     listStands(client, venueId),
     listLatestMovements(client, venueId, { dayIds, limit: LATEST_MOVEMENT_COUNT }),
   ]);
-  const lateGroups = standGroups.filter((group) => group.isReceivedAfterClose);
+  const lateGroups = dayCash.groups.filter((group) => group.isReceivedAfterClose);
   return {
-    totals: sumDayTotals(standGroups),
-    stands: listStandTotals(stands, standGroups),
+    totals: sumTotalsWithCash(dayCash.groups, dayCash),
+    stands: listStandTotals(stands, dayCash.groups),
     movements: movements.map((movement) => toDeviceMovement(movement, { role: "manager" })),
     hourlyCharges: listHourlyCharges(hourGroups),
     lateMovementCount: sumBy(lateGroups, (group) => group.movementCount),

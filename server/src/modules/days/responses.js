@@ -35,7 +35,10 @@ export const dayTotalsSchema = salesTotalsSchema.extend({
   promoMinor: z.int(),
   depositMinor: z.int(),
   reversedMinor: z.int(),
+  cashInMinor: z.int(),
+  cashOutMinor: z.int(),
   lateCashMinor: z.int(),
+  unexplainedLateCashMinor: z.int(),
   lateTerminalMinor: z.int(),
 });
 

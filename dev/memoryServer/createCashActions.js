@@ -1,0 +1,55 @@
+import { getCountExpectedMinor, getDrawer, getOffice } from "@naqra/domain/drawers";
+import { explainLateCash } from "@naqra/domain/lateCash";
+
+/** Returns the DayCash of `@naqra/domain/drawers`. */
+export function getDayCash({ ledger, movements, cashEntries, cashCounts }, dayId) {
+  const isInDay = (record) => record.dayId === dayId;
+  const allMovements = movements.map((movement) => ({ ...movement, movementCount: 1 }));
+  const { days, getBusinessDate } = ledger;
+  const dayMovements = allMovements.filter(isInDay);
+  return {
+    groups: dayMovements,
+    movements: dayMovements,
+    entries: cashEntries.filter(isInDay),
+    counts: cashCounts.filter(isInDay),
+    lateMovements: explainLateCash({ movements: allMovements, days, getBusinessDate }).filter(
+      isInDay,
+    ),
+  };
+}
+
+/** Returns the cash entries and counts of an open day, as direct calls without HTTP. */
+export function createCashActions(state) {
+  const { clock, crypto, ledger } = state;
+  const listStaff = () => [...ledger.staffById.values()];
+
+  function createRecord(fields) {
+    return {
+      id: crypto.createUuid(),
+      sequence: state.createSequence(),
+      createdAt: new Date(clock.now()).toISOString(),
+      staffRole: ledger.staffById.get(fields.staffId)?.role ?? null,
+      ...fields,
+    };
+  }
+
+  return {
+    getDrawer: (dayId, staffId) =>
+      getDrawer(getDayCash(state, dayId), { staffId, staff: listStaff() }),
+    getOffice: (dayId) => getOffice(getDayCash(state, dayId)),
+
+    /** `fields` is `{ dayId, staffId, type, amountMinor }`. */
+    recordCashEntry(fields) {
+      state.cashEntries.push(createRecord(fields));
+    },
+
+    /** `fields` is `{ dayId, staffId, countedMinor, replacesCountId }`. Returns the count. */
+    recordCashCount(fields) {
+      const count = createRecord(fields);
+      const dayCash = getDayCash(state, count.dayId);
+      count.expectedMinor = getCountExpectedMinor(dayCash, { count, staff: listStaff() });
+      state.cashCounts.push(count);
+      return count;
+    },
+  };
+}

@@ -1,0 +1,144 @@
+import { clamp, groupBy, keyBy, partition, sortBy, sumBy } from "es-toolkit";
+import { getAccountChangeMinor, getMovementType } from "./movementTypes.js";
+
+/** Returns the signed amount that a movement, or a group of movements, received from guests. */
+export function getReceivedMinor(movement) {
+  return 0 - getAccountChangeMinor(movement, "tender");
+}
+
+export function isSplitCash({ type }) {
+  return getMovementType(type).baseType === "cash_part";
+}
+
+/** True for entrance cash that a queued movement, or a group of them, dates before a close. */
+export function isLateCash(movement) {
+  return movement.method === "cash" && movement.isReceivedAfterClose && !isSplitCash(movement);
+}
+
+/** Returns the part of `amountMinor` that lies between 0 and the signed `limitMinor`. */
+export function limitAmount(amountMinor, limitMinor) {
+  return clamp(amountMinor, Math.min(limitMinor, 0), Math.max(limitMinor, 0));
+}
+
+export function sumUnexplainedCash(lateMovements) {
+  return sumBy(lateMovements, (movement) => movement.unexplainedMinor);
+}
+
+export function sumExplainedCash(lateMovements) {
+  return sumBy(lateMovements, getReceivedMinor) - sumUnexplainedCash(lateMovements);
+}
+
+/** A close without a count has no difference. */
+export function getClosingDifferenceMinor({ cashCountedMinor, cashExpectedMinor }) {
+  return cashCountedMinor === null ? 0 : cashCountedMinor - cashExpectedMinor;
+}
+
+/** Returns the first day of the movement's business date that closed after the movement's time. */
+function findClosedDay({ occurredAt }, { days, getBusinessDate }) {
+  const date = getBusinessDate(Date.parse(occurredAt));
+  const laterCloses = days.filter(
+    (day) => day.date === date && day.status === "closed" && day.closedAt > occurredAt,
+  );
+  return sortBy(laterCloses, ["closedAt"])[0];
+}
+
+function omitCompensatedPairs(movements) {
+  const ids = new Set(movements.map(({ id }) => id));
+  const targetIds = new Set(movements.map(({ refMovementId }) => refMovementId));
+  return movements.filter(({ id, refMovementId }) => !targetIds.has(id) && !ids.has(refMovementId));
+}
+
+/**
+ * Sets `unexplainedMinor` on `movements` so that it adds up to `totalMinor`. A close's difference
+ * does not say whose cash it holds, so the total goes first to a cashier whose clock was set back,
+ * then to the one with the most late cash, and within a drawer to the latest movement.
+ */
+function allocateUnexplainedCash(movements, totalMinor) {
+  const movementLists = sortBy(
+    Object.values(groupBy(movements, ({ reportingStaffId }) => reportingStaffId)),
+    [
+      (staffMovements) => (staffMovements.some(({ isClockSetBack }) => isClockSetBack) ? 0 : 1),
+      (staffMovements) => -Math.abs(sumBy(staffMovements, getReceivedMinor)),
+    ],
+  );
+  let remainingMinor = totalMinor;
+  for (const staffMovements of movementLists) {
+    let staffMinor = limitAmount(remainingMinor, sumBy(staffMovements, getReceivedMinor));
+    remainingMinor -= staffMinor;
+    for (const movement of [...staffMovements].reverse()) {
+      movement.unexplainedMinor = limitAmount(staffMinor, getReceivedMinor(movement));
+      staffMinor -= movement.unexplainedMinor;
+    }
+  }
+}
+
+/** `movements` predate one close. Closed days keep their shares, and open days follow in order. */
+function applyDifference(movements, differenceMinor, daysById) {
+  const [earlierMovements, openMovements] = partition(
+    movements,
+    ({ dayId }) => daysById[dayId].status === "closed",
+  );
+  for (const dayMovements of Object.values(groupBy(openMovements, ({ dayId }) => dayId))) {
+    const lateMinor = sumBy(dayMovements, getReceivedMinor);
+    const netLateMinor = sumBy(earlierMovements, getReceivedMinor) + lateMinor;
+    const availableMinor =
+      limitAmount(netLateMinor, differenceMinor) - sumExplainedCash(earlierMovements);
+    const unexplainedMinor = lateMinor - limitAmount(lateMinor, availableMinor);
+    allocateUnexplainedCash(omitCompensatedPairs(dayMovements), unexplainedMinor);
+    earlierMovements.push(...dayMovements);
+  }
+}
+
+/**
+ * Returns the late cash among a venue's `movements`, which are in booking order. Each has the
+ * `closedDayId` of the close that it predates, and `unexplainedMinor`: its signed part that the
+ * difference of that close does not explain, which its own day expects. `days` are all the venue's.
+ */
+export function explainLateCash({ movements, days, getBusinessDate }) {
+  const daysById = keyBy(days, ({ id }) => id);
+  const cashMovements = movements.filter(isLateCash);
+  const movementsById = keyBy(cashMovements, ({ id }) => id);
+  const lateMovements = cashMovements.map((movement) => {
+    // A void in its target's day is late because its target is, whatever its own time.
+    const target = movementsById[movement.refMovementId];
+    const datedMovement = target?.dayId === movement.dayId ? target : movement;
+    return {
+      ...movement,
+      closedDayId: findClosedDay(datedMovement, { days, getBusinessDate })?.id ?? null,
+      unexplainedMinor: daysById[movement.dayId].unexplainedLateCash?.[movement.id] ?? 0,
+    };
+  });
+
+  const movementsByClosedDayId = groupBy(lateMovements, ({ closedDayId }) => closedDayId);
+  for (const [closedDayId, closeMovements] of Object.entries(movementsByClosedDayId)) {
+    const closedDay = daysById[closedDayId];
+    applyDifference(closeMovements, closedDay ? getClosingDifferenceMinor(closedDay) : 0, daysById);
+  }
+  return lateMovements;
+}
+
+function listUnexplainedMovements(lateMovements) {
+  return lateMovements.filter(({ unexplainedMinor }) => unexplainedMinor !== 0);
+}
+
+/** Returns the `unexplainedLateCash` that a day stores when it closes. */
+export function toUnexplainedLateCash(lateMovements) {
+  return Object.fromEntries(
+    listUnexplainedMovements(lateMovements).map(({ id, unexplainedMinor }) => [
+      id,
+      unexplainedMinor,
+    ]),
+  );
+}
+
+/** Returns `{ staffId, amountMinor, movementIds }` for each drawer that expects late cash. */
+export function listUnexplainedCashByStaff(lateMovements) {
+  const movements = listUnexplainedMovements(lateMovements);
+  return Object.entries(groupBy(movements, ({ reportingStaffId }) => reportingStaffId)).map(
+    ([staffId, staffMovements]) => ({
+      staffId,
+      amountMinor: sumUnexplainedCash(staffMovements),
+      movementIds: staffMovements.map(({ id }) => id),
+    }),
+  );
+}
