@@ -1,5 +1,5 @@
 import { expect } from "@playwright/test";
-import { armCharge } from "../support/actions.js";
+import { armCharge, unlockDevice } from "../support/actions.js";
 import { test } from "../support/fixtures.js";
 
 function selectPanelOption({ page }, groupName, optionName) {
@@ -33,6 +33,19 @@ test.describe("in a wide window", () => {
     await selectPanelOption(stand, "Phone NFC", "On");
     await pressDemoCard(stand, "High balance");
     await expect(stand.getText("result.charged")).toBeVisible();
+  });
+
+  test("a charge stays queued after the panel cuts the power", async ({ openDevice }) => {
+    const stand = await openDevice({ role: "stand", hasPanel: true });
+    await selectPanelOption(stand, "Network", "Airplane mode");
+    await armCharge(stand, "5");
+    await pressDemoCard(stand, "High balance");
+    await stand.pressControls("result.nextSale");
+
+    await stand.page.getByRole("button", { name: "Cut the power" }).click();
+    await unlockDevice(stand, "stand");
+
+    await expect(stand.getText("connectivity.waiting", { count: 1 })).toBeVisible();
   });
 
   test("the panel drops the network while the app's menu is open", async ({ openDevice }) => {
