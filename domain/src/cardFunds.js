@@ -14,6 +14,11 @@ export function getRefundableMinor({ card, venue, businessDate }) {
   return Math.max(balancePartMinor + card.depositMinor, 0);
 }
 
+/** Returns the part of `balanceMinor` that a refund can pay. */
+export function getRefundableBalanceMinor({ card, venue, businessDate }) {
+  return getRefundableMinor({ card: { ...card, depositMinor: 0 }, venue, businessDate });
+}
+
 /** Returns true when the card has a balance, a debt, free credit or a deposit. */
 export function hasFunds({ balanceMinor, promoMinor, depositMinor }) {
   return balanceMinor !== 0 || promoMinor > 0 || depositMinor > 0;

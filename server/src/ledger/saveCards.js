@@ -1,7 +1,7 @@
 import { hasFunds } from "@naqra/domain/cardFunds";
 import { partition } from "es-toolkit";
 import { prepareStatement, queryRows } from "../database/query.js";
-import { deleteSearchKeys, insertSearchKeys } from "./searchKeys.js";
+import { deleteSearchKeys, saveSearchKeys } from "./searchKeys.js";
 
 // A returned row keeps its version, so it never replaces its successor in a device's cache.
 const UPDATE_CARDS = prepareStatement(`
@@ -47,11 +47,16 @@ export function saveCards(client, venueId, { cards, newCards }) {
   // A search finds a returned row only while it has funds, for which it can be replaced.
   const returnedCards = [...cards].filter(({ returnedAt }) => returnedAt);
   const [fundedCards, emptyCards] = partition(returnedCards, hasFunds);
-  const searchableCards = [...fundedCards, ...newCards];
+  // A replacement takes over the holder name of the card that it replaces.
+  const replacementIds = new Set([...cards].map(({ replacedBy }) => replacedBy));
+  const replacements = [...cards].filter(
+    ({ id, returnedAt }) => replacementIds.has(id) && !returnedAt,
+  );
+  const searchableCards = [...fundedCards, ...replacements, ...newCards];
   return Promise.all([
     cards.size > 0 && updateCards(client, [...cards]),
     newCards.length > 0 && insertSpareCards(client, venueId, newCards),
     emptyCards.length > 0 && deleteSearchKeys(client, emptyCards),
-    searchableCards.length > 0 && insertSearchKeys(client, venueId, searchableCards),
+    searchableCards.length > 0 && saveSearchKeys(client, venueId, searchableCards),
   ]);
 }

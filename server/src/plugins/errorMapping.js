@@ -1,5 +1,6 @@
 import fastifyPlugin from "fastify-plugin";
 import { ApiError } from "../errors.js";
+import { isBalancePageRequest, sendFailurePage } from "../modules/balancePage/failurePage.js";
 
 function toApiError(error) {
   if (error instanceof ApiError) return error;
@@ -13,6 +14,7 @@ function toApiError(error) {
 export function sendError(error, request, reply) {
   const { statusCode, code, message, card, cause } = toApiError(error);
   if (statusCode >= 500) request.log.error({ req: request, err: cause }, message);
+  if (isBalancePageRequest(request)) return sendFailurePage(request, reply, statusCode);
   return reply.code(statusCode).type("application/json").send({ code, message, card });
 }
 

@@ -15,7 +15,8 @@ main {
   padding: 16px;
 }
 header,
-li {
+li,
+.contact {
   display: flex;
   align-items: center;
   justify-content: space-between;
@@ -44,6 +45,7 @@ a {
   background: #ecfdf5;
   color: #047857;
   font-weight: bold;
+  text-align: center;
   text-decoration: none;
 }
 section {

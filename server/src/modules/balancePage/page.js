@@ -1,6 +1,7 @@
 import { readFileSync } from "node:fs";
 import { formatAmount } from "@naqra/domain/amount";
 import { isCardExpired } from "@naqra/domain/cardChecks";
+import { getRefundableBalanceMinor } from "@naqra/domain/cardFunds";
 import { findUidMatches } from "@naqra/domain/cardList/encodings";
 import { formatDayAndMonth, formatFullDate, getCurrencySymbol } from "@naqra/domain/localeFormat";
 import { formatMovementAmount, getBalanceChangeMinor } from "@naqra/domain/movementTypes";
@@ -35,9 +36,26 @@ function isUidInLabel({ label, uid }) {
   return findUidMatches([label, ...label.split(/\s+/), ...hexRuns], uid).length > 0;
 }
 
-function renderBalance({ venue, card, businessDate }, language) {
+function renderAmountLine(label, amountMinor, { currency }, language) {
+  const amountHtml = `<bdi dir="ltr">${formatAmount(amountMinor, currency)}</bdi>`;
+  return `<p>${label}: <b>${amountHtml} ${getCurrencySymbol(currency, language)}</b></p>`;
+}
+
+function listCardDetails(content, language) {
+  const { venue, card, businessDate } = content;
   const text = PAGE_TEXT[language];
-  const detailsHtml = [
+  // The label of a returned card identifies the next guest's card.
+  if (card.returnedAt) {
+    return [
+      `<p class="warning">${text.returned}</p>`,
+      card.balanceMinor > 0 && `<p>${text.returnedBalance}</p>`,
+    ];
+  }
+  const renderLine = (label, amountMinor) => renderAmountLine(label, amountMinor, venue, language);
+  return [
+    card.promoMinor > 0 && renderLine(text.refundablePart, getRefundableBalanceMinor(content)),
+    card.promoMinor > 0 && renderLine(text.freePart, card.promoMinor),
+    card.depositMinor > 0 && renderLine(text.depositHeld, card.depositMinor),
     card.validUntil && `<p>${text.validUntil} ${formatFullDate(card.validUntil, language)}</p>`,
     card.label &&
       !isUidInLabel(card) &&
@@ -45,22 +63,27 @@ function renderBalance({ venue, card, businessDate }, language) {
     card.status === "hold" && `<p class="warning">${text.onHold}</p>`,
     isCardExpired(card, businessDate) && `<p class="warning">${text.expired}</p>`,
   ];
+}
+
+function renderBalance(content, language) {
+  const { venue, card } = content;
   return `<section>
-    <h2>${text.title}</h2>
+    <h2>${PAGE_TEXT[language].title}</h2>
     <p class="balance">
       <bdi dir="ltr">${formatAmount(card.balanceMinor, venue.currency)}</bdi>
       ${getCurrencySymbol(venue.currency, language)}
     </p>
-    ${detailsHtml.filter(Boolean).join("")}
+    ${listCardDetails(content, language).filter(Boolean).join("")}
   </section>`;
 }
 
 function renderMovement(movement, venue, language) {
   const [date, time] = formatVenueTime(venue, movement.occurredAt).split(" ");
   const className = getBalanceChangeMinor(movement) > 0 ? "credit" : "debit";
+  const standHtml = movement.standName ? ` · <bdi>${escapeHtml(movement.standName)}</bdi>` : "";
   return `<li>
     <p>
-      ${PAGE_TEXT[language].movementTypes[movement.type]}<br>
+      ${PAGE_TEXT[language].movementTypes[movement.type]}${standHtml}<br>
       <small>${formatDayAndMonth(date, language)} · ${time.slice(0, 5)}</small>
     </p>
     <b class="${className}" dir="ltr">${formatMovementAmount(movement, venue.currency)}</b>
@@ -77,13 +100,24 @@ function renderMovements({ venue, movements }, language) {
   </section>`;
 }
 
+function renderContact({ contactPhone }, language) {
+  const phoneUrl = `tel:${contactPhone.replace(/[^+\d]/g, "")}`;
+  return `<p class="contact">
+    ${PAGE_TEXT[language].contact} <a href="${phoneUrl}" dir="ltr">${escapeHtml(contactPhone)}</a>
+  </p>`;
+}
+
 function renderTerms({ venue }, language) {
   const text = PAGE_TEXT[language];
+  const { cardDepositMinor } = venue;
   return `<section>
     <h2>${text.terms}</h2>
     <p>${text.moneyHolder}: <b><bdi>${escapeHtml(venue.name)}</bdi></b></p>
     <p>${text.validityDays}: <b>${venue.validityDays}</b></p>
+    <p>${venue.refundsAllowed ? text.refundsOffered : text.refundsNotOffered}</p>
+    ${cardDepositMinor > 0 ? renderAmountLine(text.deposit, cardDepositMinor, venue, language) : ""}
     <p class="terms">${escapeHtml(language === "ar" ? venue.termsAr : venue.termsEn)}</p>
+    ${venue.contactPhone ? renderContact(venue, language) : ""}
   </section>`;
 }
 
@@ -95,7 +129,12 @@ export function renderBalancePage(content, language) {
   return renderDocument({ language, heading: content.venue.name, bodyHtml });
 }
 
-export function renderNotFoundPage(language) {
-  const { title, notFound } = PAGE_TEXT[language];
-  return renderDocument({ language, heading: title, bodyHtml: `<section>${notFound}</section>` });
+export function renderFailurePage({ isTemporary }, language) {
+  const { title, notFound, unavailable, retry } = PAGE_TEXT[language];
+  const contentHtml = isTemporary ? `<p>${unavailable}</p><a href="">${retry}</a>` : notFound;
+  return renderDocument({
+    language,
+    heading: title,
+    bodyHtml: `<section>${contentHtml}</section>`,
+  });
 }

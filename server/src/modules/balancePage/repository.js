@@ -1,4 +1,6 @@
-import { queryRow } from "../../database/query.js";
+import { queryRow, queryRows } from "../../database/query.js";
+
+const MOVEMENT_COUNT = 10;
 
 /** Returns the card's existing token, or stores and returns `newToken`. */
 export async function upsertBalanceToken(database, cardId, newToken) {
@@ -15,10 +17,28 @@ export function findBalanceLink(database, token) {
   return queryRow(database, "SELECT card_id FROM balance_links WHERE token = $1", [token]);
 }
 
-/** Returns the sequence after which a card's movements appear on its balance page. */
-export async function getLinkStartSequence(database, cardId) {
-  const card = await queryRow(database, "SELECT link_start_sequence FROM cards WHERE id = $1", [
-    cardId,
-  ]);
-  return card.linkStartSequence;
+/**
+ * Lists the latest movements of `cardIds` since the refund that ended their previous link. A late
+ * movement dated before that refund, or a compensation of one, belongs to the previous guest.
+ */
+export function listGuestMovements(database, cardIds) {
+  return queryRows(
+    database,
+    `WITH history AS (SELECT * FROM movements WHERE card_id = ANY($1)),
+     link_start AS (
+       SELECT sequence, occurred_at FROM history
+       WHERE sequence = (SELECT max(link_start_sequence) FROM cards WHERE id = ANY($1))
+     ),
+     later AS (
+       SELECT * FROM history WHERE NOT EXISTS (
+         SELECT FROM link_start
+         WHERE history.sequence <= link_start.sequence OR history.occurred_at < link_start.occurred_at
+       )
+     )
+     SELECT type, amount_minor, occurred_at, stands.name AS stand_name
+     FROM later LEFT JOIN stands ON stands.id = stand_id
+     WHERE ref_movement_id IS NULL OR ref_movement_id IN (SELECT id FROM later)
+     ORDER BY later.sequence DESC LIMIT $2`,
+    [cardIds, MOVEMENT_COUNT],
+  );
 }

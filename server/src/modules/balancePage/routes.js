@@ -1,8 +1,8 @@
 import { z } from "zod";
 import { createFileResponse } from "../../lib/responses.js";
 import { idParamsSchema } from "../../lib/routeOptions.js";
-import { renderBalancePage, renderNotFoundPage } from "./page.js";
-import { findBalanceContent, getBalanceUrl } from "./service.js";
+import { renderBalancePage } from "./page.js";
+import { getBalanceContent, getBalanceUrl } from "./service.js";
 
 export default async function registerBalancePageRoutes(app, context) {
   app.post("/cards/:id/balance-link", {
@@ -27,10 +27,9 @@ export default async function registerBalancePageRoutes(app, context) {
       },
     },
     async handler({ params, query }, reply) {
-      const content = await findBalanceContent(context, params.token);
-      const language = query.lang ?? content?.card.termsLang ?? "ar";
+      const content = await getBalanceContent(context, params.token);
+      const language = query.lang ?? content.card.termsLang ?? "ar";
       reply.type("text/html; charset=utf-8");
-      if (!content) return reply.code(404).send(renderNotFoundPage(language));
       return renderBalancePage(content, language);
     },
   });

@@ -1,10 +1,10 @@
 import { randomBytes } from "node:crypto";
-import { requireRecord } from "../../errors.js";
+import { readSnapshot } from "../../database/query.js";
+import { ApiError, requireRecord } from "../../errors.js";
 import { getVenueBusinessDate } from "../../lib/venueTime.js";
-import { findCard, listCurrentCards } from "../cards/repository.js";
-import { listCardMovements } from "../movements/repository.js";
+import { findCard, listCurrentCards, listHistoryCardIds } from "../cards/repository.js";
 import { findVenue } from "../venues/repository.js";
-import { findBalanceLink, getLinkStartSequence, upsertBalanceToken } from "./repository.js";
+import { findBalanceLink, listGuestMovements, upsertBalanceToken } from "./repository.js";
 
 const TOKEN_BYTE_LENGTH = 16;
 const TOKEN_PATTERN = /^[\w-]{22}$/;
@@ -17,16 +17,18 @@ export async function getBalanceUrl({ pool, config }, { venueId }, cardId) {
   return `${config.publicUrl}/balance/${await upsertBalanceToken(pool, cardId, newToken)}`;
 }
 
-/** Returns the content of a balance page, or null when `token` is unknown. */
-export async function findBalanceContent({ pool, clock }, token) {
-  const link = TOKEN_PATTERN.test(token) && (await findBalanceLink(pool, token));
-  if (!link) return null;
-  const [card] = await listCurrentCards(pool, [link.cardId]);
-  const [venue, cardMovements, startSequence] = await Promise.all([
-    findVenue(pool, card.venueId),
-    listCardMovements(pool, card.id),
-    getLinkStartSequence(pool, card.id),
-  ]);
-  const movements = cardMovements.filter(({ sequence }) => sequence > startSequence);
-  return { venue, card, movements, businessDate: getVenueBusinessDate(venue, clock.now()) };
+/** Reads one snapshot, so a link that ends during the request shows nothing from after its end. */
+export async function getBalanceContent({ pool, clock }, token) {
+  if (!TOKEN_PATTERN.test(token)) throw new ApiError("not_found");
+  return readSnapshot(pool, async (client) => {
+    const link = await findBalanceLink(client, token);
+    if (!link) throw new ApiError("not_found");
+    const [card] = await listCurrentCards(client, [link.cardId]);
+    const [venue, cardIds] = await Promise.all([
+      findVenue(client, card.venueId),
+      listHistoryCardIds(client, card.id),
+    ]);
+    const movements = await listGuestMovements(client, cardIds);
+    return { venue, card, movements, businessDate: getVenueBusinessDate(venue, clock.now()) };
+  });
 }

@@ -3,8 +3,7 @@ import { toSearchKey } from "@naqra/domain/text";
 import { snakeCase } from "es-toolkit";
 import { executeStatement, queryRow, queryRows } from "../../database/query.js";
 import { CARD_COLUMNS } from "../../ledger/cardColumns.js";
-import { insertSearchKeys } from "../../ledger/searchKeys.js";
-import { PAGE_SIZE } from "../../lib/pagination.js";
+import { saveSearchKeys } from "../../ledger/searchKeys.js";
 
 const CACHE_ROW_COLUMNS = CACHE_ROW_FIELDS.map(snakeCase).join(", ");
 
@@ -37,6 +36,22 @@ export function listCurrentCards(database, cardIds) {
   );
 }
 
+/** Returns the id of a card and of each card that it replaced, directly or in a chain. */
+export async function listHistoryCardIds(database, cardId) {
+  const cards = await queryRows(
+    database,
+    `WITH RECURSIVE chain AS (
+       SELECT id, replaces_card_id FROM cards WHERE id = $1
+       UNION ALL
+       SELECT cards.id, cards.replaces_card_id
+       FROM chain JOIN cards ON cards.id = chain.replaces_card_id
+     )
+     SELECT id FROM chain`,
+    [cardId],
+  );
+  return cards.map(({ id }) => id);
+}
+
 export async function hasAnyCard(database, venueId) {
   const card = await queryRow(
     database,
@@ -44,43 +59,6 @@ export async function hasAnyCard(database, venueId) {
     [venueId],
   );
   return card !== undefined;
-}
-
-export function listCardsWithLabel(database, venueId, label) {
-  return queryRows(
-    database,
-    `SELECT ${CARD_COLUMNS} FROM cards WHERE id = ANY(ARRAY(
-       SELECT card_id FROM card_search_keys WHERE venue_id = $1 AND label = $2 LIMIT $3
-     ))
-     ORDER BY returned_at DESC NULLS FIRST`,
-    [venueId, toSearchKey(label), PAGE_SIZE],
-  );
-}
-
-/** Lists an exact label first, then a matching UID tail, then the newest cards. */
-export function searchCards(database, venueId, { labelPart, uidPart, offset }) {
-  return queryRows(
-    database,
-    `WITH matches AS (
-       (SELECT 1 AS rank, sequence, card_id FROM card_search_keys
-        WHERE venue_id = $1 AND label = $2
-        ORDER BY sequence DESC LIMIT $5)
-       UNION ALL
-       (SELECT 2, sequence, card_id FROM card_search_keys
-        WHERE venue_id = $1 AND $3 <> '' AND starts_with(reverse(uid), reverse($3))
-        ORDER BY sequence DESC LIMIT $5)
-       UNION ALL
-       (SELECT 3, sequence, card_id FROM card_search_keys
-        WHERE venue_id = $1 AND (strpos(label, $2) > 0 OR strpos(uid, $3) > 0)
-        ORDER BY sequence DESC LIMIT $5)
-     ),
-     page AS (
-       SELECT min(rank) AS rank, sequence, card_id FROM matches GROUP BY sequence, card_id
-       ORDER BY rank, sequence DESC OFFSET $4 LIMIT $5 - $4
-     )
-     SELECT ${CARD_COLUMNS} FROM page JOIN cards ON id = card_id ORDER BY rank, sequence DESC`,
-    [venueId, toSearchKey(labelPart), uidPart, offset, offset + PAGE_SIZE + 1],
-  );
 }
 
 /**
@@ -95,7 +73,7 @@ export async function insertCards(database, venueId, cards) {
      ON CONFLICT (uid, venue_id) WHERE returned_at IS NULL DO NOTHING RETURNING id, uid, label`,
     [venueId, JSON.stringify(cards)],
   );
-  await insertSearchKeys(database, venueId, insertedCards);
+  await saveSearchKeys(database, venueId, insertedCards);
   return insertedCards.length;
 }
 
@@ -103,17 +81,30 @@ export async function insertCards(database, venueId, cards) {
 export function updateCard(database, card) {
   const { id, label, status, termsAnswer, termsLang, termsAt, holderName, holdReason } = card;
   const labelKey = label && toSearchKey(label);
+  const holderKey = holderName && toSearchKey(holderName);
   return queryRow(
     database,
     `WITH search_key AS (
-       UPDATE card_search_keys SET label = $7 WHERE card_id = $1 AND label IS DISTINCT FROM $7
+       UPDATE card_search_keys SET label = $7, holder_name = $10
+       WHERE card_id = $1 AND (label, holder_name) IS DISTINCT FROM ($7, $10)
      )
      UPDATE cards SET
        label = $2, status = $3, terms_answer = $4, terms_lang = $5, terms_at = $6,
        holder_name = $8, hold_reason = $9,
        version = CASE WHEN returned_at IS NULL THEN nextval('card_versions') ELSE version END
      WHERE id = $1 RETURNING ${CARD_COLUMNS}`,
-    [id, label, status, termsAnswer, termsLang, termsAt, labelKey, holderName, holdReason],
+    [
+      id,
+      label,
+      status,
+      termsAnswer,
+      termsLang,
+      termsAt,
+      labelKey,
+      holderName,
+      holdReason,
+      holderKey,
+    ],
   );
 }
 

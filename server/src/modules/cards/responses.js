@@ -27,8 +27,20 @@ export const cardSchema = z.object({
 
 export const cardPageSchema = createPageSchema("cards", cardSchema);
 
+export const cardCountsSchema = z.object({
+  active: z.int(),
+  expired: z.int(),
+  spare: z.int(),
+  hold: z.int(),
+  replaced: z.int(),
+});
+
 export const cardLookupSchema = z.object({
   card: cardSchema,
+  replacementName: z
+    .string()
+    .nullable()
+    .describe("Names the card of replacedBy, except to a stand"),
   movements: z.array(z.union([listedMovementSchema, redactedMovementSchema])),
 });
 

@@ -2,6 +2,7 @@ import { HOLD_REASONS } from "@naqra/domain/cardLifecycle";
 import { MAX_CARDS_PER_REQUEST, MAX_LABEL_LENGTH } from "@naqra/domain/limits";
 import {
   createTextSchema,
+  idSchema,
   labelSchema,
   registrableUidSchema,
   uidSchema,
@@ -18,13 +19,15 @@ import {
   returnUsedCard,
 } from "./lifecycleService.js";
 import {
+  cardCountsSchema,
   cardLookupSchema,
   cardPageSchema,
   cardRegistrationSchema,
   cardReplacementSchema,
   cardSchema,
 } from "./responses.js";
-import { findMatchingCards, lookUpCard, registerCards } from "./service.js";
+import { findMatchingCards, getCardCounts } from "./searchService.js";
+import { lookUpCard, registerCards } from "./service.js";
 
 const REGISTRATION_BODY_LIMIT_BYTES = 2 * 1024 * 1024;
 
@@ -53,14 +56,24 @@ const termsAnswerSchema = z.object({
 export default async function registerCardRoutes(app, context) {
   app.get("/cards/:uid", {
     config: { roles: DEVICE_ROLES },
-    schema: { params: z.object({ uid: uidSchema }), response: { 200: cardLookupSchema } },
-    handler: ({ caller, params }) => lookUpCard(context, caller, params.uid),
+    schema: {
+      params: z.object({ uid: uidSchema }),
+      querystring: z.object({ cardId: idSchema.optional() }),
+      response: { 200: cardLookupSchema },
+    },
+    handler: ({ caller, params, query }) => lookUpCard(context, caller, { ...params, ...query }),
   });
 
   app.get("/cards", {
     config: { roles: ["entrance", "manager"] },
     schema: { querystring: searchSchema, response: { 200: cardPageSchema } },
     handler: ({ caller, query }) => findMatchingCards(context, caller, query),
+  });
+
+  app.get("/card-counts", {
+    config: { roles: ["manager"] },
+    schema: { response: { 200: cardCountsSchema } },
+    handler: ({ caller }) => getCardCounts(context, caller),
   });
 
   app.post("/cards", {

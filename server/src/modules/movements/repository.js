@@ -37,11 +37,12 @@ export function listCardMovements(database, cardId) {
 }
 
 export function listMovements(database, venueId, filters) {
-  const { review, reviewReason, standId, dayId, type, cursor, limit } = filters;
+  const { review, reviewReason, standId, cardIds, dayId, type, cursor, limit } = filters;
   const { filterSql, values } = buildFilterSql([venueId, limit], {
     "review = ?": review,
     "review_reason = ?": reviewReason,
     "stand_id = ?": standId,
+    "card_id = ANY(?)": cardIds,
     "day_id = ?": dayId,
     "type = ?": type,
     "sequence < ?": cursor,

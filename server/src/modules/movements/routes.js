@@ -19,6 +19,7 @@ const filtersSchema = z.object({
   review: createOptionalParameter(z.enum(["none", "pending", "accepted", "reversed"])),
   reviewReason: createOptionalParameter(codeSchema),
   standId: createOptionalParameter(idSchema),
+  cardId: createOptionalParameter(idSchema),
   dayId: createOptionalParameter(idSchema),
   type: createOptionalParameter(z.enum(MOVEMENT_TYPES)),
   cursor: cursorSchema,

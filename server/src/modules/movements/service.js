@@ -3,7 +3,7 @@ import { ApiError, requireRecord } from "../../errors.js";
 import { resolveReviews } from "../../ledger/saveChanges.js";
 import { runWithVenueLock } from "../../ledger/venueLock.js";
 import { createPage, PAGE_SIZE } from "../../lib/pagination.js";
-import { listCurrentCards } from "../cards/repository.js";
+import { listCurrentCards, listHistoryCardIds } from "../cards/repository.js";
 import { listOpenDays } from "../days/repository.js";
 import { listCardBlockTimes } from "../reviews/cardHistory.js";
 import { findMovement, listMovements, listReferringMovements } from "./repository.js";
@@ -36,8 +36,13 @@ async function addManagerDetails(database, { venueId, device }, rows) {
   });
 }
 
-export async function getMovementPage({ pool }, caller, filters) {
-  const rows = await listMovements(pool, caller.venueId, { ...filters, limit: PAGE_SIZE + 1 });
+export async function getMovementPage({ pool }, caller, { cardId, ...filters }) {
+  const cardIds = cardId && (await listHistoryCardIds(pool, cardId));
+  const rows = await listMovements(pool, caller.venueId, {
+    ...filters,
+    cardIds,
+    limit: PAGE_SIZE + 1,
+  });
   const { items, nextCursor } = createPage(rows);
   return { movements: await addManagerDetails(pool, caller, items), nextCursor };
 }
