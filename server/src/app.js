@@ -25,6 +25,7 @@ import { createCardChangeCache } from "./modules/sync/createCardChangeCache.js";
 import registerSyncRoutes from "./modules/sync/routes.js";
 import registerSyncFailureRoutes from "./modules/syncFailures/routes.js";
 import registerVenueRoutes from "./modules/venues/routes.js";
+import registerWriteOffRoutes from "./modules/writeOffs/routes.js";
 import authentication from "./plugins/authentication.js";
 import cacheControl from "./plugins/cacheControl.js";
 import errorMapping, { sendError } from "./plugins/errorMapping.js";
@@ -60,6 +61,7 @@ const ROUTE_PLUGINS = [
   registerSyncRoutes,
   registerSyncFailureRoutes,
   registerVenueRoutes,
+  registerWriteOffRoutes,
 ];
 
 /** `clock.now()` returns the time in milliseconds. The caller owns `pool` and closes it. */
@@ -71,6 +73,8 @@ export async function buildApp({ pool, config, clock }) {
     bodyLimit: DEFAULT_BODY_LIMIT_BYTES,
     connectionTimeout: SOCKET_IDLE_TIMEOUT_MS,
     requestTimeout: SOCKET_IDLE_TIMEOUT_MS,
+    // Some QR readers and messengers append a slash to a balance link.
+    routerOptions: { ignoreTrailingSlash: true },
     frameworkErrors: sendError,
   });
   const context = {

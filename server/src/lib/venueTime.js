@@ -1,4 +1,4 @@
-import { tzOffset, tzScan } from "@date-fns/tz";
+import { TZDate, tzOffset, tzScan } from "@date-fns/tz";
 import { formatLocalDateTime, getBusinessDate } from "@naqra/domain/businessDate";
 
 const PAST_TRANSITION_YEARS = 5;
@@ -31,6 +31,11 @@ export function listUtcOffsetTransitions(venue, timeMs) {
 export function getVenueBusinessDate(venue, timeMs) {
   const utcOffsetMinutes = getUtcOffsetMinutes(venue, timeMs);
   return getBusinessDate({ timeMs, utcOffsetMinutes, dayStartHour: venue.dayStartHour });
+}
+
+export function getBusinessDateStartMs(venue, businessDate) {
+  const [year, month, day] = businessDate.split("-").map(Number);
+  return new TZDate(year, month - 1, day, venue.dayStartHour, venue.timeZone).getTime();
 }
 
 /** Formats an ISO 8601 timestamp as the venue's local "YYYY-MM-DD HH:mm:ss". */

@@ -1,0 +1,36 @@
+import { formatPlainAmount } from "@naqra/domain/amount";
+import { chunk } from "es-toolkit";
+import { createNumericCell } from "../../lib/csv.js";
+import { formatVenueTime } from "../../lib/venueTime.js";
+
+const ROWS_PER_BATCH = 1000;
+
+function toRow(card, venue) {
+  const amountCells = [card.balanceMinor, card.promoMinor, card.depositMinor].map((amountMinor) =>
+    createNumericCell(formatPlainAmount(amountMinor, venue.currency)),
+  );
+  const returnTime = card.returnedAt && formatVenueTime(venue, card.returnedAt);
+  return [card.uid, card.label, card.holderName, card.validUntil, returnTime, ...amountCells];
+}
+
+function* generateRowBatches(cards, venue) {
+  for (const batch of chunk(cards, ROWS_PER_BATCH)) yield batch.map((card) => toRow(card, venue));
+}
+
+/** One row per card. */
+export function createLeftoverReport({ venue, before, cards }) {
+  return {
+    fileName: `naqra-leftover-balances-${before}.csv`,
+    header: [
+      "cardUid",
+      "cardLabel",
+      "holderName",
+      "validUntil",
+      "returnedAt",
+      "balance",
+      "freeCredit",
+      "deposit",
+    ],
+    rowBatches: generateRowBatches(cards, venue),
+  };
+}
