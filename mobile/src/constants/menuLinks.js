@@ -1,6 +1,8 @@
 import CalendarCheckIcon from "lucide-react-native/icons/calendar-check";
 import CreditCardIcon from "lucide-react-native/icons/credit-card";
+import GiftIcon from "lucide-react-native/icons/gift";
 import HandCoinsIcon from "lucide-react-native/icons/hand-coins";
+import HourglassIcon from "lucide-react-native/icons/hourglass";
 import KeyRoundIcon from "lucide-react-native/icons/key-round";
 import ListChecksIcon from "lucide-react-native/icons/list-checks";
 import ReceiptTextIcon from "lucide-react-native/icons/receipt-text";
@@ -31,6 +33,8 @@ export const MENU_LINKS_BY_ROLE = {
     { screen: "OfflineReview", icon: ListChecksIcon, titleKey: "review.title" },
     { screen: "Days", icon: CalendarCheckIcon, titleKey: "days.title" },
     { screen: "Cards", icon: CreditCardIcon, titleKey: "cards.title" },
+    { screen: "FreeCredit", icon: GiftIcon, titleKey: "freeCredit.title" },
+    { screen: "LeftoverBalances", icon: HourglassIcon, titleKey: "leftovers.title" },
     { screen: "DevicesAndStaff", icon: UsersIcon, titleKey: "team.title" },
     { screen: "PairingCodes", icon: KeyRoundIcon, titleKey: "pairing.title" },
     { screen: "Stands", icon: StoreIcon, titleKey: "stands.title" },

@@ -18,7 +18,10 @@ import DashboardScreen from "../screens/manager/DashboardScreen.js";
 import DayScreen from "../screens/manager/DayScreen.js";
 import DaysScreen from "../screens/manager/DaysScreen.js";
 import DevicesAndStaffScreen from "../screens/manager/DevicesAndStaffScreen.js";
+import FreeCreditScreen from "../screens/manager/FreeCreditScreen.js";
+import FreeCreditTapsScreen from "../screens/manager/FreeCreditTapsScreen.js";
 import ImportCardsScreen from "../screens/manager/ImportCardsScreen.js";
+import LeftoverBalancesScreen from "../screens/manager/LeftoverBalancesScreen.js";
 import MovementDetailScreen from "../screens/manager/MovementDetailScreen.js";
 import MovementsScreen from "../screens/manager/MovementsScreen.js";
 import NewPairingCodeScreen from "../screens/manager/NewPairingCodeScreen.js";
@@ -89,6 +92,9 @@ export const SCREEN_GROUPS = {
     CardDetail: CardDetailScreen,
     RegisterCards: RegisterCardsScreen,
     ImportCards: ImportCardsScreen,
+    FreeCredit: FreeCreditScreen,
+    FreeCreditTaps: FreeCreditTapsScreen,
+    LeftoverBalances: LeftoverBalancesScreen,
     DevicesAndStaff: DevicesAndStaffScreen,
     AddStaff: AddStaffScreen,
     StaffDetail: StaffDetailScreen,

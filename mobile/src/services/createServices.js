@@ -10,6 +10,7 @@ import { createStaffApi } from "./createStaffApi.js";
 import { createStandApi } from "./createStandApi.js";
 import { createSyncApi } from "./createSyncApi.js";
 import { createVenueApi } from "./createVenueApi.js";
+import { createWriteOffApi } from "./createWriteOffApi.js";
 
 export function createServices(client) {
   return {
@@ -25,5 +26,6 @@ export function createServices(client) {
     standApi: createStandApi(client),
     syncApi: createSyncApi(client),
     venueApi: createVenueApi(client),
+    writeOffApi: createWriteOffApi(client),
   };
 }

@@ -47,13 +47,13 @@ test("a search ignores Arabic spelling variants and direction marks", async () =
 });
 
 test("a card is put on hold", async () => {
-  await pressButtons("Card A-0001", "Put on hold");
+  await pressButtons("Card A-0001", "Put on hold", "Lost");
 
   expect(await venue.getCard(card)).toMatchObject({ status: "hold" });
 });
 
 test("a held card is reactivated", async () => {
-  await pressButtons("Card A-0001", "Put on hold");
+  await pressButtons("Card A-0001", "Put on hold", "Lost");
 
   await pressButtons("Reactivate", "Back");
 

@@ -26,11 +26,11 @@ test("a double press on Accept accepts one offline review", async () => {
   expect(await venue.listMovements("review=pending")).toHaveLength(1);
 });
 
-test("a double press on Put on hold leaves the card on hold", async () => {
+test("a double press on a hold reason leaves the card on hold", async () => {
   const { venue, card } = await openDashboard();
-  await pressButtons("Menu", "Cards", "Card A-0001");
+  await pressButtons("Menu", "Cards", "Card A-0001", "Put on hold");
 
-  await pressButtonAt("Put on hold");
+  await pressButtonAt("Lost");
   await advanceTime(PRESS_INTERVAL_MS);
   await pressButtonAt("Reactivate");
 

@@ -152,6 +152,17 @@ export const ROUTE_TABLE = [
     ["entrance"],
     ({ card, spareCard }) => ({ parameter: card.id, body: { newUid: spareCard.uid } }),
   ],
+  ["GET /card-counts", MANAGER],
+  ["GET /leftover-cards", MANAGER, () => ({ query: { before: DATE_RANGE.from, cursor: "" } })],
+  ["GET /leftover-cards/totals", MANAGER, () => ({ query: { before: DATE_RANGE.from } })],
+  ["GET /leftover-cards.csv", MANAGER, () => ({ query: { before: DATE_RANGE.from } })],
+  [
+    "POST /write-offs",
+    MANAGER,
+    () => ({
+      body: { id: randomUUID(), before: DATE_RANGE.from, expectedCardCount: 0, maxCardCount: 1 },
+    }),
+  ],
   ["POST /cards/:id/balance-link", ["manager", "entrance"], ({ card }) => ({ parameter: card.id })],
 
   ["POST /movements", DEVICES, (fixture, role) => ({ body: buildOperation(fixture, role) })],

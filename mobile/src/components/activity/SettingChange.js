@@ -12,9 +12,10 @@ export default function SettingChange({ field, oldValue, newValue }) {
   const { formatAmountWithSymbol } = useFormatters();
 
   function formatValue(value) {
+    if (value === null) return t("activity.noValue");
     if (typeof value === "boolean") return value ? t("common.on") : t("common.off");
     if (field === "type") return t(`venueTypes.${value}`);
-    if (field === "maxBalanceMinor") return formatAmountWithSymbol(value);
+    if (field.endsWith("Minor")) return formatAmountWithSymbol(value);
     if (field === "commissionBasisPoints") return formatPercent(value);
     return String(value);
   }

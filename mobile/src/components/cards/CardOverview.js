@@ -12,7 +12,10 @@ import CardSummary from "./CardSummary.js";
 
 const CARD_ERROR_CODES = ["unknown_card", "card_not_cached"];
 
-/** Shows the result of `useCardLookup`. `children` go between the balance and the movements. */
+/**
+ * Shows the result of `useCardLookup`. `children` go between the balance and the movements, which a
+ * `movementCount` of 0 omits.
+ */
 export default function CardOverview({ lookup, movementCount = 10, children }) {
   const { t } = useLocale();
   const { describeError } = useFormatters();
@@ -31,11 +34,11 @@ export default function CardOverview({ lookup, movementCount = 10, children }) {
   }
   return (
     <QueryView query={lookup} skeleton={<ListPlaceholder heights={[148, 148]} />}>
-      {({ card, movements, isOffline }) => (
+      {({ card, replacementName, movements, isOffline }) => (
         <>
-          <CardSummary card={card} isOffline={isOffline} />
+          <CardSummary card={card} replacementName={replacementName} isOffline={isOffline} />
           {children}
-          {(!isOffline || movements.length > 0) && (
+          {movementCount > 0 && (!isOffline || movements.length > 0) && (
             <MovementsPanel movements={movements.slice(0, movementCount)} />
           )}
           {isOffline && (

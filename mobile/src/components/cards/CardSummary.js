@@ -1,19 +1,50 @@
+import { getRefundableBalanceMinor } from "@naqra/domain/cardFunds";
 import { formatCardName } from "@naqra/domain/uid";
 import CalendarIcon from "lucide-react-native/icons/calendar";
+import CirclePauseIcon from "lucide-react-native/icons/circle-pause";
+import GiftIcon from "lucide-react-native/icons/gift";
+import HandCoinsIcon from "lucide-react-native/icons/hand-coins";
+import ReplaceIcon from "lucide-react-native/icons/replace";
+import ShieldCheckIcon from "lucide-react-native/icons/shield-check";
+import UserIcon from "lucide-react-native/icons/user";
 import { StyleSheet, View } from "react-native";
 import { theme } from "../../constants/theme.js";
+import { useBusinessDate } from "../../hooks/useBusinessDate.js";
 import { useFormatters } from "../../hooks/useFormatters.js";
 import { useLocale } from "../../hooks/useLocale.js";
 import { useTheme } from "../../hooks/useTheme.js";
+import { useVenue } from "../../hooks/useVenue.js";
 import Amount from "../ui/Amount.js";
 import Panel from "../ui/Panel.js";
 import Typography from "../ui/Typography.js";
 import CardStatusPill from "./CardStatusPill.js";
 
-export default function CardSummary({ card, isOffline }) {
+function DetailLine({ icon: Icon, text }) {
+  const { colors } = useTheme();
+  return (
+    <View style={styles.row}>
+      <Icon size={16} color={colors.secondary} />
+      <Typography color={colors.secondary} style={styles.text}>
+        {text}
+      </Typography>
+    </View>
+  );
+}
+
+/** `replacementName` names the card that replaced this one. */
+export default function CardSummary({ card, replacementName, isOffline }) {
   const { colors, tones } = useTheme();
   const { t } = useLocale();
-  const { formatDate } = useFormatters();
+  const { formatDate, formatAmountWithSymbol } = useFormatters();
+  const venue = useVenue();
+  const businessDate = useBusinessDate();
+
+  function renderAmountLine(icon, textKey, amountMinor) {
+    return (
+      <DetailLine icon={icon} text={t(textKey, { amount: formatAmountWithSymbol(amountMinor) })} />
+    );
+  }
+
   return (
     <Panel style={styles.panel}>
       <View style={styles.row}>
@@ -32,13 +63,30 @@ export default function CardSummary({ card, isOffline }) {
           {t("card.lastKnownBalance")}
         </Typography>
       )}
-      {card.validUntil && (
-        <View style={styles.row}>
-          <CalendarIcon size={16} color={colors.secondary} />
-          <Typography color={colors.secondary} style={styles.text}>
-            {t("card.validUntilDate", { date: formatDate(card.validUntil) })}
-          </Typography>
-        </View>
+      {card.holderName && <DetailLine icon={UserIcon} text={card.holderName} />}
+      {card.promoMinor > 0 && (
+        <>
+          {renderAmountLine(
+            HandCoinsIcon,
+            "card.refundablePart",
+            getRefundableBalanceMinor({ card, venue, businessDate }),
+          )}
+          {renderAmountLine(GiftIcon, "card.freePart", card.promoMinor)}
+        </>
+      )}
+      {card.depositMinor > 0 &&
+        renderAmountLine(ShieldCheckIcon, "card.depositHeld", card.depositMinor)}
+      {card.holdReason && (
+        <DetailLine icon={CirclePauseIcon} text={t(`card.holdReasons.${card.holdReason}`)} />
+      )}
+      {replacementName && (
+        <DetailLine icon={ReplaceIcon} text={t("card.replacedBy", { name: replacementName })} />
+      )}
+      {card.validUntil && card.status !== "replaced" && (
+        <DetailLine
+          icon={CalendarIcon}
+          text={t("card.validUntilDate", { date: formatDate(card.validUntil) })}
+        />
       )}
     </Panel>
   );

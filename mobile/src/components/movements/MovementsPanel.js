@@ -6,20 +6,21 @@ import Typography from "../ui/Typography.js";
 import MovementRow from "./MovementRow.js";
 
 /** On a manager's device, each row opens the movement's details. */
-export default function MovementsPanel({ movements }) {
+export default function MovementsPanel({ title, movements }) {
   const { t } = useLocale();
   const navigation = useNavigation();
   const isManager = useDeviceRole() === "manager";
+  const panelTitle = title ?? t("movements.latest");
 
   if (movements.length === 0) {
     return (
-      <Panel title={t("movements.latest")}>
+      <Panel title={panelTitle}>
         <Typography variant="caption">{t("movements.empty")}</Typography>
       </Panel>
     );
   }
   return (
-    <Panel title={t("movements.latest")} hasRows>
+    <Panel title={panelTitle} hasRows>
       {movements.map((movement) => (
         <MovementRow
           key={movement.id}

@@ -11,12 +11,14 @@ import QueryView from "./QueryView.js";
 /**
  * A virtualized list of the array in `query.data`, with loading, error and empty states.
  * A paged query loads its next page at the end. `emptyProps` are the props of EmptyNotice.
+ * `header` stays above the list, and `listHeader` scrolls with it.
  */
 export default function RecordList({
   query,
   renderRecord,
   getKey = (record) => record.id,
   header,
+  listHeader,
   emptyProps,
 }) {
   const refreshProps = usePullToRefresh(query.refetch);
@@ -36,6 +38,7 @@ export default function RecordList({
             <RecordKeyContext value={getKey(item)}>{renderRecord(item)}</RecordKeyContext>
           </Panel>
         )}
+        ListHeaderComponent={listHeader}
         ListEmptyComponent={
           <QueryView query={query}>{() => emptyProps && <EmptyNotice {...emptyProps} />}</QueryView>
         }

@@ -8,9 +8,13 @@ import { usePagedQuery } from "../usePagedQuery.js";
 import { useRuntime } from "../useRuntime.js";
 import { queryKeys } from "./queryKeys.js";
 
-function getLookupOptions(source, uid) {
+function getLookupOptions(source, uid, cardId) {
   // gcTime 0: a balance from an earlier visit of the guest is never shown.
-  return { queryKey: [...queryKeys.cards, uid], queryFn: () => source.lookUpCard(uid), gcTime: 0 };
+  return {
+    queryKey: [...queryKeys.cards, uid, cardId],
+    queryFn: () => source.lookUpCard(uid, cardId),
+    gcTime: 0,
+  };
 }
 
 /** Returns the provider of `lookUpCard`. A manager's device has no card cache to fall back on. */
@@ -19,10 +23,15 @@ export function useCardSource() {
   return useDeviceRole() === "manager" ? services.cardApi : offlineClient;
 }
 
-/** Returns a query for `{ card, movements, isOffline }`. It is idle while `uid` is null. */
-export function useCardLookup(uid) {
+/**
+ * Returns a query for `{ card, replacementName, movements, isOffline }`. It is idle while `uid` is
+ * null. `cardId` selects one of the rows of `uid`, which only the server can do.
+ */
+export function useCardLookup(uid, cardId) {
+  const { cardApi } = useRuntime().services;
   const source = useCardSource();
-  return useQuery({ ...getLookupOptions(source, uid), enabled: Boolean(uid) });
+  const options = getLookupOptions(cardId ? cardApi : source, uid, cardId);
+  return useQuery({ ...options, enabled: Boolean(uid) });
 }
 
 /** Returns a function that refreshes a lookup and resolves with its data, or null on a failure. */

@@ -1,6 +1,7 @@
 import CreditCardIcon from "lucide-react-native/icons/credit-card";
 import FileUpIcon from "lucide-react-native/icons/file-up";
 import PlusIcon from "lucide-react-native/icons/plus";
+import CardCounts from "../../components/cards/CardCounts.js";
 import CardSearchList from "../../components/cards/CardSearchList.js";
 import ScreenLayout from "../../components/shell/ScreenLayout.js";
 import ButtonRow from "../../components/ui/ButtonRow.js";
@@ -29,12 +30,13 @@ export default function CardsScreen({ navigation }) {
     <ScreenLayout title={t("cards.title")} hasList footer={footer}>
       <CardSearchList
         minQueryLength={0}
+        overview={<CardCounts />}
         promptProps={{
           icon: CreditCardIcon,
           title: t("cards.empty"),
           message: t("cards.emptyHint"),
         }}
-        onSelect={(uid) => navigation.navigate("CardDetail", { uid })}
+        onSelect={(uid, cardId) => navigation.navigate("CardDetail", { uid, cardId })}
       />
     </ScreenLayout>
   );

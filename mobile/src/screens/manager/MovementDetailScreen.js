@@ -52,7 +52,9 @@ export default function MovementDetailScreen({ navigation, route }) {
             subtitle={t("payment.balance", {
               amount: formatAmountWithSymbol(movement.cardBalanceMinor),
             })}
-            onPress={() => navigation.push("CardDetail", { uid: movement.cardUid })}
+            onPress={() =>
+              navigation.push("CardDetail", { uid: movement.cardUid, cardId: movement.cardId })
+            }
           />
           {compensationId && (
             <ListRow

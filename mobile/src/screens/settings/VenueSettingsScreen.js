@@ -15,17 +15,9 @@ import { useEditForm } from "../../hooks/useEditForm.js";
 import { useLocale } from "../../hooks/useLocale.js";
 import { useVenue } from "../../hooks/useVenue.js";
 
-const formSchema = venueSettingsSchema
-  .omit({
-    termsAr: true,
-    termsEn: true,
-    offlineAllowanceMinor: true,
-    cardDepositMinor: true,
-    contactPhone: true,
-  })
-  .extend({
-    validityDays: digitTextSchema.transform(Number).pipe(venueSettingsSchema.shape.validityDays),
-  });
+const formSchema = venueSettingsSchema.omit({ termsAr: true, termsEn: true }).extend({
+  validityDays: digitTextSchema.transform(Number).pipe(venueSettingsSchema.shape.validityDays),
+});
 
 const HOUR_OPTIONS = Array.from({ length: 24 }, (_, hour) => ({
   value: hour,
@@ -37,7 +29,14 @@ export default function VenueSettingsScreen() {
   const venue = useVenue();
   const { form, saveButtonProps } = useEditForm({
     schema: formSchema,
-    defaultValues: { ...venue, validityDays: String(venue.validityDays) },
+    defaultValues: {
+      // A profile stored by release 1.0 lacks these fields until the next sync.
+      cardDepositMinor: 0,
+      offlineAllowanceMinor: 0,
+      ...venue,
+      validityDays: String(venue.validityDays),
+      contactPhone: venue.contactPhone ?? "",
+    },
     action: useVenueUpdate(),
   });
   const { control, setValue, formState } = form;
@@ -58,6 +57,17 @@ export default function VenueSettingsScreen() {
     );
   }
 
+  function renderFeatureAmount(name) {
+    return (
+      <AmountField
+        label={t(`settingNames.${name}`)}
+        hint={t(`venueSettings.hints.${name}`)}
+        amountMinor={values[name]}
+        onChange={getSetter(name)}
+      />
+    );
+  }
+
   return (
     <ScreenLayout title={t("venueSettings.title")} footer={<PillButton {...saveButtonProps} />}>
       <Panel>
@@ -67,6 +77,14 @@ export default function VenueSettingsScreen() {
           options={VENUE_TYPES.map((value) => ({ value, label: t(`venueTypes.${value}`) }))}
           value={values.type}
           onChange={getSetter("type")}
+        />
+        <FormField
+          control={control}
+          name="contactPhone"
+          label={t("settingNames.contactPhone")}
+          hint={t("venueSettings.hints.contactPhone")}
+          errorText={t("venueSettings.invalidPhone")}
+          inputMode="tel"
         />
       </Panel>
       <Panel hasRows>
@@ -97,6 +115,10 @@ export default function VenueSettingsScreen() {
           value={values.dayStartHour}
           onChange={getSetter("dayStartHour")}
         />
+      </Panel>
+      <Panel>
+        {renderFeatureAmount("cardDepositMinor")}
+        {renderFeatureAmount("offlineAllowanceMinor")}
       </Panel>
     </ScreenLayout>
   );

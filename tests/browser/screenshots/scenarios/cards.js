@@ -21,7 +21,7 @@ export const CARD_SCENARIO = {
     list: openScreen("cards.title"),
     "no-match": runSteps(fillField("cards.search", "ZZZZ"), waitForText("cards.noMatch")),
     detail: tapCard(DEMO_CARDS.highBalance),
-    "detail-on-hold": pressControls("cards.hold"),
+    "detail-on-hold": pressControls("cards.hold", "card.holdReasons.lost"),
     register: pressControls("common.back", "register.title"),
     registered: runSteps(tapCard(SUPPLIER_CARDS[1]), tapCard(DEMO_CARDS.spare)),
     import: pressControls("common.back", "cardImport.title"),

@@ -1,6 +1,7 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { MAX_LABEL_LENGTH } from "@naqra/domain/limits";
 import { labelSchema } from "@naqra/domain/schemas/fields";
+import { pickBy } from "es-toolkit";
 import { useForm } from "react-hook-form";
 import { z } from "zod";
 import { useCardUpdate } from "../../hooks/queries/cards.js";
@@ -8,23 +9,29 @@ import { useDiscardGuard } from "../../hooks/useDiscardGuard.js";
 import { useLocale } from "../../hooks/useLocale.js";
 import { useToast } from "../../hooks/useToast.js";
 import FormField from "../ui/FormField.js";
+import NameField from "../ui/NameField.js";
 import Panel from "../ui/Panel.js";
 import PillButton from "../ui/PillButton.js";
 
-const formSchema = z.object({ label: labelSchema });
+const formSchema = z.object({ label: labelSchema, holderName: labelSchema });
 
-export default function CardLabelForm({ card }) {
+/** Edits the printed label and the holder name of a card. */
+export default function CardNamesForm({ card }) {
   const { t } = useLocale();
   const showToast = useToast();
   const cardUpdate = useCardUpdate(card.id);
   const {
     control,
     handleSubmit,
-    formState: { isDirty },
-  } = useForm({ resolver: zodResolver(formSchema), values: { label: card.label ?? "" } });
-  const submitForm = handleSubmit((changes) =>
-    cardUpdate.runAction(changes, () => showToast(t("common.saved"))),
-  );
+    formState: { isDirty, dirtyFields },
+  } = useForm({
+    resolver: zodResolver(formSchema),
+    values: { label: card.label ?? "", holderName: card.holderName ?? "" },
+  });
+  const submitForm = handleSubmit((values) => {
+    const changes = pickBy(values, (_value, name) => dirtyFields[name]);
+    cardUpdate.runAction(changes, () => showToast(t("common.saved")));
+  });
   useDiscardGuard(isDirty);
 
   return (
@@ -37,6 +44,14 @@ export default function CardLabelForm({ card }) {
         errorText={t("validation.name")}
         maxLength={MAX_LABEL_LENGTH}
         autoCorrect={false}
+        enterKeyHint="done"
+        onSubmitEditing={submitForm}
+      />
+      <NameField
+        control={control}
+        name="holderName"
+        label={t("cards.holderName")}
+        hint={t("cards.holderNameHint")}
         enterKeyHint="done"
         onSubmitEditing={submitForm}
       />

@@ -1,0 +1,66 @@
+import { zodResolver } from "@hookform/resolvers/zod";
+import { MAX_REASON_LENGTH } from "@naqra/domain/limits";
+import { reasonSchema } from "@naqra/domain/schemas/fields";
+import { useForm } from "react-hook-form";
+import { z } from "zod";
+import { useLocale } from "../../hooks/useLocale.js";
+import { useManagerOperation } from "../../hooks/useManagerOperation.js";
+import { useTheme } from "../../hooks/useTheme.js";
+import ButtonRow from "../ui/ButtonRow.js";
+import FormField from "../ui/FormField.js";
+import Panel from "../ui/Panel.js";
+import PillButton from "../ui/PillButton.js";
+import Typography from "../ui/Typography.js";
+
+const formSchema = z.object({ reason: reasonSchema });
+
+/** Asks a manager for a reason, and books the operation of `operationFields` with it. */
+export default function ReasonForm({
+  operationFields,
+  description,
+  confirmLabel,
+  onBooked,
+  onCancel,
+}) {
+  const { colors } = useTheme();
+  const { t } = useLocale();
+  const { runAction, isPending } = useManagerOperation();
+  const { control, handleSubmit } = useForm({
+    resolver: zodResolver(formSchema),
+    defaultValues: { reason: "" },
+  });
+  const submitForm = handleSubmit((values) =>
+    runAction({ ...operationFields, ...values }, onBooked),
+  );
+
+  return (
+    <Panel>
+      <Typography variant="badge" color={colors.secondaryStrong}>
+        {description}
+      </Typography>
+      <FormField
+        control={control}
+        name="reason"
+        label={t("movement.reason")}
+        errorText={t("validation.reason")}
+        maxLength={MAX_REASON_LENGTH}
+        autoFocus
+      />
+      <ButtonRow>
+        <PillButton
+          variant="outline"
+          isLarge
+          label={t("common.cancel")}
+          isDisabled={isPending}
+          onPress={onCancel}
+        />
+        <PillButton
+          variant="danger"
+          label={confirmLabel}
+          isLoading={isPending}
+          onPress={submitForm}
+        />
+      </ButtonRow>
+    </Panel>
+  );
+}

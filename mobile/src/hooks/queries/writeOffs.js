@@ -1,0 +1,83 @@
+import { useQuery } from "@tanstack/react-query";
+import { useState } from "react";
+import { useAction } from "../useAction.js";
+import { usePagedQuery } from "../usePagedQuery.js";
+import { useRuntime } from "../useRuntime.js";
+import { LEDGER_QUERY_KEYS, queryKeys } from "./queryKeys.js";
+
+// Keeps each request of a write-off far below REQUEST_TIMEOUT_MS.
+const MAX_CARDS_PER_REQUEST = 2000;
+
+export function useLeftoverCards(before) {
+  const { writeOffApi } = useRuntime().services;
+  return usePagedQuery({
+    keyPrefix: [...queryKeys.cards, "leftovers"],
+    recordsKey: "cards",
+    fetchPage: writeOffApi.listLeftoverCards,
+    params: { before },
+    gcTime: 0,
+  });
+}
+
+export function useLeftoverTotals(before) {
+  const { writeOffApi } = useRuntime().services;
+  return useQuery({
+    queryKey: [...queryKeys.cards, "leftoverTotals", before],
+    queryFn: () => writeOffApi.getLeftoverTotals(before),
+    gcTime: 0,
+  });
+}
+
+export function useLeftoverSharing() {
+  const { services, adapters } = useRuntime();
+  return useAction(async (before) => {
+    const text = await services.writeOffApi.getLeftoverCsv(before);
+    await adapters.sharing.shareCsv({ fileName: `naqra-leftover-balances-${before}.csv`, text });
+  });
+}
+
+function getWriteOffStatus({ isPending, error }, progress) {
+  if (isPending) return "running";
+  if (error) return error.isRefusal ? "refused" : "interrupted";
+  return progress ? "completed" : "idle";
+}
+
+/**
+ * Runs a write-off as a series of requests with one id. `progress` is the last response, and
+ * `resumeWriteOff` continues after the status `interrupted`.
+ */
+export function useWriteOff() {
+  const { services, adapters } = useRuntime();
+  const [progress, setProgress] = useState(null);
+
+  const action = useAction(
+    async (writeOff) => {
+      let response;
+      do {
+        response = await services.writeOffApi.postWriteOff(writeOff);
+        setProgress(response);
+      } while (response.remainingCardCount > 0);
+    },
+    { invalidates: LEDGER_QUERY_KEYS, isErrorInline: true },
+  );
+
+  function startWriteOff(before, confirmedTotals) {
+    setProgress({ remainingCardCount: confirmedTotals.cardCount });
+    action.runAction({
+      id: adapters.crypto.createUuid(),
+      before,
+      expectedCardCount: confirmedTotals.cardCount,
+      expectedBalanceMinor: confirmedTotals.balanceMinor,
+      maxCardCount: MAX_CARDS_PER_REQUEST,
+    });
+  }
+
+  return {
+    status: getWriteOffStatus(action, progress),
+    error: action.error,
+    progress,
+    confirmedCardCount: action.input?.expectedCardCount,
+    startWriteOff,
+    resumeWriteOff: () => action.runAction(action.input),
+  };
+}
