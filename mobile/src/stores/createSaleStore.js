@@ -11,8 +11,8 @@ import {
 
 const EMPTY_SALE = {
   draft: { amountText: "", items: [], note: "" },
-  /** A refused draft stays for another card, but the next key or price starts a new sale. */
-  isDraftRefused: false,
+  /** An unpaid draft can be armed again, but the next key or price starts a new sale. */
+  isDraftUnpaid: false,
   /** The amount was typed before Keypad lost the focus, so the next key does not extend it. */
   isAmountStale: false,
   /** The charge fields at the time of arming. A later price change does not alter them. */
@@ -26,7 +26,7 @@ export function createSaleStore() {
   return createStore((set, get) => {
     /** Every edit disarms. */
     function editDraft(changes) {
-      set({ draft: { ...get().draft, ...changes }, isDraftRefused: false, isQuickArmed: false });
+      set({ draft: { ...get().draft, ...changes }, isDraftUnpaid: false, isQuickArmed: false });
     }
 
     function setAmountText(amountText) {
@@ -45,11 +45,11 @@ export function createSaleStore() {
       else setAmountText(draft.amountText.slice(0, -1));
     }
 
-    function discardRefusedDraft() {
-      if (get().isDraftRefused) set(EMPTY_SALE);
+    function discardUnpaidDraft() {
+      if (get().isDraftUnpaid) set(EMPTY_SALE);
     }
 
-    /** Unlike an edit by the seller, a change of price leaves a refused draft refused. */
+    /** Unlike an edit by the seller, a change of price leaves `isDraftUnpaid` unchanged. */
     function repriceItems(items) {
       const { draft } = get();
       if (!isEqual(items, draft.items)) set({ draft: { ...draft, items }, isQuickArmed: false });
@@ -63,12 +63,12 @@ export function createSaleStore() {
           deleteLastInput();
           return;
         }
-        discardRefusedDraft();
+        discardUnpaidDraft();
         const amountText = get().isAmountStale ? "" : get().draft.amountText;
         setAmountText(applyAmountKey(amountText, key, { fractionDigits }));
       },
       addItem(price) {
-        discardRefusedDraft();
+        discardUnpaidDraft();
         const isNewOrder = listOrderedItems(get().draft).length === 0;
         if (isNewOrder && get().isAmountStale) setAmountText("");
         changeQuantity(price, 1);
@@ -78,10 +78,11 @@ export function createSaleStore() {
       setNote: (note) => set({ draft: { ...get().draft, note }, isQuickArmed: false }),
       clearSale: () => set(EMPTY_SALE),
 
-      /** Keypad calls it when it regains the focus. */
+      /** Keypad calls it when it regains the focus. An interrupted quick sale becomes unpaid. */
       resumeSale: () =>
-        set(({ draft }) => ({
+        set(({ draft, isDraftUnpaid, isQuickArmed }) => ({
           draft: { ...draft, items: listOrderedItems(draft) },
+          isDraftUnpaid: isDraftUnpaid || isQuickArmed,
           isAmountStale: true,
           isQuickArmed: false,
         })),
@@ -120,7 +121,7 @@ export function createSaleStore() {
 
       recordResult({ operation, errorCode }) {
         if (operation.type !== "charge") return;
-        set(errorCode ? { isDraftRefused: true, isQuickArmed: false } : EMPTY_SALE);
+        set(errorCode ? { isDraftUnpaid: true, isQuickArmed: false } : EMPTY_SALE);
       },
     };
   });

@@ -140,6 +140,15 @@ describe("an order", () => {
     expect(armSale().amountMinor).toBe(3500);
   });
 
+  test("is replaced by the next price after another screen interrupted its quick sale", () => {
+    armSale({ isQuickArmed: true });
+    getState().resumeSale();
+
+    addItems(CAKE);
+
+    expect(armSale().amountMinor).toBe(2000);
+  });
+
   test("is replaced by the next price after a refusal", () => {
     recordCharge("short_balance");
 

@@ -19,7 +19,7 @@ export default function OrderSummary({ isBusy, style }) {
   const { currency } = useVenue();
   const navigation = useNavigation();
   const draft = useSale((sale) => sale.draft);
-  const isDraftRefused = useSale((sale) => sale.isDraftRefused);
+  const isDraftUnpaid = useSale((sale) => sale.isDraftUnpaid);
   const items = listOrderedItems(draft);
   const note = draft.note.trim();
 
@@ -40,7 +40,7 @@ export default function OrderSummary({ isBusy, style }) {
     .filter(Boolean)
     .join(" + ");
   const summary = note ? `${orderText} · ${isolateText(note, language)}` : orderText;
-  const color = isDraftRefused ? colors.danger : colors.primary;
+  const color = isDraftUnpaid ? colors.danger : colors.primary;
 
   return (
     <Touchable
@@ -50,7 +50,7 @@ export default function OrderSummary({ isBusy, style }) {
       onPress={() => navigation.navigate("Order")}
       style={style}
     >
-      <SlotText color={color}>{isDraftRefused ? t("order.unpaid", { summary }) : summary}</SlotText>
+      <SlotText color={color}>{isDraftUnpaid ? t("order.unpaid", { summary }) : summary}</SlotText>
       <View>
         <Chevron color={color} />
       </View>
