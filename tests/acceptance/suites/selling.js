@@ -169,14 +169,14 @@ describe("Undo on Keypad", () => {
   });
 
   test("continues the countdown of the dismissed result", () => {
-    expect(screen).toShow("Undo 3.500 · 0:40");
+    expect(screen).toShow("Undo 3.500 0:40");
   });
 
   test("counts the time spent in the background", async () => {
     await suspendApp(30_000);
     await advanceTime(1000);
 
-    expect(screen).toShow("Undo 3.500 · 0:09");
+    expect(screen).toShow("Undo 3.500 0:09");
   });
 
   test("credits the card once on a double press", async () => {

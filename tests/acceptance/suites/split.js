@@ -53,7 +53,7 @@ test("a split's Undo names the whole amount", async () => {
   await pressButton(SPLIT);
   await dismissResult();
 
-  expect(screen).toShow("Undo 5.000 · 1:00");
+  expect(screen).toShow("Undo 5.000 1:00");
 });
 
 test("undoing a split says how much cash to return", async () => {

@@ -14,6 +14,8 @@ export default function ShortcutButton({
   onPress,
 }) {
   const { colors, styles } = useTheme(createStyles);
+  // Automatic wrapping would leave the separator at the end of a line.
+  const text = label.replace(" · ", "\n");
   const color = variant === "tint" ? colors.primary : colors.text;
   return (
     <Touchable
@@ -24,7 +26,7 @@ export default function ShortcutButton({
       onPress={onPress}
       style={[styles.button, styles[variant]]}
     >
-      {isLoading ? <ActivityIndicator color={color} /> : <SlotText color={color}>{label}</SlotText>}
+      {isLoading ? <ActivityIndicator color={color} /> : <SlotText color={color}>{text}</SlotText>}
     </Touchable>
   );
 }
