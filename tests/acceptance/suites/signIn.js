@@ -138,6 +138,16 @@ test("an expired account token returns setup to sign-in", async () => {
   expect(screen).toShow("Sign in with the venue account");
 });
 
+test("sign-out while offline warns that signing in needs a connection", async () => {
+  await openStand();
+  await setNetworkMode("airplane");
+  await openMenuItem("Settings");
+
+  await pressButton("Sign this phone out");
+
+  expect(screen).toShow(/^This phone is offline, and signing in needs a connection/);
+});
+
 test("sign-out deletes the token and persists across a restart", async () => {
   await openStand();
 

@@ -13,6 +13,7 @@ import {
 import { ORDER_SCENARIO } from "./scenarios/order.js";
 import { RARE_STATE_SCENARIOS } from "./scenarios/rareStates.js";
 import { KEYBOARD_READER_SCENARIO, READER_SCENARIO } from "./scenarios/reader.js";
+import { REVIEW_SCENARIO } from "./scenarios/review.js";
 import { NEW_VENUE_SCENARIO, SETUP_SCENARIO } from "./scenarios/setup.js";
 import { SALE_SCENARIO, SPLIT_SCENARIO } from "./scenarios/stand.js";
 import { WORDING_SCENARIOS } from "./scenarios/wording.js";
@@ -46,6 +47,7 @@ const SCENARIOS = [
   ...LIMIT_SCENARIOS,
   ...WORDING_SCENARIOS,
   ORDER_SCENARIO,
+  REVIEW_SCENARIO,
   SPLIT_SCENARIO,
   GUEST_PAGE_SCENARIO,
 ];

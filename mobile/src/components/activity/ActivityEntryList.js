@@ -13,9 +13,9 @@ import { useFormatters } from "../../hooks/useFormatters.js";
 import { useLocale } from "../../hooks/useLocale.js";
 import { useReviewText } from "../../hooks/useReviewText.js";
 import DeviceRow from "../team/DeviceRow.js";
+import Amount from "../ui/Amount.js";
 import ListRow from "../ui/ListRow.js";
 import RecordList from "../ui/RecordList.js";
-import ValueRow from "../ui/ValueRow.js";
 import SettingChange from "./SettingChange.js";
 
 const ICONS_BY_SUBJECT = {
@@ -44,6 +44,10 @@ export default function ActivityEntryList() {
       staffName ??
       (action === "device_paired" ? t("signIn.pairingCode") : t("activity.venueAccount"));
     const target = standName ?? (role && t(`pairing.newTargets.${role}`));
+    const groupParts =
+      action === "reviews_accepted"
+        ? [describeGroup(details), t("review.movementCount", { count: details.movementCount })]
+        : [];
     return (
       <>
         <ListRow
@@ -55,17 +59,9 @@ export default function ActivityEntryList() {
             target,
             date: date && formatDay(date),
           })}
-          subtitle={joinParts(actorName, formatTime(createdAt))}
+          subtitle={joinParts(...groupParts, actorName, formatTime(createdAt))}
+          endElement={Boolean(details.amountMinor) && <Amount amountMinor={details.amountMinor} />}
         />
-        {action === "reviews_accepted" && (
-          <ValueRow
-            label={joinParts(
-              describeGroup(details),
-              t("review.movementCount", { count: details.movementCount }),
-            )}
-            amountMinor={details.amountMinor}
-          />
-        )}
         {changes.map((change) => (
           <SettingChange key={change.field} {...change} />
         ))}

@@ -19,6 +19,7 @@ const ICONS_BY_REASON = {
   short_balance: WalletIcon,
   negative_balance: WalletIcon,
   max_balance_exceeded: WalletIcon,
+  deposit_not_due: WalletIcon,
   card_on_hold: CirclePauseIcon,
   card_replaced: RepeatIcon,
   card_expired: CalendarXIcon,

@@ -1,4 +1,4 @@
-import { groupBy } from "es-toolkit";
+import { groupBy, takeRightWhile } from "es-toolkit";
 import { listCardActivityEntries } from "../activity/repository.js";
 
 /** Returns the id of the held or replaced card that caused the movement's review, or null. */
@@ -9,11 +9,12 @@ function getBlockedCardId({ reviewReason, cardId, replacedCardId }) {
 /** `entries` are the activity entries of one card, oldest first. */
 function findBlockTimes(entries) {
   const replacement = entries.find(({ action }) => action === "card_replaced");
-  const statusChange = entries.findLast(
-    ({ action }) => action === "card_held" || action === "card_reactivated",
+  // A change of holdReason adds a further card_held entry to the same hold.
+  const hold = takeRightWhile(entries, ({ action }) => action !== "card_reactivated").find(
+    ({ action }) => action === "card_held",
   );
   return {
-    cardHeldAt: statusChange?.action === "card_held" ? statusChange.createdAt : null,
+    cardHeldAt: hold?.createdAt ?? null,
     cardReplacedAt: replacement?.createdAt ?? null,
   };
 }
