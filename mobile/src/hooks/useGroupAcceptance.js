@@ -27,7 +27,7 @@ export function useGroupAcceptance() {
     const amount = formatAmountWithSymbol(group.amountMinor);
     const isConfirmed = await requestConfirmation({
       title: t("review.acceptGroupTitle", { count: group.movementCount, amount }),
-      message: `${describeGroup(group)}\n${t("review.acceptGroupMessage")}`,
+      message: `${describeGroup(group)}\n\n${t("review.acceptGroupMessage")}`,
       confirmLabel: t("review.acceptGroupConfirm"),
     });
     if (isConfirmed) acceptance.runAction(group, showResult);

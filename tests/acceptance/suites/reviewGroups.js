@@ -5,6 +5,7 @@ import {
   pressButton,
   pressButtons,
   screen,
+  setNetworkMode,
   setTime,
   syncOfflineCharge,
   UNKNOWN_CARD,
@@ -76,6 +77,15 @@ describe("with 9 and 3 uncovered charges at two stands", () => {
 
     expect(screen).toShow(/^Some of these have just been decided/);
     expect(screen).toShow("Accept all (11)");
+  });
+
+  test("a lost response is reported as an unknown result", async () => {
+    await pressButton("Accept all (12)");
+    await setNetworkMode("responses_lost");
+
+    await pressButton("Yes, accept");
+
+    expect(screen).toShow(/^No answer arrived, so it isn't known whether this was saved/);
   });
 
   test("a group's screen counts down as its movements are decided", async () => {

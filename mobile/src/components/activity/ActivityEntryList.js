@@ -1,6 +1,7 @@
 import CalendarCheckIcon from "lucide-react-native/icons/calendar-check";
 import CheckCheckIcon from "lucide-react-native/icons/check-check";
 import CreditCardIcon from "lucide-react-native/icons/credit-card";
+import EraserIcon from "lucide-react-native/icons/eraser";
 import KeyRoundIcon from "lucide-react-native/icons/key-round";
 import LockIcon from "lucide-react-native/icons/lock";
 import SettingsIcon from "lucide-react-native/icons/settings";
@@ -27,6 +28,7 @@ const ICONS_BY_SUBJECT = {
   reviews: CheckCheckIcon,
   settings: SettingsIcon,
   stand: StoreIcon,
+  write: EraserIcon,
   day: CalendarCheckIcon,
   close: TriangleAlertIcon,
 };
@@ -38,7 +40,16 @@ export default function ActivityEntryList() {
   const query = useActivityEntries();
 
   function renderEntry({ action, details, staffName, createdAt }) {
-    const { name, oldName, role, standName, date, changes = [], skippedDevices = [] } = details;
+    const {
+      name,
+      oldName,
+      role,
+      standName,
+      date,
+      cardCount,
+      changes = [],
+      skippedDevices = [],
+    } = details;
     const [subject] = action.split("_");
     const actorName =
       staffName ??
@@ -57,6 +68,8 @@ export default function ActivityEntryList() {
             name,
             oldName,
             target,
+            cardCount,
+            cards: cardCount && t("cards.cardCount", { count: cardCount }),
             date: date && formatDay(date),
           })}
           subtitle={joinParts(...groupParts, actorName, formatTime(createdAt))}

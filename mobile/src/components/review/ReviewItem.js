@@ -46,7 +46,9 @@ export default function ReviewItem({ movement, acceptance }) {
         title={t("review.currentBalance", { name: movement.cardName })}
         endElement={<Amount amountMinor={movement.cardBalanceMinor} />}
         hasChevron
-        onPress={() => navigation.navigate("CardDetail", { uid: movement.cardUid })}
+        onPress={() =>
+          navigation.navigate("CardDetail", { uid: movement.cardUid, cardId: movement.cardId })
+        }
       />
       <Typography variant="caption">
         {t("review.ifAccepted", { effect: describeAcceptance(movement) })}

@@ -62,11 +62,14 @@ export default function SyncFailureList() {
           icon={CircleAlertIcon}
           tone="danger"
           title={typeName}
-          subtitle={joinParts(
-            standName ?? deviceLabel,
-            formatTime(receivedAt),
-            uid && t("card.name", { name: formatCardName({ uid }) }),
-          )}
+          subtitle={joinParts(standName ?? deviceLabel, formatTime(receivedAt))}
+          badge={
+            uid && (
+              <Typography variant="caption">
+                {t("card.name", { name: formatCardName({ uid }) })}
+              </Typography>
+            )
+          }
           endElement={amountMinor !== null && <Amount amountMinor={amountMinor} />}
         />
         <Typography>

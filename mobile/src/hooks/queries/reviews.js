@@ -1,4 +1,5 @@
 import { useQuery } from "@tanstack/react-query";
+import { AppError, RequestError } from "../../lib/errors.js";
 import { useAction } from "../useAction.js";
 import { usePagedQuery } from "../usePagedQuery.js";
 import { useRuntime } from "../useRuntime.js";
@@ -6,6 +7,19 @@ import { LEDGER_QUERY_KEYS, queryKeys } from "./queryKeys.js";
 
 const REVIEW_REFETCH_INTERVAL_MS = 10_000;
 const SYNC_FAILURE_QUERY_KEYS = [queryKeys.syncFailures, queryKeys.dashboard];
+
+/** `useAction` for an idempotent request. Without a response it fails with `result_unknown`. */
+function useIdempotentAction(sendRequest, invalidates) {
+  async function performAction(input) {
+    try {
+      return await sendRequest(input);
+    } catch (error) {
+      if (!(error instanceof RequestError) || error.isRefusal) throw error;
+      throw new AppError("result_unknown", { cause: error });
+    }
+  }
+  return useAction(performAction, { invalidates });
+}
 
 export function useReviewGroups() {
   const { movementApi } = useRuntime().services;
@@ -31,14 +45,15 @@ export function usePendingReviews(filters, queryOptions) {
 
 export function useMovementAcceptance() {
   const { movementApi } = useRuntime().services;
-  return useAction(movementApi.acceptMovement, { invalidates: LEDGER_QUERY_KEYS });
+  return useIdempotentAction(movementApi.acceptMovement, LEDGER_QUERY_KEYS);
 }
 
 export function useReviewGroupAcceptance() {
   const { movementApi } = useRuntime().services;
-  return useAction(movementApi.acceptReviewGroup, {
-    invalidates: [...LEDGER_QUERY_KEYS, queryKeys.activity],
-  });
+  return useIdempotentAction(movementApi.acceptReviewGroup, [
+    ...LEDGER_QUERY_KEYS,
+    queryKeys.activity,
+  ]);
 }
 
 export function useSyncFailures(queryOptions) {
@@ -58,10 +73,10 @@ export function useSyncFailureCount() {
 
 export function useSyncFailureDismissal() {
   const { syncApi } = useRuntime().services;
-  return useAction(syncApi.dismissSyncFailure, { invalidates: SYNC_FAILURE_QUERY_KEYS });
+  return useIdempotentAction(syncApi.dismissSyncFailure, SYNC_FAILURE_QUERY_KEYS);
 }
 
 export function useSyncFailureBulkDismissal() {
   const { syncApi } = useRuntime().services;
-  return useAction(syncApi.dismissSyncFailures, { invalidates: SYNC_FAILURE_QUERY_KEYS });
+  return useIdempotentAction(syncApi.dismissSyncFailures, SYNC_FAILURE_QUERY_KEYS);
 }
