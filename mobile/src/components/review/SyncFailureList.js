@@ -56,19 +56,15 @@ export default function SyncFailureList() {
       ? t(`movementTypes.${operation.type}`)
       : t("review.unknownOperation");
     const { data: uid } = uidSchema.safeParse(operation?.cardUid);
+    const sourceText = joinParts(standName ?? deviceLabel, formatTime(receivedAt));
     return (
       <View style={styles.failure}>
         <ListRow
           icon={CircleAlertIcon}
           tone="danger"
           title={typeName}
-          subtitle={joinParts(standName ?? deviceLabel, formatTime(receivedAt))}
-          badge={
-            uid && (
-              <Typography variant="caption">
-                {t("card.name", { name: formatCardName({ uid }) })}
-              </Typography>
-            )
+          subtitle={
+            uid ? `${sourceText}\n${t("card.name", { name: formatCardName({ uid }) })}` : sourceText
           }
           endElement={amountMinor !== null && <Amount amountMinor={amountMinor} />}
         />
