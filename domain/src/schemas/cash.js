@@ -2,7 +2,8 @@ import { z } from "zod";
 import { idSchema, reasonSchema } from "./fields.js";
 
 /** A drawer holds many payments, so its limit is far above that of one payment. */
-export const MAX_CASH_MINOR = 9_999_999_999;
+export const MAX_CASH_INTEGER_DIGITS = 7;
+const MAX_CASH_MINOR = 9_999_999_999;
 
 export const cashEntryTypeSchema = z.enum(["cash_in", "cash_out"]);
 

@@ -52,7 +52,8 @@ export default function DashboardAlerts({ dashboard }) {
           icon={ClockIcon}
           message={t("dashboard.late", {
             total: lateMovementCount,
-            amount: formatAmountWithSymbol(totals.lateCashMinor),
+            counted: formatAmountWithSymbol(totals.lateCashMinor),
+expected: formatAmountWithSymbol(totals.unexplainedLateCashMinor),
           })}
         />
       )}

@@ -16,7 +16,7 @@ export default function DashboardMetrics({ totals, cardBalanceMinor }) {
         icon={BanknoteIcon}
         tone="primary"
         label={t("totals.cashTopups")}
-        amountMinor={totals.cashTopupMinor + totals.lateCashMinor}
+        amountMinor={totals.cashTopupMinor + totals.lateCashMinor + totals.unexplainedLateCashMinor}
       />
       <MetricTile
         icon={CreditCardIcon}

@@ -3,6 +3,7 @@ import Share2Icon from "lucide-react-native/icons/share-2";
 import { useDayReportSharing } from "../../hooks/queries/days.js";
 import { useFormatters } from "../../hooks/useFormatters.js";
 import { useLocale } from "../../hooks/useLocale.js";
+import ShiftCountsPanel from "../cash/ShiftCountsPanel.js";
 import ScreenLayout from "../shell/ScreenLayout.js";
 import DeviceRow from "../team/DeviceRow.js";
 import Notice from "../ui/Notice.js";
@@ -40,6 +41,7 @@ export default function ClosedDay({ details }) {
         cashExpectedMinor={day.cashExpectedMinor}
         cashCountedMinor={day.cashCountedMinor}
       />
+      <ShiftCountsPanel dayId={day.id} />
       {day.skippedDevices.length > 0 && (
         <Panel title={t("day.skippedDevices")} hasRows>
           {day.skippedDevices.map((device) => (

@@ -1,9 +1,12 @@
+import { MAX_CASH_INTEGER_DIGITS } from "@naqra/domain/schemas/cash";
 import LockIcon from "lucide-react-native/icons/lock";
 import { useState } from "react";
 import { useDayClosing } from "../../hooks/queries/days.js";
 import { useConfirmation } from "../../hooks/useConfirmation.js";
 import { useFormatters } from "../../hooks/useFormatters.js";
 import { useLocale } from "../../hooks/useLocale.js";
+import AddedCashPrompt from "../cash/AddedCashPrompt.js";
+import ShiftCountsPanel from "../cash/ShiftCountsPanel.js";
 import ScreenLayout from "../shell/ScreenLayout.js";
 import AmountField from "../ui/AmountField.js";
 import PillButton from "../ui/PillButton.js";
@@ -13,8 +16,6 @@ import CloseReadiness from "./CloseReadiness.js";
 import CommissionReminder from "./CommissionReminder.js";
 import DayBreakdown from "./DayBreakdown.js";
 import ExpectedCashPanel from "./ExpectedCashPanel.js";
-
-const MAX_CASH_INTEGER_DIGITS = 7;
 
 export default function OpenDay({ details, onRefresh }) {
   const { day, totals, unsyncedDevices, pendingReviewCount } = details;
@@ -70,6 +71,7 @@ export default function OpenDay({ details, onRefresh }) {
       onRefresh={onRefresh}
       footer={footer}
     >
+      <AddedCashPrompt day={day} />
       <CloseReadiness
         unsyncedDevices={unsyncedDevices}
         pendingReviewCount={pendingReviewCount}
@@ -87,6 +89,7 @@ export default function OpenDay({ details, onRefresh }) {
       {cashCountedMinor !== null && (
         <CashDifference cashExpectedMinor={cashExpectedMinor} cashCountedMinor={cashCountedMinor} />
       )}
+      <ShiftCountsPanel dayId={day.id} />
       <CommissionReminder standTotals={details.stands} />
       <DayBreakdown details={details} />
     </ScreenLayout>

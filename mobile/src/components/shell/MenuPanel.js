@@ -38,6 +38,7 @@ export default function MenuPanel({ onClose }) {
   const toggleLanguage = useLanguageToggle();
   const offset = useSharedValue(isRtl ? PANEL_WIDTH : -PANEL_WIDTH);
   const slideStyle = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));
+  const links = MENU_LINKS_BY_ROLE[role].filter((link) => link.isAvailable?.(venue) ?? true);
 
   useEffect(() => {
     offset.set(withTiming(0, { duration: SLIDE_DURATION_MS }));
@@ -66,7 +67,7 @@ export default function MenuPanel({ onClose }) {
           <IconButton icon={XIcon} label={t("common.close")} onPress={onClose} />
         </View>
         <ScrollView keyboardShouldPersistTaps="always" contentContainerStyle={styles.items}>
-          {MENU_LINKS_BY_ROLE[role].map(({ screen, icon, titleKey }) => (
+          {links.map(({ screen, icon, titleKey }) => (
             <ListRow
               key={screen}
               icon={icon}

@@ -9,10 +9,13 @@ export const queryKeys = {
   dashboard: ["dashboard"],
   days: ["days"],
   devices: ["devices"],
+  // A drawer belongs to a day, so every write that outdates the days outdates the drawers.
+  drawers: ["days", "drawers"],
   movements: ["movements"],
   pairingCodes: ["pairingCodes"],
   settlement: ["settlement"],
   setupOptions: ["setupOptions"],
+  shifts: ["shifts"],
   staff: ["staff"],
   stands: ["stands"],
   syncFailures: ["syncFailures"],

@@ -1,6 +1,7 @@
 import { useQuery } from "@tanstack/react-query";
 import { useAction } from "../useAction.js";
 import { useRuntime } from "../useRuntime.js";
+import { useStableId } from "../useStableId.js";
 import { queryKeys } from "./queryKeys.js";
 
 export function useStands() {
@@ -10,6 +11,16 @@ export function useStands() {
     queryFn: standApi.listStands,
     select: ({ stands }) => stands,
   });
+}
+
+export function useEntranceCreation() {
+  const { standApi } = useRuntime().services;
+  const getId = useStableId();
+  return useAction(
+    ({ name, staffName, pin }) =>
+      standApi.createStand({ id: getId(), name, kind: "entrance", firstStaff: { name: staffName, pin } }),
+    { invalidates: [queryKeys.stands, queryKeys.staff, queryKeys.drawers] },
+  );
 }
 
 export function useStandUpdate(standId) {

@@ -1,6 +1,7 @@
 import activity from "./activity.json";
 import cardImport from "./cardImport.json";
 import cards from "./cards.json";
+import cash from "./cash.json";
 import common from "./common.json";
 import dashboard from "./dashboard.json";
 import days from "./days.json";
@@ -21,6 +22,7 @@ export default {
   ...activity,
   ...cardImport,
   ...cards,
+  ...cash,
   ...common,
   ...dashboard,
   ...days,

@@ -1,7 +1,9 @@
 import DoorOpenIcon from "lucide-react-native/icons/door-open";
+import PlusIcon from "lucide-react-native/icons/plus";
 import StoreIcon from "lucide-react-native/icons/store";
 import ScreenLayout from "../../components/shell/ScreenLayout.js";
 import ListRow from "../../components/ui/ListRow.js";
+import PillButton from "../../components/ui/PillButton.js";
 import RecordList from "../../components/ui/RecordList.js";
 import { useStands } from "../../hooks/queries/stands.js";
 import { useLocale } from "../../hooks/useLocale.js";
@@ -29,7 +31,7 @@ export default function StandsScreen({ navigation }) {
   }
 
   return (
-    <ScreenLayout title={t("stands.title")} subtitle={t("stands.subtitle")} hasList>
+    <ScreenLayout title={t("stands.title")} subtitle={t("stands.subtitle")} footer={<PillButton variant="outline" icon={PlusIcon} label={t("newEntrance.title")} onPress={() => navigation.navigate("AddEntrance")} />} hasList>
       <RecordList
         query={query}
         renderRecord={renderStand}

@@ -1,0 +1,52 @@
+import { MAX_CASH_INTEGER_DIGITS } from "@naqra/domain/schemas/cash";
+import { useState } from "react";
+import { useConfirmation } from "../../hooks/useConfirmation.js";
+import { useFormatters } from "../../hooks/useFormatters.js";
+import { useLocale } from "../../hooks/useLocale.js";
+import ScreenLayout from "../shell/ScreenLayout.js";
+import AmountField from "../ui/AmountField.js";
+import PillButton from "../ui/PillButton.js";
+import CashWriteError from "./CashWriteError.js";
+
+/** The screen that takes a count. It shows no expected figure. `children` precede the amount. */
+export default function CountForm({ title, subtitle, creation, isBlocked, onSubmit, children }) {
+  const { t } = useLocale();
+  const { formatAmountWithSymbol } = useFormatters();
+  const requestConfirmation = useConfirmation();
+  const [countedMinor, setCountedMinor] = useState(null);
+
+  async function confirmCount() {
+    const isConfirmed = await requestConfirmation({
+      title: t("shift.confirmTitle", { amount: formatAmountWithSymbol(countedMinor) }),
+      message: t("shift.confirmMessage"),
+      confirmLabel: t("shift.confirm"),
+    });
+    if (isConfirmed) onSubmit(countedMinor);
+  }
+
+  return (
+    <ScreenLayout
+      title={title}
+      subtitle={subtitle}
+      footer={
+        <PillButton
+          label={t("shift.save")}
+          isDisabled={countedMinor === null || isBlocked}
+          isLoading={creation.isPending}
+          onPress={confirmCount}
+        />
+      }
+    >
+      <CashWriteError error={creation.error} />
+      {children}
+      <AmountField
+        label={t("day.countedCash")}
+        hint={t("shift.countHint")}
+        size="headline"
+        maxIntegerDigits={MAX_CASH_INTEGER_DIGITS}
+        amountMinor={countedMinor}
+        onChange={setCountedMinor}
+      />
+    </ScreenLayout>
+  );
+}

@@ -1,0 +1,30 @@
+import { useNavigation } from "@react-navigation/native";
+import { useFormatters } from "../../hooks/useFormatters.js";
+import { useLocale } from "../../hooks/useLocale.js";
+import CashDifference from "../days/CashDifference.js";
+import ScreenLayout from "../shell/ScreenLayout.js";
+import Panel from "../ui/Panel.js";
+import PillButton from "../ui/PillButton.js";
+import ValueRow from "../ui/ValueRow.js";
+
+/** The screen of a saved count. `children` follow its figures. */
+export default function CountResult({ count, staffName, children }) {
+  const { expectedMinor, countedMinor, createdAt, createdByName } = count;
+  const { t } = useLocale();
+  const { formatTime } = useFormatters();
+  const navigation = useNavigation();
+  return (
+    <ScreenLayout
+      title={t("shift.ended")}
+      subtitle={staffName}
+      footer={<PillButton label={t("common.done")} onPress={navigation.goBack} />}
+    >
+      <Panel title={t("shift.countedBy", { name: createdByName, time: formatTime(createdAt) })} hasRows>
+        <ValueRow label={t("day.expectedCash")} amountMinor={expectedMinor} isTotal />
+        <ValueRow label={t("day.countedCash")} amountMinor={countedMinor} isTotal />
+      </Panel>
+      <CashDifference cashExpectedMinor={expectedMinor} cashCountedMinor={countedMinor} />
+      {children}
+    </ScreenLayout>
+  );
+}

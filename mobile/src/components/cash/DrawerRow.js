@@ -1,0 +1,39 @@
+import DoorOpenIcon from "lucide-react-native/icons/door-open";
+import StoreIcon from "lucide-react-native/icons/store";
+import { useFormatters } from "../../hooks/useFormatters.js";
+import { useLocale } from "../../hooks/useLocale.js";
+import Amount from "../ui/Amount.js";
+import ListRow from "../ui/ListRow.js";
+import Typography from "../ui/Typography.js";
+import DifferencePill from "./DifferencePill.js";
+
+export default function DrawerRow({ drawer, onPress }) {
+  const { name, role, standName, totals, shifts, expectedMinor, isShiftOpen } = drawer;
+  const { t } = useLocale();
+  const { formatNumber, joinParts } = useFormatters();
+  const describeTotal = (key, amountMinor) =>
+    amountMinor !== 0 && t(key, { amount: formatNumber(amountMinor) });
+
+  return (
+    <ListRow
+      icon={role === "seller" ? StoreIcon : DoorOpenIcon}
+      tone={role === "seller" ? "neutral" : "primary"}
+      title={name}
+      subtitle={joinParts(
+        standName,
+        describeTotal("drawers.terminalAmount", totals.terminalMinor),
+        describeTotal("drawers.transferAmount", totals.bankTransferMinor),
+      )}
+      badge={shifts.length > 0 && <DifferencePill shifts={shifts} />}
+      endElement={
+        shifts.length > 0 && !isShiftOpen ? (
+          <Typography variant="caption">{t("shift.ended")}</Typography>
+        ) : (
+          <Amount amountMinor={expectedMinor} />
+        )
+      }
+      hasChevron
+      onPress={onPress}
+    />
+  );
+}

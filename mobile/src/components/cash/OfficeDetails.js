@@ -1,0 +1,19 @@
+import { useLocale } from "../../hooks/useLocale.js";
+import Panel from "../ui/Panel.js";
+import ValueRow from "../ui/ValueRow.js";
+import CashEntriesPanel from "./CashEntriesPanel.js";
+
+export default function OfficeDetails({ office }) {
+  const { t } = useLocale();
+  return (
+    <>
+      <Panel hasRows>
+        <ValueRow label={t("drawers.fromShifts")} amountMinor={office.shiftCashMinor} />
+        <ValueRow label={t("cashEntry.types.cash_in")} amountMinor={office.cashInMinor} />
+        <ValueRow label={t("cashEntry.types.cash_out")} amountMinor={-office.cashOutMinor} />
+        <ValueRow label={t("drawers.inOffice")} amountMinor={office.expectedMinor} isTotal />
+      </Panel>
+      <CashEntriesPanel entries={office.entries} />
+    </>
+  );
+}

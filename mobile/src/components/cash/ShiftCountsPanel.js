@@ -1,0 +1,46 @@
+import { useNavigation } from "@react-navigation/native";
+import { sumBy } from "es-toolkit";
+import { useDrawers } from "../../hooks/queries/cash.js";
+import { useFormatters } from "../../hooks/useFormatters.js";
+import { useLocale } from "../../hooks/useLocale.js";
+import ErrorNotice from "../ui/ErrorNotice.js";
+import ListRow from "../ui/ListRow.js";
+import Panel from "../ui/Panel.js";
+import ValueRow from "../ui/ValueRow.js";
+import DifferencePill from "./DifferencePill.js";
+
+/** Lists the cashiers' shift counts of a day. Renders nothing for a day without any count. */
+export default function ShiftCountsPanel({ dayId }) {
+  const { t } = useLocale();
+  const { formatAmountWithSymbol, joinParts } = useFormatters();
+  const navigation = useNavigation();
+  const { data, error } = useDrawers(dayId);
+  if (!data) return <ErrorNotice error={error} />;
+  if (data.drawers.every(({ shifts }) => shifts.length === 0)) return null;
+
+  function renderDrawer({ staffId, name, shifts, isShiftOpen, expectedMinor }) {
+    const countedText = formatAmountWithSymbol(sumBy(shifts, (shift) => shift.countedMinor));
+    return (
+      <ListRow
+        key={staffId}
+        title={name}
+        subtitle={joinParts(
+          shifts.length > 0 && t("shift.countedAmount", { amount: countedText }),
+          isShiftOpen && t("shift.uncounted", { amount: formatAmountWithSymbol(expectedMinor) }),
+        )}
+        badge={shifts.length > 0 && <DifferencePill shifts={shifts} />}
+        onPress={() => navigation.navigate("Drawer", { dayId, staffId })}
+      />
+    );
+  }
+
+  return (
+    <Panel title={t("shift.counts")} hasRows>
+      {data.drawers
+        .filter(({ role, shifts, isShiftOpen }) => role !== "seller" && (shifts.length > 0 || isShiftOpen))
+        .map(renderDrawer)}
+      <ValueRow label={t("drawers.inOffice")} amountMinor={data.office.expectedMinor} />
+      <ListRow title={t("drawers.all")} onPress={() => navigation.navigate("Drawers", { dayId })} />
+    </Panel>
+  );
+}

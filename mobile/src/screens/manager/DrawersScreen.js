@@ -1,0 +1,96 @@
+import { toSearchKey } from "@naqra/domain/text";
+import { partition } from "es-toolkit";
+import SearchIcon from "lucide-react-native/icons/search";
+import VaultIcon from "lucide-react-native/icons/vault";
+import { useState } from "react";
+import CashEntryButtons from "../../components/cash/CashEntryButtons.js";
+import DrawerRow from "../../components/cash/DrawerRow.js";
+import ScreenLayout from "../../components/shell/ScreenLayout.js";
+import Amount from "../../components/ui/Amount.js";
+import ListRow from "../../components/ui/ListRow.js";
+import Panel from "../../components/ui/Panel.js";
+import RecordList from "../../components/ui/RecordList.js";
+import SelectField from "../../components/ui/SelectField.js";
+import TextField from "../../components/ui/TextField.js";
+import ValueRow from "../../components/ui/ValueRow.js";
+import { useDrawers } from "../../hooks/queries/cash.js";
+import { useFormatters } from "../../hooks/useFormatters.js";
+import { useLocale } from "../../hooks/useLocale.js";
+
+const MIN_SEARCHABLE_DRAWER_COUNT = 10;
+
+/** Lists the office, the cashiers and then the stands' drawers, or those that match `searchKey`. */
+function listRecords({ office, drawers }, { officeName, searchKey }) {
+  const [standDrawers, cashierDrawers] = partition(drawers, ({ role }) => role === "seller");
+  return [{ ...office, staffId: null, name: officeName }, ...cashierDrawers, ...standDrawers].filter(
+    ({ name, standName }) => toSearchKey(`${name} ${standName ?? ""}`).includes(searchKey),
+  );
+}
+
+export default function DrawersScreen({ navigation, route }) {
+  const dayId = route.params?.dayId;
+  const { t } = useLocale();
+  const { formatDay } = useFormatters();
+  const query = useDrawers(dayId);
+  const [searchText, setSearchText] = useState("");
+  const { data } = query;
+  const listOptions = { officeName: t("drawers.office"), searchKey: toSearchKey(searchText) };
+
+  function renderRecord(record) {
+    const openDrawer = () => navigation.navigate("Drawer", { dayId: data.day.id, staffId: record.staffId });
+    if (record.staffId) return <DrawerRow drawer={record} onPress={openDrawer} />;
+    return (
+      <ListRow
+        icon={VaultIcon}
+        tone="violet"
+        title={record.name}
+        endElement={<Amount amountMinor={record.expectedMinor} />}
+        hasChevron
+        onPress={openDrawer}
+      />
+    );
+  }
+
+  const header = data && (
+    <>
+      {data.otherOpenDays.length > 0 && (
+        <SelectField
+          label={t("drawers.day")}
+          options={[data.day, ...data.otherOpenDays].map(({ id, date }) => ({ value: id, label: formatDay(date) }))}
+          value={data.day.id}
+          onChange={(id) => navigation.setParams({ dayId: id })}
+        />
+      )}
+      <Panel hasRows>
+        <ValueRow label={t("day.expectedCash")} amountMinor={data.cashExpectedMinor} isTotal />
+      </Panel>
+      {(data.drawers.length >= MIN_SEARCHABLE_DRAWER_COUNT || searchText !== "") && (
+        <TextField
+          label={t("drawers.search")}
+          placeholder={t("drawers.search")}
+          isLabelHidden
+          autoCorrect={false}
+          value={searchText}
+          onChangeText={setSearchText}
+        />
+      )}
+    </>
+  );
+
+  return (
+    <ScreenLayout
+      title={t("drawers.title")}
+      subtitle={data && formatDay(data.day.date)}
+      footer={data?.day.status === "open" && <CashEntryButtons dayId={data.day.id} />}
+      hasList
+    >
+      <RecordList
+        query={{ ...query, data: data && listRecords(data, listOptions) }}
+        header={header}
+        getKey={({ staffId }) => staffId ?? "office"}
+        renderRecord={renderRecord}
+        emptyProps={{ icon: SearchIcon, title: t("drawers.noMatch") }}
+      />
+    </ScreenLayout>
+  );
+}

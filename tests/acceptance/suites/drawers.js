@@ -1,0 +1,182 @@
+import { endShift, getDrawers, getStaffDrawer, recordCashEntry } from "../../support/server/cashActions.js";
+import { buildCashPart } from "../../support/server/testDevice.js";
+import { advanceTime, createVenueWithCard, DAY_MS, fillAmountField, fillFields, fillNewPin, openDashboard, openEntrance, openHomeScreen, openMenuItem, openStand, pressButton, pressButtons, restoreInternet, screen, setNetworkMode, setTime } from "../support/index.js";
+
+async function saveCount(amountText) {
+  await fillAmountField("Counted cash", amountText);
+  await pressButtons("Save the count", "Yes, save");
+}
+
+async function enterFloat(amountText) {
+  await pressButtons("Drawers", /^Elias/, "Add a float");
+  await fillAmountField("Amount", amountText);
+}
+
+describe("End shift", () => {
+  test("shows no expected figure before the count", async () => {
+    await openEntrance();
+
+    await openMenuItem("End shift");
+
+    expect(screen).toShow("Count all the cash in the drawer, including the float.");
+    expect(screen).not.toShow("10.000");
+  });
+
+  test("shows the expected cash and the shortage after the count", async () => {
+    await openEntrance();
+    await openMenuItem("End shift");
+
+    await saveCount("9");
+
+    expect(screen).toShow("Shift ended", "10.000", "Shortage", "1.000");
+  });
+
+  test("shows the saved count when the connection returns after a lost response", async () => {
+    await openEntrance();
+    await openMenuItem("End shift");
+    await setNetworkMode("responses_lost");
+    await saveCount("10");
+
+    await restoreInternet();
+
+    expect(screen).toShow("Shift ended", "No difference");
+  });
+
+  test("offers no second count of an ended shift", async () => {
+    const { venue } = await openEntrance();
+    await endShift(venue.entrance, 10_000);
+
+    await openMenuItem("End shift");
+
+    expect(screen).toShow("Shift ended");
+    expect(screen).not.toShow("Save the count");
+  });
+
+  test("needs a connection", async () => {
+    await openEntrance();
+    await setNetworkMode("airplane");
+
+    await openMenuItem("End shift");
+
+    expect(screen).toShow("Ending a shift needs a connection.");
+  });
+
+  test("counts a drawer in the previous date's open day", async () => {
+    const { venue } = await createVenueWithCard();
+    await setTime(Date.now() + DAY_MS);
+    await openHomeScreen(venue.entrance);
+    await openMenuItem("End shift");
+
+    await saveCount("10");
+
+    expect(screen).toShow("No difference");
+  });
+
+  test("counts an outlet's split cash", async () => {
+    const { venue, card } = await openStand({ type: "night" });
+    await venue.stand.bookCharge(card, 10_000, buildCashPart(2000));
+    await openMenuItem("End shift");
+
+    await saveCount("2");
+
+    expect(screen).toShow("No difference");
+  });
+
+  test("is not in a market stand's menu", async () => {
+    await openStand();
+
+    await pressButton("Menu");
+
+    expect(screen).not.toShow("End shift");
+  });
+});
+
+describe("Drawers", () => {
+  test("shows a new terminal top-up without a refresh", async () => {
+    const { venue, card } = await openDashboard();
+    await pressButton("Drawers");
+
+    await venue.entrance.bookTopup(card, 7000, { method: "terminal", slipRef: "A1" });
+    await advanceTime(5000);
+
+    expect(screen).toShow("Main Gate · Terminal 7.000");
+  });
+
+  test("records a float once when Save is repeated after a lost response", async () => {
+    const { venue } = await openDashboard();
+    await enterFloat("50");
+    await setNetworkMode("responses_lost");
+    await pressButton("Save");
+    await restoreInternet();
+
+    await pressButton("Save");
+
+    expect(screen).toShow("Expected in the drawer", "60.000");
+    expect((await getDrawers(venue.manager)).cashExpectedMinor).toBe(60_000);
+  });
+
+  test("adds a forgotten float to the ended shift", async () => {
+    const { venue } = await openDashboard();
+    await endShift(venue.entrance, 60_000);
+    await enterFloat("50");
+
+    await pressButtons(/^Part of the shift/, "Save");
+
+    expect(screen).toShow("Shift 1", "No difference");
+  });
+
+  test("lets the manager count for a cashier", async () => {
+    const { venue } = await openDashboard();
+    await pressButtons("Drawers", /^Elias/, "Count and end shift");
+
+    await saveCount("8");
+
+    const { shifts } = await getStaffDrawer(venue.manager, venue.entrance);
+    expect(shifts).toMatchObject([{ expectedMinor: 10_000, countedMinor: 8000 }]);
+  });
+
+  test("lists a recount beside the first count", async () => {
+    const { venue } = await openDashboard();
+    await endShift(venue.entrance, 1000);
+    await pressButtons("Drawers", /^Elias/, "Recount");
+
+    await saveCount("10");
+    await pressButton("Done");
+
+    expect(screen).toShow("1.000", "Recounted", "No difference");
+  });
+});
+
+describe("Close the day", () => {
+  test("lists each shift's count and difference", async () => {
+    const { venue } = await openDashboard();
+    await endShift(venue.entrance, 9000);
+
+    await pressButton("Close the day");
+
+    expect(screen).toShow("Shift counts", "Counted 9.000 JD", "Shortage 1.000 JD");
+  });
+
+  test("asks for the added cash when expected cash is negative", async () => {
+    const { venue } = await openDashboard();
+    await recordCashEntry(venue.manager, null, 80_000, { type: "cash_out" });
+    await pressButtons("Close the day", "Record added cash");
+
+    await fillAmountField("Amount", "200");
+    await pressButton("Save");
+
+    expect(screen).toShow("130.000");
+    expect(screen).not.toShow("How much cash was added?");
+  });
+});
+
+test("an added entrance can be chosen for a pairing code", async () => {
+  await openDashboard();
+  await pressButtons("Stands", "Add an entrance");
+  await fillFields({ "Entrance name": "North Gate", "First cashier's name": "Lina" });
+  await fillNewPin("482916");
+
+  await pressButtons("Save", "Back", "Pairing codes", /^New (pairing )?code/);
+
+  expect(screen).toShow("Main Gate", "North Gate");
+});
