@@ -1,3 +1,5 @@
+import { isSplitAllowed } from "@naqra/domain/cardChecks";
+import BanknoteIcon from "lucide-react-native/icons/banknote";
 import CalendarCheckIcon from "lucide-react-native/icons/calendar-check";
 import CreditCardIcon from "lucide-react-native/icons/credit-card";
 import GiftIcon from "lucide-react-native/icons/gift";
@@ -15,22 +17,27 @@ import UsersIcon from "lucide-react-native/icons/users";
 
 const SETTINGS_LINK = { screen: "Settings", icon: SettingsIcon, titleKey: "settings.title" };
 const CHECK_CARD_LINK = { screen: "CheckCard", icon: CreditCardIcon, titleKey: "checkCard.title" };
+const END_SHIFT_LINK = { screen: "EndShift", icon: BanknoteIcon, titleKey: "shift.end" };
 
+/** A link with `isAvailable(venue)` is in the menu only while that returns true. */
 export const MENU_LINKS_BY_ROLE = {
   stand: [
     CHECK_CARD_LINK,
     { screen: "StandDay", icon: ReceiptTextIcon, titleKey: "standDay.title" },
     { screen: "Prices", icon: TagsIcon, titleKey: "prices.title" },
+    { ...END_SHIFT_LINK, isAvailable: isSplitAllowed },
     SETTINGS_LINK,
   ],
   entrance: [
     CHECK_CARD_LINK,
     { screen: "FindLostCard", icon: ReplaceIcon, titleKey: "replace.title" },
+    END_SHIFT_LINK,
     SETTINGS_LINK,
   ],
   manager: [
     { screen: "Movements", icon: ReceiptTextIcon, titleKey: "movements.title" },
     { screen: "OfflineReview", icon: ListChecksIcon, titleKey: "review.title" },
+    { screen: "Drawers", icon: BanknoteIcon, titleKey: "drawers.title" },
     { screen: "Days", icon: CalendarCheckIcon, titleKey: "days.title" },
     { screen: "Cards", icon: CreditCardIcon, titleKey: "cards.title" },
     { screen: "FreeCredit", icon: GiftIcon, titleKey: "freeCredit.title" },

@@ -11,13 +11,18 @@ import ReplaceCardScreen from "../screens/entrance/ReplaceCardScreen.js";
 import ShowGuestScreen from "../screens/entrance/ShowGuestScreen.js";
 import TermsScreen from "../screens/entrance/TermsScreen.js";
 import ActivityLogScreen from "../screens/manager/ActivityLogScreen.js";
+import AddEntranceScreen from "../screens/manager/AddEntranceScreen.js";
 import AddStaffScreen from "../screens/manager/AddStaffScreen.js";
 import CardDetailScreen from "../screens/manager/CardDetailScreen.js";
 import CardsScreen from "../screens/manager/CardsScreen.js";
+import CashCountScreen from "../screens/manager/CashCountScreen.js";
+import CashEntryScreen from "../screens/manager/CashEntryScreen.js";
 import DashboardScreen from "../screens/manager/DashboardScreen.js";
 import DayScreen from "../screens/manager/DayScreen.js";
 import DaysScreen from "../screens/manager/DaysScreen.js";
 import DevicesAndStaffScreen from "../screens/manager/DevicesAndStaffScreen.js";
+import DrawerScreen from "../screens/manager/DrawerScreen.js";
+import DrawersScreen from "../screens/manager/DrawersScreen.js";
 import FreeCreditScreen from "../screens/manager/FreeCreditScreen.js";
 import FreeCreditTapsScreen from "../screens/manager/FreeCreditTapsScreen.js";
 import ImportCardsScreen from "../screens/manager/ImportCardsScreen.js";
@@ -38,6 +43,7 @@ import ReaderPairingScreen from "../screens/settings/ReaderPairingScreen.js";
 import SettingsScreen from "../screens/settings/SettingsScreen.js";
 import TermsSettingsScreen from "../screens/settings/TermsSettingsScreen.js";
 import VenueSettingsScreen from "../screens/settings/VenueSettingsScreen.js";
+import EndShiftScreen from "../screens/shift/EndShiftScreen.js";
 import ArmedScreen from "../screens/stand/ArmedScreen.js";
 import CheckCardScreen from "../screens/stand/CheckCardScreen.js";
 import KeypadScreen from "../screens/stand/KeypadScreen.js";
@@ -67,6 +73,7 @@ export const SCREEN_GROUPS = {
     StandDay: StandDayScreen,
     Prices: PricesScreen,
     PriceForm: PriceFormScreen,
+    EndShift: EndShiftScreen,
     ...SETTINGS_SCREENS,
   },
   entrance: {
@@ -78,6 +85,7 @@ export const SCREEN_GROUPS = {
     CheckCard: CheckCardScreen,
     FindLostCard: FindLostCardScreen,
     ReplaceCard: ReplaceCardScreen,
+    EndShift: EndShiftScreen,
     ...SETTINGS_SCREENS,
   },
   manager: {
@@ -86,6 +94,10 @@ export const SCREEN_GROUPS = {
     MovementDetail: MovementDetailScreen,
     OfflineReview: OfflineReviewScreen,
     ReviewGroup: ReviewGroupScreen,
+    Drawers: DrawersScreen,
+    Drawer: DrawerScreen,
+    CashEntry: CashEntryScreen,
+    CashCount: CashCountScreen,
     Days: DaysScreen,
     Day: DayScreen,
     Cards: CardsScreen,
@@ -102,6 +114,7 @@ export const SCREEN_GROUPS = {
     NewPairingCode: NewPairingCodeScreen,
     Stands: StandsScreen,
     StandDetail: StandDetailScreen,
+    AddEntrance: AddEntranceScreen,
     Settlement: SettlementScreen,
     StandStatement: StandStatementScreen,
     ActivityLog: ActivityLogScreen,

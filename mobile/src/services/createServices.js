@@ -1,6 +1,7 @@
 import { createActivityApi } from "./createActivityApi.js";
 import { createAuthApi } from "./createAuthApi.js";
 import { createCardApi } from "./createCardApi.js";
+import { createCashApi } from "./createCashApi.js";
 import { createDayApi } from "./createDayApi.js";
 import { createDeviceApi } from "./createDeviceApi.js";
 import { createMovementApi } from "./createMovementApi.js";
@@ -17,6 +18,7 @@ export function createServices(client) {
     activityApi: createActivityApi(client),
     authApi: createAuthApi(client),
     cardApi: createCardApi(client),
+    cashApi: createCashApi(client),
     dayApi: createDayApi(client),
     deviceApi: createDeviceApi(client),
     movementApi: createMovementApi(client),

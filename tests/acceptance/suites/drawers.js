@@ -1,6 +1,29 @@
-import { endShift, getDrawers, getStaffDrawer, recordCashEntry } from "../../support/server/cashActions.js";
+import {
+  endShift,
+  getDrawers,
+  getStaffDrawer,
+  recordCashEntry,
+} from "../../support/server/cashActions.js";
 import { buildCashPart } from "../../support/server/testDevice.js";
-import { advanceTime, createVenueWithCard, DAY_MS, fillAmountField, fillFields, fillNewPin, openDashboard, openEntrance, openHomeScreen, openMenuItem, openStand, pressButton, pressButtons, restoreInternet, screen, setNetworkMode, setTime } from "../support/index.js";
+import {
+  advanceTime,
+  createVenueWithCard,
+  DAY_MS,
+  fillAmountField,
+  fillFields,
+  fillNewPin,
+  openDashboard,
+  openEntrance,
+  openHomeScreen,
+  openMenuItem,
+  openStand,
+  pressButton,
+  pressButtons,
+  restoreInternet,
+  screen,
+  setNetworkMode,
+  setTime,
+} from "../support/index.js";
 
 async function saveCount(amountText) {
   await fillAmountField("Counted cash", amountText);
@@ -28,7 +51,7 @@ describe("End shift", () => {
 
     await saveCount("9");
 
-    expect(screen).toShow("Shift ended", "10.000", "Shortage", "1.000");
+    expect(screen).toShow("Expected cash", "10.000", "Counted cash", "9.000", "Shortage", "1.000");
   });
 
   test("shows the saved count when the connection returns after a lost response", async () => {
@@ -39,7 +62,7 @@ describe("End shift", () => {
 
     await restoreInternet();
 
-    expect(screen).toShow("Shift ended", "No difference");
+    expect(screen).toShow("Counted cash", "10.000", "No difference");
   });
 
   test("offers no second count of an ended shift", async () => {
@@ -122,7 +145,7 @@ describe("Drawers", () => {
 
     await pressButtons(/^Part of the shift/, "Save");
 
-    expect(screen).toShow("Shift 1", "No difference");
+    expect(screen).toShow("Shift 1", "Expected cash", "60.000");
   });
 
   test("lets the manager count for a cashier", async () => {
@@ -143,7 +166,7 @@ describe("Drawers", () => {
     await saveCount("10");
     await pressButton("Done");
 
-    expect(screen).toShow("1.000", "Recounted", "No difference");
+    expect(screen).toShow("1.000", "Recounted", "15:00 · Maha", "No difference", "10.000");
   });
 });
 
@@ -154,7 +177,7 @@ describe("Close the day", () => {
 
     await pressButton("Close the day");
 
-    expect(screen).toShow("Shift counts", "Counted 9.000 JD", "Shortage 1.000 JD");
+    expect(screen).toShow("Shift counts", "Elias", "Counted 9.000 JD", "Shortage 1.000 JD");
   });
 
   test("asks for the added cash when expected cash is negative", async () => {
@@ -178,5 +201,5 @@ test("an added entrance can be chosen for a pairing code", async () => {
 
   await pressButtons("Save", "Back", "Pairing codes", /^New (pairing )?code/);
 
-  expect(screen).toShow("Main Gate", "North Gate");
+  expect(screen).toShow("Main Gate", "Mulled Drinks", "North Gate");
 });

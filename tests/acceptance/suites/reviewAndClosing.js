@@ -143,7 +143,7 @@ describe("a closed day", () => {
 
   test("has its late top-up reported on the dashboard", () => {
     expect(screen).toShow(
-      /^Movements that arrived after an earlier close: 1. Their cash \(5.000 JD\)/,
+      "Movements that arrived after an earlier close: 1. Cash counted then: 0.000 JD. Cash expected now: 5.000 JD.",
     );
   });
 

@@ -22,7 +22,9 @@ export default function AddedCashPrompt({ day }) {
       <PillButton
         icon={PlusIcon}
         label={t("cashEntry.recordAdded")}
-        onPress={() => navigation.navigate("CashEntry", { dayId: day.id, type: "cash_in", staffId: null })}
+        onPress={() =>
+          navigation.navigate("CashEntry", { dayId: day.id, type: "cash_in", staffId: null })
+        }
       />
     </Panel>
   );

@@ -19,7 +19,10 @@ export default function CountResult({ count, staffName, children }) {
       subtitle={staffName}
       footer={<PillButton label={t("common.done")} onPress={navigation.goBack} />}
     >
-      <Panel title={t("shift.countedBy", { name: createdByName, time: formatTime(createdAt) })} hasRows>
+      <Panel
+        title={t("shift.countedBy", { name: createdByName, time: formatTime(createdAt) })}
+        hasRows
+      >
         <ValueRow label={t("day.expectedCash")} amountMinor={expectedMinor} isTotal />
         <ValueRow label={t("day.countedCash")} amountMinor={countedMinor} isTotal />
       </Panel>

@@ -37,7 +37,10 @@ export default function ShiftCountsPanel({ dayId }) {
   return (
     <Panel title={t("shift.counts")} hasRows>
       {data.drawers
-        .filter(({ role, shifts, isShiftOpen }) => role !== "seller" && (shifts.length > 0 || isShiftOpen))
+        .filter(
+          ({ role, shifts, isShiftOpen }) =>
+            role !== "seller" && (shifts.length > 0 || isShiftOpen),
+        )
         .map(renderDrawer)}
       <ValueRow label={t("drawers.inOffice")} amountMinor={data.office.expectedMinor} />
       <ListRow title={t("drawers.all")} onPress={() => navigation.navigate("Drawers", { dayId })} />

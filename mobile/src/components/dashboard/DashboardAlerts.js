@@ -53,7 +53,7 @@ export default function DashboardAlerts({ dashboard }) {
           message={t("dashboard.late", {
             total: lateMovementCount,
             counted: formatAmountWithSymbol(totals.lateCashMinor),
-expected: formatAmountWithSymbol(totals.unexplainedLateCashMinor),
+            expected: formatAmountWithSymbol(totals.unexplainedLateCashMinor),
           })}
         />
       )}

@@ -8,9 +8,15 @@ export default function ExpectedCashPanel({ day, totals }) {
     <Panel hasRows>
       <ValueRow label={t("totals.cashTopups")} amountMinor={totals.cashTopupMinor} />
       <ValueRow label={t("totals.cashRefunds")} amountMinor={-totals.cashRefundMinor} />
-{totals.cashInMinor !== 0 && <ValueRow label={t("cashEntry.types.cash_in")} amountMinor={totals.cashInMinor} />}
-{totals.cashOutMinor !== 0 && <ValueRow label={t("cashEntry.types.cash_out")} amountMinor={-totals.cashOutMinor} />}
-{totals.unexplainedLateCashMinor !== 0 && <ValueRow label={t("drawers.lateCash")} amountMinor={totals.unexplainedLateCashMinor} />}
+      {totals.cashInMinor !== 0 && (
+        <ValueRow label={t("cashEntry.types.cash_in")} amountMinor={totals.cashInMinor} />
+      )}
+      {totals.cashOutMinor !== 0 && (
+        <ValueRow label={t("cashEntry.types.cash_out")} amountMinor={-totals.cashOutMinor} />
+      )}
+      {totals.unexplainedLateCashMinor !== 0 && (
+        <ValueRow label={t("drawers.lateCash")} amountMinor={totals.unexplainedLateCashMinor} />
+      )}
       <ValueRow label={t("day.expectedCash")} amountMinor={day.cashExpectedMinor} isTotal />
       {day.status === "closed" && (
         <ValueRow label={t("day.countedCash")} amountMinor={day.cashCountedMinor} isTotal />

@@ -22,7 +22,9 @@ export function useDrawers(dayId) {
 export function useOwnShifts() {
   const { cashApi } = useRuntime().services;
   const staffId = useSession((session) => session.staffId);
-  const isSynced = useQueueStatus((status) => !status.isOffline && status.queuedOperationCount === 0);
+  const isSynced = useQueueStatus(
+    (status) => !status.isOffline && status.queuedOperationCount === 0,
+  );
   return useQuery({
     queryKey: [...queryKeys.shifts, staffId],
     queryFn: cashApi.getOwnShifts,

@@ -18,7 +18,12 @@ export function useEntranceCreation() {
   const getId = useStableId();
   return useAction(
     ({ name, staffName, pin }) =>
-      standApi.createStand({ id: getId(), name, kind: "entrance", firstStaff: { name: staffName, pin } }),
+      standApi.createStand({
+        id: getId(),
+        name,
+        kind: "entrance",
+        firstStaff: { name: staffName, pin },
+      }),
     { invalidates: [queryKeys.stands, queryKeys.staff, queryKeys.drawers] },
   );
 }

@@ -17,7 +17,9 @@ export default function CashCountScreen({ route }) {
       title={countFields.replacesCountId ? t("shift.recount") : t("shift.end")}
       subtitle={staffName}
       creation={creation}
-      onSubmit={(countedMinor) => creation.runAction({ ...countFields, countedMinor }, setSavedCount)}
+      onSubmit={(countedMinor) =>
+        creation.runAction({ ...countFields, countedMinor }, setSavedCount)
+      }
     />
   );
 }

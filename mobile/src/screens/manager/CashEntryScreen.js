@@ -28,7 +28,10 @@ const OFFICE_OWNER = "office";
 const formSchema = z.object({
   owner: z.string().min(1),
   amountMinor: newCashEntrySchema.shape.amountMinor,
-  reason: z.string().transform((text) => text.trim() || null).pipe(newCashEntrySchema.shape.reason),
+  reason: z
+    .string()
+    .transform((text) => text.trim() || null)
+    .pipe(newCashEntrySchema.shape.reason),
 });
 
 /** `staffId` preselects a drawer, or the office when it is null. */
@@ -44,12 +47,17 @@ export default function CashEntryScreen({ route }) {
   const [isForEndedShift, setIsForEndedShift] = useState(false);
   const { control, formState, handleSubmit } = useForm({
     resolver: zodResolver(formSchema),
-    defaultValues: { owner: staffId === null ? OFFICE_OWNER : (staffId ?? ""), amountMinor: null, reason: "" },
+    defaultValues: {
+      owner: staffId === null ? OFFICE_OWNER : (staffId ?? ""),
+      amountMinor: null,
+      reason: "",
+    },
   });
   const owner = useController({ control, name: "owner" });
   const amount = useController({ control, name: "amountMinor" });
   const leaveAfterSave = useDiscardGuard(formState.isDirty);
-  const lastCount = drawers.find((drawer) => drawer.staffId === owner.field.value)?.shifts.at(-1)?.counts[0];
+  const lastCount = drawers.find((drawer) => drawer.staffId === owner.field.value)?.shifts.at(-1)
+    ?.counts[0];
 
   const submitForm = handleSubmit(({ owner: ownerId, ...values }) => {
     const entry = {
@@ -67,11 +75,16 @@ export default function CashEntryScreen({ route }) {
 
   function listOwnerOptions(staff) {
     const roles = isSplitAllowed(venue) ? ["entrance", "seller"] : ["entrance"];
-    const candidates = staff.filter(({ id, active, role }) => id === staffId || (active && roles.includes(role)));
+    const candidates = staff.filter(
+      ({ id, active, role }) => id === staffId || (active && roles.includes(role)),
+    );
     const [sellers, cashiers] = partition(candidates, ({ role }) => role === "seller");
     return [
       { value: OFFICE_OWNER, label: t("drawers.office") },
-      ...[...cashiers, ...sellers].map(({ id, name, standName }) => ({ value: id, label: joinParts(name, standName) })),
+      ...[...cashiers, ...sellers].map(({ id, name, standName }) => ({
+        value: id,
+        label: joinParts(name, standName),
+      })),
     ];
   }
 
@@ -79,7 +92,9 @@ export default function CashEntryScreen({ route }) {
     <ScreenLayout
       title={t(`cashEntry.actions.${type}`)}
       subtitle={day && formatDay(day.date)}
-      footer={<PillButton label={t("common.save")} isLoading={creation.isPending} onPress={submitForm} />}
+      footer={
+        <PillButton label={t("common.save")} isLoading={creation.isPending} onPress={submitForm} />
+      }
     >
       <CashWriteError error={creation.error} />
       <QueryView query={staffQuery}>

@@ -34,7 +34,10 @@ export default function DrawerScreen({ navigation, route }) {
     <>
       <CashEntryButtons dayId={day.id} staffId={staffId} />
       {drawer?.isShiftOpen && (
-        <PillButton label={t("shift.countAndEnd")} onPress={() => openCount({ shiftIndex: drawer.shifts.length })} />
+        <PillButton
+          label={t("shift.countAndEnd")}
+          onPress={() => openCount({ shiftIndex: drawer.shifts.length })}
+        />
       )}
     </>
   );

@@ -22,9 +22,11 @@ const MIN_SEARCHABLE_DRAWER_COUNT = 10;
 /** Lists the office, the cashiers and then the stands' drawers, or those that match `searchKey`. */
 function listRecords({ office, drawers }, { officeName, searchKey }) {
   const [standDrawers, cashierDrawers] = partition(drawers, ({ role }) => role === "seller");
-  return [{ ...office, staffId: null, name: officeName }, ...cashierDrawers, ...standDrawers].filter(
-    ({ name, standName }) => toSearchKey(`${name} ${standName ?? ""}`).includes(searchKey),
-  );
+  return [
+    { ...office, staffId: null, name: officeName },
+    ...cashierDrawers,
+    ...standDrawers,
+  ].filter(({ name, standName }) => toSearchKey(`${name} ${standName ?? ""}`).includes(searchKey));
 }
 
 export default function DrawersScreen({ navigation, route }) {
@@ -37,7 +39,8 @@ export default function DrawersScreen({ navigation, route }) {
   const listOptions = { officeName: t("drawers.office"), searchKey: toSearchKey(searchText) };
 
   function renderRecord(record) {
-    const openDrawer = () => navigation.navigate("Drawer", { dayId: data.day.id, staffId: record.staffId });
+    const openDrawer = () =>
+      navigation.navigate("Drawer", { dayId: data.day.id, staffId: record.staffId });
     if (record.staffId) return <DrawerRow drawer={record} onPress={openDrawer} />;
     return (
       <ListRow
@@ -56,7 +59,10 @@ export default function DrawersScreen({ navigation, route }) {
       {data.otherOpenDays.length > 0 && (
         <SelectField
           label={t("drawers.day")}
-          options={[data.day, ...data.otherOpenDays].map(({ id, date }) => ({ value: id, label: formatDay(date) }))}
+          options={[data.day, ...data.otherOpenDays].map(({ id, date }) => ({
+            value: id,
+            label: formatDay(date),
+          }))}
           value={data.day.id}
           onChange={(id) => navigation.setParams({ dayId: id })}
         />

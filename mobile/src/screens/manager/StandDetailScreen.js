@@ -29,7 +29,10 @@ export default function StandDetailScreen({ route }) {
   return (
     <ScreenLayout title={name} footer={<PillButton {...saveButtonProps} />}>
       <Panel>
-        <NameField control={form.control} label={kind === "entrance" ? t("newEntrance.name") : t("stands.name")} />
+        <NameField
+          control={form.control}
+          label={kind === "entrance" ? t("newEntrance.name") : t("stands.name")}
+        />
         {kind !== "entrance" && (
           <FormField
             control={form.control}

@@ -31,7 +31,19 @@ export default function StandsScreen({ navigation }) {
   }
 
   return (
-    <ScreenLayout title={t("stands.title")} subtitle={t("stands.subtitle")} footer={<PillButton variant="outline" icon={PlusIcon} label={t("newEntrance.title")} onPress={() => navigation.navigate("AddEntrance")} />} hasList>
+    <ScreenLayout
+      title={t("stands.title")}
+      subtitle={t("stands.subtitle")}
+      footer={
+        <PillButton
+          variant="outline"
+          icon={PlusIcon}
+          label={t("newEntrance.title")}
+          onPress={() => navigation.navigate("AddEntrance")}
+        />
+      }
+      hasList
+    >
       <RecordList
         query={query}
         renderRecord={renderStand}

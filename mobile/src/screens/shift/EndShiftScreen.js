@@ -62,7 +62,13 @@ export default function EndShiftScreen({ navigation }) {
       <ScreenLayout title={t("shift.end")} subtitle={staffMember?.name}>
         {blockingNotice ?? (
           <QueryView query={query}>
-            {() => <EmptyNotice icon={BanknoteIcon} title={t("shift.empty")} message={t("shift.emptyHint")} />}
+            {() => (
+              <EmptyNotice
+                icon={BanknoteIcon}
+                title={t("shift.empty")}
+                message={t("shift.emptyHint")}
+              />
+            )}
           </QueryView>
         )}
       </ScreenLayout>

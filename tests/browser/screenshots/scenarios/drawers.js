@@ -1,4 +1,12 @@
-import { openPicker, openScreen, pressControls, runSteps, scrollToText, typeDigits, waitForText } from "../steps.js";
+import {
+  openPicker,
+  openScreen,
+  pressControls,
+  runSteps,
+  scrollToText,
+  typeDigits,
+  waitForText,
+} from "../steps.js";
 
 function enterAmount(labelKey, digits) {
   return runSteps(openPicker(labelKey), typeDigits(digits), pressControls("common.done"));
@@ -16,10 +24,22 @@ export const DRAWER_SCENARIOS = [
     role: "manager",
     steps: {
       list: runSteps(openScreen("drawers.title"), waitForText("drawers.office")),
-      drawer: (device) => device.pressLocator(device.page.getByRole("button", { name: /·/ }).first()),
-      float: runSteps(pressControls("cashEntry.actions.cash_in"), enterAmount("cashEntry.amount", "50")),
-      counted: runSteps(pressControls("common.save", "shift.countAndEnd"), saveCount, pressControls("common.done")),
-      "open-day": runSteps(openScreen("days.title"), pressControls("days.statuses.open"), scrollToText("shift.counts")),
+      drawer: (device) =>
+        device.pressLocator(device.page.getByRole("button", { name: /·/ }).first()),
+      float: runSteps(
+        pressControls("cashEntry.actions.cash_in"),
+        enterAmount("cashEntry.amount", "50"),
+      ),
+      counted: runSteps(
+        pressControls("common.save", "shift.countAndEnd"),
+        saveCount,
+        pressControls("common.done"),
+      ),
+      "open-day": runSteps(
+        openScreen("days.title"),
+        pressControls("days.statuses.open"),
+        scrollToText("shift.counts"),
+      ),
       "new-entrance": runSteps(openScreen("stands.title"), pressControls("newEntrance.title")),
     },
   },
