@@ -1,6 +1,6 @@
 import { formatCardName } from "@naqra/domain/uid";
 import { useNavigation } from "@react-navigation/native";
-import { useEffect, useEffectEvent } from "react";
+import { useEffect, useEffectEvent, useRef } from "react";
 import { AccessibilityInfo } from "react-native";
 import { getDraftAmountMinor } from "../utils/saleDraft.js";
 import { useFeedback } from "./useFeedback.js";
@@ -10,7 +10,7 @@ import { useRuntime } from "./useRuntime.js";
 import { useToast } from "./useToast.js";
 import { useVenue } from "./useVenue.js";
 
-const READING_ROUTE_NAMES = ["Armed", "CheckCard", "ReaderPairing"];
+const READING_ROUTE_NAMES = ["CheckCard", "ReaderPairing"];
 
 /** Signals "Not charged" for each tap that no screen of the stand waits for. Keypad calls it. */
 export function useUnarmedTaps() {
@@ -21,19 +21,36 @@ export function useUnarmedTaps() {
   const navigation = useNavigation();
   const playFeedback = useFeedback();
   const showToast = useToast();
+  const payingUidRef = useRef(null);
 
   /** Returns the last operation if it is a successful charge and no new sale has been entered. */
   function getCompletedCharge(route) {
     const result = route.params?.result ?? resultStore.getState().lastResult;
-    const isCharged = result?.operation.type === "charge" && !result.errorCode;
+    // `lastResult` does not survive a restart.
+    const operation = result?.operation ?? offlineClient.listUndoableOperations()[0];
+    const isCharged = operation?.type === "charge" && !result?.errorCode;
     const hasNewSale = getDraftAmountMinor(saleStore.getState().draft, currency) > 0;
-    return isCharged && !hasNewSale ? result.operation : null;
+    return isCharged && !hasNewSale ? operation : null;
+  }
+
+  /** This hook subscribes before the prompt, so `armedCharge` is still set for the tap that pays. */
+  function handleArmedTap(uid) {
+    if (saleStore.getState().armedCharge) {
+      payingUidRef.current = uid;
+    } else if (uid && uid !== payingUidRef.current) {
+      playFeedback("warning");
+      showToast(t("result.unarmedTap.otherCardPaying"), "warning");
+    }
   }
 
   const handleRead = useEffectEvent(({ uid }) => {
     const route = navigation.getState().routes.at(-1);
     const isQuickArmed = route.name === "Keypad" && saleStore.getState().isQuickArmed;
-    if (isQuickArmed || READING_ROUTE_NAMES.includes(route.name)) return;
+    if (isQuickArmed || route.name === "Armed") {
+      handleArmedTap(uid);
+      return;
+    }
+    if (READING_ROUTE_NAMES.includes(route.name)) return;
 
     const charge = uid && getCompletedCharge(route);
     if (charge && charge.cardUid === uid) {

@@ -39,6 +39,28 @@ test("a tap on Check card does not signal Not charged", async () => {
   expect(screen).not.toShow(NOT_CHARGED_TEXT);
 });
 
+test("another card's tap during a charge says that it was not charged", async () => {
+  const { card } = await openStand({ hasReader: true });
+  await armCharge("3.5");
+  device.transport.pauseResponses("/movements");
+  await tapCardOnReader(card);
+
+  await tapCardOnReader(UNKNOWN_CARD);
+
+  expect(screen).toShow(/^This card was not charged/);
+});
+
+test("the same card's tap during a charge gives no signal", async () => {
+  const { card } = await openStand({ hasReader: true });
+  await armCharge("3.5");
+  device.transport.pauseResponses("/movements");
+  await tapCardOnReader(card);
+
+  await tapCardOnReader(card);
+
+  expect(screen).not.toShow(/not charged/i);
+});
+
 describe("a green result", () => {
   let venue, card;
 
@@ -60,6 +82,15 @@ describe("a green result", () => {
 
     expect(screen).toShow("Charged", "3.500");
     expect(screen).toShow(/^Not charged again\. This card paid 3\.500 JD at \d\d:\d\d\.$/);
+  });
+
+  test("says after a restart that the card has paid", async () => {
+    await dismissResult();
+    await restartAndUnlock();
+
+    await tapCardOnReader(card);
+
+    expect(screen).toShow(/^Not charged again\. This card paid 3\.500 JD/);
   });
 
   test("shows its card, its time and the rest of its undo window after a restart", async () => {
