@@ -9,6 +9,7 @@ import { logSerializers } from "./lib/logSerializers.js";
 import registerActivityRoutes from "./modules/activity/routes.js";
 import registerAuthRoutes from "./modules/auth/routes.js";
 import registerBalancePageRoutes from "./modules/balancePage/routes.js";
+import registerCardListRoutes from "./modules/cardLists/routes.js";
 import registerCardRoutes from "./modules/cards/routes.js";
 import registerCashRoutes from "./modules/cash/routes.js";
 import registerDashboardRoutes from "./modules/dashboard/routes.js";
@@ -46,6 +47,7 @@ const ROUTE_PLUGINS = [
   registerActivityRoutes,
   registerAuthRoutes,
   registerBalancePageRoutes,
+  registerCardListRoutes,
   registerCardRoutes,
   registerCashRoutes,
   registerDashboardRoutes,

@@ -122,7 +122,17 @@ export const ROUTE_TABLE = [
     ["manager", "entrance"],
     ({ card }) => ({ query: { query: card.uid, cursor: "" } }),
   ],
-  ["POST /cards", MANAGER, () => ({ body: { cards: [{ ...buildNewCards(1)[0], label: "A" }] } })],
+  [
+    "POST /cards",
+    MANAGER,
+    () => ({ body: { cards: [{ ...buildNewCards(1)[0], label: "A" }], updateLabels: true } }),
+  ],
+  [
+    "POST /cards/compare",
+    MANAGER,
+    ({ card }) => ({ body: { cards: [{ uid: card.uid, label: "A" }] } }),
+  ],
+  ["POST /cards/delete-spares", MANAGER, ({ card }) => ({ body: { cardIds: [card.id] } })],
   [
     "PATCH /cards/:id",
     ["manager", "entrance"],

@@ -44,5 +44,4 @@ export const cardLookupSchema = z.object({
   movements: z.array(z.union([listedMovementSchema, redactedMovementSchema])),
 });
 
-export const cardRegistrationSchema = z.object({ createdCount: z.int(), duplicateCount: z.int() });
 export const cardReplacementSchema = z.object({ card: cardSchema, oldCard: cardSchema });

@@ -1,12 +1,6 @@
 import { HOLD_REASONS } from "@naqra/domain/cardLifecycle";
-import { MAX_CARDS_PER_REQUEST, MAX_LABEL_LENGTH } from "@naqra/domain/limits";
-import {
-  createTextSchema,
-  idSchema,
-  labelSchema,
-  registrableUidSchema,
-  uidSchema,
-} from "@naqra/domain/schemas/fields";
+import { MAX_LABEL_LENGTH } from "@naqra/domain/limits";
+import { createTextSchema, idSchema, labelSchema, uidSchema } from "@naqra/domain/schemas/fields";
 import { z } from "zod";
 import { cursorSchema } from "../../lib/pagination.js";
 import { NO_CONTENT_RESPONSE } from "../../lib/responses.js";
@@ -22,22 +16,17 @@ import {
   cardCountsSchema,
   cardLookupSchema,
   cardPageSchema,
-  cardRegistrationSchema,
   cardReplacementSchema,
   cardSchema,
 } from "./responses.js";
 import { findMatchingCards, getCardCounts } from "./searchService.js";
-import { lookUpCard, registerCards } from "./service.js";
-
-const REGISTRATION_BODY_LIMIT_BYTES = 2 * 1024 * 1024;
+import { lookUpCard } from "./service.js";
 
 const searchSchema = z.object({
   query: createTextSchema({ minLength: 0, maxLength: MAX_LABEL_LENGTH }).default(""),
   label: labelSchema.optional(),
   cursor: cursorSchema,
 });
-
-const newCardSchema = z.object({ uid: registrableUidSchema, label: labelSchema.optional() });
 
 const cardChangesSchema = z
   .strictObject({
@@ -74,19 +63,6 @@ export default async function registerCardRoutes(app, context) {
     config: { roles: ["manager"] },
     schema: { response: { 200: cardCountsSchema } },
     handler: ({ caller }) => getCardCounts(context, caller),
-  });
-
-  app.post("/cards", {
-    config: { roles: ["manager"] },
-    bodyLimit: REGISTRATION_BODY_LIMIT_BYTES,
-    schema: {
-      body: z.object({ cards: z.array(newCardSchema).min(1).max(MAX_CARDS_PER_REQUEST) }),
-      response: { 201: cardRegistrationSchema },
-    },
-    async handler({ caller, body }, reply) {
-      const counts = await registerCards(context, caller, body.cards);
-      return reply.code(201).send(counts);
-    },
   });
 
   app.patch("/cards/:id", {

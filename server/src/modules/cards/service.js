@@ -1,10 +1,8 @@
-import { formatCardName, hashUid } from "@naqra/domain/uid";
+import { formatCardName } from "@naqra/domain/uid";
 import { ApiError } from "../../errors.js";
-import { runWithVenueLock } from "../../ledger/venueLock.js";
-import { computeSha256 } from "../../lib/sha256.js";
 import { listCardMovements } from "../movements/repository.js";
 import { toDeviceMovement } from "../movements/views.js";
-import { findCard, findCardByUid, insertCards } from "./repository.js";
+import { findCard, findCardByUid } from "./repository.js";
 
 /** `cardId` selects one of the rows of `uid`, which may be a returned one. */
 export async function lookUpCard({ pool }, { venueId, device }, { uid, cardId }) {
@@ -22,17 +20,4 @@ export async function lookUpCard({ pool }, { venueId, device }, { uid, cardId })
     replacementName: replacement && formatCardName(replacement),
     movements: movements.map((movement) => toDeviceMovement(movement, device)),
   };
-}
-
-export async function registerCards({ pool }, { venueId }, cards) {
-  const hashedCards = await Promise.all(
-    cards.map(async (card) => ({
-      ...card,
-      uidHash: await hashUid({ venueId, uid: card.uid, sha256: computeSha256 }),
-    })),
-  );
-  const createdCount = await runWithVenueLock(pool, venueId, (client) =>
-    insertCards(client, venueId, hashedCards),
-  );
-  return { createdCount, duplicateCount: cards.length - createdCount };
 }
