@@ -2,6 +2,7 @@ import { MARKET_PROFILE } from "../../../dev/seed/marketProfile.js";
 import { NIGHT_PROFILE } from "../../../dev/seed/nightProfile.js";
 import { test } from "../support/fixtures.js";
 import { captureScreen } from "./captureScreen.js";
+import { CARD_FUNDS_SCENARIO } from "./scenarios/cardFunds.js";
 import { CARD_SCENARIO } from "./scenarios/cards.js";
 import { ENTRANCE_SCENARIO, GUEST_PAGE_SCENARIO } from "./scenarios/entrance.js";
 import { LIMIT_SCENARIOS } from "./scenarios/limits.js";
@@ -39,6 +40,7 @@ const SCENARIOS = [
   SALE_SCENARIO,
   SETUP_SCENARIO,
   CARD_SCENARIO,
+  CARD_FUNDS_SCENARIO,
   READER_SCENARIO,
   KEYBOARD_READER_SCENARIO,
   NEW_VENUE_SCENARIO,

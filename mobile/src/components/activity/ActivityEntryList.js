@@ -51,6 +51,7 @@ export default function ActivityEntryList() {
       skippedDevices = [],
     } = details;
     const [subject] = action.split("_");
+    const holdReasonText = details.holdReason && t(`card.holdReasons.${details.holdReason}`);
     const actorName =
       staffName ??
       (action === "device_paired" ? t("signIn.pairingCode") : t("activity.venueAccount"));
@@ -72,8 +73,8 @@ export default function ActivityEntryList() {
             cards: cardCount && t("cards.cardCount", { count: cardCount }),
             date: date && formatDay(date),
           })}
-          subtitle={joinParts(...groupParts, actorName, formatTime(createdAt))}
-          endElement={Boolean(details.amountMinor) && <Amount amountMinor={details.amountMinor} />}
+          subtitle={joinParts(...groupParts, holdReasonText, actorName, formatTime(createdAt))}
+          endElement={"amountMinor" in details && <Amount amountMinor={details.amountMinor} />}
         />
         {changes.map((change) => (
           <SettingChange key={change.field} {...change} />

@@ -1,0 +1,211 @@
+import assert from "node:assert/strict";
+import { randomUUID } from "node:crypto";
+import { describe, test } from "node:test";
+import {
+  assertError,
+  assertFields,
+  createTestVenue,
+  listIds,
+  requireSuccess,
+  runConcurrently,
+  setUpTestServer,
+} from "../../support/server/index.js";
+
+const BEFORE = "2027-02-07";
+
+const server = await setUpTestServer();
+
+/** Moves the clock to the first business date on which a top-up at START_TIME has expired. */
+function expireCards() {
+  server.clock.setTime(`${BEFORE}T12:00:00Z`);
+}
+
+/** Creates a venue with expired cards of 1000, 2000 and 4000. */
+async function createVenueWithExpiredCards() {
+  const venue = await createTestVenue(server);
+  const cards = [];
+  for (const balanceMinor of [1000, 2000, 4000]) {
+    cards.push(await venue.addActiveCard({ balanceMinor }));
+  }
+  expireCards();
+  return { venue, cards };
+}
+
+function sendWriteOff({ manager }, fields) {
+  return manager.post("/write-offs", { id: randomUUID(), before: BEFORE, ...fields });
+}
+
+function getLeftoverTotals({ manager }, before = BEFORE) {
+  return requireSuccess(manager.get(`/leftover-cards/totals?before=${before}`));
+}
+
+describe("the leftover cards", () => {
+  test("exclude held, replaced and renewed cards", async () => {
+    const { venue, cards } = await createVenueWithExpiredCards();
+    await venue.holdCard(cards[0]);
+    await venue.entrance.bookTopup(cards[1], 1);
+    const expiredReplacement = await venue.replaceCard(cards[2]);
+
+    const { body } = await venue.manager.get(`/leftover-cards?before=${BEFORE}`);
+
+    assert.deepEqual(listIds(body.cards), [expiredReplacement.id]);
+  });
+
+  test("exclude a card that is valid through the date of before", async () => {
+    const { venue } = await createVenueWithExpiredCards();
+
+    assertFields(await getLeftoverTotals(venue, "2027-02-06"), { cardCount: 0, balanceMinor: 0 });
+  });
+
+  for (const [localTime, cardCount] of [
+    ["05:59", 1],
+    ["06:00", 0],
+  ]) {
+    test(`count ${cardCount} for a return at ${localTime} of a date that starts at 06:00`, async () => {
+      const venue = await createTestVenue(server);
+      await venue.changeSettings({ refundsAllowed: false, dayStartHour: 6 });
+      const card = await venue.addActiveCard({ balanceMinor: 1000 });
+      server.clock.setTime(`2027-01-10T${localTime}:00+03:00`);
+      await requireSuccess(venue.entrance.post(`/cards/${card.id}/return`));
+      server.clock.setTime("2027-01-10T12:00:00Z");
+
+      assertFields(await getLeftoverTotals(venue, "2027-01-10"), { cardCount });
+    });
+  }
+
+  test("are exported as CSV with a holder name that stays text", async () => {
+    const venue = await createTestVenue(server);
+    const card = await venue.addActiveCard({ balanceMinor: 1500, label: "A-1" });
+    await venue.manager.patch(`/cards/${card.id}`, { holderName: "=1+1" });
+    expireCards();
+
+    const { body } = await venue.manager.get(`/leftover-cards.csv?before=${BEFORE}`);
+
+    assert.equal(body.split("\r\n")[1], `${card.uid},A-1,'=1+1,2027-02-06,,1.500,0.000,0.000`);
+  });
+});
+
+describe("a write-off", () => {
+  test("reports the count and total, and turns each card into a spare", async () => {
+    const { venue, cards } = await createVenueWithExpiredCards();
+
+    const { body } = await sendWriteOff(venue);
+
+    assertFields(body, { cardCount: 3, balanceMinor: 7000, remainingCardCount: 0 });
+    assertFields(await venue.getCard(cards[0]), { status: "spare", balanceMinor: 0 });
+  });
+
+  test("clears free credit, a deposit and a debt", async () => {
+    const venue = await createTestVenue(server);
+    await venue.manager.bookOperation(venue.manager.buildGrant(await venue.addSpareCard(), 500));
+    await venue.stand.syncOperations([
+      venue.stand.buildCharge(await venue.addActiveCard({ balanceMinor: 1000 }), 1200),
+    ]);
+    await venue.changeSettings({ cardDepositMinor: 1000 });
+    await venue.entrance.bookTopup(await venue.addActiveCard(), 4000, { depositMinor: 1000 });
+    expireCards();
+
+    const { body } = await sendWriteOff(venue);
+
+    assertFields(body, { cardCount: 3, balanceMinor: 500 - 200 + 3000, depositMinor: 1000 });
+    assertFields(await getLeftoverTotals(venue), { cardCount: 0 });
+  });
+
+  test("books each card once for 5 concurrent requests with one id", async () => {
+    const { venue } = await createVenueWithExpiredCards();
+    const fields = { id: randomUUID(), expectedCardCount: 3 };
+
+    const responses = await runConcurrently(5, () => sendWriteOff(venue, fields));
+
+    assert.deepEqual(
+      responses.map(({ body }) => body.balanceMinor),
+      Array(5).fill(7000),
+    );
+    assert.equal((await venue.listMovements("type=write_off")).length, 3);
+  });
+
+  test("adds no card when it is repeated", async () => {
+    const { venue, cards } = await createVenueWithExpiredCards();
+    const id = randomUUID();
+    await venue.holdCard(cards[0]);
+    await sendWriteOff(venue, { id });
+    await venue.manager.patch(`/cards/${cards[0].id}`, { status: "active" });
+
+    const { body } = await sendWriteOff(venue, { id });
+
+    assertFields(body, { cardCount: 2, balanceMinor: 6000 });
+  });
+
+  test("stops after maxCardCount cards", async () => {
+    const { venue } = await createVenueWithExpiredCards();
+
+    const { body } = await sendWriteOff(venue, { maxCardCount: 2 });
+
+    assertFields(body, { cardCount: 2, remainingCardCount: 1 });
+  });
+
+  for (const [description, changeCard] of [
+    ["topped up", (venue, card) => venue.entrance.bookTopup(card, 1)],
+    ["held", (venue, card) => venue.holdCard(card)],
+    ["charged offline", ({ stand }, card) => stand.syncOperations([stand.buildCharge(card, 1)])],
+  ]) {
+    test(`skips a card that was ${description} between two chunks`, async () => {
+      const { venue } = await createVenueWithExpiredCards();
+      const id = randomUUID();
+      await sendWriteOff(venue, { id, maxCardCount: 2 });
+      const { cards } = (await venue.manager.get(`/leftover-cards?before=${BEFORE}`)).body;
+      await changeCard(venue, cards[0]);
+
+      const { body } = await sendWriteOff(venue, { id });
+
+      assertFields(body, { cardCount: 2, skippedCardCount: 1, remainingCardCount: 0 });
+    });
+  }
+
+  test("has one activity entry with the total of its chunks", async () => {
+    const { venue } = await createVenueWithExpiredCards();
+    const id = randomUUID();
+    await sendWriteOff(venue, { id, maxCardCount: 1 });
+
+    await sendWriteOff(venue, { id });
+
+    const { entries } = (await venue.manager.get("/activity")).body;
+    assert.deepEqual(
+      entries.map(({ details }) => details),
+      [{ writeOffId: id, cardCount: 3, amountMinor: 7000, depositMinor: 0 }],
+    );
+  });
+
+  for (const confirmation of [{ expectedCardCount: 2 }, { expectedBalanceMinor: 6999 }]) {
+    test(`books nothing for a stale ${Object.keys(confirmation)}`, async () => {
+      const { venue } = await createVenueWithExpiredCards();
+
+      const response = await sendWriteOff(venue, confirmation);
+
+      assertError(response, 409, "totals_changed");
+      assertFields(await getLeftoverTotals(venue), { cardCount: 3 });
+    });
+  }
+
+  test("refuses a date after the business date", async () => {
+    const { venue } = await createVenueWithExpiredCards();
+
+    assertError(await sendWriteOff(venue, { before: "2027-02-08" }), 400, "invalid_input");
+  });
+
+  test("refuses its id with another date", async () => {
+    const { venue } = await createVenueWithExpiredCards();
+    const id = randomUUID();
+    await sendWriteOff(venue, { id, before: "2027-01-01" });
+
+    assertError(await sendWriteOff(venue, { id }), 409, "id_conflict");
+  });
+
+  test("leaves another venue's cards alone", async () => {
+    const { venue } = await createVenueWithExpiredCards();
+
+    await sendWriteOff(await createTestVenue(server));
+
+    assertFields(await getLeftoverTotals(venue), { cardCount: 3 });
+  });
+});
