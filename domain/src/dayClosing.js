@@ -1,14 +1,14 @@
 import { APPROVED } from "./cardChecks.js";
 import { sumBalanceChanges, sumDayTotals } from "./dayTotals.js";
 import { isVenueCash, sumEntryTotals } from "./drawers.js";
-import { sumUnexplainedCash } from "./lateCash.js";
+import { omitSplitCash, sumUnexplainedCash } from "./lateCash.js";
 
 const MAX_SYNC_AGE_MS = 60_000;
 
 /** Adds the cash entries to `sumDayTotals`, and separates the unexplained part of its late cash. */
 export function sumTotalsWithCash(groups, { entries = [], lateMovements = [] } = {}) {
   const totals = sumDayTotals(groups);
-  const unexplainedLateCashMinor = sumUnexplainedCash(lateMovements);
+  const unexplainedLateCashMinor = sumUnexplainedCash(omitSplitCash(lateMovements));
   return {
     ...totals,
     ...sumEntryTotals(entries.filter(isVenueCash)),

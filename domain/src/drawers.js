@@ -169,6 +169,10 @@ export function getDrawer(dayCash, { staffId, staff }) {
   };
 }
 
+export function sumShiftDifferences({ shifts }) {
+  return sumBy(shifts, ({ countedMinor, expectedMinor }) => countedMinor - expectedMinor);
+}
+
 /** Returns the expected cash that a new count, or a recount, records. */
 export function getCountExpectedMinor(dayCash, { count, staff }) {
   const { staffId, replacesCountId } = count;

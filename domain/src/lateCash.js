@@ -10,9 +10,13 @@ export function isSplitCash({ type }) {
   return getMovementType(type).baseType === "cash_part";
 }
 
-/** True for entrance cash that a queued movement, or a group of them, dates before a close. */
+export function omitSplitCash(movements) {
+  return movements.filter((movement) => !isSplitCash(movement));
+}
+
+/** True for cash that a queued movement, or a group of them, dates before a close. */
 export function isLateCash(movement) {
-  return movement.method === "cash" && movement.isReceivedAfterClose && !isSplitCash(movement);
+  return movement.method === "cash" && movement.isReceivedAfterClose;
 }
 
 /** Returns the part of `amountMinor` that lies between 0 and the signed `limitMinor`. */
@@ -91,14 +95,14 @@ function applyDifference(movements, differenceMinor, daysById) {
 
 /**
  * Returns the late cash among a venue's `movements`, which are in booking order. Each has the
- * `closedDayId` of the close that it predates, and `unexplainedMinor`: its signed part that the
- * difference of that close does not explain, which its own day expects. `days` are all the venue's.
+ * `closedDayId` of the close that it predates, and the `unexplainedMinor` that its own day stored
+ * if that is closed. `days` are all the venue's.
  */
-export function explainLateCash({ movements, days, getBusinessDate }) {
+export function listLateMovements({ movements, days, getBusinessDate }) {
   const daysById = keyBy(days, ({ id }) => id);
   const cashMovements = movements.filter(isLateCash);
   const movementsById = keyBy(cashMovements, ({ id }) => id);
-  const lateMovements = cashMovements.map((movement) => {
+  return cashMovements.map((movement) => {
     // A void in its target's day is late because its target is, whatever its own time.
     const target = movementsById[movement.refMovementId];
     const datedMovement = target?.dayId === movement.dayId ? target : movement;
@@ -108,11 +112,32 @@ export function explainLateCash({ movements, days, getBusinessDate }) {
       unexplainedMinor: daysById[movement.dayId].unexplainedLateCash?.[movement.id] ?? 0,
     };
   });
+}
 
-  const movementsByClosedDayId = groupBy(lateMovements, ({ closedDayId }) => closedDayId);
-  for (const [closedDayId, closeMovements] of Object.entries(movementsByClosedDayId)) {
-    const closedDay = daysById[closedDayId];
-    applyDifference(closeMovements, closedDay ? getClosingDifferenceMinor(closedDay) : 0, daysById);
+/**
+ * Returns `listLateMovements` with `unexplainedMinor` for open days too: a movement's signed part
+ * that its close's difference does not explain, and that its own day therefore expects. A close
+ * counts no split cash, so `getSellerDifferenceMinor(closedDayId, staffId)` explains that.
+ */
+export function explainLateCash(records, getSellerDifferenceMinor = () => 0) {
+  const daysById = keyBy(records.days, ({ id }) => id);
+  const lateMovements = listLateMovements(records);
+
+  function getDifferenceMinor(movement) {
+    const { closedDayId, reportingStaffId } = movement;
+    if (!closedDayId) return 0;
+    return isSplitCash(movement)
+      ? getSellerDifferenceMinor(closedDayId, reportingStaffId)
+      : getClosingDifferenceMinor(daysById[closedDayId]);
+  }
+
+  const getCountKey = (movement) =>
+    isSplitCash(movement)
+      ? `${movement.closedDayId}/${movement.reportingStaffId}`
+      : movement.closedDayId;
+  for (const movements of Object.values(groupBy(lateMovements, getCountKey))) {
+    if (movements.every(({ dayId }) => daysById[dayId].status === "closed")) continue;
+    applyDifference(movements, getDifferenceMinor(movements[0]), daysById);
   }
   return lateMovements;
 }
@@ -131,9 +156,9 @@ export function toUnexplainedLateCash(lateMovements) {
   );
 }
 
-/** Returns `{ staffId, amountMinor, movementIds }` for each drawer that expects late cash. */
+/** Returns `{ staffId, amountMinor, movementIds }` for each cashier with unexplained late cash. */
 export function listUnexplainedCashByStaff(lateMovements) {
-  const movements = listUnexplainedMovements(lateMovements);
+  const movements = listUnexplainedMovements(omitSplitCash(lateMovements));
   return Object.entries(groupBy(movements, ({ reportingStaffId }) => reportingStaffId)).map(
     ([staffId, staffMovements]) => ({
       staffId,

@@ -2,6 +2,7 @@ import {
   getClosingDifferenceMinor,
   getReceivedMinor,
   limitAmount,
+  omitSplitCash,
   sumExplainedCash,
 } from "@naqra/domain/lateCash";
 import { groupBy, keyBy } from "es-toolkit";
@@ -37,7 +38,10 @@ function findExcessiveParts(lateMovements) {
 
 function findOverusedDifferences({ days, lateMovements }) {
   const daysById = keyBy(days, ({ id }) => id);
-  const movementsByClosedDayId = groupBy(lateMovements, ({ closedDayId }) => closedDayId);
+  const movementsByClosedDayId = groupBy(
+    omitSplitCash(lateMovements),
+    ({ closedDayId }) => closedDayId,
+  );
   // Release 1.0 treated all late cash as counted, whatever the difference.
   const isClosedByVersion1 = ({ dayId }) =>
     daysById[dayId].status === "closed" && daysById[dayId].unexplainedLateCash === null;

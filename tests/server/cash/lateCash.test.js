@@ -10,6 +10,7 @@ import {
 } from "../../support/server/cashActions.js";
 import {
   assertFields,
+  buildCashPart,
   createVenueWithCard,
   DAY_MS,
   MINUTE_MS,
@@ -131,6 +132,24 @@ test("a manager's void of unexplained late cash clears its shift's shortage", as
   const { shifts, expectedMinor } = await getStaffDrawer(manager, entrance);
   assert.deepEqual([shifts[0].expectedMinor, expectedMinor], [0, 0]);
 });
+
+for (const [description, countedMinor, expectedMinor] of [
+  ["is explained by the surplus of the seller's own count", 2000, 0],
+  ["is expected in the seller's drawer when their count had no surplus", 0, 2000],
+]) {
+  test(`late split cash ${description}`, async () => {
+    const fixture = await createVenueWithCard(server, { type: "night" });
+    const { manager, stand, card } = fixture;
+    const split = stand.buildCharge(card, 10_000, buildCashPart(2000));
+    await endShift(stand, countedMinor);
+    await closeAndStartNextDay(fixture, 2000);
+
+    await stand.syncOperations([split]);
+
+    assert.equal((await getStaffDrawer(manager, stand)).expectedMinor, expectedMinor);
+    assert.deepEqual(await getTodayCash(fixture), [0, 0]);
+  });
+}
 
 test("verifyLedger accepts a day that closed with an entry and unexplained late cash", async () => {
   const fixture = await createVenueWithCard(server);

@@ -1,7 +1,14 @@
-import { explainLateCash, isLateCash } from "@naqra/domain/lateCash";
+import { getDrawer, sumShiftDifferences } from "@naqra/domain/drawers";
+import {
+  explainLateCash,
+  isLateCash,
+  isSplitCash,
+  listLateMovements,
+} from "@naqra/domain/lateCash";
 import { mapValues, uniq } from "es-toolkit";
 import { getVenueBusinessDate } from "../../lib/venueTime.js";
 import { listTotalGroups } from "../days/totalsRepository.js";
+import { listStaff } from "../staff/repository.js";
 import { findVenue } from "../venues/repository.js";
 import {
   listCashCounts,
@@ -13,6 +20,39 @@ import {
 
 // These functions run several statements, so `client` reads a snapshot or holds the venue lock.
 
+const DRAWER_GROUP_COLUMNS = ["day_id", "stand_id", "reporting_staff_id"];
+
+async function loadGroupsAndEntries(client, { dayIds, groupColumns }) {
+  const [groups, entries] = await Promise.all([
+    listTotalGroups(client, { dayIds, groupColumns }),
+    listCashEntries(client, dayIds),
+  ]);
+  return { groups, entries };
+}
+
+async function loadShiftRecords(client, venueId, dayIds) {
+  const counts = await listCashCounts(client, dayIds);
+  if (counts.length === 0) return { counts, movements: [] };
+  return { counts, movements: await listMovementsAfterCounts(client, venueId, dayIds) };
+}
+
+/** Reads the closed drawers that late split cash predates. Returns `getSellerDifferenceMinor`. */
+async function loadSellerDifferences(client, venueId, records) {
+  const lateMovements = listLateMovements(records);
+  const openDayIds = records.days.filter(({ status }) => status === "open").map(({ id }) => id);
+  const dayIds = lateMovements
+    .filter((movement) => isSplitCash(movement) && openDayIds.includes(movement.dayId))
+    .map(({ closedDayId }) => closedDayId);
+  const [totalRecords, shiftRecords, staff] = await Promise.all([
+    loadGroupsAndEntries(client, { dayIds, groupColumns: DRAWER_GROUP_COLUMNS }),
+    loadShiftRecords(client, venueId, dayIds),
+    listStaff(client, venueId),
+  ]);
+  const cash = { ...totalRecords, ...shiftRecords, lateMovements };
+  return (dayId, staffId) =>
+    sumShiftDifferences(getDrawer(selectDayRecords(cash, dayId), { staffId, staff }));
+}
+
 /** Returns all the `days` of a venue, and the result of `explainLateCash` as `lateMovements`. */
 export async function loadLateCash(client, venueId) {
   const [venue, movements, days] = await Promise.all([
@@ -21,15 +61,14 @@ export async function loadLateCash(client, venueId) {
     listDayClosings(client, venueId),
   ]);
   const getBusinessDate = (timeMs) => getVenueBusinessDate(venue, timeMs);
-  return { days, lateMovements: explainLateCash({ movements, days, getBusinessDate }) };
+  const records = { movements, days, getBusinessDate };
+  const getSellerDifferenceMinor = await loadSellerDifferences(client, venueId, records);
+  return { days, lateMovements: explainLateCash(records, getSellerDifferenceMinor) };
 }
 
 /** Returns the `groups`, `entries` and `lateMovements` of `dayIds`, which give expected cash. */
 export async function loadCashTotals(client, venueId, { dayIds, groupColumns }) {
-  const [groups, entries] = await Promise.all([
-    listTotalGroups(client, { dayIds, groupColumns }),
-    listCashEntries(client, dayIds),
-  ]);
+  const { groups, entries } = await loadGroupsAndEntries(client, { dayIds, groupColumns });
   if (!groups.some(isLateCash)) return { groups, entries, lateMovements: [] };
   const lateCash = await loadLateCash(client, venueId);
   const lateMovements = lateCash.lateMovements.filter(({ dayId }) => dayIds.includes(dayId));
@@ -38,14 +77,11 @@ export async function loadCashTotals(client, venueId, { dayIds, groupColumns }) 
 
 /** Returns the DayCash of `@naqra/domain/drawers`, with the records of all of `dayIds`. */
 export async function loadDayCash(client, venueId, dayIds) {
-  const groupColumns = ["day_id", "stand_id", "reporting_staff_id"];
-  const [cashTotals, counts] = await Promise.all([
-    loadCashTotals(client, venueId, { dayIds, groupColumns }),
-    listCashCounts(client, dayIds),
+  const [cashTotals, shiftRecords] = await Promise.all([
+    loadCashTotals(client, venueId, { dayIds, groupColumns: DRAWER_GROUP_COLUMNS }),
+    loadShiftRecords(client, venueId, dayIds),
   ]);
-  const movements =
-    counts.length > 0 ? await listMovementsAfterCounts(client, venueId, dayIds) : [];
-  return { ...cashTotals, counts, movements };
+  return { ...cashTotals, ...shiftRecords };
 }
 
 export function selectDayRecords(dayCash, dayId) {

@@ -1,0 +1,32 @@
+import assert from "node:assert/strict";
+import { test } from "node:test";
+import { findLateCashMismatches } from "@naqra/server/admin/verifyCash";
+
+/** A late top-up of 50 follows a close with a surplus of 48. */
+function buildCash(unexplainedMinor, unexplainedLateCash = { topup: unexplainedMinor }) {
+  const closing = { status: "closed", cashExpectedMinor: 0, cashCountedMinor: 48 };
+  const topup = { id: "topup", type: "topup", amountMinor: 50, unexplainedMinor };
+  return {
+    days: [
+      { ...closing, id: "first", unexplainedLateCash: {} },
+      { ...closing, id: "second", unexplainedLateCash },
+    ],
+    lateMovements: [{ ...topup, dayId: "second", closedDayId: "first" }],
+  };
+}
+
+test("reports a difference that explains more than itself", () => {
+  assert.deepEqual(findLateCashMismatches(buildCash(0)), [
+    "Day first: its difference of 48 explains 50 of late cash",
+  ]);
+});
+
+test("reports an unexplained part that exceeds its movement", () => {
+  assert.deepEqual(findLateCashMismatches(buildCash(60)), [
+    "Movement topup: its unexplained late cash of 60 is not part of its amount",
+  ]);
+});
+
+test("accepts any late cash in a day that release 1.0 closed", () => {
+  assert.deepEqual(findLateCashMismatches(buildCash(0, null)), []);
+});
