@@ -5,6 +5,7 @@ import { captureScreen } from "./captureScreen.js";
 import { CARD_FUNDS_SCENARIO } from "./scenarios/cardFunds.js";
 import { CARD_SCENARIO } from "./scenarios/cards.js";
 import { ENTRANCE_SCENARIO, GUEST_PAGE_SCENARIO } from "./scenarios/entrance.js";
+import { DRAWER_SCENARIOS } from "./scenarios/drawers.js";
 import { LIMIT_SCENARIOS } from "./scenarios/limits.js";
 import {
   ADMINISTRATION_SCENARIO,
@@ -46,6 +47,7 @@ const SCENARIOS = [
   NEW_VENUE_SCENARIO,
   FAILURE_SCENARIO,
   ...RARE_STATE_SCENARIOS,
+  ...DRAWER_SCENARIOS,
   ...LIMIT_SCENARIOS,
   ...WORDING_SCENARIOS,
   ORDER_SCENARIO,
