@@ -6,14 +6,19 @@ export function createFakeDocumentPicker(systemPicker) {
   let isSystemPickerEnabled = false;
 
   return {
-    async pickTextFile() {
-      if (isSystemPickerEnabled) return systemPicker.pickTextFile();
+    async pickTableFile() {
+      if (isSystemPickerEnabled) return systemPicker.pickTableFile();
       if (!pickedFile) return null;
-      const { name, text } = pickedFile;
-      return { name, sizeBytes: new TextEncoder().encode(text).length, readText: async () => text };
+      const { name, text, bytes = new TextEncoder().encode(text) } = pickedFile;
+      return {
+        name,
+        sizeBytes: bytes.length,
+        readBytes: async () => bytes,
+        readText: async () => text,
+      };
     },
 
-    /** `file` is `{ name, text }`, or null for a cancelled picker. */
+    /** `file` is `{ name, text }`, `{ name, bytes }`, or null for a cancelled picker. */
     setPickedFile(file) {
       pickedFile = file;
     },

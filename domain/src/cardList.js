@@ -1,99 +1,120 @@
-import { decodeUid, stripNumberFormatting } from "./cardList/encodings.js";
-import { detectLayout } from "./cardList/layout.js";
+import { createProgress, forEachRow } from "./cardList/createProgress.js";
+import { listTextSources } from "./cardList/delimitedText.js";
+import { CardListError } from "./cardList/errors.js";
+import { findLabelColumns } from "./cardList/labelColumns.js";
+import { readUid } from "./cardList/rowKinds.js";
+import { MAX_CARD_LIST_ROWS } from "./cardList/rows.js";
+import { detectLayout, isUidColumnRounded } from "./cardList/sample.js";
+import { splitTable } from "./cardList/tableBounds.js";
+import { listWorkbookSources } from "./cardList/xlsx/workbook.js";
 import { labelSchema } from "./schemas/fields.js";
 import { isRandomUid, normalizeUid } from "./uid.js";
 
+/**
+ * @typedef {object} CardList
+ * @property {{ uid: string, label: string | null }[]} cards Empty when there is any error.
+ * @property {{ lineNumber: number | null, code: string }[]} errors `lineNumber` is null for an
+ *   error that concerns the whole file, and the properties below are then absent.
+ * @property {{ lineNumber: number, cells: string[] }[]} skippedRows Titles, dates and totals.
+ * @property {string[]} duplicateLabels The labels that several cards share.
+ * @property {{ columnIndex: number, example: string }[]} labelColumns
+ * @property {number | null} labelColumnIndex
+ * @property {string | null} sheetName The sheet that was read, when the workbook has several.
+ */
+
 export const MAX_CARD_LIST_BYTES = 20 * 1024 * 1024;
-const MAX_CARD_LIST_ROWS = 200_000;
-
-// A spreadsheet keeps 15 significant digits of a number and replaces the rest with zeros.
-const SPREADSHEET_DIGIT_COUNT = 15;
-
-const MAX_COUNT_DIGIT_COUNT = String(MAX_CARD_LIST_ROWS).length;
 
 // Decoding UTF-16 or a Windows code page as UTF-8 produces these characters.
-const WRONG_ENCODING = /[\0\uFFFD]/;
+const WRONG_ENCODING_CHARACTERS = ["\0", "\uFFFD"];
 
-export function getFileErrorCode(text) {
-  if (text.length > MAX_CARD_LIST_BYTES) return "file_too_large";
-  if (text.trim().split(/[\r\n]+/, MAX_CARD_LIST_ROWS + 1).length > MAX_CARD_LIST_ROWS) {
-    return "too_many_rows";
+/** Returns the code of an error that shows without a sample card, or null. */
+export function getFileErrorCode({ text, xlsxBytes }) {
+  const content = xlsxBytes ?? text.trim();
+  if (content.length === 0) return "empty_file";
+  if (content.length > MAX_CARD_LIST_BYTES) return "file_too_large";
+  if (xlsxBytes) return null;
+  if (WRONG_ENCODING_CHARACTERS.some((character) => text.includes(character))) {
+    return "invalid_encoding";
   }
-  return WRONG_ENCODING.test(text) ? "invalid_encoding" : null;
+  const lineCount = content.split(/[\r\n]+/, MAX_CARD_LIST_ROWS + 1).length;
+  return lineCount > MAX_CARD_LIST_ROWS ? "too_many_rows" : null;
 }
 
-/** One rounded value can be a real UID. A whole column of them cannot. */
-function isColumnRounded({ cardRows, uidColumnIndex, encoding }) {
-  if (encoding.radix !== 10) return false;
-  const extraDigits = cardRows
-    .map(({ cells }) => stripNumberFormatting(cells[uidColumnIndex] ?? ""))
-    .map((digits) => digits.slice(SPREADSHEET_DIGIT_COUNT))
-    .filter(Boolean);
-  return extraDigits.length >= 4 && extraDigits.every((digits) => /^0+$/.test(digits));
-}
-
-/** Returns `{ layout }` for `readCards`, or `{ errorCode }` when the whole file is unusable. */
-export function analyzeCardList({ text, sampleUid }) {
-  const fileErrorCode = getFileErrorCode(text);
-  if (fileErrorCode) return { errorCode: fileErrorCode };
-  const uid = normalizeUid(sampleUid);
-  const layout = uid && detectLayout({ text, sampleUid: uid });
-  if (!layout) return { errorCode: "sample_not_found" };
-  if (layout.isAmbiguous) return { errorCode: "ambiguous_sample" };
-  if (isColumnRounded(layout)) return { errorCode: "rounded_uids" };
-  return { layout: { ...layout, sampleUid: uid } };
-}
-
-/** Almost any number decodes as a UID, so a decimal one must also be plausible. */
-function readUid({ cardRows, uidColumnIndex, encoding, sampleUid }, rowIndex) {
-  const cell = cardRows[rowIndex].cells[uidColumnIndex] ?? "";
-  const uid = decodeUid(cell, encoding, sampleUid.length);
-  if (uid === null || encoding.radix !== 10) return uid;
-
-  const resemblesCardCount = stripNumberFormatting(cell).length <= MAX_COUNT_DIGIT_COUNT;
-  if (uid.length > 8) {
-    // A UID of more than 4 bytes starts with a manufacturer code, which a batch shares.
-    return !resemblesCardCount && uid.startsWith(sampleUid.slice(0, 2)) ? uid : null;
-  }
-  // A large batch has a few short 4-byte UIDs, but a first or last row may be "Total,500".
-  const isInnerRow = rowIndex > 0 && rowIndex < cardRows.length - 1;
-  return isInnerRow || !resemblesCardCount ? uid : null;
-}
-
-function getRowErrorCode({ uid, label }, cells, cardsByUid) {
+function getRowErrorCode({ uid, label }, row, cardsByUid) {
+  if (row.hasUnclosedQuote) return "unclosed_quote";
   if (uid === null) return "invalid_uid";
   if (isRandomUid(uid)) return "random_uid";
-  // A line break in any cell can mean that an unclosed quote has absorbed the next rows.
-  if (cells.some((cell) => cell.includes("\n"))) return "invalid_label";
-  if (!labelSchema.safeParse(label).success) return "invalid_label";
+  if (label?.includes("\n") || !labelSchema.safeParse(label).success) return "invalid_label";
   if (cardsByUid.has(uid) && cardsByUid.get(uid).label !== label) return "duplicate_uid";
   return null;
 }
 
-/** `labelColumnIndex` defaults to the first column besides the UID; null selects no labels. */
-export function readCards(layout, labelColumnIndex = layout.labelColumns[0]?.columnIndex) {
+async function readCards({ cardRows, layout, labelColumnIndex }, progress) {
   const cardsByUid = new Map();
+  const labels = new Set();
+  const duplicateLabels = new Set();
   const errors = [];
-  for (const [rowIndex, { cells, lineNumber }] of layout.cardRows.entries()) {
-    const card = {
-      uid: readUid(layout, rowIndex),
-      label: cells[labelColumnIndex] || null,
-    };
-    const code = getRowErrorCode(card, cells, cardsByUid);
-    if (code) errors.push({ lineNumber, code });
-    else cardsByUid.set(card.uid, card);
+
+  function readCard(row, rowIndex) {
+    const isInnerRow = rowIndex > 0 && rowIndex < cardRows.length - 1;
+    const uid = readUid(row, layout, { isInnerRow });
+    const label = row.cells[labelColumnIndex] || null;
+    const code = getRowErrorCode({ uid, label }, row, cardsByUid);
+    if (code) errors.push({ lineNumber: row.lineNumber, code });
+    if (code || cardsByUid.has(uid)) return;
+    cardsByUid.set(uid, { uid, label });
+    if (label && labels.has(label)) duplicateLabels.add(label);
+    labels.add(label);
   }
-  return { cards: errors.length === 0 ? [...cardsByUid.values()] : [], errors };
+
+  await forEachRow(cardRows, readCard, progress);
+  const cards = errors.length === 0 ? [...cardsByUid.values()] : [];
+  return { cards, errors, duplicateLabels: [...duplicateLabels] };
+}
+
+async function readLayout({ text, xlsxBytes, sampleUid }, progress) {
+  const fileErrorCode = getFileErrorCode({ text, xlsxBytes });
+  if (fileErrorCode) throw new CardListError(fileErrorCode);
+  const uid = normalizeUid(sampleUid);
+  if (uid === null) throw new CardListError("sample_not_found");
+
+  if (!xlsxBytes) return detectLayout(listTextSources(text), uid, progress);
+  const sources = await listWorkbookSources(xlsxBytes, progress.createStage(0, 0.3));
+  return detectLayout(sources, uid, progress.createStage(0.3, 1));
+}
+
+async function readCardList(options, progress) {
+  const layout = await readLayout(options, progress.createStage(0, 0.6));
+  const table = await splitTable(layout, progress.createStage(0.6, 0.65));
+  const { cardRows } = table;
+  if (isUidColumnRounded(cardRows, layout)) throw new CardListError("rounded_uids");
+
+  const { labelColumns, defaultColumnIndex } = findLabelColumns(table, layout);
+  const { labelColumnIndex = defaultColumnIndex } = options;
+  return {
+    ...(await readCards({ cardRows, layout, labelColumnIndex }, progress.createStage(0.65, 1))),
+    skippedRows: table.skippedRows.map(({ lineNumber, cells }) => ({ lineNumber, cells })),
+    labelColumns,
+    labelColumnIndex,
+    sheetName: layout.sheetName,
+  };
 }
 
 /**
- * Parses a supplier's card list. `sampleUid` is the UID of one card in the list.
+ * Parses a supplier's card list in chunks, between which it yields to the event loop.
  *
- * @returns `{ cards: [{ uid, label }], errors: [{ lineNumber, code }] }`. `cards` is empty when
- *   there is any error. `lineNumber` is null for an error that concerns the whole file.
+ * @param {object} options Has either `text` or `xlsxBytes`.
+ * @param {string} options.sampleUid The UID of one card in the list.
+ * @param {number | null} [options.labelColumnIndex] Defaults to the likeliest column. Null selects
+ *   no labels.
+ * @param {(fraction: number) => void} [options.onProgress]
+ * @returns {Promise<CardList>}
  */
-export function parseCardList({ text, sampleUid, labelColumnIndex }) {
-  const { layout, errorCode } = analyzeCardList({ text, sampleUid });
-  if (errorCode) return { cards: [], errors: [{ lineNumber: null, code: errorCode }] };
-  return readCards(layout, labelColumnIndex);
+export async function parseCardList({ onProgress, ...options }) {
+  try {
+    return await readCardList(options, createProgress(onProgress));
+  } catch (error) {
+    if (!(error instanceof CardListError)) throw error;
+    return { cards: [], errors: [{ lineNumber: null, code: error.code }] };
+  }
 }

@@ -10,8 +10,8 @@ const UID_ENCODINGS = [
 ];
 
 const GROUPED_DIGITS = /^\d{1,3}([,.\s]\d{3})+$/;
-// Beyond 15 digits, a floating-point value may have been rounded.
-const WHOLE_FLOAT = /^(\d{1,15})[.,]00?$/;
+// A floating-point value is exact below 9e15, and may have been rounded above it.
+const WHOLE_FLOAT = /^([1-8]?\d{1,15})[.,]00?$/;
 
 /** Removes the group separators or the ".0" that a spreadsheet adds to a whole number. */
 export function stripNumberFormatting(cell) {
@@ -30,6 +30,14 @@ export function decodeUid(cell, { radix, isReversed }, uidLength) {
   const uid = radix === 16 ? normalizeUid(cell) : convertDecimalToHex(cell, uidLength);
   if (uid?.length !== uidLength) return null;
   return isReversed ? reverseUidBytes(uid) : uid;
+}
+
+/** Returns `uid` in every encoding, without separators. */
+export function listUidSpellings(uid) {
+  return UID_ENCODINGS.map(({ radix, isReversed }) => {
+    const hex = isReversed ? reverseUidBytes(uid) : uid;
+    return radix === 16 ? hex : BigInt(`0x${hex}`).toString();
+  });
 }
 
 /** Returns every `{ columnIndex, encoding }` under which one of `cells` is `uid`. */

@@ -1,20 +1,34 @@
 import { getDocumentAsync } from "expo-document-picker";
 import { File } from "expo-file-system";
+import { handleNativeError } from "./nativeErrors.js";
 
 // Some Android document providers report a CSV file under an application/* type.
-const TEXT_MIME_TYPES = ["text/*", "application/csv", "application/vnd.ms-excel"];
+const TABLE_MIME_TYPES = [
+  "text/*",
+  "application/csv",
+  "application/vnd.ms-excel",
+  "application/vnd.openxmlformats-officedocument.spreadsheetml.sheet",
+];
 
 export function createDocumentPicker() {
   return {
-    /** Resolves to null when the user cancels. Check `sizeBytes` before calling `readText`. */
-    async pickTextFile() {
-      const result = await getDocumentAsync({ type: TEXT_MIME_TYPES, copyToCacheDirectory: true });
+    /**
+     * Resolves to null when the user cancels. Check `sizeBytes` before reading. `readText` resolves
+     * to null when the platform refuses to decode the file.
+     */
+    async pickTableFile() {
+      const result = await getDocumentAsync({ type: TABLE_MIME_TYPES, copyToCacheDirectory: true });
       if (result.canceled) {
         return null;
       }
       const [{ name, uri }] = result.assets;
       const file = new File(uri);
-      return { name, sizeBytes: file.size, readText: () => file.text() };
+      return {
+        name,
+        sizeBytes: file.size,
+        readBytes: () => file.bytes(),
+        readText: () => file.text().catch(handleNativeError(() => null)),
+      };
     },
   };
 }

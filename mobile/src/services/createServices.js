@@ -1,6 +1,7 @@
 import { createActivityApi } from "./createActivityApi.js";
 import { createAuthApi } from "./createAuthApi.js";
 import { createCardApi } from "./createCardApi.js";
+import { createCardListApi } from "./createCardListApi.js";
 import { createCashApi } from "./createCashApi.js";
 import { createDayApi } from "./createDayApi.js";
 import { createDeviceApi } from "./createDeviceApi.js";
@@ -18,6 +19,7 @@ export function createServices(client) {
     activityApi: createActivityApi(client),
     authApi: createAuthApi(client),
     cardApi: createCardApi(client),
+    cardListApi: createCardListApi(client),
     cashApi: createCashApi(client),
     dayApi: createDayApi(client),
     deviceApi: createDeviceApi(client),

@@ -12,17 +12,30 @@ function pickFileWithText(text) {
     canceled: false,
     assets: [{ name: "cards.csv", uri: file.uri }],
   });
-  return createDocumentPicker().pickTextFile();
+  return createDocumentPicker().pickTableFile();
 }
 
 test("resolves to null when the user cancels", async () => {
   getDocumentAsync.mockResolvedValue({ canceled: true, assets: null });
 
-  expect(await createDocumentPicker().pickTextFile()).toBeNull();
+  expect(await createDocumentPicker().pickTableFile()).toBeNull();
 });
 
 test("returns the original name and the size in bytes", async () => {
   expect(await pickFileWithText("نقرة")).toMatchObject({ name: "cards.csv", sizeBytes: 8 });
+});
+
+test("readBytes resolves to the file's bytes", async () => {
+  const pickedFile = await pickFileWithText("PK");
+
+  expect([...(await pickedFile.readBytes())]).toEqual([0x50, 0x4b]);
+});
+
+test("readText resolves to null for a file that the platform cannot decode", async () => {
+  const pickedFile = await pickFileWithText("PK");
+  jest.spyOn(File.prototype, "text").mockRejectedValueOnce(new Error("Unknown text encoding"));
+
+  expect(await pickedFile.readText()).toBeNull();
 });
 
 test("readText resolves to the file's text", async () => {

@@ -138,7 +138,7 @@ describe("there is a text for every", () => {
   });
 
   test("card list error code", () => {
-    const errorCodes = listSnakeCaseLiterals(readSource("domain/src", /^cardList\.js$/));
+    const errorCodes = listSnakeCaseLiterals(readSource("domain/src", /^cardList.*\.js$/));
 
     expect(listNamesUnder("cardImport.errors.")).toEqual(errorCodes);
   });

@@ -1,25 +1,35 @@
 import CreditCardIcon from "lucide-react-native/icons/credit-card";
+import { useFormatters } from "../../hooks/useFormatters.js";
 import { useLocale } from "../../hooks/useLocale.js";
 import { isolateText } from "../../utils/language.js";
 import ListRow from "../ui/ListRow.js";
 import Notice from "../ui/Notice.js";
 import Panel from "../ui/Panel.js";
 import SelectField from "../ui/SelectField.js";
+import LineList from "./LineList.js";
+import RegisteredCards from "./RegisteredCards.js";
 
-const PREVIEW_CARD_COUNT = 4;
-const LISTED_ERROR_COUNT = 20;
+const PREVIEW_CARD_COUNT = 3;
+const EXAMPLE_LABEL_COUNT = 3;
+const MAX_EXAMPLE_LENGTH = 24;
+
+function truncateExample(text) {
+  return text.length > MAX_EXAMPLE_LENGTH ? `${text.slice(0, MAX_EXAMPLE_LENGTH)}…` : text;
+}
 
 export default function CardListPreview({
-  cards,
-  errors,
-  labelColumns,
-  labelColumnIndex,
+  cardList,
+  plan,
   onLabelColumnChange,
+  onUpdateLabels,
+  onDeleteSpares,
 }) {
   const { t, language } = useLocale();
+  const { joinParts } = useFormatters();
+  const { cards, errors, skippedRows, labelColumns, labelColumnIndex, sheetName } = cardList;
   const columnOptions = labelColumns.map(({ columnIndex, example }) => ({
     value: columnIndex,
-    label: t("cardImport.column", { number: columnIndex + 1, example }),
+    label: t("cardImport.column", { number: columnIndex + 1, example: truncateExample(example) }),
   }));
 
   return (
@@ -32,20 +42,30 @@ export default function CardListPreview({
           onChange={onLabelColumnChange}
         />
       )}
-      {errors.length > 0 ? (
+      {Boolean(sheetName) && <Notice message={t("cardImport.oneSheet", { name: sheetName })} />}
+      {errors.length > 0 && (
         <>
           <Notice tone="danger" message={t("cardImport.damagedRows", { total: errors.length })} />
-          <Panel hasRows>
-            {errors.slice(0, LISTED_ERROR_COUNT).map(({ lineNumber, code }) => (
-              <ListRow
-                key={lineNumber}
-                title={t("cardImport.line", { number: lineNumber })}
-                subtitle={t(`cardImport.errors.${code}`)}
-              />
-            ))}
-          </Panel>
+          <LineList lines={errors} describeLine={({ code }) => t(`cardImport.errors.${code}`)} />
         </>
-      ) : (
+      )}
+      {plan?.duplicateLabels.length > 0 && (
+        <Notice
+          tone="warning"
+          message={t("cardImport.duplicateLabels", {
+            total: plan.duplicateLabels.length,
+            examples: joinParts(...plan.duplicateLabels.slice(0, EXAMPLE_LABEL_COUNT)),
+          })}
+        />
+      )}
+      {plan?.registeredCount > 0 && (
+        <RegisteredCards
+          plan={plan}
+          onUpdateLabels={onUpdateLabels}
+          onDeleteSpares={onDeleteSpares}
+        />
+      )}
+      {cards.length > 0 && (
         <Panel title={t("cardImport.preview")} hasRows>
           {cards.slice(0, PREVIEW_CARD_COUNT).map(({ uid, label }) => (
             <ListRow
@@ -57,6 +77,14 @@ export default function CardListPreview({
             />
           ))}
         </Panel>
+      )}
+      {skippedRows.length > 0 && (
+        <LineList
+          title={t("cardImport.skippedLines", { total: skippedRows.length })}
+          lines={skippedRows}
+          describeLine={({ cells }) => joinParts(...cells)}
+          descriptionLineCount={2}
+        />
       )}
     </>
   );

@@ -12,11 +12,11 @@ import Typography from "../ui/Typography.js";
 const formSchema = z.object({ uid: registrableUidSchema });
 
 /** Asks for one card of the batch, by a tap or by its UID. */
-export default function SampleCardForm({ onUid }) {
+export default function SampleCardForm({ defaultUid, onUid }) {
   const { t } = useLocale();
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(formSchema),
-    defaultValues: { uid: "" },
+    defaultValues: { uid: defaultUid ?? "" },
   });
   const submitForm = handleSubmit(({ uid }) => onUid(uid));
 

@@ -1,46 +1,43 @@
-import { getFileErrorCode, MAX_CARD_LIST_BYTES } from "@naqra/domain/cardList";
-import { MAX_CARDS_PER_REQUEST } from "@naqra/domain/limits";
+import { parseCardList } from "@naqra/domain/cardList";
 import { useState } from "react";
+import { planCardImport } from "../../utils/cardImportPlan.js";
 import { useAction } from "../useAction.js";
-import { useAdapters } from "../useAdapters.js";
 import { useRuntime } from "../useRuntime.js";
 import { queryKeys } from "./queryKeys.js";
 
-/** Resolves with `{ name, text }`, or null when the user cancels. */
-export function useCardListPicker() {
-  const { documentPicker } = useAdapters();
-  return useAction(async () => {
-    const file = await documentPicker.pickTextFile();
-    if (!file) return null;
-    if (file.sizeBytes > MAX_CARD_LIST_BYTES) {
-      return { name: file.name, errorCode: "file_too_large" };
-    }
-    // A phone refuses to decode a file that is not text, such as a spreadsheet's own format.
-    const text = await file.readText().catch(() => null);
-    const errorCode = text === null ? "invalid_encoding" : getFileErrorCode(text);
-    return { name: file.name, text, errorCode };
-  });
+/**
+ * Takes the options of `parseCardList` and resolves with `{ cardList, plan }`. `plan` is null for a
+ * list with errors. `progress` is `{ stage, fraction }`, with stage `parsing` or `comparing`.
+ */
+export function useCardListPreview() {
+  const { cardListApi } = useRuntime().services;
+  const [progress, setProgress] = useState({ stage: "parsing", fraction: 0 });
+
+  async function loadPreview(options) {
+    const onProgress = (fraction) => setProgress({ stage: "parsing", fraction });
+    onProgress(0);
+    const cardList = await parseCardList({ ...options, onProgress });
+    if (cardList.errors.length > 0) return { cardList, plan: null };
+
+    const comparison = await cardListApi.compareCards(cardList.cards, (sentCount) =>
+      setProgress({ stage: "comparing", fraction: sentCount / cardList.cards.length }),
+    );
+    return { cardList, plan: planCardImport(cardList, comparison) };
+  }
+
+  return { ...useAction(loadPreview, { isErrorInline: true }), progress };
 }
 
-/** Registers cards in several requests. A repeat is harmless: known UIDs are skipped. */
-export function useCardImport() {
-  const { cardApi } = useRuntime().services;
+/** Takes `{ methodName, items }`: one of cardListApi's writes, and its cards or card ids. */
+export function useCardListWrite() {
+  const { cardListApi } = useRuntime().services;
   const [sentCount, setSentCount] = useState(0);
-
   const action = useAction(
-    async (cards) => {
-      let createdCount = 0;
-      for (let index = 0; index < cards.length; index += MAX_CARDS_PER_REQUEST) {
-        setSentCount(index);
-        const response = await cardApi.registerCards(
-          cards.slice(index, index + MAX_CARDS_PER_REQUEST),
-        );
-        createdCount += response.createdCount;
-      }
-      return { createdCount, duplicateCount: cards.length - createdCount };
+    ({ methodName, items }) => cardListApi[methodName](items, setSentCount),
+    {
+      invalidates: [queryKeys.cards, queryKeys.dashboard, queryKeys.activity],
+      isErrorInline: true,
     },
-    { invalidates: [queryKeys.cards, queryKeys.dashboard], isErrorInline: true },
   );
-
   return { ...action, sentCount };
 }

@@ -1,4 +1,5 @@
 import { formatCardName } from "@naqra/domain/uid";
+import { groupBy } from "es-toolkit";
 import CardPrompt from "../../components/reader/CardPrompt.js";
 import ScreenLayout from "../../components/shell/ScreenLayout.js";
 import ListRow from "../../components/ui/ListRow.js";
@@ -6,21 +7,28 @@ import Panel from "../../components/ui/Panel.js";
 import PillButton from "../../components/ui/PillButton.js";
 import StatusPill from "../../components/ui/StatusPill.js";
 import { useCardRegistration } from "../../hooks/useCardRegistration.js";
+import { useDiscardGuard } from "../../hooks/useDiscardGuard.js";
 import { useLocale } from "../../hooks/useLocale.js";
 
 const RECENT_REGISTRATION_COUNT = 5;
 const TONES_BY_STATUS = {
   pending: "neutral",
   created: "primary",
-  duplicate: "warning",
+  spare: "neutral",
+  used: "warning",
   failed: "danger",
 };
 
 export default function RegisterCardsScreen({ navigation }) {
   const { t } = useLocale();
   const { registrations, registerCard } = useCardRegistration();
-  const createdCount = registrations.filter(({ status }) => status === "created").length;
-  const countText = t("register.count", { count: createdCount });
+  const {
+    created = [],
+    pending = [],
+    failed = [],
+  } = groupBy(registrations, ({ status }) => status);
+  const unconfirmedCount = pending.length + failed.length;
+  const countText = t("register.count", { count: created.length });
   const latestText = registrations[0]
     ? t(`register.statuses.${registrations[0].status}`)
     : t("register.prompt");
@@ -28,33 +36,48 @@ export default function RegisterCardsScreen({ navigation }) {
   const visibleRegistrations = registrations.filter(
     ({ status }, index) => index < RECENT_REGISTRATION_COUNT || status === "failed",
   );
+  useDiscardGuard(unconfirmedCount > 0, {
+    title: t("register.unconfirmed", { total: unconfirmedCount }),
+    message: t("register.unconfirmedHint"),
+    confirmLabel: t("register.leave"),
+  });
 
   return (
     <ScreenLayout
       title={t("register.title")}
       subtitle={countText}
       footer={
-        <PillButton
-          variant="outline"
-          isLarge
-          label={t("common.done")}
-          onPress={navigation.goBack}
-        />
+        <>
+          {failed.length > 0 && (
+            <PillButton
+              label={t("register.retry", { total: failed.length })}
+              actionKey="retry"
+              onPress={() => failed.forEach(({ uid }) => registerCard(uid))}
+            />
+          )}
+          <PillButton
+            variant="outline"
+            isLarge
+            label={t("common.done")}
+            onPress={navigation.goBack}
+          />
+        </>
       }
     >
       <CardPrompt
         title={t("register.prompt")}
         sessionMessage={`${latestText}\n${countText}`}
         isContinuous
+        isRegistration
         startsSession
         onCard={registerCard}
       />
       {visibleRegistrations.length > 0 && (
         <Panel hasRows>
-          {visibleRegistrations.map(({ uid, status }) => (
+          {visibleRegistrations.map(({ uid, label, status }) => (
             <ListRow
               key={uid}
-              title={t("card.name", { name: formatCardName({ uid }) })}
+              title={t("card.name", { name: formatCardName({ uid, label }) })}
               endElement={
                 <StatusPill
                   tone={TONES_BY_STATUS[status]}

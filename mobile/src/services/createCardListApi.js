@@ -1,0 +1,47 @@
+import { MAX_CARDS_PER_REQUEST } from "@naqra/domain/limits";
+import { chunk, sumBy } from "es-toolkit";
+
+/** Each method sends a list of any length, calls `onProgress(sentCount)`, and is safe to repeat. */
+export function createCardListApi(client) {
+  async function postInChunks({ path, items, buildBody, onProgress }) {
+    const responses = [];
+    for (const chunkItems of chunk(items, MAX_CARDS_PER_REQUEST)) {
+      onProgress(responses.length * MAX_CARDS_PER_REQUEST);
+      responses.push(await client.post(path, buildBody(chunkItems)));
+    }
+    return responses;
+  }
+
+  return {
+    async compareCards(items, onProgress) {
+      const buildBody = (cards) => ({ cards });
+      const responses = await postInChunks({
+        path: "/cards/compare",
+        items,
+        buildBody,
+        onProgress,
+      });
+      return {
+        registeredCards: responses.flatMap(({ registeredCards }) => registeredCards),
+        sameLabelCards: responses.flatMap(({ sameLabelCards }) => sameLabelCards),
+      };
+    },
+
+    async importCards(items, onProgress) {
+      await postInChunks({ path: "/cards", items, buildBody: (cards) => ({ cards }), onProgress });
+    },
+
+    async updateLabels(items, onProgress) {
+      const buildBody = (cards) => ({ cards, updateLabels: true });
+      await postInChunks({ path: "/cards", items, buildBody, onProgress });
+    },
+
+    /** Resolves with the number of cards that are deleted. */
+    async deleteSpares(items, onProgress) {
+      const buildBody = (cardIds) => ({ cardIds });
+      const path = "/cards/delete-spares";
+      const responses = await postInChunks({ path, items, buildBody, onProgress });
+      return sumBy(responses, ({ deletedCount }) => deletedCount);
+    },
+  };
+}

@@ -1,0 +1,134 @@
+import assert from "node:assert/strict";
+import { describe, test } from "node:test";
+import { deflateRawSync } from "node:zlib";
+import { parseCardList } from "@naqra/domain/cardList";
+import { MAX_INFLATED_BYTES } from "@naqra/domain/cardList/xlsx/archive";
+import { range } from "es-toolkit";
+import { buildWorkbook, buildWorkbookParts, zipParts } from "../support/buildWorkbook.js";
+import { CARDS } from "./support/cardLists.js";
+
+const SAMPLE_UID = CARDS[1].uid;
+const SHEET_PATH = "xl/worksheets/sheet1.xml";
+const ROWS = [["Label", "UID"], ...CARDS.map(({ uid, label }) => [label, uid])];
+
+function parseWorkbook(xlsxBytes, sampleUid = SAMPLE_UID) {
+  return parseCardList({ xlsxBytes, sampleUid });
+}
+
+function buildWorkbookWithSheet(sheetXml) {
+  return zipParts({ ...buildWorkbookParts({ Cards: [] }), [SHEET_PATH]: sheetXml });
+}
+
+/** Returns an archive whose one entry declares 1 byte and inflates to `byteCount`. */
+function buildUnderstatedArchive(byteCount) {
+  const data = deflateRawSync(Buffer.alloc(byteCount), { level: 1 });
+  const header = Buffer.from(zipParts({ [SHEET_PATH]: " " }).subarray(0, 30 + SHEET_PATH.length));
+  const compressedSizeOffset = 18;
+  header.writeUInt32LE(data.length, compressedSizeOffset);
+  return Buffer.concat([header, data]);
+}
+
+test("reads every card of a workbook", async () => {
+  assert.deepEqual((await parseWorkbook(buildWorkbook(ROWS))).cards, CARDS);
+});
+
+test("keeps Arabic labels that span two chunks", async () => {
+  const cards = range(1000, 4000).map((number) => ({
+    uid: `04ABCDEF${number}81`,
+    label: `ضيف الشرف & ${number}`,
+  }));
+  const xlsxBytes = buildWorkbook(cards.map(({ uid, label }) => [label, uid]));
+
+  assert.deepEqual((await parseWorkbook(xlsxBytes, cards[0].uid)).cards, cards);
+});
+
+describe("reads a numeric label as it is displayed:", () => {
+  for (const [number, formatCode, expectedLabel] of [
+    ["7", "0000", "0007"],
+    ["7.0", "0000", "0007"],
+    ["12345", "0000", "12345"],
+    ["7", '"VIP-"000', "VIP-007"],
+    ["1207", "000\\-000", "001-207"],
+    ["7", "[$-2000000]0000", "0007"],
+    ["7", "General", "7"],
+  ]) {
+    test(`${number} formatted ${formatCode}`, async () => {
+      const { cards } = await parseWorkbook(buildWorkbook([[{ number, formatCode }, SAMPLE_UID]]));
+
+      assert.equal(cards[0].label, expectedLabel);
+    });
+  }
+});
+
+test("skips a date cell below the cards", async () => {
+  const dateRow = [null, { number: 46394, formatCode: "dd/mm/yyyy" }];
+
+  const { skippedRows } = await parseWorkbook(buildWorkbook([...ROWS, dateRow]));
+
+  assert.deepEqual(skippedRows, [{ lineNumber: 6, cells: ["", "2027-01-07"] }]);
+});
+
+test("reports a damaged row by its number in the sheet", async () => {
+  const { errors } = await parseWorkbook(buildWorkbook([[], [], ...ROWS.with(3, ["0103", null])]));
+
+  assert.deepEqual(errors, [{ lineNumber: 6, code: "invalid_uid" }]);
+});
+
+test("reads and names the sheet that has the sample card", async () => {
+  const xlsxBytes = zipParts(buildWorkbookParts({ Invoice: [["Winter order"]], "Box 1": ROWS }));
+
+  const { cards, sheetName } = await parseWorkbook(xlsxBytes);
+
+  assert.deepEqual({ cards, sheetName }, { cards: CARDS, sheetName: "Box 1" });
+});
+
+test("reads inline strings and formula results in prefixed cells without references", async () => {
+  const xlsxBytes = buildWorkbookWithSheet(`<x:worksheet><x:row>
+    <x:c t="inlineStr"><x:is><x:r><x:t>VIP </x:t></x:r><x:r><x:t>1</x:t></x:r></x:is></x:c>
+    <x:c t="str"><x:f>UPPER(C1)</x:f><x:v>${SAMPLE_UID}</x:v></x:c>
+  </x:row></x:worksheet>`);
+
+  assert.deepEqual((await parseWorkbook(xlsxBytes)).cards, [{ uid: SAMPLE_UID, label: "VIP 1" }]);
+});
+
+describe("refuses", () => {
+  for (const [description, buildBytes, code] of [
+    ["an empty sheet", () => buildWorkbook([]), "empty_file"],
+    [
+      "a UID stored as a rounded number",
+      () => buildWorkbook([[{ number: "3.60518873041469E+16" }]]),
+      "rounded_uids",
+    ],
+    ["a file that is not an archive", () => Buffer.from(`uid\n${SAMPLE_UID}`), "invalid_workbook"],
+    [
+      "an archive without a workbook",
+      () => zipParts({ "content.xml": "<a/>" }),
+      "invalid_workbook",
+    ],
+    ["a truncated archive", () => buildWorkbook(ROWS).subarray(0, 400), "invalid_workbook"],
+    [
+      "malformed XML",
+      () => buildWorkbookWithSheet("<worksheet><row></worksheet>"),
+      "invalid_workbook",
+    ],
+    [
+      "an archive that inflates past the limit",
+      () => buildUnderstatedArchive(MAX_INFLATED_BYTES + 1),
+      "workbook_too_large",
+    ],
+    [
+      "a sheet over 200,000 rows",
+      () =>
+        buildWorkbookWithSheet(
+          `<worksheet>${"<row><c><v>1</v></c></row>".repeat(200_001)}</worksheet>`,
+        ),
+      "too_many_rows",
+    ],
+  ]) {
+    test(description, async () => {
+      const cardList = await parseWorkbook(buildBytes());
+
+      assert.deepEqual(cardList, { cards: [], errors: [{ lineNumber: null, code }] });
+    });
+  }
+});
