@@ -78,7 +78,8 @@ test("a result closes the menu that was opened over an armed sale", async () => 
   await tapCardOnReader(card);
 
   expect(screen).toShow("Charged", "1.250");
-  expect(screen).not.toShow("Switch person");
+  // The menu is a native modal, so it is visible even while Keypad is hidden.
+  expect(screen.queryByText("Switch person", { includeHiddenElements: true })).toBeNull();
 });
 
 test("a refusal waits for the seller", async () => {
