@@ -60,6 +60,20 @@ describe("Settlement of two closed days, at 10% and then 20%", () => {
   });
 });
 
+test("Settlement lists free credit and deposits when the range has them", async () => {
+  const depositCard = await venue.addActiveCard();
+  const { dayId } = await venue.entrance.bookTopup(depositCard, 5000, { depositMinor: 1000 });
+  await venue.manager.bookGrant(depositCard, 700);
+  await venue.replaceCard(depositCard);
+  await venue.closeDay(dayId);
+  await openHomeScreen(venue.manager);
+
+  await pressButton("Settlement");
+
+  expect(screen).toShow("Free credit", "0.700", "Charges", "0.000", "Card deposits", "−1.000");
+  expect(screen).toShow("At the end", "14.700", "Forfeited deposits", "1.000");
+});
+
 test("Settlement is empty until a day is closed", async () => {
   await openHomeScreen(venue.manager);
 

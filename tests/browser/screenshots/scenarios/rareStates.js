@@ -19,6 +19,21 @@ function renameMovementType({ page }) {
   });
 }
 
+/** Gives the reconciliation each optional term. The terms add up to 0. */
+function addReconciliationTerms({ page }) {
+  return page.route(/\/settlement\?/, async (route) => {
+    const response = await route.fetch();
+    const json = await response.json();
+    Object.assign(json.reconciliation, {
+      promoMinor: 90_000,
+      depositMinor: 64_000,
+      writeOffMinor: 26_000,
+      forfeitedDepositMinor: 7000,
+    });
+    await route.fulfill({ response, json });
+  });
+}
+
 const reloadPage = ({ page }) => page.reload();
 
 export const RARE_STATE_SCENARIOS = [
@@ -38,6 +53,17 @@ export const RARE_STATE_SCENARIOS = [
         renameMovementType,
         openScreen("movements.title"),
         waitForText("movement.unknownType"),
+      ),
+    },
+  },
+  {
+    name: "optional-terms",
+    role: "manager",
+    steps: {
+      reconciliation: runSteps(
+        addReconciliationTerms,
+        openScreen("settlement.title"),
+        scrollToText("settlement.reconciliation"),
       ),
     },
   },
