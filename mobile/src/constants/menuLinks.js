@@ -30,7 +30,7 @@ export const MENU_LINKS_BY_ROLE = {
   ],
   entrance: [
     CHECK_CARD_LINK,
-    { screen: "FindLostCard", icon: ReplaceIcon, titleKey: "replace.title" },
+    { screen: "FindLostCard", icon: ReplaceIcon, titleKey: "replace.title", needsConnection: true },
     END_SHIFT_LINK,
     SETTINGS_LINK,
   ],

@@ -81,7 +81,7 @@ export function useCardSelection() {
 
     if (isWriting || (result && !isTopupReceipt(result))) {
       deferTap();
-    } else if (result) {
+    } else if (result || screenName === "ShowQrCode") {
       // A guest's phone that scans the QR code can be read as a random UID.
       if (uid) openSelectedCard();
     } else if (isConfirming || !READING_SCREEN_NAMES.includes(screenName)) {

@@ -1,5 +1,5 @@
 import { DEVICE_COMPENSATION_TYPES } from "@naqra/domain/movementTypes";
-import { getSaleTotalMinor } from "@naqra/domain/saleItems";
+import { getSaleTotalMinor, splitSaleTotal } from "@naqra/domain/saleItems";
 import { omit } from "es-toolkit";
 import { useEffect } from "react";
 import { queryKeys } from "./queries/queryKeys.js";
@@ -55,11 +55,9 @@ export function useOperationSubmission() {
   /** Charges the whole balance of a short-balance result, and records the rest as cash. */
   function submitSplit({ operation, card: { balanceMinor } }) {
     const { cardUid, items, note } = operation;
-    const cashPart = {
-      id: adapters.crypto.createUuid(),
-      amountMinor: getSaleTotalMinor(operation) - balanceMinor,
-    };
-    submitOperation({ type: "charge", cardUid, items, note, amountMinor: balanceMinor, cashPart });
+    const partId = adapters.crypto.createUuid();
+    const amounts = splitSaleTotal(getSaleTotalMinor(operation), { balanceMinor, partId });
+    submitOperation({ type: "charge", cardUid, items, note, ...amounts });
   }
 
   /** Repeats a refused charge under a new id, because a queued cancel may block the first. */

@@ -6,9 +6,12 @@ import SignInScreen from "../screens/auth/SignInScreen.js";
 import StandSetupScreen from "../screens/auth/StandSetupScreen.js";
 import EntranceHomeScreen from "../screens/entrance/EntranceHomeScreen.js";
 import FindLostCardScreen from "../screens/entrance/FindLostCardScreen.js";
+import HolderNameScreen from "../screens/entrance/HolderNameScreen.js";
 import PaymentScreen from "../screens/entrance/PaymentScreen.js";
 import ReplaceCardScreen from "../screens/entrance/ReplaceCardScreen.js";
+import ReturnCardScreen from "../screens/entrance/ReturnCardScreen.js";
 import ShowGuestScreen from "../screens/entrance/ShowGuestScreen.js";
+import ShowQrCodeScreen from "../screens/entrance/ShowQrCodeScreen.js";
 import TermsScreen from "../screens/entrance/TermsScreen.js";
 import ActivityLogScreen from "../screens/manager/ActivityLogScreen.js";
 import AddEntranceScreen from "../screens/manager/AddEntranceScreen.js";
@@ -85,6 +88,9 @@ export const SCREEN_GROUPS = {
     CheckCard: CheckCardScreen,
     FindLostCard: FindLostCardScreen,
     ReplaceCard: ReplaceCardScreen,
+    ReturnCard: ReturnCardScreen,
+    HolderName: HolderNameScreen,
+    ShowQrCode: ShowQrCodeScreen,
     EndShift: EndShiftScreen,
     ...SETTINGS_SCREENS,
   },

@@ -2,6 +2,7 @@ import { hashUid } from "@naqra/domain/uid";
 import { AppError, RequestError } from "../lib/errors.js";
 import { createSyncScheduler } from "./createSyncScheduler.js";
 import { cacheCard, findLocalCard, toQueuedMovements } from "./localCard.js";
+import { openCardChanges } from "./openCardChanges.js";
 import { openOfflineState } from "./openOfflineState.js";
 import { getEntryCardUid } from "./openOperationQueue.js";
 import { processSubmission } from "./processSubmission.js";
@@ -19,10 +20,16 @@ export function createOfflineClient({
   onChange,
   timers = globalThis,
 }) {
-  const { crypto, appVersion, crashReporter } = adapters;
+  const { crypto, appVersion, crashReporter, fileStorage } = adapters;
   const { cardApi, movementApi, syncApi } = services;
   const state = openOfflineState(adapters);
   const { pendingSubmission, cardCache, serverClock, profile, connectivity } = state;
+  const cardChanges = openCardChanges(state, {
+    fileStorage,
+    cardApi,
+    submitOperation,
+    onChange: () => onChange(getStatus()),
+  });
   let isSubmitting = false;
 
   function getStatus() {
@@ -31,6 +38,7 @@ export function createOfflineClient({
       queuedOperationCount: state.listQueuedEntries().length,
       profile: profile.getValue(),
       undoableOperations: pendingSubmission.getUndoableOperations(),
+      cardChanges: cardChanges.listChanges(),
     };
   }
 
@@ -86,10 +94,10 @@ export function createOfflineClient({
   async function lookUpCard(uid) {
     if (connectivity.isOffline()) return lookUpLocalCard(uid);
     try {
-      const { card, movements } = await cardApi.lookUpCard(uid);
+      const { card, replacementName, movements } = await cardApi.lookUpCard(uid);
       if (!card) throw new RequestError("no_connection");
       cacheCard(state, card);
-      return { card, movements, isOffline: false };
+      return { card, replacementName, movements, isOffline: false };
     } catch (error) {
       if (!(error instanceof RequestError) || error.isRefusal) throw error;
       markOffline();
@@ -107,6 +115,7 @@ export function createOfflineClient({
     if (hasQueuedOperations()) throw new AppError("queue_not_empty");
     pendingSubmission.clearRecord();
     state.standDay.clearRecord();
+    cardChanges.clearChanges();
     // The profile is deleted first: without it, a sync ignores the cursor of a partly deleted cache.
     profile.clearValue();
     cardCache.clearCache();
@@ -129,6 +138,7 @@ export function createOfflineClient({
   return {
     ...syncScheduler,
     serverClock,
+    cardChanges,
     getStatus,
     markOffline,
     createOperation,

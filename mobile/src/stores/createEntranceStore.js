@@ -22,6 +22,11 @@ export function createEntranceStore() {
     deselectCard: () => set({ selectedUid: null, noticeCode: null }),
     resetSelection: () => set(EMPTY_SELECTION),
 
+    /** A deferred tap has already selected the next card. */
+    completeFlow() {
+      if (!get().isTapDeferred) get().deselectCard();
+    },
+
     applyResult({ target, errorCode }) {
       const { lastTappedUid, isTapDeferred, deselectCard } = get();
       if (errorCode || isTapDeferred) return;

@@ -151,9 +151,9 @@ describe("Replace card", () => {
   });
 
   test("needs a connection", async () => {
-    await setNetworkMode("airplane");
-
     await pressButton("Replace card");
+
+    await setNetworkMode("airplane");
 
     expect(screen).toShow("Replacing a card needs a connection.");
   });

@@ -72,6 +72,7 @@ describe("Terms", () => {
     expect(screen).toShow(
       "Your balance is valid for 30 days",
       /./,
+      /^Unspent money is refunded/,
       normalizeScreenText(venue.termsEn),
     );
   });

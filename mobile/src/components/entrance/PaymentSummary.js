@@ -8,18 +8,25 @@ import Typography from "../ui/Typography.js";
 const SHORT_SCREEN_HEIGHT = 720;
 
 /**
- * Shows the amount, `refusalText` and `slipField` in one area. The amount shrinks to make room for
- * the other two, so that no control below moves into another's position.
+ * Shows the amount, `refusalText` or else `detailText`, and `slipField` in one area. The amount
+ * shrinks to make room for the other two, so that no control below moves into another's position.
  */
-export default function PaymentSummary({ amountMinor, amountText, refusalText, slipField }) {
+export default function PaymentSummary({
+  amountMinor,
+  amountText,
+  refusalText,
+  detailText,
+  slipField,
+}) {
   const { colors } = useTheme();
   const { height } = useWindowDimensions();
   const insets = useSafeAreaInsets();
   const isShortScreen = height - insets.top - insets.bottom < SHORT_SCREEN_HEIGHT;
+  const message = refusalText ?? detailText;
 
   function getAmountSize() {
     if (isShortScreen && slipField) return "metric";
-    return isShortScreen && refusalText ? "headline" : "hero";
+    return isShortScreen && message ? "headline" : "hero";
   }
 
   return (
@@ -31,16 +38,16 @@ export default function PaymentSummary({ amountMinor, amountText, refusalText, s
           size={getAmountSize()}
           style={styles.amount}
         >
-          {refusalText && (
+          {message && (
             <Typography
               variant="badge"
-              role="alert"
+              role={refusalText ? "alert" : undefined}
               aria-live="polite"
-              color={colors.danger}
+              color={refusalText ? colors.danger : colors.secondaryStrong}
               isCentered
-              style={styles.refusal}
+              style={styles.message}
             >
-              {refusalText}
+              {message}
             </Typography>
           )}
         </AmountDisplay>
@@ -56,5 +63,5 @@ const styles = StyleSheet.create({
   row: { flexDirection: "row", minHeight: 80 },
   cell: { flex: 1 },
   amount: { flexGrow: 1 },
-  refusal: { paddingHorizontal: theme.spacing.gap, paddingBottom: 4 },
+  message: { paddingHorizontal: theme.spacing.gap, paddingBottom: 4 },
 });

@@ -1,6 +1,4 @@
 import { APPROVED } from "@naqra/domain/cardChecks";
-import CalendarIcon from "lucide-react-native/icons/calendar";
-import WalletIcon from "lucide-react-native/icons/wallet";
 import { useTermsAnswer } from "../../hooks/queries/cards.js";
 import { useLocale } from "../../hooks/useLocale.js";
 import { useQueueStatus } from "../../hooks/useQueueStatus.js";
@@ -11,11 +9,11 @@ import ScreenLayout from "../shell/ScreenLayout.js";
 import ErrorNotice from "../ui/ErrorNotice.js";
 import FieldRow from "../ui/FieldRow.js";
 import LanguageControl from "../ui/LanguageControl.js";
-import ListRow from "../ui/ListRow.js";
 import Notice from "../ui/Notice.js";
 import Panel from "../ui/Panel.js";
 import PillButton from "../ui/PillButton.js";
 import Typography from "../ui/Typography.js";
+import TermsSummary from "./TermsSummary.js";
 
 /** Renders in the guest's language, except `staffWarning`, which is already translated. */
 export default function TermsForm({ card, staffWarning, onToggleLanguage, onAnswered }) {
@@ -59,18 +57,7 @@ export default function TermsForm({ card, staffWarning, onToggleLanguage, onAnsw
     >
       {staffWarning && <Notice tone="warning" message={staffWarning} />}
       <LanguageControl onToggle={onToggleLanguage} />
-      <Panel hasRows>
-        <ListRow
-          icon={WalletIcon}
-          title={t("terms.holder", { name: venue.name })}
-          subtitle={t("terms.holderHint")}
-        />
-        <ListRow
-          icon={CalendarIcon}
-          title={t("terms.validity", { count: venue.validityDays })}
-          subtitle={t("terms.validityHint")}
-        />
-      </Panel>
+      <TermsSummary />
       <Panel>
         <Typography>{language === "ar" ? venue.termsAr : venue.termsEn}</Typography>
       </Panel>

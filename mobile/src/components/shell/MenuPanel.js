@@ -11,6 +11,7 @@ import { theme } from "../../constants/theme.js";
 import { useDeviceRole } from "../../hooks/useDeviceRole.js";
 import { useLanguageToggle } from "../../hooks/useLanguageToggle.js";
 import { useLocale } from "../../hooks/useLocale.js";
+import { useQueueStatus } from "../../hooks/useQueueStatus.js";
 import { useSession } from "../../hooks/useSession.js";
 import { useSignedInStaff } from "../../hooks/useSignedInStaff.js";
 import { useTheme } from "../../hooks/useTheme.js";
@@ -34,6 +35,7 @@ export default function MenuPanel({ onClose }) {
   const venue = useVenue();
   const staffMember = useSignedInStaff();
   const role = useDeviceRole();
+  const isOffline = useQueueStatus((status) => status.isOffline);
   const lockDevice = useSession((session) => session.lockDevice);
   const toggleLanguage = useLanguageToggle();
   const offset = useSharedValue(isRtl ? PANEL_WIDTH : -PANEL_WIDTH);
@@ -67,12 +69,13 @@ export default function MenuPanel({ onClose }) {
           <IconButton icon={XIcon} label={t("common.close")} onPress={onClose} />
         </View>
         <ScrollView keyboardShouldPersistTaps="always" contentContainerStyle={styles.items}>
-          {links.map(({ screen, icon, titleKey }) => (
+          {links.map(({ screen, icon, titleKey, needsConnection }) => (
             <ListRow
               key={screen}
               icon={icon}
               title={t(titleKey)}
               hasChevron={false}
+              isDisabled={needsConnection && isOffline}
               onPress={() => selectItem(() => navigation.navigate(screen))}
             />
           ))}

@@ -1,7 +1,5 @@
-import { APPROVED } from "@naqra/domain/cardChecks";
-import { evaluateReplacement } from "@naqra/domain/cardLifecycle";
 import { useQuery } from "@tanstack/react-query";
-import { AppError, ignoreAppError, RequestError } from "../../lib/errors.js";
+import { ignoreAppError, RequestError } from "../../lib/errors.js";
 import { useAction } from "../useAction.js";
 import { useDeviceRole } from "../useDeviceRole.js";
 import { usePagedQuery } from "../usePagedQuery.js";
@@ -62,7 +60,7 @@ export function useCardUpdate(cardId) {
 }
 
 /** Returns a function that stores the card of a write's response in its lookup and offline cache. */
-function useCardCaching() {
+export function useCardCaching() {
   const { offlineClient, queryClient } = useRuntime();
   return function cacheCard(card) {
     offlineClient.cacheCard(card);
@@ -99,30 +97,9 @@ export function useTermsAnswer(card) {
   return useAction(recordAnswer, { invalidates: [queryKeys.cards], isErrorInline: true });
 }
 
-/** Resolves with the current `{ oldCard, newCard }` when `newUid` can replace `oldUid`. */
-export function useSpareCardCheck() {
-  const { cardApi } = useRuntime().services;
-  return useAction(async ({ oldUid, newUid }) => {
-    const { card: newCard, movements: newCardMovements } = await cardApi.lookUpCard(newUid);
-    const { card: oldCard } = await cardApi.lookUpCard(oldUid);
-    const outcome = evaluateReplacement({ oldCard, newCard, newCardMovements });
-    if (outcome !== APPROVED) throw new AppError(outcome);
-    return { oldCard, newCard };
-  });
-}
-
-export function useCardReplacement() {
-  const { cardApi } = useRuntime().services;
-  const cacheCard = useCardCaching();
-  return useAction(
-    async ({ oldCardId, newUid }) => {
-      const { card, oldCard } = await cardApi.replaceCard(oldCardId, newUid);
-      cacheCard(oldCard);
-      cacheCard(card);
-      return card;
-    },
-    { invalidates: [queryKeys.cards] },
-  );
+/** Takes a card id, and resolves with `{ url }`. It is null when there is no balance page. */
+export function useBalanceLinkRequest() {
+  return useAction(useRuntime().services.cardApi.getBalanceLink);
 }
 
 /** Returns the URL of the card's balance page, or nothing when there is none or no connection. */

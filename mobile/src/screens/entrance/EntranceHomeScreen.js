@@ -1,8 +1,13 @@
 import { APPROVED } from "@naqra/domain/cardChecks";
+import { getRefundableBalanceMinor } from "@naqra/domain/cardFunds";
+import { isCardReplaceable } from "@naqra/domain/cardLifecycle";
+import { useIsMutating } from "@tanstack/react-query";
 import PlusIcon from "lucide-react-native/icons/plus";
 import XIcon from "lucide-react-native/icons/x";
 import { StyleSheet, View } from "react-native";
 import CardOverview from "../../components/cards/CardOverview.js";
+import CardChangeList from "../../components/entrance/CardChangeList.js";
+import SelectedCardActions from "../../components/entrance/SelectedCardActions.js";
 import TopupUndoList from "../../components/entrance/TopupUndoList.js";
 import CardPrompt from "../../components/reader/CardPrompt.js";
 import ScreenLayout from "../../components/shell/ScreenLayout.js";
@@ -10,7 +15,9 @@ import ButtonRow from "../../components/ui/ButtonRow.js";
 import Notice from "../../components/ui/Notice.js";
 import PillButton from "../../components/ui/PillButton.js";
 import { theme } from "../../constants/theme.js";
+import { useCardChangeRetries } from "../../hooks/queries/cardChanges.js";
 import { useCardLookup } from "../../hooks/queries/cards.js";
+import { useBusinessDate } from "../../hooks/useBusinessDate.js";
 import { useCardSelection } from "../../hooks/useCardSelection.js";
 import { useEntrance } from "../../hooks/useEntrance.js";
 import { useFormatters } from "../../hooks/useFormatters.js";
@@ -29,23 +36,30 @@ export default function EntranceHomeScreen({ navigation }) {
   const { t } = useLocale();
   const { joinParts, describeError, formatAmountWithSymbol } = useFormatters();
   const venue = useVenue();
+  const businessDate = useBusinessDate();
   const staffMember = useSignedInStaff();
   const uid = useEntrance((entrance) => entrance.selectedUid);
   const noticeCode = useEntrance((entrance) => entrance.noticeCode);
   const deselectCard = useEntrance((entrance) => entrance.deselectCard);
-  const { submitUndo, isPending } = useOperationSubmission();
+  const { submitUndo } = useOperationSubmission();
+  const isPending = useIsMutating() > 0;
   const lookup = useCardLookup(uid);
   const isOffline = useQueueStatus((status) => status.isOffline);
   const evaluateAnyTopup = useTopupCheck();
   useKeepAwake();
   useResultNavigation();
   useCardSelection();
+  useCardChangeRetries();
 
   const card = lookup.data?.card;
   const topupRefusalText = card && getTopupRefusalText();
+  const isRefundable =
+    card?.status === "active" && getRefundableBalanceMinor({ card, venue, businessDate }) > 0;
 
   function getTopupRefusalText() {
     const outcome = evaluateAnyTopup({ card, isOffline });
+    if (outcome === "card_change_unknown") return t("cardChange.blocked");
+    if (card.holdReason === "disputed") return describeError("card_disputed");
     if (outcome === "no_connection") return t("entrance.termsNeedConnection");
     if (outcome === "max_balance_exceeded") {
       return t("payment.maxBalance", { amount: formatAmountWithSymbol(venue.maxBalanceMinor) });
@@ -59,7 +73,8 @@ export default function EntranceHomeScreen({ navigation }) {
   }
 
   function startReplacement() {
-    if (card?.status === "hold") navigation.navigate("ReplaceCard", { uid });
+    const isLostCard = card?.status === "hold" && isCardReplaceable(card);
+    if (isLostCard) navigation.navigate("ReplaceCard", { uid });
     else navigation.navigate("FindLostCard");
   }
 
@@ -85,14 +100,14 @@ export default function EntranceHomeScreen({ navigation }) {
         <PillButton
           variant="outline"
           label={t("entrance.replace")}
-          isDisabled={isPending}
+          isDisabled={isPending || isOffline}
           onPress={startReplacement}
         />
         {venue.refundsAllowed && (
           <PillButton
             variant="outline"
             label={t("entrance.refund")}
-            isDisabled={isPending || card?.status !== "active" || card.balanceMinor <= 0}
+            isDisabled={isPending || isOffline || !isRefundable}
             onPress={() => navigation.navigate("Payment", { type: "refund", card })}
           />
         )}
@@ -115,11 +130,14 @@ export default function EntranceHomeScreen({ navigation }) {
       footer={footer}
     >
       <TopupUndoList selectedUid={uid} isBusy={isPending} onUndo={submitUndo} />
+      <CardChangeList />
       {noticeCode && <Notice tone="warning" message={t(`entrance.notices.${noticeCode}`)} />}
       {uid && (
         <View style={styles.overview}>
           <CardOverview lookup={lookup} movementCount={MOVEMENT_COUNT}>
             {topupRefusalText && <Notice tone="warning" message={topupRefusalText} />}
+            {/* A cached row has no id. */}
+            {card?.id && <SelectedCardActions card={card} isDisabled={isPending || isOffline} />}
           </CardOverview>
         </View>
       )}

@@ -18,7 +18,7 @@ export default function FindLostCardScreen({ navigation }) {
       <CardSearchList
         minQueryLength={MIN_ENTRANCE_QUERY_LENGTH}
         promptProps={promptProps}
-        onSelect={(uid) => navigation.navigate("ReplaceCard", { uid })}
+        onSelect={(uid, cardId) => navigation.navigate("ReplaceCard", { uid, cardId })}
       />
     </ScreenLayout>
   );

@@ -1,29 +1,24 @@
-import { zodResolver } from "@hookform/resolvers/zod";
 import { parseAmount } from "@naqra/domain/amount";
 import { APPROVED } from "@naqra/domain/cardChecks";
-import { MAX_SLIP_REF_LENGTH } from "@naqra/domain/limits";
+import { getDueDepositMinor, getRefundableBalanceMinor } from "@naqra/domain/cardFunds";
 import { evaluateOfflineOperation, evaluateOperation } from "@naqra/domain/operations";
-import { paymentSchema } from "@naqra/domain/schemas/operation";
-import BanknoteIcon from "lucide-react-native/icons/banknote";
-import CreditCardIcon from "lucide-react-native/icons/credit-card";
 import { useState } from "react";
-import { useController, useForm } from "react-hook-form";
 import CardNameBadge from "../../components/cards/CardNameBadge.js";
+import PaymentMethodControl from "../../components/entrance/PaymentMethodControl.js";
 import PaymentSummary from "../../components/entrance/PaymentSummary.js";
 import PresetChips from "../../components/entrance/PresetChips.js";
+import SlipField from "../../components/entrance/SlipField.js";
 import ScreenLayout from "../../components/shell/ScreenLayout.js";
-import FormField from "../../components/ui/FormField.js";
 import NumberPad from "../../components/ui/NumberPad.js";
 import PillButton from "../../components/ui/PillButton.js";
-import SegmentedControl from "../../components/ui/SegmentedControl.js";
 import { useCardLookup } from "../../hooks/queries/cards.js";
 import { useAmountInput } from "../../hooks/useAmountInput.js";
 import { useBusinessDate } from "../../hooks/useBusinessDate.js";
 import { useFormatters } from "../../hooks/useFormatters.js";
-import { useKeyboardDismissal } from "../../hooks/useKeyboardDismissal.js";
 import { useLocale } from "../../hooks/useLocale.js";
 import { useOfflineTopupText } from "../../hooks/useOfflineTopupText.js";
 import { useOperationSubmission } from "../../hooks/useOperationSubmission.js";
+import { usePaymentForm } from "../../hooks/usePaymentForm.js";
 import { useQueueStatus } from "../../hooks/useQueueStatus.js";
 import { useVenue } from "../../hooks/useVenue.js";
 
@@ -41,20 +36,16 @@ export default function PaymentScreen({ route }) {
   const businessDate = useBusinessDate();
   const isOffline = useQueueStatus((status) => status.isOffline);
   const offlineTopupText = useOfflineTopupText({ acceptedTermsLang });
-  const dismissKeyboard = useKeyboardDismissal();
   const { submitOperation, isPending } = useOperationSubmission();
-  const { control, handleSubmit } = useForm({
-    resolver: zodResolver(paymentSchema),
-    defaultValues: { method: "cash", slipRef: "" },
-  });
-  const { field: methodField } = useController({ control, name: "method" });
 
   // Confirm freezes the card and the inputs, so the screen keeps showing what was submitted.
   const [confirmedCard, setConfirmedCard] = useState(null);
   const isConfirmed = confirmedCard !== null;
   const lookup = useCardLookup(initialCard.uid);
   const card = confirmedCard ?? lookup.data?.card ?? initialCard;
-  const balanceText = formatAmountWithSymbol(card.balanceMinor);
+  const depositMinor = type === "topup" ? getDueDepositMinor({ card, venue }) : 0;
+  const refundableMinor = getRefundableBalanceMinor({ card, venue, businessDate });
+  const wholeRefundKey = card.promoMinor > 0 ? "payment.wholeRefundable" : "payment.wholeBalance";
 
   const presets =
     type === "topup"
@@ -64,8 +55,8 @@ export default function PaymentScreen({ route }) {
         }))
       : [
           {
-            label: t("payment.wholeBalance", { amount: balanceText }),
-            amountMinor: card.balanceMinor,
+            label: t(wholeRefundKey, { amount: formatAmountWithSymbol(refundableMinor) }),
+            amountMinor: refundableMinor,
           },
         ];
   const { amountText, amountMinor, presetIndex, pressKey, selectPreset } = useAmountInput({
@@ -73,7 +64,13 @@ export default function PaymentScreen({ route }) {
   });
   const isWholeBalanceLoading = type === "refund" && presetIndex !== null && lookup.isFetching;
 
-  const operation = { type, cardUid: card.uid, amountMinor, acceptedTermsLang };
+  const operation = {
+    type,
+    cardUid: card.uid,
+    amountMinor,
+    depositMinor: depositMinor || undefined,
+    acceptedTermsLang,
+  };
 
   function handlePreset(index) {
     selectPreset(index);
@@ -86,6 +83,11 @@ export default function PaymentScreen({ route }) {
     if (type === "refund" && isOffline) return t("payment.refundNeedsConnection");
     const context = { operation, card, venue, businessDate };
     const outcome = isOffline ? evaluateOfflineOperation(context) : evaluateOperation(context);
+    if (outcome === "short_balance" && depositMinor > 0) {
+      const deposit = formatAmountWithSymbol(depositMinor);
+      return amountMinor === 0 ? null : t("payment.belowDeposit", { deposit });
+    }
+    if (outcome === "short_balance" && card.promoMinor > 0) return t("payment.promoNotRefundable");
     if (outcome === "max_balance_exceeded") {
       return t("payment.maxBalance", { amount: formatAmountWithSymbol(venue.maxBalanceMinor) });
     }
@@ -93,36 +95,19 @@ export default function PaymentScreen({ route }) {
   }
 
   const refusalText = getRefusalText();
-  const submitForm = handleSubmit(({ method, slipRef }) => {
-    dismissKeyboard();
-    setConfirmedCard(card);
-    submitOperation({
-      ...operation,
-      method,
-      slipRef: method === "terminal" ? slipRef : undefined,
-    });
+  const depositText = t("payment.depositDetail", {
+    deposit: formatAmountWithSymbol(depositMinor),
+    amount: formatAmountWithSymbol(Math.max(amountMinor - depositMinor, 0)),
   });
-
-  const slipField = methodField.value === "terminal" && (
-    <FormField
-      control={control}
-      name="slipRef"
-      label={t("payment.slipRef")}
-      errorText={t("validation.slipRef")}
-      maxLength={MAX_SLIP_REF_LENGTH}
-      isLtr
-      hasFallbackKeys
-      editable={!isConfirmed}
-      autoCapitalize="characters"
-      autoCorrect={false}
-      enterKeyHint="done"
-    />
-  );
+  const { control, hasSlip, submitForm } = usePaymentForm((payment) => {
+    setConfirmedCard(card);
+    submitOperation({ ...operation, ...payment });
+  });
 
   return (
     <ScreenLayout
       title={t(`payment.titles.${type}`)}
-      subtitle={t("payment.balance", { amount: balanceText })}
+      subtitle={t("payment.balance", { amount: formatAmountWithSymbol(card.balanceMinor) })}
       headerEnd={<CardNameBadge card={card} />}
       offlineMessage={type === "topup" ? offlineTopupText : undefined}
       footer={
@@ -138,7 +123,8 @@ export default function PaymentScreen({ route }) {
         amountMinor={amountMinor}
         amountText={amountText}
         refusalText={refusalText}
-        slipField={slipField}
+        detailText={depositMinor > 0 ? depositText : null}
+        slipField={hasSlip && <SlipField control={control} isDisabled={isConfirmed} />}
       />
       <PresetChips
         presets={presets}
@@ -147,16 +133,7 @@ export default function PaymentScreen({ route }) {
         onSelect={handlePreset}
       />
       <NumberPad onKey={pressKey} isDisabled={isConfirmed} />
-      <SegmentedControl
-        label={t("payment.method")}
-        options={[
-          { value: "cash", label: t("methods.cash"), icon: BanknoteIcon },
-          { value: "terminal", label: t("methods.terminal"), icon: CreditCardIcon },
-        ]}
-        value={methodField.value}
-        isDisabled={isConfirmed}
-        onChange={methodField.onChange}
-      />
+      <PaymentMethodControl control={control} isDisabled={isConfirmed} />
     </ScreenLayout>
   );
 }

@@ -1,5 +1,7 @@
+import { APPROVED, evaluateCardStatus, isCardExpired } from "@naqra/domain/cardChecks";
 import { evaluateReplacement, isCardReplaceable } from "@naqra/domain/cardLifecycle";
 import { formatCardName } from "@naqra/domain/uid";
+import CirclePauseIcon from "lucide-react-native/icons/circle-pause";
 import WifiOffIcon from "lucide-react-native/icons/wifi-off";
 import { StyleSheet } from "react-native";
 import CardOverview from "../../components/cards/CardOverview.js";
@@ -7,11 +9,16 @@ import CardPrompt from "../../components/reader/CardPrompt.js";
 import ScreenLayout from "../../components/shell/ScreenLayout.js";
 import Notice from "../../components/ui/Notice.js";
 import Panel from "../../components/ui/Panel.js";
+import PillButton from "../../components/ui/PillButton.js";
 import { theme } from "../../constants/theme.js";
-import { useCardLookup, useCardReplacement, useSpareCardCheck } from "../../hooks/queries/cards.js";
+import { useCardChange, useSpareCardCheck } from "../../hooks/queries/cardChanges.js";
+import { useCardLookup, useCardUpdate } from "../../hooks/queries/cards.js";
+import { useBusinessDate } from "../../hooks/useBusinessDate.js";
 import { useConfirmation } from "../../hooks/useConfirmation.js";
+import { useEntrance } from "../../hooks/useEntrance.js";
 import { useFormatters } from "../../hooks/useFormatters.js";
 import { useLocale } from "../../hooks/useLocale.js";
+import { useQueueStatus } from "../../hooks/useQueueStatus.js";
 import { useTheme } from "../../hooks/useTheme.js";
 import { useToast } from "../../hooks/useToast.js";
 
@@ -21,32 +28,54 @@ export default function ReplaceCardScreen({ navigation, route }) {
   const { formatAmountWithSymbol, describeError } = useFormatters();
   const showToast = useToast();
   const requestConfirmation = useConfirmation();
-  const lookup = useCardLookup(route.params.uid);
+  const businessDate = useBusinessDate();
+  const completeFlow = useEntrance((entrance) => entrance.completeFlow);
+  const isOffline = useQueueStatus((status) => status.isOffline);
+  const lookup = useCardLookup(route.params.uid, route.params.cardId);
   const spareCheck = useSpareCardCheck();
-  const replacement = useCardReplacement();
+  const replacement = useCardChange("replacement");
   const card = lookup.data?.card;
+  const cardUpdate = useCardUpdate(card?.id);
+  const isServerCard = Boolean(card?.id) && !isOffline;
 
-  function handleReplaced() {
-    showToast(t("replace.done"));
+  /** Entrance home reports an unknown result, for which `newCard` is null. */
+  function handleReplaced(newCard) {
     navigation.popToTop();
+    if (!newCard) completeFlow();
+    else if (isCardExpired(newCard, businessDate)) showToast(t("replace.doneExpired"), "warning");
+    else showToast(t("replace.done"));
   }
 
   async function confirmReplacement({ oldCard, newCard }) {
+    const names = { oldName: formatCardName(oldCard), newName: formatCardName(newCard) };
+    const deposit = formatAmountWithSymbol(oldCard.depositMinor);
+    const sentences = [
+      t(oldCard.returnedAt ? "replace.confirmReturned" : "replace.confirmMessage", names),
+      oldCard.depositMinor > 0 && t("replace.depositForfeited", { deposit }),
+      isCardExpired(oldCard, businessDate) && t("replace.expired"),
+    ];
     const isConfirmed = await requestConfirmation({
       title: t("replace.confirmTitle", { amount: formatAmountWithSymbol(oldCard.balanceMinor) }),
-      message: t("replace.confirmMessage", {
-        oldName: formatCardName(oldCard),
-        newName: formatCardName(newCard),
-      }),
+      message: sentences.filter(Boolean).join(" "),
       confirmLabel: t("replace.confirm"),
     });
-    if (isConfirmed) {
-      replacement.runAction({ oldCardId: oldCard.id, newUid: newCard.uid }, handleReplaced);
-    }
+    if (isConfirmed) replacement.runAction({ card: oldCard, newCard }, handleReplaced);
+  }
+
+  async function confirmHold() {
+    const isConfirmed = await requestConfirmation({
+      title: t("replace.stopTitle", { name: formatCardName(card) }),
+      message: t("replace.stopMessage"),
+      confirmLabel: t("replace.stopConfirm"),
+      isDestructive: true,
+    });
+    if (!isConfirmed) return;
+    const changes = { status: "hold", holdReason: "lost" };
+    cardUpdate.runAction(changes, () => showToast(t("replace.stopped")));
   }
 
   function renderFooter() {
-    if (lookup.data.isOffline) {
+    if (!isServerCard) {
       return <Notice tone="warning" icon={WifiOffIcon} message={t("replace.needsConnection")} />;
     }
     if (!isCardReplaceable(card)) {
@@ -59,10 +88,8 @@ export default function ReplaceCardScreen({ navigation, route }) {
         <CardPrompt
           isCompact
           title={t("replace.tapSpare")}
-          isBusy={replacement.isPending}
-          onCard={(newUid) =>
-            spareCheck.runAction({ oldUid: card.uid, newUid }, confirmReplacement)
-          }
+          isBusy={replacement.isPending || cardUpdate.isPending}
+          onCard={(newUid) => spareCheck.runAction({ card, newUid }, confirmReplacement)}
         />
       </Panel>
     );
@@ -74,7 +101,18 @@ export default function ReplaceCardScreen({ navigation, route }) {
       subtitle={t("replace.checkWithGuest")}
       footer={card && renderFooter()}
     >
-      <CardOverview lookup={lookup} />
+      <CardOverview lookup={lookup}>
+        {isServerCard && evaluateCardStatus(card) === APPROVED && (
+          <PillButton
+            variant="dangerOutline"
+            icon={CirclePauseIcon}
+            label={t("replace.stop")}
+            isDisabled={replacement.isPending}
+            isLoading={cardUpdate.isPending}
+            onPress={confirmHold}
+          />
+        )}
+      </CardOverview>
     </ScreenLayout>
   );
 }

@@ -1,10 +1,14 @@
 import { StatusBar } from "expo-status-bar";
 import HandCoinsIcon from "lucide-react-native/icons/hand-coins";
+import { useEffect } from "react";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import CardNameBadge from "../../components/cards/CardNameBadge.js";
+import CardChangeNotice from "../../components/entrance/CardChangeNotice.js";
 import GuestLanguage from "../../components/guest/GuestLanguage.js";
+import GuestPanel from "../../components/guest/GuestPanel.js";
 import GuestReceipt from "../../components/guest/GuestReceipt.js";
+import ReturnReceipt from "../../components/guest/ReturnReceipt.js";
 import UndoButton from "../../components/sale/UndoButton.js";
 import Notice from "../../components/ui/Notice.js";
 import PillButton from "../../components/ui/PillButton.js";
@@ -14,7 +18,9 @@ import { useBackGuard } from "../../hooks/useBackGuard.js";
 import { useFormatters } from "../../hooks/useFormatters.js";
 import { useLocale } from "../../hooks/useLocale.js";
 import { useOperationSubmission } from "../../hooks/useOperationSubmission.js";
+import { useQueueStatus } from "../../hooks/useQueueStatus.js";
 import { useResultPresentation } from "../../hooks/useResultPresentation.js";
+import { useRuntime } from "../../hooks/useRuntime.js";
 import { useUndoWindows } from "../../hooks/useUndoWindows.js";
 import { useTheme } from "../../hooks/useTheme.js";
 
@@ -27,12 +33,21 @@ export default function ShowGuestScreen({ navigation, route }) {
   const insets = useSafeAreaInsets();
   const undoWindow = useUndoWindows().find((entry) => entry.operation.id === result.operation.id);
   const { submitUndo, isPending } = useOperationSubmission();
+  const { dismissChange } = useRuntime().offlineClient.cardChanges;
+  const cardReturn = useQueueStatus(({ cardChanges }) =>
+    cardChanges.find(({ id }) => id === operation.id),
+  );
   const amount = formatAmountWithSymbol(operation.amountMinor);
   useBackGuard();
   useResultPresentation(result, {
     feedbackKind: "success",
     announcement: t(`guest.done.${operation.type}`, { amount }),
   });
+
+  useEffect(() => {
+    if (!cardReturn) return undefined;
+    return navigation.addListener("beforeRemove", () => dismissChange(cardReturn.id));
+  }, [navigation, dismissChange, cardReturn]);
 
   return (
     <View style={[styles.screen, { paddingTop: insets.top, paddingBottom: insets.bottom }]}>
@@ -53,7 +68,11 @@ export default function ShowGuestScreen({ navigation, route }) {
           {operation.type === "refund" && <CardNameBadge card={card} />}
         </View>
         <GuestLanguage initialLanguage={card.termsLang}>
-          {(toggleLanguage) => <GuestReceipt result={result} onToggleLanguage={toggleLanguage} />}
+          {(toggleLanguage) => (
+            <GuestPanel card={card} hasCheckMark onToggleLanguage={toggleLanguage}>
+              {cardReturn ? <ReturnReceipt result={result} /> : <GuestReceipt result={result} />}
+            </GuestPanel>
+          )}
         </GuestLanguage>
         {operation.type === "refund" && (
           <Notice
@@ -62,6 +81,7 @@ export default function ShowGuestScreen({ navigation, route }) {
             message={t(`guest.payOut.${operation.method}`, { amount })}
           />
         )}
+        {cardReturn && <CardChangeNotice change={cardReturn} />}
         <PillButton label={t("common.done")} isDisabled={isPending} onPress={navigation.goBack} />
       </View>
     </View>

@@ -78,7 +78,7 @@ export default function ResultScreen({ navigation, route }) {
         {undoWindow && !unarmedTap && (
           <UndoButton
             undoWindow={undoWindow}
-            showsAmount={Boolean(operation.cashPart)}
+            showsAmount={!isPlainCharge}
             palette={{ background, border: foreground, foreground }}
             isLoading={isPending}
             onPress={submitUndo}

@@ -63,7 +63,7 @@ export const ENTRANCE_SCENARIO = {
     ),
     "topup-offline": runSteps(pressControls("payment.titles.topup"), typeDigits("20")),
     "show-guest-offline": confirmPayment,
-    "terms-offline": runSteps(pressControls("common.done"), tapCard(DEMO_CARDS.declined)),
+    "declined-offline": runSteps(pressControls("common.done"), tapCard(DEMO_CARDS.declined)),
     "topup-refused": runSteps(
       ({ page }) => page.reload(),
       (device) => unlockDevice(device, "entrance"),
