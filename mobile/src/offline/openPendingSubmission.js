@@ -113,6 +113,12 @@ export function openPendingSubmission(fileStorage, queue) {
       if (moveEntryToQueue() && savedRecord && savedRecord !== record) saveRecord(record);
     },
 
+    removeUndoableOperations(uid) {
+      const undoableOperations = record.undoableOperations.filter(({ cardUid }) => cardUid !== uid);
+      record = { ...record, undoableOperations };
+      saveRecord(record);
+    },
+
     dismissResult(operationId) {
       if (!record.result || record.result.operation.id !== operationId) return;
       if (record.undoableOperations.length > 0) replaceRecord(buildIdleRecord());

@@ -22,6 +22,7 @@ export function createResultStore({ clock }, { listUndoableOperations, serverClo
     undoWindows: listUndoWindows(),
 
     recordResult: (result) => set({ lastResult: result, undoWindows: listUndoWindows() }),
+    refreshUndoWindows: () => set({ undoWindows: listUndoWindows() }),
     closeUndoWindow: (operationId) =>
       set({
         undoWindows: get().undoWindows.filter(({ operation }) => operation.id !== operationId),

@@ -9,7 +9,6 @@ import {
   pressButtons,
   restartAndUnlock,
   restoreInternet,
-  runUntilIdle,
   screen,
   setNetworkMode,
   syncOfflineCharge,
@@ -96,10 +95,9 @@ describe("the return of a card with 10.000", () => {
 
   describe("after a kill between the refund and the return", () => {
     beforeEach(async () => {
-      const resumeResponses = device.transport.pauseResponses("/movements");
+      device.transport.dropRequests(`/cards/${card.id}/return`);
       await pressButton("Confirm 10.000 JD");
-      await setNetworkMode("internet_down");
-      await runUntilIdle(resumeResponses);
+      await setNetworkMode("airplane");
       await restartAndUnlock();
     });
 

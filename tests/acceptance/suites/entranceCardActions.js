@@ -51,7 +51,10 @@ test("every action that needs a connection is disabled offline", async () => {
 });
 
 test("Refund is disabled for an expired card", async () => {
+  await pressButton("Clear card");
   await suspendApp(31 * DAY_MS);
+
+  await tapCardOnReader(card);
 
   expect(getButton("Refund")).toBeDisabled();
 });

@@ -10,9 +10,11 @@ export function createTransport() {
   const requestPaths = [];
   const socketEvents = new EventEmitter();
   let pause = null;
+  let droppedPath = null;
   let transformBody = (text) => text;
 
   async function sendRequest(config) {
+    if (config.url === droppedPath) return new Promise(() => {});
     // The app's own deadline runs on fake timers. A socket timeout would run on real time.
     const request = sendHttpRequest({ ...config, timeout: 0 });
     newTasks.push(request);
@@ -43,6 +45,11 @@ export function createTransport() {
     /** Replaces `searchText` in every later response body, to imitate another server version. */
     replaceResponseText(searchText, replacementText) {
       transformBody = (text) => text.replaceAll(searchText, replacementText);
+    },
+
+    /** Requests to `path` never reach the server, and never end. */
+    dropRequests(path) {
+      droppedPath = path;
     },
 
     /** The server applies requests to `path`, but the app waits. Returns `resumeResponses`. */

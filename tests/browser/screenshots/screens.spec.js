@@ -4,6 +4,7 @@ import { test } from "../support/fixtures.js";
 import { captureScreen } from "./captureScreen.js";
 import { CARD_FUNDS_SCENARIO } from "./scenarios/cardFunds.js";
 import { CARD_SCENARIO } from "./scenarios/cards.js";
+import { ALLOWANCE_SCENARIO, CARD_REUSE_SCENARIO } from "./scenarios/cardReuse.js";
 import { ENTRANCE_SCENARIO, GUEST_PAGE_SCENARIO } from "./scenarios/entrance.js";
 import { DRAWER_SCENARIOS } from "./scenarios/drawers.js";
 import { LIMIT_SCENARIOS } from "./scenarios/limits.js";
@@ -53,6 +54,8 @@ const SCENARIOS = [
   ORDER_SCENARIO,
   REVIEW_SCENARIO,
   SPLIT_SCENARIO,
+  CARD_REUSE_SCENARIO,
+  ALLOWANCE_SCENARIO,
   GUEST_PAGE_SCENARIO,
 ];
 

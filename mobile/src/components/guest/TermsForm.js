@@ -4,6 +4,7 @@ import { useLocale } from "../../hooks/useLocale.js";
 import { useQueueStatus } from "../../hooks/useQueueStatus.js";
 import { useTopupCheck } from "../../hooks/useTopupCheck.js";
 import { useVenue } from "../../hooks/useVenue.js";
+import { isolateText } from "../../utils/language.js";
 import CardNameBadge from "../cards/CardNameBadge.js";
 import ScreenLayout from "../shell/ScreenLayout.js";
 import ErrorNotice from "../ui/ErrorNotice.js";
@@ -55,7 +56,7 @@ export default function TermsForm({ card, staffWarning, onToggleLanguage, onAnsw
       offlineMessage={canAnswer ? t("terms.offline") : t("terms.needsConnection")}
       footer={footer}
     >
-      {staffWarning && <Notice tone="warning" message={staffWarning} />}
+      {staffWarning && <Notice tone="warning" message={isolateText(staffWarning, language)} />}
       <LanguageControl onToggle={onToggleLanguage} />
       <TermsSummary />
       <Panel>

@@ -36,14 +36,6 @@ export function useCardChange(type) {
   const cacheCard = useCardCaching();
   const playFeedback = useFeedback();
 
-  /** An undo would tell the cashier to pay back a top-up that the return has settled. */
-  function closeUndoWindows({ uid }) {
-    const { undoWindows, closeUndoWindow } = resultStore.getState();
-    for (const { operation } of undoWindows) {
-      if (operation.cardUid === uid) closeUndoWindow(operation.id);
-    }
-  }
-
   async function submitChange({ card, newCard, refundFields }) {
     const { staffId } = sessionStore.getState();
     const refund = refundFields && offlineClient.createOperation({ ...refundFields, staffId });
@@ -54,8 +46,7 @@ export function useCardChange(type) {
       newCard: toCardReference(newCard),
     };
     const { refundResult, outcome } = await offlineClient.cardChanges.submitChange(change, refund);
-    const isRefused = (refundResult ?? outcome)?.errorCode;
-    if (type === "return" && !isRefused) closeUndoWindows(card);
+    resultStore.getState().refreshUndoWindows();
 
     // The refund's result screen also shows the outcome of the return.
     if (refundResult) resultStore.getState().recordResult(refundResult);

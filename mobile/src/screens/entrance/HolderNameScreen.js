@@ -1,4 +1,4 @@
-import { holderNameSchema } from "@naqra/domain/schemas/fields";
+import { labelSchema } from "@naqra/domain/schemas/fields";
 import { z } from "zod";
 import CardNameBadge from "../../components/cards/CardNameBadge.js";
 import ScreenLayout from "../../components/shell/ScreenLayout.js";
@@ -9,7 +9,7 @@ import { useCardUpdate } from "../../hooks/queries/cards.js";
 import { useEditForm } from "../../hooks/useEditForm.js";
 import { useLocale } from "../../hooks/useLocale.js";
 
-const formSchema = z.object({ holderName: holderNameSchema });
+const formSchema = z.object({ holderName: labelSchema });
 
 export default function HolderNameScreen({ route }) {
   const { card } = route.params;
