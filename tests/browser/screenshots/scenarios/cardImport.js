@@ -47,7 +47,7 @@ export const CARD_IMPORT_SCENARIO = {
     malformed: tapCard(SUPPLIER_CARDS[0]),
     preview: previewFile(UNTIDY_CARD_LIST, "cardImport.pickAnother"),
     "update-labels": pressControls("cardImport.updateLabels"),
-    "delete-spares": pressControls("common.cancel", "cardImport.deleteSpares"),
-    imported: pressControls("common.cancel", "cardImport.submit"),
+    "delete-spares": pressControls("common.goBack", "cardImport.deleteSpares"),
+    imported: pressControls("common.goBack", "cardImport.submit"),
   },
 };
