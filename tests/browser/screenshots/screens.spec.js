@@ -3,6 +3,7 @@ import { NIGHT_PROFILE } from "../../../dev/seed/nightProfile.js";
 import { test } from "../support/fixtures.js";
 import { captureScreen } from "./captureScreen.js";
 import { CARD_FUNDS_SCENARIO } from "./scenarios/cardFunds.js";
+import { CARD_IMPORT_SCENARIO } from "./scenarios/cardImport.js";
 import { CARD_SCENARIO } from "./scenarios/cards.js";
 import { ALLOWANCE_SCENARIO, CARD_REUSE_SCENARIO } from "./scenarios/cardReuse.js";
 import { ENTRANCE_SCENARIO, GUEST_PAGE_SCENARIO } from "./scenarios/entrance.js";
@@ -42,6 +43,7 @@ const SCENARIOS = [
   SALE_SCENARIO,
   SETUP_SCENARIO,
   CARD_SCENARIO,
+  CARD_IMPORT_SCENARIO,
   CARD_FUNDS_SCENARIO,
   READER_SCENARIO,
   KEYBOARD_READER_SCENARIO,
