@@ -122,7 +122,24 @@ describe("Drawers", () => {
     await venue.entrance.bookTopup(card, 7000, { method: "terminal", slipRef: "A1" });
     await advanceTime(5000);
 
-    expect(screen).toShow("Main Gate · Terminal 7.000");
+    expect(screen).toShow("Main Gate Terminal 7.000");
+  });
+
+  test("filters ten drawers by name", async () => {
+    const { venue } = await openDashboard();
+    for (let index = 1; index <= 9; index += 1) {
+      await venue.addStaffMember({
+        name: `Cashier ${index}`,
+        role: "entrance",
+        pin: `48291${index}`,
+      });
+    }
+    await pressButton("Drawers");
+
+    await fillFields({ "Search by name": "cashier 9" });
+
+    expect(screen).toShow("Cashier 9");
+    expect(screen).not.toShow("Elias");
   });
 
   test("records a float once when Save is repeated after a lost response", async () => {

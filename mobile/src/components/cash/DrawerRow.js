@@ -1,3 +1,4 @@
+import { compact } from "es-toolkit";
 import DoorOpenIcon from "lucide-react-native/icons/door-open";
 import StoreIcon from "lucide-react-native/icons/store";
 import { useFormatters } from "../../hooks/useFormatters.js";
@@ -13,17 +14,18 @@ export default function DrawerRow({ drawer, onPress }) {
   const { formatNumber, joinParts } = useFormatters();
   const describeTotal = (key, amountMinor) =>
     amountMinor !== 0 && t(key, { amount: formatNumber(amountMinor) });
+  const subtitleLines = [
+    joinParts(standName),
+    describeTotal("drawers.terminalAmount", totals.terminalMinor),
+    describeTotal("drawers.transferAmount", totals.bankTransferMinor),
+  ];
 
   return (
     <ListRow
       icon={role === "seller" ? StoreIcon : DoorOpenIcon}
       tone={role === "seller" ? "neutral" : "primary"}
       title={name}
-      subtitle={joinParts(
-        standName,
-        describeTotal("drawers.terminalAmount", totals.terminalMinor),
-        describeTotal("drawers.transferAmount", totals.bankTransferMinor),
-      )}
+      subtitle={compact(subtitleLines).join("\n")}
       badge={shifts.length > 0 && <DifferencePill shifts={shifts} />}
       endElement={
         shifts.length > 0 && !isShiftOpen ? (

@@ -1,7 +1,7 @@
 import { toSearchKey } from "@naqra/domain/text";
 import { partition } from "es-toolkit";
+import BriefcaseIcon from "lucide-react-native/icons/briefcase";
 import SearchIcon from "lucide-react-native/icons/search";
-import VaultIcon from "lucide-react-native/icons/vault";
 import { useState } from "react";
 import CashEntryButtons from "../../components/cash/CashEntryButtons.js";
 import DrawerRow from "../../components/cash/DrawerRow.js";
@@ -44,7 +44,7 @@ export default function DrawersScreen({ navigation, route }) {
     if (record.staffId) return <DrawerRow drawer={record} onPress={openDrawer} />;
     return (
       <ListRow
-        icon={VaultIcon}
+        icon={BriefcaseIcon}
         tone="violet"
         title={record.name}
         endElement={<Amount amountMinor={record.expectedMinor} />}
