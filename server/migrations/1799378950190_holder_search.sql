@@ -8,5 +8,9 @@ ALTER TABLE card_search_keys
     GENERATED ALWAYS AS (substring(label FROM '0*([0-9]+)$')) STORED;
 
 CREATE INDEX card_search_keys_by_label_number ON card_search_keys (label_number);
-CREATE INDEX card_search_keys_with_holder ON card_search_keys (venue_id, sequence)
-  INCLUDE (card_id, holder_name) WHERE holder_name IS NOT NULL;
+CREATE INDEX card_search_keys_by_holder_word ON card_search_keys
+  USING gin (string_to_array(holder_name, ' '));
+
+DROP INDEX card_search_keys_by_venue;
+CREATE INDEX card_search_keys_by_venue ON card_search_keys (venue_id, sequence)
+  INCLUDE (card_id, uid, label, holder_name);

@@ -6,9 +6,11 @@ import {
   openMenuItem,
   pressButton,
   pressButtons,
+  pressKeys,
   screen,
   setNetworkMode,
   suspendApp,
+  TEST_PIN,
 } from "../support/index.js";
 
 let venue, card;
@@ -17,6 +19,7 @@ beforeEach(async () => {
   ({ venue, card } = await openDashboard());
   await venue.addActiveCard({ balanceMinor: 2500 });
   await suspendApp(31 * DAY_MS);
+  await pressKeys(TEST_PIN);
   await openMenuItem("Leftover balances");
 });
 

@@ -111,7 +111,7 @@ describe("the activity log", () => {
 
     expect(screen).toShow(/^Card A-0001 replaced by …\w{6}$/, "Elias · 15:00");
     expect(screen).toShow("Card A-0001 reactivated", "Maha · 15:00");
-    expect(screen).toShow("Card A-0001 put on hold", "Maha · 15:00");
+    expect(screen).toShow("Card A-0001 put on hold", "Lost · Maha · 15:00");
   });
 
   test("records who reset a PIN", async () => {

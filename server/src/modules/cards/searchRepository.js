@@ -3,13 +3,13 @@ import { CARD_COLUMNS } from "../../ledger/cardColumns.js";
 import { PAGE_SIZE } from "../../lib/pagination.js";
 
 // The conditions on card_search_keys, best match first. A null parameter matches no row.
+// Each has an index except the last, which can read every card of the venue.
 const MATCH_CONDITIONS = [
   "label = $2",
   "label_number = $3",
-  "holder_name IS NOT NULL AND strpos(' ' || holder_name || ' ', ' ' || $2 || ' ') > 0",
+  "string_to_array(holder_name, ' ') @> string_to_array($2, ' ')",
   "$5 <> '' AND starts_with(reverse(uid), reverse($5))",
-  "strpos(holder_name, nullif($4, '')) > 0",
-  "strpos(label, $4) > 0 OR strpos(uid, $5) > 0",
+  "label LIKE $4 OR holder_name LIKE $4 OR uid LIKE $8",
 ];
 
 const MATCHES_SQL = MATCH_CONDITIONS.map(
@@ -18,6 +18,11 @@ const MATCHES_SQL = MATCH_CONDITIONS.map(
     WHERE venue_id = $1 AND (${condition}) ORDER BY sequence DESC LIMIT $7
   )`,
 ).join(" UNION ALL ");
+
+/** Returns the LIKE pattern of the texts that contain `text`, or null for null. */
+function toSubstringPattern(text) {
+  return text === null ? null : `%${text.replace(/[\\%_]/g, "\\$&")}%`;
+}
 
 /**
  * `wholeKey` matches a whole label or whole words of a holder name, `labelNumber` the number that
@@ -36,7 +41,16 @@ export function searchCards(
        ORDER BY rank, sequence DESC OFFSET $6 LIMIT $7 - $6
      )
      SELECT ${CARD_COLUMNS} FROM page JOIN cards ON id = card_id ORDER BY rank, sequence DESC`,
-    [venueId, wholeKey, labelNumber, partialKey, uidPart, offset, offset + PAGE_SIZE + 1],
+    [
+      venueId,
+      wholeKey,
+      labelNumber,
+      toSubstringPattern(partialKey),
+      uidPart,
+      offset,
+      offset + PAGE_SIZE + 1,
+      toSubstringPattern(uidPart),
+    ],
   );
 }
 
