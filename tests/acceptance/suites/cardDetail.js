@@ -117,6 +117,16 @@ describe("a manager", () => {
     expect(screen).toShow(/^Returned: 15:00/);
   });
 
+  test("lifts the hold of a returned card", async () => {
+    await venue.changeSettings({ refundsAllowed: false });
+    await venue.manager.post(`/cards/${(await venue.holdCard(card)).id}/return`);
+
+    await pressButtons("Cards", "Returned", "Reactivate");
+
+    const { body } = await venue.manager.get(`/cards/${card.uid}?cardId=${card.id}`);
+    expect(body.card).toMatchObject({ status: "active", holdReason: null });
+  });
+
   test("deletes an unused spare", async () => {
     const spareCard = await venue.addSpareCard();
     await openCard(spareCard);

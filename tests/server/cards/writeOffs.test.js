@@ -4,6 +4,7 @@ import { describe, test } from "node:test";
 import {
   assertError,
   assertFields,
+  buildNewCards,
   createTestVenue,
   listIds,
   requireSuccess,
@@ -134,6 +135,19 @@ describe("a write-off", () => {
     const { body } = await sendWriteOff(venue, { id });
 
     assertFields(body, { cardCount: 2, balanceMinor: 6000 });
+  });
+
+  test("processes more than one chunk in one request", async () => {
+    const venue = await createTestVenue(server);
+    const { manager } = venue;
+    const cards = buildNewCards(501);
+    await manager.post("/cards", { cards });
+    await Promise.all(cards.map((card) => manager.bookOperation(manager.buildGrant(card, 10))));
+    expireCards();
+
+    const { body } = await sendWriteOff(venue);
+
+    assertFields(body, { cardCount: 501, balanceMinor: 5010, remainingCardCount: 0 });
   });
 
   test("stops after maxCardCount cards", async () => {

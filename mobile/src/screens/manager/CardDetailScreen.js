@@ -30,12 +30,12 @@ export default function CardDetailScreen({ route, navigation }) {
   }
 
   function renderFooter() {
-    if (!card || card.returnedAt) return null;
-    if (card.status === "active") return <HoldButton card={card} />;
-    if (card.status !== "hold") return null;
+    if (card?.status === "active" && !card.returnedAt) return <HoldButton card={card} />;
+    if (card?.status !== "hold") return null;
+    // The hold of a returned card can be lifted too, which permits its write-off.
     return (
       <>
-        <HoldButton card={card} />
+        {!card.returnedAt && <HoldButton card={card} />}
         <PillButton
           icon={CircleCheckIcon}
           label={t("cards.reactivate")}

@@ -7,6 +7,7 @@ import PillButton from "../../components/ui/PillButton.js";
 import ValueRow from "../../components/ui/ValueRow.js";
 import { useDiscardGuard } from "../../hooks/useDiscardGuard.js";
 import { useFormatters } from "../../hooks/useFormatters.js";
+import { useKeepAwake } from "../../hooks/useKeepAwake.js";
 import { useLocale } from "../../hooks/useLocale.js";
 import { usePromoBatch } from "../../hooks/usePromoBatch.js";
 
@@ -18,6 +19,7 @@ export default function FreeCreditTapsScreen({ route, navigation }) {
   const { t } = useLocale();
   const formatters = useFormatters();
   const { taps, submitCard } = usePromoBatch(batch);
+  useKeepAwake();
   const bookedTaps = taps.filter(({ status }) => status === "booked");
   // A card that still needs attention stays listed.
   const visibleTaps = taps.filter(

@@ -8,6 +8,7 @@ import RecordList from "../../components/ui/RecordList.js";
 import { useLeftoverCards, useLeftoverTotals, useWriteOff } from "../../hooks/queries/writeOffs.js";
 import { useBusinessDate } from "../../hooks/useBusinessDate.js";
 import { useFormatters } from "../../hooks/useFormatters.js";
+import { useKeepAwake } from "../../hooks/useKeepAwake.js";
 import { useLocale } from "../../hooks/useLocale.js";
 
 export default function LeftoverBalancesScreen({ navigation }) {
@@ -17,6 +18,7 @@ export default function LeftoverBalancesScreen({ navigation }) {
   const cardsQuery = useLeftoverCards(before);
   const totalsQuery = useLeftoverTotals(before);
   const writeOff = useWriteOff();
+  useKeepAwake();
   const totals = totalsQuery.data;
   const hasActions = totals?.cardCount > 0 || writeOff.status !== "idle";
 
