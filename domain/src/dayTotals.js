@@ -18,13 +18,17 @@ export function sumStandTotals(groups) {
   };
 }
 
+function sumLatePayments(groups) {
+  const lateGroups = groups.filter((group) => group.isReceivedAfterClose);
+  return sumNet(lateGroups, "topup") - sumNet(lateGroups, "refund");
+}
+
 export function sumDayTotals(groups) {
   const terminalGroups = groups.filter(({ method }) => method === "terminal");
+  const bankTransferGroups = groups.filter(({ method }) => method === "bank_transfer");
   const allCashGroups = groups.filter(({ method }) => method === "cash");
   // Late cash was already in the drawer when an earlier day was counted.
-  const lateCashGroups = allCashGroups.filter((group) => group.isReceivedAfterClose);
   const cashGroups = allCashGroups.filter((group) => !group.isReceivedAfterClose);
-  const lateTerminalGroups = terminalGroups.filter((group) => group.isReceivedAfterClose);
   const reversalGroups = groups.filter(({ type }) => type === "reversal");
   return {
     ...sumStandTotals(groups),
@@ -32,12 +36,15 @@ export function sumDayTotals(groups) {
     terminalTopupMinor: sumNet(terminalGroups, "topup"),
     cashRefundMinor: sumNet(cashGroups, "refund"),
     terminalRefundMinor: sumNet(terminalGroups, "refund"),
+    bankTransferTopupMinor: sumNet(bankTransferGroups, "topup"),
+    bankTransferRefundMinor: sumNet(bankTransferGroups, "refund"),
     promoMinor: sumNet(groups, "promo_grant") - sumNet(groups, "promo_revoke"),
     depositMinor: sumNet(groups, "deposit") - sumNet(groups, "deposit_return"),
     reversedMinor: sumBy(reversalGroups, (group) => group.amountMinor),
-    lateCashMinor: sumNet(lateCashGroups, "topup") - sumNet(lateCashGroups, "refund"),
-    // Unlike late cash, this is also part of the two terminal totals.
-    lateTerminalMinor: sumNet(lateTerminalGroups, "topup") - sumNet(lateTerminalGroups, "refund"),
+    lateCashMinor: sumLatePayments(allCashGroups),
+    // Unlike late cash, these are also part of their method's top-up and refund totals.
+    lateTerminalMinor: sumLatePayments(terminalGroups),
+    lateBankTransferMinor: sumLatePayments(bankTransferGroups),
   };
 }
 

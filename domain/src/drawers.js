@@ -86,7 +86,7 @@ function findShiftMovement(movement, { movementsById, managerIds }) {
  * set when a queued movement was booked in one shift, but dated in an earlier one.
  */
 function listCashChanges({ entries, lateMovements, movements }, { chains, managerIds }) {
-  const movementsById = keyBy(movements, ({ id }) => id);
+  const movementsById = keyBy([...movements, ...lateMovements], ({ id }) => id);
   const getShiftIndex = ({ sequence }) =>
     chains.filter(([count]) => count.sequence < sequence).length;
 
@@ -110,7 +110,7 @@ function listCashChanges({ entries, lateMovements, movements }, { chains, manage
     })),
     ...lateMovements.map((movement) => ({
       amountMinor: movement.unexplainedMinor,
-      shiftIndex: getShiftIndex(movement),
+      shiftIndex: locateMovement(movement).shiftIndex,
     })),
     ...movements.filter(isOwnDayCash).map((movement) => ({
       amountMinor: getReceivedMinor(movement),

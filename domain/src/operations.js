@@ -29,6 +29,7 @@ import { undo } from "./operations/undo.js";
  * @property {string} [id] the ledger creates an id when the operation gives none
  * @property {string} [method]
  * @property {object} [target] the movement that it compensates
+ * @property {object} [correctedTopup] the top-up whose correction books it
  */
 
 /**

@@ -12,6 +12,7 @@ export const API_ERRORS = {
   wrong_stand: [403, "The device is bound to another stand"],
   wrong_staff: [403, "The staff id is missing or does not belong to the device's stand"],
   wrong_device: [403, "refMovementId names a movement of another device"],
+  refund_not_permitted: [403, "The staff member's canRefund is false"],
   staff_disabled: [403, "The staff member is disabled"],
 
   not_found: [404, "No such route, or no such record in this venue"],
@@ -27,6 +28,7 @@ export const API_ERRORS = {
   card_disputed: [409, "The card's holdReason is disputed"],
   deposit_not_due: [409, "depositMinor needs a card whose isDepositDue is true"],
   deposit_mismatch: [409, "depositMinor differs from the card's depositMinor"],
+  duplicate_slip: [409, "The day has a top-up with this card, method, slipRef and amountMinor"],
   short_balance: [409, "amountMinor exceeds the card's balance"],
   max_balance_exceeded: [409, "The balance would exceed the venue's maxBalanceMinor"],
   balance_changed: [409, "amountMinor of a split must equal the card's balance"],

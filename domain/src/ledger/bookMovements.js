@@ -1,5 +1,7 @@
+import { isCardExpired } from "../cardChecks.js";
 import { getBalancesAfter, getDraftPromoMinor } from "../cardFunds.js";
 import { getAccountChangeMinor, getMovementType } from "../movementTypes.js";
+import { isCorrection } from "../operations/topupVoid.js";
 import { normalizeText } from "../text.js";
 import { getMovementTimeMs, isClockSetBack, selectBookingDay } from "./bookingDay.js";
 import { indexMovement } from "./state.js";
@@ -15,18 +17,25 @@ function toStoredText(text) {
   return normalizeText(text ?? "") || null;
 }
 
+function hasExpiredBalance(ledger, ledgerCommand, card) {
+  const businessDate = ledger.getBusinessDate(getMovementTimeMs(ledgerCommand));
+  return card.balanceMinor > 0 && isCardExpired(card, businessDate);
+}
+
 /** Appends one movement and applies it to `card`. No other function changes a balance. */
 function bookMovement(ledger, ledgerCommand, card, draft) {
-  const { id = ledger.createId(), target } = draft;
+  const { id = ledger.createId(), target, correctedTopup } = draft;
   const { operation, device } = ledgerCommand;
-  const bookingDay = selectBookingDay(ledger, ledgerCommand, target);
+  const isTopup = draft.type === "topup";
+  const original = target ?? correctedTopup;
+  const bookingDay = selectBookingDay(ledger, ledgerCommand, original);
   const movement = {
     id,
     venueId: ledger.venue.id,
     dayId: bookingDay.dayId,
     cardId: card.id,
-    standId: target?.standId ?? device.standId,
-    staffId: operation.staffId,
+    standId: original?.standId ?? device.standId,
+    staffId: correctedTopup?.staffId ?? operation.staffId,
     deviceId: device.id,
     type: draft.type,
     amountMinor: draft.amountMinor,
@@ -38,20 +47,24 @@ function bookMovement(ledger, ledgerCommand, card, draft) {
     items: draft.items?.map((item) => ({ ...item, name: normalizeText(item.name) })) ?? null,
     refMovementId: target?.id ?? null,
     parentMovementId: draft.parentMovementId,
-    previousCard: draft.type === "topup" ? { validUntil: card.validUntil } : null,
+    correctedMovementId: isTopup && correctedTopup ? correctedTopup.id : null,
+    previousCard: isTopup ? { validUntil: card.validUntil } : null,
+    isBalanceRenewal: isTopup && hasExpiredBalance(ledger, ledgerCommand, card),
     isCancel: draft.isCancel ?? false,
     createdAtDevice: operation.createdAtDevice,
     occurredAt: new Date(getMovementTimeMs(ledgerCommand)).toISOString(),
     receivedAt: new Date(ledgerCommand.receivedAtMs).toISOString(),
     offline: ledgerCommand.isQueued,
-    isReceivedAfterClose: bookingDay.isReceivedAfterClose,
+    // A correction restates its target's payment, so it is late exactly when the target is.
+    isReceivedAfterClose: (isCorrection(operation) ? original : bookingDay).isReceivedAfterClose,
+    isStaffDisabled: ledgerCommand.isQueued && !ledger.staffById.get(operation.staffId).active,
     isClockSetBack: isClockSetBack(ledgerCommand),
     review: draft.reviewReason ? "pending" : "none",
     reviewReason: draft.reviewReason ?? null,
     replacedCardId: draft.replacedCardId ?? null,
     // A void lowers the expected cash of the staff member who recorded the top-up.
-    reportingStaffId: target?.staffId ?? operation.staffId,
-    reportingTime: getReportingTime(ledgerCommand, target, bookingDay),
+    reportingStaffId: original?.staffId ?? operation.staffId,
+    reportingTime: getReportingTime(ledgerCommand, original, bookingDay),
     fingerprint: id === operation.id ? ledgerCommand.fingerprint : null,
   };
 

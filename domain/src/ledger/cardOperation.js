@@ -1,12 +1,29 @@
 import { uniq } from "es-toolkit";
 import { listOperationIds } from "../operations.js";
+import { normalizeText } from "../text.js";
 import { getMovementTimeMs } from "./bookingDay.js";
 import { bookOperation } from "./bookOperation.js";
-import { findCardAtTime } from "./state.js";
+import { findCardAtTime, listCardMovements } from "./state.js";
 
 function hasReusedId(ledger, operation) {
   const ids = listOperationIds(operation);
   return uniq(ids).length < ids.length || ids.some((id) => ledger.movementsById.has(id));
+}
+
+/** Returns true when the open day has an uncompensated top-up that the operation repeats. */
+function isDuplicateSlip(ledger, { operation, isQueued, receivedAtMs }, card) {
+  if (isQueued || operation.type !== "topup" || operation.method === "cash") return false;
+  const businessDate = ledger.getBusinessDate(receivedAtMs);
+  const day = ledger.days.find(({ date, status }) => date === businessDate && status === "open");
+  return listCardMovements(ledger, card.id).some(
+    (movement) =>
+      movement.type === "topup" &&
+      movement.dayId === day?.id &&
+      movement.method === operation.method &&
+      movement.slipRef === normalizeText(operation.slipRef) &&
+      movement.amountMinor === operation.amountMinor &&
+      !ledger.compensatedMovementIds.has(movement.id),
+  );
 }
 
 /** Applies an operation that names a tapped card in `cardUid`. */
@@ -17,6 +34,9 @@ export function applyCardOperation(ledger, ledgerCommand) {
     : ledger.cardsByUid.get(operation.cardUid);
   if (!card) return { status: "rejected", code: "unknown_card" };
   if (hasReusedId(ledger, operation)) return { status: "rejected", code: "id_conflict" };
+  if (isDuplicateSlip(ledger, ledgerCommand, card)) {
+    return { status: "rejected", code: "duplicate_slip", card: { ...card } };
+  }
 
   const result = bookOperation(ledger, ledgerCommand, { card });
   if (result.movement?.type === "refund" && card.balanceMinor === 0) {

@@ -8,6 +8,7 @@ import { isUndoExpired } from "../operations.js";
 import { REQUEST_CANCELLED } from "../operations/cancel.js";
 import { isDayOpen } from "./bookingDay.js";
 import { bookOperation } from "./bookOperation.js";
+import { rebookTopup } from "./rebookTopup.js";
 import { getCurrentCard, listParts, recordRefusal } from "./state.js";
 import { getCardChangesAfterVoid } from "./topupVoidEffects.js";
 
@@ -23,7 +24,7 @@ function evaluateDeadline(ledger, { operation, device, receivedAtMs }, target) {
 }
 
 /** A deposit that has been returned or forfeited cannot be voided. */
-function isPartCompensable(part, card) {
+export function isPartCompensable(part, card) {
   if (part.type !== "deposit") return true;
   return part.cardId === card.id && card.depositMinor >= part.amountMinor;
 }
@@ -39,10 +40,12 @@ function compensateMovement(ledger, ledgerCommand, target) {
   if (outcome !== APPROVED) return { status: "rejected", code: outcome, card };
 
   const parts = listParts(ledger, target.id).filter((part) => isPartCompensable(part, card));
-  const result = bookOperation(ledger, ledgerCommand, { card, target: { ...target, parts } });
+  const booking = { card, target: { ...target, parts }, validUntil: card.validUntil };
+  const result = bookOperation(ledger, ledgerCommand, booking);
   if (result.status !== "applied") return result;
 
   if (target.type === "topup") Object.assign(card, getCardChangesAfterVoid(ledger, card, target));
+  if (ledgerCommand.operation.correctedAmountMinor > 0) rebookTopup(ledger, ledgerCommand, booking);
   if (target.review === "pending") {
     target.review = "reversed";
     ledger.changes.reversedReviewIds.push(target.id);

@@ -1,5 +1,6 @@
 import { APPROVED } from "../cardChecks.js";
 import { isOperationPermitted } from "../operations.js";
+import { isCorrection } from "../operations/topupVoid.js";
 
 /** Managers and manager devices both have a null `standId`. */
 function isStaffOfDevice(staffMember, device) {
@@ -12,12 +13,22 @@ export function evaluateSignedInStaff(staffMember, device) {
   return staffMember.active ? APPROVED : "staff_disabled";
 }
 
+/** A device's stored profile may lack `canRefund`, which defaults to true. */
+export function canStaffRefund(staffMember) {
+  return staffMember?.canRefund ?? true;
+}
+
 export function evaluatePermission(ledger, { operation, device, isQueued, signedInStaffId }) {
   if (!isOperationPermitted(operation, { role: device.role, isQueued })) return "wrong_role";
+  if (isCorrection(operation) && device.role !== "manager") return "wrong_role";
 
   const staffMember = ledger.staffById.get(operation.staffId);
   // A queued operation is booked even if its staff member has been disabled since.
   if (isQueued) return isStaffOfDevice(staffMember, device) ? APPROVED : "wrong_staff";
   if (operation.staffId !== signedInStaffId) return "wrong_staff";
-  return evaluateSignedInStaff(staffMember, device);
+  const outcome = evaluateSignedInStaff(staffMember, device);
+  if (outcome !== APPROVED) return outcome;
+  return operation.type === "refund" && !canStaffRefund(staffMember)
+    ? "refund_not_permitted"
+    : APPROVED;
 }

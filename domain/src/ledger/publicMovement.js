@@ -9,6 +9,7 @@ export function toPublicMovement(movement) {
     reportingTime,
     replacedCardId,
     previousCard,
+    isBalanceRenewal,
     ...publicFields
   } = movement;
   return {

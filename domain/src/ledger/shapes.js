@@ -25,12 +25,15 @@
  * @property {number} amountMinor a positive integer
  * @property {number} promoMinor the part of `amountMinor` that is free credit
  * @property {{ validUntil: string | null } | null} previousCard what a top-up's void restores
- * @property {"cash" | "terminal" | "card" | null} method
+ * @property {"cash" | "terminal" | "bank_transfer" | "card" | null} method
  * @property {string} cardId
  * @property {string} dayId
  * @property {string | null} standId the stand of its target, or of its device; a manager has none
  * @property {string | null} refMovementId the movement that it compensates
  * @property {string | null} parentMovementId the movement that it is a part of
+ * @property {string | null} correctedMovementId the mistyped top-up that this top-up replaces
+ * @property {boolean} isBalanceRenewal true for a top-up that made an expired balance valid again
+ * @property {boolean} isStaffDisabled true when it arrived after its staff member was disabled
  * @property {boolean} isCancel true when a `cancel` operation booked it
  * @property {{ name: string, amountMinor: number, quantity: number }[] | null} items
  * @property {boolean} offline true when it came from a device's queue

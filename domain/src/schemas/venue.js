@@ -12,6 +12,7 @@ import {
 } from "./fields.js";
 
 export const VENUE_TYPES = ["market", "night"];
+export const MAX_ALIAS_LENGTH = 40;
 export const SELLING_STAND_KINDS = ["stand", "bar", "kitchen"];
 
 const termsSchema = createTextSchema({ maxLength: MAX_TERMS_LENGTH });
@@ -23,6 +24,12 @@ const featureAmountSchema = z.int().min(0).max(MAX_AMOUNT_MINOR);
 const contactPhoneSchema = digitTextSchema
   .max(30)
   .regex(/^(\+?[\d ()-]{2,}\d)?$/, "must be a phone number")
+  .transform((text) => text || null)
+  .nullable();
+
+/** An empty string becomes null, which hides the method. */
+const bankTransferAliasSchema = digitTextSchema
+  .max(MAX_ALIAS_LENGTH)
   .transform((text) => text || null)
   .nullable();
 
@@ -45,6 +52,7 @@ export const venueSettingsSchema = z.object({
   offlineAllowanceMinor: featureAmountSchema,
   cardDepositMinor: featureAmountSchema,
   contactPhone: contactPhoneSchema,
+  bankTransferAlias: bankTransferAliasSchema,
 });
 
 export const standKindSchema = z.enum([...SELLING_STAND_KINDS, "entrance"]);

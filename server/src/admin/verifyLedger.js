@@ -4,6 +4,7 @@ import { groupBy, sumBy } from "es-toolkit";
 import { queryRows, readSnapshot } from "../database/query.js";
 import { findCardMismatches } from "./verifyCards.js";
 import { findLateCashMismatches, loadAllCash } from "./verifyCash.js";
+import { findCorrectionMismatches } from "./verifyCorrections.js";
 
 /** `findCardMismatches` covers the accounts `card` and `deposits`, which each card stores. */
 const ACCOUNT_RULES = {
@@ -124,6 +125,7 @@ export function verifyLedger(pool) {
     ...(await findCardMismatches(client)),
     ...(await findAccountMismatches(client)),
     ...(await findPartMismatches(client)),
+    ...(await findCorrectionMismatches(client)),
     ...(await findTotalMismatches(client)),
     ...(await findHourMismatches(client)),
     ...(await findCashMismatches(client)),

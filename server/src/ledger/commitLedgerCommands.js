@@ -3,16 +3,20 @@ import { listOperationIds } from "@naqra/domain/operations";
 import { runTransaction } from "../database/query.js";
 import { applyLedgerRule } from "./applyLedgerRule.js";
 
+/** A queued top-up may cover a review, and a top-up with a slip may repeat an earlier one. */
+function needsCardHistory({ operation, isQueued }) {
+  return operation.type === "topup" && (isQueued || operation.method !== "cash");
+}
+
 function getLedgerKeys(ledgerCommands) {
   const operations = ledgerCommands.map((ledgerCommand) => ledgerCommand.operation);
   const queuedCommands = ledgerCommands.filter((ledgerCommand) => ledgerCommand.isQueued);
   const queuedOperations = queuedCommands.map((ledgerCommand) => ledgerCommand.operation);
-  const queuedTopups = queuedOperations.filter((operation) => operation.type === "topup");
   return {
     operationIds: operations.flatMap(listOperationIds),
     targetIds: operations.map((operation) => operation.refMovementId),
     cardUids: operations.map((operation) => operation.cardUid),
-    historyUids: queuedTopups.map((operation) => operation.cardUid),
+    historyUids: ledgerCommands.filter(needsCardHistory).map(({ operation }) => operation.cardUid),
     queuedUids: queuedOperations.map((operation) => operation.cardUid),
     queuedSince: queuedOperations.map((operation) => operation.createdAtDevice).sort()[0],
     staffIds: operations.map((operation) => operation.staffId),

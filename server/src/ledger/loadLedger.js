@@ -25,7 +25,7 @@ const selectMovements = createKeyLookup("movements", "id");
 const selectCompensations = createKeyLookup("movements", "ref_movement_id");
 const selectParts = createKeyLookup("movements", "parent_movement_id");
 const selectRefusals = createKeyLookup("refusals", "id");
-const selectStaff = createKeyLookup("staff", "id", { columns: "id, stand_id, active" });
+const selectStaff = createKeyLookup("staff", "id", { columns: "id, stand_id, active, can_refund" });
 const selectCardsById = createKeyLookup("cards", "id", { columns: CARD_COLUMNS });
 const selectCardsByUid = createKeyLookup("cards", "uid", {
   columns: CARD_COLUMNS,

@@ -10,7 +10,8 @@ const INSERT_MOVEMENTS = prepareStatement(`
     ref_movement_id, parent_movement_id, is_cancel,
     created_at_device, occurred_at, received_at, offline, is_received_after_close,
     is_clock_set_back, review, review_reason, replaced_card_id,
-    reporting_staff_id, reporting_time, fingerprint, promo_minor, previous_card
+    reporting_staff_id, reporting_time, fingerprint, promo_minor, previous_card,
+    corrected_movement_id, is_balance_renewal, is_staff_disabled
   )
   SELECT $1, * FROM json_to_recordset($2) AS movement (
     id uuid, "dayId" uuid, "cardId" uuid, "standId" uuid, "staffId" uuid, "deviceId" uuid,
@@ -21,7 +22,8 @@ const INSERT_MOVEMENTS = prepareStatement(`
     "isClockSetBack" boolean, review text,
     "reviewReason" text, "replacedCardId" uuid,
     "reportingStaffId" uuid, "reportingTime" timestamptz, fingerprint text,
-    "promoMinor" bigint, "previousCard" jsonb
+    "promoMinor" bigint, "previousCard" jsonb,
+    "correctedMovementId" uuid, "isBalanceRenewal" boolean, "isStaffDisabled" boolean
   )`);
 
 function insertDays(client, venueId, days) {

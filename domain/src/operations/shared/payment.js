@@ -5,7 +5,7 @@ import { MAX_SLIP_REF_LENGTH } from "../../limits.js";
 import { slipRefSchema } from "../../schemas/fields.js";
 import { cardFields, createOperationSchema, createOptionalTextSchema } from "./fields.js";
 
-const methodSchema = z.enum(["cash", "terminal"]);
+const methodSchema = z.enum(["cash", "terminal", "bank_transfer"]);
 
 const slipRefField = z
   .string()
@@ -16,7 +16,7 @@ const slipRefField = z
 function requireSlipRef(schema) {
   return schema.refine(({ method, slipRef }) => method === "cash" || Boolean(slipRef), {
     path: ["slipRef"],
-    error: "is required when method is terminal",
+    error: "is required unless method is cash",
   });
 }
 

@@ -1,5 +1,5 @@
 import { digitTextSchema } from "@naqra/domain/schemas/fields";
-import { VENUE_TYPES, venueSettingsSchema } from "@naqra/domain/schemas/venue";
+import { MAX_ALIAS_LENGTH, VENUE_TYPES, venueSettingsSchema } from "@naqra/domain/schemas/venue";
 import { useWatch } from "react-hook-form";
 import ScreenLayout from "../../components/shell/ScreenLayout.js";
 import AmountField from "../../components/ui/AmountField.js";
@@ -36,6 +36,7 @@ export default function VenueSettingsScreen() {
       ...venue,
       validityDays: String(venue.validityDays),
       contactPhone: venue.contactPhone ?? "",
+      bankTransferAlias: venue.bankTransferAlias ?? "",
     },
     action: useVenueUpdate(),
   });
@@ -119,6 +120,16 @@ export default function VenueSettingsScreen() {
       <Panel>
         {renderFeatureAmount("cardDepositMinor")}
         {renderFeatureAmount("offlineAllowanceMinor")}
+        <FormField
+          control={control}
+          name="bankTransferAlias"
+          label={t("settingNames.bankTransferAlias")}
+          hint={t("venueSettings.hints.bankTransferAlias")}
+          maxLength={MAX_ALIAS_LENGTH}
+          isLtr
+          autoCapitalize="characters"
+          autoCorrect={false}
+        />
       </Panel>
     </ScreenLayout>
   );

@@ -32,6 +32,8 @@ export const dayTotalsSchema = salesTotalsSchema.extend({
   terminalTopupMinor: z.int(),
   cashRefundMinor: z.int(),
   terminalRefundMinor: z.int(),
+  bankTransferTopupMinor: z.int(),
+  bankTransferRefundMinor: z.int(),
   promoMinor: z.int(),
   depositMinor: z.int(),
   reversedMinor: z.int(),
@@ -40,6 +42,7 @@ export const dayTotalsSchema = salesTotalsSchema.extend({
   lateCashMinor: z.int(),
   unexplainedLateCashMinor: z.int(),
   lateTerminalMinor: z.int(),
+  lateBankTransferMinor: z.int(),
 });
 
 export const dayDetailsSchema = z.object({

@@ -37,8 +37,9 @@ export function listCardMovements(database, cardId) {
 }
 
 export function listMovements(database, venueId, filters) {
-  const { review, reviewReason, standId, cardIds, dayId, type, cursor, limit } = filters;
+  const { ids, review, reviewReason, standId, cardIds, dayId, type, cursor, limit } = filters;
   const { filterSql, values } = buildFilterSql([venueId, limit], {
+    "id = ANY(?)": ids,
     "review = ?": review,
     "review_reason = ?": reviewReason,
     "stand_id = ?": standId,
@@ -68,7 +69,7 @@ export async function listLatestMovements(database, venueId, { dayIds, standId, 
 export function listReferringMovements(database, venueId, movementIds) {
   return queryRows(
     database,
-    `SELECT id, type, amount_minor, ref_movement_id, parent_movement_id FROM movements
+    `SELECT id, type, card_id, amount_minor, ref_movement_id, parent_movement_id FROM movements
      WHERE venue_id = $1 AND (ref_movement_id = ANY($2) OR parent_movement_id = ANY($2))`,
     [venueId, movementIds],
   );

@@ -4,7 +4,7 @@ import { idSchema } from "@naqra/domain/schemas/fields";
 import { operationSchema } from "@naqra/domain/schemas/operation";
 import { z } from "zod";
 import { ApiError } from "../../errors.js";
-import { cursorSchema } from "../../lib/pagination.js";
+import { cursorSchema, PAGE_SIZE } from "../../lib/pagination.js";
 import {
   codeSchema,
   createOptionalParameter,
@@ -15,7 +15,13 @@ import { cardSchema } from "../cards/responses.js";
 import { managerMovementSchema, movementPageSchema, movementSchema } from "./responses.js";
 import { acceptMovement, getMovementDetails, getMovementPage } from "./service.js";
 
+const idListSchema = z
+  .string()
+  .transform((text) => text.split(","))
+  .pipe(z.array(idSchema).max(PAGE_SIZE));
+
 const filtersSchema = z.object({
+  ids: createOptionalParameter(idListSchema),
   review: createOptionalParameter(z.enum(["none", "pending", "accepted", "reversed"])),
   reviewReason: createOptionalParameter(codeSchema),
   standId: createOptionalParameter(idSchema),

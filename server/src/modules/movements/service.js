@@ -1,3 +1,4 @@
+import { isPartCompensable } from "@naqra/domain/ledger/compensation";
 import { MANAGER_COMPENSATION_TYPES } from "@naqra/domain/movementTypes";
 import { ApiError, requireRecord } from "../../errors.js";
 import { resolveReviews } from "../../ledger/saveChanges.js";
@@ -24,10 +25,14 @@ async function addManagerDetails(database, { venueId, device }, rows) {
     const parts = referringMovements.filter(({ parentMovementId }) => parentMovementId === row.id);
     const compensation = referringMovements.find(({ refMovementId }) => refMovementId === row.id);
     const isDayOpen = openDays.some((day) => day.id === row.dayId);
+    const card = currentCards.find(({ originalId }) => originalId === row.cardId);
+    const deposit = parts.find((part) => part.type === "deposit" && isPartCompensable(part, card));
     return {
       ...toDeviceMovement(row, device),
       ...blockTimes[index],
-      cardBalanceMinor: currentCards.find((card) => card.originalId === row.cardId).balanceMinor,
+      cardBalanceMinor: card.balanceMinor,
+      cardPromoMinor: card.promoMinor,
+      heldDepositMinor: deposit?.amountMinor ?? 0,
       cashPartMinor: parts.find(({ type }) => type === "cash_part")?.amountMinor ?? 0,
       compensationId: compensation?.id ?? null,
       isDayOpen,

@@ -3,7 +3,7 @@ import { buildFilterSql } from "../../database/buildFilterSql.js";
 import { queryRow, queryRows } from "../../database/query.js";
 import { ApiError } from "../../errors.js";
 
-const STAFF_COLUMNS = "id, venue_id, stand_id, name, role, active";
+const STAFF_COLUMNS = "id, venue_id, stand_id, name, role, active, can_refund";
 
 function throwTranslatedError(error) {
   throw error.constraint === "staff_pin_is_unique" ? new ApiError("duplicate_pin") : error;
@@ -30,7 +30,7 @@ export async function listStaff(database, venueId) {
 export function listDeviceStaff(database, { venueId, standId }) {
   return queryRows(
     database,
-    `SELECT id, stand_id, name, role, active, pin_hash FROM staff
+    `SELECT id, stand_id, name, role, active, can_refund, pin_hash FROM staff
      WHERE venue_id = $1 AND stand_id IS NOT DISTINCT FROM $2 AND active ORDER BY sequence`,
     [venueId, standId],
   );
@@ -46,12 +46,13 @@ export async function countActiveManagers(database, venueId) {
 }
 
 /** Returns undefined when `id` is in use. */
-export function insertStaffMember(database, { id, venueId, standId, name, role, pinHash }) {
+export function insertStaffMember(database, staffMember) {
+  const { id, venueId, standId, name, role, pinHash, canRefund = true } = staffMember;
   return queryRow(
     database,
-    `INSERT INTO staff (id, venue_id, stand_id, name, role, pin_hash)
-     VALUES ($1, $2, $3, $4, $5, $6) ON CONFLICT (id) DO NOTHING RETURNING ${STAFF_COLUMNS}`,
-    [id, venueId, standId, name, role, pinHash],
+    `INSERT INTO staff (id, venue_id, stand_id, name, role, pin_hash, can_refund)
+     VALUES ($1, $2, $3, $4, $5, $6, $7) ON CONFLICT (id) DO NOTHING RETURNING ${STAFF_COLUMNS}`,
+    [id, venueId, standId, name, role, pinHash, canRefund],
   ).catch(throwTranslatedError);
 }
 
@@ -66,12 +67,13 @@ export function findIdenticalStaffMember(database, { id, venueId, name, pinHash 
   );
 }
 
-export function updateStaffMember(database, staffId, { name, active, pinHash }) {
+export function updateStaffMember(database, staffId, { name, active, pinHash, canRefund }) {
   return queryRow(
     database,
     `UPDATE staff SET
-       name = coalesce($2, name), active = coalesce($3, active), pin_hash = coalesce($4, pin_hash)
+       name = coalesce($2, name), active = coalesce($3, active), pin_hash = coalesce($4, pin_hash),
+       can_refund = coalesce($5, can_refund)
      WHERE id = $1 RETURNING ${STAFF_COLUMNS}`,
-    [staffId, name, active, pinHash],
+    [staffId, name, active, pinHash, canRefund],
   ).catch(throwTranslatedError);
 }

@@ -7,6 +7,7 @@ export const staffMemberSchema = z.object({
   name: z.string(),
   role: z.enum(["manager", "entrance", "seller"]),
   active: z.boolean(),
+  canRefund: z.boolean(),
 });
 
 export const staffListSchema = z.object({

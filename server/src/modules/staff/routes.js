@@ -11,10 +11,11 @@ const newStaffMemberSchema = z.object({
   role: z.enum(["manager", "entrance", "seller"]),
   standId: idSchema.nullable().default(null),
   pin: pinSchema,
+  canRefund: z.boolean().optional(),
 });
 
 const staffChangesSchema = z
-  .strictObject({ name: nameSchema, pin: pinSchema, active: z.boolean() })
+  .strictObject({ name: nameSchema, pin: pinSchema, active: z.boolean(), canRefund: z.boolean() })
   .partial();
 
 export default async function registerStaffRoutes(app, context) {

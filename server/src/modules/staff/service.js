@@ -36,31 +36,32 @@ export async function createStaffMember({ pool, clock }, caller, { pin, ...field
   });
 }
 
-function listStaffActions(staffMember, { name, pin, active }) {
+function listStaffActions(staffMember, { name, pin, active, canRefund }) {
   return [
     name !== undefined && name !== staffMember.name && "staff_renamed",
     pin !== undefined && "pin_reset",
     active === true && !staffMember.active && "staff_enabled",
     active === false && staffMember.active && "staff_disabled",
+    canRefund === true && !staffMember.canRefund && "staff_refunds_enabled",
+    canRefund === false && staffMember.canRefund && "staff_refunds_disabled",
   ].filter(Boolean);
 }
 
 export async function changeStaffMember({ pool, clock }, caller, staffId, changes) {
   const { venueId } = caller;
-  const { name, pin, active } = changes;
+  const { pin, ...fields } = changes;
   const staffMember = requireRecord(
     await findStaffMember(pool, venueId, staffId),
     "staff member",
     staffId,
   );
-  const isManagerPinReset =
-    staffMember.role === "manager" && name === undefined && active === undefined;
+  const isManagerPinReset = staffMember.role === "manager" && Object.keys(fields).length === 0;
   if (caller.role === "account" && !isManagerPinReset) throw new ApiError("wrong_role");
   const pinHash = pin && (await hashStaffPin({ venueId, standId: staffMember.standId, pin }));
 
   // The lock keeps two managers from disabling each other concurrently.
   return runWithVenueLock(pool, venueId, async (client) => {
-    const updatedStaffMember = await updateStaffMember(client, staffId, { name, active, pinHash });
+    const updatedStaffMember = await updateStaffMember(client, staffId, { ...fields, pinHash });
     if (staffMember.role === "manager" && (await countActiveManagers(client, venueId)) === 0) {
       throw new ApiError("last_manager");
     }

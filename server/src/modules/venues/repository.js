@@ -31,7 +31,7 @@ export function updateVenue(database, venue) {
        name = $2, type = $3, festive_theme = $4, terms_ar = $5, terms_en = $6, validity_days = $7,
        split_payment_allowed = $8, refunds_allowed = $9, max_balance_minor = $10,
        day_start_hour = $11, offline_allowance_minor = $12, card_deposit_minor = $13,
-       contact_phone = $14
+       contact_phone = $14, bank_transfer_alias = $15
      WHERE id = $1 RETURNING *`,
     [
       venue.id,
@@ -48,6 +48,7 @@ export function updateVenue(database, venue) {
       venue.offlineAllowanceMinor,
       venue.cardDepositMinor,
       venue.contactPhone,
+      venue.bankTransferAlias,
     ],
   );
 }

@@ -19,6 +19,7 @@ export const venueSchema = z.object({
   offlineAllowanceMinor: z.int(),
   cardDepositMinor: z.int(),
   contactPhone: z.string().nullable(),
+  bankTransferAlias: z.string().nullable(),
   cardCacheId: z.guid(),
   createdAt: z.iso.datetime(),
 });
