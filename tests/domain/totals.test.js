@@ -83,6 +83,9 @@ describe("day totals", () => {
       reversedMinor: 300,
       lateCashMinor: 0,
       lateTerminalMinor: 0,
+      bankTransferTopupMinor: 0,
+      bankTransferRefundMinor: 0,
+      lateBankTransferMinor: 0,
     });
   });
 
