@@ -20,7 +20,7 @@ ALTER TABLE movements
     CHECK (corrected_movement_id IS NULL OR type = 'topup');
 
 -- Alerts read these partial indexes. An ordinary charge is in none of them.
-CREATE INDEX topups_by_slip ON movements (venue_id, day_id, method, slip_ref)
+CREATE INDEX topups_by_slip ON movements (venue_id, day_id, slip_ref)
   WHERE type = 'topup' AND method <> 'cash';
 CREATE INDEX refunds_by_day ON movements (venue_id, day_id) INCLUDE (card_id, method, amount_minor)
   WHERE type = 'refund';

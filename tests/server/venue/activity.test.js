@@ -113,3 +113,42 @@ test("counts and sums each staff member's corrections by day", async () => {
     },
   ]);
 });
+
+test("ranks a date's staff by corrections relative to sales, with managers last", async () => {
+  const { venue, manager, stand, card, charge } = await createVenueWithCharge(server);
+  const bar = await venue.addStand({ name: "Bar", firstStaff: { name: "Rami", pin: "135790" } });
+  await stand.bookCompensation("undo", await stand.bookCharge(card, 1000));
+  await bar.bookCompensation("undo", await bar.bookCharge(card, 200));
+  await manager.bookCompensation("reversal", charge);
+
+  const { corrections } = await requireSuccess(manager.get("/activity/corrections"));
+
+  assertRecords(corrections, [
+    { staffName: "Rami", correctionMinor: 200, salesMinor: 200 },
+    { staffName: "Samir", correctionMinor: 1000, salesMinor: 4500 },
+    { staffName: "Maha", correctionMinor: 3500, salesMinor: 0 },
+  ]);
+});
+
+test("counts a replacement once, with its paid and free amounts", async () => {
+  const { venue, manager, card } = await createVenueWithCharge(server);
+  await manager.bookGrant(card, 500);
+  await venue.replaceCard(card);
+
+  const { corrections } = await requireSuccess(manager.get("/activity/corrections"));
+
+  assertRecords(corrections, [
+    { staffName: "Elias", totals: [{ kind: "replacement", count: 1, amountMinor: 7000 }] },
+  ]);
+});
+
+test("filters entries by category and staff member", async () => {
+  const { venue, manager, card } = await createVenueWithCharge(server);
+  await venue.holdCard(card);
+  await venue.changeSettings({ validityDays: 7 });
+  await venue.replaceCard(card);
+
+  const { body } = await manager.get(`/activity?category=cards&staffId=${manager.staffId}`);
+
+  assertRecords(body.entries, [{ action: "card_held" }]);
+});

@@ -17,9 +17,12 @@ export function insertActivityEntry(database, { venueId, staffId }, { action, de
   );
 }
 
-export function listActivityEntries(database, venueId, beforeSequence) {
+/** A subject is the first word of an action. */
+export function listActivityEntries(database, venueId, { cursor, staffId, subjects }) {
   const { filterSql, values } = buildFilterSql([venueId, PAGE_SIZE + 1], {
-    "entry.sequence < ?": beforeSequence,
+    "entry.sequence < ?": cursor,
+    "staff_id = ?": staffId,
+    "split_part(action, '_', 1) = ANY(?)": subjects,
   });
   return queryRows(
     database,
@@ -41,7 +44,10 @@ export function listCardActivityEntries(database, venueId, cardIds) {
   );
 }
 
-/** Returns one row per business date and staff member, with a total for each correction kind. */
+/**
+ * Returns one row per business date and staff member, with a total for each correction kind. Within
+ * a date, the highest share of sales is first. Managers have no sales, so they are last.
+ */
 export function listStaffCorrections(database, venueId, offset) {
   return queryRows(
     database,
@@ -52,16 +58,37 @@ export function listStaffCorrections(database, venueId, offset) {
        FROM day_totals JOIN days ON days.id = day_id
        WHERE venue_id = $1 AND type = ANY($4)
        GROUP BY 1, 2, 3
+       UNION ALL
+       SELECT date, staff_id, 'replacement', count(DISTINCT card_id), sum(amount_minor)
+       FROM movements JOIN days ON days.id = day_id
+       WHERE movements.venue_id = $1 AND type = 'transfer_in'
+       GROUP BY 1, 2
+     ), sales AS (
+       SELECT date, staff_id, sum(amount_minor)::bigint AS sales_minor
+       FROM day_totals JOIN days ON days.id = day_id
+       WHERE venue_id = $1 AND type IN ('charge', 'topup')
+       GROUP BY 1, 2
+     ), page AS (
+       SELECT
+         date, staff_id, staff.name AS staff_name, stand_id,
+         coalesce(sales_minor, 0) AS sales_minor, sum(amount_minor)::bigint AS correction_minor,
+         row_number() OVER (
+           ORDER BY date DESC, role = 'manager', sum(amount_minor) / sales_minor DESC,
+             sum(amount_minor) DESC, staff.sequence
+         ) AS rank
+       FROM totals LEFT JOIN sales USING (date, staff_id) JOIN staff ON staff.id = staff_id
+       GROUP BY date, staff_id, staff.id, sales_minor
+       ORDER BY rank OFFSET $2 LIMIT $3
      )
      SELECT
-       date, staff.id AS staff_id, staff.name AS staff_name, stands.name AS stand_name,
+       page.*, (SELECT name FROM stands WHERE id = stand_id) AS stand_name,
        json_agg(
-         json_build_object('kind', totals.kind, 'count', count, 'amountMinor', amount_minor)
-         ORDER BY totals.kind DESC
+         json_build_object('kind', kind, 'count', count, 'amountMinor', amount_minor)
+         ORDER BY kind DESC
        ) AS totals
-     FROM totals JOIN staff ON staff.id = staff_id LEFT JOIN stands ON stands.id = staff.stand_id
-     GROUP BY date, staff.id, stands.name
-     ORDER BY date DESC, staff.sequence OFFSET $2 LIMIT $3`,
+     FROM page JOIN totals USING (date, staff_id)
+     GROUP BY 1, 2, 3, 4, 5, 6, 7
+     ORDER BY rank`,
     [venueId, offset, PAGE_SIZE + 1, CORRECTION_TYPES],
   );
 }

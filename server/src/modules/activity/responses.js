@@ -15,6 +15,8 @@ const staffCorrectionsSchema = z.object({
   staffId: z.guid(),
   staffName: z.string(),
   standName: z.string().nullable(),
+  salesMinor: z.int().describe("The charges or top-ups that the staff member booked"),
+  correctionMinor: z.int(),
   totals: z.array(z.object({ kind: z.string(), count: z.int(), amountMinor: z.int() })),
 });
 

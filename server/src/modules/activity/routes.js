@@ -1,13 +1,30 @@
+import { idSchema } from "@naqra/domain/schemas/fields";
+import { z } from "zod";
 import { createPage, PAGE_SIZE, pageQuerySchema } from "../../lib/pagination.js";
+import { createOptionalParameter } from "../../lib/routeOptions.js";
 import { listActivityEntries, listStaffCorrections } from "./repository.js";
 import { activityPageSchema, correctionPageSchema } from "./responses.js";
+
+const SUBJECTS_BY_CATEGORY = {
+  cards: ["card", "write"],
+  staff: ["staff", "pin"],
+  devices: ["device", "pairing"],
+  settings: ["settings", "stand"],
+  days: ["day", "days", "close", "reviews"],
+};
+
+const filtersSchema = pageQuerySchema.extend({
+  category: createOptionalParameter(z.enum(Object.keys(SUBJECTS_BY_CATEGORY))),
+  staffId: createOptionalParameter(idSchema),
+});
 
 export default async function registerActivityRoutes(app, { pool }) {
   app.get("/activity", {
     config: { roles: ["manager"] },
-    schema: { querystring: pageQuerySchema, response: { 200: activityPageSchema } },
-    async handler({ caller, query }) {
-      const rows = await listActivityEntries(pool, caller.venueId, query.cursor);
+    schema: { querystring: filtersSchema, response: { 200: activityPageSchema } },
+    async handler({ caller, query: { category, ...filters } }) {
+      const subjects = SUBJECTS_BY_CATEGORY[category];
+      const rows = await listActivityEntries(pool, caller.venueId, { ...filters, subjects });
       const { items, nextCursor } = createPage(rows);
       return { entries: items, nextCursor };
     },

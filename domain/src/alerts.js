@@ -1,0 +1,106 @@
+import { groupBy, orderBy, sumBy, uniq } from "es-toolkit";
+import { listRefundFindings, omitCompensated } from "./alerts/refundAlerts.js";
+import { listUnexplainedCashByStaff } from "./lateCash.js";
+
+export const ALERT_TYPES = [
+  "repeated_slip",
+  "refund_after_replacement",
+  "cash_refund_of_non_cash",
+  "refund_after_renewal",
+  "refund_cancelled",
+  "unexplained_late_cash",
+  "unreliable_device",
+];
+
+export const MAX_ALERT_COUNT = 50;
+export const MAX_ALERT_MOVEMENT_COUNT = 50;
+
+// A finding is `{ type, staffId, amountMinor, movementIds }`. An alert sums the findings of one
+// type and staff member.
+
+function toFinding(type, { id, staffId, amountMinor }, otherIds = []) {
+  return { type, staffId, amountMinor, movementIds: [id, ...otherIds] };
+}
+
+function listRepeatedSlips(dayMovements) {
+  const topups = omitCompensated(dayMovements).filter(
+    ({ type, method }) => type === "topup" && method !== "cash",
+  );
+  return Object.values(groupBy(topups, ({ method, slipRef }) => `${method}/${slipRef}`))
+    .filter((slipTopups) => slipTopups.length > 1)
+    .flatMap((slipTopups) => {
+      const ids = slipTopups.slice(0, MAX_ALERT_MOVEMENT_COUNT).map(({ id }) => id);
+      return slipTopups.map((topup) => toFinding("repeated_slip", topup, ids));
+    });
+}
+
+/** The alert names who made the refund, whoever was signed in when the device cancelled it. */
+function listCancelledRefunds(dayMovements) {
+  return dayMovements
+    .filter(({ type }) => type === "refund_void")
+    .map((movement) => ({
+      ...toFinding("refund_cancelled", movement, [movement.refMovementId]),
+      staffId: movement.reportingStaffId,
+    }));
+}
+
+function listUnreliableMovements(dayMovements) {
+  return dayMovements
+    .filter((movement) => movement.isClockSetBack || movement.isStaffDisabled)
+    .filter(({ parentMovementId }) => !parentMovementId)
+    .map((movement) => toFinding("unreliable_device", movement));
+}
+
+/** The server never received the device's queue, so it has no amount and no movements. */
+function toRevokedDeviceAlert({ label, lastStaffId }) {
+  return {
+    type: "unreliable_device",
+    staffId: lastStaffId,
+    amountMinor: 0,
+    movementIds: [],
+    movementCount: 0,
+    revokedDeviceLabel: label,
+  };
+}
+
+function mergeFindings(findings) {
+  const [{ type, staffId }] = findings;
+  const movementIds = uniq(findings.flatMap((finding) => finding.movementIds));
+  return {
+    type,
+    staffId,
+    amountMinor: sumBy(findings, ({ amountMinor }) => amountMinor),
+    movementIds: movementIds.slice(0, MAX_ALERT_MOVEMENT_COUNT),
+    movementCount: movementIds.length,
+  };
+}
+
+/**
+ * Returns the alerts of `dayIds`: the MAX_ALERT_COUNT largest, then one for each revoked device.
+ * `movements` are in booking order. They may omit those that no alert depends on, but with a refund
+ * they must include its card's earlier movements other than charges.
+ */
+export function listAlerts({ dayIds, movements, lateMovements, revokedDevices = [], currency }) {
+  const isInDay = ({ dayId }) => dayIds.includes(dayId);
+  const dayMovements = movements.filter(isInDay);
+  const findings = [
+    ...listRepeatedSlips(dayMovements),
+    ...listRefundFindings(movements, { isInDay, currency }),
+    ...listCancelledRefunds(dayMovements),
+    ...listUnexplainedCashByStaff(lateMovements).map((finding) => ({
+      ...finding,
+      type: "unexplained_late_cash",
+    })),
+    ...listUnreliableMovements(dayMovements),
+  ];
+  const alerts = Object.values(groupBy(findings, ({ type, staffId }) => `${type}/${staffId}`)).map(
+    mergeFindings,
+  );
+  return [
+    ...orderBy(alerts, [({ amountMinor }) => Math.abs(amountMinor)], ["desc"]).slice(
+      0,
+      MAX_ALERT_COUNT,
+    ),
+    ...revokedDevices.slice(0, MAX_ALERT_COUNT).map(toRevokedDeviceAlert),
+  ];
+}

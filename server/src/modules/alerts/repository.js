@@ -1,0 +1,61 @@
+import { queryRows } from "../../database/query.js";
+
+// Each statement narrows a day to the movements that can raise an alert, through a partial index.
+// `@naqra/domain/alerts` decides which of them do.
+
+const COLUMNS = `
+  id, sequence, day_id, card_id, staff_id, reporting_staff_id, type, method, amount_minor, slip_ref,
+  ref_movement_id, parent_movement_id, is_balance_renewal, is_clock_set_back, is_staff_disabled`;
+
+/** Returns the top-ups that share a slip, and their voids. */
+export function listRepeatedSlipMovements(database, venueId, dayIds) {
+  return queryRows(
+    database,
+    `WITH topups AS (
+       SELECT ${COLUMNS} FROM movements
+       WHERE venue_id = $1 AND day_id = ANY($2) AND type = 'topup' AND method <> 'cash'
+         AND slip_ref = ANY(ARRAY(
+           SELECT slip_ref FROM movements
+           WHERE venue_id = $1 AND day_id = ANY($2) AND type = 'topup' AND method <> 'cash'
+           GROUP BY slip_ref HAVING count(*) > 1
+         ))
+     )
+     SELECT * FROM topups
+     UNION ALL
+     SELECT ${COLUMNS} FROM movements
+     WHERE venue_id = $1 AND ref_movement_id = ANY(ARRAY(SELECT id FROM topups))`,
+    [venueId, dayIds],
+  );
+}
+
+/** Returns the payments of each refunded card with large cash refunds, a transfer or a renewal. */
+export function listRefundedCardMovements(database, venueId, { dayIds, toleranceMinor }) {
+  return queryRows(
+    database,
+    `SELECT ${COLUMNS} FROM movements
+     WHERE type IN ('topup', 'topup_void', 'refund', 'refund_void', 'deposit_return',
+         'deposit_return_void', 'transfer_in')
+       AND card_id = ANY(ARRAY(
+         SELECT card_id FROM movements
+         WHERE venue_id = $1 AND day_id = ANY($2) AND type = 'refund'
+         GROUP BY card_id
+         HAVING sum(amount_minor) FILTER (WHERE method = 'cash') > $3
+           OR card_id IN (
+             SELECT card_id FROM movements
+             WHERE venue_id = $1 AND (type = 'transfer_in' OR is_balance_renewal)
+           )
+       ))`,
+    [venueId, dayIds, toleranceMinor],
+  );
+}
+
+/** Returns the movements that raise an alert on their own. */
+export function listFlaggedMovements(database, venueId, dayIds) {
+  return queryRows(
+    database,
+    `SELECT ${COLUMNS} FROM movements
+     WHERE venue_id = $1 AND day_id = ANY($2)
+       AND (type = 'refund_void' OR is_clock_set_back OR is_staff_disabled)`,
+    [venueId, dayIds],
+  );
+}

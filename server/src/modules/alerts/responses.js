@@ -1,0 +1,12 @@
+import { ALERT_TYPES } from "@naqra/domain/alerts";
+import { z } from "zod";
+
+export const alertSchema = z.object({
+  type: z.enum(ALERT_TYPES),
+  staffId: z.guid().nullable(),
+  staffName: z.string().nullable(),
+  amountMinor: z.int(),
+  movementIds: z.array(z.guid()),
+  movementCount: z.int(),
+  revokedDeviceLabel: z.string().optional(),
+});

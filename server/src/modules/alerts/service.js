@@ -1,0 +1,37 @@
+import { listAlerts } from "@naqra/domain/alerts";
+import { CASH_REFUND_TOLERANCE_MINOR } from "@naqra/domain/alerts/refundAlerts";
+import { sortBy, uniqBy } from "es-toolkit";
+import { listStaff } from "../staff/repository.js";
+import {
+  listFlaggedMovements,
+  listRefundedCardMovements,
+  listRepeatedSlipMovements,
+} from "./repository.js";
+
+async function loadAlertMovements(client, venue, dayIds) {
+  const toleranceMinor = CASH_REFUND_TOLERANCE_MINOR[venue.currency];
+  const movementLists = await Promise.all([
+    listRepeatedSlipMovements(client, venue.id, dayIds),
+    listRefundedCardMovements(client, venue.id, { dayIds, toleranceMinor }),
+    listFlaggedMovements(client, venue.id, dayIds),
+  ]);
+  return sortBy(
+    uniqBy(movementLists.flat(), ({ id }) => id),
+    ["sequence"],
+  );
+}
+
+/**
+ * Returns the alerts of `dayIds`, given their `lateMovements` and `revokedDevices`. `staff` gives
+ * the names, and defaults to the current ones. `client` reads a snapshot.
+ */
+export async function loadAlerts(client, venue, { staff, ...records }) {
+  const movements = await loadAlertMovements(client, venue, records.dayIds);
+  const alerts = listAlerts({ ...records, movements, currency: venue.currency });
+  if (alerts.length === 0) return [];
+  const namedStaff = staff ?? (await listStaff(client, venue.id));
+  return alerts.map((alert) => ({
+    ...alert,
+    staffName: namedStaff.find(({ id }) => id === alert.staffId)?.name ?? null,
+  }));
+}
