@@ -1,9 +1,8 @@
 import { APPROVED } from "./cardChecks.js";
 import { sumBalanceChanges, sumDayTotals } from "./dayTotals.js";
+import { isDeviceOverridden } from "./deviceReadiness.js";
 import { isVenueCash, sumEntryTotals } from "./drawers.js";
 import { omitSplitCash, sumUnexplainedCash } from "./lateCash.js";
-
-const MAX_SYNC_AGE_MS = 60_000;
 
 /** Adds the cash entries to `sumDayTotals`, and separates the unexplained part of its late cash. */
 export function sumTotalsWithCash(groups, { entries = [], lateMovements = [] } = {}) {
@@ -33,17 +32,9 @@ export function sumClosingTotals(groups, dayCash) {
   };
 }
 
-/** Returns false when `device` may still hold queued operations of `day`. */
-export function isDeviceSynced(device, { day, nowMs, getBusinessDate }) {
-  if (device.role === "manager") return true;
-  if (device.lastSyncAt === null || device.queuedOperationCount > 0) return false;
-  const lastSyncMs = Date.parse(device.lastSyncAt);
-  return nowMs - lastSyncMs < MAX_SYNC_AGE_MS || getBusinessDate(lastSyncMs) > day.date;
-}
-
 /**
- * Returns APPROVED or an error code. `closing` is `{ cashExpectedMinor, overrideUnsynced }`, with
- * the expected cash that the manager saw.
+ * Returns APPROVED or an error code. `closing` has the `cashExpectedMinor` that the manager saw,
+ * and optionally `overrideUnsynced` and `overriddenDeviceIds`.
  */
 export function evaluateDayClosing({
   day,
@@ -51,11 +42,13 @@ export function evaluateDayClosing({
   groups,
   dayCash,
   pendingReviewCount,
-  unsyncedDeviceCount,
+  unsyncedDevices = [],
 }) {
   if (day.status === "closed") return "day_closed";
   if (pendingReviewCount > 0) return "pending_reviews";
-  if (unsyncedDeviceCount > 0 && !closing.overrideUnsynced) return "devices_unsynced";
+  if (!unsyncedDevices.every((device) => isDeviceOverridden(device, closing))) {
+    return "devices_unsynced";
+  }
   return closing.cashExpectedMinor === sumExpectedCash(groups, dayCash)
     ? APPROVED
     : "totals_changed";

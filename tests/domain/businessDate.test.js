@@ -1,6 +1,11 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import { addDaysToDate, formatLocalDateTime, getBusinessDate } from "@naqra/domain/businessDate";
+import {
+  addDaysToDate,
+  changeDayStartHour,
+  formatLocalDateTime,
+  getBusinessDate,
+} from "@naqra/domain/businessDate";
 import { formatFullDate, formatWeekdayDate } from "@naqra/domain/localeFormat";
 import fc from "fast-check";
 import { assertProperty } from "./support/property.js";
@@ -70,4 +75,50 @@ test("formats an Arabic date with the Levantine month and the digits 0-9", () =>
 
 test("formats an English date with its weekday", () => {
   assert.equal(formatWeekdayDate("2027-12-31", "en"), "Friday 31 December");
+});
+
+const HOUR_MS = 3_600_000;
+const FIRST_TIME_MS = Date.parse("2027-01-07T00:30Z");
+const dayStartChanges = fc.array(
+  fc.record({ dayStartHour: fc.nat(23), elapsedHours: fc.nat(30) }),
+  { minLength: 1, maxLength: 5 },
+);
+
+/** Returns the venue before and after the last of `changes`, and the time of that change. */
+function applyDayStartChanges(changes) {
+  const venues = [{ dayStartHour: 6, previousDayStarts: [] }];
+  let timeMs = FIRST_TIME_MS;
+  for (const { dayStartHour, elapsedHours } of changes) {
+    timeMs += elapsedHours * HOUR_MS;
+    venues.push(changeDayStartHour(venues.at(-1), { dayStartHour, timeMs, utcOffsetMinutes: 0 }));
+  }
+  return { previousVenue: venues.at(-2), venue: venues.at(-1), changeTimeMs: timeMs };
+}
+
+function getUtcBusinessDate(venue, timeMs) {
+  return getBusinessDate({ ...venue, timeMs, utcOffsetMinutes: 0 });
+}
+
+test("a change of dayStartHour keeps the date of every time up to the change", () => {
+  assertProperty(
+    fc.property(dayStartChanges, (changes) => {
+      const { previousVenue, venue, changeTimeMs } = applyDayStartChanges(changes);
+
+      for (let timeMs = FIRST_TIME_MS; timeMs <= changeTimeMs; timeMs += HOUR_MS) {
+        assert.equal(getUtcBusinessDate(venue, timeMs), getUtcBusinessDate(previousVenue, timeMs));
+      }
+    }),
+  );
+});
+
+test("a changed dayStartHour decides the date from 24 hours after the change", () => {
+  assertProperty(
+    fc.property(dayStartChanges, fc.integer({ min: 24, max: 72 }), (changes, elapsedHours) => {
+      const { venue, changeTimeMs } = applyDayStartChanges(changes);
+      const timeMs = changeTimeMs + elapsedHours * HOUR_MS;
+      const { dayStartHour } = changes.at(-1);
+
+      assert.equal(getUtcBusinessDate(venue, timeMs), getUtcBusinessDate({ dayStartHour }, timeMs));
+    }),
+  );
 });

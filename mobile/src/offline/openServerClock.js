@@ -75,11 +75,12 @@ export function openServerClock({ fileStorage, clock, uptimeClock }, { profile, 
     /** Returns the current time by the estimate that dated the queued operations. */
     getQueueTimeMs: () => getTimeMs() - state.queueLagMs,
 
-    getBusinessDate({ dayStartHour }, timeMs) {
+    getBusinessDate({ dayStartHour, previousDayStarts }, timeMs) {
       return getBusinessDate({
         timeMs,
         utcOffsetMinutes: getUtcOffsetMinutes(timeMs),
         dayStartHour,
+        previousDayStarts,
       });
     },
 

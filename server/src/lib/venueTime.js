@@ -1,5 +1,5 @@
 import { TZDate, tzOffset, tzScan } from "@date-fns/tz";
-import { formatLocalDateTime, getBusinessDate } from "@naqra/domain/businessDate";
+import { formatLocalDateTime, getBusinessDate, getDayStartHour } from "@naqra/domain/businessDate";
 
 const PAST_TRANSITION_YEARS = 5;
 const transitionsByZoneAndYear = new Map();
@@ -30,12 +30,14 @@ export function listUtcOffsetTransitions(venue, timeMs) {
 
 export function getVenueBusinessDate(venue, timeMs) {
   const utcOffsetMinutes = getUtcOffsetMinutes(venue, timeMs);
-  return getBusinessDate({ timeMs, utcOffsetMinutes, dayStartHour: venue.dayStartHour });
+  const { dayStartHour, previousDayStarts } = venue;
+  return getBusinessDate({ timeMs, utcOffsetMinutes, dayStartHour, previousDayStarts });
 }
 
 export function getBusinessDateStartMs(venue, businessDate) {
   const [year, month, day] = businessDate.split("-").map(Number);
-  return new TZDate(year, month - 1, day, venue.dayStartHour, venue.timeZone).getTime();
+  const hour = getDayStartHour(venue, businessDate);
+  return new TZDate(year, month - 1, day, hour, venue.timeZone).getTime();
 }
 
 /** Formats an ISO 8601 timestamp as the venue's local "YYYY-MM-DD HH:mm:ss". */

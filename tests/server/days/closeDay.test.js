@@ -129,11 +129,12 @@ describe("closing a day", () => {
     assert.deepEqual(listIds(body.day.skippedDevices), [neverSyncedDevice.id]);
   });
 
-  test("ignores an unsynced device that is revoked", async () => {
-    const { venue, manager, stand, sendClose } = await prepareClose();
-    await manager.delete(`/devices/${(await venue.addDevice(stand)).id}`);
+  test("accepts a null cashCountedMinor", async () => {
+    const { sendClose } = await prepareClose();
 
-    assert.equal((await sendClose()).status, 200);
+    const { body } = await sendClose({ cashCountedMinor: null });
+
+    assertFields(body.day, { status: "closed", cashCountedMinor: null });
   });
 });
 

@@ -250,6 +250,8 @@ export const ROUTE_TABLE = [
       body: { cashExpectedMinor: 20_000, cashCountedMinor: 0, overrideUnsynced: true },
     }),
   ],
+  ["GET /earlier-days", MANAGER],
+  ["POST /earlier-days/close", MANAGER, () => ({ body: { lastDate: "2027-01-06" } })],
   ["GET /settlement", MANAGER, () => ({ query: DATE_RANGE })],
   ["GET /settlement.csv", MANAGER, () => ({ query: DATE_RANGE })],
   [

@@ -7,6 +7,7 @@ import { maxBy } from "es-toolkit";
 import { readSnapshot } from "../../database/query.js";
 import { ApiError, requireRecord } from "../../errors.js";
 import { getVenueBusinessDate } from "../../lib/venueTime.js";
+import { toDayStaff } from "../days/closedNames.js";
 import { findDay, listOpenDays } from "../days/repository.js";
 import { findStaffMember, listStaff } from "../staff/repository.js";
 import { findVenue } from "../venues/repository.js";
@@ -44,7 +45,7 @@ export function getDrawers({ pool, clock }, { venueId }, dayId) {
       otherOpenDays: openDays.filter(({ id }) => id !== day.id),
       cashExpectedMinor: sumExpectedCash(dayCash.groups, dayCash),
       office: getOffice(dayCash),
-      drawers: listDrawers(dayCash, staff),
+      drawers: listDrawers(dayCash, await toDayStaff(client, day, staff)),
       unexplainedLateCash: listUnexplainedCashByStaff(dayCash.lateMovements),
     };
   });

@@ -11,6 +11,7 @@ export const dashboardSchema = z.object({
   hourlyCharges: z.array(z.object({ hourStart: z.iso.datetime(), chargedMinor: z.int() })),
   lateMovementCount: z.int(),
   openDays: z.array(daySchema.pick({ id: true, date: true })),
+  closedDays: z.array(daySchema.pick({ id: true, closedAt: true })),
   pendingReviewCount: z.int(),
   syncFailureCount: z.int(),
   cardBalanceMinor: z.int(),

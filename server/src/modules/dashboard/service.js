@@ -5,7 +5,7 @@ import { readSnapshot } from "../../database/query.js";
 import { getVenueBusinessDate } from "../../lib/venueTime.js";
 import { hasAnyCard } from "../cards/repository.js";
 import { loadCashTotals } from "../cash/dayCash.js";
-import { listDayIdsOfDate, listOpenDays } from "../days/repository.js";
+import { listDaysOfDate, listOpenDays } from "../days/repository.js";
 import { listStandTotals } from "../days/standTotals.js";
 import { listHourGroups, sumCardBalances } from "../days/totalsRepository.js";
 import { countPendingReviews, listLatestMovements } from "../movements/repository.js";
@@ -24,7 +24,8 @@ function listHourlyCharges(hourGroups) {
 }
 
 async function getTodayTotals(client, venueId, businessDate) {
-  const dayIds = await listDayIdsOfDate(client, venueId, businessDate);
+  const days = await listDaysOfDate(client, venueId, businessDate);
+  const dayIds = days.map(({ id }) => id);
   const [dayCash, hourGroups, stands, movements] = await Promise.all([
     loadCashTotals(client, venueId, { dayIds, groupColumns: ["stand_id"] }),
     listHourGroups(client, dayIds),
@@ -37,6 +38,7 @@ async function getTodayTotals(client, venueId, businessDate) {
     stands: listStandTotals(stands, dayCash.groups),
     movements: movements.map((movement) => toDeviceMovement(movement, { role: "manager" })),
     hourlyCharges: listHourlyCharges(hourGroups),
+    closedDays: days.filter(({ status }) => status === "closed"),
     lateMovementCount: sumBy(lateGroups, (group) => group.movementCount),
   };
 }

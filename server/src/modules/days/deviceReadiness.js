@@ -1,18 +1,83 @@
-import { isDeviceSynced } from "@naqra/domain/dayClosing";
+import { isDeviceSynced, isRevokedBeforeSync } from "@naqra/domain/deviceReadiness";
+import { compareNames } from "@naqra/domain/text";
+import { memoize, partition, pick } from "es-toolkit";
+import { queryRows } from "../../database/query.js";
 import { getVenueBusinessDate } from "../../lib/venueTime.js";
-import { listActiveDevices } from "../devices/repository.js";
 
-/** Returns the stand and entrance devices that may still hold operations of `day`. */
-export async function listUnsyncedDevices(database, { venue, day, nowMs }) {
-  const devices = await listActiveDevices(database, venue.id);
+const LISTED_FIELDS = [
+  "id",
+  "label",
+  "standName",
+  "lastSyncAt",
+  "queuedOperationCount",
+  "revokedAt",
+];
+
+/** Returns the stand and entrance devices, revoked ones included. The longest queue is first. */
+async function listSellingDevices(database, venueId) {
+  const devices = await queryRows(
+    database,
+    `SELECT *, (SELECT name FROM stands WHERE id = stand_id) AS stand_name
+     FROM devices WHERE venue_id = $1 AND role <> 'manager' ORDER BY first_bound_at, id`,
+    [venueId],
+  );
+  return devices.sort(
+    (first, second) =>
+      second.queuedOperationCount - first.queuedOperationCount ||
+      compareNames(first.standName, second.standName),
+  );
+}
+
+/** The previous close of the same date has already dealt with such a device. */
+function isRevokedBeforeDay({ revokedAt }, { previousClosedAt }) {
+  return revokedAt !== null && previousClosedAt !== null && revokedAt <= previousClosedAt;
+}
+
+/**
+ * Returns `getReadiness(days)`. Its result has the `unsyncedDevices` that may hold operations of any
+ * of `days`, and the number of other active devices as `syncedDeviceCount`.
+ */
+export async function loadDeviceReadiness(database, { venue, syncedSince, nowMs }) {
+  const devices = await listSellingDevices(database, venue.id);
+  const getBusinessDate = memoize((timeMs) => getVenueBusinessDate(venue, timeMs));
+  const isReady = (device, day) =>
+    isRevokedBeforeDay(device, day) ||
+    isDeviceSynced(device, { day, syncedSince, nowMs, getBusinessDate });
+
+  return function getReadiness(days) {
+    const [syncedDevices, unsyncedDevices] = partition(devices, (device) =>
+      days.every((day) => isReady(device, day)),
+    );
+    return {
+      unsyncedDevices: unsyncedDevices.map((device) => pick(device, LISTED_FIELDS)),
+      syncedDeviceCount: syncedDevices.filter(({ revokedAt }) => revokedAt === null).length,
+    };
+  };
+}
+
+/**
+ * Returns the devices that were revoked while `day` was open and before they had synced it.
+ * `lastStaffId` made the device's last movement of the day, and is null when it has none.
+ */
+export async function listRevokedDevices(database, { venue, day }) {
   const getBusinessDate = (timeMs) => getVenueBusinessDate(venue, timeMs);
-  return devices
-    .filter((device) => !isDeviceSynced(device, { day, nowMs, getBusinessDate }))
-    .map(({ id, label, standName, lastSyncAt, queuedOperationCount }) => ({
-      id,
-      label,
-      standName,
-      lastSyncAt,
-      queuedOperationCount,
-    }));
+  const devices = (await listSellingDevices(database, venue.id)).filter(
+    (device) =>
+      isRevokedBeforeSync(device, { day, getBusinessDate }) &&
+      !isRevokedBeforeDay(device, day) &&
+      (day.status === "open" || device.revokedAt <= day.closedAt),
+  );
+  if (devices.length === 0) return [];
+
+  const lastMovements = await queryRows(
+    database,
+    `SELECT DISTINCT ON (device_id) device_id, staff_id FROM movements
+     WHERE venue_id = $1 AND day_id = $2 AND device_id = ANY($3)
+     ORDER BY device_id, sequence DESC`,
+    [venue.id, day.id, devices.map(({ id }) => id)],
+  );
+  return devices.map((device) => ({
+    ...(day.skippedDevices?.find(({ id }) => id === device.id) ?? pick(device, LISTED_FIELDS)),
+    lastStaffId: lastMovements.find(({ deviceId }) => deviceId === device.id)?.staffId ?? null,
+  }));
 }

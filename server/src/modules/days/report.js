@@ -13,7 +13,7 @@ function toCsvRow(venue, row) {
     formatVenueTime(venue, row.occurredAt),
     row.standName,
     row.staffName,
-    formatCardName(row),
+    formatCardName({ uid: row.cardUid, label: row.cardLabel }),
     row.type,
     row.method,
     formatPlainAmount(row.amountMinor, venue.currency),

@@ -1,9 +1,22 @@
 import { executeStatement, queryRow, queryRows } from "../../database/query.js";
 import { PAGE_SIZE } from "../../lib/pagination.js";
+import { buildNameSql, MOVEMENT_NAME_COLUMNS, MOVEMENT_NAME_JOINS } from "./closedNames.js";
+
+const SAME_DATE_DAYS =
+  "days AS other WHERE (other.venue_id, other.date) = (days.venue_id, days.date)";
+
+const LISTED_DAY_COLUMNS = `
+  id, venue_id, date, status, cash_expected_minor, cash_counted_minor, closed_at, closed_by,
+  (SELECT ${buildNameSql("staff.id", "staff.name")} FROM staff WHERE id = closed_by)
+    AS closed_by_name,
+  coalesce(jsonb_array_length(skipped_devices), 0) AS skipped_device_count,
+  (SELECT count(*) FROM ${SAME_DATE_DAYS}) AS date_day_count,
+  (SELECT count(*) FROM ${SAME_DATE_DAYS} AND other.sequence <= days.sequence) AS day_number`;
 
 const DAY_COLUMNS = `
-  id, venue_id, date, status, cash_expected_minor, cash_counted_minor, skipped_devices,
-  closed_at, closed_by, (SELECT name FROM staff WHERE id = closed_by) AS closed_by_name`;
+  ${LISTED_DAY_COLUMNS}, skipped_devices,
+  (SELECT max(other.closed_at) FROM ${SAME_DATE_DAYS} AND other.sequence < days.sequence)
+    AS previous_closed_at`;
 
 export function findDay(database, venueId, dayId) {
   return queryRow(database, `SELECT ${DAY_COLUMNS} FROM days WHERE venue_id = $1 AND id = $2`, [
@@ -15,7 +28,7 @@ export function findDay(database, venueId, dayId) {
 export function listDays(database, venueId, offset) {
   return queryRows(
     database,
-    `SELECT ${DAY_COLUMNS} FROM days WHERE venue_id = $1
+    `SELECT ${LISTED_DAY_COLUMNS} FROM days WHERE venue_id = $1
      ORDER BY date DESC, sequence DESC OFFSET $2 LIMIT $3`,
     [venueId, offset, PAGE_SIZE + 1],
   );
@@ -29,12 +42,25 @@ export function listOpenDays(database, venueId) {
   );
 }
 
+export function listOpenDaysBefore(database, venueId, date) {
+  return queryRows(
+    database,
+    `SELECT ${DAY_COLUMNS} FROM days WHERE venue_id = $1 AND status = 'open' AND date < $2
+     ORDER BY date`,
+    [venueId, date],
+  );
+}
+
+export function listDaysOfDate(database, venueId, date) {
+  return queryRows(
+    database,
+    "SELECT id, status, closed_at FROM days WHERE venue_id = $1 AND date = $2 ORDER BY sequence",
+    [venueId, date],
+  );
+}
+
 export async function listDayIdsOfDate(database, venueId, date) {
-  const days = await queryRows(database, "SELECT id FROM days WHERE venue_id = $1 AND date = $2", [
-    venueId,
-    date,
-  ]);
-  return days.map((day) => day.id);
+  return (await listDaysOfDate(database, venueId, date)).map((day) => day.id);
 }
 
 export function freezeCommissions(database, venueId, dayId) {
@@ -51,7 +77,8 @@ export function markDayClosed(database, dayId, closing) {
     database,
     `UPDATE days SET
        status = 'closed', cash_expected_minor = $2, cash_counted_minor = $3,
-       card_balance_change_minor = $4, skipped_devices = $5, closed_at = $6, closed_by = $7
+       card_balance_change_minor = $4, skipped_devices = $5, closed_at = $6, closed_by = $7,
+       close_sequence = nextval('former_names_sequence_seq')
      WHERE id = $1 RETURNING ${DAY_COLUMNS}`,
     [
       dayId,
@@ -70,14 +97,12 @@ export function listReportRows(database, venueId, { dayId, afterSequence, limit 
     database,
     `SELECT
        movement.sequence, occurred_at, type, method, amount_minor, slip_ref, reason,
-       stands.name AS stand_name, staff.name AS staff_name, cards.uid, cards.label
+       ${MOVEMENT_NAME_COLUMNS}
      FROM (
        SELECT * FROM movements WHERE venue_id = $1 AND day_id = $2 AND sequence > $3
        ORDER BY sequence LIMIT $4
      ) AS movement
-     LEFT JOIN stands ON stands.id = movement.stand_id
-     JOIN staff ON staff.id = movement.staff_id
-     JOIN cards ON cards.id = movement.card_id
+     ${MOVEMENT_NAME_JOINS}
      ORDER BY movement.sequence`,
     [venueId, dayId, afterSequence, limit],
   );

@@ -4,28 +4,37 @@ import { listedDeviceSchema } from "../devices/responses.js";
 import { salesTotalsSchema, standTotalsSchema } from "../stands/responses.js";
 
 // A closed day stores these objects, so a field that is added here must be optional.
-const unsyncedDeviceSchema = listedDeviceSchema.pick({
-  id: true,
-  label: true,
-  standName: true,
-  lastSyncAt: true,
-  queuedOperationCount: true,
-});
+const unsyncedDeviceSchema = listedDeviceSchema
+  .pick({
+    id: true,
+    label: true,
+    standName: true,
+    lastSyncAt: true,
+    queuedOperationCount: true,
+  })
+  .extend({ revokedAt: z.iso.datetime().nullish() });
 
 export const daySchema = z.object({
   id: z.guid(),
   venueId: z.guid(),
   date: z.iso.date(),
+  dayNumber: z.int().describe("The position among the days of this date, from 1"),
   status: z.enum(["open", "closed"]),
   cashExpectedMinor: z.int(),
   cashCountedMinor: z.int().nullable(),
   skippedDevices: z.array(unsyncedDeviceSchema).nullable(),
+  skippedDeviceCount: z.int(),
   closedAt: z.iso.datetime().nullable(),
   closedBy: z.guid().nullable(),
   closedByName: z.string().nullable(),
 });
 
-export const dayPageSchema = createPageSchema("days", daySchema);
+export const dayPageSchema = createPageSchema(
+  "days",
+  daySchema
+    .omit({ skippedDevices: true })
+    .extend({ ...salesTotalsSchema.shape, dateDayCount: z.int() }),
+);
 
 export const dayTotalsSchema = salesTotalsSchema.extend({
   cashTopupMinor: z.int(),
@@ -45,13 +54,27 @@ export const dayTotalsSchema = salesTotalsSchema.extend({
   lateBankTransferMinor: z.int(),
 });
 
-export const dayDetailsSchema = z.object({
+const readinessSchema = z.object({
+  unsyncedDevices: z.array(unsyncedDeviceSchema),
+  syncedDeviceCount: z.int(),
+  pendingReviewCount: z.int(),
+});
+
+export const earlierDaysSchema = readinessSchema.extend({
+  dayCount: z.int(),
+  firstDate: z.iso.date().nullable(),
+  lastDate: z.iso.date().nullable(),
+  cashExpectedMinor: z.int(),
+  totals: salesTotalsSchema,
+  stands: z.array(standTotalsSchema),
+});
+
+export const dayDetailsSchema = readinessSchema.extend({
   day: daySchema,
   totals: dayTotalsSchema,
   stands: z.array(standTotalsSchema),
   cashByStaff: z.array(
     z.object({ staffId: z.guid(), name: z.string(), cashExpectedMinor: z.int() }),
   ),
-  unsyncedDevices: z.array(unsyncedDeviceSchema),
-  pendingReviewCount: z.int(),
+  revokedDevices: z.array(unsyncedDeviceSchema.extend({ lastStaffId: z.guid().nullable() })),
 });

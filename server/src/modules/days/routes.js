@@ -1,16 +1,24 @@
+import { idSchema } from "@naqra/domain/schemas/fields";
 import { z } from "zod";
 import { sendCsv } from "../../lib/csv.js";
 import { pageQuerySchema } from "../../lib/pagination.js";
 import { createFileResponse } from "../../lib/responses.js";
 import { idParamsSchema } from "../../lib/routeOptions.js";
+import { closeDay, closeEarlierDays, getEarlierDays } from "./closingService.js";
 import { createDayReport } from "./report.js";
-import { dayDetailsSchema, dayPageSchema, daySchema } from "./responses.js";
-import { closeDay, getDayDetails, getDayPage } from "./service.js";
+import { dayDetailsSchema, dayPageSchema, daySchema, earlierDaysSchema } from "./responses.js";
+import { getDayDetails, getDayPage } from "./service.js";
 
-const closeRequestSchema = z.object({
-  cashExpectedMinor: z.int(),
-  cashCountedMinor: z.int().min(0),
+const readinessSchema = z.object({ syncedSince: z.iso.datetime({ offset: true }).optional() });
+
+const overrideSchema = readinessSchema.extend({
   overrideUnsynced: z.boolean().default(false),
+  overriddenDeviceIds: z.array(idSchema).optional(),
+});
+
+const closeRequestSchema = overrideSchema.extend({
+  cashExpectedMinor: z.int(),
+  cashCountedMinor: z.int().min(0).nullable(),
 });
 
 export default async function registerDayRoutes(app, context) {
@@ -22,8 +30,12 @@ export default async function registerDayRoutes(app, context) {
 
   app.get("/days/:id", {
     config: { roles: ["manager"] },
-    schema: { params: idParamsSchema, response: { 200: dayDetailsSchema } },
-    handler: ({ caller, params }) => getDayDetails(context, caller, params.id),
+    schema: {
+      params: idParamsSchema,
+      querystring: readinessSchema,
+      response: { 200: dayDetailsSchema },
+    },
+    handler: ({ caller, params, query }) => getDayDetails(context, caller, params.id, query),
   });
 
   app.post("/days/:id/close", {
@@ -35,6 +47,23 @@ export default async function registerDayRoutes(app, context) {
     },
     async handler({ caller, params, body }) {
       return { day: await closeDay(context, caller, params.id, body) };
+    },
+  });
+
+  app.get("/earlier-days", {
+    config: { roles: ["manager"] },
+    schema: { querystring: readinessSchema, response: { 200: earlierDaysSchema } },
+    handler: ({ caller, query }) => getEarlierDays(context, caller, query),
+  });
+
+  app.post("/earlier-days/close", {
+    config: { roles: ["manager"] },
+    schema: {
+      body: overrideSchema.extend({ lastDate: z.iso.date() }),
+      response: { 200: z.object({ closedDayCount: z.int() }) },
+    },
+    async handler({ caller, body }) {
+      return { closedDayCount: await closeEarlierDays(context, caller, body) };
     },
   });
 

@@ -34,18 +34,19 @@ export function upsertDevice(database, { id, venueId, standId, role, label, appV
      VALUES ($1, $2, $3, $4, $5, $6, $7)
      ON CONFLICT (id) DO UPDATE SET
        stand_id = $3, role = $4, label = $5, app_version = $6,
-       token_version = devices.token_version + 1, revoked_at = NULL
+       token_version = devices.token_version + 1, revoked_at = NULL, is_signed_out = false
      WHERE devices.venue_id = $2
      RETURNING *`,
     [id, venueId, standId, role, label, appVersion, new Date(timeMs)],
   );
 }
 
-export function markDeviceRevoked(database, deviceId, timeMs) {
-  return executeStatement(database, "UPDATE devices SET revoked_at = $2 WHERE id = $1", [
-    deviceId,
-    new Date(timeMs),
-  ]);
+export function markDeviceRevoked(database, deviceId, { timeMs, isSignedOut }) {
+  return executeStatement(
+    database,
+    "UPDATE devices SET revoked_at = $2, is_signed_out = $3 WHERE id = $1",
+    [deviceId, new Date(timeMs), isSignedOut],
+  );
 }
 
 export function markDeviceSynced(database, deviceId, { timeMs, queuedOperationCount, appVersion }) {

@@ -23,9 +23,10 @@ export function revokeDevice({ pool, clock }, caller, deviceId) {
       deviceId,
     );
     if (device.revokedAt) return;
-    await markDeviceRevoked(client, deviceId, clock.now());
+    const isSignedOut = deviceId === caller.device.id;
+    await markDeviceRevoked(client, deviceId, { timeMs: clock.now(), isSignedOut });
     await insertActivityEntry(client, caller, {
-      action: deviceId === caller.device.id ? "device_signed_out" : "device_revoked",
+      action: isSignedOut ? "device_signed_out" : "device_revoked",
       details: { name: device.label },
       timeMs: clock.now(),
     });

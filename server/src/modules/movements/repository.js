@@ -1,5 +1,6 @@
 import { buildFilterSql } from "../../database/buildFilterSql.js";
 import { queryRow, queryRows } from "../../database/query.js";
+import { MOVEMENT_NAME_COLUMNS, MOVEMENT_NAME_JOINS } from "../days/closedNames.js";
 
 const CARD_HISTORY_LENGTH = 10;
 
@@ -7,13 +8,9 @@ const CARD_HISTORY_LENGTH = 10;
 function queryMovementRows(database, pageSql, values) {
   return queryRows(
     database,
-    `SELECT
-       movement.*, stands.name AS stand_name, staff.name AS staff_name,
-       cards.uid AS card_uid, cards.label AS card_label
+    `SELECT movement.*, ${MOVEMENT_NAME_COLUMNS}
      FROM (${pageSql}) AS movement
-     LEFT JOIN stands ON stands.id = movement.stand_id
-     JOIN staff ON staff.id = movement.staff_id
-     JOIN cards ON cards.id = movement.card_id
+     ${MOVEMENT_NAME_JOINS}
      ORDER BY movement.sequence DESC`,
     values,
   );

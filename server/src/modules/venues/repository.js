@@ -31,7 +31,8 @@ export function updateVenue(database, venue) {
        name = $2, type = $3, festive_theme = $4, terms_ar = $5, terms_en = $6, validity_days = $7,
        split_payment_allowed = $8, refunds_allowed = $9, max_balance_minor = $10,
        day_start_hour = $11, offline_allowance_minor = $12, card_deposit_minor = $13,
-       contact_phone = $14, bank_transfer_alias = $15
+       contact_phone = $14, bank_transfer_alias = $15,
+       previous_day_starts = $16
      WHERE id = $1 RETURNING *`,
     [
       venue.id,
@@ -49,6 +50,7 @@ export function updateVenue(database, venue) {
       venue.cardDepositMinor,
       venue.contactPhone,
       venue.bankTransferAlias,
+      JSON.stringify(venue.previousDayStarts),
     ],
   );
 }

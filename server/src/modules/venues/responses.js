@@ -9,6 +9,7 @@ export const venueSchema = z.object({
   currency: z.enum(Object.keys(CURRENCIES)),
   timeZone: z.string(),
   dayStartHour: z.int(),
+  previousDayStarts: z.array(z.object({ lastDate: z.iso.date(), dayStartHour: z.int() })),
   validityDays: z.int(),
   maxBalanceMinor: z.int(),
   termsAr: z.string(),

@@ -1,7 +1,9 @@
 import { CURRENCIES } from "@naqra/domain/amount";
+import { changeDayStartHour } from "@naqra/domain/businessDate";
 import { runTransaction } from "../../database/query.js";
 import { runWithVenueLock } from "../../ledger/venueLock.js";
 import { hashPassword } from "../../lib/passwords.js";
+import { getUtcOffsetMinutes } from "../../lib/venueTime.js";
 import { listChanges } from "../activity/changes.js";
 import { insertActivityEntry } from "../activity/repository.js";
 import { insertAccount } from "../auth/repository.js";
@@ -34,6 +36,12 @@ export async function createVenueAccount(context, { password, ...fields }) {
   return insertVenueWithAccount(context, { ...fields, passwordHash: await hashPassword(password) });
 }
 
+function getDayStartChange(venue, { dayStartHour = venue.dayStartHour }, timeMs) {
+  if (dayStartHour === venue.dayStartHour) return {};
+  const utcOffsetMinutes = getUtcOffsetMinutes(venue, timeMs);
+  return changeDayStartHour(venue, { dayStartHour, timeMs, utcOffsetMinutes });
+}
+
 export function changeVenueSettings({ pool, clock }, caller, settings) {
   return runWithVenueLock(pool, caller.venueId, async (client, venue) => {
     const changes = listChanges(venue, settings);
@@ -43,6 +51,7 @@ export function changeVenueSettings({ pool, clock }, caller, settings) {
       details: { changes },
       timeMs: clock.now(),
     });
-    return updateVenue(client, { ...venue, ...settings });
+    const dayStartChange = getDayStartChange(venue, settings, clock.now());
+    return updateVenue(client, { ...venue, ...settings, ...dayStartChange });
   });
 }
