@@ -47,11 +47,19 @@ export function useFormatters() {
     return isToday ? time.slice(0, 5) : `${formatDayAndMonth(date, language)} ${time.slice(0, 5)}`;
   }
 
+  /** A net `chargeCount` is negative when undos arrive after the close of their sales' day. */
+  function formatSaleCount(chargeCount) {
+    return chargeCount < 0
+      ? t("common.undoneSaleCount", { count: -chargeCount })
+      : t("common.saleCount", { count: chargeCount });
+  }
+
   return {
     currencySymbol,
     formatNumber,
     formatAmountWithSymbol,
     formatTime,
+    formatSaleCount,
     joinParts,
     formatDate: (date) => formatFullDate(date, language),
     formatDay: (date) => formatWeekdayDate(date, language),

@@ -26,6 +26,7 @@ import DaysScreen from "../screens/manager/DaysScreen.js";
 import DevicesAndStaffScreen from "../screens/manager/DevicesAndStaffScreen.js";
 import DrawerScreen from "../screens/manager/DrawerScreen.js";
 import DrawersScreen from "../screens/manager/DrawersScreen.js";
+import EarlierDaysScreen from "../screens/manager/EarlierDaysScreen.js";
 import FreeCreditScreen from "../screens/manager/FreeCreditScreen.js";
 import FreeCreditTapsScreen from "../screens/manager/FreeCreditTapsScreen.js";
 import ImportCardsScreen from "../screens/manager/ImportCardsScreen.js";
@@ -106,6 +107,7 @@ export const SCREEN_GROUPS = {
     CashCount: CashCountScreen,
     Days: DaysScreen,
     Day: DayScreen,
+    EarlierDays: EarlierDaysScreen,
     Cards: CardsScreen,
     CardDetail: CardDetailScreen,
     RegisterCards: RegisterCardsScreen,

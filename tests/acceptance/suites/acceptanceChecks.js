@@ -24,6 +24,7 @@ import {
   setTime,
   signIn,
   submitStandSetup,
+  SYNC_INTERVAL_MS,
   syncSellingDevices,
   tapCard,
 } from "../support/index.js";
@@ -189,9 +190,10 @@ describe("acceptance check 11: counted cash that is 1.000 short", () => {
   beforeEach(async () => {
     const { venue, card } = await createVenueWithCard();
     await venue.stand.bookCharge(card, 3500);
-    await syncSellingDevices(venue);
     await openHomeScreen(venue.manager);
     await countCash("9");
+    await syncSellingDevices(venue);
+    await advanceTime(SYNC_INTERVAL_MS);
   });
 
   test("shows the difference", () => {

@@ -1,4 +1,5 @@
 import {
+  advanceTime,
   countCash,
   createVenueWithCard,
   getButton,
@@ -9,6 +10,7 @@ import {
   reverseMovement,
   screen,
   setTime,
+  SYNC_INTERVAL_MS,
   syncOfflineCharge,
   UNKNOWN_CARD,
 } from "../support/index.js";
@@ -103,13 +105,15 @@ test("expected cash is cash top-ups less cash refunds, in total and per staff me
 
 describe("with an unsynced stand device", () => {
   beforeEach(async () => {
-    await venue.entrance.syncOperations();
     await openHomeScreen(venue.manager);
     await countCash("10");
+    await venue.entrance.syncOperations();
+    await advanceTime(SYNC_INTERVAL_MS);
   });
 
   test("the close is blocked and names the device", () => {
-    expect(screen).toShow("1 phone is not synced", /./, "Mulled Drinks");
+    expect(screen).toShow("1 phone is not synced");
+    expect(screen).toShow("Phones not synced", "Mulled Drinks");
     expect(getButton("Close the day")).toBeDisabled();
   });
 

@@ -41,3 +41,15 @@ test.each([
     expect(screen).toShow(expectedText);
   },
 );
+
+test("offline, an earlier dayStartHour does not expire a card in the night of the change", async () => {
+  const { venue, card } = await createVenueWithCard({ settings: { validityDays: 1 } });
+  await setTime("2027-01-09T03:00:00+03:00");
+  await venue.changeSettings({ dayStartHour: 2 });
+  await openHomeScreen(venue.stand);
+  await setNetworkMode("airplane");
+
+  await chargeCard(card, "5");
+
+  expect(screen).toShow("Charged");
+});

@@ -5,6 +5,7 @@ import { captureScreen } from "./captureScreen.js";
 import { CARD_FUNDS_SCENARIO } from "./scenarios/cardFunds.js";
 import { CARD_IMPORT_SCENARIO } from "./scenarios/cardImport.js";
 import { CARD_SCENARIO } from "./scenarios/cards.js";
+import { UNCLOSED_VENUE_SCENARIO } from "./scenarios/closing.js";
 import { ALLOWANCE_SCENARIO, CARD_REUSE_SCENARIO } from "./scenarios/cardReuse.js";
 import { ENTRANCE_SCENARIO, GUEST_PAGE_SCENARIO } from "./scenarios/entrance.js";
 import { DRAWER_SCENARIOS } from "./scenarios/drawers.js";
@@ -51,6 +52,7 @@ const SCENARIOS = [
   FAILURE_SCENARIO,
   ...RARE_STATE_SCENARIOS,
   ...DRAWER_SCENARIOS,
+  UNCLOSED_VENUE_SCENARIO,
   ...LIMIT_SCENARIOS,
   ...WORDING_SCENARIOS,
   ORDER_SCENARIO,

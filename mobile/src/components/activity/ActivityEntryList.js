@@ -49,6 +49,7 @@ export default function ActivityEntryList() {
       cardCount,
       changes = [],
       skippedDevices = [],
+      skippedDeviceCount = skippedDevices.length,
     } = details;
     const [subject] = action.split("_");
     const holdReasonText = details.holdReason && t(`card.holdReasons.${details.holdReason}`);
@@ -82,6 +83,11 @@ export default function ActivityEntryList() {
         {skippedDevices.map((device) => (
           <DeviceRow key={device.id} device={device} />
         ))}
+        {skippedDeviceCount > skippedDevices.length && (
+          <ListRow
+            title={t("day.moreDevices", { total: skippedDeviceCount - skippedDevices.length })}
+          />
+        )}
       </>
     );
   }

@@ -1,18 +1,17 @@
 import { useNavigation } from "@react-navigation/native";
-import CalendarIcon from "lucide-react-native/icons/calendar";
 import CircleAlertIcon from "lucide-react-native/icons/circle-alert";
 import ClockIcon from "lucide-react-native/icons/clock";
 import CreditCardIcon from "lucide-react-native/icons/credit-card";
 import { useFormatters } from "../../hooks/useFormatters.js";
 import { useLocale } from "../../hooks/useLocale.js";
 import Notice from "../ui/Notice.js";
+import DayNotices from "./DayNotices.js";
 
 export default function DashboardAlerts({ dashboard }) {
   const { t } = useLocale();
-  const { formatDay, formatAmountWithSymbol } = useFormatters();
+  const { formatAmountWithSymbol } = useFormatters();
   const navigation = useNavigation();
   const { pendingReviewCount, syncFailureCount, lateMovementCount, totals, hasCards } = dashboard;
-  const earlierDay = dashboard.openDays.find((day) => day.date < dashboard.businessDate);
 
   return (
     <>
@@ -39,14 +38,7 @@ export default function DashboardAlerts({ dashboard }) {
           onPress={() => navigation.navigate("OfflineReview", { tab: "failures" })}
         />
       )}
-      {earlierDay && (
-        <Notice
-          tone="warning"
-          icon={CalendarIcon}
-          message={t("dashboard.earlierDayOpen", { date: formatDay(earlierDay.date) })}
-          onPress={() => navigation.navigate("Day", { dayId: earlierDay.id })}
-        />
-      )}
+      <DayNotices dashboard={dashboard} />
       {lateMovementCount > 0 && (
         <Notice
           icon={ClockIcon}

@@ -13,15 +13,12 @@ export default function SalesHeadline({
   children,
 }) {
   const { t } = useLocale();
-  const { joinParts, formatAmountWithSymbol } = useFormatters();
+  const { joinParts, formatAmountWithSymbol, formatSaleCount } = useFormatters();
   return (
     <Panel>
       <View accessible>
         <Typography variant="label">
-          {joinParts(
-            title ?? t("dashboard.charged"),
-            t("common.saleCount", { count: chargeCount }),
-          )}
+          {joinParts(title ?? t("dashboard.charged"), formatSaleCount(chargeCount))}
         </Typography>
         <Amount amountMinor={chargedMinor} size="headline" />
         {cashPartMinor !== 0 && (

@@ -1,28 +1,31 @@
 import LockIcon from "lucide-react-native/icons/lock";
 import Share2Icon from "lucide-react-native/icons/share-2";
 import { useDayReportSharing } from "../../hooks/queries/days.js";
+import { useDayName } from "../../hooks/useDayName.js";
 import { useFormatters } from "../../hooks/useFormatters.js";
 import { useLocale } from "../../hooks/useLocale.js";
 import ShiftCountsPanel from "../cash/ShiftCountsPanel.js";
+import SalesHeadline from "../dashboard/SalesHeadline.js";
 import ScreenLayout from "../shell/ScreenLayout.js";
-import DeviceRow from "../team/DeviceRow.js";
 import Notice from "../ui/Notice.js";
-import Panel from "../ui/Panel.js";
 import PillButton from "../ui/PillButton.js";
+import ValueRow from "../ui/ValueRow.js";
 import CashDifference from "./CashDifference.js";
 import DayBreakdown from "./DayBreakdown.js";
+import DevicesPanel from "./DevicesPanel.js";
 import ExpectedCashPanel from "./ExpectedCashPanel.js";
 
 export default function ClosedDay({ details }) {
   const { day, totals } = details;
   const { t } = useLocale();
-  const { formatDay, formatTime } = useFormatters();
+  const { formatTime, joinParts } = useFormatters();
+  const { dateText, numberText } = useDayName(day);
   const sharing = useDayReportSharing();
 
   return (
     <ScreenLayout
       title={t("day.closed")}
-      subtitle={formatDay(day.date)}
+      subtitle={dateText}
       footer={
         <PillButton
           icon={Share2Icon}
@@ -34,21 +37,23 @@ export default function ClosedDay({ details }) {
     >
       <Notice
         icon={LockIcon}
-        message={t("day.closedBy", { name: day.closedByName, time: formatTime(day.closedAt) })}
+        message={joinParts(
+          numberText,
+          t("day.closedBy", { name: day.closedByName, time: formatTime(day.closedAt) }),
+        )}
       />
+      <SalesHeadline title={t("day.sales")} {...totals}>
+        <ValueRow label={t("day.reversals")} amountMinor={totals.reversedMinor} />
+      </SalesHeadline>
       <ExpectedCashPanel day={day} totals={totals} />
-      <CashDifference
-        cashExpectedMinor={day.cashExpectedMinor}
-        cashCountedMinor={day.cashCountedMinor}
-      />
-      <ShiftCountsPanel dayId={day.id} />
-      {day.skippedDevices.length > 0 && (
-        <Panel title={t("day.skippedDevices")} hasRows>
-          {day.skippedDevices.map((device) => (
-            <DeviceRow key={device.id} device={device} />
-          ))}
-        </Panel>
+      {day.cashCountedMinor !== null && (
+        <CashDifference
+          cashExpectedMinor={day.cashExpectedMinor}
+          cashCountedMinor={day.cashCountedMinor}
+        />
       )}
+      <ShiftCountsPanel dayId={day.id} />
+      <DevicesPanel title={t("day.skippedDevices")} devices={day.skippedDevices} />
       <DayBreakdown details={details} />
     </ScreenLayout>
   );

@@ -1,5 +1,6 @@
 import { useLocale } from "../../hooks/useLocale.js";
 import StandTotalsPanel from "../dashboard/StandTotalsPanel.js";
+import CollapsiblePanel from "../ui/CollapsiblePanel.js";
 import Panel from "../ui/Panel.js";
 import ValueRow from "../ui/ValueRow.js";
 
@@ -8,13 +9,13 @@ export default function DayBreakdown({ details: { day, totals, stands, cashBySta
   const standsWithCash = stands.filter((stand) => stand.cashPartMinor !== 0);
   return (
     <>
-      {cashByStaff.length > 0 && (
-        <Panel title={t("day.cashByStaff")} hasRows>
-          {cashByStaff.map(({ staffId, name, cashExpectedMinor }) => (
-            <ValueRow key={staffId} label={name} amountMinor={cashExpectedMinor} />
-          ))}
-        </Panel>
-      )}
+      <CollapsiblePanel
+        title={t("day.cashByStaff")}
+        records={cashByStaff}
+        renderRecord={({ staffId, name, cashExpectedMinor }) => (
+          <ValueRow key={staffId} label={name} amountMinor={cashExpectedMinor} />
+        )}
+      />
       <Panel title={t("day.notInDrawer")} hasRows>
         <ValueRow label={t("totals.terminalTopups")} amountMinor={totals.terminalTopupMinor} />
         <ValueRow label={t("totals.terminalRefunds")} amountMinor={-totals.terminalRefundMinor} />
@@ -32,13 +33,13 @@ export default function DayBreakdown({ details: { day, totals, stands, cashBySta
           <ValueRow label={t("totals.lateCash")} amountMinor={totals.lateCashMinor} />
         )}
       </Panel>
-      {standsWithCash.length > 0 && (
-        <Panel title={t("day.splitCash")} hasRows>
-          {standsWithCash.map(({ id, name, cashPartMinor }) => (
-            <ValueRow key={id} label={name} amountMinor={cashPartMinor} />
-          ))}
-        </Panel>
-      )}
+      <CollapsiblePanel
+        title={t("day.splitCash")}
+        records={standsWithCash}
+        renderRecord={({ id, name, cashPartMinor }) => (
+          <ValueRow key={id} label={name} amountMinor={cashPartMinor} />
+        )}
+      />
       <StandTotalsPanel
         stands={stands.filter((stand) => stand.chargeCount !== 0 || stand.chargedMinor !== 0)}
         dayId={day.id}

@@ -19,7 +19,12 @@ export default function ExpectedCashPanel({ day, totals }) {
       )}
       <ValueRow label={t("day.expectedCash")} amountMinor={day.cashExpectedMinor} isTotal />
       {day.status === "closed" && (
-        <ValueRow label={t("day.countedCash")} amountMinor={day.cashCountedMinor} isTotal />
+        <ValueRow
+          label={t("day.countedCash")}
+          amountMinor={day.cashCountedMinor}
+          value={day.cashCountedMinor === null ? t("day.notCounted") : undefined}
+          isTotal
+        />
       )}
     </Panel>
   );

@@ -4,10 +4,10 @@ import { theme } from "../../constants/theme.js";
 import { usePulseStyle } from "../../hooks/usePulseStyle.js";
 import { useTheme } from "../../hooks/useTheme.js";
 
-export default function SkeletonBlock({ height }) {
+export default function SkeletonBlock({ height, style }) {
   const { styles } = useTheme(createStyles);
   const pulseStyle = usePulseStyle();
-  return <Animated.View style={[styles.block, { height }, pulseStyle]} />;
+  return <Animated.View style={[styles.block, { height }, style, pulseStyle]} />;
 }
 
 const createStyles = ({ colors }) =>

@@ -13,6 +13,7 @@ export default function DeviceRow({ device, endElement }) {
   const syncText = lastSyncAt
     ? t("team.lastSync", { time: formatTime(lastSyncAt) })
     : t("team.neverSynced");
+  const revokedText = device.revokedAt && t("day.revoked", { time: formatTime(device.revokedAt) });
   const detailText = joinParts(
     roleName !== title && roleName,
     label !== title && label,
@@ -22,9 +23,9 @@ export default function DeviceRow({ device, endElement }) {
   return (
     <ListRow
       icon={SmartphoneIcon}
-      tone="neutral"
+      tone={revokedText ? "danger" : "neutral"}
       title={title}
-      subtitle={[detailText, syncText].filter(Boolean).join("\n")}
+      subtitle={[detailText, syncText, revokedText].filter(Boolean).join("\n")}
       badge={
         queuedOperationCount > 0 && (
           <StatusPill tone="warning" label={t("team.queued", { total: queuedOperationCount })} />

@@ -1,10 +1,18 @@
 import { useQuery } from "@tanstack/react-query";
 import { useAction } from "../useAction.js";
+import { useIdempotentAction } from "../useIdempotentAction.js";
 import { usePagedQuery } from "../usePagedQuery.js";
 import { useRuntime } from "../useRuntime.js";
 import { queryKeys } from "./queryKeys.js";
 
-const OPEN_DAY_REFETCH_INTERVAL_MS = 5000;
+const OPEN_DAY_REFETCH_INTERVAL_MS = 2000;
+const CLOSING_QUERY_KEYS = [
+  queryKeys.activity,
+  queryKeys.dashboard,
+  queryKeys.days,
+  queryKeys.movements,
+  queryKeys.settlement,
+];
 
 export function useDays() {
   const { dayApi } = useRuntime().services;
@@ -15,11 +23,12 @@ export function useDays() {
   });
 }
 
-export function useDayDetails(dayId) {
+/** A device counts as synced when its last sync is not before the timestamp `syncedSince`. */
+export function useDayDetails(dayId, syncedSince) {
   const { dayApi } = useRuntime().services;
   return useQuery({
-    queryKey: [...queryKeys.days, dayId],
-    queryFn: () => dayApi.getDay(dayId),
+    queryKey: [...queryKeys.days, dayId, syncedSince],
+    queryFn: () => dayApi.getDay(dayId, { syncedSince }),
     refetchInterval: ({ state }) =>
       state.data?.day.status === "open" && OPEN_DAY_REFETCH_INTERVAL_MS,
   });
@@ -27,9 +36,20 @@ export function useDayDetails(dayId) {
 
 export function useDayClosing(dayId) {
   const { dayApi } = useRuntime().services;
-  return useAction((closing) => dayApi.closeDay(dayId, closing), {
-    invalidates: [queryKeys.dashboard, queryKeys.days, queryKeys.movements, queryKeys.settlement],
+  return useIdempotentAction((closing) => dayApi.closeDay(dayId, closing), CLOSING_QUERY_KEYS);
+}
+
+export function useEarlierDays(syncedSince) {
+  const { dayApi } = useRuntime().services;
+  return useQuery({
+    queryKey: [...queryKeys.days, "earlier", syncedSince],
+    queryFn: () => dayApi.getEarlierDays({ syncedSince }),
+    refetchInterval: OPEN_DAY_REFETCH_INTERVAL_MS,
   });
+}
+
+export function useEarlierDaysClosing() {
+  return useIdempotentAction(useRuntime().services.dayApi.closeEarlierDays, CLOSING_QUERY_KEYS);
 }
 
 export function useDayReportSharing() {

@@ -1,25 +1,11 @@
 import { useQuery } from "@tanstack/react-query";
-import { AppError, RequestError } from "../../lib/errors.js";
-import { useAction } from "../useAction.js";
+import { useIdempotentAction } from "../useIdempotentAction.js";
 import { usePagedQuery } from "../usePagedQuery.js";
 import { useRuntime } from "../useRuntime.js";
 import { LEDGER_QUERY_KEYS, queryKeys } from "./queryKeys.js";
 
 const REVIEW_REFETCH_INTERVAL_MS = 10_000;
 const SYNC_FAILURE_QUERY_KEYS = [queryKeys.syncFailures, queryKeys.dashboard];
-
-/** `useAction` for an idempotent request. Without a response it fails with `result_unknown`. */
-function useIdempotentAction(sendRequest, invalidates) {
-  async function performAction(input) {
-    try {
-      return await sendRequest(input);
-    } catch (error) {
-      if (!(error instanceof RequestError) || error.isRefusal) throw error;
-      throw new AppError("result_unknown", { cause: error });
-    }
-  }
-  return useAction(performAction, { invalidates });
-}
 
 export function useReviewGroups() {
   const { movementApi } = useRuntime().services;

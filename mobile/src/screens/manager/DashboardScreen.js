@@ -9,7 +9,7 @@ import SalesHeadline from "../../components/dashboard/SalesHeadline.js";
 import StandTotalsPanel from "../../components/dashboard/StandTotalsPanel.js";
 import MovementsPanel from "../../components/movements/MovementsPanel.js";
 import ScreenLayout from "../../components/shell/ScreenLayout.js";
-import ListPlaceholder from "../../components/skeletons/ListPlaceholder.js";
+import DashboardPlaceholder from "../../components/skeletons/DashboardPlaceholder.js";
 import ListRow from "../../components/ui/ListRow.js";
 import Panel from "../../components/ui/Panel.js";
 import PillButton from "../../components/ui/PillButton.js";
@@ -31,9 +31,9 @@ export default function DashboardScreen({ navigation }) {
   const businessDate = useBusinessDate();
   const query = useDashboard();
   const isLive = useLiveUpdates();
+  const currentDay = query.data?.openDays.find(({ date }) => date === query.data.businessDate);
 
   function renderTotals(dashboard) {
-    const currentDay = dashboard.openDays.find((day) => day.date === dashboard.businessDate);
     return (
       <>
         <DashboardAlerts dashboard={dashboard} />
@@ -45,16 +45,17 @@ export default function DashboardScreen({ navigation }) {
         <DashboardMetrics totals={dashboard.totals} cardBalanceMinor={dashboard.cardBalanceMinor} />
         <StandTotalsPanel stands={dashboard.stands} />
         <MovementsPanel movements={dashboard.movements.slice(0, MOVEMENT_COUNT)} />
-        {currentDay && (
-          <PillButton
-            icon={LockIcon}
-            label={t("day.close")}
-            onPress={() => navigation.navigate("Day", { dayId: currentDay.id })}
-          />
-        )}
       </>
     );
   }
+
+  const footer = currentDay && (
+    <PillButton
+      icon={LockIcon}
+      label={t("day.close")}
+      onPress={() => navigation.navigate("Day", { dayId: currentDay.id })}
+    />
+  );
 
   return (
     <ScreenLayout
@@ -72,8 +73,9 @@ export default function DashboardScreen({ navigation }) {
         />
       }
       onRefresh={query.refetch}
+      footer={footer}
     >
-      <QueryView query={query} skeleton={<ListPlaceholder heights={[200, 92, 92, 180]} />}>
+      <QueryView query={query} skeleton={<DashboardPlaceholder />}>
         {renderTotals}
       </QueryView>
       <Panel title={t("dashboard.manage")} hasRows>

@@ -5,14 +5,16 @@ import ListPlaceholder from "../../components/skeletons/ListPlaceholder.js";
 import QueryError from "../../components/ui/QueryError.js";
 import { useDayDetails } from "../../hooks/queries/days.js";
 import { useLocale } from "../../hooks/useLocale.js";
+import { useMountTimestamp } from "../../hooks/useMountTimestamp.js";
 
 export default function DayScreen({ route }) {
   const { t } = useLocale();
-  const query = useDayDetails(route.params.dayId);
+  const syncedSince = useMountTimestamp();
+  const query = useDayDetails(route.params.dayId, syncedSince);
   const details = query.data;
 
   if (details?.day.status === "open") {
-    return <OpenDay details={details} onRefresh={query.refetch} />;
+    return <OpenDay details={details} syncedSince={syncedSince} onRefresh={query.refetch} />;
   }
   if (details) return <ClosedDay details={details} />;
   return (

@@ -19,10 +19,12 @@ import SelectField from "../../components/ui/SelectField.js";
 import Typography from "../../components/ui/Typography.js";
 import { useDays } from "../../hooks/queries/days.js";
 import { useSettlement, useSettlementSharing } from "../../hooks/queries/settlement.js";
+import { useFormatters } from "../../hooks/useFormatters.js";
 import { useLocale } from "../../hooks/useLocale.js";
 
 export default function SettlementScreen({ navigation }) {
   const { t, language } = useLocale();
+  const { formatSaleCount } = useFormatters();
   const daysQuery = useDays();
   const sharing = useSettlementSharing();
   const [selectedRange, setSelectedRange] = useState(null);
@@ -46,7 +48,7 @@ export default function SettlementScreen({ navigation }) {
                 key={stand.id}
                 icon={StoreIcon}
                 title={stand.name}
-                subtitle={t("common.saleCount", { count: stand.chargeCount })}
+                subtitle={formatSaleCount(stand.chargeCount)}
                 endElement={<Amount amountMinor={stand.payableMinor} />}
                 hasChevron
                 onPress={() => navigation.navigate("StandStatement", { stand, range })}
