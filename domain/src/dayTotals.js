@@ -15,6 +15,7 @@ export function sumStandTotals(groups) {
     chargedMinor: sumNet(groups, "charge"),
     chargeCount: sumNet(groups, "charge", "movementCount"),
     cashPartMinor: sumNet(groups, "cash_part"),
+    tipMinor: sumNet(groups, "tip"),
   };
 }
 

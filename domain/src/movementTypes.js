@@ -4,7 +4,16 @@ import { formatAmount } from "./amount.js";
 export const UNDO_WINDOW_MS = 60_000;
 
 /** The accounts in the order in which money passes from the guest to the venue. */
-export const ACCOUNTS = ["tender", "transfer", "card", "sales", "split_cash", "deposits", "venue"];
+export const ACCOUNTS = [
+  "tender",
+  "transfer",
+  "card",
+  "sales",
+  "split_cash",
+  "tips",
+  "deposits",
+  "venue",
+];
 
 /**
  * Each movement moves `amountMinor` from the account `from` to the account `to`.
@@ -38,6 +47,13 @@ const MOVEMENT_TABLE = {
     to: "split_cash",
     partOf: "charge",
     compensatedBy: { parent: "cash_part_void" },
+  },
+  tip: {
+    from: "card",
+    to: "tips",
+    partOf: "charge",
+    compensatedBy: { parent: "tip_void" },
+    reconciliationTerm: "tipMinor",
   },
   transfer_out: { from: "card", to: "transfer" },
   transfer_in: { from: "transfer", to: "card" },

@@ -14,6 +14,11 @@ export function getSaleTotalMinor({ amountMinor, cashPart }) {
   return amountMinor + (cashPart?.amountMinor ?? 0);
 }
 
+/** Returns what a `charge` operation takes from the card, including its tip. */
+export function getCardTotalMinor({ amountMinor, tipMinor }) {
+  return amountMinor + (tipMinor ?? 0);
+}
+
 /** Returns the fields of a `charge` that takes `balanceMinor` from the card and the rest in cash. */
 export function splitSaleTotal(totalMinor, { balanceMinor, partId }) {
   return {

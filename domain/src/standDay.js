@@ -2,8 +2,8 @@ import { sumBy } from "es-toolkit";
 import { sumStandTotals } from "./dayTotals.js";
 import { getAccountChangeMinor, getMovementType } from "./movementTypes.js";
 
-// A stand day is `{ businessDate, chargedMinor, chargeCount, cashPartMinor, movements }`. It lists
-// the latest charges and their compensations, newest first.
+// A stand day is `{ businessDate, chargedMinor, chargeCount, cashPartMinor, tipMinor, movements }`.
+// It lists the latest charges and their compensations, newest first.
 
 export const STAND_DAY_MOVEMENT_COUNT = 20;
 
@@ -16,12 +16,13 @@ export function getStandDayShare(movement, parts) {
   return {
     chargedMinor: getAccountChangeMinor(movement, "sales"),
     cashPartMinor: sumBy(parts, (part) => getAccountChangeMinor(part, "split_cash")),
+    tipMinor: sumBy(parts, (part) => getAccountChangeMinor(part, "tips")),
   };
 }
 
 /** Returns the share of the compensation of a stand day's movement. */
-export function negateStandDayShare({ chargedMinor, cashPartMinor }) {
-  return { chargedMinor: -chargedMinor, cashPartMinor: -cashPartMinor };
+export function negateStandDayShare({ chargedMinor, cashPartMinor, tipMinor }) {
+  return { chargedMinor: -chargedMinor, cashPartMinor: -cashPartMinor, tipMinor: -tipMinor };
 }
 
 /** Omits the parts, and adds its share to each other movement. */
@@ -52,6 +53,7 @@ export function addToStandDay(standDay, movement) {
     chargedMinor: standDay.chargedMinor + movement.chargedMinor,
     chargeCount: standDay.chargeCount + Math.sign(movement.chargedMinor),
     cashPartMinor: standDay.cashPartMinor + movement.cashPartMinor,
+    tipMinor: standDay.tipMinor + movement.tipMinor,
     movements: [movement, ...standDay.movements].slice(0, STAND_DAY_MOVEMENT_COUNT),
   };
 }

@@ -20,19 +20,19 @@ ALTER TABLE movements
 ALTER TABLE movements
   ADD CONSTRAINT movements_type_check CHECK (type IN (
     'topup', 'topup_void', 'refund', 'refund_void', 'charge', 'undo', 'reversal',
-    'cash_part', 'cash_part_void', 'transfer_out', 'transfer_in',
+    'cash_part', 'cash_part_void', 'tip', 'tip_void', 'transfer_out', 'transfer_in',
     'deposit', 'deposit_void', 'deposit_return', 'deposit_return_void', 'deposit_forfeit',
     'promo_grant', 'promo_revoke', 'write_off', 'debt_write_off'
   )),
   ADD CONSTRAINT movements_compensation_has_target CHECK (
     (ref_movement_id IS NOT NULL) = (type IN (
-      'undo', 'reversal', 'topup_void', 'refund_void', 'cash_part_void',
+      'undo', 'reversal', 'topup_void', 'refund_void', 'cash_part_void', 'tip_void',
       'deposit_void', 'deposit_return_void'
     ))
   ),
   ADD CONSTRAINT movements_part_has_parent CHECK (
     (parent_movement_id IS NOT NULL) = (type IN (
-      'cash_part', 'cash_part_void',
+      'cash_part', 'cash_part_void', 'tip', 'tip_void',
       'deposit', 'deposit_void', 'deposit_return', 'deposit_return_void'
     ))
   ),

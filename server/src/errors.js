@@ -32,6 +32,7 @@ export const API_ERRORS = {
   short_balance: [409, "amountMinor exceeds the card's balance"],
   max_balance_exceeded: [409, "The balance would exceed the venue's maxBalanceMinor"],
   balance_changed: [409, "amountMinor of a split must equal the card's balance"],
+  tips_not_allowed: [409, "tipMinor needs a venue with tipsAllowed"],
   split_not_allowed: [409, "cashPart needs a night venue with splitPaymentAllowed"],
   refunds_not_allowed: [409, "The venue's refundsAllowed is false"],
   unknown_movement: [409, "refMovementId names no movement in this venue"],

@@ -65,10 +65,11 @@ testInvariant(
     const cashMinor = sumNet(["topup", "refund_void"], ["refund", "topup_void"]);
     const salesMinor = sumNet(["charge"], ["undo", "reversal"]);
     const freeSalesMinor = sumNet(["charge"], ["undo", "reversal"], "promoMinor");
+    const tipsMinor = sumNet(["tip"], ["tip_void"]);
     const depositsMinor =
       sumBy(cards, (card) => card.depositMinor) + sumAmounts(movements, ["deposit_forfeit"]);
 
-    assert.ok(cashMinor >= salesMinor - freeSalesMinor + depositsMinor);
+    assert.ok(cashMinor >= salesMinor - freeSalesMinor + tipsMinor + depositsMinor);
     assert.ok(cards.every(({ balanceMinor, promoMinor }) => balanceMinor >= promoMinor));
   },
 );
@@ -76,7 +77,11 @@ testInvariant(
 testInvariant("the reconciliation gives the model's balances", ({ rows, movements }) => {
   const terms = reconcileBalances({ closedGroups: movements, openGroups: [] });
   const debitMinor =
-    terms.chargedMinor + terms.depositMinor + terms.refundMinor + terms.writeOffMinor;
+    terms.chargedMinor +
+    terms.tipMinor +
+    terms.depositMinor +
+    terms.refundMinor +
+    terms.writeOffMinor;
 
   assert.equal(
     terms.topupMinor + terms.promoMinor - debitMinor,

@@ -59,8 +59,8 @@ test("a manager can compensate a top-up and a charge", () => {
 });
 
 for (const [expectedMinor, types] of [
-  [5, ["topup", "charge", "cash_part", "transfer_in", "refund_void"]],
-  [-5, ["topup_void", "undo", "reversal", "cash_part_void", "transfer_out", "refund"]],
+  [5, ["topup", "charge", "cash_part", "tip", "transfer_in", "refund_void"]],
+  [-5, ["topup_void", "undo", "reversal", "cash_part_void", "tip_void", "transfer_out", "refund"]],
   [5, ["deposit", "deposit_return_void", "deposit_forfeit", "promo_revoke", "write_off"]],
   [-5, ["deposit_void", "deposit_return", "promo_grant", "debt_write_off"]],
 ]) {

@@ -1,4 +1,4 @@
-import { APPROVED, evaluateCharge } from "../cardChecks.js";
+import { APPROVED, evaluateCharge, getPaidBalanceMinor } from "../cardChecks.js";
 import { TOPUP_COVERED_CODES } from "../offlineAllowance.js";
 import { listCardMovements } from "./state.js";
 
@@ -16,6 +16,12 @@ function hasDelayedTopup(movements, charge) {
     );
 }
 
+/** Free credit cannot cover a tip. */
+function hasUnpaidTip(movements, charge, card) {
+  const isTip = ({ type, parentMovementId }) => type === "tip" && parentMovementId === charge.id;
+  return getPaidBalanceMinor(card) < 0 && movements.some(isTip);
+}
+
 /** Accepts each charge of `card` that is in review only because it arrived before its top-up. */
 export function acceptCoveredReviews(ledger, card) {
   const movements = listCardMovements(ledger, card.id).filter(
@@ -25,7 +31,8 @@ export function acceptCoveredReviews(ledger, card) {
     const businessDate = ledger.getBusinessDate(Date.parse(charge.occurredAt));
     // A charge of 0 is approved when the card is active, valid and not negative.
     const outcome = evaluateCharge({ card, amountMinor: 0, businessDate });
-    if (outcome === APPROVED && hasDelayedTopup(movements, charge)) {
+    const isCovered = outcome === APPROVED && !hasUnpaidTip(movements, charge, card);
+    if (isCovered && hasDelayedTopup(movements, charge)) {
       charge.review = "accepted";
       ledger.changes.acceptedReviewIds.push(charge.id);
     }

@@ -1,5 +1,6 @@
 import { z } from "zod";
-import { APPROVED, evaluateCharge, isSplitAllowed } from "../cardChecks.js";
+import { MAX_AMOUNT_MINOR } from "../amount.js";
+import { APPROVED, evaluateCharge, evaluatePaidDebit, isSplitAllowed } from "../cardChecks.js";
 import { MAX_NAME_LENGTH, MAX_NOTE_LENGTH } from "../limits.js";
 import {
   getSaleTotalMinor,
@@ -21,10 +22,16 @@ const schema = createOperationSchema("charge", {
   note: createOptionalTextSchema(MAX_NOTE_LENGTH),
   items: z.array(itemSchema).max(MAX_ITEM_COUNT).nullish(),
   cashPart: z.strictObject({ id: idSchema, amountMinor: amountSchema }).nullish(),
-}).refine((operation) => sumItemsMinor(operation.items ?? []) <= getSaleTotalMinor(operation), {
-  path: ["items"],
-  error: "must add up to no more than amountMinor plus cashPart.amountMinor",
-});
+  tipMinor: z.int().min(0).max(MAX_AMOUNT_MINOR).nullish(),
+})
+  .refine((operation) => sumItemsMinor(operation.items ?? []) <= getSaleTotalMinor(operation), {
+    path: ["items"],
+    error: "must add up to no more than amountMinor plus cashPart.amountMinor",
+  })
+  .refine(({ cashPart, tipMinor }) => !(cashPart && tipMinor), {
+    path: ["tipMinor"],
+    error: "must be 0 or absent when cashPart is given",
+  });
 
 function evaluateCardPart({ card, balanceChangeMinor, businessDate }) {
   return evaluateCharge({ card, amountMinor: -balanceChangeMinor, businessDate });
@@ -39,21 +46,31 @@ function evaluateSplit(context) {
   return card.balanceMinor + balanceChangeMinor === 0 ? APPROVED : "balance_changed";
 }
 
+/** The sale spends free credit first, so the tip is the only part that must be paid money. */
+function evaluateChargeWithTip(context) {
+  const { operation, card, venue } = context;
+  const cardOutcome = evaluateCardPart(context);
+  if (cardOutcome !== APPROVED || !operation.tipMinor) return cardOutcome;
+  if (!venue.tipsAllowed) return "tips_not_allowed";
+  return evaluatePaidDebit({ card, amountMinor: operation.tipMinor });
+}
+
 export const charge = {
   schema,
   onlineRoles: ["stand"],
   queuedRoles: ["stand"],
 
   evaluateOperation(context) {
-    return context.operation.cashPart ? evaluateSplit(context) : evaluateCardPart(context);
+    return context.operation.cashPart ? evaluateSplit(context) : evaluateChargeWithTip(context);
   },
 
-  evaluateQueuedOperation: evaluateCardPart,
+  evaluateQueuedOperation: evaluateChargeWithTip,
 
   listPartIds: ({ cashPart }) => (cashPart ? [cashPart.id] : []),
 
-  listMovements({ operation: { id, amountMinor, note, items, cashPart } }) {
+  listMovements({ operation: { id, amountMinor, note, items, cashPart, tipMinor } }) {
     const movement = { id, type: "charge", amountMinor, method: "card", note, items };
-    return cashPart ? [movement, { ...cashPart, type: "cash_part", method: "cash" }] : [movement];
+    if (cashPart) return [movement, { ...cashPart, type: "cash_part", method: "cash" }];
+    return tipMinor ? [movement, { type: "tip", amountMinor: tipMinor }] : [movement];
   },
 };

@@ -47,6 +47,7 @@ export const venueSettingsSchema = z.object({
   validityDays: z.int().min(1).max(3650),
   splitPaymentAllowed: z.boolean(),
   refundsAllowed: z.boolean(),
+  tipsAllowed: z.boolean(),
   maxBalanceMinor: amountSchema,
   dayStartHour: z.int().min(0).max(23),
   offlineAllowanceMinor: featureAmountSchema,

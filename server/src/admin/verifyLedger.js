@@ -10,6 +10,7 @@ import { findCorrectionMismatches } from "./verifyCorrections.js";
 const ACCOUNT_RULES = {
   transfer: { requirement: "0", isValid: (sumMinor) => sumMinor === 0 },
   sales: { requirement: "0 or more", isValid: (sumMinor) => sumMinor >= 0 },
+  tips: { requirement: "0 or more", isValid: (sumMinor) => sumMinor >= 0 },
   split_cash: { requirement: "0 or more", isValid: (sumMinor) => sumMinor >= 0 },
 };
 

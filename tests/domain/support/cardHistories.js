@@ -53,6 +53,7 @@ function runCardOperation(run, step) {
     cardUid: uid,
     amountMinor,
     depositMinor,
+    tipMinor: step.tipMinor,
     method: "cash",
     reason: "Volunteer meal",
     acceptedTermsLang: step.acceptsTerms ? "ar" : null,
@@ -148,6 +149,7 @@ const cardSteps = fc.record({
   index: fc.nat(7),
   amountMinor: fc.integer({ min: 1, max: 10 }),
   depositMinor: fc.constantFrom(0, 2),
+  tipMinor: fc.constantFrom(0, 0, 1, 3),
   acceptsTerms: fc.constantFrom(true, true, false),
   holdReason: fc.constantFrom(undefined, undefined, "lost", "disputed"),
   role: fc.constantFrom("entrance", "manager"),
@@ -181,7 +183,11 @@ function applyPlan({ rows, targets }, { plan, isQueued, operation }) {
 /** Runs a value of `cardHistories` on the ledger and on the model. */
 export function runCardHistory({ refundsAllowed, hasOutages, steps }) {
   const cards = UIDS.map((uid) => buildCard({ id: uid, uid, status: "spare" }));
-  const ledger = createTestLedger(cards, { refundsAllowed, maxBalanceMinor: MAX_BALANCE_MINOR });
+  const ledger = createTestLedger(cards, {
+    refundsAllowed,
+    tipsAllowed: true,
+    maxBalanceMinor: MAX_BALANCE_MINOR,
+  });
   const run = { ledger, refundsAllowed, rows: UIDS.map(createModelRow), targets: [] };
   const outcomes = [];
 

@@ -92,11 +92,15 @@ export const MODEL_RULES = {
     };
   },
 
-  charge: (row, { amountMinor, day }) => ({
-    isValid: isActive(row) && !isExpired(row, day) && amountMinor <= row.paidMinor + row.freeMinor,
+  charge: (row, { amountMinor, tipMinor, day }) => ({
+    isValid:
+      isActive(row) &&
+      !isExpired(row, day) &&
+      amountMinor + tipMinor <= row.paidMinor + row.freeMinor &&
+      canPay(row, tipMinor),
     applyChanges() {
       const freeMinor = Math.min(getCurrentRow(row).freeMinor, amountMinor);
-      const paidMinor = amountMinor - freeMinor;
+      const paidMinor = amountMinor - freeMinor + tipMinor;
       addAmounts(row, { freeMinor: -freeMinor, paidMinor: -paidMinor });
       return () => ({
         isValid: true,

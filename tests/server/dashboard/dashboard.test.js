@@ -39,6 +39,7 @@ describe("the dashboard", () => {
       cashRefundMinor: 400,
       terminalRefundMinor: 0,
       cashPartMinor: 0,
+      tipMinor: 0,
       promoMinor: 0,
       depositMinor: 0,
       reversedMinor: 50,
@@ -61,8 +62,16 @@ describe("the dashboard", () => {
         chargedMinor: 3500,
         chargeCount: 1,
         cashPartMinor: 0,
+        tipMinor: 0,
       },
-      { id: standId, name: "Candles", chargedMinor: 0, chargeCount: 0, cashPartMinor: 0 },
+      {
+        id: standId,
+        name: "Candles",
+        chargedMinor: 0,
+        chargeCount: 0,
+        cashPartMinor: 0,
+        tipMinor: 0,
+      },
     ]);
   });
 

@@ -33,6 +33,7 @@ export default function VenueSettingsScreen() {
       // A profile stored by release 1.0 lacks these fields until the next sync.
       cardDepositMinor: 0,
       offlineAllowanceMinor: 0,
+      tipsAllowed: false,
       ...venue,
       validityDays: String(venue.validityDays),
       contactPhone: venue.contactPhone ?? "",

@@ -57,6 +57,7 @@ export const managerMovementSchema = listedMovementSchema.extend({
   cardHeldAt: z.iso.datetime().nullable(),
   cardReplacedAt: z.iso.datetime().nullable(),
   cashPartMinor: z.int(),
+  tipMinor: z.int(),
   compensationId: z.guid().nullable(),
   isDayOpen: z.boolean(),
   isReversible: z.boolean(),

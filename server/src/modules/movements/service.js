@@ -34,6 +34,7 @@ async function addManagerDetails(database, { venueId, device }, rows) {
       cardPromoMinor: card.promoMinor,
       heldDepositMinor: deposit?.amountMinor ?? 0,
       cashPartMinor: parts.find(({ type }) => type === "cash_part")?.amountMinor ?? 0,
+      tipMinor: parts.find(({ type }) => type === "tip")?.amountMinor ?? 0,
       compensationId: compensation?.id ?? null,
       isDayOpen,
       isReversible: row.type in MANAGER_COMPENSATION_TYPES && !compensation && isDayOpen,

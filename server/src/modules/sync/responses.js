@@ -26,7 +26,7 @@ const standDayMovementSchema = listedMovementSchema
     staffName: true,
     cardName: true,
   })
-  .extend({ chargedMinor: z.int(), cashPartMinor: z.int() });
+  .extend({ chargedMinor: z.int(), cashPartMinor: z.int(), tipMinor: z.int() });
 
 const utcOffsetTransitionSchema = z.object({
   startsAt: z.iso.datetime(),
