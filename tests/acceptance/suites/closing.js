@@ -66,8 +66,7 @@ describe("devices that synced 15 s before Close the day opened", () => {
 
 describe("the dashboard of a venue with 9 stands", () => {
   beforeEach(async () => {
-    const names = [..."ABCDEFGH"].map((letter) => `Stand ${letter}`);
-    await Promise.all(names.map((name) => venue.addStand({ name })));
+    for (const letter of "ABCDEFGH") await venue.addStand({ name: `Stand ${letter}` });
     await openHomeScreen(venue.manager);
   });
 
