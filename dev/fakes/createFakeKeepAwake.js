@@ -1,13 +1,13 @@
 export function createFakeKeepAwake() {
-  let isActive = false;
+  const activeTags = new Set();
 
   return {
-    async activate() {
-      isActive = true;
+    async activate(tag) {
+      activeTags.add(tag);
     },
-    async deactivate() {
-      isActive = false;
+    async deactivate(tag) {
+      activeTags.delete(tag);
     },
-    isActive: () => isActive,
+    isActive: () => activeTags.size > 0,
   };
 }

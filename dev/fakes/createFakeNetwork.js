@@ -12,6 +12,14 @@ function createNetworkError(config) {
   return Object.assign(new Error("Network Error"), { code: "ERR_NETWORK", config });
 }
 
+/** A download has no `timeout`, and ends when the app aborts it. */
+function waitForTimeout({ timeout, signal }) {
+  return new Promise((resolve) => {
+    if (timeout) setTimeout(resolve, timeout);
+    else signal.addEventListener("abort", resolve);
+  });
+}
+
 /** Wraps two real transports. Every mode other than "online" also closes WebSockets. */
 export function createFakeNetwork({ createHttpClient, createWebSocket }) {
   const store = createStore(() => ({ mode: "online" }));
@@ -20,9 +28,7 @@ export function createFakeNetwork({ createHttpClient, createWebSocket }) {
   async function interceptRequest(config) {
     const mode = getMode();
     if (mode === "online" || mode === "responses_lost") return config;
-    if (mode === "internet_down") {
-      await new Promise((resolve) => setTimeout(resolve, config.timeout));
-    }
+    if (mode === "internet_down") await waitForTimeout(config);
     throw createNetworkError(config);
   }
 

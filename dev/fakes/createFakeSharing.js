@@ -3,8 +3,8 @@ export function createFakeSharing() {
   const sharedTexts = [];
 
   return {
-    async shareCsv({ fileName, text }) {
-      sharedFiles.push({ fileName, text });
+    async shareFile(file) {
+      sharedFiles.push(file);
     },
     async shareText(text) {
       sharedTexts.push(text);

@@ -1,10 +1,9 @@
-/** Downloads a shared CSV file, and copies shared text to the clipboard. */
+/** Downloads a shared file, and copies shared text to the clipboard. */
 export function createBrowserSharing() {
   return {
-    async shareCsv({ fileName, text }) {
-      const textWithByteOrderMark = text.replace(/^\uFEFF*/, "\uFEFF");
+    async shareFile({ fileName, mediaType, bytes }) {
       const link = document.createElement("a");
-      link.href = URL.createObjectURL(new Blob([textWithByteOrderMark], { type: "text/csv" }));
+      link.href = URL.createObjectURL(new Blob([bytes], { type: mediaType }));
       link.download = fileName;
       link.click();
       URL.revokeObjectURL(link.href);

@@ -4,6 +4,7 @@ import { useStore } from "zustand";
 import KeyboardReaderInput from "./components/reader/KeyboardReaderInput.js";
 import AppProviders from "./components/shell/AppProviders.js";
 import ConfirmDialog from "./components/shell/ConfirmDialog.js";
+import DownloadDialog from "./components/shell/DownloadDialog.js";
 import CrashBoundary from "./components/shell/CrashBoundary.js";
 import CrashNotice from "./components/shell/CrashNotice.js";
 import { FONT_FILES } from "./constants/fontFiles.js";
@@ -30,6 +31,7 @@ export default function AppRoot({ adapters }) {
         <RootNavigator />
         <KeyboardReaderInput />
         <ConfirmDialog />
+        <DownloadDialog />
       </CrashBoundary>
     </AppProviders>
   );

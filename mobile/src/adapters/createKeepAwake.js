@@ -1,12 +1,12 @@
 import { activateKeepAwakeAsync, deactivateKeepAwake } from "expo-keep-awake";
 import { ignoreNativeError } from "./nativeErrors.js";
 
-const KEEP_AWAKE_TAG = "naqra";
+const DEFAULT_TAG = "naqra";
 
 /** Ignores failures: on Android both native calls reject while no activity is attached. */
 export function createKeepAwake() {
   return {
-    activate: () => activateKeepAwakeAsync(KEEP_AWAKE_TAG).catch(ignoreNativeError),
-    deactivate: () => deactivateKeepAwake(KEEP_AWAKE_TAG).catch(ignoreNativeError),
+    activate: (tag = DEFAULT_TAG) => activateKeepAwakeAsync(tag).catch(ignoreNativeError),
+    deactivate: (tag = DEFAULT_TAG) => deactivateKeepAwake(tag).catch(ignoreNativeError),
   };
 }

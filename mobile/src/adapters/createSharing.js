@@ -1,22 +1,27 @@
 import { File, Paths } from "expo-file-system";
 import { shareAsync } from "expo-sharing";
 import { Share } from "react-native";
+import { StorageError } from "../lib/errors.js";
+import { ignoreNativeError } from "./nativeErrors.js";
 
-/** Excel decodes a CSV file as UTF-8 only when it starts with a byte order mark. */
-function ensureByteOrderMark(text) {
-  return text.replace(/^\uFEFF*/, "\uFEFF");
+function writeCacheFile(fileName, bytes) {
+  const file = new File(Paths.cache, fileName);
+  try {
+    file.write(bytes);
+  } catch (error) {
+    ignoreNativeError(error);
+    throw new StorageError({ cause: error });
+  }
+  return file;
 }
 
 /** Both methods also resolve when the user dismisses the share sheet. */
 export function createSharing() {
   return {
-    async shareCsv({ fileName, text }) {
-      const file = new File(Paths.cache, fileName);
-      file.write(ensureByteOrderMark(text));
-      await shareAsync(file.uri, {
-        mimeType: "text/csv",
-        UTI: "public.comma-separated-values-text",
-      });
+    /** Android selects apps by `mediaType`, and iOS by the extension of `fileName`. */
+    async shareFile({ fileName, mediaType, bytes }) {
+      const file = writeCacheFile(fileName, bytes);
+      await shareAsync(file.uri, { mimeType: mediaType });
     },
 
     async shareText(text) {

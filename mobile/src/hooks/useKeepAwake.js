@@ -1,12 +1,13 @@
 import { useEffect } from "react";
 import { useAdapters } from "./useAdapters.js";
 
-export function useKeepAwake() {
+/** The screen stays on while any `tag` is active. Screens use the default tag. */
+export function useKeepAwake(tag) {
   const { keepAwake } = useAdapters();
   useEffect(() => {
-    keepAwake.activate();
+    keepAwake.activate(tag);
     return () => {
-      keepAwake.deactivate();
+      keepAwake.deactivate(tag);
     };
-  }, [keepAwake]);
+  }, [keepAwake, tag]);
 }

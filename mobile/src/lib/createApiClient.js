@@ -1,12 +1,24 @@
+import { isJSON } from "es-toolkit";
 import { RequestError } from "./errors.js";
 
 export const REQUEST_TIMEOUT_MS = 10_000;
+export const DOWNLOAD_IDLE_TIMEOUT_MS = 30_000;
 
 /** A captive portal can answer any request with status 200 and a page of its own. */
-function isApiSuccess({ status, headers, data }) {
+function isApiSuccess({ status, data }) {
   if (status === 204) return true;
   if (status !== 200 && status !== 201) return false;
-  return (typeof data === "object" && data !== null) || /^text\/csv/.test(headers["content-type"]);
+  return typeof data === "object" && data !== null;
+}
+
+function isFileResponse({ status, headers }, mediaType) {
+  return status === 200 && Boolean(headers["content-type"]?.startsWith(mediaType));
+}
+
+/** The body of a refused download arrives as bytes. */
+function decodeErrorResponse({ status, data }) {
+  const text = new TextDecoder().decode(new Uint8Array(data));
+  return { status, data: isJSON(text) ? JSON.parse(text) : null };
 }
 
 function toRequestError(response) {
@@ -33,17 +45,27 @@ export function createApiClient({
   onError,
   timers = globalThis,
 }) {
-  const client = createHttpClient({
-    baseURL: apiUrl,
-    timeout: REQUEST_TIMEOUT_MS,
-    validateStatus: null,
-  });
+  const httpConfig = { baseURL: apiUrl, validateStatus: null };
+  const client = createHttpClient({ ...httpConfig, timeout: REQUEST_TIMEOUT_MS });
+  const fileClient = createHttpClient({ ...httpConfig, timeout: 0, responseType: "arraybuffer" });
+
+  function createHeaders(token) {
+    const staffId = getStaffId();
+    return {
+      ...(token && { Authorization: `Bearer ${token}` }),
+      ...(staffId && { "X-Staff-Id": staffId }),
+    };
+  }
+
+  function throwRequestError(response, token) {
+    const error = toRequestError(response);
+    onError(error, token);
+    throw error;
+  }
 
   function prepareRequest(config) {
     const token = getToken();
-    const staffId = getStaffId();
-    if (token) config.headers.set("Authorization", `Bearer ${token}`);
-    if (staffId) config.headers.set("X-Staff-Id", staffId);
+    config.headers.set(createHeaders(token));
     // On iOS `timeout` limits idle time only, so an abort enforces the deadline.
     const abortController = new AbortController();
     const deadlineTimer = timers.setTimeout(() => abortController.abort(), config.timeout);
@@ -53,9 +75,43 @@ export function createApiClient({
   function settleRequest({ requestState }, response) {
     timers.clearTimeout(requestState.deadlineTimer);
     if (response && isApiSuccess(response)) return response.data;
-    const error = toRequestError(response);
-    onError(error, requestState.token);
-    throw error;
+    return throwRequestError(response, requestState.token);
+  }
+
+  /**
+   * Resolves with the whole file as `{ mediaType, bytes }`, or with null once `signal` aborts. It
+   * has no deadline, and fails after DOWNLOAD_IDLE_TIMEOUT_MS without data.
+   *
+   * expo-file-system's download is not used, because it discards the body of a refusal and, on
+   * Android, has a fixed read timeout of 10 s.
+   */
+  async function download(path, { params, mediaType, signal, onProgress }) {
+    const token = getToken();
+    const abortController = new AbortController();
+    const abortRequest = () => abortController.abort();
+    let idleTimer = timers.setTimeout(abortRequest, DOWNLOAD_IDLE_TIMEOUT_MS);
+    signal.addEventListener("abort", abortRequest);
+
+    function onDownloadProgress({ loaded }) {
+      // axios throttles these events, so the last one can follow the end of the request.
+      if (idleTimer === null) return;
+      timers.clearTimeout(idleTimer);
+      idleTimer = timers.setTimeout(abortRequest, DOWNLOAD_IDLE_TIMEOUT_MS);
+      onProgress(loaded);
+    }
+
+    const headers = createHeaders(token);
+    const response = await fileClient
+      .get(path, { params, headers, signal: abortController.signal, onDownloadProgress })
+      .catch((error) => (error.config ? null : Promise.reject(error)));
+    timers.clearTimeout(idleTimer);
+    idleTimer = null;
+
+    if (signal.aborted) return null;
+    if (response && isFileResponse(response, mediaType)) {
+      return { mediaType, bytes: new Uint8Array(response.data) };
+    }
+    return throwRequestError(response && decodeErrorResponse(response), token);
   }
 
   client.interceptors.request.use(prepareRequest);
@@ -63,5 +119,5 @@ export function createApiClient({
     (response) => settleRequest(response.config, response),
     (error) => (error.config ? settleRequest(error.config, null) : Promise.reject(error)),
   );
-  return client;
+  return Object.assign(client, { download });
 }

@@ -1,4 +1,3 @@
-const REPORT_TIMEOUT_MS = 120_000;
 const BATCH_CLOSE_TIMEOUT_MS = 60_000;
 
 export function createDayApi(client) {
@@ -9,6 +8,7 @@ export function createDayApi(client) {
     getEarlierDays: (params) => client.get("/earlier-days", { params }),
     closeEarlierDays: (closing) =>
       client.post("/earlier-days/close", closing, { timeout: BATCH_CLOSE_TIMEOUT_MS }),
-    getDayCsv: (dayId) => client.get(`/days/${dayId}/report.csv`, { timeout: REPORT_TIMEOUT_MS }),
+    downloadDayReport: (dayId, options) =>
+      client.download(`/days/${dayId}/report.csv`, { mediaType: "text/csv", ...options }),
   };
 }

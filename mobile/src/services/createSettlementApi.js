@@ -1,8 +1,13 @@
 export function createSettlementApi(client) {
   return {
     getSettlement: (range) => client.get("/settlement", { params: range }),
-    getSettlementCsv: (range) => client.get("/settlement.csv", { params: range }),
-    getStatementCsv: (standId, range) =>
-      client.get(`/stands/${standId}/statement.csv`, { params: range }),
+    downloadSettlement: (range, options) =>
+      client.download("/settlement.csv", { params: range, mediaType: "text/csv", ...options }),
+    downloadStatement: (standId, range, options) =>
+      client.download(`/stands/${standId}/statement.csv`, {
+        params: range,
+        mediaType: "text/csv",
+        ...options,
+      }),
   };
 }

@@ -8,6 +8,8 @@ export function createOverlayStore() {
     toastHeight: 0,
     /** `{ title, message, confirmLabel, isDestructive, resolve }` */
     confirmation: null,
+    /** `{ byteCount, isComplete, cancel }` */
+    download: null,
     isMenuOpen: false,
     /** While a text field has the focus, a keyboard-mode reader must not take it. */
     focusedFieldId: null,
@@ -24,6 +26,8 @@ export function createOverlayStore() {
       get().confirmation?.resolve(isConfirmed);
       set({ confirmation: null });
     },
+
+    setDownload: (download) => set({ download }),
 
     openMenu: () => set({ isMenuOpen: true }),
     closeModals() {

@@ -111,7 +111,8 @@ export async function countCash(amountText) {
 }
 
 export function getSharedCsvLines() {
-  return device.adapters.sharing.sharedFiles.at(-1).text.trim().split(/\r?\n/);
+  const { bytes } = device.adapters.sharing.sharedFiles.at(-1);
+  return Buffer.from(bytes).toString().trim().split(/\r?\n/);
 }
 
 export async function reverseMovement(reason) {

@@ -5,22 +5,43 @@ import { createSharing } from "../../../mobile/src/adapters/createSharing.js";
 
 jest.mock("expo-sharing", () => ({ shareAsync: jest.fn(async () => {}) }));
 
-test.each([0, 1, 2])("shareCsv writes one BOM when the text has %i", async (bomCount) => {
-  const text = "\uFEFF".repeat(bomCount) + "كشك,3.500";
+function shareBytes(fileName, byteValues) {
+  const bytes = Uint8Array.from(byteValues);
+  return createSharing().shareFile({ fileName, mediaType: "text/csv", bytes });
+}
 
-  await createSharing().shareCsv({ fileName: "report.csv", text });
+test("shareFile writes the bytes unchanged", async () => {
+  await shareBytes("report.csv", [0xef, 0xbb, 0xbf, 0x00, 0xff]);
 
-  const bytes = new File(Paths.cache, "report.csv").bytesSync();
-  expect(Buffer.from(bytes).toString()).toBe("\uFEFFكشك,3.500");
+  expect([...new File(Paths.cache, "report.csv").bytesSync()]).toEqual([
+    0xef, 0xbb, 0xbf, 0x00, 0xff,
+  ]);
 });
 
-test("shareCsv shares the cached file as text/csv", async () => {
-  await createSharing().shareCsv({ fileName: "report.csv", text: "time,stand" });
+test("shareFile replaces a longer file of the same name", async () => {
+  await shareBytes("report.csv", [1, 2, 3]);
 
-  expect(shareAsync).toHaveBeenLastCalledWith(
-    new File(Paths.cache, "report.csv").uri,
-    expect.objectContaining({ mimeType: "text/csv" }),
-  );
+  await shareBytes("report.csv", [4]);
+
+  expect([...new File(Paths.cache, "report.csv").bytesSync()]).toEqual([4]);
+});
+
+test("shareFile shares the cached file under its Arabic name, with its media type", async () => {
+  await shareBytes("كشك.csv", [1]);
+
+  const [uri, options] = shareAsync.mock.lastCall;
+  expect(decodeURIComponent(uri)).toBe(`${Paths.cache.uri}كشك.csv`);
+  expect(options).toEqual({ mimeType: "text/csv" });
+});
+
+test("shareFile shares nothing when the write fails", async () => {
+  shareAsync.mockClear();
+  jest.spyOn(File.prototype, "write").mockImplementationOnce(() => {
+    throw new Error("ENOSPC");
+  });
+
+  await expect(shareBytes("report.csv", [1])).rejects.toMatchObject({ code: "storage_failed" });
+  expect(shareAsync).not.toHaveBeenCalled();
 });
 
 test("shareText passes the text to the share sheet", async () => {

@@ -1,5 +1,6 @@
 import { useQuery } from "@tanstack/react-query";
 import { useAction } from "../useAction.js";
+import { useFileSharing } from "../useFileSharing.js";
 import { useIdempotentAction } from "../useIdempotentAction.js";
 import { usePagedQuery } from "../usePagedQuery.js";
 import { useRuntime } from "../useRuntime.js";
@@ -53,9 +54,9 @@ export function useEarlierDaysClosing() {
 }
 
 export function useDayReportSharing() {
-  const { services, adapters } = useRuntime();
-  return useAction(async (day) => {
-    const text = await services.dayApi.getDayCsv(day.id);
-    await adapters.sharing.shareCsv({ fileName: `naqra-day-${day.date}.csv`, text });
-  });
+  const { dayApi } = useRuntime().services;
+  return useFileSharing((day) => ({
+    fileName: `naqra-day-${day.date}.csv`,
+    download: (options) => dayApi.downloadDayReport(day.id, options),
+  }));
 }

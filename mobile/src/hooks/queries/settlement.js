@@ -1,5 +1,5 @@
 import { useQuery } from "@tanstack/react-query";
-import { useAction } from "../useAction.js";
+import { useFileSharing } from "../useFileSharing.js";
 import { useRuntime } from "../useRuntime.js";
 import { queryKeys } from "./queryKeys.js";
 
@@ -14,15 +14,12 @@ export function useSettlement(range) {
 
 /** Shares the settlement of all stands, or one stand's statement when `standId` is set. */
 export function useSettlementSharing() {
-  const {
-    services: { settlementApi },
-    adapters,
-  } = useRuntime();
-  return useAction(async ({ range, standId }) => {
-    const text = standId
-      ? await settlementApi.getStatementCsv(standId, range)
-      : await settlementApi.getSettlementCsv(range);
-    const fileName = `naqra-${standId ? "statement" : "settlement"}-${range.from}-${range.to}.csv`;
-    await adapters.sharing.shareCsv({ fileName, text });
-  });
+  const { settlementApi } = useRuntime().services;
+  return useFileSharing(({ range, standId }) => ({
+    fileName: `naqra-${standId ? "statement" : "settlement"}-${range.from}-${range.to}.csv`,
+    download: (options) =>
+      standId
+        ? settlementApi.downloadStatement(standId, range, options)
+        : settlementApi.downloadSettlement(range, options),
+  }));
 }

@@ -1,6 +1,7 @@
 import { useQuery } from "@tanstack/react-query";
 import { useState } from "react";
 import { useAction } from "../useAction.js";
+import { useFileSharing } from "../useFileSharing.js";
 import { usePagedQuery } from "../usePagedQuery.js";
 import { useRuntime } from "../useRuntime.js";
 import { LEDGER_QUERY_KEYS, queryKeys } from "./queryKeys.js";
@@ -29,11 +30,11 @@ export function useLeftoverTotals(before) {
 }
 
 export function useLeftoverSharing() {
-  const { services, adapters } = useRuntime();
-  return useAction(async (before) => {
-    const text = await services.writeOffApi.getLeftoverCsv(before);
-    await adapters.sharing.shareCsv({ fileName: `naqra-leftover-balances-${before}.csv`, text });
-  });
+  const { writeOffApi } = useRuntime().services;
+  return useFileSharing((before) => ({
+    fileName: `naqra-leftover-balances-${before}.csv`,
+    download: (options) => writeOffApi.downloadLeftoverCards(before, options),
+  }));
 }
 
 function getWriteOffStatus({ isPending, error }, progress) {

@@ -9,6 +9,7 @@ import entrance from "./entrance.json";
 import errors from "./errors.json";
 import movements from "./movements.json";
 import reader from "./reader.json";
+import reports from "./reports.json";
 import result from "./result.json";
 import review from "./review.json";
 import sale from "./sale.json";
@@ -30,6 +31,7 @@ export default {
   ...errors,
   ...movements,
   ...reader,
+  ...reports,
   ...result,
   ...review,
   ...sale,
