@@ -6,7 +6,7 @@ export const TOPUP_COVERED_CODES = ["short_balance", "card_expired", "card_not_a
 /**
  * Returns true when an offline stand may book a charge that `card` refuses, because the guest has
  * just topped up. `card` includes the device's queued operations, and `cachedBalanceMinor` is its
- * balance without them.
+ * balance without the queued charges.
  */
 export function isWithinOfflineAllowance({
   card,

@@ -22,6 +22,8 @@ function createOperationContext({ serverClock, profile }, { operation, target })
 
 /** Caches a card from a response. After a failed write, the next sync delivers the card again. */
 export function cacheCard({ cardCache }, card) {
+  // A returned row does not hold its UID, and a deleted spare has no later row to replace it.
+  if (card.returnedAt) return;
   tryWrite(() => cardCache.saveRows([toCacheRow(card)]));
 }
 
@@ -46,12 +48,21 @@ export function evaluateEntry(state, card, entry) {
   return evaluateOfflineOperation({ ...createOperationContext(state, entry), card });
 }
 
+/** Returns the cached balance with the queued undos of charges that it already includes. */
+function getBalanceBeforeQueuedCharges(state, { uid, uidHash }) {
+  const entries = state.listQueuedCardEntries(uid);
+  const queuedIds = entries.map(({ operation }) => operation.id);
+  const undoEntries = entries.filter(({ target }) => target && !queuedIds.includes(target.id));
+  const applyEntry = (card, entry) => applyEntryToCard(state, card, entry);
+  return undoEntries.reduce(applyEntry, state.cardCache.findCard(uidHash)).balanceMinor;
+}
+
 /** Returns true for a charge that a local card refuses and the venue's offline allowance covers. */
 export function isEntryWithinAllowance(state, card, entry) {
   const { type, cashPart, amountMinor } = entry.operation;
   if (!card || type !== "charge" || cashPart) return false;
   const { venue, businessDate } = createOperationContext(state, entry);
-  const cachedBalanceMinor = state.cardCache.findCard(card.uidHash).balanceMinor;
+  const cachedBalanceMinor = getBalanceBeforeQueuedCharges(state, card);
   return isWithinOfflineAllowance({ card, cachedBalanceMinor, amountMinor, venue, businessDate });
 }
 

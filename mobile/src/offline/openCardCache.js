@@ -18,7 +18,10 @@ const INITIAL_CHECKPOINT = { cursor: null, lastOperationId: null };
  * effect the rows include.
  */
 export function openCardCache(fileStorage) {
-  const { records, appendRecord, deleteRecord } = openRecordDirectory(fileStorage, "cards");
+  const { records, appendRecord, deleteRecord, deleteRecordsDurably } = openRecordDirectory(
+    fileStorage,
+    "cards",
+  );
   const rowsByUidHash = new Map();
   const segments = [];
   let checkpoint = INITIAL_CHECKPOINT;
@@ -90,9 +93,11 @@ export function openCardCache(fileStorage) {
       deleteOldestSegments(segmentCount);
     },
 
+    /** The deletions are flushed, or a power cut could bring back a card that no sync removes. */
     clearCache() {
-      deleteOldestSegments(segments.length);
       deleteDamagedSegments();
+      deleteRecordsDurably(segments.map(({ sequence }) => sequence));
+      segments.length = 0;
       rowsByUidHash.clear();
       checkpoint = INITIAL_CHECKPOINT;
     },

@@ -48,6 +48,18 @@ test("counts queued charges, and no expired balance, against the allowance", asy
   expect(result).toMatchObject({ errorCode: "card_expired", isWithinAllowance: false });
 });
 
+test("counts an expired balance as zero when a queued undo has raised it", async () => {
+  const stand = await createStand({ validUntil: "2027-01-07" });
+  const chargeResult = await stand.submitCharge(4000);
+  stand.disconnectNetwork();
+  await stand.submitUndo(chargeResult);
+  jest.setSystemTime(Date.parse("2027-01-08T12:00:00.000Z"));
+
+  const result = await submitOnAllowance(stand, 5001);
+
+  expect(result).toMatchObject({ errorCode: "card_expired", isWithinAllowance: false });
+});
+
 test("leaves the decision to the server when the device is online", async () => {
   const stand = await createStand();
 

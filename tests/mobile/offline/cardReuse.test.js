@@ -1,0 +1,37 @@
+import { createTestVenue } from "./support/index.js";
+
+function createVenueWithSpare() {
+  return createTestVenue({ card: { status: "spare", balanceMinor: 0 } });
+}
+
+test("a deleted spare stays out of the cache after a power cut", async () => {
+  const { server, card, stand } = await createVenueWithSpare();
+  server.deleteCard(card);
+  stand.transport = (callServer) => {
+    stand.transport = () => null;
+    return callServer();
+  };
+  await stand.client.requestSync();
+
+  stand.fileStorage.cutPower();
+  await stand.restartApp();
+
+  await expect(stand.client.lookUpCard(card.uid)).rejects.toMatchObject({
+    code: "card_not_cached",
+  });
+});
+
+test("the void of a top-up on a deleted spare does not cache that spare", async () => {
+  const { server, card, entrance } = await createVenueWithSpare();
+  entrance.disconnectNetwork();
+  server.deleteCard(card);
+  const topupResult = await entrance.submitTopup(5000, { acceptedTermsLang: "ar" });
+  await entrance.reconnectNetwork();
+
+  await entrance.submitVoid(topupResult);
+  entrance.disconnectNetwork();
+
+  await expect(entrance.client.lookUpCard(card.uid)).rejects.toMatchObject({
+    code: "card_not_cached",
+  });
+});
