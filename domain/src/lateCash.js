@@ -102,10 +102,15 @@ export function listLateMovements({ movements, days, getBusinessDate }) {
   const daysById = keyBy(days, ({ id }) => id);
   const cashMovements = movements.filter(isLateCash);
   const movementsById = keyBy(cashMovements, ({ id }) => id);
+
+  // A void or correction in its target's day is late because its target is, whatever its own time.
+  function findDatedMovement(movement) {
+    const target = movementsById[movement.refMovementId ?? movement.correctedMovementId];
+    return target?.dayId === movement.dayId ? findDatedMovement(target) : movement;
+  }
+
   return cashMovements.map((movement) => {
-    // A void in its target's day is late because its target is, whatever its own time.
-    const target = movementsById[movement.refMovementId];
-    const datedMovement = target?.dayId === movement.dayId ? target : movement;
+    const datedMovement = findDatedMovement(movement);
     return {
       ...movement,
       closedDayId: findClosedDay(datedMovement, { days, getBusinessDate })?.id ?? null,
