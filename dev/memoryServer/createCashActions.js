@@ -1,21 +1,36 @@
-import { getCountExpectedMinor, getDrawer, getOffice } from "@naqra/domain/drawers";
-import { explainLateCash } from "@naqra/domain/lateCash";
+import {
+  getCountExpectedMinor,
+  getDrawer,
+  getOffice,
+  sumShiftDifferences,
+} from "@naqra/domain/drawers";
+import { explainLateCash, listLateMovements } from "@naqra/domain/lateCash";
 
 /** Returns the DayCash of `@naqra/domain/drawers`. */
 export function getDayCash({ ledger, movements, cashEntries, cashCounts }, dayId) {
-  const isInDay = (record) => record.dayId === dayId;
   const allMovements = movements.map((movement) => ({ ...movement, movementCount: 1 }));
   const { days, getBusinessDate } = ledger;
-  const dayMovements = allMovements.filter(isInDay);
-  return {
-    groups: dayMovements,
-    movements: dayMovements,
-    entries: cashEntries.filter(isInDay),
-    counts: cashCounts.filter(isInDay),
-    lateMovements: explainLateCash({ movements: allMovements, days, getBusinessDate }).filter(
-      isInDay,
-    ),
-  };
+  const records = { movements: allMovements, days, getBusinessDate };
+
+  function selectDayCash(selectedDayId, lateMovements) {
+    const isInDay = (record) => record.dayId === selectedDayId;
+    const dayMovements = allMovements.filter(isInDay);
+    return {
+      groups: dayMovements,
+      movements: dayMovements,
+      entries: cashEntries.filter(isInDay),
+      counts: cashCounts.filter(isInDay),
+      lateMovements: lateMovements.filter(isInDay),
+    };
+  }
+
+  function getShiftDifferenceMinor(closedDayId, staffId) {
+    const dayCash = selectDayCash(closedDayId, listLateMovements(records));
+    const staff = [...ledger.staffById.values()];
+    return sumShiftDifferences(getDrawer(dayCash, { staffId, staff }));
+  }
+
+  return selectDayCash(dayId, explainLateCash(records, getShiftDifferenceMinor));
 }
 
 /** Returns the cash entries and counts of an open day, as direct calls without HTTP. */
@@ -37,6 +52,12 @@ export function createCashActions(state) {
     getDrawer: (dayId, staffId) =>
       getDrawer(getDayCash(state, dayId), { staffId, staff: listStaff() }),
     getOffice: (dayId) => getOffice(getDayCash(state, dayId)),
+
+    listDrawers(dayId) {
+      const dayCash = getDayCash(state, dayId);
+      const staff = listStaff();
+      return staff.map(({ id }) => getDrawer(dayCash, { staffId: id, staff }));
+    },
 
     /** `fields` is `{ dayId, staffId, type, amountMinor }`. */
     recordCashEntry(fields) {

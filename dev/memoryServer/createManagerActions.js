@@ -1,5 +1,5 @@
 import { APPROVED } from "@naqra/domain/cardChecks";
-import { changeCardStatus } from "@naqra/domain/cardLifecycle";
+import { answerTerms, changeCardStatus } from "@naqra/domain/cardLifecycle";
 import { evaluateDayClosing, sumExpectedCash, sumTotalsWithCash } from "@naqra/domain/dayClosing";
 import { sumStandTotals } from "@naqra/domain/dayTotals";
 import { toUnexplainedLateCash } from "@naqra/domain/lateCash";
@@ -8,6 +8,7 @@ import { replaceCard } from "@naqra/domain/ledger/replaceCard";
 import { deleteSpareCard, returnCard } from "@naqra/domain/ledger/returnCard";
 import { writeOffCard } from "@naqra/domain/ledger/writeOffCard";
 import { MANAGER_COMPENSATION_TYPES } from "@naqra/domain/movementTypes";
+import { sumBy } from "es-toolkit";
 import { getDayCash } from "./createCashActions.js";
 
 /** Returns what the `manager` device reads and changes, as direct calls without HTTP. */
@@ -50,6 +51,11 @@ export function createManagerActions(state, manager) {
     return state.bookOperation(operation, caller).status === "applied";
   }
 
+  function saveCardChange({ status, code, card }) {
+    if (status === "rejected") throw new Error(`Changing card ${card.id} was refused with ${code}`);
+    state.saveCard(card);
+  }
+
   function createPromoAction(type) {
     return ({ uid }, amountMinor) =>
       bookManagerOperation({ type, cardUid: uid, amountMinor, reason: "Volunteer meal" });
@@ -58,6 +64,8 @@ export function createManagerActions(state, manager) {
   return {
     getDay,
     getCard: ({ uid }) => ({ ...ledger.cardsByUid.get(uid) }),
+    /** Returns the row of `id`, which may be a returned one. */
+    getCardRow: ({ id }) => ({ ...ledger.cardsById.get(id) }),
     listSyncFailures: () => [...state.syncFailuresByKey.values()],
 
     /** Returns the movements, oldest first. */
@@ -67,17 +75,31 @@ export function createManagerActions(state, manager) {
     listDays: () => [...ledger.days].sort((first, second) => first.date.localeCompare(second.date)),
 
     setCardStatus({ id }, status, holdReason) {
-      const result = changeCardStatus(ledger.cardsById.get(id), status, { holdReason });
-      if (result.status === "rejected") {
-        throw new Error(`Status ${status} was refused with ${result.code}`);
-      }
-      state.saveCard(result.card);
+      saveCardChange(changeCardStatus(ledger.cardsById.get(id), status, { holdReason }));
+    },
+
+    answerTerms({ id }, termsAnswer) {
+      const answer = { termsAnswer, termsLang: "ar", termsAt: getTimestamp() };
+      saveCardChange(answerTerms(ledger.cardsById.get(id), answer));
+    },
+
+    deleteCard({ id }) {
+      const result = applyCardRule(deleteSpareCard, manager, { cardId: id });
+      if (result.status === "applied") ledger.venue.cardCacheId = crypto.createUuid();
+      return result;
+    },
+
+    writeOffCards(before) {
+      const results = [...ledger.cardsById.keys()]
+        .map((cardId) => applyCardRule(writeOffCard, manager, { cardId, before }))
+        .filter(({ status }) => status === "applied");
+      const balanceMinor = sumBy(results, (result) => result.balanceMinor);
+      return { cardCount: results.length, balanceMinor };
     },
 
     replaceCard: (entrance, { id }, { uid }) =>
       applyCardRule(replaceCard, entrance, { oldCardId: id, newUid: uid }),
     returnCard: ({ id }, device = manager) => applyCardRule(returnCard, device, { cardId: id }),
-    deleteCard: ({ id }) => applyCardRule(deleteSpareCard, manager, { cardId: id }),
     writeOffCard: ({ id }, before) => applyCardRule(writeOffCard, manager, { cardId: id, before }),
     grantPromo: createPromoAction("promo_grant"),
     revokePromo: createPromoAction("promo_revoke"),
@@ -86,6 +108,11 @@ export function createManagerActions(state, manager) {
     reverseMovement(target) {
       const type = MANAGER_COMPENSATION_TYPES[target.type];
       return bookManagerOperation({ type, refMovementId: target.id, reason: "Wrong amount" });
+    },
+
+    correctTopup({ id: refMovementId }, correctedAmountMinor) {
+      const fields = { refMovementId, correctedAmountMinor, reason: "Wrong amount" };
+      return bookManagerOperation({ type: "topup_void", ...fields });
     },
 
     acceptMovement({ id }) {
@@ -104,14 +131,13 @@ export function createManagerActions(state, manager) {
         dayCash,
         closing: { cashExpectedMinor },
         pendingReviewCount: groups.filter(({ review }) => review === "pending").length,
-        unsyncedDeviceCount: 0,
       });
       if (outcome !== APPROVED) throw new Error(`Closing day ${dayId} was refused with ${outcome}`);
       Object.assign(day, {
         status: "closed",
         closedAt: getTimestamp(),
         cashExpectedMinor,
-        cashCountedMinor: countedMinor ?? cashExpectedMinor,
+        cashCountedMinor: countedMinor === undefined ? cashExpectedMinor : countedMinor,
         unexplainedLateCash: toUnexplainedLateCash(lateMovements),
       });
     },

@@ -11,6 +11,7 @@ const DEFAULT_VENUE = {
   type: "market",
   currency: "JOD",
   dayStartHour: 6,
+  previousDayStarts: [],
   validityDays: 30,
   maxBalanceMinor: 1_000_000,
   splitPaymentAllowed: true,
@@ -18,17 +19,18 @@ const DEFAULT_VENUE = {
   offlineAllowanceMinor: 0,
   cardDepositMinor: 0,
   contactPhone: null,
+  bankTransferAlias: null,
+  tipsAllowed: false,
 };
 
 /** Holds the records of one venue, as the database does for the real server. */
 export function createVenueState({ clock, crypto, venue: venueFields }) {
   const venue = { id: crypto.createUuid(), ...DEFAULT_VENUE, ...venueFields };
-  const { dayStartHour } = venue;
   const ledger = createLedgerState({
     venue,
     createId: crypto.createUuid,
     getBusinessDate: (timeMs) =>
-      getBusinessDate({ timeMs, utcOffsetMinutes: UTC_OFFSET_MINUTES, dayStartHour }),
+      getBusinessDate({ ...venue, timeMs, utcOffsetMinutes: UTC_OFFSET_MINUTES }),
   });
   const movements = [];
   let lastCardVersion = 0;

@@ -1,6 +1,7 @@
 import { toCacheRow } from "@naqra/domain/cacheRow";
 import { sumStandTotals } from "@naqra/domain/dayTotals";
 import { isSyncFailure } from "@naqra/domain/ledger/applyOperation";
+import { isDeviceTimeBehind } from "@naqra/domain/ledger/bookingDay";
 import { toPublicMovement } from "@naqra/domain/ledger/publicMovement";
 import { operationSchema } from "@naqra/domain/schemas/operation";
 import { toStandDayMovements, STAND_DAY_MOVEMENT_COUNT } from "@naqra/domain/standDay";
@@ -29,10 +30,10 @@ function getCard({ ledger, movements }, uid) {
   return { status: 200, body: { card, movements: history.reverse().map(toPublicMovement) } };
 }
 
-function bookQueuedOperation(state, device, operation) {
+function bookQueuedOperation(state, { device, isDeviceClockBehind }, operation) {
   const parsedOperation = operationSchema.safeParse(operation).data;
   const result = parsedOperation
-    ? state.bookOperation(parsedOperation, { device, isQueued: true })
+    ? state.bookOperation(parsedOperation, { device, isQueued: true, isDeviceClockBehind })
     : { status: "rejected", code: "invalid_input" };
   if (isSyncFailure(operation, result)) {
     const failure = { operation, status: result.status, code: result.code };
@@ -84,8 +85,11 @@ function getStandDayUpdate({ ledger, movements, clock }, { stand }, knownHash) {
 }
 
 function postSync(state, { device }, request) {
-  const { operations, cardCursor, cardLimit, profileHash, standDayHash } = request;
-  const results = operations.map((operation) => bookQueuedOperation(state, device, operation));
+  const { operations, cardCursor, cardLimit, profileHash, standDayHash, deviceTimeMs } = request;
+  const isDeviceClockBehind = isDeviceTimeBehind({ receivedAtMs: state.clock.now(), deviceTimeMs });
+  const results = operations.map((operation) =>
+    bookQueuedOperation(state, { device, isDeviceClockBehind }, operation),
+  );
   const touchedCards = results.map(({ card }) => card).filter((card) => card && !card.returnedAt);
   const body = {
     results: results.map(({ status }, index) => ({ id: operations[index].id, status })),

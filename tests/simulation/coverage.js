@@ -1,14 +1,73 @@
-/** Returns a name for each result, movement and sync failure of a run, to show what it reached. */
-export function listReachedCases({ ledger, submissions }) {
-  const resultCases = submissions
-    .filter(({ result }) => result)
-    .map(({ result }) => `result ${result.errorCode ?? "success"}`);
-  const movementCases = ledger.movements.flatMap((movement) => [
-    `${movement.offline ? "queued" : "online"} ${movement.type}`,
-    movement.isReceivedAfterClose && `late ${movement.type}`,
-    movement.reason === "request_cancelled" && `cancel booked as ${movement.type}`,
+function listResultCases({ operation, result, usesAllowance }) {
+  if (!result) return [];
+  const isOfflineSuccess = result.isOffline && !result.errorCode;
+  return [
+    `result ${result.errorCode ?? "success"}`,
+    result.isWithinAllowance && `allowance offered for ${result.errorCode}`,
+    isOfflineSuccess && usesAllowance && "allowance used",
+    isOfflineSuccess && operation.acceptedTermsLang && "offline activation",
+  ];
+}
+
+function listMovementCases(movement, { cards }) {
+  const { type, cardId, receivedAt } = movement;
+  const { returnedAt } = cards.find(({ id }) => id === cardId);
+  return [
+    `${movement.offline ? "queued" : "online"} ${type}`,
+    movement.isReceivedAfterClose && `late ${type}`,
+    movement.isClockSetBack && "clock set back",
+    movement.reason === "request_cancelled" && `cancel booked as ${type}`,
     movement.reviewReason && `review ${movement.reviewReason}`,
-  ]);
-  const failureCases = ledger.syncFailures.map(({ operation }) => `ignored ${operation.type}`);
-  return [...resultCases, ...movementCases.filter(Boolean), ...failureCases];
+    movement.promoMinor > 0 && `free credit in ${type}`,
+    returnedAt && returnedAt < receivedAt && `returned row gets ${type}`,
+  ];
+}
+
+function listBookingCases({ isCovered, reviewReason, skippedDepositMinor }) {
+  return [
+    isCovered && `automatic acceptance of ${reviewReason}`,
+    skippedDepositMinor > 0 && "void skips a deposit",
+  ];
+}
+
+function listEventCases({ type, isApplied, cardId }, { movements }) {
+  const isDeletion = type === "deleteCard" && isApplied;
+  return [
+    `${type} ${isApplied ? "applied" : "refused"}`,
+    isDeletion && movements.some((movement) => movement.cardId === cardId) && "deleted spare used",
+  ];
+}
+
+function listDrawerCases({ staffId, entries, shifts, totals }, { physicalCash, cashierIds }) {
+  const { thefts } = physicalCash;
+  const role = cashierIds.includes(staffId) ? "cashier" : "seller";
+  const owner = thefts.some((theft) => theft.staffId === staffId) ? "thief" : `honest ${role}`;
+  const venueCase = thefts.length > 0 ? "after a theft" : "without a theft";
+  return [
+    ...entries.map(({ type }) => `drawer ${type}`),
+    ...shifts.flatMap(({ counts, expectedMinor, countedMinor }) => [
+      `shift ${expectedMinor === countedMinor ? "balanced" : `difference of ${owner}`}`,
+      counts.length > 1 && "shift recounted",
+      counts.at(-1).expectedMinor !== expectedMinor && "shift changed after its count",
+    ]),
+    totals.unexplainedLateCashMinor !== 0 && `unexplained late cash of ${owner} ${venueCase}`,
+  ];
+}
+
+/** Returns a name for each case that a run reached, once for each time that it did. */
+export function listReachedCases({ ledger, screens }) {
+  const { scenario, submissions, cardEvents, cardModel, physicalCash } = screens;
+  const drawers = scenario.hasAccurateTime ? [...ledger.drawersByDayId.values()].flat() : [];
+  return [
+    `scenario ${scenario.name}`,
+    ...submissions.flatMap(listResultCases),
+    ...cardEvents.flatMap((event) => listEventCases(event, ledger)),
+    ...[...cardModel.bookingsById.values()].flatMap(listBookingCases),
+    ...ledger.movements.flatMap((movement) => listMovementCases(movement, ledger)),
+    ...ledger.syncFailures.map(({ operation }) => `ignored ${operation.type}`),
+    ...ledger.days.map(({ totals }) => totals.lateCashMinor !== 0 && "explained late cash"),
+    ...[...ledger.balancePagesByUrl.values()].map((page) => `link ${page ? "open" : "ended"}`),
+    ...drawers.flatMap((drawer) => listDrawerCases(drawer, screens)),
+    ...physicalCash.thefts.map(({ name }) => `theft: ${name}`),
+  ].filter(Boolean);
 }

@@ -4,6 +4,8 @@ import { connectOfflineClient, createNodeCrypto } from "./support/connectOffline
 import { createHttpClientFactory } from "./support/httpTransport.js";
 import { createManualTimers } from "./support/manualTimers.js";
 
+const LOOKUP_ERROR_CODES = ["invalid_token", "unknown_card", "card_not_cached"];
+
 /**
  * A stand or entrance device that runs the app's offline client. JavaScript cannot stop a running
  * function, so a killed app process continues without any effect on disk, network or screen.
@@ -15,11 +17,13 @@ export function createDevice({ clock, network, random, screenRecord, errors }, n
     disk: createDisk(),
     linkState: "reliable",
     clockOffsetMs: 0,
+    bootTimeMs: clock.now(),
     /** The running app process. */
     app: null,
     /** The last charge or top-up that the screen displayed as successful. */
     undoTarget: null,
     startApp,
+    lookUpCard,
     submitOperation,
     dismissResult,
   };
@@ -29,7 +33,7 @@ export function createDevice({ clock, network, random, screenRecord, errors }, n
     return {
       fileStorage: device.disk.openFileStorage(app),
       clock: { now: () => clock.now() + device.clockOffsetMs },
-      uptimeClock: clock,
+      uptimeClock: { now: () => clock.now() - device.bootTimeMs },
       crypto: createNodeCrypto(random.createUuid),
       createHttpClient: createHttpClientFactory(async (request) =>
         app.isKilled ? null : network.sendRequest(request, device.linkState),
@@ -81,14 +85,29 @@ export function createDevice({ clock, network, random, screenRecord, errors }, n
     app.client.startSync();
   }
 
+  /** Resolves with the displayed lookup, or with null when there is none. Never rejects. */
+  async function lookUpCard(uid) {
+    const { app } = device;
+    const requestedAtMs = clock.now();
+    try {
+      const lookup = await app.client.lookUpCard(uid);
+      if (app.isKilled) return null;
+      screenRecord.lookups.push({ ...lookup, requestedAtMs });
+      return lookup;
+    } catch (error) {
+      if (!LOOKUP_ERROR_CODES.includes(error.code)) errors.push(error);
+      return null;
+    }
+  }
+
   /** Resolves when the result is displayed, which can be many steps later. Never rejects. */
-  async function submitOperation(fields, target = null) {
+  async function submitOperation(fields, target = null, options = {}) {
     const { app } = device;
     const operation = app.client.createOperation({ ...fields, staffId: binding.staffId });
-    screenRecord.recordSubmission({ device, operation, target });
+    screenRecord.recordSubmission({ device, operation, target, ...options });
     app.isSubmitting = true;
     try {
-      displayResult(app, await app.client.submitOperation(operation, target));
+      displayResult(app, await app.client.submitOperation(operation, target, options));
     } catch (error) {
       errors.push(error);
     }

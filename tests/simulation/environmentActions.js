@@ -1,5 +1,6 @@
 import { millisecondsInHour } from "date-fns/constants";
 import { LINK_STATES } from "./network.js";
+import { endRequestsInFlight } from "./runDevices.js";
 
 // More than the number of writes, flushes, renames and deletions of one submission.
 const MAX_STORAGE_STEP_COUNT = 24;
@@ -24,6 +25,15 @@ export function changeLinkState({ random }, device) {
   else device.app.client.requestSync();
 }
 
+export function disconnectDevice(device) {
+  device.linkState = "disconnected";
+  device.app.client.markOffline();
+}
+
+export function startOutage({ devices }) {
+  for (const device of devices) disconnectDevice(device);
+}
+
 export function killApp(simulation, device) {
   simulation.log(`  ${device.name} is killed`);
   device.app.isKilled = true;
@@ -35,9 +45,10 @@ export function scheduleKill(simulation, device) {
 }
 
 /** Each unflushed change is lost or kept independently of the others. */
-export function cutPower({ random, log }, device) {
+export function cutPower({ random, log, clock }, device) {
   log(`  ${device.name} loses power`);
   device.app.isKilled = true;
+  device.bootTimeMs = clock.now();
   device.disk.cutPower({
     isChangeLost: () => random.getBoolean(),
     getKeptLength: (length) => random.pickItem([0, Math.floor(length / 2), length]),
@@ -57,13 +68,16 @@ export function freeDiskSpace(simulation, { disk }) {
   disk.setDiskFull(false);
 }
 
-export function changeDeviceClock({ random, clock }, device) {
+export function changeDeviceClock({ random, clock, scenario }, device) {
+  if (scenario.hasAccurateTime) return;
   const offsetTo1970Ms = -clock.now();
   const offsetsMs = [0, millisecondsInHour, -millisecondsInHour, offsetTo1970Ms];
   device.clockOffsetMs = random.pickItem(offsetsMs);
 }
 
 /** Crosses business dates and lets cards expire. */
-export function skipHours({ random, clock }) {
+export async function skipHours(simulation) {
+  const { random, clock, scenario } = simulation;
+  if (scenario.hasAccurateTime) await endRequestsInFlight(simulation);
   clock.advanceTime(random.getInteger(1, 24) * millisecondsInHour);
 }

@@ -1,16 +1,11 @@
 // These actions need a connection, so they reach the server directly.
+import { countCashOnHand, endAllShifts, handBackCash, runCount } from "./cashActions.js";
 
-function pickCurrentCard({ random, issuedCards, screenRecord }) {
-  return random.pickItem(issuedCards.filter(({ uid }) => !screenRecord.newUidsByOldUid.has(uid)));
-}
-
-async function reverseAndRecord({ server, screenRecord }, movement) {
-  if (await server.reverseMovement(movement)) screenRecord.reversedIds.add(movement.id);
-}
-
-export async function holdOrReactivateCard(simulation) {
-  const status = simulation.random.getBoolean(0.3) ? "hold" : "active";
-  await simulation.server.setCardStatus(pickCurrentCard(simulation), status);
+async function reverseAndRecord(simulation, movement) {
+  const { server, screenRecord } = simulation;
+  if (!(await server.reverseMovement(movement))) return;
+  screenRecord.reversedIds.add(movement.id);
+  await handBackCash(simulation, movement);
 }
 
 /** Reverses a recent movement, whose undo or cancel may still be in a device's queue. */
@@ -21,29 +16,31 @@ export async function reverseRecentMovement(simulation) {
   await reverseAndRecord(simulation, movement);
 }
 
-export async function replaceLostCard(simulation) {
-  const { server, replacementDevice, spareCards, issuedCards, screenRecord } = simulation;
-  if (spareCards.length === 0) return;
-  const oldCard = pickCurrentCard(simulation);
-  const newCard = spareCards.pop();
-  await server.replaceCard(replacementDevice, oldCard, newCard);
-  screenRecord.newUidsByOldUid.set(oldCard.uid, newCard.uid);
-  // The old card stays in issuedCards, because whoever finds it can still tap it.
-  issuedCards.push(newCard);
-}
-
-/** Decides the day's pending reviews, then closes it with the override. */
-export async function closeOldestDay(simulation) {
+async function decideReviews(simulation, day) {
   const { server, random, screenRecord } = simulation;
-  const day = (await server.listDays()).find(({ status }) => status === "open");
-  if (!day) return;
   for (const movement of await server.listMovements()) {
     if (movement.dayId !== day.id || movement.review !== "pending") continue;
-    const isReversed = movement.type === "charge" && random.getBoolean();
-    await (isReversed ? reverseAndRecord(simulation, movement) : server.acceptMovement(movement));
+    if (movement.type === "charge" && random.getBoolean()) {
+      await reverseAndRecord(simulation, movement);
+    } else {
+      await server.acceptMovement(movement);
+      screenRecord.recordCardEvent("acceptReview", { movementId: movement.id });
+    }
   }
-  await server.closeDay(day.id);
-  screenRecord.closedDays.push(await server.getDay(day.id));
+}
+
+/** Decides the day's pending reviews, counts its cash, and closes it with the override. */
+export async function closeOldestDay(simulation) {
+  const { server, random, screenRecord, physicalCash } = simulation;
+  const day = (await server.listDays()).find(({ status }) => status === "open");
+  if (!day) return;
+  await runCount(simulation, async () => {
+    await decideReviews(simulation, day);
+    if (random.getBoolean()) await endAllShifts(simulation, day);
+    await server.closeDay(day.id, await countCashOnHand(simulation, day));
+    physicalCash.getOpenCashDay(day.date).closedDayId = day.id;
+    screenRecord.closedDays.push(await server.getDay(day.id));
+  });
 }
 
 export async function disableOrEnableStaffMember({ server, random }, { binding }) {

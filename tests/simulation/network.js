@@ -82,6 +82,7 @@ const BEHAVIORS_BY_LINK_STATE = {
     [3, refuseConnection],
     [1, loseRequest],
   ],
+  losingResponses: [[1, loseResponse]],
   captivePortal: [[1, showCaptivePortal]],
 };
 

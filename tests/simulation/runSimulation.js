@@ -1,12 +1,18 @@
 import assert from "node:assert/strict";
 import { createRandom } from "../../dev/createRandom.js";
+import * as cards from "./cardActions.js";
+import * as cash from "./cashActions.js";
 import { createDevice } from "./device.js";
 import * as environment from "./environmentActions.js";
 import { checkInvariants } from "./invariants.js";
 import * as manager from "./managerActions.js";
+import { createPhysicalCash } from "./model/createPhysicalCash.js";
 import { createNetwork } from "./network.js";
+import { readLedger } from "./readLedger.js";
+import { runDevices } from "./runDevices.js";
 import { createScreenRecord } from "./screenRecord.js";
 import { runStaffAction } from "./staffActions.js";
+import { stealCash } from "./theftActions.js";
 
 export const STEP_COUNT = 200;
 
@@ -16,13 +22,22 @@ const STAND_KINDS = ["entrance", "entrance", "bar", "bar", "kitchen"];
 const ISSUED_UIDS = ["04000001", "04000002", "04000003", "04000004", "04000005"];
 const SPARE_UIDS = ["04000006", "04000007", "04000008"];
 
+// With `hasAccurateTime`, honest staff have correct clocks and no request stays in flight across a
+// count, so each drawer must balance. Without it, only the cash of all days together must.
+const SCENARIOS = [
+  { name: "wrong clocks", hasAccurateTime: false, hasThief: false },
+  { name: "honest staff", hasAccurateTime: true, hasThief: false },
+  { name: "dishonest cashier", hasAccurateTime: true, hasThief: true },
+];
+
 /** Each is `[weight, action]`. An action takes the simulation and one of its devices. */
 const ACTIONS = [
-  [90, runStaffAction],
+  [110, runStaffAction],
   [28, environment.fireSyncTimer],
   [24, environment.fireRequestTimeouts],
   [10, environment.deliverDelayedMessage],
-  [10, environment.changeLinkState],
+  [14, environment.changeLinkState],
+  [1, environment.startOutage],
   [2, environment.killApp],
   [5, environment.scheduleKill],
   [2, environment.cutPower],
@@ -30,52 +45,73 @@ const ACTIONS = [
   [2, environment.scheduleFullDisk],
   [10, environment.freeDiskSpace],
   [3, environment.changeDeviceClock],
-  [1, environment.skipHours],
-  [2, manager.holdOrReactivateCard],
+  [2, environment.skipHours],
+  [3, cards.holdOrReactivateCard],
+  [3, cards.replaceLostCard],
+  [5, cards.returnAnyCard],
+  [1, cards.answerTerms],
+  [4, cards.grantPromo],
+  [1, cards.revokePromo],
+  [2, cards.deleteOrRegisterSpare],
+  [1, cards.writeOffCards],
+  [3, cards.showBalanceLink],
+  [2, cash.addFloat],
+  [2, cash.takeCashOut],
+  [4, cash.endShift],
+  [4, stealCash],
   [5, manager.reverseRecentMovement],
-  [2, manager.replaceLostCard],
   [2, manager.closeOldestDay],
   [1, manager.disableOrEnableStaffMember],
   [1, manager.revokeDevice],
   [6, manager.rebindDevice],
 ];
 
+function pickSettings(random) {
+  return {
+    // A night venue allows splits, and a short validity lets cards expire within a run.
+    type: "night",
+    validityDays: 1,
+    maxBalanceMinor: 50_000,
+    offlineAllowanceMinor: random.getBoolean(0.7) ? 5000 : 0,
+    cardDepositMinor: random.getBoolean(0.6) ? 1000 : 0,
+    refundsAllowed: random.getBoolean(0.85),
+  };
+}
+
 async function createSimulation(backend, seed, log) {
-  const { clock, server } = await backend.createVenue(seed);
   const random = createRandom(seed);
+  const settings = pickSettings(random);
+  const { clock, server } = await backend.createVenue(seed, settings);
+  const physicalCash = createPhysicalCash(clock);
   const simulation = {
     clock,
     server,
     random,
     log,
+    settings,
+    physicalCash,
+    scenario: SCENARIOS[seed % SCENARIOS.length],
     network: createNetwork({ server, random, log }),
-    screenRecord: createScreenRecord({ clock, log }),
+    screenRecord: createScreenRecord({ clock, log, physicalCash }),
     /** Unexpected errors from the work that devices do in the background. */
     errors: [],
     devices: [],
-    issuedCards: [],
-    spareCards: [],
-    replacementDevice: await server.addStand({ name: "Lost cards", kind: "entrance" }),
+    uids: [...ISSUED_UIDS, ...SPARE_UIDS],
+    /** The cards that guests tap most often. */
+    issuedUids: new Set(ISSUED_UIDS),
+    deletedUids: new Set(),
+    /** The `{ id, uid }` of every row, returned or not, oldest first. */
+    cardRows: [],
+    /** An entrance that takes no payments and always has a connection. */
+    cardDesk: await server.addStand({ name: "Card desk", kind: "entrance" }),
   };
-  for (const uid of ISSUED_UIDS) simulation.issuedCards.push(await server.addCard({ uid }));
-  for (const uid of SPARE_UIDS) {
-    simulation.spareCards.push(await server.addCard({ uid, status: "spare" }));
-  }
+  log(`${simulation.scenario.name}: ${JSON.stringify(settings)}`);
+  for (const uid of simulation.uids) await cards.registerSpare(simulation, uid);
   for (const [index, kind] of STAND_KINDS.entries()) {
     const name = `${kind}${index}`;
     simulation.devices.push(createDevice(simulation, name, await server.addStand({ name, kind })));
   }
   return simulation;
-}
-
-/** Runs the devices until each is idle or waits, and restarts those that were killed. */
-async function runDevices({ network, devices, errors }) {
-  const listKilledDevices = () => devices.filter(({ app }) => app.isKilled);
-  do {
-    for (const device of listKilledDevices()) device.startApp();
-    await network.runUntilIdle();
-  } while (listKilledDevices().length > 0);
-  if (errors.length > 0) throw errors[0];
 }
 
 async function runStep(simulation, runAction, device) {
@@ -85,16 +121,25 @@ async function runStep(simulation, runAction, device) {
   await runDevices(simulation);
 }
 
-/** Syncs every device and tops up every card, before the first fault. */
+/** Syncs every device and tops up every issued card, before the first fault. */
 async function initializeVenue(simulation) {
-  const { devices, issuedCards } = simulation;
+  const { devices, settings } = simulation;
   const [entrance] = devices;
   for (const device of devices) device.startApp();
   await runDevices(simulation);
-  for (const { uid } of issuedCards) {
-    entrance.submitOperation({ type: "topup", cardUid: uid, amountMinor: 10_000, method: "cash" });
+  for (const cardUid of ISSUED_UIDS) {
+    entrance.submitOperation({
+      type: "topup",
+      cardUid,
+      amountMinor: 10_000,
+      method: "cash",
+      depositMinor: settings.cardDepositMinor,
+      acceptedTermsLang: "ar",
+    });
     await runDevices(simulation);
   }
+  for (const device of devices) environment.fireSyncTimer(simulation, device);
+  await runDevices(simulation);
   for (const device of devices) device.linkState = "lossy";
 }
 
@@ -119,30 +164,15 @@ async function recoverDevices(simulation) {
   }
 }
 
-async function readLedger({ server, devices, issuedCards }) {
-  const days = await server.listDays();
-  const lookups = devices.flatMap(({ app }) => {
-    app.client.markOffline();
-    return issuedCards.map(({ uid }) => app.client.lookUpCard(uid));
-  });
-  return {
-    cachedCards: (await Promise.all(lookups)).map(({ card }) => card),
-    cards: await Promise.all(issuedCards.map((card) => server.getCard(card))),
-    days: await Promise.all(days.map(({ id }) => server.getDay(id))),
-    movements: await server.listMovements(),
-    syncFailures: await server.listSyncFailures(),
-  };
-}
-
 /**
- * Runs one seed and resolves with `{ ledger, submissions }`. Rejects with the replay command when
+ * Runs one seed and resolves with `{ ledger, screens }`. Rejects with the replay command when
  * an invariant fails. `log(line)` receives the trace, which is the same for each run of a seed.
  * `areFlushesIgnored` models storage that never flushes, on which a run is expected to fail.
  */
 export async function runSimulation(backend, seed, log = () => {}, { areFlushesIgnored } = {}) {
   try {
     const simulation = await createSimulation(backend, seed, log);
-    const { random, devices, screenRecord } = simulation;
+    const { random, devices } = simulation;
     await initializeVenue(simulation);
     if (areFlushesIgnored) for (const { disk } of devices) disk.ignoreFlushes();
     for (let stepIndex = 0; stepIndex < STEP_COUNT; stepIndex += 1) {
@@ -150,8 +180,7 @@ export async function runSimulation(backend, seed, log = () => {}, { areFlushesI
     }
     await recoverDevices(simulation);
     const ledger = await readLedger(simulation);
-    checkInvariants(screenRecord, ledger);
-    return { ledger, submissions: screenRecord.listSubmissions() };
+    return { ledger, screens: checkInvariants(simulation, ledger) };
   } catch (error) {
     const replayCommand = `npm run simulate -- --backend ${backend.name} --seed ${seed}`;
     const message = `Seed ${seed} failed: ${error.message}\nReplay: ${replayCommand}`;

@@ -1,18 +1,29 @@
 import assert from "node:assert/strict";
 
+export const isSuccess = ({ result }) => result?.errorCode === null;
+
 /** Records each displayed result. It reads neither a device's files nor the ledger. */
-export function createScreenRecord({ clock, log }) {
+export function createScreenRecord({ clock, log, physicalCash }) {
   /** Each is `{ device, operation, target, submittedAtMs, result }`. `result` may stay null. */
   const submissionsById = new Map();
+  const cardEvents = [];
 
   return {
     /** The ids of the movements that the manager reversed. */
     reversedIds: new Set(),
-    newUidsByOldUid: new Map(),
+    /** Each is `{ card, movements, isOffline, requestedAtMs }`. */
+    lookups: [],
+    cardEvents,
     /** The totals of each day, as displayed when it was closed. */
     closedDays: [],
 
     listSubmissions: () => [...submissionsById.values()],
+
+    /** Records an online action. `type` names a handler in model/replayCardEvent.js. */
+    recordCardEvent(type, { isApplied = true, ...fields }) {
+      log(`  ${type} is ${isApplied ? "applied" : "refused"}`);
+      cardEvents.push({ type, isApplied, timeMs: clock.now(), ...fields });
+    },
 
     recordSubmission(submission) {
       const { device, operation } = submission;
@@ -26,9 +37,7 @@ export function createScreenRecord({ clock, log }) {
 
     /** An undo of any other operation would credit the cached card, or return cash, twice. */
     assertUndoable(operations) {
-      const successes = [...submissionsById.values()].filter(
-        ({ result }) => result?.errorCode === null,
-      );
+      const successes = [...submissionsById.values()].filter(isSuccess);
       for (const { id } of operations) {
         const isSuccessful = successes.some(({ operation }) => operation.id === id);
         const isUndone = successes.some(({ target }) => target?.id === id);
@@ -47,6 +56,8 @@ export function createScreenRecord({ clock, log }) {
       if (submission.result) {
         const message = `Operation ${operation.id} was displayed as a success and as a failure`;
         assert.equal(errorCode === null, submission.result.errorCode === null, message);
+      } else if (errorCode === null) {
+        physicalCash.recordSuccess(submission);
       }
       submission.result = result;
     },

@@ -1,3 +1,6 @@
+// Longer than a request can take, plus the drift of a clock during several days offline.
+const MAX_DEVICE_TIME_LAG_MS = 5 * 60_000;
+
 export function isDayOpen(ledger, dayId) {
   return ledger.days.some((day) => day.id === dayId && day.status === "open");
 }
@@ -7,6 +10,11 @@ export function getMovementTimeMs({ operation, device, isQueued, receivedAtMs })
   if (!isQueued) return receivedAtMs;
   const createdAtMs = Date.parse(operation.createdAtDevice);
   return Math.min(Math.max(createdAtMs, Date.parse(device.firstBoundAt)), receivedAtMs);
+}
+
+/** Compares the `deviceTimeMs` of a sync, which is optional, with its time of receipt. */
+export function isDeviceTimeBehind({ receivedAtMs, deviceTimeMs = receivedAtMs }) {
+  return receivedAtMs - deviceTimeMs > MAX_DEVICE_TIME_LAG_MS;
 }
 
 /** True when a queued operation may have occurred later than its `createdAtDevice`. */

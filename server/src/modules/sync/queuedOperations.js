@@ -1,10 +1,9 @@
+import { isDeviceTimeBehind } from "@naqra/domain/ledger/bookingDay";
 import { isSyncFailure } from "@naqra/domain/ledger/applyOperation";
 import { operationSchema } from "@naqra/domain/schemas/operation";
 import { recordSyncFailures } from "./recordSyncFailures.js";
 import { limitOperationDepth } from "./storedOperation.js";
 
-// Longer than a request can take, plus the drift of a clock during several days offline.
-const MAX_DEVICE_TIME_LAG_MS = 5 * 60_000;
 const MALFORMED_RESULT = { status: "rejected", code: "invalid_input" };
 
 /**
@@ -13,8 +12,8 @@ const MALFORMED_RESULT = { status: "rejected", code: "invalid_input" };
  */
 export async function bookQueuedOperations(context, caller, request) {
   const { clock, ledgerWriter } = context;
-  const { operations: rawOperations, deviceTimeMs = clock.now() } = request;
-  const isDeviceClockBehind = clock.now() - deviceTimeMs > MAX_DEVICE_TIME_LAG_MS;
+  const { operations: rawOperations, deviceTimeMs } = request;
+  const isDeviceClockBehind = isDeviceTimeBehind({ receivedAtMs: clock.now(), deviceTimeMs });
   const parsedOperations = rawOperations.map((value) => operationSchema.safeParse(value).data);
   const validOperations = parsedOperations.filter(Boolean);
   const results = await ledgerWriter.submitOperations(caller, validOperations, {

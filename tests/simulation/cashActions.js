@@ -1,0 +1,117 @@
+// Each action moves physical cash and records on the server what a manager would enter.
+import { millisecondsInMinute } from "date-fns/constants";
+import { createShift, OFFICE, sumCashOnHand } from "./model/createPhysicalCash.js";
+import { pickAmount } from "./randomInput.js";
+import { endRequestsInFlight } from "./runDevices.js";
+
+// Longer than the undo window, and than the lag that a delayed sync response gives a device's time.
+const COUNT_DURATION_MS = 15 * millisecondsInMinute;
+
+/** Calls `recordCount`. With accurate time, no guest is served during the count. */
+export async function runCount(simulation, recordCount) {
+  const { clock, scenario } = simulation;
+  if (scenario.hasAccurateTime) await endRequestsInFlight(simulation);
+  // The checks order the count and the requests before it by their times.
+  clock.advanceTime(1);
+  await recordCount();
+  clock.advanceTime(scenario.hasAccurateTime ? COUNT_DURATION_MS : 1);
+}
+
+/** Adds the signed `amountMinor` to a shift's cash, as a `cash_in` or a `cash_out`. */
+async function recordCashEntry({ server }, { day, drawer, shift }, amountMinor) {
+  shift.cashMinor += amountMinor;
+  await server.recordCashEntry({
+    dayId: day.id,
+    staffId: drawer.staffId,
+    countId: shift.countId,
+    type: amountMinor > 0 ? "cash_in" : "cash_out",
+    amountMinor: Math.abs(amountMinor),
+  });
+}
+
+/** Counts or recounts a shift. One that paid out more than it held first gets its missing float. */
+async function countShift(simulation, location) {
+  const { day, drawer, shift } = location;
+  if (shift.cashMinor < 0) await recordCashEntry(simulation, location, -shift.cashMinor);
+  const count = await simulation.server.recordCashCount({
+    dayId: day.id,
+    staffId: drawer.staffId,
+    countedMinor: shift.cashMinor,
+    replacesCountId: shift.countId,
+  });
+  simulation.log(`  counted ${count.countedMinor}, expected ${count.expectedMinor}`);
+  shift.countId = count.id;
+}
+
+function locateOpenShift({ physicalCash }, day, owner) {
+  const drawer = physicalCash.getDrawer(owner, day.date);
+  return { day, drawer, shift: drawer.shifts.at(-1) };
+}
+
+/** Resolves with the open shift of `owner` in any open day, or with undefined without one. */
+async function pickOpenShift(simulation, owner) {
+  const { server, random } = simulation;
+  const day = random.pickItem((await server.listDays()).filter(({ status }) => status === "open"));
+  return day && locateOpenShift(simulation, day, owner);
+}
+
+const pickOwner = ({ random }, { binding }) => (random.getBoolean(0.8) ? binding : OFFICE);
+
+export async function addFloat(simulation, device) {
+  const location = await pickOpenShift(simulation, pickOwner(simulation, device));
+  if (location) await recordCashEntry(simulation, location, pickAmount(simulation, 50_000));
+}
+
+export async function takeCashOut(simulation, device) {
+  const location = await pickOpenShift(simulation, pickOwner(simulation, device));
+  if (!location || location.shift.cashMinor <= 0) return;
+  const amountMinor = Math.min(pickAmount(simulation, 50_000), location.shift.cashMinor);
+  await recordCashEntry(simulation, location, -amountMinor);
+}
+
+async function handOverShift(simulation, location) {
+  await countShift(simulation, location);
+  location.shift.endedAtMs = simulation.clock.now();
+  location.drawer.shifts.push(createShift());
+}
+
+export async function endAllShifts(simulation, day) {
+  for (const { binding } of simulation.devices) {
+    await handOverShift(simulation, locateOpenShift(simulation, day, binding));
+  }
+}
+
+/** The manager enters the count, so the device may still have queued operations. */
+export async function endShift(simulation, { binding }) {
+  const location = await pickOpenShift(simulation, binding);
+  if (location) await runCount(simulation, () => handOverShift(simulation, location));
+}
+
+/** Resolves with the count of a close, after recording any cash that had to be added. */
+export async function countCashOnHand(simulation, day) {
+  const cashMinor = sumCashOnHand(simulation.physicalCash.getOpenCashDay(day.date));
+  if (cashMinor >= 0) return cashMinor;
+  await recordCashEntry(simulation, locateOpenShift(simulation, day, OFFICE), -cashMinor);
+  return 0;
+}
+
+/** A closed day's cash is gone, so late cash comes out of the shift in which it was received. */
+function locatePayment({ physicalCash }, { payment, day, receivedAt }) {
+  if (!payment.drawer.cashDay.closedDayId && payment.drawer.cashDay.date === day.date) {
+    return { day, drawer: payment.drawer, shift: payment.shift };
+  }
+  const drawer = physicalCash.getDrawer(payment.drawer, day.date);
+  const shift = drawer.shifts.find(({ endedAtMs }) => endedAtMs > Date.parse(receivedAt));
+  return { day, drawer, shift };
+}
+
+/** Pays back the cash of a movement that the manager reversed, and recounts an ended shift. */
+export async function handBackCash(simulation, { id, dayId, receivedAt }) {
+  const { server, physicalCash } = simulation;
+  const payment = physicalCash.takePayment(id);
+  if (!payment) return;
+  const day = (await server.listDays()).find((candidate) => candidate.id === dayId);
+  const location = locatePayment(simulation, { payment, day, receivedAt });
+  location.shift.cashMinor -= payment.amountMinor;
+  if (location.shift.countId) await countShift(simulation, location);
+}
