@@ -3,8 +3,6 @@ import { useBusinessDate } from "./useBusinessDate.js";
 import { useQueueStatus } from "./useQueueStatus.js";
 import { useVenue } from "./useVenue.js";
 
-const SMALLEST_TOPUP = { type: "topup", amountMinor: 1, acceptedTermsLang: "ar" };
-
 function hasUnknownChange(cardChanges, uid) {
   return cardChanges.some(
     ({ card, newCard, outcome }) => !outcome && (card.uid === uid || newCard?.uid === uid),
@@ -19,7 +17,10 @@ export function useTopupCheck() {
   return function evaluateAnyTopup({ card, isOffline }) {
     // The card may hold another guest's money, which its cached row does not show.
     if (hasUnknownChange(cardChanges, card.uid)) return "card_change_unknown";
-    const context = { operation: SMALLEST_TOPUP, card, venue, businessDate };
+    // A spare that free credit has filled still needs its terms.
+    const amountMinor = card.status === "spare" ? 0 : 1;
+    const operation = { type: "topup", amountMinor, acceptedTermsLang: "ar" };
+    const context = { operation, card, venue, businessDate };
     return isOffline ? evaluateOfflineOperation(context) : evaluateOperation(context);
   };
 }

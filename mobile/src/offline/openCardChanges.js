@@ -66,8 +66,9 @@ export function openCardChanges(state, { fileStorage, cardApi, submitOperation, 
       const refundResult = refund && (await submitOperation(refund));
       if (refundResult?.errorCode) return { refundResult };
       // An undo would tell the cashier to pay back a top-up that the return has settled.
-      if (change.type === "return")
+      if (change.type === "return") {
         state.pendingSubmission.removeUndoableOperations(change.card.uid);
+      }
       const outcome = await sendChange(change, { isRetry: false });
       if (refund || !outcome) changes = [...changes, { ...change, outcome }];
       return { refundResult, outcome };

@@ -30,7 +30,7 @@ describe("a new guest at an offline entrance", () => {
   test("reaches Top up, which says when the money can be spent", async () => {
     await pressButton("Accept");
 
-    expect(screen).toShow(/terms and top-up wait .* once this phone and the stand reconnect\.$/);
+    expect(screen).toShow(/^Terms and top-up wait .* once this phone and the stand reconnect\.$/);
   });
 
   test("sees that the acceptance and the top-up are queued", async () => {

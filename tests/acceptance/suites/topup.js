@@ -182,6 +182,15 @@ describe("a top-up", () => {
     expect(screen.UNSAFE_queryByType(QRCode)).toBeNull();
   });
 
+  test("made offline tells the guest before Confirm when it can be spent", async () => {
+    await setNetworkMode("airplane");
+
+    await enterTopup(card, "5");
+
+    const transform = getInheritedStyle("Usable once we're back online", "transform");
+    expect(transform).toEqual([{ rotate: "180deg" }]);
+  });
+
   test("made offline shows the last known balance", async () => {
     await setNetworkMode("airplane");
 

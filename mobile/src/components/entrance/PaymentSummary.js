@@ -10,12 +10,14 @@ const SHORT_SCREEN_HEIGHT = 720;
 /**
  * Shows the amount, `refusalText` or else `detailText`, and `slipField` in one area. The amount
  * shrinks to make room for the other two, so that no control below moves into another's position.
+ * Without either text it shows `guestText`, rotated to read upright across the counter.
  */
 export default function PaymentSummary({
   amountMinor,
   amountText,
   refusalText,
   detailText,
+  guestText,
   slipField,
 }) {
   const { colors } = useTheme();
@@ -26,7 +28,7 @@ export default function PaymentSummary({
 
   function getAmountSize() {
     if (isShortScreen && slipField) return "metric";
-    return isShortScreen && message ? "headline" : "hero";
+    return isShortScreen && (message || guestText) ? "headline" : "hero";
   }
 
   return (
@@ -50,6 +52,13 @@ export default function PaymentSummary({
               {message}
             </Typography>
           )}
+          {!message && guestText && (
+            <View style={[styles.guestNote, { backgroundColor: colors.tint }]}>
+              <Typography variant="badge" color={colors.primary} isCentered>
+                {guestText}
+              </Typography>
+            </View>
+          )}
         </AmountDisplay>
       </View>
       {slipField && <View style={isShortScreen && styles.cell}>{slipField}</View>}
@@ -63,5 +72,12 @@ const styles = StyleSheet.create({
   row: { flexDirection: "row", minHeight: 80 },
   cell: { flex: 1 },
   amount: { flexGrow: 1 },
+  guestNote: {
+    alignSelf: "center",
+    marginBottom: 4,
+    paddingHorizontal: theme.spacing.gap,
+    borderRadius: theme.radii.notice,
+    transform: [{ rotate: "180deg" }],
+  },
   message: { paddingHorizontal: theme.spacing.gap, paddingBottom: 4 },
 });

@@ -3,6 +3,8 @@ import { theme } from "../../constants/theme.js";
 import Amount from "../ui/Amount.js";
 import Typography from "../ui/Typography.js";
 
+const TALL_SCREEN_HEIGHT = 780;
+
 /** `description` comes from `describeResult`. */
 export default function ResultSummary({ description }) {
   const {
@@ -18,12 +20,15 @@ export default function ResultSummary({ description }) {
   const { background, foreground, panel } = theme.results[tone];
   const { height } = useWindowDimensions();
   const iconSize = Math.min(64, Math.round(height / 18));
+  const hasRoomForIcon = height >= TALL_SCREEN_HEIGHT || !warning || amountRows.length < 2;
 
   return (
     <View style={styles.summary}>
-      <View style={[styles.iconCircle, { padding: iconSize * 0.4, backgroundColor: foreground }]}>
-        <Icon size={iconSize} strokeWidth={2.5} color={background} />
-      </View>
+      {hasRoomForIcon && (
+        <View style={[styles.iconCircle, { padding: iconSize * 0.4, backgroundColor: foreground }]}>
+          <Icon size={iconSize} strokeWidth={2.5} color={background} />
+        </View>
+      )}
       <Typography variant="result" role="heading" color={foreground} isCentered>
         {title}
       </Typography>

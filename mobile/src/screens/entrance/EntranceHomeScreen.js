@@ -4,7 +4,7 @@ import { isCardReplaceable } from "@naqra/domain/cardLifecycle";
 import { useIsMutating } from "@tanstack/react-query";
 import PlusIcon from "lucide-react-native/icons/plus";
 import XIcon from "lucide-react-native/icons/x";
-import { StyleSheet, View } from "react-native";
+import { ScrollView, StyleSheet, View } from "react-native";
 import CardOverview from "../../components/cards/CardOverview.js";
 import CardChangeList from "../../components/entrance/CardChangeList.js";
 import SelectedCardActions from "../../components/entrance/SelectedCardActions.js";
@@ -45,6 +45,7 @@ export default function EntranceHomeScreen({ navigation }) {
   const isPending = useIsMutating() > 0;
   const lookup = useCardLookup(uid);
   const isOffline = useQueueStatus((status) => status.isOffline);
+  const hasCardChanges = useQueueStatus((status) => status.cardChanges.length > 0);
   const evaluateAnyTopup = useTopupCheck();
   useKeepAwake();
   useResultNavigation();
@@ -124,33 +125,54 @@ export default function EntranceHomeScreen({ navigation }) {
   return (
     <ScreenLayout
       hasMenu
+      hasList
       title={t("deviceRoles.entrance")}
       subtitle={joinParts(staffMember.name, venue.name)}
       headerEnd={clearButton}
       footer={footer}
     >
-      <TopupUndoList selectedUid={uid} isBusy={isPending} onUndo={submitUndo} />
-      <CardChangeList />
-      {noticeCode && <Notice tone="warning" message={t(`entrance.notices.${noticeCode}`)} />}
-      {uid && (
-        <View style={styles.overview}>
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        style={styles.scroll}
+        contentContainerStyle={styles.content}
+      >
+        <TopupUndoList selectedUid={uid} isBusy={isPending} onUndo={submitUndo} />
+        <CardChangeList />
+        {noticeCode && <Notice tone="warning" message={t(`entrance.notices.${noticeCode}`)} />}
+        {uid && (
           <CardOverview lookup={lookup} movementCount={MOVEMENT_COUNT}>
             {topupRefusalText && <Notice tone="warning" message={topupRefusalText} />}
             {/* A cached row has no id. */}
             {card?.id && <SelectedCardActions card={card} isDisabled={isPending || isOffline} />}
           </CardOverview>
-        </View>
-      )}
-      <CardPrompt
-        title={uid ? t("reader.tapAnother") : t("reader.tapCard")}
-        sessionMessage={t("reader.tapCard")}
-        isCompact={Boolean(uid)}
-        isBusy={isPending}
-        // A failed iPhone session delivers no read, although the next guest may have tapped.
-        onReadError={deselectCard}
-      />
+        )}
+      </ScrollView>
+      {/* The prompt does not scroll, because on an iPhone it holds the button that reads a card. */}
+      <View style={styles.prompt}>
+        <CardPrompt
+          title={uid ? t("reader.tapAnother") : t("reader.tapCard")}
+          sessionMessage={t("reader.tapCard")}
+          isCompact={Boolean(uid) || hasCardChanges}
+          isBusy={isPending}
+          // A failed iPhone session delivers no read, although the next guest may have tapped.
+          onReadError={deselectCard}
+        />
+      </View>
     </ScreenLayout>
   );
 }
 
-const styles = StyleSheet.create({ overview: { flexGrow: 1, gap: theme.spacing.gap } });
+const styles = StyleSheet.create({
+  scroll: { flexGrow: 0 },
+  content: {
+    gap: theme.spacing.gap,
+    paddingTop: theme.spacing.gap,
+    paddingHorizontal: theme.spacing.screen,
+  },
+  prompt: {
+    flexGrow: 1,
+    justifyContent: "flex-end",
+    paddingVertical: theme.spacing.tight,
+    paddingHorizontal: theme.spacing.screen,
+  },
+});

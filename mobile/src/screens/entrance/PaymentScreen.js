@@ -124,6 +124,7 @@ export default function PaymentScreen({ route }) {
         amountText={amountText}
         refusalText={refusalText}
         detailText={depositMinor > 0 ? depositText : null}
+        guestText={type === "topup" && isOffline ? t("payment.guestNote") : null}
         slipField={hasSlip && <SlipField control={control} isDisabled={isConfirmed} />}
       />
       <PresetChips
