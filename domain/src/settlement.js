@@ -22,18 +22,36 @@ export function getCommissionMinor({ chargedMinor, commissionBasisPoints }) {
   return Number((product + roundingOffset) / divisor);
 }
 
+/** Rounds once for each rate. */
+function sumCommission({ chargedMinor, commissionBasisPoints, fixedRateGroups }) {
+  const sales = [
+    { commissionBasisPoints, chargedMinor: chargedMinor - sumNet(fixedRateGroups, "charge") },
+    ...fixedRateGroups.map((group) => ({ ...group, chargedMinor: sumNet([group], "charge") })),
+  ];
+  const salesByRate = groupBy(sales, (sale) => sale.commissionBasisPoints);
+  return sumBy(Object.values(salesByRate), (rateSales) =>
+    getCommissionMinor({
+      commissionBasisPoints: rateSales[0].commissionBasisPoints,
+      chargedMinor: sumBy(rateSales, (sale) => sale.chargedMinor),
+    }),
+  );
+}
+
 /**
- * Settles one stand for one closed day. Commission applies to card sales only. The stand already
- * holds its split cash, so `cashPartMinor` is neither paid out nor deducted.
+ * Settles one stand for one closed day. Commission applies to card sales only, and not to tips. The
+ * stand already holds its split cash, so `cashPartMinor` is neither paid out nor deducted.
+ *
+ * A charge and its compensation in different days share the rate of the day that closed first.
+ * `fixedRateGroups` is the part of `groups` that has such a `commissionBasisPoints` of its own.
  */
-export function settleStandDay({ groups, commissionBasisPoints }) {
-  const totals = sumStandTotals(groups);
-  const commissionMinor = getCommissionMinor({ ...totals, commissionBasisPoints });
+export function settleStandDay({ groups, commissionBasisPoints, fixedRateGroups = [] }) {
+  const totals = { ...sumStandTotals(groups), tipMinor: sumNet(groups, "tip") };
+  const commissionMinor = sumCommission({ ...totals, commissionBasisPoints, fixedRateGroups });
   return {
     ...totals,
     commissionBasisPoints,
     commissionMinor,
-    payableMinor: totals.chargedMinor - commissionMinor,
+    payableMinor: totals.chargedMinor - commissionMinor + totals.tipMinor,
   };
 }
 
@@ -44,6 +62,7 @@ export function sumSettlements(settlements) {
     chargeCount: sumField("chargeCount"),
     commissionMinor: sumField("commissionMinor"),
     cashPartMinor: sumField("cashPartMinor"),
+    tipMinor: sumField("tipMinor"),
     payableMinor: sumField("payableMinor"),
   };
 }

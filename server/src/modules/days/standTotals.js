@@ -1,11 +1,15 @@
 import { sumStandTotals } from "@naqra/domain/dayTotals";
 import { groupBy } from "es-toolkit";
 
-/** Returns the totals of every selling stand, highest first. `groups` have a `standId`. */
+/**
+ * Returns the totals of the selling stands, highest first. `groups` have a `standId`. An archived
+ * stand is listed only if it has a movement.
+ */
 export function listStandTotals(stands, groups) {
   const groupsByStandId = groupBy(groups, ({ standId }) => standId);
   return stands
     .filter((stand) => stand.kind !== "entrance")
+    .filter((stand) => !stand.archived || stand.id in groupsByStandId)
     .map(({ id, name }) => ({ id, name, ...sumStandTotals(groupsByStandId[id] ?? []) }))
     .sort((first, second) => second.chargedMinor - first.chargedMinor);
 }

@@ -1,38 +1,53 @@
 import { formatDecimal, formatPlainAmount } from "@naqra/domain/amount";
+import { getSettlementFileName, getStatementFileName } from "@naqra/domain/reportFileNames";
 import { createNumericCell } from "../../lib/csv.js";
 
-const TOTALS_HEADER = ["saleCount", "cardSales", "commission", "payable", "splitCashHeld"];
+const EARNINGS_HEADER = ["saleCount", "cardSales", "commission", "payable", "splitCashHeld", "tips"];
 
-function toTotalCells(totals, currency) {
-  const { chargeCount, chargedMinor, commissionMinor, payableMinor, cashPartMinor } = totals;
-  const amountCells = [chargedMinor, commissionMinor, payableMinor, cashPartMinor].map(
-    (amountMinor) => createNumericCell(formatPlainAmount(amountMinor, currency)),
+export function toAmountCells(amountsMinor, currency) {
+  return amountsMinor.map((amountMinor) =>
+    createNumericCell(formatPlainAmount(amountMinor, currency)),
   );
-  return [createNumericCell(String(chargeCount)), ...amountCells];
+}
+
+function toEarningsCells(totals, currency) {
+  const { chargedMinor, commissionMinor, payableMinor, cashPartMinor, tipMinor } = totals;
+  const amountsMinor = [chargedMinor, commissionMinor, payableMinor, cashPartMinor, tipMinor];
+  return [createNumericCell(String(totals.chargeCount)), ...toAmountCells(amountsMinor, currency)];
 }
 
 /** One row per stand. */
 export function createSettlementReport({ from, to, currency, stands }) {
-  const rows = stands.map((stand) => [stand.name, from, to, ...toTotalCells(stand, currency)]);
+  const rows = stands.map((stand) => [
+    stand.displayName,
+    from,
+    to,
+    ...toEarningsCells(stand, currency),
+    ...toAmountCells([stand.creditMinor, stand.feeMinor, stand.paidMinor, stand.owedMinor], currency),
+    currency,
+  ]);
+  const accountHeader = ["credits", "fees", "paid", "stillOwed"];
   return {
-    fileName: `naqra-settlement-${from}-${to}.csv`,
-    header: ["stand", "from", "to", ...TOTALS_HEADER],
+    fileName: getSettlementFileName({ from, to }),
+    header: ["stand", "from", "to", ...EARNINGS_HEADER, ...accountHeader, "currency"],
     rowBatches: [rows],
   };
 }
 
-/** One row per closed day of one stand. */
-export function createStandStatement({ from, to, currency, stands }, standId) {
-  const stand = stands.find(({ id }) => id === standId);
-  const rows = (stand?.days ?? []).map((day) => [
-    stand.name,
-    day.date,
-    formatDecimal(day.commissionBasisPoints, 2),
-    ...toTotalCells(day, currency),
-  ]);
+/** One row per closed day of one stand, then a row whose date is "total". */
+export function createStatementTable(statement) {
+  const { stand, currency, days, totals } = statement;
+  const toRow = (date, percent, earnings) => [
+    stand.displayName,
+    date,
+    percent,
+    ...toEarningsCells(earnings, currency),
+    currency,
+  ];
+  const rows = days.map((day) => toRow(day.date, formatDecimal(day.commissionBasisPoints, 2), day));
   return {
-    fileName: `naqra-statement-${from}-${to}.csv`,
-    header: ["stand", "date", "commissionPercent", ...TOTALS_HEADER],
-    rowBatches: [rows],
+    fileName: getStatementFileName(statement),
+    header: ["stand", "date", "commissionPercent", ...EARNINGS_HEADER, "currency"],
+    rowBatches: [rows, [toRow("total", null, totals)]],
   };
 }

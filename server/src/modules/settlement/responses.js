@@ -1,22 +1,34 @@
 import { z } from "zod";
-import { salesTotalsSchema } from "../stands/responses.js";
+import { standEntrySchema } from "../standEntries/responses.js";
+import { listedStandSchema, salesTotalsSchema } from "../stands/responses.js";
 import { venueSchema } from "../venues/responses.js";
 
-const settlementTotalsSchema = salesTotalsSchema.extend({
+export const reportRangeSchema = z.object({ from: z.iso.date(), to: z.iso.date() });
+
+const earningsSchema = salesTotalsSchema.extend({
+  tipMinor: z.int(),
   commissionMinor: z.int(),
   payableMinor: z.int(),
 });
 
-const settledDaySchema = settlementTotalsSchema.extend({
+const accountSchema = earningsSchema.extend({
+  creditMinor: z.int(),
+  feeMinor: z.int(),
+  paidMinor: z.int(),
+  owedMinor: z.int().describe("The current amount, whatever the range"),
+});
+
+const settledDaySchema = earningsSchema.extend({
   dayId: z.guid(),
   date: z.iso.date(),
   commissionBasisPoints: z.int(),
 });
 
-const settledStandSchema = settlementTotalsSchema.extend({
-  id: z.guid(),
-  name: z.string(),
-  days: z.array(settledDaySchema),
+const payeeSchema = listedStandSchema.pick({
+  id: true,
+  name: true,
+  displayName: true,
+  archived: true,
 });
 
 const reconciliationSchema = z.object({
@@ -32,15 +44,27 @@ const reconciliationSchema = z.object({
   forfeitedDepositMinor: z.int().describe("Not a term: it changes no card balance"),
 });
 
-export const settlementSchema = z.object({
-  from: z.iso.date(),
-  to: z.iso.date(),
+export const settlementSchema = reportRangeSchema.extend({
   currency: venueSchema.shape.currency,
   closedDayCount: z.int(),
   openDayCount: z.int(),
-  stands: z.array(settledStandSchema),
-  totals: settlementTotalsSchema,
+  stands: z.array(payeeSchema.extend(accountSchema.shape)),
+  totals: accountSchema,
   reconciliation: reconciliationSchema,
   expiredBalanceMinor: z.int(),
   negativeBalanceMinor: z.int(),
+});
+
+export const statementSchema = reportRangeSchema.extend({
+  currency: venueSchema.shape.currency,
+  stand: payeeSchema,
+  totals: accountSchema,
+  owedMinor: accountSchema.shape.owedMinor,
+  openChargedMinor: z.int().describe("Card sales of the range's open days, which are not settled"),
+  days: z.array(settledDaySchema),
+  items: z.array(
+    z.object({ name: z.string(), amountMinor: z.int(), quantity: z.int(), totalMinor: z.int() }),
+  ),
+  tips: z.array(z.object({ staffId: z.guid(), name: z.string(), tipMinor: z.int() })),
+  entries: z.array(standEntrySchema),
 });

@@ -1,19 +1,25 @@
 import { dateSchema } from "@naqra/domain/schemas/fields";
 import { z } from "zod";
-import { requireRecord } from "../../errors.js";
 import { sendCsv } from "../../lib/csv.js";
 import { createFileResponse } from "../../lib/responses.js";
 import { idParamsSchema } from "../../lib/routeOptions.js";
-import { findStand } from "../stands/repository.js";
-import { createSettlementReport, createStandStatement } from "./report.js";
-import { settlementSchema } from "./responses.js";
-import { getSettlement } from "./service.js";
+import { createSettlementReport, createStatementTable } from "./report.js";
+import { reportRangeSchema, settlementSchema, statementSchema } from "./responses.js";
+import { getFullRange, getSettlement } from "./service.js";
+import { createStatementDocument } from "./statementDocument.js";
+import { getStatement } from "./statementService.js";
 
-const rangeSchema = z
+export const rangeSchema = z
   .object({ from: dateSchema, to: dateSchema })
   .refine(({ from, to }) => from <= to, { path: ["to"], error: "must not be before from" });
 
 export default async function registerSettlementRoutes(app, context) {
+  app.get("/report-range", {
+    config: { roles: ["stand", "manager"] },
+    schema: { response: { 200: reportRangeSchema } },
+    handler: ({ caller }) => getFullRange(context, caller),
+  });
+
   app.get("/settlement", {
     config: { roles: ["manager"] },
     schema: { querystring: rangeSchema, response: { 200: settlementSchema } },
@@ -28,21 +34,26 @@ export default async function registerSettlementRoutes(app, context) {
     },
   });
 
+  app.get("/stands/:id/statement", {
+    config: { roles: ["stand", "manager"] },
+    schema: { params: idParamsSchema, querystring: rangeSchema, response: { 200: statementSchema } },
+    handler: ({ caller, params, query }) =>
+      getStatement(context, caller, { ...query, standId: params.id }),
+  });
+
   app.get("/stands/:id/statement.csv", {
-    config: { roles: ["manager"] },
+    config: { roles: ["stand", "manager"] },
     schema: {
       params: idParamsSchema,
-      querystring: rangeSchema,
+      querystring: rangeSchema.safeExtend({ lang: z.enum(["ar", "en"]).optional() }),
       response: createFileResponse("text/csv"),
     },
-    async handler({ caller, params, query }, reply) {
-      const stand = requireRecord(
-        await findStand(context.pool, caller.venueId, params.id),
-        "stand",
-        params.id,
+    async handler({ caller, params, query: { lang, ...range } }, reply) {
+      const statement = await getStatement(context, caller, { ...range, standId: params.id });
+      return sendCsv(
+        reply,
+        lang ? createStatementDocument(statement, lang) : createStatementTable(statement),
       );
-      const settlement = await getSettlement(context, caller, query);
-      return sendCsv(reply, createStandStatement(settlement, stand.id));
     },
   });
 }

@@ -1,65 +1,82 @@
 import { addDaysToDate } from "@naqra/domain/businessDate";
-import { reconcileBalances, settleStandDay, sumSettlements } from "@naqra/domain/settlement";
-import { groupBy } from "es-toolkit";
-import { readSnapshot } from "../../database/query.js";
+import { reconcileBalances, sumSettlements } from "@naqra/domain/settlement";
+import { getOwedMinor } from "@naqra/domain/standAccount";
+import { sumBy } from "es-toolkit";
 import { getVenueBusinessDate } from "../../lib/venueTime.js";
 import { listTotalGroups, sumCardBalances } from "../days/totalsRepository.js";
+import { listStands } from "../stands/repository.js";
 import { findVenue } from "../venues/repository.js";
-import { listDayCommissions, listDaysInRange, sumUnspendableBalances } from "./repository.js";
+import { findFullRange, listDaysInRange, sumUnspendableBalances } from "./repository.js";
+import { loadStandAccounts } from "./standAccounts.js";
 
-/** `commissions` has one row per closed day. Days on which the stand had no movement are omitted. */
-function settleStand(commissions, standGroups) {
-  const [{ standId, standName }] = commissions;
-  const groupsByDayId = groupBy(standGroups, ({ dayId }) => dayId);
-  const days = commissions
-    .filter(({ dayId }) => dayId in groupsByDayId)
-    .map(({ dayId, date, commissionBasisPoints }) => ({
-      dayId,
-      date,
-      ...settleStandDay({ groups: groupsByDayId[dayId], commissionBasisPoints }),
-    }));
-  return { id: standId, name: standName, ...sumSettlements(days), days };
+export async function listRangeDayIds(client, venueId, range) {
+  const days = await listDaysInRange(client, venueId, range);
+  const listDayIds = (status) => days.filter((day) => day.status === status).map(({ id }) => id);
+  return { closedDayIds: listDayIds("closed"), openDayIds: listDayIds("open") };
 }
 
-function settleStands(commissions, groups) {
-  const groupsByStandId = groupBy(groups, ({ standId }) => standId);
-  return Object.entries(groupBy(commissions, ({ standId }) => standId))
-    .filter(([standId]) => standId in groupsByStandId)
-    .map(([standId, rows]) => settleStand(rows, groupsByStandId[standId]));
+/** Lists each stand that has a closed day or an entry in `range`, or whose `owedMinor` is not 0. */
+async function listSettledStands(client, venueId, range) {
+  const [stands, rangeAccounts, currentAccounts] = await Promise.all([
+    listStands(client, venueId),
+    loadStandAccounts(client, venueId, range),
+    loadStandAccounts(client, venueId, {}),
+  ]);
+  return stands
+    .map((stand) => ({
+      ...stand,
+      ...rangeAccounts.getTotals(stand.id),
+      owedMinor: getOwedMinor(currentAccounts.getTotals(stand.id)),
+    }))
+    .filter(({ id, owedMinor }) => rangeAccounts.hasRecords(id) || owedMinor !== 0);
 }
 
-async function getReconciliation(client, venueId, { range, closedGroups, openDayIds }) {
-  const [openingBalanceMinor, closingBalanceMinor, openGroups] = await Promise.all([
+function sumStands(stands) {
+  const sumField = (field) => sumBy(stands, (stand) => stand[field]);
+  return {
+    ...sumSettlements(stands),
+    creditMinor: sumField("creditMinor"),
+    feeMinor: sumField("feeMinor"),
+    paidMinor: sumField("paidMinor"),
+    owedMinor: sumField("owedMinor"),
+  };
+}
+
+async function getReconciliation(client, venueId, { range, closedDayIds, openDayIds }) {
+  const [openingBalanceMinor, closingBalanceMinor, closedGroups, openGroups] = await Promise.all([
     sumCardBalances(client, venueId, range.from),
     sumCardBalances(client, venueId, addDaysToDate(range.to, 1)),
+    listTotalGroups(client, { dayIds: closedDayIds, groupColumns: [] }),
     listTotalGroups(client, { dayIds: openDayIds, groupColumns: [] }),
   ]);
   return reconcileBalances({ openingBalanceMinor, closingBalanceMinor, closedGroups, openGroups });
 }
 
 /** Settles the closed days whose business date is from `range.from` to `range.to`, inclusive. */
-export function getSettlement({ pool, clock }, { venueId }, range) {
-  return readSnapshot(pool, async (client) => {
+export function getSettlement({ reportLimiter, clock }, { venueId }, range) {
+  return reportLimiter.readReport(venueId, async (client) => {
     const venue = await findVenue(client, venueId);
-    const days = await listDaysInRange(client, venueId, range);
-    const listDayIds = (status) => days.filter((day) => day.status === status).map(({ id }) => id);
-    const closedDayIds = listDayIds("closed");
-    const openDayIds = listDayIds("open");
-    const [closedGroups, commissions, currentBalances] = await Promise.all([
-      listTotalGroups(client, { dayIds: closedDayIds, groupColumns: ["day_id", "stand_id"] }),
-      listDayCommissions(client, closedDayIds),
+    const { closedDayIds, openDayIds } = await listRangeDayIds(client, venueId, range);
+    const [stands, reconciliation, currentBalances] = await Promise.all([
+      listSettledStands(client, venueId, range),
+      getReconciliation(client, venueId, { range, closedDayIds, openDayIds }),
       sumUnspendableBalances(client, venueId, getVenueBusinessDate(venue, clock.now())),
     ]);
-    const stands = settleStands(commissions, closedGroups);
     return {
       ...range,
       currency: venue.currency,
       closedDayCount: closedDayIds.length,
       openDayCount: openDayIds.length,
       stands,
-      totals: sumSettlements(stands),
-      reconciliation: await getReconciliation(client, venueId, { range, closedGroups, openDayIds }),
+      totals: sumStands(stands),
+      reconciliation,
       ...currentBalances,
     };
   });
+}
+
+/** Returns the range that holds all of the venue's days and stand entries. */
+export async function getFullRange({ pool, clock }, { venueId }) {
+  const today = getVenueBusinessDate(await findVenue(pool, venueId), clock.now());
+  return findFullRange(pool, venueId, today);
 }

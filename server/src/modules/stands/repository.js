@@ -1,3 +1,4 @@
+import { addDisplayNames } from "@naqra/domain/standNames";
 import { compareNames } from "@naqra/domain/text";
 import { queryRow, queryRows } from "../../database/query.js";
 
@@ -11,7 +12,8 @@ export function findStand(database, venueId, standId) {
 export function findFirstEntrance(database, venueId) {
   return queryRow(
     database,
-    "SELECT * FROM stands WHERE venue_id = $1 AND kind = 'entrance' ORDER BY created_at, id LIMIT 1",
+    `SELECT * FROM stands WHERE venue_id = $1 AND kind = 'entrance' AND NOT archived
+     ORDER BY created_at, id LIMIT 1`,
     [venueId],
   );
 }
@@ -19,31 +21,34 @@ export function findFirstEntrance(database, venueId) {
 export async function listStands(database, venueId) {
   const stands = await queryRows(
     database,
-    `SELECT id, venue_id, name, kind, commission_basis_points, created_at
+    `SELECT id, venue_id, name, kind, commission_basis_points, archived, created_at
      FROM stands WHERE venue_id = $1 ORDER BY id`,
     [venueId],
   );
-  return stands.sort((first, second) => compareNames(first.name, second.name));
+  return addDisplayNames(stands).sort((first, second) => compareNames(first.displayName, second.displayName));
 }
 
-/** Returns undefined when `id` is in use. */
+/** A selling stand gets the venue's default commission. Returns undefined when `id` is in use. */
 export function insertStand(database, { id, venueId, name, kind, timeMs }) {
   return queryRow(
     database,
-    `INSERT INTO stands (id, venue_id, name, kind, created_at) VALUES ($1, $2, $3, $4, $5)
+    `INSERT INTO stands (id, venue_id, name, kind, created_at, commission_basis_points)
+     SELECT $1, id, $3, $4, $5, CASE $4 WHEN 'entrance' THEN 0 ELSE default_commission_basis_points END
+     FROM venues WHERE id = $2
      ON CONFLICT DO NOTHING RETURNING *`,
     [id, venueId, name, kind, new Date(timeMs)],
   );
 }
 
-export function updateStand(database, venueId, standId, { name, commissionBasisPoints }) {
+export function updateStand(database, venueId, standId, { name, commissionBasisPoints, archived }) {
   return queryRow(
     database,
     `UPDATE stands SET
        name = coalesce($3, name),
-       commission_basis_points = coalesce($4, commission_basis_points)
+       commission_basis_points = coalesce($4, commission_basis_points),
+       archived = coalesce($5, archived)
      WHERE venue_id = $1 AND id = $2 RETURNING *`,
-    [venueId, standId, name, commissionBasisPoints],
+    [venueId, standId, name, commissionBasisPoints, archived],
   );
 }
 

@@ -3,16 +3,21 @@ import { z } from "zod";
 import { listedMovementSchema } from "../movements/responses.js";
 import { staffMemberSchema } from "../staff/responses.js";
 
-const listedStandSchema = z.object({
+const standFieldsSchema = z.object({
   id: z.guid(),
   venueId: z.guid(),
   name: z.string(),
   kind: standKindSchema,
   commissionBasisPoints: z.int(),
+  archived: z.boolean(),
   createdAt: z.iso.datetime(),
 });
 
-export const standSchema = listedStandSchema.extend({
+export const listedStandSchema = standFieldsSchema.extend({
+  displayName: z.string().describe("name, with a number when another stand has the same name"),
+});
+
+export const standSchema = standFieldsSchema.extend({
   prices: z.array(z.object({ name: z.string(), amountMinor: z.int() })),
   pricesVersion: z.int(),
 });

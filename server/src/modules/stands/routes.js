@@ -1,9 +1,12 @@
+import { idSchema } from "@naqra/domain/schemas/fields";
+import { MAX_SELECTED_STAND_COUNT } from "@naqra/domain/schemas/standEntry";
 import { priceListSchema, standSettingsSchema } from "@naqra/domain/schemas/venue";
 import { z } from "zod";
+import { NO_CONTENT_RESPONSE } from "../../lib/responses.js";
 import { idParamsSchema } from "../../lib/routeOptions.js";
 import { listStands } from "./repository.js";
 import { createdStandSchema, standDaySchema, standListSchema, standSchema } from "./responses.js";
-import { changeStandPrices, changeStandSettings, createStand, getStandDay } from "./service.js";
+import { archiveStands, changeStandPrices, changeStandSettings, createStand, getStandDay } from "./service.js";
 import { newStandSchema } from "./standSetup.js";
 
 export default async function registerStandRoutes(app, context) {
@@ -28,11 +31,23 @@ export default async function registerStandRoutes(app, context) {
     config: { roles: ["manager"] },
     schema: {
       params: idParamsSchema,
-      body: standSettingsSchema.partial().strict(),
+      body: standSettingsSchema.extend({ archived: z.boolean() }).partial().strict(),
       response: { 200: z.object({ stand: standSchema }) },
     },
     async handler({ caller, params, body }) {
       return { stand: await changeStandSettings(context, caller, params.id, body) };
+    },
+  });
+
+  app.post("/stands/archive", {
+    config: { roles: ["manager"] },
+    schema: {
+      body: z.object({ standIds: z.array(idSchema).min(1).max(MAX_SELECTED_STAND_COUNT) }),
+      response: NO_CONTENT_RESPONSE,
+    },
+    async handler({ caller, body }, reply) {
+      await archiveStands(context, caller, body.standIds);
+      return reply.code(204).send();
     },
   });
 

@@ -1,4 +1,5 @@
 import { sumStandTotals } from "@naqra/domain/dayTotals";
+import { toSearchKey } from "@naqra/domain/text";
 import { ApiError, requireRecord } from "../../errors.js";
 import { runWithVenueLock } from "../../ledger/venueLock.js";
 import { getVenueBusinessDate } from "../../lib/venueTime.js";
@@ -10,11 +11,11 @@ import { listLatestMovements } from "../movements/repository.js";
 import { toDeviceMovement } from "../movements/views.js";
 import { findVenue } from "../venues/repository.js";
 import { findStand, updateStand, updateStandPrices } from "./repository.js";
-import { insertStandWithStaff } from "./standSetup.js";
+import { assertStandNameIsUnique, insertStandWithStaff } from "./standSetup.js";
 
 const LATEST_MOVEMENT_COUNT = 20;
 
-async function requireAccessibleStand(database, caller, standId) {
+export async function requireAccessibleStand(database, caller, standId) {
   const stand = requireRecord(await findStand(database, caller.venueId, standId), "stand", standId);
   if (caller.role !== "manager" && caller.device.standId !== standId) {
     throw new ApiError("wrong_stand");
@@ -28,17 +29,36 @@ export function createStand({ pool, clock }, { venueId }, newStand) {
   );
 }
 
+async function saveStandSettings(client, caller, { standId, timeMs, archived, ...settings }) {
+  const { venueId } = caller;
+  const oldStand = await requireAccessibleStand(client, caller, standId);
+  const stand = await updateStand(client, venueId, standId, { ...settings, archived });
+
+  // Release 1.0 allowed equal names, and such a stand can change its other settings.
+  const isNameNew = oldStand.archived || toSearchKey(stand.name) !== toSearchKey(oldStand.name);
+  if (isNameNew && !stand.archived) await assertStandNameIsUnique(client, stand);
+
+  const logAction = (action, details) =>
+    insertActivityEntry(client, caller, { action, details, timeMs });
+  const changes = listChanges(oldStand, settings);
+  if (changes.length > 0) await logAction("stand_changed", { name: oldStand.name, changes });
+  if (stand.archived !== oldStand.archived) {
+    await logAction(stand.archived ? "stand_archived" : "stand_restored", { name: stand.name });
+  }
+  return stand;
+}
+
 export function changeStandSettings({ pool, clock }, caller, standId, settings) {
+  return runWithVenueLock(pool, caller.venueId, (client) =>
+    saveStandSettings(client, caller, { ...settings, standId, timeMs: clock.now() }),
+  );
+}
+
+export function archiveStands({ pool, clock }, caller, standIds) {
   return runWithVenueLock(pool, caller.venueId, async (client) => {
-    const stand = await requireAccessibleStand(client, caller, standId);
-    const changes = listChanges(stand, settings);
-    if (changes.length === 0) return stand;
-    await insertActivityEntry(client, caller, {
-      action: "stand_changed",
-      details: { name: stand.name, changes },
-      timeMs: clock.now(),
-    });
-    return updateStand(client, caller.venueId, standId, settings);
+    for (const standId of standIds) {
+      await saveStandSettings(client, caller, { standId, archived: true, timeMs: clock.now() });
+    }
   });
 }
 

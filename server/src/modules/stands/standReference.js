@@ -1,12 +1,22 @@
 import { randomUUID } from "node:crypto";
+import { isStandNameTaken } from "@naqra/domain/standNames";
 import { ApiError, requireRecord } from "../../errors.js";
-import { findFirstEntrance, findStand, insertStand } from "./repository.js";
+import { findFirstEntrance, findStand, insertStand, listStands } from "./repository.js";
 
-const DEFAULT_ENTRANCE = { name: "المدخل", kind: "entrance" };
+const DEFAULT_ENTRANCE_NAME = "المدخل";
+
+async function insertDefaultEntrance(client, { venueId, timeMs }) {
+  const stands = await listStands(client, venueId);
+  let name = DEFAULT_ENTRANCE_NAME;
+  for (let number = 2; isStandNameTaken(stands, { name }); number += 1) {
+    name = `${DEFAULT_ENTRANCE_NAME} ${number}`;
+  }
+  return insertStand(client, { id: randomUUID(), venueId, name, kind: "entrance", timeMs });
+}
 
 /**
  * Returns the stand that a request body names, or null for no stand. Throws unless the stand is in
- * the venue and `role` equals `getRole(stand)`.
+ * the venue, it is not archived, and `role` equals `getRole(stand)`.
  */
 export async function requireStandOfRole(database, { venueId, standId, role }, getRole) {
   const stand = standId
@@ -16,6 +26,7 @@ export async function requireStandOfRole(database, { venueId, standId, role }, g
     const message = `role must be ${getRole(stand)} for standId ${standId}, received ${role}`;
     throw new ApiError("invalid_input", { message });
   }
+  if (stand?.archived) throw new ApiError("stand_archived");
   return stand;
 }
 
@@ -27,6 +38,6 @@ export async function resolveStandId(client, { venueId, standId, role, timeMs })
   if (standId || role !== "entrance") return standId;
   const entrance =
     (await findFirstEntrance(client, venueId)) ??
-    (await insertStand(client, { ...DEFAULT_ENTRANCE, id: randomUUID(), venueId, timeMs }));
+    (await insertDefaultEntrance(client, { venueId, timeMs }));
   return entrance.id;
 }

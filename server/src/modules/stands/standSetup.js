@@ -2,11 +2,12 @@ import { randomUUID } from "node:crypto";
 import { getStaffRole } from "@naqra/domain/roles";
 import { idSchema, nameSchema } from "@naqra/domain/schemas/fields";
 import { firstStaffSchema, standKindSchema } from "@naqra/domain/schemas/venue";
+import { isStandNameTaken } from "@naqra/domain/standNames";
 import { z } from "zod";
 import { ApiError } from "../../errors.js";
 import { hashStaffPin } from "../staff/pinHash.js";
 import { findIdenticalStaffMember, insertStaffMember } from "../staff/repository.js";
-import { findStand, insertStand } from "./repository.js";
+import { findStand, insertStand, listStands } from "./repository.js";
 
 export const newStandSchema = z.object({
   id: idSchema,
@@ -15,6 +16,13 @@ export const newStandSchema = z.object({
   firstStaff: firstStaffSchema,
 });
 
+/** The caller holds the venue lock, so no other request can take the name concurrently. */
+export async function assertStandNameIsUnique(client, stand) {
+  if (isStandNameTaken(await listStands(client, stand.venueId), stand)) {
+    throw new ApiError("duplicate_stand_name");
+  }
+}
+
 /** Creates a stand and its first staff member in the caller's transaction. A retry returns them. */
 export async function insertStandWithStaff(client, { venueId, firstStaff, ...standFields }) {
   const pinHash = await hashStaffPin({ venueId, standId: standFields.id, pin: firstStaff.pin });
@@ -22,6 +30,7 @@ export async function insertStandWithStaff(client, { venueId, firstStaff, ...sta
 
   const newStand = await insertStand(client, { ...standFields, venueId });
   if (newStand) {
+    await assertStandNameIsUnique(client, newStand);
     const role = getStaffRole(newStand);
     const staffMember = await insertStaffMember(client, { ...staffFields, id: randomUUID(), role });
     return { stand: newStand, staffMember };

@@ -1,0 +1,16 @@
+// Every character but digits and the letters of the Latin, Hebrew and Arabic scripts.
+const UNSAFE_CHARACTERS = /[^0-9A-Za-z\u00C0-\u024F\u05D0-\u05EA\u0621-\u0669\u066E-\u06D3]+/;
+
+/** Joins `parts` into a name that every file system and share sheet accepts. */
+export function createReportFileName(parts, extension) {
+  const words = ["naqra", ...parts].flatMap((part) => part.split(UNSAFE_CHARACTERS));
+  return `${words.filter(Boolean).join("-")}.${extension}`;
+}
+
+export function getSettlementFileName({ from, to }) {
+  return createReportFileName(["settlement", from, to], "csv");
+}
+
+export function getStatementFileName({ stand, from, to }) {
+  return createReportFileName(["statement", stand.displayName, from, to], "csv");
+}

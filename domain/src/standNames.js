@@ -1,0 +1,27 @@
+import { groupBy, sortBy } from "es-toolkit";
+import { toSearchKey } from "./text.js";
+
+/** Returns true when an unarchived stand other than `id` has `name`, as search compares text. */
+export function isStandNameTaken(stands, { id, name }) {
+  const searchKey = toSearchKey(name);
+  return stands.some(
+    (stand) => stand.id !== id && !stand.archived && toSearchKey(stand.name) === searchKey,
+  );
+}
+
+/**
+ * Adds a `displayName` to each of a venue's stands. Stands that share a name are numbered in order
+ * of creation, unless the stand is the only unarchived one of them.
+ */
+export function addDisplayNames(stands) {
+  // The prefix keeps a name such as "__proto__" an ordinary key.
+  const standsByName = groupBy(stands, ({ name }) => `name:${toSearchKey(name)}`);
+  return Object.values(standsByName).flatMap((sameNameStands) =>
+    sortBy(sameNameStands, ["createdAt", "id"]).map((stand, index) => {
+      const isAmbiguous = stand.archived
+        ? sameNameStands.length > 1
+        : isStandNameTaken(sameNameStands, stand);
+      return { ...stand, displayName: isAmbiguous ? `${stand.name} (${index + 1})` : stand.name };
+    }),
+  );
+}
