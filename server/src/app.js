@@ -5,6 +5,7 @@ import fastifyWebsocket from "@fastify/websocket";
 import Fastify, { LogController } from "fastify";
 import { jsonSchemaTransform, validatorCompiler } from "fastify-type-provider-zod";
 import { createLedgerWriter } from "./ledger/createLedgerWriter.js";
+import { createReportLimiter } from "./lib/createReportLimiter.js";
 import { logSerializers } from "./lib/logSerializers.js";
 import registerActivityRoutes from "./modules/activity/routes.js";
 import registerAuthRoutes from "./modules/auth/routes.js";
@@ -21,6 +22,7 @@ import registerPairingRoutes from "./modules/pairing/routes.js";
 import registerReviewRoutes from "./modules/reviews/routes.js";
 import registerSettlementRoutes from "./modules/settlement/routes.js";
 import registerStaffRoutes from "./modules/staff/routes.js";
+import registerStandEntryRoutes from "./modules/standEntries/routes.js";
 import registerStandRoutes from "./modules/stands/routes.js";
 import { createCardChangeCache } from "./modules/sync/createCardChangeCache.js";
 import registerSyncRoutes from "./modules/sync/routes.js";
@@ -59,6 +61,7 @@ const ROUTE_PLUGINS = [
   registerReviewRoutes,
   registerSettlementRoutes,
   registerStaffRoutes,
+  registerStandEntryRoutes,
   registerStandRoutes,
   registerSyncRoutes,
   registerSyncFailureRoutes,
@@ -85,6 +88,7 @@ export async function buildApp({ pool, config, clock }) {
     clock,
     ledgerWriter: createLedgerWriter({ pool, clock }),
     cardChangeCache: createCardChangeCache(pool),
+    reportLimiter: createReportLimiter(pool),
   };
 
   app.setValidatorCompiler(validatorCompiler);

@@ -9,40 +9,21 @@ import {
   assertRecords,
   buildCashPart,
   createTestVenue,
-  createVenueWithCharge,
   createVenueWithOverdraft,
   DAY_MS,
   getCsvRecords,
   parseCsvAmount,
-  requireSuccess,
   setUpTestServer,
   START_TIME,
 } from "../../support/server/index.js";
+import { createVenueWithSettledDay, getSettlement, JANUARY, setCommission } from "../../support/server/settlementActions.js";
 
 const server = await setUpTestServer();
 const { clock } = server;
-const JANUARY = "from=2027-01-01&to=2027-01-31";
-
-function getSettlement(manager, range = JANUARY) {
-  return requireSuccess(manager.get(`/settlement?${range}`));
-}
-
-function setCommission({ manager, stand }, commissionBasisPoints) {
-  return requireSuccess(manager.patch(`/stands/${stand.standId}`, { commissionBasisPoints }));
-}
-
-/** 7 January is closed, with a top-up of 10,000 and a charge of 3500 at 12.5% commission. */
-async function createVenueWithSettledDay() {
-  const fixture = await createVenueWithCharge(server);
-  await setCommission(fixture, 1250);
-  await fixture.venue.closeDay(fixture.dayId);
-  clock.advanceTime(DAY_MS);
-  return fixture;
-}
 
 describe("settlement", () => {
   test("deducts the commission, rounded half up, from card sales", async () => {
-    const { manager } = await createVenueWithSettledDay();
+    const { manager } = await createVenueWithSettledDay(server);
 
     assertRecords((await getSettlement(manager)).stands, [
       { name: "Mulled Drinks", chargedMinor: 3500, commissionMinor: 438, payableMinor: 3062 },
@@ -50,7 +31,7 @@ describe("settlement", () => {
   });
 
   test("uses the commission at the close of each day", async () => {
-    const fixture = await createVenueWithSettledDay();
+    const fixture = await createVenueWithSettledDay(server);
     const { venue, manager, stand, card } = fixture;
     const { dayId } = await stand.bookCharge(card, 1000);
     await setCommission(fixture, 5000);
@@ -62,12 +43,13 @@ describe("settlement", () => {
       [
         { date: "2027-01-07", commissionPercent: "12.50", commission: "0.438", payable: "3.062" },
         { date: "2027-01-08", commissionPercent: "50.00", commission: "0.500", payable: "0.500" },
+{ date: "total", commissionPercent: "", commission: "0.938", payable: "3.562" },
       ],
     );
   });
 
   test("excludes an open day from the totals and reports it as openDayChangeMinor", async () => {
-    const { manager, stand, card } = await createVenueWithSettledDay();
+    const { manager, stand, card } = await createVenueWithSettledDay(server);
     await stand.bookCharge(card, 1000);
 
     const { totals, reconciliation } = await getSettlement(manager);
@@ -88,7 +70,7 @@ describe("settlement", () => {
   });
 
   test("CSV keeps negative amounts numeric and escapes a formula in a name", async () => {
-    const { venue, manager, stand, charge } = await createVenueWithSettledDay();
+    const { venue, manager, stand, charge } = await createVenueWithSettledDay(server);
     const undo = stand.buildCompensation("undo", charge);
     await stand.syncOperations([undo]);
     await venue.closeDay((await venue.getMovement(undo)).dayId);

@@ -58,6 +58,7 @@ export async function lookUpPairingCode(context, code) {
   if (pairingCode.redeemedByDeviceId) throw new ApiError("invalid_pairing_code");
   const venue = await findVenue(pool, pairingCode.venueId);
   const stand = await findStand(pool, venue.id, pairingCode.standId);
+  if (stand?.archived) throw new ApiError("stand_archived");
   return {
     role: pairingCode.role,
     venue: { id: venue.id, name: venue.name, type: venue.type },
