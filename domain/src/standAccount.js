@@ -22,6 +22,11 @@ export function getOwedMinor({ payableMinor, creditMinor, feeMinor, paidMinor })
   return payableMinor + creditMinor - feeMinor - paidMinor;
 }
 
+/** Returns the part of the current `owedMinor` that arose outside the range of the other totals. */
+export function getOtherDatesMinor(totals) {
+  return totals.owedMinor - getOwedMinor(totals);
+}
+
 /**
  * A payout states the amount owed that its manager saw. Each payout changes that amount, so a
  * second record of one payment is refused. A payout may exceed the amount owed.

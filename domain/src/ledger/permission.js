@@ -28,6 +28,8 @@ export function evaluatePermission(ledger, { operation, device, isQueued, signed
   if (operation.staffId !== signedInStaffId) return "wrong_staff";
   const outcome = evaluateSignedInStaff(staffMember, device);
   if (outcome !== APPROVED) return outcome;
+  // An archived stand can still compensate its own movements.
+  if (staffMember.isStandArchived && !operation.refMovementId) return "stand_archived";
   return operation.type === "refund" && !canStaffRefund(staffMember)
     ? "refund_not_permitted"
     : APPROVED;

@@ -1,4 +1,5 @@
 import { Readable } from "node:stream";
+import { create as createContentDisposition } from "content-disposition";
 import { stringify } from "csv-stringify/sync";
 
 /** Marks a signed decimal, so that its minus sign is not escaped as the start of a formula. */
@@ -23,6 +24,6 @@ async function* generateCsv(header, rowBatches) {
 export function sendCsv(reply, { fileName, header, rowBatches }) {
   return reply
     .type("text/csv; charset=utf-8")
-    .header("Content-Disposition", `attachment; filename="${fileName}"`)
+    .header("Content-Disposition", createContentDisposition(fileName))
     .send(Readable.from(generateCsv(header, rowBatches), { objectMode: false }));
 }

@@ -1,7 +1,7 @@
 import assert from "node:assert/strict";
 import { randomUUID } from "node:crypto";
 import { describe, test } from "node:test";
-import { assertError, assertFields, assertRecords, createTestVenue, setUpTestServer } from "../../support/server/index.js";
+import { assertError, assertFields, assertRecords, createTestVenue, requireSuccess, setUpTestServer } from "../../support/server/index.js";
 import { buildFee, buildPayout, createVenueWithSettledDay, getOwedMinor, getSettlement, getStatement, recordStandEntry, sendStandEntry, voidStandEntry } from "../../support/server/settlementActions.js";
 
 const server = await setUpTestServer();

@@ -19,7 +19,7 @@ export function buildNewCards(cardCount) {
 /** Returns the body of `POST /stands`. */
 export function buildNewStand(fields) {
   const firstStaff = { name: "Samir", pin: TEST_PIN };
-  return { id: randomUUID(), name: "Mulled Drinks", kind: "stand", firstStaff, ...fields };
+  return { id: randomUUID(), name: "Sweets", kind: "stand", firstStaff, ...fields };
 }
 
 /** Returns the body of `POST /staff`. */

@@ -60,6 +60,7 @@ export const statementSchema = reportRangeSchema.extend({
   stand: payeeSchema,
   totals: accountSchema,
   owedMinor: accountSchema.shape.owedMinor,
+  lastPayout: standEntrySchema.nullable().describe("Not voided, whatever the range"),
   openChargedMinor: z.int().describe("Card sales of the range's open days, which are not settled"),
   days: z.array(settledDaySchema),
   items: z.array(

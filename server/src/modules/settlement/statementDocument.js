@@ -1,6 +1,6 @@
 import { formatDecimal, formatPlainAmount } from "@naqra/domain/amount";
 import { getStatementFileName } from "@naqra/domain/reportFileNames";
-import { getOwedChangeMinor, getOwedMinor } from "@naqra/domain/standAccount";
+import { getOtherDatesMinor, getOwedChangeMinor } from "@naqra/domain/standAccount";
 import { compact } from "es-toolkit";
 import { createNumericCell } from "../../lib/csv.js";
 import { toAmountCells } from "./report.js";
@@ -28,7 +28,7 @@ function listSummaryRows({ from, to, currency, totals }, text) {
       [text.credits, totals.creditMinor],
       [text.fees, -totals.feeMinor],
       [text.paid, -totals.paidMinor],
-      [text.otherDates, totals.owedMinor - getOwedMinor(totals)],
+      [text.otherDates, getOtherDatesMinor(totals)],
     ]),
     toRow([text.owed, totals.owedMinor]),
     ...toNonZeroRows([[text.splitCashHeld, totals.cashPartMinor]]),

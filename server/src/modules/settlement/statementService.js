@@ -2,7 +2,7 @@ import { sumNet } from "@naqra/domain/dayTotals";
 import { sumSettlements } from "@naqra/domain/settlement";
 import { getOwedMinor, sumStandEntries } from "@naqra/domain/standAccount";
 import { listTotalGroups } from "../days/totalsRepository.js";
-import { listStandEntries } from "../standEntries/repository.js";
+import { findLastPayout, listStandEntries } from "../standEntries/repository.js";
 import { listStands } from "../stands/repository.js";
 import { requireAccessibleStand } from "../stands/service.js";
 import { findVenue } from "../venues/repository.js";
@@ -35,6 +35,7 @@ export function getStatement({ reportLimiter }, caller, { standId, from, to }) {
       stand: stands.find(({ id }) => id === standId),
       totals: { ...sumSettlements(days), ...sumStandEntries(entries), owedMinor },
       owedMinor,
+      lastPayout: (await findLastPayout(client, venueId, standId)) ?? null,
       openChargedMinor: sumNet(openGroups, "charge"),
       days,
       items,

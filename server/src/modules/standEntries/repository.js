@@ -25,6 +25,16 @@ export function findStandEntry(database, venueId, entryId) {
   ]);
 }
 
+export function findLastPayout(database, venueId, standId) {
+  return queryRow(
+    database,
+    `${SELECT_ENTRIES}
+     WHERE entry.venue_id = $1 AND stand_id = $2 AND type = 'payout' AND void.entry_id IS NULL
+     ORDER BY sequence DESC LIMIT 1`,
+    [venueId, standId],
+  );
+}
+
 /** Returns the entries, newest first. Each of the `filters` is optional. */
 export function listStandEntries(database, venueId, filters) {
   const { filterSql, values } = buildEntryFilterSql(venueId, filters);
