@@ -3,7 +3,12 @@ import { describe, test } from "node:test";
 import { APPROVED } from "@naqra/domain/cardChecks";
 import { createReportFileName } from "@naqra/domain/reportFileNames";
 import { settleStandDay, sumSettlements } from "@naqra/domain/settlement";
-import { evaluatePayout, getOwedMinor, STAND_ENTRY_TYPES, sumStandEntries } from "@naqra/domain/standAccount";
+import {
+  evaluatePayout,
+  getOwedMinor,
+  STAND_ENTRY_TYPES,
+  sumStandEntries,
+} from "@naqra/domain/standAccount";
 import { addDisplayNames } from "@naqra/domain/standNames";
 import { sumBy } from "es-toolkit";
 import fc from "fast-check";
@@ -21,17 +26,32 @@ describe("commission across days", () => {
   const histories = fc.record({
     dayRates: fc.array(rates, { minLength: DAY_COUNT, maxLength: DAY_COUNT }),
     // An undo whose day index reaches DAY_COUNT has not arrived.
-    sales: fc.array(fc.record({ amountMinor: amounts, dayIndex: fc.nat(DAY_COUNT - 1), undoDelayDays: fc.nat(DAY_COUNT) })),
+    sales: fc.array(
+      fc.record({
+        amountMinor: amounts,
+        dayIndex: fc.nat(DAY_COUNT - 1),
+        undoDelayDays: fc.nat(DAY_COUNT),
+      }),
+    ),
   });
 
   function settleHistory({ dayRates, sales }) {
     const days = dayRates.map((commissionBasisPoints, dayIndex) => {
       const toGroup = (type) => (sale) =>
-        buildGroup(type, sale.amountMinor, { ...sale, commissionBasisPoints: dayRates[sale.dayIndex] });
+        buildGroup(type, sale.amountMinor, {
+          ...sale,
+          commissionBasisPoints: dayRates[sale.dayIndex],
+        });
       const charges = sales.filter((sale) => sale.dayIndex === dayIndex).map(toGroup("charge"));
-      const undos = sales.filter((sale) => sale.dayIndex + sale.undoDelayDays === dayIndex).map(toGroup("undo"));
+      const undos = sales
+        .filter((sale) => sale.dayIndex + sale.undoDelayDays === dayIndex)
+        .map(toGroup("undo"));
       const fixedRateGroups = undos.filter(({ undoDelayDays }) => undoDelayDays > 0);
-      return settleStandDay({ groups: [...charges, ...undos], fixedRateGroups, commissionBasisPoints });
+      return settleStandDay({
+        groups: [...charges, ...undos],
+        fixedRateGroups,
+        commissionBasisPoints,
+      });
     });
     return sumSettlements(days);
   }
@@ -40,8 +60,11 @@ describe("commission across days", () => {
     const roundingCount = (DAY_COUNT * (DAY_COUNT + 1)) / 2;
     assertProperty(
       fc.property(histories, ({ dayRates, sales }) => {
-        const remainingSales = sales.filter((sale) => sale.dayIndex + sale.undoDelayDays >= DAY_COUNT);
-        const exactMinor = sumBy(remainingSales, (sale) => sale.amountMinor * dayRates[sale.dayIndex]) / 10_000;
+        const remainingSales = sales.filter(
+          (sale) => sale.dayIndex + sale.undoDelayDays >= DAY_COUNT,
+        );
+        const exactMinor =
+          sumBy(remainingSales, (sale) => sale.amountMinor * dayRates[sale.dayIndex]) / 10_000;
 
         const { commissionMinor } = settleHistory({ dayRates, sales });
 
@@ -72,15 +95,22 @@ describe("commission across days", () => {
 
 describe("the amount owed", () => {
   const entryLists = fc.array(
-    fc.record({ type: fc.constantFrom(...STAND_ENTRY_TYPES), amountMinor: amounts, isVoided: fc.boolean() }),
+    fc.record({
+      type: fc.constantFrom(...STAND_ENTRY_TYPES),
+      amountMinor: amounts,
+      isVoided: fc.boolean(),
+    }),
   );
-  const computeOwedMinor = (payableMinor, entries) => getOwedMinor({ payableMinor, ...sumStandEntries(entries) });
+  const computeOwedMinor = (payableMinor, entries) =>
+    getOwedMinor({ payableMinor, ...sumStandEntries(entries) });
 
   test("equals a running balance of the entries that are not voided", () => {
     const signsByType = { payout: -1, fee: -1, credit: 1 };
     assertProperty(
       fc.property(amounts, entryLists, (payableMinor, entries) => {
-        const changeMinor = sumBy(entries, ({ type, amountMinor, isVoided }) => (isVoided ? 0 : signsByType[type] * amountMinor));
+        const changeMinor = sumBy(entries, ({ type, amountMinor, isVoided }) =>
+          isVoided ? 0 : signsByType[type] * amountMinor,
+        );
 
         assert.equal(computeOwedMinor(payableMinor, entries), payableMinor + changeMinor);
       }),
@@ -92,8 +122,12 @@ describe("the amount owed", () => {
       fc.property(amounts, entryLists, amounts, (payableMinor, entries, amountMinor) => {
         const expectedOwedMinor = computeOwedMinor(payableMinor, entries);
 
-        const outcomes = [entries, [...entries, { type: "payout", amountMinor }]].map((storedEntries) =>
-          evaluatePayout({ expectedOwedMinor, owedMinor: computeOwedMinor(payableMinor, storedEntries) }),
+        const outcomes = [entries, [...entries, { type: "payout", amountMinor }]].map(
+          (storedEntries) =>
+            evaluatePayout({
+              expectedOwedMinor,
+              owedMinor: computeOwedMinor(payableMinor, storedEntries),
+            }),
         );
 
         assert.deepEqual(outcomes, [APPROVED, "totals_changed"]);
@@ -105,13 +139,27 @@ describe("the amount owed", () => {
 describe("the display names of stands that share a name", () => {
   for (const [archivedFlags, expectedNames] of [
     [[true], ["Toys"]],
-    [[false, false], ["Toys (1)", "Toys (2)"]],
-    [[true, true, false], ["Toys (1)", "Toys (2)", "Toys"]],
+    [
+      [false, false],
+      ["Toys (1)", "Toys (2)"],
+    ],
+    [
+      [true, true, false],
+      ["Toys (1)", "Toys (2)", "Toys"],
+    ],
   ]) {
     test(`are ${expectedNames.join(", ")} when archived is ${archivedFlags.join(", ")}`, () => {
-      const stands = archivedFlags.map((archived, index) => ({ id: `stand-${index}`, name: "Toys", archived, createdAt: `202${index}` }));
+      const stands = archivedFlags.map((archived, index) => ({
+        id: `stand-${index}`,
+        name: "Toys",
+        archived,
+        createdAt: `202${index}`,
+      }));
 
-      assert.deepEqual(addDisplayNames(stands).map(({ displayName }) => displayName), expectedNames);
+      assert.deepEqual(
+        addDisplayNames(stands).map(({ displayName }) => displayName),
+        expectedNames,
+      );
     });
   }
 });

@@ -31,9 +31,11 @@ export const payoutSchema = z
 
 export const newStandEntrySchema = z.discriminatedUnion("type", [payoutSchema, adjustmentSchema]);
 
-export const newStandFeesSchema = adjustmentSchema.pick({ amountMinor: true, reason: true }).extend({
-  entries: z
-    .array(z.object({ id: idSchema, standId: idSchema }))
-    .min(1)
-    .max(MAX_SELECTED_STAND_COUNT),
-});
+export const newStandFeesSchema = adjustmentSchema
+  .pick({ amountMinor: true, reason: true })
+  .extend({
+    entries: z
+      .array(z.object({ id: idSchema, standId: idSchema }))
+      .min(1)
+      .max(MAX_SELECTED_STAND_COUNT),
+  });

@@ -6,7 +6,9 @@ import { listFixedRateGroups } from "../modules/settlement/repository.js";
 
 async function findDayMismatches(client, { id: dayId, venueId, isClosedByVersion1 }) {
   // Release 1.0 applied a day's rate to all of its sales.
-  const fixedRateGroups = isClosedByVersion1 ? [] : await listFixedRateGroups(client, venueId, dayId);
+  const fixedRateGroups = isClosedByVersion1
+    ? []
+    : await listFixedRateGroups(client, venueId, dayId);
   const settlementLists = await Promise.all([
     queryRows(client, "SELECT * FROM stand_settlements WHERE day_id = $1", [dayId]),
     settleDay(client, dayId, fixedRateGroups),

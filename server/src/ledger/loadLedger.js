@@ -25,8 +25,10 @@ const selectMovements = createKeyLookup("movements", "id");
 const selectCompensations = createKeyLookup("movements", "ref_movement_id");
 const selectParts = createKeyLookup("movements", "parent_movement_id");
 const selectRefusals = createKeyLookup("refusals", "id");
-const selectStaff = createKeyLookup("staff", "id", { columns: `id, stand_id, active, can_refund,
-    (SELECT archived FROM stands WHERE id = stand_id) AS is_stand_archived` });
+const selectStaff = createKeyLookup("staff", "id", {
+  columns: `id, stand_id, active, can_refund,
+    (SELECT archived FROM stands WHERE id = stand_id) AS is_stand_archived`,
+});
 const selectCardsById = createKeyLookup("cards", "id", { columns: CARD_COLUMNS });
 const selectCardsByUid = createKeyLookup("cards", "uid", {
   columns: CARD_COLUMNS,

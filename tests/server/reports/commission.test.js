@@ -1,8 +1,20 @@
 import assert from "node:assert/strict";
 import { describe, test } from "node:test";
 import { verifyLedger } from "@naqra/server/admin/verifyLedger";
-import { assertFields, buildNewStand, createTestVenue, createVenueWithCard, DAY_MS, requireSuccess, setUpTestServer } from "../../support/server/index.js";
-import { getSettlement, getStatement, setCommission } from "../../support/server/settlementActions.js";
+import {
+  assertFields,
+  buildNewStand,
+  createTestVenue,
+  createVenueWithCard,
+  DAY_MS,
+  requireSuccess,
+  setUpTestServer,
+} from "../../support/server/index.js";
+import {
+  getSettlement,
+  getStatement,
+  setCommission,
+} from "../../support/server/settlementActions.js";
 
 const server = await setUpTestServer();
 
@@ -62,7 +74,10 @@ test("a charge takes the rate of its undo's day when that day closed first", asy
   await closeDayAtRate(fixture, dayId, 1000);
 
   const { days } = await getStatement(manager, stand);
-  assert.deepEqual(days.map((day) => day.commissionMinor), [2000, -2000]);
+  assert.deepEqual(
+    days.map((day) => day.commissionMinor),
+    [2000, -2000],
+  );
   assert.deepEqual(await verifyLedger(server.pool), []);
 });
 
@@ -75,7 +90,9 @@ describe("the default commission", () => {
       const venue = await createTestVenue(server);
       await venue.changeSettings({ defaultCommissionBasisPoints: 1500 });
 
-      const { stand } = await requireSuccess(venue.manager.post("/stands", buildNewStand({ kind })));
+      const { stand } = await requireSuccess(
+        venue.manager.post("/stands", buildNewStand({ kind })),
+      );
 
       assert.equal(stand.commissionBasisPoints, expectedBasisPoints);
     });

@@ -1,6 +1,10 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import { createReportLimiter, MAX_REPORT_CONNECTIONS_PER_VENUE, MAX_WAITING_REPORT_COUNT } from "@naqra/server/lib/createReportLimiter";
+import {
+  createReportLimiter,
+  MAX_REPORT_CONNECTIONS_PER_VENUE,
+  MAX_WAITING_REPORT_COUNT,
+} from "@naqra/server/lib/createReportLimiter";
 import { range } from "es-toolkit";
 import { createVenueWithCard, setUpTestServer } from "../../support/server/index.js";
 
@@ -35,5 +39,8 @@ test("a report beyond the venue's queue limit is refused", async (context) => {
   const reportCount = MAX_REPORT_CONNECTIONS_PER_VENUE + MAX_WAITING_REPORT_COUNT;
   const limiter = startBlockedReports(context, Array(reportCount).fill("busy"));
 
-  await assert.rejects(limiter.readReport("busy", () => "result"), { code: "rate_limited" });
+  await assert.rejects(
+    limiter.readReport("busy", () => "result"),
+    { code: "rate_limited" },
+  );
 });

@@ -16,7 +16,12 @@ import {
   setUpTestServer,
   START_TIME,
 } from "../../support/server/index.js";
-import { createVenueWithSettledDay, getSettlement, JANUARY, setCommission } from "../../support/server/settlementActions.js";
+import {
+  createVenueWithSettledDay,
+  getSettlement,
+  JANUARY,
+  setCommission,
+} from "../../support/server/settlementActions.js";
 
 const server = await setUpTestServer();
 const { clock } = server;
@@ -43,7 +48,7 @@ describe("settlement", () => {
       [
         { date: "2027-01-07", commissionPercent: "12.50", commission: "0.438", payable: "3.062" },
         { date: "2027-01-08", commissionPercent: "50.00", commission: "0.500", payable: "0.500" },
-{ date: "total", commissionPercent: "", commission: "0.938", payable: "3.562" },
+        { date: "total", commissionPercent: "", commission: "0.938", payable: "3.562" },
       ],
     );
   });

@@ -1,8 +1,25 @@
 import assert from "node:assert/strict";
 import { randomUUID } from "node:crypto";
 import { describe, test } from "node:test";
-import { assertError, assertFields, assertRecords, createTestVenue, requireSuccess, setUpTestServer } from "../../support/server/index.js";
-import { buildFee, buildPayout, createVenueWithSettledDay, getOwedMinor, getSettlement, getStatement, recordStandEntry, sendStandEntry, voidStandEntry } from "../../support/server/settlementActions.js";
+import {
+  assertError,
+  assertFields,
+  assertRecords,
+  createTestVenue,
+  requireSuccess,
+  setUpTestServer,
+} from "../../support/server/index.js";
+import {
+  buildFee,
+  buildPayout,
+  createVenueWithSettledDay,
+  getOwedMinor,
+  getSettlement,
+  getStatement,
+  recordStandEntry,
+  sendStandEntry,
+  voidStandEntry,
+} from "../../support/server/settlementActions.js";
 
 const server = await setUpTestServer();
 
@@ -106,7 +123,11 @@ describe("a payout from the day's cash", () => {
   test("cannot be a bank transfer", async () => {
     const { manager, stand } = await createVenueWithSettledDay(server);
 
-    const response = await sendStandEntry(manager, stand, buildCashPayout({ method: "bank_transfer" }));
+    const response = await sendStandEntry(
+      manager,
+      stand,
+      buildCashPayout({ method: "bank_transfer" }),
+    );
 
     assertError(response, 400, "invalid_input");
   });
@@ -123,7 +144,10 @@ describe("a voided entry", () => {
     assertFields(totals, { feeMinor: 0, owedMinor: 3062 });
   });
 
-  for (const statement of ["DELETE FROM stand_entry_voids", "UPDATE stand_entries SET amount_minor = 1"]) {
+  for (const statement of [
+    "DELETE FROM stand_entry_voids",
+    "UPDATE stand_entries SET amount_minor = 1",
+  ]) {
     test(`is protected from ${statement}`, async () => {
       await assert.rejects(server.pool.query(statement), /append-only/);
     });

@@ -1,8 +1,24 @@
 import assert from "node:assert/strict";
 import { describe, test } from "node:test";
 import { parse } from "csv-parse/sync";
-import { assertFields, assertRecords, createVenueWithCard, DAY_MS, getCsvRecords, requireSuccess, setUpTestServer } from "../../support/server/index.js";
-import { buildFee, buildPayout, changeStand, createVenueWithSettledDay, getStatement, JANUARY, recordStandEntry } from "../../support/server/settlementActions.js";
+import {
+  assertFields,
+  assertRecords,
+  createVenueWithCard,
+  DAY_MS,
+  getCsvRecords,
+  requireSuccess,
+  setUpTestServer,
+} from "../../support/server/index.js";
+import {
+  buildFee,
+  buildPayout,
+  changeStand,
+  createVenueWithSettledDay,
+  getStatement,
+  JANUARY,
+  recordStandEntry,
+} from "../../support/server/settlementActions.js";
 
 const server = await setUpTestServer();
 const TEA = { name: "Tea", amountMinor: 500 };
@@ -101,22 +117,28 @@ describe("a statement file", () => {
     await recordStandEntry(manager, stand, buildPayout(1000, 3062));
 
     const url = getCsvUrl(stand, "from=2027-01-08&to=2027-01-08&lang=en");
-    const rows = parse(await requireSuccess(stand.get(url)), { bom: true, relax_column_count: true });
+    const rows = parse(await requireSuccess(stand.get(url)), {
+      bom: true,
+      relax_column_count: true,
+    });
 
-    assert.deepEqual(rows.map((row) => row.join("|")), [
-      "Statement|Mulled Drinks|Winter Market",
-      "Dates|2027-01-08|2027-01-08",
-      "Currency|JOD",
-      "",
-      "Card sales|0.000",
-      "Earned|0.000",
-      "Paid|-1.000",
-      "Balance of other dates|3.062",
-      "Still owed|2.062",
-      "",
-      "Date|Type|Amount|Details",
-      "2027-01-08|Payment|-1.000|Cash",
-    ]);
+    assert.deepEqual(
+      rows.map((row) => row.join("|")),
+      [
+        "Statement|Mulled Drinks|Winter Market",
+        "Dates|2027-01-08|2027-01-08",
+        "Currency|JOD",
+        "",
+        "Card sales|0.000",
+        "Earned|0.000",
+        "Paid|-1.000",
+        "Balance of other dates|3.062",
+        "Still owed|2.062",
+        "",
+        "Date|Type|Amount|Details",
+        "2027-01-08|Payment|-1.000|Cash",
+      ],
+    );
   });
 
   test("keeps a reason that looks like a formula as text", async () => {

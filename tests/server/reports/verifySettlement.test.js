@@ -2,7 +2,11 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 import { verifyLedger } from "@naqra/server/admin/verifyLedger";
 import { createVenueWithCard, setUpTestServer } from "../../support/server/index.js";
-import { buildPayout, createVenueWithSettledDay, recordStandEntry } from "../../support/server/settlementActions.js";
+import {
+  buildPayout,
+  createVenueWithSettledDay,
+  recordStandEntry,
+} from "../../support/server/settlementActions.js";
 
 const server = await setUpTestServer();
 
@@ -40,7 +44,11 @@ test("finds an item quantity that differs from the movements", async () => {
 
 test("finds a payout that differs from its cash entry", async () => {
   const { manager, stand } = await createVenueWithCard(server);
-  const { id } = await recordStandEntry(manager, stand, buildPayout(500, 0, { isFromDayCash: true }));
+  const { id } = await recordStandEntry(
+    manager,
+    stand,
+    buildPayout(500, 0, { isFromDayCash: true }),
+  );
 
   await corruptStandRows("stand_entries", "amount_minor = 400", stand);
 

@@ -11,7 +11,10 @@ const SHARED_NAME = "بار الأرز";
 const stands = (await getSettlement(manager)).stands.filter(({ name }) => name === SHARED_NAME);
 
 test("two stands that release 1.0 gave one name have different display names", () => {
-  assert.deepEqual(stands.map(({ displayName }) => displayName), [`${SHARED_NAME} (1)`, `${SHARED_NAME} (2)`]);
+  assert.deepEqual(
+    stands.map(({ displayName }) => displayName),
+    [`${SHARED_NAME} (1)`, `${SHARED_NAME} (2)`],
+  );
 });
 
 test("one of them can change its commission and keep the name", async () => {

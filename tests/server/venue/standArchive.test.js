@@ -1,14 +1,35 @@
 import assert from "node:assert/strict";
 import { randomUUID } from "node:crypto";
 import { describe, test } from "node:test";
-import { assertError, assertRecords, buildBinding, buildRedemption, createApiClient, createTestVenue, createVenueWithCharge, requireSuccess, setUpTestServer } from "../../support/server/index.js";
-import { buildPayout, changeStand, createVenueWithSettledDay, getOwedMinor, getSettlement, recordStandEntry } from "../../support/server/settlementActions.js";
+import {
+  assertError,
+  assertRecords,
+  buildBinding,
+  buildRedemption,
+  createApiClient,
+  createTestVenue,
+  createVenueWithCharge,
+  requireSuccess,
+  setUpTestServer,
+} from "../../support/server/index.js";
+import {
+  buildPayout,
+  changeStand,
+  createVenueWithSettledDay,
+  getOwedMinor,
+  getSettlement,
+  recordStandEntry,
+} from "../../support/server/settlementActions.js";
 
 const server = await setUpTestServer();
 const FEBRUARY = "from=2027-02-01&to=2027-02-28";
 
 function requestPairingCode({ manager, stand }) {
-  return manager.post("/pairing-codes", { id: randomUUID(), role: "stand", standId: stand.standId });
+  return manager.post("/pairing-codes", {
+    id: randomUUID(),
+    role: "stand",
+    standId: stand.standId,
+  });
 }
 
 async function createArchivedStand(createFixture = createVenueWithSettledDay) {
@@ -80,7 +101,10 @@ describe("an archived stand", () => {
       const { code } = await requireSuccess(requestPairingCode(venue));
       await changeStand(venue, { archived: true });
 
-      const response = await createApiClient(server).post(`/pairing-codes/${action}`, buildRedemption(code));
+      const response = await createApiClient(server).post(
+        `/pairing-codes/${action}`,
+        buildRedemption(code),
+      );
 
       assertError(response, 409, "stand_archived");
     });
@@ -89,7 +113,9 @@ describe("an archived stand", () => {
   test("refuses a device that is set up with the password", async () => {
     const { venue, stand } = await createArchivedStand();
 
-    const response = await venue.getAccountClient().put(`/devices/${randomUUID()}`, buildBinding(stand));
+    const response = await venue
+      .getAccountClient()
+      .put(`/devices/${randomUUID()}`, buildBinding(stand));
 
     assertError(response, 409, "stand_archived");
   });

@@ -1,7 +1,16 @@
 import assert from "node:assert/strict";
 import { randomUUID } from "node:crypto";
 import { describe, test } from "node:test";
-import { assertError, buildBinding, buildNewStand, buildRedemption, createApiClient, createTestVenue, requireSuccess, setUpTestServer } from "../../support/server/index.js";
+import {
+  assertError,
+  buildBinding,
+  buildNewStand,
+  buildRedemption,
+  createApiClient,
+  createTestVenue,
+  requireSuccess,
+  setUpTestServer,
+} from "../../support/server/index.js";
 import { changeStand } from "../../support/server/settlementActions.js";
 
 const server = await setUpTestServer();
@@ -16,7 +25,10 @@ async function createRedeemer(manager) {
   const fields = { id: randomUUID(), role: "stand", standId: null };
   const { code } = await requireSuccess(manager.post("/pairing-codes", fields));
   return (name) =>
-    createApiClient(server).post("/pairing-codes/redeem", buildRedemption(code, { newStand: buildNewStand({ name }) }));
+    createApiClient(server).post(
+      "/pairing-codes/redeem",
+      buildRedemption(code, { newStand: buildNewStand({ name }) }),
+    );
 }
 
 describe("a name that an unarchived stand has", () => {
@@ -24,7 +36,9 @@ describe("a name that an unarchived stand has", () => {
     const venue = await createTestVenue(server);
     await venue.addStand({ name: "قهوة أبو علي" });
 
-    assertDuplicate(await venue.getAccountClient().post("/stands", buildNewStand({ name: "قهوه ابوعلي" })));
+    assertDuplicate(
+      await venue.getAccountClient().post("/stands", buildNewStand({ name: "قهوه ابوعلي" })),
+    );
   });
 
   test("is refused in pairing", async () => {
@@ -85,8 +99,13 @@ test("a default entrance gets a number when a stand has its name", async () => {
   await changeStand({ ...venue, stand: venue.entrance }, { archived: true });
   await changeStand(venue, { name: "المدخل" });
 
-  await requireSuccess(venue.getAccountClient().put(`/devices/${randomUUID()}`, buildBinding({ role: "entrance" })));
+  await requireSuccess(
+    venue.getAccountClient().put(`/devices/${randomUUID()}`, buildBinding({ role: "entrance" })),
+  );
 
   const { stands } = await requireSuccess(venue.manager.get("/stands"));
-  assert.equal(stands.find(({ kind, archived }) => kind === "entrance" && !archived).name, "المدخل 2");
+  assert.equal(
+    stands.find(({ kind, archived }) => kind === "entrance" && !archived).name,
+    "المدخل 2",
+  );
 });

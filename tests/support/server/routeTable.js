@@ -1,6 +1,7 @@
 import { randomUUID } from "node:crypto";
 import { createApiClient, requireSuccess } from "./apiClient.js";
 import { buildCashCount, buildCashEntry } from "./cashActions.js";
+import { buildFee, buildPayout, recordStandEntry } from "./settlementActions.js";
 import {
   buildBinding,
   buildNewCards,
@@ -21,17 +22,18 @@ export async function createRouteFixture(server) {
   const fixture = await createVenueWithOverdraft(server);
   const { venue, manager, entrance, stand, card, charge } = fixture;
   const codeFields = { id: randomUUID(), role: "stand", standId: stand.standId };
-  const [spareCard, pairing, balanceLink] = await Promise.all([
+  const [spareCard, pairing, balanceLink, standEntry] = await Promise.all([
     venue.addSpareCard(),
     requireSuccess(manager.post("/pairing-codes", codeFields)),
     requireSuccess(entrance.post(`/cards/${card.id}/balance-link`)),
+    recordStandEntry(manager, stand, buildFee(500)),
     requireSuccess(manager.post(`/movements/${charge.id}/accept`)),
     entrance.bookTopup(card, 10_000),
     stand.syncOperations([null]),
   ]);
   const [syncFailure] = await venue.listSyncFailures();
   const balanceToken = balanceLink.url.split("/").at(-1);
-  return { ...fixture, ...pairing, spareCard, syncFailure, balanceToken };
+  return { ...fixture, ...pairing, spareCard, syncFailure, balanceToken, standEntry };
 }
 
 function buildOperation({ manager, entrance, stand, card, charge }, role) {
@@ -66,7 +68,12 @@ export const ROUTE_TABLE = [
     () => ({ body: { name: "Bazaar", termsAr: "شروط", validityDays: 9, maxBalanceMinor: 90_000 } }),
   ],
   ["GET /stands", SETUP],
-  ["POST /stands", SETUP, () => ({ body: buildNewStand() })],
+  [
+    "POST /stands",
+    SETUP,
+    (_fixture, role) => ({ body: buildNewStand({ name: `Stand of ${role}` }) }),
+  ],
+  ["POST /stands/archive", MANAGER, ({ stand }) => ({ body: { standIds: [stand.standId] } })],
   [
     "PATCH /stands/:id",
     MANAGER,
@@ -255,9 +262,35 @@ export const ROUTE_TABLE = [
   ["GET /settlement", MANAGER, () => ({ query: DATE_RANGE })],
   ["GET /settlement.csv", MANAGER, () => ({ query: DATE_RANGE })],
   [
-    "GET /stands/:id/statement.csv",
-    MANAGER,
+    "GET /stands/:id/statement",
+    ["manager", "stand"],
     ({ stand }) => ({ parameter: stand.standId, query: DATE_RANGE }),
+  ],
+  [
+    "GET /stands/:id/statement.csv",
+    ["manager", "stand"],
+    ({ stand }) => ({ parameter: stand.standId, query: { ...DATE_RANGE, lang: "ar" } }),
+  ],
+  ["GET /report-range", ["manager", "stand"]],
+  [
+    "POST /stands/:id/entries",
+    MANAGER,
+    ({ stand }) => ({
+      parameter: stand.standId,
+      body: buildPayout(1000, -500, { reference: "A1", isFromDayCash: true }),
+    }),
+  ],
+  [
+    "POST /stand-fees",
+    MANAGER,
+    ({ stand: { standId } }) => ({
+      body: { amountMinor: 500, reason: "Rent", entries: [{ id: randomUUID(), standId }] },
+    }),
+  ],
+  [
+    "POST /stand-entries/:id/void",
+    MANAGER,
+    ({ standEntry }) => ({ parameter: standEntry.id, body: { reason: "Wrong stand" } }),
   ],
 ];
 

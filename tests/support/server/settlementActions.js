@@ -6,7 +6,14 @@ import { createVenueWithCharge } from "./testVenue.js";
 export const JANUARY = "from=2027-01-01&to=2027-01-31";
 
 export function buildPayout(amountMinor, expectedOwedMinor, fields) {
-  return { id: randomUUID(), type: "payout", method: "cash", amountMinor, expectedOwedMinor, ...fields };
+  return {
+    id: randomUUID(),
+    type: "payout",
+    method: "cash",
+    amountMinor,
+    expectedOwedMinor,
+    ...fields,
+  };
 }
 
 export function buildFee(amountMinor, fields) {

@@ -35,7 +35,10 @@ async function getTodayTotals(client, venueId, businessDate) {
   const lateGroups = dayCash.groups.filter((group) => group.isReceivedAfterClose);
   return {
     totals: sumTotalsWithCash(dayCash.groups, dayCash),
-    stands: listStandTotals(stands, dayCash.groups),
+    stands: listStandTotals(
+      stands.filter(({ archived }) => !archived),
+      dayCash.groups,
+    ),
     movements: movements.map((movement) => toDeviceMovement(movement, { role: "manager" })),
     hourlyCharges: listHourlyCharges(hourGroups),
     closedDays: days.filter(({ status }) => status === "closed"),

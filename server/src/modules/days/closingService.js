@@ -11,6 +11,7 @@ import { insertActivityEntry } from "../activity/repository.js";
 import { loadCashTotals } from "../cash/dayCash.js";
 import { freezeUnexplainedLateCash } from "../cash/repository.js";
 import { countPendingReviews } from "../movements/repository.js";
+import { freezeSettlement } from "../settlement/freezeSettlement.js";
 import { listStands } from "../stands/repository.js";
 import { findVenue } from "../venues/repository.js";
 import { loadDeviceReadiness } from "./deviceReadiness.js";
@@ -47,6 +48,7 @@ async function applyClosing(client, caller, { day, dayCash, closing, unsyncedDev
   if (outcome !== APPROVED) throw new ApiError(outcome);
 
   await freezeCommissions(client, day.venueId, day.id);
+  await freezeSettlement(client, day.venueId, day.id);
   await freezeUnexplainedLateCash(client, day.id, toUnexplainedLateCash(lateMovements));
   return markDayClosed(client, day.id, {
     ...sumClosingTotals(groups, dayCash),

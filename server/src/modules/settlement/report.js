@@ -2,7 +2,14 @@ import { formatDecimal, formatPlainAmount } from "@naqra/domain/amount";
 import { getSettlementFileName, getStatementFileName } from "@naqra/domain/reportFileNames";
 import { createNumericCell } from "../../lib/csv.js";
 
-const EARNINGS_HEADER = ["saleCount", "cardSales", "commission", "payable", "splitCashHeld", "tips"];
+const EARNINGS_HEADER = [
+  "saleCount",
+  "cardSales",
+  "commission",
+  "payable",
+  "splitCashHeld",
+  "tips",
+];
 
 export function toAmountCells(amountsMinor, currency) {
   return amountsMinor.map((amountMinor) =>
@@ -23,7 +30,10 @@ export function createSettlementReport({ from, to, currency, stands }) {
     from,
     to,
     ...toEarningsCells(stand, currency),
-    ...toAmountCells([stand.creditMinor, stand.feeMinor, stand.paidMinor, stand.owedMinor], currency),
+    ...toAmountCells(
+      [stand.creditMinor, stand.feeMinor, stand.paidMinor, stand.owedMinor],
+      currency,
+    ),
     currency,
   ]);
   const accountHeader = ["credits", "fees", "paid", "stillOwed"];

@@ -36,7 +36,11 @@ export default async function registerSettlementRoutes(app, context) {
 
   app.get("/stands/:id/statement", {
     config: { roles: ["stand", "manager"] },
-    schema: { params: idParamsSchema, querystring: rangeSchema, response: { 200: statementSchema } },
+    schema: {
+      params: idParamsSchema,
+      querystring: rangeSchema,
+      response: { 200: statementSchema },
+    },
     handler: ({ caller, params, query }) =>
       getStatement(context, caller, { ...query, standId: params.id }),
   });

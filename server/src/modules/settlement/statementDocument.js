@@ -45,7 +45,11 @@ function listDayRows({ days, totals, currency }, text) {
   return toSection(
     [text.date, text.saleCount, ...amountLabels, text.commissionPercent],
     [
-      ...days.map((day) => [day.date, ...toCells(day), formatDecimal(day.commissionBasisPoints, 2)]),
+      ...days.map((day) => [
+        day.date,
+        ...toCells(day),
+        formatDecimal(day.commissionBasisPoints, 2),
+      ]),
       [text.total, ...toCells(totals)],
     ],
   );

@@ -28,7 +28,9 @@ export default async function registerStandEntryRoutes(app, context) {
     },
     async handler({ caller, body: { entries, amountMinor, reason } }, reply) {
       const fees = entries.map((entry) => ({ ...entry, type: "fee", amountMinor, reason }));
-      return reply.code(201).send({ standEntries: await recordStandEntries(context, caller, fees) });
+      return reply
+        .code(201)
+        .send({ standEntries: await recordStandEntries(context, caller, fees) });
     },
   });
 

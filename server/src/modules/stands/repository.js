@@ -25,7 +25,9 @@ export async function listStands(database, venueId) {
      FROM stands WHERE venue_id = $1 ORDER BY id`,
     [venueId],
   );
-  return addDisplayNames(stands).sort((first, second) => compareNames(first.displayName, second.displayName));
+  return addDisplayNames(stands).sort((first, second) =>
+    compareNames(first.displayName, second.displayName),
+  );
 }
 
 /** A selling stand gets the venue's default commission. Returns undefined when `id` is in use. */

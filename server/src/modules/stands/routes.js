@@ -6,7 +6,13 @@ import { NO_CONTENT_RESPONSE } from "../../lib/responses.js";
 import { idParamsSchema } from "../../lib/routeOptions.js";
 import { listStands } from "./repository.js";
 import { createdStandSchema, standDaySchema, standListSchema, standSchema } from "./responses.js";
-import { archiveStands, changeStandPrices, changeStandSettings, createStand, getStandDay } from "./service.js";
+import {
+  archiveStands,
+  changeStandPrices,
+  changeStandSettings,
+  createStand,
+  getStandDay,
+} from "./service.js";
 import { newStandSchema } from "./standSetup.js";
 
 export default async function registerStandRoutes(app, context) {

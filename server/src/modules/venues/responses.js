@@ -19,6 +19,7 @@ export const venueSchema = z.object({
   refundsAllowed: z.boolean(),
   offlineAllowanceMinor: z.int(),
   cardDepositMinor: z.int(),
+  defaultCommissionBasisPoints: z.int(),
   contactPhone: z.string().nullable(),
   bankTransferAlias: z.string().nullable(),
   cardCacheId: z.guid(),
