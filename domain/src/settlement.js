@@ -9,6 +9,7 @@ export const RECONCILIATION_SIGN_BY_TERM = {
   topupMinor: 1,
   promoMinor: 1,
   chargedMinor: -1,
+  tipMinor: -1,
   depositMinor: -1,
   refundMinor: -1,
   writeOffMinor: -1,
@@ -23,10 +24,10 @@ export function getCommissionMinor({ chargedMinor, commissionBasisPoints }) {
 }
 
 /** Rounds once for each rate. */
-function sumCommission({ chargedMinor, commissionBasisPoints, fixedRateGroups }) {
+function sumCommission({ chargedMinor, commissionBasisPoints, lateGroups }) {
   const sales = [
-    { commissionBasisPoints, chargedMinor: chargedMinor - sumNet(fixedRateGroups, "charge") },
-    ...fixedRateGroups.map((group) => ({ ...group, chargedMinor: sumNet([group], "charge") })),
+    { commissionBasisPoints, chargedMinor: chargedMinor - sumNet(lateGroups, "charge") },
+    ...lateGroups.map((group) => ({ ...group, chargedMinor: sumNet([group], "charge") })),
   ];
   const salesByRate = groupBy(sales, (sale) => sale.commissionBasisPoints);
   return sumBy(Object.values(salesByRate), (rateSales) =>
@@ -41,12 +42,12 @@ function sumCommission({ chargedMinor, commissionBasisPoints, fixedRateGroups })
  * Settles one stand for one closed day. Commission applies to card sales only, and not to tips. The
  * stand already holds its split cash, so `cashPartMinor` is neither paid out nor deducted.
  *
- * A charge and its compensation in different days share the rate of the day that closed first.
- * `fixedRateGroups` is the part of `groups` that has such a `commissionBasisPoints` of its own.
+ * `lateGroups` is the part of `groups` that compensates charges of earlier days. Each returns
+ * commission at the `commissionBasisPoints` of its charge's day.
  */
-export function settleStandDay({ groups, commissionBasisPoints, fixedRateGroups = [] }) {
-  const totals = { ...sumStandTotals(groups), tipMinor: sumNet(groups, "tip") };
-  const commissionMinor = sumCommission({ ...totals, commissionBasisPoints, fixedRateGroups });
+export function settleStandDay({ groups, commissionBasisPoints, lateGroups = [] }) {
+  const totals = sumStandTotals(groups);
+  const commissionMinor = sumCommission({ ...totals, commissionBasisPoints, lateGroups });
   return {
     ...totals,
     commissionBasisPoints,

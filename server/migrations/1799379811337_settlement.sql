@@ -9,8 +9,6 @@ ALTER TABLE stands ADD COLUMN archived boolean NOT NULL DEFAULT false;
 CREATE TABLE stand_settlements (
   day_id uuid NOT NULL REFERENCES days,
   stand_id uuid NOT NULL REFERENCES stands,
-  -- The order of closing.
-  sequence bigint GENERATED ALWAYS AS IDENTITY,
   venue_id uuid NOT NULL,
   date date NOT NULL,
   charge_count integer NOT NULL,

@@ -45,6 +45,8 @@ export const API_ERRORS = {
   reviews_changed: [409, "movementCount or amountMinor differs from the group's pending reviews"],
   duplicate_pin: [409, "pin is in use by another staff member of the stand"],
   last_manager: [409, "The last active manager cannot be disabled"],
+  duplicate_stand_name: [409, "name is in use by another unarchived stand"],
+  stand_archived: [409, "The stand is archived"],
   prices_changed: [409, "pricesVersion differs from the stand's current pricesVersion"],
   operations_queued: [409, "The device's last sync left queued operations"],
   already_counted: [409, "shiftIndex is not the open shift, or replacesCountId is replaced"],

@@ -46,10 +46,10 @@ describe("commission across days", () => {
       const undos = sales
         .filter((sale) => sale.dayIndex + sale.undoDelayDays === dayIndex)
         .map(toGroup("undo"));
-      const fixedRateGroups = undos.filter(({ undoDelayDays }) => undoDelayDays > 0);
+      const lateGroups = undos.filter(({ undoDelayDays }) => undoDelayDays > 0);
       return settleStandDay({
         groups: [...charges, ...undos],
-        fixedRateGroups,
+        lateGroups,
         commissionBasisPoints,
       });
     });
@@ -87,7 +87,7 @@ describe("commission across days", () => {
     const undo = buildGroup("undo", 4, { commissionBasisPoints: 1000 });
     const groups = [buildGroup("charge", 105), undo];
 
-    const day = settleStandDay({ groups, fixedRateGroups: [undo], commissionBasisPoints: 1000 });
+    const day = settleStandDay({ groups, lateGroups: [undo], commissionBasisPoints: 1000 });
 
     assert.equal(day.commissionMinor, 10);
   });

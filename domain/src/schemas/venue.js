@@ -15,6 +15,8 @@ export const VENUE_TYPES = ["market", "night"];
 export const MAX_ALIAS_LENGTH = 40;
 export const SELLING_STAND_KINDS = ["stand", "bar", "kitchen"];
 
+export const commissionSchema = z.int().min(0).max(MAX_BASIS_POINTS);
+
 const termsSchema = createTextSchema({ maxLength: MAX_TERMS_LENGTH });
 
 /** An amount of 0 turns its feature off. */
@@ -48,6 +50,7 @@ export const venueSettingsSchema = z.object({
   splitPaymentAllowed: z.boolean(),
   refundsAllowed: z.boolean(),
   tipsAllowed: z.boolean(),
+  defaultCommissionBasisPoints: commissionSchema,
   maxBalanceMinor: amountSchema,
   dayStartHour: z.int().min(0).max(23),
   offlineAllowanceMinor: featureAmountSchema,
@@ -61,7 +64,7 @@ export const firstStaffSchema = z.object({ name: nameSchema, pin: pinSchema });
 
 export const standSettingsSchema = z.object({
   name: nameSchema,
-  commissionBasisPoints: z.int().min(0).max(MAX_BASIS_POINTS),
+  commissionBasisPoints: commissionSchema,
 });
 
 export const priceSchema = z.object({ name: nameSchema, amountMinor: amountSchema });

@@ -5,6 +5,7 @@ import { queryRows, readSnapshot } from "../database/query.js";
 import { findCardMismatches } from "./verifyCards.js";
 import { findLateCashMismatches, loadAllCash } from "./verifyCash.js";
 import { findCorrectionMismatches } from "./verifyCorrections.js";
+import { findSettlementMismatches } from "./verifySettlement.js";
 
 /** `findCardMismatches` covers the accounts `card` and `deposits`, which each card stores. */
 const ACCOUNT_RULES = {
@@ -130,5 +131,6 @@ export function verifyLedger(pool) {
     ...(await findTotalMismatches(client)),
     ...(await findHourMismatches(client)),
     ...(await findCashMismatches(client)),
+    ...(await findSettlementMismatches(client)),
   ]);
 }

@@ -2,16 +2,16 @@ import { sumSettlements } from "@naqra/domain/settlement";
 import { union } from "es-toolkit";
 import { queryRows } from "../database/query.js";
 import { settleDay } from "../modules/settlement/freezeSettlement.js";
-import { listFixedRateGroups } from "../modules/settlement/repository.js";
+import { listLateCompensationGroups } from "../modules/settlement/repository.js";
 
 async function findDayMismatches(client, { id: dayId, venueId, isClosedByVersion1 }) {
   // Release 1.0 applied a day's rate to all of its sales.
-  const fixedRateGroups = isClosedByVersion1
+  const lateGroups = isClosedByVersion1
     ? []
-    : await listFixedRateGroups(client, venueId, dayId);
+    : await listLateCompensationGroups(client, venueId, dayId);
   const settlementLists = await Promise.all([
     queryRows(client, "SELECT * FROM stand_settlements WHERE day_id = $1", [dayId]),
-    settleDay(client, dayId, fixedRateGroups),
+    settleDay(client, dayId, lateGroups),
   ]);
   const standIds = union(...settlementLists.map((rows) => rows.map(({ standId }) => standId)));
   return standIds.flatMap((standId) => {

@@ -105,12 +105,14 @@ function testOtherVenue(route, roles, { buildRequest, sendRequestAs }) {
     const ids = [venue.id, manager.staffId, stand.id, stand.standId, card.id, charge.id, dayId];
 
     for (const role of roles) {
-      const { parameter } = buildRequest(fixture, role);
+      const requestText = JSON.stringify(buildRequest(fixture, role));
 
       const { status, body } = await sendRequestAs(getClient(server, otherVenue, role));
 
-      // A not_found message repeats the id in the request's own path.
-      const bodyText = JSON.stringify(body).replace(`with id ${parameter} in this venue`, "");
+      // A not_found message repeats an id from the request itself.
+      const bodyText = JSON.stringify(body).replace(/with id (\S+) in this venue/, (text, id) =>
+        requestText.includes(id) ? "" : text,
+      );
       assert.doesNotMatch(bodyText, new RegExp(ids.join("|")));
       // PUT creates a missing device, so another venue's device id is a conflict.
       if (route.includes(":")) assert.equal(status, route === "PUT /devices/:id" ? 409 : 404);

@@ -13,10 +13,13 @@ const server = await setUpTestServer();
 /** Starts one report for each of `venueIds`. None of them finishes before the test ends. */
 function startBlockedReports(context, venueIds) {
   const limiter = createReportLimiter(server.pool);
-  const { promise, resolve } = Promise.withResolvers();
+  let finishReports;
+  const promise = new Promise((resolve) => {
+    finishReports = resolve;
+  });
   const reports = venueIds.map((venueId) => limiter.readReport(venueId, () => promise));
   context.after(() => {
-    resolve();
+    finishReports();
     return Promise.all(reports);
   });
   return limiter;

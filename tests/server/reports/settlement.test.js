@@ -185,6 +185,7 @@ describe("a generated 10-day market", () => {
       topupMinor: 5 * 50_000,
       chargedMinor: sumRecords(recordsByDay.slice(3, 8).flat(), CSV_SIGNS),
       refundMinor: 5 * 1234,
+      tipMinor: 0,
       promoMinor: 0,
       depositMinor: 0,
       writeOffMinor: 0,

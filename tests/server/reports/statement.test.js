@@ -49,14 +49,43 @@ describe("a statement's items", () => {
     const fixture = await createVenueWithCard(server);
     const { venue, stand, dayId } = fixture;
     const undo = stand.buildCompensation("undo", await sellTea(fixture, 2));
-    await venue.closeDay(dayId);
     server.clock.advanceTime(DAY_MS);
+    await venue.closeDay(dayId);
     await stand.syncOperations([undo]);
     await venue.closeDay((await venue.getMovement(undo)).dayId);
 
     const { items } = await getStatement(stand, stand, "from=2027-01-08&to=2027-01-08");
 
     assertRecords(items, [{ quantity: -2, totalMinor: -1000 }]);
+  });
+});
+
+describe("tips of two staff members, of which one is undone, at 10% commission", () => {
+  async function getStatementWithTips() {
+    const fixture = await createVenueWithCard(server);
+    const { venue, stand, card, dayId } = fixture;
+    await venue.changeSettings({ tipsAllowed: true });
+    await changeStand(fixture, { commissionBasisPoints: 1000 });
+    const { id: staffId } = await venue.addStaffMember({ role: "seller", standId: stand.standId });
+    const secondDevice = await venue.addDevice({ ...stand, staffId });
+    await stand.bookCharge(card, 1000, { tipMinor: 200 });
+    await secondDevice.bookCharge(card, 1000, { tipMinor: 300 });
+    await stand.bookCompensation("undo", await stand.bookCharge(card, 1000, { tipMinor: 900 }));
+    await venue.closeDay(dayId);
+    return getStatement(stand, stand);
+  }
+
+  test("are owed in full", async () => {
+    const { totals } = await getStatementWithTips();
+
+    assertFields(totals, { commissionMinor: 200, tipMinor: 500, owedMinor: 2300 });
+  });
+
+  test("are totalled for each staff member", async () => {
+    assertRecords((await getStatementWithTips()).tips, [
+      { name: "Nour", tipMinor: 300 },
+      { name: "Samir", tipMinor: 200 },
+    ]);
   });
 });
 

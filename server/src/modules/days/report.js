@@ -26,25 +26,24 @@ function toCsvRow(venue, row) {
  * Each batch is a separate query, so a slow download holds no database connection. A venue's
  * movements commit in sequence order, so no row is skipped.
  */
-async function* generateRowBatches(pool, venue, dayId) {
-  const limit = BATCH_ROW_COUNT;
-  let rows = await listReportRows(pool, venue.id, { dayId, afterSequence: 0, limit });
+async function* generateRowBatches(reportLimiter, venue, dayId) {
+  const readBatch = (afterSequence) =>
+    reportLimiter.readReport(venue.id, (client) =>
+      listReportRows(client, venue.id, { dayId, afterSequence, limit: BATCH_ROW_COUNT }),
+    );
+  let rows = await readBatch(0);
   while (rows.length > 0) {
     yield rows.map((row) => toCsvRow(venue, row));
-    rows = await listReportRows(pool, venue.id, {
-      dayId,
-      afterSequence: rows.at(-1).sequence,
-      limit,
-    });
+    rows = await readBatch(rows.at(-1).sequence);
   }
 }
 
-export async function createDayReport({ pool }, { venueId }, dayId) {
+export async function createDayReport({ pool, reportLimiter }, { venueId }, dayId) {
   const day = requireRecord(await findDay(pool, venueId, dayId), "day", dayId);
   const venue = await findVenue(pool, venueId);
   return {
     fileName: `naqra-day-${day.date}.csv`,
     header: HEADER,
-    rowBatches: generateRowBatches(pool, venue, dayId),
+    rowBatches: generateRowBatches(reportLimiter, venue, dayId),
   };
 }

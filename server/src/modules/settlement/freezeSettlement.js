@@ -1,10 +1,14 @@
 import { settleStandDay } from "@naqra/domain/settlement";
 import { groupBy } from "es-toolkit";
 import { listTotalGroups } from "../days/totalsRepository.js";
-import { insertStandSettlements, listDayCommissions, listFixedRateGroups } from "./repository.js";
+import {
+  insertStandSettlements,
+  listDayCommissions,
+  listLateCompensationGroups,
+} from "./repository.js";
 
 /** Settles each stand that has a movement in the day, at the rates in day_commissions. */
-export async function settleDay(client, dayId, fixedRateGroups) {
+export async function settleDay(client, dayId, lateGroups) {
   const [commissions, groups] = await Promise.all([
     listDayCommissions(client, dayId),
     listTotalGroups(client, { dayIds: [dayId], groupColumns: ["stand_id"] }),
@@ -16,7 +20,7 @@ export async function settleDay(client, dayId, fixedRateGroups) {
       standId,
       ...settleStandDay({
         groups: groupsByStandId[standId],
-        fixedRateGroups: fixedRateGroups.filter((group) => group.standId === standId),
+        lateGroups: lateGroups.filter((group) => group.standId === standId),
         commissionBasisPoints,
       }),
     }));
@@ -24,6 +28,6 @@ export async function settleDay(client, dayId, fixedRateGroups) {
 
 /** Stores what each stand earned. A close calls this after `freezeCommissions`. */
 export async function freezeSettlement(client, venueId, dayId) {
-  const fixedRateGroups = await listFixedRateGroups(client, venueId, dayId);
-  await insertStandSettlements(client, dayId, await settleDay(client, dayId, fixedRateGroups));
+  const lateGroups = await listLateCompensationGroups(client, venueId, dayId);
+  await insertStandSettlements(client, dayId, await settleDay(client, dayId, lateGroups));
 }

@@ -25,39 +25,20 @@ export function listDayCommissions(database, dayId) {
   return queryRows(database, "SELECT * FROM day_commissions WHERE day_id = $1", [dayId]);
 }
 
-/**
- * Returns the `fixedRateGroups` of `settleStandDay`: the day's compensations whose charge, and its
- * charges whose compensation, is in a day that closed earlier. Each has that other day's rate.
- */
-export function listFixedRateGroups(database, venueId, dayId) {
+/** Sums the day's compensations of charges of other days, by the rate of the charge's day. */
+export function listLateCompensationGroups(database, venueId, dayId) {
   return queryRows(
     database,
-    `WITH compensations AS MATERIALIZED (
-       SELECT stand_id, type, amount_minor, day_id, (
+    `SELECT stand_id, type, commission_basis_points, sum(amount_minor)::bigint AS amount_minor
+     FROM (
+       SELECT stand_id, type, amount_minor, (
          SELECT day_id FROM movements WHERE (id, venue_id) = (compensation.ref_movement_id, $1)
-       ) AS charge_day_id
+       )
        FROM movements AS compensation
-       WHERE venue_id = $1 AND type IN ('undo', 'reversal')
-         AND sequence >= (
-           SELECT sequence FROM movements WHERE venue_id = $1 AND day_id = $2
-           ORDER BY sequence LIMIT 1
-         )
-     ), sales AS (
-       SELECT stand_id, type, amount_minor, charge_day_id AS day_id FROM compensations
-       WHERE day_id = $2 AND charge_day_id <> $2
-       UNION ALL
-       SELECT stand_id, 'charge', amount_minor, day_id FROM compensations
-       WHERE day_id <> $2 AND charge_day_id = $2
-     )
-     SELECT stand_id, type, commission_basis_points, sum(amount_minor)::bigint AS amount_minor
-     FROM sales
+       WHERE venue_id = $1 AND day_id = $2 AND type IN ('undo', 'reversal')
+     ) AS compensated_charges
      JOIN day_commissions USING (day_id, stand_id)
-     JOIN stand_settlements AS other_settlement USING (day_id, stand_id)
-     WHERE NOT EXISTS (
-       SELECT FROM stand_settlements
-       WHERE day_id = $2 AND stand_id = sales.stand_id AND sequence < other_settlement.sequence
-     )
-     GROUP BY 1, 2, 3`,
+     WHERE day_id <> $2 GROUP BY 1, 2, 3`,
     [venueId, dayId],
   );
 }
@@ -105,7 +86,8 @@ export function listSettledDays(database, venueId, { standId, from, to }) {
        day_id, date, commission_basis_points, charge_count, charged_minor, cash_part_minor,
        tip_minor, commission_minor, payable_minor
      FROM stand_settlements JOIN day_commissions USING (day_id, stand_id)
-     WHERE venue_id = $1 AND stand_id = $2 AND date BETWEEN $3 AND $4 ORDER BY date, sequence`,
+     WHERE venue_id = $1 AND stand_id = $2 AND date BETWEEN $3 AND $4
+     ORDER BY date, (SELECT sequence FROM days WHERE id = day_id)`,
     [venueId, standId, from, to],
   );
 }

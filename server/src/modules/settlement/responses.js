@@ -6,7 +6,6 @@ import { venueSchema } from "../venues/responses.js";
 export const reportRangeSchema = z.object({ from: z.iso.date(), to: z.iso.date() });
 
 const earningsSchema = salesTotalsSchema.extend({
-  tipMinor: z.int(),
   commissionMinor: z.int(),
   payableMinor: z.int(),
 });
@@ -35,6 +34,7 @@ const reconciliationSchema = z.object({
   openingBalanceMinor: z.int(),
   topupMinor: z.int(),
   chargedMinor: z.int(),
+  tipMinor: z.int(),
   refundMinor: z.int(),
   promoMinor: z.int(),
   depositMinor: z.int(),

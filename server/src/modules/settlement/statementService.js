@@ -4,7 +4,7 @@ import { getOwedMinor, sumStandEntries } from "@naqra/domain/standAccount";
 import { listTotalGroups } from "../days/totalsRepository.js";
 import { findLastPayout, listStandEntries } from "../standEntries/repository.js";
 import { listStands } from "../stands/repository.js";
-import { requireAccessibleStand } from "../stands/service.js";
+import { requireAccessibleStand } from "../stands/standReference.js";
 import { findVenue } from "../venues/repository.js";
 import { listItemTotals, listSettledDays, listStaffTips } from "./repository.js";
 import { listRangeDayIds } from "./service.js";

@@ -29,6 +29,7 @@ export const salesTotalsSchema = z.object({
   chargedMinor: z.int(),
   chargeCount: z.int(),
   cashPartMinor: z.int(),
+  tipMinor: z.int(),
 });
 
 export const standTotalsSchema = salesTotalsSchema.extend({ id: z.guid(), name: z.string() });

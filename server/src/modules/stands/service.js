@@ -1,6 +1,6 @@
 import { sumStandTotals } from "@naqra/domain/dayTotals";
 import { toSearchKey } from "@naqra/domain/text";
-import { ApiError, requireRecord } from "../../errors.js";
+import { ApiError } from "../../errors.js";
 import { runWithVenueLock } from "../../ledger/venueLock.js";
 import { getVenueBusinessDate } from "../../lib/venueTime.js";
 import { listChanges } from "../activity/changes.js";
@@ -10,18 +10,11 @@ import { listTotalGroups } from "../days/totalsRepository.js";
 import { listLatestMovements } from "../movements/repository.js";
 import { toDeviceMovement } from "../movements/views.js";
 import { findVenue } from "../venues/repository.js";
-import { findStand, updateStand, updateStandPrices } from "./repository.js";
+import { updateStand, updateStandPrices } from "./repository.js";
+import { requireAccessibleStand } from "./standReference.js";
 import { assertStandNameIsUnique, insertStandWithStaff } from "./standSetup.js";
 
 const LATEST_MOVEMENT_COUNT = 20;
-
-export async function requireAccessibleStand(database, caller, standId) {
-  const stand = requireRecord(await findStand(database, caller.venueId, standId), "stand", standId);
-  if (caller.role !== "manager" && caller.device.standId !== standId) {
-    throw new ApiError("wrong_stand");
-  }
-  return stand;
-}
 
 export function createStand({ pool, clock }, { venueId }, newStand) {
   return runWithVenueLock(pool, venueId, (client) =>

@@ -14,6 +14,14 @@ async function insertDefaultEntrance(client, { venueId, timeMs }) {
   return insertStand(client, { id: randomUUID(), venueId, name, kind: "entrance", timeMs });
 }
 
+export async function requireAccessibleStand(database, caller, standId) {
+  const stand = requireRecord(await findStand(database, caller.venueId, standId), "stand", standId);
+  if (caller.role !== "manager" && caller.device.standId !== standId) {
+    throw new ApiError("wrong_stand");
+  }
+  return stand;
+}
+
 /**
  * Returns the stand that a request body names, or null for no stand. Throws unless the stand is in
  * the venue, it is not archived, and `role` equals `getRole(stand)`.

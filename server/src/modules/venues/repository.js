@@ -32,7 +32,7 @@ export function updateVenue(database, venue) {
        split_payment_allowed = $8, refunds_allowed = $9, max_balance_minor = $10,
        day_start_hour = $11, offline_allowance_minor = $12, card_deposit_minor = $13,
        contact_phone = $14, bank_transfer_alias = $15,
-       previous_day_starts = $16, default_commission_basis_points = $17
+       previous_day_starts = $16, default_commission_basis_points = $17, tips_allowed = $18
      WHERE id = $1 RETURNING *`,
     [
       venue.id,
@@ -52,6 +52,7 @@ export function updateVenue(database, venue) {
       venue.bankTransferAlias,
       JSON.stringify(venue.previousDayStarts),
       venue.defaultCommissionBasisPoints,
+      venue.tipsAllowed,
     ],
   );
 }

@@ -17,6 +17,7 @@ export const venueSchema = z.object({
   festiveTheme: z.boolean(),
   splitPaymentAllowed: z.boolean(),
   refundsAllowed: z.boolean(),
+  tipsAllowed: z.boolean(),
   offlineAllowanceMinor: z.int(),
   cardDepositMinor: z.int(),
   defaultCommissionBasisPoints: z.int(),
