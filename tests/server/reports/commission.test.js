@@ -10,11 +10,7 @@ import {
   requireSuccess,
   setUpTestServer,
 } from "../../support/server/index.js";
-import {
-  getSettlement,
-  getStatement,
-  setCommission,
-} from "../../support/server/settlementActions.js";
+import { getSettlement, setCommission } from "../../support/server/settlementActions.js";
 
 const server = await setUpTestServer();
 

@@ -53,26 +53,30 @@ async function getReconciliation(client, venueId, { range, closedDayIds, openDay
 }
 
 /** Settles the closed days whose business date is from `range.from` to `range.to`, inclusive. */
+export async function loadSettlement(client, venue, { range, nowMs }) {
+  const venueId = venue.id;
+  const { closedDayIds, openDayIds } = await listRangeDayIds(client, venueId, range);
+  const [stands, reconciliation, currentBalances] = await Promise.all([
+    listSettledStands(client, venueId, range),
+    getReconciliation(client, venueId, { range, closedDayIds, openDayIds }),
+    sumUnspendableBalances(client, venueId, getVenueBusinessDate(venue, nowMs)),
+  ]);
+  return {
+    ...range,
+    currency: venue.currency,
+    closedDayCount: closedDayIds.length,
+    openDayCount: openDayIds.length,
+    stands,
+    totals: sumStands(stands),
+    reconciliation,
+    ...currentBalances,
+  };
+}
+
 export function getSettlement({ reportLimiter, clock }, { venueId }, range) {
-  return reportLimiter.readReport(venueId, async (client) => {
-    const venue = await findVenue(client, venueId);
-    const { closedDayIds, openDayIds } = await listRangeDayIds(client, venueId, range);
-    const [stands, reconciliation, currentBalances] = await Promise.all([
-      listSettledStands(client, venueId, range),
-      getReconciliation(client, venueId, { range, closedDayIds, openDayIds }),
-      sumUnspendableBalances(client, venueId, getVenueBusinessDate(venue, clock.now())),
-    ]);
-    return {
-      ...range,
-      currency: venue.currency,
-      closedDayCount: closedDayIds.length,
-      openDayCount: openDayIds.length,
-      stands,
-      totals: sumStands(stands),
-      reconciliation,
-      ...currentBalances,
-    };
-  });
+  return reportLimiter.readReport(venueId, async (client) =>
+    loadSettlement(client, await findVenue(client, venueId), { range, nowMs: clock.now() }),
+  );
 }
 
 /** Returns the range that holds all of the venue's days and stand entries. */

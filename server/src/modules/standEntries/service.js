@@ -4,7 +4,7 @@ import { evaluatePayout, getOwedMinor } from "@naqra/domain/standAccount";
 import { ApiError, requireRecord } from "../../errors.js";
 import { runWithVenueLock } from "../../ledger/venueLock.js";
 import { getVenueBusinessDate } from "../../lib/venueTime.js";
-import { bookCashEntry } from "../cash/service.js";
+import { bookCashEntry } from "../cash/cashBooking.js";
 import { loadStandAccounts } from "../settlement/standAccounts.js";
 import { findStand } from "../stands/repository.js";
 import { findStandEntry, insertStandEntry, insertStandEntryVoid } from "./repository.js";
