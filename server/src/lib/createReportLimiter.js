@@ -4,8 +4,8 @@ import { ApiError } from "../errors.js";
 
 // The pool has 10 connections, so most of them stay available for sales.
 const MAX_CONNECTIONS = 4;
-export const MAX_REPORT_CONNECTIONS_PER_VENUE = 2;
-export const MAX_WAITING_REPORT_COUNT = 200;
+const MAX_CONNECTIONS_PER_VENUE = 2;
+export const MAX_VENUE_REPORT_COUNT = 200;
 
 /** Limits the database connections that reports hold, for each venue and in total. */
 export function createReportLimiter(pool) {
@@ -13,21 +13,26 @@ export function createReportLimiter(pool) {
   const limitersByVenueId = new Map();
 
   /**
-   * Runs `callback(client)` in a read-only snapshot, in the venue's order of arrival. A download
+   * Runs `callback`, which may use one connection, in the venue's order of arrival. A download
    * calls this once for each batch, so a slow client delays no other report.
    */
-  async function readReport(venueId, callback) {
+  async function limitReport(venueId, callback) {
     if (!limitersByVenueId.has(venueId)) {
-      limitersByVenueId.set(venueId, pLimit(MAX_REPORT_CONNECTIONS_PER_VENUE));
+      limitersByVenueId.set(venueId, pLimit(MAX_CONNECTIONS_PER_VENUE));
     }
     const limitVenue = limitersByVenueId.get(venueId);
-    if (limitVenue.pendingCount >= MAX_WAITING_REPORT_COUNT) {
+    if (limitVenue.activeCount + limitVenue.pendingCount >= MAX_VENUE_REPORT_COUNT) {
       throw new ApiError("rate_limited", {
-        message: `The venue already has ${MAX_WAITING_REPORT_COUNT} reports waiting`,
+        message: `The venue already has ${MAX_VENUE_REPORT_COUNT} reports in progress`,
       });
     }
-    return limitVenue(() => limitAllVenues(() => readSnapshot(pool, callback)));
+    return limitVenue(() => limitAllVenues(callback));
   }
 
-  return { readReport };
+  /** Runs `callback(client)` in a read-only snapshot, within the limits. */
+  function readReport(venueId, callback) {
+    return limitReport(venueId, () => readSnapshot(pool, callback));
+  }
+
+  return { limitReport, readReport };
 }

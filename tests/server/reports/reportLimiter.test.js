@@ -1,10 +1,6 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import {
-  createReportLimiter,
-  MAX_REPORT_CONNECTIONS_PER_VENUE,
-  MAX_WAITING_REPORT_COUNT,
-} from "@naqra/server/lib/createReportLimiter";
+import { createReportLimiter, MAX_VENUE_REPORT_COUNT } from "@naqra/server/lib/createReportLimiter";
 import { range } from "es-toolkit";
 import { createVenueWithCard, setUpTestServer } from "../../support/server/index.js";
 
@@ -39,8 +35,7 @@ test("reports of 20 venues leave connections for a charge", async (context) => {
 });
 
 test("a report beyond the venue's queue limit is refused", async (context) => {
-  const reportCount = MAX_REPORT_CONNECTIONS_PER_VENUE + MAX_WAITING_REPORT_COUNT;
-  const limiter = startBlockedReports(context, Array(reportCount).fill("busy"));
+  const limiter = startBlockedReports(context, Array(MAX_VENUE_REPORT_COUNT).fill("busy"));
 
   await assert.rejects(
     limiter.readReport("busy", () => "result"),

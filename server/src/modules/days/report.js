@@ -28,8 +28,8 @@ function toCsvRow(venue, row) {
  */
 async function* generateRowBatches(reportLimiter, venue, dayId) {
   const readBatch = (afterSequence) =>
-    reportLimiter.readReport(venue.id, (client) =>
-      listReportRows(client, venue.id, { dayId, afterSequence, limit: BATCH_ROW_COUNT }),
+    reportLimiter.limitReport(venue.id, () =>
+      listReportRows(pool, venue.id, { dayId, afterSequence, limit: BATCH_ROW_COUNT }),
     );
   let rows = await readBatch(0);
   while (rows.length > 0) {
