@@ -6,9 +6,9 @@ import { useRuntime } from "./useRuntime.js";
 
 /**
  * Returns an action that books an operation with the given fields. A retry with equal fields sends
- * the same operation, so the server deduplicates it.
+ * the same operation, so the server deduplicates it. `onSend` receives each operation's id.
  */
-export function useManagerOperation() {
+export function useManagerOperation({ onSend, isErrorInline } = {}) {
   const { services, offlineClient, sessionStore } = useRuntime();
   const attemptRef = useRef(null);
 
@@ -18,6 +18,7 @@ export function useManagerOperation() {
         const { staffId } = sessionStore.getState();
         const operation = offlineClient.createOperation({ ...fields, staffId });
         attemptRef.current = { fields, operation };
+        onSend?.(operation.id);
       }
       try {
         return await services.movementApi.postOperation(attemptRef.current.operation);
@@ -27,6 +28,6 @@ export function useManagerOperation() {
         throw error;
       }
     },
-    { invalidates: LEDGER_QUERY_KEYS },
+    { invalidates: LEDGER_QUERY_KEYS, isErrorInline },
   );
 }

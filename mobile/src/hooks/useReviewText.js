@@ -1,4 +1,4 @@
-import { describeCashReturn } from "../utils/describeCashReturn.js";
+import { needsCorrection } from "../utils/reversal.js";
 import { useFormatters } from "./useFormatters.js";
 import { useLocale } from "./useLocale.js";
 
@@ -8,14 +8,14 @@ export function useReviewText() {
   const { formatAmountWithSymbol, joinParts } = useFormatters();
 
   function describeReversal(movement) {
-    const effectText = t(`movement.reversalEffects.${movement.type}`, {
+    if (needsCorrection(movement)) return t("correction.useInstead");
+    return t(`movement.reversalEffects.${movement.type}`, {
       stand: movement.standName,
       amount: formatAmountWithSymbol(movement.amountMinor),
-      balance: formatAmountWithSymbol(movement.cardBalanceMinor - movement.balanceChangeMinor),
+      balance: formatAmountWithSymbol(
+        movement.cardBalanceMinor - movement.balanceChangeMinor + movement.heldDepositMinor,
+      ),
     });
-    return [effectText, describeCashReturn(movement, { t, formatAmountWithSymbol })]
-      .filter(Boolean)
-      .join(" ");
   }
 
   function describeAcceptance({ type, standName, cardBalanceMinor }) {

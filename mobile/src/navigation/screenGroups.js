@@ -16,10 +16,12 @@ import TermsScreen from "../screens/entrance/TermsScreen.js";
 import ActivityLogScreen from "../screens/manager/ActivityLogScreen.js";
 import AddEntranceScreen from "../screens/manager/AddEntranceScreen.js";
 import AddStaffScreen from "../screens/manager/AddStaffScreen.js";
+import AlertScreen from "../screens/manager/AlertScreen.js";
 import CardDetailScreen from "../screens/manager/CardDetailScreen.js";
 import CardsScreen from "../screens/manager/CardsScreen.js";
 import CashCountScreen from "../screens/manager/CashCountScreen.js";
 import CashEntryScreen from "../screens/manager/CashEntryScreen.js";
+import CorrectTopupScreen from "../screens/manager/CorrectTopupScreen.js";
 import DashboardScreen from "../screens/manager/DashboardScreen.js";
 import DayScreen from "../screens/manager/DayScreen.js";
 import DaysScreen from "../screens/manager/DaysScreen.js";
@@ -99,6 +101,8 @@ export const SCREEN_GROUPS = {
     Dashboard: DashboardScreen,
     Movements: MovementsScreen,
     MovementDetail: MovementDetailScreen,
+    CorrectTopup: CorrectTopupScreen,
+    Alert: AlertScreen,
     OfflineReview: OfflineReviewScreen,
     ReviewGroup: ReviewGroupScreen,
     Drawers: DrawersScreen,

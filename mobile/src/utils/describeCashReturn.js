@@ -1,4 +1,4 @@
-/** Returns the instruction to repay the guest in cash or by terminal, or null when none is due. */
+/** Returns the instruction to repay the guest by the method that they used, or null when none is due. */
 export function describeCashReturn(
   { type, method, amountMinor, cashPartMinor },
   { t, formatAmountWithSymbol },
@@ -8,6 +8,7 @@ export function describeCashReturn(
   }
   if (type !== "topup") return null;
   const amount = formatAmountWithSymbol(amountMinor);
+  if (method === "bank_transfer") return t("bankTransfer.sendBack", { amount });
   return method === "cash"
     ? t("result.returnTopupCash", { amount })
     : t("result.voidOnTerminal", { amount });

@@ -167,9 +167,9 @@ describe("with a charge of 3.500", () => {
 
   test("a top-up above the card's balance cannot be reversed", async () => {
     await pressButton("Top-up");
-    await reverseMovement("Wrong amount");
 
-    expect(screen).toShow("The card doesn't hold that much.");
+    expect(screen).toShow(/so it can't be reversed/, "Correct amount");
+    expect(screen).not.toShow("Reverse");
   });
 });
 

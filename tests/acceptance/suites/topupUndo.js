@@ -52,6 +52,7 @@ test("Undo is refused when the balance is below the amount", async () => {
   await pressButtons("Done", /Undo 50.000 · 1:00/);
 
   expect(screen).toShow("Not undone");
+  expect(screen).toShow(/Ask the organiser to correct the amount/);
   expect(await venue.getBalance(card)).toBe(49_000);
 });
 

@@ -86,6 +86,23 @@ function runCompensation({ ledger, targets }, step) {
   };
 }
 
+function runCorrection({ ledger, targets, hasCorrections }, step) {
+  const index = targets.findLastIndex(({ operation }) => operation.type === "topup");
+  if (!hasCorrections || index === -1) return null;
+  const [{ operation: target, planCompensation }] = targets.splice(index, 1);
+  const correctedAmountMinor = step.amountMinor * (step.index % 4);
+  const operation = ledger.buildOperation("manager", {
+    type: "topup_void",
+    refMovementId: target.id,
+    reason: "Wrong amount",
+    correctedAmountMinor,
+  });
+  return {
+    plan: planCompensation(correctedAmountMinor),
+    result: ledger.submitOperation(operation),
+  };
+}
+
 function runStatusChange(run, step) {
   const row = selectRow(run, step);
   const { holdReason } = step;
@@ -133,6 +150,7 @@ const STEP_FUNCTIONS = {
   promo_grant: runCardOperation,
   promo_revoke: runCardOperation,
   compensation: runCompensation,
+  correction: runCorrection,
   statusChange: runStatusChange,
   return: runReturn,
   replacement: runReplacement,
@@ -164,6 +182,7 @@ const cardSteps = fc.record({
 export const cardHistories = fc.record({
   refundsAllowed: fc.constantFrom(true, true, false),
   hasOutages: fc.boolean(),
+  hasCorrections: fc.boolean(),
   steps: fc.array(cardSteps, { minLength: 1, maxLength: 80, size: "max" }),
 });
 
@@ -181,14 +200,20 @@ function applyPlan({ rows, targets }, { plan, isQueued, operation }) {
 }
 
 /** Runs a value of `cardHistories` on the ledger and on the model. */
-export function runCardHistory({ refundsAllowed, hasOutages, steps }) {
+export function runCardHistory({ refundsAllowed, hasOutages, hasCorrections, steps }) {
   const cards = UIDS.map((uid) => buildCard({ id: uid, uid, status: "spare" }));
   const ledger = createTestLedger(cards, {
     refundsAllowed,
     tipsAllowed: true,
     maxBalanceMinor: MAX_BALANCE_MINOR,
   });
-  const run = { ledger, refundsAllowed, rows: UIDS.map(createModelRow), targets: [] };
+  const run = {
+    ledger,
+    refundsAllowed,
+    hasCorrections,
+    rows: UIDS.map(createModelRow),
+    targets: [],
+  };
   const outcomes = [];
 
   // No operation is dated before the devices' first binding.

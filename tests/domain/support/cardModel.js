@@ -72,6 +72,20 @@ function planVoid(row, { amountMinor, depositMinor }, renewal) {
   };
 }
 
+/** A correction to 0 is a void that no balance prevents. Any other changes only the paid money. */
+function planCorrection(row, topup, renewal, correctedAmountMinor) {
+  if (correctedAmountMinor === 0) return { ...planVoid(row, topup, renewal), isValid: true };
+  const currentRow = getCurrentRow(row);
+  const increaseMinor = correctedAmountMinor - topup.amountMinor;
+  return {
+    isValid: increaseMinor <= 0 || canHold(currentRow, increaseMinor),
+    applyChanges() {
+      addAmounts(row, { paidMinor: increaseMinor });
+      currentRow.renewals.push({ lastValidDay: getLastValidDay(currentRow), isVoided: false });
+    },
+  };
+}
+
 /** For a top-up, charge or refund, `applyChanges` returns the rule of its compensation. */
 export const MODEL_RULES = {
   topup(row, { amountMinor, depositMinor, acceptsTerms, day }) {
@@ -87,7 +101,11 @@ export const MODEL_RULES = {
         if (bookedRow.status === "spare" && acceptsTerms) bookedRow.status = "active";
         addAmounts(row, { paidMinor: creditMinor, depositMinor, topupCount: 1 });
         const renewal = addRenewal(row, day);
-        return () => planVoid(bookedRow, { amountMinor, depositMinor }, renewal);
+        const topup = { amountMinor, depositMinor };
+        return (correctedAmountMinor) =>
+          correctedAmountMinor === undefined
+            ? planVoid(bookedRow, topup, renewal)
+            : planCorrection(bookedRow, topup, renewal, correctedAmountMinor);
       },
     };
   },

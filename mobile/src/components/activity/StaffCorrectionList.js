@@ -3,22 +3,33 @@ import UserIcon from "lucide-react-native/icons/user";
 import { useStaffCorrections } from "../../hooks/queries/activity.js";
 import { useFormatters } from "../../hooks/useFormatters.js";
 import { useLocale } from "../../hooks/useLocale.js";
+import { formatPercent } from "../../utils/percent.js";
 import ListRow from "../ui/ListRow.js";
 import RecordList from "../ui/RecordList.js";
+import StatusPill from "../ui/StatusPill.js";
 import ValueRow from "../ui/ValueRow.js";
 
 export default function StaffCorrectionList() {
   const { t } = useLocale();
-  const { formatDay, joinParts } = useFormatters();
+  const { formatDay, formatAmountWithSymbol, joinParts } = useFormatters();
   const query = useStaffCorrections();
 
-  function renderCorrections({ date, staffName, standName, totals }) {
+  function describeShare({ correctionMinor, salesMinor }) {
+    if (salesMinor === 0) return t("activity.noSales");
+    return t("activity.shareOfSales", {
+      percent: formatPercent(Math.round((correctionMinor / salesMinor) * 1000) * 10),
+      amount: formatAmountWithSymbol(salesMinor),
+    });
+  }
+
+  function renderCorrections({ date, staffName, standName, totals, ...amounts }) {
     return (
       <>
         <ListRow
           icon={UserIcon}
           title={staffName}
           subtitle={joinParts(formatDay(date), standName)}
+          badge={<StatusPill tone="neutral" label={describeShare(amounts)} />}
         />
         {totals.map(({ kind, count, amountMinor }) => (
           <ValueRow

@@ -19,12 +19,13 @@ export default function ReasonForm({
   operationFields,
   description,
   confirmLabel,
+  onSend,
   onBooked,
   onCancel,
 }) {
   const { colors } = useTheme();
   const { t } = useLocale();
-  const { runAction, isPending } = useManagerOperation();
+  const { runAction, isPending } = useManagerOperation({ onSend });
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(formSchema),
     defaultValues: { reason: "" },

@@ -4,7 +4,7 @@ import { useReviewText } from "../../hooks/useReviewText.js";
 import { useToast } from "../../hooks/useToast.js";
 import ReasonForm from "./ReasonForm.js";
 
-export default function ReversalForm({ movement, onCancel }) {
+export default function ReversalForm({ movement, onSend, onCancel }) {
   const { t } = useLocale();
   const showToast = useToast();
   const { describeReversal } = useReviewText();
@@ -16,6 +16,7 @@ export default function ReversalForm({ movement, onCancel }) {
       }}
       description={describeReversal(movement)}
       confirmLabel={t("movement.confirmReversal")}
+      onSend={onSend}
       onBooked={() => showToast(t("movement.reversed"))}
       onCancel={onCancel}
     />

@@ -85,6 +85,14 @@ function describeShortBalance({ operation, card, isOffline }, { t, venue }) {
   };
 }
 
+/** Says what to do with the guest's money after a refusal at the entrance. */
+function getRefusalWarning({ operation: { type }, errorCode }, t) {
+  if (type === "topup" && errorCode !== "duplicate_slip") return t("result.returnPayment");
+  const isCorrectable =
+    type === "topup_void" && ["short_balance", "undo_expired"].includes(errorCode);
+  return isCorrectable ? t("correction.askManager") : undefined;
+}
+
 function describeRefusal({ operation, target, errorCode }, { t, describeError }) {
   const hasSpecificTitle = operation.type === "charge" && errorCode in REFUSAL_ICONS;
   const failureText = t(`result.failures.${operation.type}`);
@@ -99,7 +107,7 @@ function describeRefusal({ operation, target, errorCode }, { t, describeError })
     nextStep: hasSpecificTitle
       ? t(`result.refusals.${errorCode}.nextStep`)
       : describeError(errorCode),
-    warning: operation.type === "topup" ? t("result.returnPayment") : undefined,
+    warning: getRefusalWarning({ operation, errorCode }, t),
   };
 }
 

@@ -2,12 +2,13 @@ import { usePagedQuery } from "../usePagedQuery.js";
 import { useRuntime } from "../useRuntime.js";
 import { queryKeys } from "./queryKeys.js";
 
-export function useActivityEntries() {
+export function useActivityEntries(filters) {
   const { activityApi } = useRuntime().services;
   return usePagedQuery({
     keyPrefix: queryKeys.activity,
     recordsKey: "entries",
     fetchPage: activityApi.listEntries,
+    params: filters,
   });
 }
 

@@ -1,4 +1,5 @@
 import activity from "./activity.json";
+import alerts from "./alerts.json";
 import cardImport from "./cardImport.json";
 import cards from "./cards.json";
 import cash from "./cash.json";
@@ -18,9 +19,11 @@ import settlement from "./settlement.json";
 import setup from "./setup.json";
 import standDay from "./standDay.json";
 import team from "./team.json";
+import topups from "./topups.json";
 
 export default {
   ...activity,
+  ...alerts,
   ...cardImport,
   ...cards,
   ...cash,
@@ -40,4 +43,5 @@ export default {
   ...setup,
   ...standDay,
   ...team,
+  ...topups,
 };

@@ -18,6 +18,7 @@ import { theme } from "../../constants/theme.js";
 import { useCardChangeRetries } from "../../hooks/queries/cardChanges.js";
 import { useCardLookup } from "../../hooks/queries/cards.js";
 import { useBusinessDate } from "../../hooks/useBusinessDate.js";
+import { useCanRefund } from "../../hooks/useCanRefund.js";
 import { useCardSelection } from "../../hooks/useCardSelection.js";
 import { useEntrance } from "../../hooks/useEntrance.js";
 import { useFormatters } from "../../hooks/useFormatters.js";
@@ -36,6 +37,7 @@ export default function EntranceHomeScreen({ navigation }) {
   const { t } = useLocale();
   const { joinParts, describeError, formatAmountWithSymbol } = useFormatters();
   const venue = useVenue();
+  const canRefund = useCanRefund();
   const businessDate = useBusinessDate();
   const staffMember = useSignedInStaff();
   const uid = useEntrance((entrance) => entrance.selectedUid);
@@ -104,7 +106,7 @@ export default function EntranceHomeScreen({ navigation }) {
           isDisabled={isPending || isOffline}
           onPress={startReplacement}
         />
-        {venue.refundsAllowed && (
+        {venue.refundsAllowed && canRefund && (
           <PillButton
             variant="outline"
             label={t("entrance.refund")}

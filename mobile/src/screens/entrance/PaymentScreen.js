@@ -134,7 +134,11 @@ export default function PaymentScreen({ route }) {
         onSelect={handlePreset}
       />
       <NumberPad onKey={pressKey} isDisabled={isConfirmed} />
-      <PaymentMethodControl control={control} isDisabled={isConfirmed} />
+      <PaymentMethodControl
+        control={control}
+        topupMinor={type === "topup" ? amountMinor : null}
+        isDisabled={isConfirmed}
+      />
     </ScreenLayout>
   );
 }

@@ -10,6 +10,7 @@ import Typography from "../../components/ui/Typography.js";
 import { useCardChange } from "../../hooks/queries/cardChanges.js";
 import { useCardLookup } from "../../hooks/queries/cards.js";
 import { useBusinessDate } from "../../hooks/useBusinessDate.js";
+import { useCanRefund } from "../../hooks/useCanRefund.js";
 import { useEntrance } from "../../hooks/useEntrance.js";
 import { useFormatters } from "../../hooks/useFormatters.js";
 import { useLocale } from "../../hooks/useLocale.js";
@@ -26,6 +27,7 @@ export default function ReturnCardScreen({ navigation, route }) {
   const { formatAmountWithSymbol, describeError } = useFormatters();
   const venue = useVenue();
   const businessDate = useBusinessDate();
+  const canRefund = useCanRefund();
   const showToast = useToast();
   const completeFlow = useEntrance((entrance) => entrance.completeFlow);
   const isOffline = useQueueStatus((status) => status.isOffline);
@@ -36,9 +38,10 @@ export default function ReturnCardScreen({ navigation, route }) {
   const latestCard = lookup.data?.card.id ? lookup.data.card : initialCard;
   const isConfirmed = Boolean(input) && !error;
   const card = isConfirmed ? input.card : latestCard;
-  const outcome = card.id === initialCard.id ? evaluateCardStatus(card) : "card_returned";
+  const cardOutcome = card.id === initialCard.id ? evaluateCardStatus(card) : "card_returned";
   const amounts = getReturnAmounts({ card, venue, businessDate });
   const { payoutMinor, depositMinor } = amounts;
+  const outcome = payoutMinor > 0 && !canRefund ? "refund_not_permitted" : cardOutcome;
 
   function handleReturned(spareCard) {
     completeFlow();

@@ -5,8 +5,8 @@ import LockIcon from "lucide-react-native/icons/lock";
 import ReceiptTextIcon from "lucide-react-native/icons/receipt-text";
 import Undo2Icon from "lucide-react-native/icons/undo-2";
 import { useState } from "react";
+import MovementActions from "../../components/movements/MovementActions.js";
 import MovementFields from "../../components/movements/MovementFields.js";
-import ReversalForm from "../../components/movements/ReversalForm.js";
 import CardBlockTimes from "../../components/review/CardBlockTimes.js";
 import ItemList from "../../components/sale/ItemList.js";
 import ScreenLayout from "../../components/shell/ScreenLayout.js";
@@ -14,7 +14,6 @@ import Amount from "../../components/ui/Amount.js";
 import ListRow from "../../components/ui/ListRow.js";
 import Notice from "../../components/ui/Notice.js";
 import Panel from "../../components/ui/Panel.js";
-import PillButton from "../../components/ui/PillButton.js";
 import QueryView from "../../components/ui/QueryView.js";
 import { useMovement } from "../../hooks/queries/movements.js";
 import { useFormatters } from "../../hooks/useFormatters.js";
@@ -25,22 +24,25 @@ export default function MovementDetailScreen({ navigation, route }) {
   const { t } = useLocale();
   const { formatAmountWithSymbol, describeMovementType } = useFormatters();
   const query = useMovement(route.params.movementId);
-  const [isReversing, setIsReversing] = useState(Boolean(route.params.startsReversal));
+  const [sentReversalIds, setSentReversalIds] = useState([]);
 
   function openMovement(movementId) {
     navigation.push("MovementDetail", { movementId });
   }
 
   function renderMovement(movement) {
-    const { type, compensationId, refMovementId, isDayOpen } = movement;
-    const paybackText =
-      isReversing && compensationId && describeCashReturn(movement, { t, formatAmountWithSymbol });
+    const { type, compensationId, refMovementId, correctedMovementId, isDayOpen } = movement;
+    const originalId = refMovementId ?? correctedMovementId;
+    // Only the sender of the booked reversal repays the guest, also when its response was lost.
+    const cashReturnText =
+      sentReversalIds.includes(compensationId) &&
+      describeCashReturn(movement, { t, formatAmountWithSymbol });
     return (
       <>
         <Panel title={describeMovementType(type)}>
           <Amount amountMinor={movement.amountMinor} size="headline" />
         </Panel>
-        {paybackText && <Notice tone="warning" icon={BanknoteIcon} message={paybackText} />}
+        {cashReturnText && <Notice tone="warning" icon={BanknoteIcon} message={cashReturnText} />}
         {!isDayOpen && <Notice icon={LockIcon} message={t("movement.dayClosed")} />}
         {movement.isReceivedAfterClose && <Notice icon={ClockIcon} message={t("movement.late")} />}
         {movement.isClockSetBack && <Notice tone="warning" message={t("review.clockSetBack")} />}
@@ -65,12 +67,14 @@ export default function MovementDetailScreen({ navigation, route }) {
               onPress={() => openMovement(compensationId)}
             />
           )}
-          {refMovementId && (
+          {originalId && (
             <ListRow
               icon={ReceiptTextIcon}
               tone="neutral"
-              title={t("movement.openOriginal")}
-              onPress={() => openMovement(refMovementId)}
+              title={
+                correctedMovementId ? t("correction.openMistyped") : t("movement.openOriginal")
+              }
+              onPress={() => openMovement(originalId)}
             />
           )}
         </Panel>
@@ -86,26 +90,19 @@ export default function MovementDetailScreen({ navigation, route }) {
     );
   }
 
-  function renderFooter() {
-    if (isReversing) {
-      return <ReversalForm movement={query.data} onCancel={() => setIsReversing(false)} />;
-    }
-    return (
-      <PillButton
-        variant="dangerOutline"
-        isLarge
-        icon={Undo2Icon}
-        label={t("movement.reverse")}
-        onPress={() => setIsReversing(true)}
-      />
-    );
-  }
-
   return (
     <ScreenLayout
       title={t("movement.title")}
       onRefresh={query.refetch}
-      footer={query.data?.isReversible && renderFooter()}
+      footer={
+        query.data?.isReversible && (
+          <MovementActions
+            movement={query.data}
+            startsReversal={route.params.startsReversal}
+            onSend={(id) => setSentReversalIds((ids) => [...ids, id])}
+          />
+        )
+      }
     >
       <QueryView query={query}>{renderMovement}</QueryView>
     </ScreenLayout>

@@ -1,12 +1,14 @@
 import { nameSchema, pinSchema } from "@naqra/domain/schemas/fields";
 import BanIcon from "lucide-react-native/icons/ban";
 import CircleCheckIcon from "lucide-react-native/icons/circle-check";
+import { useController } from "react-hook-form";
 import { z } from "zod";
 import NewPinFields from "../../components/auth/NewPinFields.js";
 import ScreenLayout from "../../components/shell/ScreenLayout.js";
 import NameField from "../../components/ui/NameField.js";
 import Panel from "../../components/ui/Panel.js";
 import PillButton from "../../components/ui/PillButton.js";
+import SwitchRow from "../../components/ui/SwitchRow.js";
 import Typography from "../../components/ui/Typography.js";
 import { useStaffUpdate } from "../../hooks/queries/staff.js";
 import { useConfirmation } from "../../hooks/useConfirmation.js";
@@ -19,19 +21,21 @@ import { createPinFormSchema, EMPTY_PIN_VALUES } from "../../utils/createPinForm
 const formSchema = createPinFormSchema({
   name: nameSchema,
   pin: pinSchema.or(z.literal("")),
-}).transform(({ name, pin }) => ({ name, pin }));
+  canRefund: z.boolean(),
+}).transform(({ name, pin, canRefund }) => ({ name, pin, canRefund }));
 
 export default function StaffDetailScreen({ route }) {
-  const { id, name, role, standName, active } = route.params.staffMember;
+  const { id, name, role, standName, active, canRefund } = route.params.staffMember;
   const { t } = useLocale();
   const { joinParts } = useFormatters();
   const requestConfirmation = useConfirmation();
   const staffUpdate = useStaffUpdate(id);
   const { form, handleSaved, saveButtonProps } = useEditForm({
     schema: formSchema,
-    defaultValues: { ...EMPTY_PIN_VALUES, name },
+    defaultValues: { ...EMPTY_PIN_VALUES, name, canRefund },
     action: staffUpdate,
   });
+  const { field: canRefundField } = useController({ control: form.control, name: "canRefund" });
 
   async function confirmDisabling() {
     const isConfirmed = await requestConfirmation({
@@ -52,6 +56,16 @@ export default function StaffDetailScreen({ route }) {
       <Panel>
         <NameField control={form.control} label={t("staff.name")} />
       </Panel>
+      {role === "entrance" && (
+        <Panel hasRows>
+          <SwitchRow
+            title={t("refundPermission.title")}
+            subtitle={t("refundPermission.hint")}
+            value={canRefundField.value}
+            onChange={canRefundField.onChange}
+          />
+        </Panel>
+      )}
       <Panel>
         <Typography variant="caption">{t("staff.pinHint")}</Typography>
         <NewPinFields control={form.control} />

@@ -1,0 +1,26 @@
+import { useLocale } from "../../hooks/useLocale.js";
+import Panel from "../ui/Panel.js";
+import ValueRow from "../ui/ValueRow.js";
+
+/** Shows nothing for a day without bank transfers. */
+export default function BankTransferPanel({ totals }) {
+  const {
+    bankTransferTopupMinor: topupMinor,
+    bankTransferRefundMinor: refundMinor,
+    lateBankTransferMinor: lateMinor,
+  } = totals;
+  const { t } = useLocale();
+  if (topupMinor === 0 && refundMinor === 0) return null;
+  return (
+    <Panel title={t("bankTransfer.title")} hasRows>
+      <ValueRow label={t("bankTransfer.topups")} amountMinor={topupMinor} />
+      <ValueRow label={t("bankTransfer.refunds")} amountMinor={-refundMinor} />
+      {lateMinor !== 0 && <ValueRow label={t("totals.lateTerminal")} amountMinor={-lateMinor} />}
+      <ValueRow
+        label={t("bankTransfer.total")}
+        amountMinor={topupMinor - refundMinor - lateMinor}
+        isTotal
+      />
+    </Panel>
+  );
+}

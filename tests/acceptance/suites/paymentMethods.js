@@ -1,0 +1,78 @@
+import {
+  createVenueWithCard,
+  enterTopup,
+  fillFields,
+  getButton,
+  getTotals,
+  openEntrance,
+  openHomeScreen,
+  pressButton,
+  pressButtons,
+  screen,
+  tapCard,
+} from "../support/index.js";
+
+let venue, card;
+
+test("a venue without an alias offers no transfer", async () => {
+  ({ card } = await openEntrance());
+
+  await enterTopup(card, "5");
+
+  expect(screen).not.toShow("Transfer");
+});
+
+describe("a top-up by transfer", () => {
+  async function confirmTransfer() {
+    await pressButton("Done");
+    await fillFields({ "Transfer reference": "771" });
+    await pressButton(/^Confirm/);
+  }
+
+  beforeEach(async () => {
+    ({ venue, card } = await createVenueWithCard());
+    await venue.changeSettings({ bankTransferAlias: "WINTERMKT" });
+    await openHomeScreen(venue.entrance);
+    await enterTopup(card, "5");
+    await pressButton("Transfer");
+  });
+
+  test("shows the guest the amount and the alias", () => {
+    expect(screen).toShow("5.000", "JD", "Send it to this alias", "WINTERMKT");
+  });
+
+  test("counts in its own total", async () => {
+    await confirmTransfer();
+
+    expect(await getTotals(venue)).toMatchObject({ bankTransferTopupMinor: 5000 });
+  });
+
+  test("that is already on the card is refused without an instruction to repay", async () => {
+    await venue.entrance.bookTopup(card, 5000, { method: "bank_transfer", slipRef: "771" });
+
+    await confirmTransfer();
+
+    expect(screen).toShow(/^This payment is already on the card/);
+    expect(screen).not.toShow(/give the money back/);
+  });
+});
+
+describe("a cashier who cannot refund", () => {
+  beforeEach(async () => {
+    ({ venue, card } = await createVenueWithCard());
+    await venue.manager.patch(`/staff/${venue.entrance.staffId}`, { canRefund: false });
+    await openHomeScreen(venue.entrance);
+    await tapCard(card);
+  });
+
+  test("has no Refund button", () => {
+    expect(screen).not.toShow("Refund");
+  });
+
+  test("cannot return a card that has money to pay out", async () => {
+    await pressButtons("Return card");
+
+    expect(screen).toShow(/^You aren't allowed to refund/);
+    expect(getButton(/^Confirm/)).toBeDisabled();
+  });
+});
