@@ -9,6 +9,7 @@ import SmartphoneIcon from "lucide-react-native/icons/smartphone";
 import StoreIcon from "lucide-react-native/icons/store";
 import TriangleAlertIcon from "lucide-react-native/icons/triangle-alert";
 import UserIcon from "lucide-react-native/icons/user";
+import { useState } from "react";
 import { useActivityEntries } from "../../hooks/queries/activity.js";
 import { useFormatters } from "../../hooks/useFormatters.js";
 import { useLocale } from "../../hooks/useLocale.js";
@@ -17,6 +18,7 @@ import DeviceRow from "../team/DeviceRow.js";
 import Amount from "../ui/Amount.js";
 import ListRow from "../ui/ListRow.js";
 import RecordList from "../ui/RecordList.js";
+import ActivityFilters from "./ActivityFilters.js";
 import SettingChange from "./SettingChange.js";
 
 const ICONS_BY_SUBJECT = {
@@ -37,7 +39,8 @@ export default function ActivityEntryList() {
   const { t } = useLocale();
   const { formatTime, formatDay, joinParts } = useFormatters();
   const { describeGroup } = useReviewText();
-  const query = useActivityEntries();
+  const [filters, setFilters] = useState({ category: null, staffId: null });
+  const query = useActivityEntries(filters);
 
   function renderEntry({ action, details, staffName, createdAt }) {
     const {
@@ -95,6 +98,12 @@ export default function ActivityEntryList() {
   return (
     <RecordList
       query={query}
+      header={<ActivityFilters filters={filters} onChange={setFilters} />}
+      emptyProps={{
+        icon: SettingsIcon,
+        title: t("activity.noChanges"),
+        message: t("activity.noChangesHint"),
+      }}
       getKey={(entry) => String(entry.sequence)}
       renderRecord={renderEntry}
     />

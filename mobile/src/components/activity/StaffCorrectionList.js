@@ -1,9 +1,9 @@
+import { round } from "es-toolkit";
 import Undo2Icon from "lucide-react-native/icons/undo-2";
 import UserIcon from "lucide-react-native/icons/user";
 import { useStaffCorrections } from "../../hooks/queries/activity.js";
 import { useFormatters } from "../../hooks/useFormatters.js";
 import { useLocale } from "../../hooks/useLocale.js";
-import { formatPercent } from "../../utils/percent.js";
 import ListRow from "../ui/ListRow.js";
 import RecordList from "../ui/RecordList.js";
 import StatusPill from "../ui/StatusPill.js";
@@ -17,7 +17,7 @@ export default function StaffCorrectionList() {
   function describeShare({ correctionMinor, salesMinor }) {
     if (salesMinor === 0) return t("activity.noSales");
     return t("activity.shareOfSales", {
-      percent: formatPercent(Math.round((correctionMinor / salesMinor) * 1000) * 10),
+      percent: `${round((correctionMinor / salesMinor) * 100, 1)}%`,
       amount: formatAmountWithSymbol(salesMinor),
     });
   }
