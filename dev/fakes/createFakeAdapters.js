@@ -41,7 +41,7 @@ export function createFakeAdapters({
     ),
     adapters: {
       apiUrl,
-      appVersion: "1.0.0",
+      appVersion: "1.1.0",
       deviceName: null,
       clock: { now: () => Date.now() },
       uptimeClock: { now: () => performance.now() },

@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
 
-const APP_VERSION = "1.0.0";
+const APP_VERSION = "1.1.0";
 
 /** Returns `sendRequest(method, url, body)`, which resolves with the body of a 2xx response. */
 export function createRequestSender(app, { token, staffId } = {}) {

@@ -106,7 +106,7 @@ export async function buildApp({ pool, config, clock }) {
     options: { maxPayload: 1024, closeTimeout: WEBSOCKET_CLOSE_TIMEOUT_MS },
   });
   await app.register(fastifySwagger, {
-    openapi: { info: { title: "Naqra API", version: "1.0.0" } },
+    openapi: { info: { title: "Naqra API", version: "1.1.0" } },
     transform: jsonSchemaTransform,
   });
   await app.register(authentication, context);

@@ -31,7 +31,7 @@ async function seedDevice({ app, pool, clock }, venueId, { staffName, standField
   const staffMember = await insertRow(insertStaffMember, staffFields);
 
   const role = getDeviceRole(stand);
-  const deviceFields = { standId, role, label: `Test ${role} device`, appVersion: "1.0.0" };
+  const deviceFields = { standId, role, label: `Test ${role} device`, appVersion: "1.1.0" };
   const device = await insertRow(upsertDevice, deviceFields);
   const token = signDeviceToken(app.jwt, device);
   return { id: device.id, role, standId, staffId: staffMember.id, token };

@@ -29,12 +29,12 @@ export function buildNewStaffMember(fields) {
 
 /** Returns the body of `PUT /devices/:id`. */
 export function buildBinding({ role, standId = null }) {
-  return { role, standId, label: `Test ${role} device`, appVersion: "1.0.0" };
+  return { role, standId, label: `Test ${role} device`, appVersion: "1.1.0" };
 }
 
 /** Returns the body of `POST /pairing-codes/redeem`. */
 export function buildRedemption(code, fields) {
-  return { code, deviceId: randomUUID(), label: "Vendor device", appVersion: "1.0.0", ...fields };
+  return { code, deviceId: randomUUID(), label: "Vendor device", appVersion: "1.1.0", ...fields };
 }
 
 function createSetupActions(server, accountRow) {
