@@ -7,6 +7,15 @@ export function createReportFileName(parts, extension) {
   return `${words.filter(Boolean).join("-")}.${extension}`;
 }
 
+/** A date has a second day when trade continues after its close. */
+export function getDayFileName({ date, dayNumber }) {
+  return createReportFileName(["day", date, dayNumber > 1 ? String(dayNumber) : ""], "csv");
+}
+
+export function getWorkbookFileName({ from, to, lang }) {
+  return createReportFileName(["report", from, to, lang], "xlsx");
+}
+
 export function getSettlementFileName({ from, to }) {
   return createReportFileName(["settlement", from, to], "csv");
 }

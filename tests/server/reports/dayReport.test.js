@@ -33,7 +33,7 @@ describe("the day CSV", () => {
     assert.equal(body.lastIndexOf("\uFEFF"), 0);
   });
 
-  test("has the local time, the UID tail and an unsigned amount", async () => {
+  test("has the local time, the UID tail and a plain decimal amount", async () => {
     const fixture = await createVenueWithCharge(server);
 
     const [, chargeRecord] = await getDayRecords(fixture);

@@ -1,6 +1,9 @@
 import { formatPlainAmount } from "@naqra/domain/amount";
+import { getReportAmountMinor } from "@naqra/domain/movementTypes";
+import { getDayFileName } from "@naqra/domain/reportFileNames";
 import { formatCardName } from "@naqra/domain/uid";
 import { requireRecord } from "../../errors.js";
+import { createNumericCell } from "../../lib/csv.js";
 import { formatVenueTime } from "../../lib/venueTime.js";
 import { findVenue } from "../venues/repository.js";
 import { findDay, listReportRows } from "./repository.js";
@@ -16,7 +19,7 @@ function toCsvRow(venue, row) {
     formatCardName({ uid: row.cardUid, label: row.cardLabel }),
     row.type,
     row.method,
-    formatPlainAmount(row.amountMinor, venue.currency),
+    createNumericCell(formatPlainAmount(getReportAmountMinor(row), venue.currency)),
     row.slipRef,
     row.reason,
   ];
@@ -29,7 +32,7 @@ function toCsvRow(venue, row) {
 async function* generateRowBatches(reportLimiter, venue, dayId) {
   const readBatch = (afterSequence) =>
     reportLimiter.limitReport(venue.id, () =>
-      listReportRows(pool, venue.id, { dayId, afterSequence, limit: BATCH_ROW_COUNT }),
+      listReportRows(client, venue.id, { dayId, afterSequence, limit: BATCH_ROW_COUNT }),
     );
   let rows = await readBatch(0);
   while (rows.length > 0) {
@@ -42,7 +45,7 @@ export async function createDayReport({ pool, reportLimiter }, { venueId }, dayI
   const day = requireRecord(await findDay(pool, venueId, dayId), "day", dayId);
   const venue = await findVenue(pool, venueId);
   return {
-    fileName: `naqra-day-${day.date}.csv`,
+    fileName: getDayFileName(day),
     header: HEADER,
     rowBatches: generateRowBatches(reportLimiter, venue, dayId),
   };
