@@ -19,6 +19,7 @@ import registerDeviceRoutes from "./modules/devices/routes.js";
 import registerHealthRoutes from "./modules/health/routes.js";
 import registerMovementRoutes from "./modules/movements/routes.js";
 import registerPairingRoutes from "./modules/pairing/routes.js";
+import registerReportRoutes from "./modules/reports/routes.js";
 import registerReviewRoutes from "./modules/reviews/routes.js";
 import registerSettlementRoutes from "./modules/settlement/routes.js";
 import registerStaffRoutes from "./modules/staff/routes.js";
@@ -58,6 +59,7 @@ const ROUTE_PLUGINS = [
   registerHealthRoutes,
   registerMovementRoutes,
   registerPairingRoutes,
+  registerReportRoutes,
   registerReviewRoutes,
   registerSettlementRoutes,
   registerStaffRoutes,

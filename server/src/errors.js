@@ -1,6 +1,7 @@
 /** Every error code of the API, as [HTTP status, default message]. */
 export const API_ERRORS = {
   invalid_input: [400, "The request is invalid"],
+  report_too_large: [400, "The date range has more movements than a workbook holds"],
   reason_required: [400, "reason is required from a manager device"],
 
   invalid_token: [401, "The bearer token is missing, invalid, expired or revoked"],

@@ -7,6 +7,7 @@ import { createDayApi } from "./createDayApi.js";
 import { createDeviceApi } from "./createDeviceApi.js";
 import { createMovementApi } from "./createMovementApi.js";
 import { createPairingApi } from "./createPairingApi.js";
+import { createReportApi } from "./createReportApi.js";
 import { createSettlementApi } from "./createSettlementApi.js";
 import { createStaffApi } from "./createStaffApi.js";
 import { createStandApi } from "./createStandApi.js";
@@ -25,6 +26,7 @@ export function createServices(client) {
     deviceApi: createDeviceApi(client),
     movementApi: createMovementApi(client),
     pairingApi: createPairingApi(client),
+    reportApi: createReportApi(client),
     settlementApi: createSettlementApi(client),
     staffApi: createStaffApi(client),
     standApi: createStandApi(client),

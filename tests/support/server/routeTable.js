@@ -260,6 +260,7 @@ export const ROUTE_TABLE = [
   ["GET /earlier-days", MANAGER],
   ["POST /earlier-days/close", MANAGER, () => ({ body: { lastDate: "2027-01-06" } })],
   ["GET /settlement", MANAGER, () => ({ query: DATE_RANGE })],
+  ["GET /report.xlsx", MANAGER, () => ({ query: { ...DATE_RANGE, lang: "en" } })],
   ["GET /settlement.csv", MANAGER, () => ({ query: DATE_RANGE })],
   [
     "GET /stands/:id/statement",

@@ -14,7 +14,7 @@ import { findVenue } from "../venues/repository.js";
 import { listRecordedStaffIds, loadDayCash, selectDayRecords } from "./dayCash.js";
 
 /** Lists every active cashier, and each other staff member who has a payment or a cash record. */
-function listDrawers(dayCash, staff) {
+export function listDrawers(dayCash, staff) {
   const groups = dayCash.groups.filter((group) => getReceivedMinor(group) !== 0);
   const staffIds = listRecordedStaffIds({ ...dayCash, groups });
   return staff

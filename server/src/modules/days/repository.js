@@ -34,6 +34,15 @@ export function listDays(database, venueId, offset) {
   );
 }
 
+export function listDaysBetween(database, venueId, { from, to }) {
+  return queryRows(
+    database,
+    `SELECT ${LISTED_DAY_COLUMNS} FROM days WHERE venue_id = $1 AND date BETWEEN $2 AND $3
+     ORDER BY date, sequence`,
+    [venueId, from, to],
+  );
+}
+
 export function listOpenDays(database, venueId) {
   return queryRows(
     database,

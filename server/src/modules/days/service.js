@@ -20,7 +20,7 @@ import { findDay, listDays } from "./repository.js";
 import { listStandTotals } from "./standTotals.js";
 
 /** A closed day stores its expected cash. An open day's comes from its current records. */
-function addExpectedCash(day, dayCash) {
+export function addExpectedCash(day, dayCash) {
   const cashExpectedMinor = day.cashExpectedMinor ?? sumExpectedCash(dayCash.groups, dayCash);
   return { ...day, cashExpectedMinor };
 }

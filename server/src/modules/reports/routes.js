@@ -1,0 +1,25 @@
+import { WORKBOOK_MEDIA_TYPE } from "@naqra/domain/workbook";
+import { create as createContentDisposition } from "content-disposition";
+import { z } from "zod";
+import { createFileResponse } from "../../lib/responses.js";
+import { rangeSchema } from "../settlement/routes.js";
+import { createWorkbook } from "./service.js";
+
+export default async function registerReportRoutes(app, context) {
+  app.get("/report.xlsx", {
+    config: { roles: ["manager"] },
+    // A HEAD request would write the whole file only to discard it.
+    exposeHeadRoute: false,
+    schema: {
+      querystring: rangeSchema.safeExtend({ lang: z.enum(["ar", "en"]).default("ar") }),
+      response: createFileResponse(WORKBOOK_MEDIA_TYPE),
+    },
+    async handler({ caller, query }, reply) {
+      const { fileName, stream } = await createWorkbook(context, caller, query);
+      return reply
+        .type(WORKBOOK_MEDIA_TYPE)
+        .header("Content-Disposition", createContentDisposition(fileName))
+        .send(stream);
+    },
+  });
+}

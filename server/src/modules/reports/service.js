@@ -1,0 +1,55 @@
+import { getWorkbookFileName } from "@naqra/domain/reportFileNames";
+import { formatVenueTime } from "../../lib/venueTime.js";
+import { loadReport } from "./loadReport.js";
+import { listWorkbookMovements } from "./repository.js";
+import { createCashRecordSheet, createDaySheet, createDrawerSheet } from "./sheets/cashSheets.js";
+import { createMovementSheet } from "./sheets/createMovementSheet.js";
+import { createReconciliationSheet } from "./sheets/createReconciliationSheet.js";
+import { createItemSheet, createPayoutSheet, createStandSheet } from "./sheets/standSheets.js";
+import { getWorkbookText } from "./text/getWorkbookText.js";
+import { writeWorkbook } from "./writeWorkbook.js";
+
+const BATCH_ROW_COUNT = 1000;
+
+/** Each batch is a separate query, so a slow download holds no database connection. */
+async function* generateMovementBatches(reportLimiter, { venue, days, lastSequence }) {
+  for (const day of days) {
+    const page = { dayId: day.id, afterSequence: 0, lastSequence, limit: BATCH_ROW_COUNT };
+    let movements;
+    do {
+      movements = await reportLimiter.readReport(venue.id, (client) =>
+        listWorkbookMovements(client, venue.id, page),
+      );
+      yield { day, movements };
+      page.afterSequence = movements.at(-1)?.sequence;
+    } while (movements.length === BATCH_ROW_COUNT);
+  }
+}
+
+/** Returns the `fileName` and the `stream` of the workbook for the dates `from` to `to`. */
+export async function createWorkbook({ reportLimiter, clock }, { venueId }, { lang, ...range }) {
+  const nowMs = clock.now();
+  const report = await reportLimiter.readReport(venueId, (client) =>
+    loadReport(client, venueId, { range, nowMs }),
+  );
+  const { venue } = report;
+  const text = getWorkbookText(lang, venue);
+  const createdAt = formatVenueTime(venue, new Date(nowMs).toISOString());
+  const stream = writeWorkbook({
+    title: venue.name,
+    subtitle: text.formatSubtitle({ ...venue, ...range, createdAt }),
+    currency: venue.currency,
+    isRightToLeft: lang === "ar",
+    sheets: [
+      createReconciliationSheet(report, text),
+      createDaySheet(report, text),
+      createStandSheet(report, text),
+      createPayoutSheet(report, text),
+      createDrawerSheet(report, text),
+      createCashRecordSheet(report, text),
+      createItemSheet(report, text),
+      createMovementSheet(report, text, generateMovementBatches(reportLimiter, report)),
+    ],
+  });
+  return { fileName: getWorkbookFileName({ ...range, lang }), stream };
+}
