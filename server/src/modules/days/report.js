@@ -29,10 +29,10 @@ function toCsvRow(venue, row) {
  * Each batch is a separate query, so a slow download holds no database connection. A venue's
  * movements commit in sequence order, so no row is skipped.
  */
-async function* generateRowBatches(reportLimiter, venue, dayId) {
+async function* generateRowBatches({ pool, reportLimiter }, venue, dayId) {
   const readBatch = (afterSequence) =>
     reportLimiter.limitReport(venue.id, () =>
-      listReportRows(client, venue.id, { dayId, afterSequence, limit: BATCH_ROW_COUNT }),
+      listReportRows(pool, venue.id, { dayId, afterSequence, limit: BATCH_ROW_COUNT }),
     );
   let rows = await readBatch(0);
   while (rows.length > 0) {
@@ -47,6 +47,6 @@ export async function createDayReport({ pool, reportLimiter }, { venueId }, dayI
   return {
     fileName: getDayFileName(day),
     header: HEADER,
-    rowBatches: generateRowBatches(reportLimiter, venue, dayId),
+    rowBatches: generateRowBatches({ pool, reportLimiter }, venue, dayId),
   };
 }
