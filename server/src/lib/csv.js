@@ -1,6 +1,6 @@
 import { Readable } from "node:stream";
-import { create as createContentDisposition } from "content-disposition";
 import { stringify } from "csv-stringify/sync";
+import { sendFile } from "./sendFile.js";
 
 /** Marks a signed decimal, so that its minus sign is not escaped as the start of a formula. */
 export function createNumericCell(text) {
@@ -22,8 +22,6 @@ async function* generateCsv(header, rowBatches) {
 
 /** Streams a CSV file. `rowBatches` is an iterable, or an async iterable, of arrays of rows. */
 export function sendCsv(reply, { fileName, header, rowBatches }) {
-  return reply
-    .type("text/csv; charset=utf-8")
-    .header("Content-Disposition", createContentDisposition(fileName))
-    .send(Readable.from(generateCsv(header, rowBatches), { objectMode: false }));
+  const stream = Readable.from(generateCsv(header, rowBatches), { objectMode: false });
+  return sendFile(reply, { fileName, mediaType: "text/csv; charset=utf-8", stream });
 }

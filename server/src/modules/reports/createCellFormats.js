@@ -1,5 +1,5 @@
 import { CURRENCIES } from "@naqra/domain/amount";
-import { identity, mapValues } from "es-toolkit";
+import { identity, mapValues, omit } from "es-toolkit";
 
 const FONT = { name: "Arial", size: 10 };
 const BOLD_FONT = { ...FONT, bold: true };
@@ -43,7 +43,7 @@ function listValueFormats(currency) {
  * these style objects, because ExcelJS caches a style by its identity.
  */
 export function createCellFormats({ currency, isRightToLeft }) {
-  const textAlignment = { horizontal: isRightToLeft ? "right" : "left", indent: 1 };
+  const textAlignment = isRightToLeft ? { horizontal: "right" } : { horizontal: "left", indent: 1 };
   const headingAlignment = {
     ...textAlignment,
     readingOrder: isRightToLeft ? "rtl" : "ltr",
@@ -56,17 +56,17 @@ export function createCellFormats({ currency, isRightToLeft }) {
     const alignment = name === "text" ? textAlignment : { horizontal, readingOrder: "ltr" };
     const style = { numFmt, alignment, font: FONT };
     const totalStyle = { ...style, font: BOLD_FONT, fill: createFill("FFE8ECEF") };
-    return { ...format, style, totalStyle };
+    const headerStyle = {
+      font: { ...BOLD_FONT, color: { argb: "FFFFFFFF" } },
+      fill: createFill("FF1E293B"),
+      alignment: { ...omit(alignment, ["readingOrder"]), vertical: "top", wrapText: true },
+    };
+    return { ...format, style, totalStyle, headerStyle };
   });
 
   const styles = {
     title: { font: { ...BOLD_FONT, size: 14 }, alignment: headingAlignment },
     note: { font: { ...FONT, color: { argb: "FF475569" } }, alignment: headingAlignment },
-    header: {
-      font: { ...BOLD_FONT, color: { argb: "FFFFFFFF" } },
-      fill: createFill("FF1E293B"),
-      alignment: { ...headingAlignment, horizontal: "center", vertical: "top", indent: 0 },
-    },
   };
   return { formats, styles };
 }

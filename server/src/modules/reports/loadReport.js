@@ -11,7 +11,7 @@ import { listDaysBetween } from "../days/repository.js";
 import { addExpectedCash } from "../days/service.js";
 import { listTotalGroups } from "../days/totalsRepository.js";
 import { listItemTotals } from "../settlement/repository.js";
-import { loadSettlement } from "../settlement/service.js";
+import { loadSettlement } from "../settlement/loadSettlement.js";
 import { listStaff } from "../staff/repository.js";
 import { listStandEntries } from "../standEntries/repository.js";
 import { listStands } from "../stands/repository.js";

@@ -16,7 +16,7 @@ export function listWorkbookMovements(database, venueId, page) {
     database,
     `SELECT
        movement.id, movement.sequence, movement.stand_id, occurred_at, type, method, amount_minor,
-       slip_ref, note, reason, offline, is_received_after_close,
+       slip_ref, note, reason, is_cancel, offline, is_received_after_close,
        coalesce(ref_movement_id, parent_movement_id, corrected_movement_id) AS related_id,
        ${MOVEMENT_NAME_COLUMNS}
      FROM (

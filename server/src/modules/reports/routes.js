@@ -1,7 +1,7 @@
 import { WORKBOOK_MEDIA_TYPE } from "@naqra/domain/workbook";
-import { create as createContentDisposition } from "content-disposition";
 import { z } from "zod";
 import { createFileResponse } from "../../lib/responses.js";
+import { sendFile } from "../../lib/sendFile.js";
 import { rangeSchema } from "../settlement/routes.js";
 import { createWorkbook } from "./service.js";
 
@@ -16,10 +16,7 @@ export default async function registerReportRoutes(app, context) {
     },
     async handler({ caller, query }, reply) {
       const { fileName, stream } = await createWorkbook(context, caller, query);
-      return reply
-        .type(WORKBOOK_MEDIA_TYPE)
-        .header("Content-Disposition", createContentDisposition(fileName))
-        .send(stream);
+      return sendFile(reply, { fileName, mediaType: WORKBOOK_MEDIA_TYPE, stream });
     },
   });
 }

@@ -16,7 +16,9 @@ import { createCellFormats } from "./createCellFormats.js";
  */
 
 const HEADER_ROW_NUMBER = 4;
-const LINE_HEIGHT_POINTS = 16;
+// Keeps a heading within the width of a laptop's screen.
+const MAX_HEADING_COLUMN_COUNT = 9;
+const LINE_HEIGHT_POINTS = 14;
 // About 2 ms of work, after which waiting requests run.
 const ROWS_PER_TASK = 40;
 // All workbooks share one queue, so the delay of other requests does not grow with their number.
@@ -32,7 +34,8 @@ function addWorksheet(workbook, { name, columns }, { isRightToLeft }) {
 }
 
 function writeHeading(worksheet, { name, note, columns }, { title, subtitle, styles }) {
-  const sheetWidth = sumBy(columns, ({ width }) => width);
+  const headingColumns = columns.slice(0, MAX_HEADING_COLUMN_COUNT);
+  const headingWidth = sumBy(headingColumns, ({ width }) => width);
   for (const [text, style] of [
     [`${name}: ${title}`, styles.title],
     [subtitle, styles.note],
@@ -41,13 +44,13 @@ function writeHeading(worksheet, { name, note, columns }, { title, subtitle, sty
     const row = worksheet.addRow([text]);
     row.getCell(1).style = style;
     // Spreadsheets do not fit a row's height to a merged cell.
-    row.height = LINE_HEIGHT_POINTS * (Math.ceil(text.length / sheetWidth) + 0.5);
-    worksheet.mergeCells(row.number, 1, row.number, columns.length);
+    row.height = LINE_HEIGHT_POINTS * (Math.ceil(text.length / headingWidth) + 0.5);
+    worksheet.mergeCells(row.number, 1, row.number, headingColumns.length);
   }
   const headerRow = worksheet.addRow(columns.map(({ header }) => header));
   headerRow.height = LINE_HEIGHT_POINTS * 3;
-  headerRow.eachCell((cell) => {
-    cell.style = styles.header;
+  headerRow.eachCell((cell, columnNumber) => {
+    cell.style = columns[columnNumber - 1].headerStyle;
   });
   headerRow.commit();
 }

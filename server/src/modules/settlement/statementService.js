@@ -7,7 +7,7 @@ import { listStands } from "../stands/repository.js";
 import { requireAccessibleStand } from "../stands/standReference.js";
 import { findVenue } from "../venues/repository.js";
 import { listItemTotals, listSettledDays, listStaffTips } from "./repository.js";
-import { listRangeDayIds } from "./service.js";
+import { listRangeDayIds } from "./loadSettlement.js";
 import { loadStandAccounts } from "./standAccounts.js";
 
 /** Returns one stand's closed days and entries from `from` to `to`, and what it is owed. */

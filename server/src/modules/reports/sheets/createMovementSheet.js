@@ -45,7 +45,7 @@ export function createMovementSheet({ venue, days, standsById }, text, movementB
       balanceChangeMinor: getBalanceChangeMinor(movement),
       slipRef: movement.slipRef,
       note: movement.note,
-      reason: movement.reason,
+      reason: movement.isCancel ? text.cancelReason : movement.reason,
       offline: movement.offline ? text.yes : null,
       late: movement.isReceivedAfterClose ? text.yes : null,
       ...toDayCells(day, text),

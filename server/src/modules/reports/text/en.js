@@ -4,6 +4,7 @@ export const ENGLISH_TEXT = {
   total: "Total",
   closedTotal: "Closed days",
   office: "Office",
+  cancelReason: "Cancelled on the phone",
   yes: "Yes",
   sheetNames: {
     reconciliation: "Reconciliation",
@@ -24,7 +25,7 @@ export const ENGLISH_TEXT = {
     payouts:
       "Every payment, fee and credit recorded on these dates. A voided entry shows its amount under Voided only, and changes nothing that is owed.",
     drawers:
-      "One row for each person and day. Counted and Difference cover the shifts that were ended; the rest is Not counted. Split cash stays with the seller, so only \"Part of the day's cash\" adds up to the day's expected cash.",
+      "One row for each person and day, and one for cash that the office added or took out. Counted and Difference cover the shifts that were ended; the rest is Not counted. Split cash stays with the seller, so only \"Part of the day's cash\" adds up to the day's expected cash.",
     cashRecords:
       "Cash put into or taken out of each drawer, and the last count of each shift. A shortage is negative.",
     items:
