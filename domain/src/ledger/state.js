@@ -107,9 +107,17 @@ export function recordRefusal(ledger, refusal) {
 }
 
 /** Returns the card of `cardId`, followed by each card that replaced it in turn. */
-export function listReplacementChain(ledger, cardId) {
+function listReplacementChain(ledger, cardId) {
   const card = ledger.cardsById.get(cardId);
   return card.replacedBy ? [card, ...listReplacementChain(ledger, card.replacedBy)] : [card];
+}
+
+/** Returns the whole chain that contains `cardId`, from the guest's first card. */
+export function listFullReplacementChain(ledger, cardId) {
+  const { replacesCardId } = ledger.cardsById.get(cardId);
+  return replacesCardId
+    ? listFullReplacementChain(ledger, replacesCardId)
+    : listReplacementChain(ledger, cardId);
 }
 
 /** Follows `replacedBy` to the card that holds the balance. */

@@ -1,12 +1,12 @@
 import { takeRightWhile } from "es-toolkit";
-import { listCardMovements, listReplacementChain } from "./state.js";
+import { listCardMovements, listFullReplacementChain } from "./state.js";
 
 /**
  * Undoes the renewals of every top-up after the last top-up or grant that is still in effect, so
  * the order of voids does not matter. A top-up without `previousCard` restores nothing.
  */
 function getRestoredValidUntil(ledger, card, topup) {
-  const renewals = listReplacementChain(ledger, topup.cardId)
+  const renewals = listFullReplacementChain(ledger, topup.cardId)
     .flatMap(({ id }) => listCardMovements(ledger, id))
     .filter(({ type }) => type === "topup" || type === "promo_grant");
   const voidedTopups = takeRightWhile(renewals, ({ id }) => ledger.compensatedMovementIds.has(id));

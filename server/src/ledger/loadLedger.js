@@ -1,5 +1,9 @@
 import { randomUUID } from "node:crypto";
-import { createLedgerState, indexMovement, listReplacementChain } from "@naqra/domain/ledger/state";
+import {
+  createLedgerState,
+  indexMovement,
+  listFullReplacementChain,
+} from "@naqra/domain/ledger/state";
 import { compact, difference, sortBy, uniq, uniqBy } from "es-toolkit";
 import { prepareStatement, queryRows } from "../database/query.js";
 import { getVenueBusinessDate } from "../lib/venueTime.js";
@@ -47,10 +51,13 @@ const SELECT_DAYS = prepareStatement(`
   SELECT id, date, status, closed_at FROM days
   WHERE venue_id = $1 AND (status = 'open' OR closed_at >= $2)`);
 
-/** Adds the cards of `cardIds` to `cards`, and every card that replaces one of them. */
+/** Adds the cards of `cardIds` to `cards`, and the other cards of their replacement chains. */
 async function addRelatedCards(client, venueId, cards, cardIds) {
   const loadedIds = new Set(cards.map((card) => card.id));
-  const requiredIds = [...cardIds, ...cards.map((card) => card.replacedBy)];
+  const requiredIds = [
+    ...cardIds,
+    ...cards.flatMap((card) => [card.replacedBy, card.replacesCardId]),
+  ];
   const missingIds = requiredIds.filter((cardId) => !loadedIds.has(cardId));
   const relatedCards = await selectCardsById(client, venueId, missingIds);
   if (relatedCards.length === 0) return cards;
@@ -70,7 +77,7 @@ function listHistoryCardIds(ledger, { targets, historyUids }) {
   const uids = new Set(historyUids);
   const cards = [...ledger.cardsById.values()].filter(({ uid }) => uids.has(uid));
   return [...cards.map(({ id }) => id), ...targets.map(({ cardId }) => cardId)]
-    .flatMap((cardId) => listReplacementChain(ledger, cardId))
+    .flatMap((cardId) => listFullReplacementChain(ledger, cardId))
     .map(({ id }) => id);
 }
 

@@ -33,6 +33,17 @@ test("copies the balance, validUntil and termsAnswer to the new card", async () 
   });
 });
 
+test("voiding the top-ups of the old card and then of the new one restores validUntil", async () => {
+  const { venue, manager, entrance, card } = await createVenueWithCard(server, { balanceMinor: 0 });
+  const oldTopup = await entrance.bookTopup(card, 1000);
+  const newTopup = await entrance.bookTopup(await venue.replaceCard(card), 1000);
+  await manager.bookCompensation("topup_void", oldTopup);
+
+  const { body } = await manager.sendCompensation("topup_void", newTopup);
+
+  assertFields(body.card, { balanceMinor: 0, validUntil: null });
+});
+
 test("sets the old card to replaced with a zero balance", async () => {
   const { venue, card } = await createVenueWithCard(server);
 
