@@ -2,6 +2,7 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 import * as fc from "fast-check";
 import {
+  assertError,
   createTestVenue,
   createVenueWithCard,
   createVenueWithCharge,
@@ -26,10 +27,9 @@ async function createVenueWithTwoDays() {
 test("every combination of filters lists the matching movements, newest first", async () => {
   const venue = await createVenueWithTwoDays();
   const movements = await venue.listMovements();
-  const valuesByName = ["dayId", "standId", "type", "review"].map((name) => [
-    name,
-    fc.constantFrom(...movements.map((movement) => movement[name])),
-  ]);
+  const valuesByName = ["dayId", "standId", "type", "review", "staffId", "amountMinor"].map(
+    (name) => [name, fc.constantFrom(...movements.map((movement) => movement[name]))],
+  );
   const filterSets = fc.record(Object.fromEntries(valuesByName), { requiredKeys: [] });
 
   async function assertFilteredList(filters) {
@@ -45,6 +45,58 @@ test("every combination of filters lists the matching movements, newest first", 
   await fc.assert(fc.asyncProperty(filterSets, assertFilteredList), { seed: 1, numRuns: 150 });
 });
 
+for (const slipRef of ["AB-007", "ab-007", " AB-٠٠٧ "]) {
+  test(`slipRef "${slipRef}" finds only the slip AB-007`, async () => {
+    const { venue, entrance, card } = await createVenueWithCard(server);
+    const topup = await entrance.bookTopup(card, 100, { method: "terminal", slipRef: "AB-007" });
+    await entrance.bookTopup(card, 100, { method: "terminal", slipRef: "AB-0071" });
+
+    const movements = await venue.listMovements(new URLSearchParams({ slipRef }));
+
+    assert.deepEqual(listIds(movements), [topup.id]);
+  });
+}
+
+test("timestamps in from and to select a queued charge by the time that it occurred", async () => {
+  const { venue, stand, card } = await createVenueWithCard(server);
+  server.clock.advanceTime(1);
+  const charge = stand.buildCharge(card, 100);
+  server.clock.advanceTime(1);
+  await stand.syncOperations([charge, stand.buildCharge(card, 100)]);
+
+  const time = charge.createdAtDevice;
+  const movements = await venue.listMovements(`from=${time}&to=${time}`);
+
+  assert.deepEqual(listIds(movements), [charge.id]);
+});
+
+test("dates in from and to select whole business dates", async () => {
+  const { venue, stand, card } = await createVenueWithCard(server);
+  const charges = [];
+  for (const time of ["01T05:59:59.999", "01T06:00:00", "02T05:59:59.999", "02T06:00:00"]) {
+    server.clock.advanceTime(Date.parse(`2027-02-${time}+03:00`) - server.clock.now());
+    charges.push(await stand.bookCharge(card, 100));
+  }
+
+  const movements = await venue.listMovements("from=2027-02-01&to=2027-02-01");
+
+  assert.deepEqual(listIds(movements), listIds([charges[2], charges[1]]));
+});
+
+for (const query of [
+  "amountMinor=3.5",
+  "amountMinor=0",
+  "slipRef=%00",
+  "from=yesterday",
+  "from=2027-01-08&to=2027-01-07",
+]) {
+  test(`${query} is invalid`, async () => {
+    const { manager } = await createTestVenue(server);
+
+    assertError(await manager.get(`/movements?${query}`), 400, "invalid_input");
+  });
+}
+
 test("a cursor continues a filtered list", async () => {
   const { venue, manager, stand, card } = await createVenueWithCard(server);
   const charges = Array.from({ length: 52 }, () => stand.buildCharge(card, 1));
@@ -56,7 +108,7 @@ test("a cursor continues a filtered list", async () => {
   assert.deepEqual(listIds(movements), listIds([charges[1], charges[0]]));
 });
 
-for (const filterName of ["standId", "dayId"]) {
+for (const filterName of ["standId", "dayId", "staffId", "cardId", "amountMinor"]) {
   test(`another venue's ${filterName} lists nothing`, async () => {
     const { charge } = await createVenueWithCharge(server);
     const otherVenue = await createTestVenue(server);

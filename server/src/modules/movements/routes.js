@@ -1,6 +1,12 @@
 import { toPublicMovement } from "@naqra/domain/ledger/publicMovement";
 import { MOVEMENT_TYPES } from "@naqra/domain/movementTypes";
-import { idSchema } from "@naqra/domain/schemas/fields";
+import {
+  amountSchema,
+  dateSchema,
+  idSchema,
+  slipRefSchema,
+  timestampSchema,
+} from "@naqra/domain/schemas/fields";
 import { operationSchema } from "@naqra/domain/schemas/operation";
 import { z } from "zod";
 import { ApiError } from "../../errors.js";
@@ -20,6 +26,17 @@ const idListSchema = z
   .transform((text) => text.split(","))
   .pipe(z.array(idSchema).max(PAGE_SIZE));
 
+const amountTextSchema = z
+  .string()
+  .regex(/^\d+$/, "must be an integer")
+  .transform(Number)
+  .pipe(amountSchema);
+
+const timeBoundSchema = z.union(
+  [dateSchema, timestampSchema],
+  "must be a business date or a timestamp",
+);
+
 const filtersSchema = z.object({
   ids: createOptionalParameter(idListSchema),
   review: createOptionalParameter(z.enum(["none", "pending", "accepted", "reversed"])),
@@ -28,6 +45,11 @@ const filtersSchema = z.object({
   cardId: createOptionalParameter(idSchema),
   dayId: createOptionalParameter(idSchema),
   type: createOptionalParameter(z.enum(MOVEMENT_TYPES)),
+  staffId: createOptionalParameter(idSchema),
+  amountMinor: createOptionalParameter(amountTextSchema),
+  slipRef: createOptionalParameter(slipRefSchema),
+  from: createOptionalParameter(timeBoundSchema),
+  to: createOptionalParameter(timeBoundSchema),
   cursor: cursorSchema,
 });
 

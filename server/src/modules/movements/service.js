@@ -8,6 +8,7 @@ import { listCurrentCards, listHistoryCardIds } from "../cards/repository.js";
 import { listOpenDays } from "../days/repository.js";
 import { listCardBlockTimes } from "../reviews/cardHistory.js";
 import { findMovement, listMovements, listReferringMovements } from "./repository.js";
+import { resolveTimeRange } from "./timeRange.js";
 import { toDeviceMovement } from "./views.js";
 
 /** Adds what a manager needs to decide on each movement. */
@@ -34,7 +35,7 @@ async function addManagerDetails(database, { venueId, device }, rows) {
       cardPromoMinor: card.promoMinor,
       heldDepositMinor: deposit?.amountMinor ?? 0,
       cashPartMinor: parts.find(({ type }) => type === "cash_part")?.amountMinor ?? 0,
-      tipMinor: parts.find(({ type }) => type === "tip")?.amountMinor ?? 0,
+      tipMinor: parts.find(({ type }) => type === "tip" || type === "tip_void")?.amountMinor ?? 0,
       compensationId: compensation?.id ?? null,
       isDayOpen,
       isReversible: row.type in MANAGER_COMPENSATION_TYPES && !compensation && isDayOpen,
@@ -46,6 +47,7 @@ export async function getMovementPage({ pool }, caller, { cardId, ...filters }) 
   const cardIds = cardId && (await listHistoryCardIds(pool, cardId));
   const rows = await listMovements(pool, caller.venueId, {
     ...filters,
+    ...(await resolveTimeRange(pool, caller.venueId, filters)),
     cardIds,
     limit: PAGE_SIZE + 1,
   });
