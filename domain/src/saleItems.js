@@ -19,6 +19,11 @@ export function getCardTotalMinor({ amountMinor, tipMinor }) {
   return amountMinor + (tipMinor ?? 0);
 }
 
+/** Returns everything that the guest pays in a `charge` operation: the sale and its tip. */
+export function getPaymentTotalMinor(operation) {
+  return getSaleTotalMinor(operation) + (operation.tipMinor ?? 0);
+}
+
 /** Returns the fields of a `charge` that takes `balanceMinor` from the card and the rest in cash. */
 export function splitSaleTotal(totalMinor, { balanceMinor, partId }) {
   return {

@@ -7,6 +7,11 @@ import { useAction } from "./useAction.js";
 import { useLocale } from "./useLocale.js";
 import { useRuntime } from "./useRuntime.js";
 
+/** A refused charge is repeated under a new id, because a queued cancel may block the first. */
+function getRetryFields(operation) {
+  return omit(operation, ["id", "createdAtDevice", "isClockSetBack"]);
+}
+
 /** Submits a stand's or the entrance's operation, online or offline. */
 export function useOperationSubmission() {
   const { adapters, offlineClient, sessionStore, saleStore, resultStore } = useRuntime();
@@ -60,12 +65,12 @@ export function useOperationSubmission() {
     submitOperation({ type: "charge", cardUid, items, note, ...amounts });
   }
 
-  /** Repeats a refused charge under a new id, because a queued cancel may block the first. */
+  function submitWithoutTip({ operation }) {
+    submitOperation(omit(getRetryFields(operation), ["tipMinor"]));
+  }
+
   function submitOnAllowance({ operation }) {
-    runAction({
-      fields: omit(operation, ["id", "createdAtDevice", "isClockSetBack"]),
-      usesAllowance: true,
-    });
+    runAction({ fields: getRetryFields(operation), usesAllowance: true });
   }
 
   return {
@@ -73,6 +78,7 @@ export function useOperationSubmission() {
     submitArmedCharge,
     submitUndo,
     submitSplit,
+    submitWithoutTip,
     submitOnAllowance,
     isPending,
   };

@@ -9,13 +9,16 @@ export function useReviewText() {
 
   function describeReversal(movement) {
     if (needsCorrection(movement)) return t("correction.useInstead");
-    return t(`movement.reversalEffects.${movement.type}`, {
+    const { cardBalanceMinor, balanceChangeMinor, tipMinor, heldDepositMinor } = movement;
+    const effectText = t(`movement.reversalEffects.${movement.type}`, {
       stand: movement.standName,
       amount: formatAmountWithSymbol(movement.amountMinor),
       balance: formatAmountWithSymbol(
-        movement.cardBalanceMinor - movement.balanceChangeMinor + movement.heldDepositMinor,
+        cardBalanceMinor - balanceChangeMinor + tipMinor + heldDepositMinor,
       ),
     });
+    if (tipMinor === 0) return effectText;
+    return `${effectText} ${t("tip.reversalEffect", { amount: formatAmountWithSymbol(tipMinor) })}`;
   }
 
   function describeAcceptance({ type, standName, cardBalanceMinor }) {

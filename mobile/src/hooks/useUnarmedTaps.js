@@ -1,3 +1,4 @@
+import { getCardTotalMinor } from "@naqra/domain/saleItems";
 import { formatCardName } from "@naqra/domain/uid";
 import { useNavigation } from "@react-navigation/native";
 import { useEffect, useEffectEvent, useRef } from "react";
@@ -55,7 +56,7 @@ export function useUnarmedTaps() {
     const charge = uid && getCompletedCharge(route);
     if (charge && charge.cardUid === uid) {
       // A plain "Not charged" would make the seller charge this guest a second time.
-      const amount = formatAmountWithSymbol(charge.amountMinor);
+      const amount = formatAmountWithSymbol(getCardTotalMinor(charge));
       const time = formatTime(charge.createdAtDevice);
       playFeedback("warning");
       showToast(t("result.unarmedTap.alreadyPaid", { amount, time }), "warning");

@@ -34,6 +34,7 @@ import FreeCreditTapsScreen from "../screens/manager/FreeCreditTapsScreen.js";
 import ImportCardsScreen from "../screens/manager/ImportCardsScreen.js";
 import LeftoverBalancesScreen from "../screens/manager/LeftoverBalancesScreen.js";
 import MovementDetailScreen from "../screens/manager/MovementDetailScreen.js";
+import MovementFilterScreen from "../screens/manager/MovementFilterScreen.js";
 import MovementsScreen from "../screens/manager/MovementsScreen.js";
 import NewPairingCodeScreen from "../screens/manager/NewPairingCodeScreen.js";
 import OfflineReviewScreen from "../screens/manager/OfflineReviewScreen.js";
@@ -100,6 +101,7 @@ export const SCREEN_GROUPS = {
   manager: {
     Dashboard: DashboardScreen,
     Movements: MovementsScreen,
+    MovementFilter: MovementFilterScreen,
     MovementDetail: MovementDetailScreen,
     CorrectTopup: CorrectTopupScreen,
     Alert: AlertScreen,

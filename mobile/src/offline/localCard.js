@@ -8,6 +8,7 @@ import {
   listMovements,
   toTargetMovement,
 } from "@naqra/domain/operations";
+import { getCardTotalMinor } from "@naqra/domain/saleItems";
 import { getEntryCardUid } from "./openOperationQueue.js";
 import { tryWrite } from "./tryWrite.js";
 
@@ -59,9 +60,10 @@ function getBalanceBeforeQueuedCharges(state, { uid, uidHash }) {
 
 /** Returns true for a charge that a local card refuses and the venue's offline allowance covers. */
 export function isEntryWithinAllowance(state, card, entry) {
-  const { type, cashPart, amountMinor } = entry.operation;
+  const { type, cashPart } = entry.operation;
   if (!card || type !== "charge" || cashPart) return false;
   const { venue, businessDate } = createOperationContext(state, entry);
+  const amountMinor = getCardTotalMinor(entry.operation);
   const cachedBalanceMinor = getBalanceBeforeQueuedCharges(state, card);
   return isWithinOfflineAllowance({ card, cachedBalanceMinor, amountMinor, venue, businessDate });
 }

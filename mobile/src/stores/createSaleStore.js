@@ -112,6 +112,16 @@ export function createSaleStore() {
         return get().armedCharge;
       },
 
+      /**
+       * Returns the armed charge with `tipMinor`, or null once a card has been read. The draft
+       * holds no tip, so the next arming starts without one.
+       */
+      setTip(tipMinor) {
+        const { armedCharge } = get();
+        if (armedCharge) set({ armedCharge: { ...armedCharge, tipMinor } });
+        return get().armedCharge;
+      },
+
       /** Returns the armed charge to the first caller only, so one arming accepts one read. */
       takeArmedCharge() {
         const { armedCharge } = get();

@@ -28,6 +28,15 @@ const ROLES = {
       [2, /^(Decimal point|Delete|Cancel|Back|Close|Menu|Check card)$/],
     ],
   },
+  "stand with tips": {
+    openRole: (options) => openStand({ ...options, settings: { tipsAllowed: true } }),
+    promptTapWeight: 12,
+    weightedLabels: [
+      [100, /^(Arm|\d\.\d{3})$/],
+      [40, /^(Tap anywhere.*|No tip)$/],
+      [8, /^([12]|Undo.*|Cancel)$/],
+    ],
+  },
 };
 
 async function createWeightedCards(venue) {
@@ -53,7 +62,7 @@ async function listBookings(venue, observations) {
     .filter(({ movement }) => movement);
 }
 
-describe.each(Object.entries(ROLES))("%s", (_role, { openRole, weightedLabels }) => {
+describe.each(Object.entries(ROLES))("%s", (_role, { openRole, ...weights }) => {
   const bookingCounts = [];
 
   // Fails when a renamed button keeps the input from reaching any booking.
@@ -71,14 +80,14 @@ describe.each(Object.entries(ROLES))("%s", (_role, { openRole, weightedLabels })
       seed,
       stepCount: STEP_COUNT,
       weightedCards,
-      weightedLabels,
+      ...weights,
     });
 
     const bookings = await listBookings(venue, observations);
     bookingCounts.push(bookings.length);
     for (const [index, booking] of bookings.entries()) {
       const { stepIndex, displayedAmounts, movement } = booking;
-      expect([stepIndex, movement.cardName, movement.amountMinor]).toEqual([
+      expect([stepIndex, movement.cardName, movement.amountMinor + movement.tipMinor]).toEqual([
         stepIndex,
         getExpectedCardName(booking, bookings[index - 1]),
         ...displayedAmounts,

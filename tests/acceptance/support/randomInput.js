@@ -9,13 +9,14 @@ import { tapCardOnReader } from "./userActions.js";
 
 const AMOUNT_PATTERN = /\d[\d,]*\.\d{3}/;
 const COMMIT_LABEL_PATTERN = /^(Confirm|Arm|Undo)\b/;
+const TIP_LABEL_PATTERN = /^(No tip|\d\.\d{3})$/;
 // Wider than the press guard's radius, so only the two presses of a double press share a position.
 const PRESS_SPACING = 100;
 
 function listEnabledButtons(element) {
   if (typeof element === "string" || element.props["aria-hidden"]) return [];
   const { role, accessibilityLabel = "", accessibilityState } = element.props;
-  if (element.type !== "View" || role !== "button") {
+  if (element.type !== "View" || !["button", "radio"].includes(role)) {
     return element.children.flatMap(listEnabledButtons);
   }
   return accessibilityState.disabled
@@ -43,12 +44,19 @@ function getPendingAmountMinor(texts) {
 /**
  * Sends `stepCount` random taps, presses, double presses and delays to the running app. It taps
  * `weightedCards`, each `[weight, card]`, and presses `weightedLabels`, each `[weight, RegExp]`.
+ * `promptTapWeight` is the weight of a tap while the screen asks for a card.
  *
  * Resolves with `{ id, stepIndex, lastTappedCard, label, displayedAmounts }` for each id that the
  * app created. `label` is that of the last Confirm, Arm or Undo press, and `displayedAmounts` is
- * the Set of the amounts on screen from that press until its result.
+ * the Set of the amounts on screen from that press, or from a later choice of tip, until its result.
  */
-export async function sendRandomInput({ seed, stepCount, weightedCards, weightedLabels }) {
+export async function sendRandomInput({
+  seed,
+  stepCount,
+  weightedCards,
+  weightedLabels,
+  promptTapWeight = 30,
+}) {
   const random = createRandom(seed);
   const observations = [];
   let stepIndex, lastTappedCard, commit, resumeResponses;
@@ -76,6 +84,7 @@ export async function sendRandomInput({ seed, stepCount, weightedCards, weighted
     if (COMMIT_LABEL_PATTERN.test(label)) {
       commit = { label, displayedAmounts: new Set([getCommittedAmountMinor(label)]) };
     }
+    if (TIP_LABEL_PATTERN.test(label)) commit.displayedAmounts.clear();
     await pressElementAt(element, { x: 0, y: stepIndex * PRESS_SPACING });
   }
 
@@ -105,7 +114,7 @@ export async function sendRandomInput({ seed, stepCount, weightedCards, weighted
     else commit?.displayedAmounts.add(pendingAmountMinor);
 
     const sendInput = random.pickWeighted([
-      [texts.includes("Tap the card") ? 30 : 6, tapRandomCard],
+      [texts.includes("Tap the card") ? promptTapWeight : 6, tapRandomCard],
       [12, pressRandomButton],
       [4, pressTwice],
       [1, () => runUntilIdle(pauseResponses)],

@@ -15,12 +15,14 @@ import {
   CLOSING_SCENARIO,
   FAILURE_SCENARIO,
 } from "./scenarios/manager.js";
+import { MOVEMENT_SEARCH_SCENARIO } from "./scenarios/movementSearch.js";
 import { ORDER_SCENARIO } from "./scenarios/order.js";
 import { RARE_STATE_SCENARIOS } from "./scenarios/rareStates.js";
 import { KEYBOARD_READER_SCENARIO, READER_SCENARIO } from "./scenarios/reader.js";
 import { REVIEW_SCENARIO } from "./scenarios/review.js";
 import { NEW_VENUE_SCENARIO, SETUP_SCENARIO } from "./scenarios/setup.js";
 import { SALE_SCENARIO, SPLIT_SCENARIO } from "./scenarios/stand.js";
+import { TIP_SCENARIO } from "./scenarios/tips.js";
 import { WORDING_SCENARIOS } from "./scenarios/wording.js";
 
 // The market has the Christmas look and JOD. The night venue has the plain look and ILS.
@@ -56,6 +58,8 @@ const SCENARIOS = [
   ...LIMIT_SCENARIOS,
   ...WORDING_SCENARIOS,
   ORDER_SCENARIO,
+  TIP_SCENARIO,
+  MOVEMENT_SEARCH_SCENARIO,
   REVIEW_SCENARIO,
   SPLIT_SCENARIO,
   CARD_REUSE_SCENARIO,

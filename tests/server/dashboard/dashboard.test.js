@@ -48,6 +48,9 @@ describe("the dashboard", () => {
       lateCashMinor: 0,
       unexplainedLateCashMinor: 0,
       lateTerminalMinor: 0,
+      bankTransferTopupMinor: 0,
+      bankTransferRefundMinor: 0,
+      lateBankTransferMinor: 0,
     });
   });
 

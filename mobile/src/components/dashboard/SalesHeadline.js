@@ -10,6 +10,7 @@ export default function SalesHeadline({
   chargedMinor,
   chargeCount,
   cashPartMinor,
+  tipMinor,
   children,
 }) {
   const { t } = useLocale();
@@ -24,6 +25,11 @@ export default function SalesHeadline({
         {cashPartMinor !== 0 && (
           <Typography variant="caption">
             {t("dashboard.plusSplitCash", { amount: formatAmountWithSymbol(cashPartMinor) })}
+          </Typography>
+        )}
+        {tipMinor !== 0 && (
+          <Typography variant="caption">
+            {t("tip.plusTotal", { amount: formatAmountWithSymbol(tipMinor) })}
           </Typography>
         )}
       </View>

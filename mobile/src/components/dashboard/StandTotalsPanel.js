@@ -12,7 +12,7 @@ export default function StandTotalsPanel({ stands, dayId }) {
   const { joinParts, formatAmountWithSymbol, formatSaleCount } = useFormatters();
   const navigation = useNavigation();
 
-  function renderStand({ id, name, chargedMinor, chargeCount, cashPartMinor }) {
+  function renderStand({ id, name, chargedMinor, chargeCount, cashPartMinor, tipMinor }) {
     return (
       <ListRow
         key={id}
@@ -22,6 +22,7 @@ export default function StandTotalsPanel({ stands, dayId }) {
           formatSaleCount(chargeCount),
           cashPartMinor !== 0 &&
             t("totals.splitCashAmount", { amount: formatAmountWithSymbol(cashPartMinor) }),
+          tipMinor !== 0 && t("tip.total", { amount: formatAmountWithSymbol(tipMinor) }),
         )}
         endElement={<Amount amountMinor={chargedMinor} />}
         onPress={() => navigation.navigate("Movements", { standId: id, dayId })}

@@ -18,6 +18,7 @@ export default function MovementFields({ movement }) {
       movement.cashPartMinor > 0 && formatAmountWithSymbol(movement.cashPartMinor),
     ],
     [t("payment.slipRef"), movement.slipRef],
+    [t("movementTypes.tip"), movement.tipMinor > 0 && formatAmountWithSymbol(movement.tipMinor)],
     [t("keypad.note"), movement.note],
     [t("movement.reason"), movement.isCancel ? t("movement.cancelReason") : movement.reason],
     [t("movement.review"), movement.review !== "none" && t(`review.statuses.${movement.review}`)],

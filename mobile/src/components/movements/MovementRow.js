@@ -43,7 +43,7 @@ function getBadge(movement) {
 }
 
 /** The sign is the effect on the card. */
-export default function MovementRow({ movement, onPress }) {
+export default function MovementRow({ movement, showsCard, onPress }) {
   const { colors } = useTheme();
   const { t } = useLocale();
   const { formatTime, joinParts, describeMovementType } = useFormatters();
@@ -54,16 +54,19 @@ export default function MovementRow({ movement, onPress }) {
   const methodName = (type === "topup" || type === "refund") && method && t(`methods.${method}`);
   const isCredit = balanceChangeMinor > 0;
   const amountText = formatMovementAmount(movement, currency);
+  const timeLine = joinParts(
+    formatTime(occurredAt),
+    methodName || (role === "manager" ? standName : note),
+  );
+  const cardLine =
+    showsCard && joinParts(t("card.name", { name: movement.cardName }), movement.staffName);
 
   return (
     <ListRow
       {...getAppearance(type)}
       title={describeMovementType(type)}
-      subtitle={joinParts(
-        formatTime(occurredAt),
-        methodName || (role === "manager" ? standName : note),
-      )}
-      subtitleLineCount={2}
+      subtitle={showsCard ? `${timeLine}\n${cardLine}` : timeLine}
+      subtitleLineCount={showsCard ? undefined : 2}
       badge={badge && <StatusPill tone={badge.tone} label={t(`movements.badges.${badge.key}`)} />}
       endElement={<Amount text={amountText} color={isCredit ? colors.primary : colors.text} />}
       onPress={onPress}

@@ -5,6 +5,15 @@ import Panel from "../ui/Panel.js";
 import Typography from "../ui/Typography.js";
 import MovementRow from "./MovementRow.js";
 
+/** A queued movement holds its `parts`, which the server lists as movements of their own. */
+function listRows({ parts = [], ...movement }) {
+  const { id, occurredAt, isQueued } = movement;
+  return [
+    ...parts.map((part) => ({ ...part, id: `${id}/${part.type}`, occurredAt, isQueued })),
+    movement,
+  ];
+}
+
 /** On a manager's device, each row opens the movement's details. */
 export default function MovementsPanel({ title, movements }) {
   const { t } = useLocale();
@@ -21,7 +30,7 @@ export default function MovementsPanel({ title, movements }) {
   }
   return (
     <Panel title={panelTitle} hasRows>
-      {movements.map((movement) => (
+      {movements.flatMap(listRows).map((movement) => (
         <MovementRow
           key={movement.id}
           movement={movement}

@@ -7,12 +7,24 @@ import ButtonRow from "../ui/ButtonRow.js";
 import PillButton from "../ui/PillButton.js";
 
 /** The ways to continue a refused sale. `description` comes from `describeResult`. */
-export default function RefusalActions({ result, description, isBusy, onSplit, onAllowance }) {
+export default function RefusalActions({
+  result,
+  description,
+  isBusy,
+  onSplit,
+  onRemoveTip,
+  onAllowance,
+}) {
   const { t } = useLocale();
   const navigation = useNavigation();
   const hasItems = useSale((sale) => sale.draft.items.length > 0);
   const { background, foreground } = theme.results[description.tone];
   const outlinePalette = { background, border: foreground, foreground };
+  const filledPalette = {
+    background: foreground,
+    border: foreground,
+    foreground: theme.results.neutral.foreground,
+  };
 
   return (
     <>
@@ -20,13 +32,17 @@ export default function RefusalActions({ result, description, isBusy, onSplit, o
         <PillButton
           icon={BanknoteIcon}
           label={t("result.split")}
-          palette={{
-            background: foreground,
-            border: foreground,
-            foreground: theme.results.neutral.foreground,
-          }}
+          palette={filledPalette}
           isLoading={isBusy}
           onPress={() => onSplit(result)}
+        />
+      )}
+      {description.canRemoveTip && (
+        <PillButton
+          label={t("tip.chargeWithout")}
+          palette={filledPalette}
+          isLoading={isBusy}
+          onPress={() => onRemoveTip(result)}
         />
       )}
       <ButtonRow>

@@ -11,7 +11,7 @@ import StatusPill from "../ui/StatusPill.js";
 export default function StandDayRow({ movement, isUndone }) {
   const { t, language } = useLocale();
   const { formatAmountWithSymbol, formatTime, joinParts, describeMovementType } = useFormatters();
-  const { type, items, note, cashPartMinor, isQueued } = movement;
+  const { type, items, note, cashPartMinor, tipMinor, isQueued } = movement;
   const isSale = type === "charge";
   const itemTexts = (items ?? []).map(({ name, quantity }) =>
     quantity === 1 ? name : `${isolateText(name, language)} ×${quantity}`,
@@ -21,9 +21,14 @@ export default function StandDayRow({ movement, isUndone }) {
     t(isSale ? "standDay.cashTaken" : "standDay.cashReturned", {
       amount: formatAmountWithSymbol(Math.abs(cashPartMinor)),
     });
+  const tipText =
+    tipMinor !== 0 &&
+    t(isSale ? "tip.added" : "tip.returned", {
+      amount: formatAmountWithSymbol(Math.abs(tipMinor)),
+    });
   const subtitleLines = [
     joinParts(formatTime(movement.occurredAt), movement.staffName),
-    joinParts(t("card.name", { name: movement.cardName }), cashText),
+    joinParts(t("card.name", { name: movement.cardName }), cashText, tipText),
   ];
 
   function renderBadge() {

@@ -1,5 +1,5 @@
 import { UNDO_WINDOW_MS } from "@naqra/domain/movementTypes";
-import { getSaleTotalMinor } from "@naqra/domain/saleItems";
+import { getPaymentTotalMinor } from "@naqra/domain/saleItems";
 import Undo2Icon from "lucide-react-native/icons/undo-2";
 import { useCountdown } from "../../hooks/useCountdown.js";
 import { useFormatters } from "../../hooks/useFormatters.js";
@@ -27,7 +27,7 @@ export default function UndoButton({
   });
   const values = {
     time: formatCountdown(seconds),
-    amount: formatNumber(getSaleTotalMinor(undoWindow.operation)),
+    amount: formatNumber(getPaymentTotalMinor(undoWindow.operation)),
   };
   const label = showsAmount ? t("result.undoAmount", values) : t("result.undo", values);
   return (

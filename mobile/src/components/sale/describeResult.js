@@ -1,6 +1,10 @@
-import { isSplitAllowed } from "@naqra/domain/cardChecks";
+import { getPaidBalanceMinor, isSplitAllowed } from "@naqra/domain/cardChecks";
 import { TOPUP_COVERED_CODES } from "@naqra/domain/offlineAllowance";
-import { getSaleTotalMinor } from "@naqra/domain/saleItems";
+import {
+  getCardTotalMinor,
+  getPaymentTotalMinor,
+  getSaleTotalMinor,
+} from "@naqra/domain/saleItems";
 import ArrowLeftRightIcon from "lucide-react-native/icons/arrow-left-right";
 import BanIcon from "lucide-react-native/icons/ban";
 import BanknoteIcon from "lucide-react-native/icons/banknote";
@@ -26,14 +30,25 @@ const REFUSAL_ICONS = {
   interrupted: CircleAlertIcon,
 };
 
+function listTipRows({ tipMinor }, t) {
+  return tipMinor > 0 ? [{ label: t("tip.included"), amountMinor: tipMinor }] : [];
+}
+
+/** Returns the top-up that `card` needs for a charge. Free credit cannot pay the tip. */
+function getMissingMinor({ operation, card }) {
+  const missingMinor = getPaymentTotalMinor(operation) - card.balanceMinor;
+  if (!operation.tipMinor) return missingMinor;
+  return Math.max(missingMinor, operation.tipMinor - getPaidBalanceMinor(card));
+}
+
 function describeCharge({ operation, card, isOffline }, { t, balanceRow }) {
   const commonFields = { tone: "success", feedbackKind: "success", title: t("result.charged") };
   if (!operation.cashPart) {
     return {
       ...commonFields,
       icon: CheckIcon,
-      amountMinor: operation.amountMinor,
-      amountRows: [balanceRow],
+      amountMinor: getPaymentTotalMinor(operation),
+      amountRows: [...listTipRows(operation, t), balanceRow],
       nextStep: t("result.handOver"),
       warning: isOffline && card.balanceMinor < 0 ? t("result.topupNotIncluded") : undefined,
       isPlainCharge: true,
@@ -59,15 +74,35 @@ function describeCompensation({ target, card }, context) {
     icon: Undo2Icon,
     title: target.type === "charge" ? t("result.undone") : t("result.topupUndone"),
     amountLabel: target.cashPart ? t("result.cashToReturn") : undefined,
-    amountMinor: (target.cashPart ?? target).amountMinor,
-    amountRows: [target.cashPart && cardPartRow, card && balanceRow].filter(Boolean),
+    amountMinor: target.cashPart?.amountMinor ?? getPaymentTotalMinor(target),
+    amountRows: [
+      ...listTipRows(target, t),
+      target.cashPart && cardPartRow,
+      card && balanceRow,
+    ].filter(Boolean),
     nextStep: describeCashReturn(movement, context) ?? t("result.backOnCard"),
   };
 }
 
-function describeShortBalance({ operation, card, isOffline }, { t, venue }) {
-  const totalMinor = getSaleTotalMinor(operation);
+function describeShortBalanceActions({ operation, card }, { t, venue }) {
+  if (card.balanceMinor >= getSaleTotalMinor(operation)) {
+    const isCausedByPromo = card.balanceMinor >= getPaymentTotalMinor(operation);
+    return {
+      nextStep: isCausedByPromo ? t("tip.notFromFreeCredit") : t("tip.notCovered"),
+      canRemoveTip: true,
+    };
+  }
   const canSplit = isSplitAllowed(venue) && card.balanceMinor > 0;
+  return {
+    nextStep: canSplit ? t("result.splitOrTopUp") : t("result.sendToTopUp"),
+    warning: canSplit && operation.tipMinor > 0 ? t("tip.notOnSplit") : undefined,
+    canSplit,
+  };
+}
+
+function describeShortBalance(result, context) {
+  const { operation, card, isOffline } = result;
+  const { t } = context;
   return {
     tone: "warning",
     feedbackKind: "warning",
@@ -76,11 +111,10 @@ function describeShortBalance({ operation, card, isOffline }, { t, venue }) {
     amountLabel: isOffline ? t("card.lastKnownBalance") : t("result.onCard"),
     amountMinor: card.balanceMinor,
     amountRows: [
-      { label: t("result.toPay"), amountMinor: totalMinor },
-      { label: t("result.missing"), amountMinor: totalMinor - card.balanceMinor },
+      { label: t("result.toPay"), amountMinor: getPaymentTotalMinor(operation) },
+      { label: t("result.missing"), amountMinor: getMissingMinor(result) },
     ],
-    nextStep: canSplit ? t("result.splitOrTopUp") : t("result.sendToTopUp"),
-    canSplit,
+    ...describeShortBalanceActions(result, context),
     canChangeOrder: true,
   };
 }
@@ -102,22 +136,23 @@ function describeRefusal({ operation, target, errorCode }, { t, describeError })
     icon: REFUSAL_ICONS[errorCode] ?? CircleAlertIcon,
     title: hasSpecificTitle ? t(`result.refusals.${errorCode}.word`) : failureText,
     amountLabel: hasSpecificTitle ? failureText : undefined,
-    amountMinor: getSaleTotalMinor(target ?? operation),
+    amountMinor: getPaymentTotalMinor(target ?? operation),
     amountRows: [],
     nextStep: hasSpecificTitle
       ? t(`result.refusals.${errorCode}.nextStep`)
       : describeError(errorCode),
+    canRemoveTip: errorCode === "tips_not_allowed",
     warning: getRefusalWarning({ operation, errorCode }, t),
   };
 }
 
 function describeFailure(result, context) {
-  const { operation, errorCode, card } = result;
+  const { operation, errorCode } = result;
   if (errorCode !== "short_balance" || operation.type !== "charge") {
     return describeRefusal(result, context);
   }
   // A replayed refusal carries the current card, which may have been topped up since.
-  return card.balanceMinor < getSaleTotalMinor(operation)
+  return getMissingMinor(result) > 0
     ? describeShortBalance(result, context)
     : describeRefusal({ ...result, errorCode: "balance_changed" }, context);
 }
@@ -130,7 +165,7 @@ function describeOfflineRefusal(result, { t, isQueueEmpty, formatAmountWithSymbo
     fields.nextStep = t("result.topupNotArrived");
   }
   if (isCancelQueued && !isQueueEmpty && operation.type !== "topup") {
-    const amount = formatAmountWithSymbol(operation.amountMinor);
+    const amount = formatAmountWithSymbol(getCardTotalMinor(operation));
     fields.warning = t("result.amountHeld", { amount });
   }
   return fields;

@@ -1,5 +1,4 @@
 import { useQuery } from "@tanstack/react-query";
-import { useAction } from "../useAction.js";
 import { useFileSharing } from "../useFileSharing.js";
 import { useIdempotentAction } from "../useIdempotentAction.js";
 import { usePagedQuery } from "../usePagedQuery.js";
@@ -21,6 +20,17 @@ export function useDays() {
     keyPrefix: queryKeys.days,
     recordsKey: "days",
     fetchPage: dayApi.listDays,
+  });
+}
+
+/** Returns a query for the day's own record. It is idle without a `dayId`. */
+export function useDay(dayId) {
+  const { dayApi } = useRuntime().services;
+  return useQuery({
+    queryKey: [...queryKeys.days, dayId],
+    queryFn: () => dayApi.getDay(dayId, {}),
+    select: ({ day }) => day,
+    enabled: Boolean(dayId),
   });
 }
 

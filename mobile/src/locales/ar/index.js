@@ -8,6 +8,7 @@ import dashboard from "./dashboard.json";
 import days from "./days.json";
 import entrance from "./entrance.json";
 import errors from "./errors.json";
+import filters from "./filters.json";
 import movements from "./movements.json";
 import reader from "./reader.json";
 import reports from "./reports.json";
@@ -32,6 +33,7 @@ export default {
   ...days,
   ...entrance,
   ...errors,
+  ...filters,
   ...movements,
   ...reader,
   ...reports,

@@ -32,7 +32,7 @@ export default function MovementDetailScreen({ navigation, route }) {
 
   function renderMovement(movement) {
     const { type, compensationId, refMovementId, correctedMovementId, isDayOpen } = movement;
-    const originalId = refMovementId ?? correctedMovementId;
+    const originalId = refMovementId ?? correctedMovementId ?? movement.parentMovementId;
     // Only the sender of the booked reversal repays the guest, also when its response was lost.
     const cashReturnText =
       sentReversalIds.includes(compensationId) &&

@@ -1,56 +1,52 @@
-import { MOVEMENT_TYPES } from "@naqra/domain/movementTypes";
+import { millisecondsInHour } from "date-fns/constants";
 import ReceiptTextIcon from "lucide-react-native/icons/receipt-text";
-import { useState } from "react";
+import SearchIcon from "lucide-react-native/icons/search";
 import MovementRow from "../../components/movements/MovementRow.js";
+import MovementFilterChips from "../../components/movementSearch/MovementFilterChips.js";
 import ScreenLayout from "../../components/shell/ScreenLayout.js";
-import FieldRow from "../../components/ui/FieldRow.js";
 import RecordList from "../../components/ui/RecordList.js";
-import SelectField from "../../components/ui/SelectField.js";
 import { useMovements } from "../../hooks/queries/movements.js";
-import { useStands } from "../../hooks/queries/stands.js";
 import { useLocale } from "../../hooks/useLocale.js";
 
-export default function MovementsScreen({ navigation, route }) {
-  const { t } = useLocale();
-  const [standId, setStandId] = useState(route.params?.standId ?? null);
-  const [type, setType] = useState(null);
-  const { data: stands = [] } = useStands();
-  const query = useMovements({ standId, type, dayId: route.params?.dayId });
-  const allOption = { value: null, label: t("common.all") };
+function toQueryParams({ card, hourStartMs, ...otherFilters }) {
+  return {
+    ...otherFilters,
+    cardId: card?.id,
+    from: hourStartMs && new Date(hourStartMs).toISOString(),
+    to: hourStartMs && new Date(hourStartMs + millisecondsInHour - 1).toISOString(),
+  };
+}
 
-  const filters = (
-    <FieldRow>
-      <SelectField
-        label={t("movements.stand")}
-        options={[allOption, ...stands.map(({ id, name }) => ({ value: id, label: name }))]}
-        value={standId}
-        onChange={setStandId}
-      />
-      <SelectField
-        label={t("movements.type")}
-        options={[
-          allOption,
-          ...MOVEMENT_TYPES.map((value) => ({ value, label: t(`movementTypes.${value}`) })),
-        ]}
-        value={type}
-        onChange={setType}
-      />
-    </FieldRow>
-  );
+/**
+ * The route params are the filters, each optional: `card` (`{ id, name }`), `amountMinor`,
+ * `hourStartMs`, `dayId`, `standId`, `staffId`, `type` and `slipRef`.
+ */
+export default function MovementsScreen({ navigation, route: { params: filters = {} } }) {
+  const { t } = useLocale();
+  const query = useMovements(toQueryParams(filters));
+  const noMatchProps = {
+    icon: SearchIcon,
+    title: t("filters.noMatch"),
+    message: t("filters.noMatchHint"),
+    actionLabel: t("filters.clearAll"),
+    onAction: () => navigation.replaceParams({}),
+  };
+  const noMovementProps = {
+    icon: ReceiptTextIcon,
+    title: t("movements.empty"),
+    message: t("movements.emptyHint"),
+  };
 
   return (
     <ScreenLayout title={t("movements.title")} hasList>
       <RecordList
         query={query}
-        header={filters}
-        emptyProps={{
-          icon: ReceiptTextIcon,
-          title: t("movements.empty"),
-          message: t("movements.emptyHint"),
-        }}
+        listHeader={<MovementFilterChips filters={filters} />}
+        emptyProps={Object.values(filters).some(Boolean) ? noMatchProps : noMovementProps}
         renderRecord={(movement) => (
           <MovementRow
             movement={movement}
+            showsCard
             onPress={() => navigation.push("MovementDetail", { movementId: movement.id })}
           />
         )}

@@ -92,6 +92,7 @@ export default function VenueSettingsScreen() {
       <Panel hasRows>
         {renderSwitch("festiveTheme")}
         {renderSwitch("refundsAllowed")}
+        {renderSwitch("tipsAllowed")}
         {values.type === "night" && renderSwitch("splitPaymentAllowed")}
       </Panel>
       <Panel>

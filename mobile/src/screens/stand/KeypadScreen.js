@@ -7,6 +7,7 @@ import ReaderStatusPill from "../../components/reader/ReaderStatusPill.js";
 import ArmButton from "../../components/sale/ArmButton.js";
 import KeypadShortcuts from "../../components/sale/KeypadShortcuts.js";
 import PriceGrid from "../../components/sale/PriceGrid.js";
+import QuickTipButton from "../../components/sale/QuickTipButton.js";
 import SaleDetails from "../../components/sale/SaleDetails.js";
 import SalePrompt from "../../components/sale/SalePrompt.js";
 import ScreenLayout from "../../components/shell/ScreenLayout.js";
@@ -28,7 +29,7 @@ import { getDraftAmountMinor, listOrderedItems } from "../../utils/saleDraft.js"
 
 export default function KeypadScreen({ navigation }) {
   const { t } = useLocale();
-  const { currency } = useVenue();
+  const { currency, tipsAllowed } = useVenue();
   const stand = useStand();
   const staffMember = useSignedInStaff();
   const draft = useSale((sale) => sale.draft);
@@ -69,6 +70,7 @@ export default function KeypadScreen({ navigation }) {
         {isQuickArmed ? (
           <SalePrompt
             isCompact
+            offersTip={tipsAllowed}
             amountMinor={amountMinor}
             isBusy={isBusy}
             onCard={submitArmedCharge}
@@ -80,6 +82,7 @@ export default function KeypadScreen({ navigation }) {
           />
         )}
       </View>
+      {isQuickArmed && tipsAllowed && <QuickTipButton isDisabled={isBusy} />}
     </View>
   );
 

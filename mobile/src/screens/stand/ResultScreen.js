@@ -34,7 +34,8 @@ export default function ResultScreen({ navigation, route }) {
   const staffId = useSession((session) => session.staffId);
   const undoWindow = useUndoWindows().find((entry) => entry.operation.id === operation.id);
   const isQueueEmpty = useQueueStatus((status) => status.queuedOperationCount === 0);
-  const { submitUndo, submitSplit, submitOnAllowance, isPending } = useOperationSubmission();
+  const { submitUndo, submitSplit, submitWithoutTip, submitOnAllowance, isPending } =
+    useOperationSubmission();
   useBackGuard();
 
   const description = describeResult(result, {
@@ -78,7 +79,7 @@ export default function ResultScreen({ navigation, route }) {
         {undoWindow && !unarmedTap && (
           <UndoButton
             undoWindow={undoWindow}
-            showsAmount={!isPlainCharge}
+            showsAmount={!isPlainCharge || operation.tipMinor > 0}
             palette={{ background, border: foreground, foreground }}
             isLoading={isPending}
             onPress={submitUndo}
@@ -102,6 +103,7 @@ export default function ResultScreen({ navigation, route }) {
           description={visibleDescription}
           isBusy={isPending}
           onSplit={submitSplit}
+          onRemoveTip={submitWithoutTip}
           onAllowance={submitOnAllowance}
         />
         <PillButton

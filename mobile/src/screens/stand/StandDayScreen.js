@@ -30,6 +30,7 @@ export default function StandDayScreen() {
         chargedMinor={chargedMinor}
         chargeCount={chargeCount}
         cashPartMinor={cashPartMinor}
+        tipMinor={day.tipMinor}
       >
         <Typography variant="caption">
           {syncedAt

@@ -30,7 +30,7 @@ export const CLOSING_SCENARIO = {
     "dashboard-movements": scrollToText("movements.latest"),
     menu: pressControls("menu.open"),
     movements: pressControls("movements.title"),
-    "movement-filter": openPicker("movements.type"),
+    "movement-filter": pressControls("filters.names.type"),
     "movement-detail": runSteps(
       pressControls("movementTypes.charge"),
       (device) => device.waitUntilIdle(),
