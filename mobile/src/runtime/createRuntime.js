@@ -26,7 +26,9 @@ export function createRuntime(adapters) {
     onError(error, token) {
       if (!error.isRefusal) offlineClient.markOffline();
       if (error.code === "invalid_token") getSession().discardDeviceToken(token);
-      if (error.code === "staff_disabled") offlineClient.requestSync();
+      if (["staff_disabled", "refund_not_permitted"].includes(error.code)) {
+        offlineClient.requestSync();
+      }
     },
   });
 

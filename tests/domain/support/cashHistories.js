@@ -12,6 +12,7 @@ export const SHIFT_ACTIONS = [
   "queueTopup",
   "queueVoid",
   "mistypeTopup",
+  "correctTopup",
   "sendQueues",
   "addFloat",
   "takeCash",
@@ -100,6 +101,10 @@ export async function runCashHistory(history) {
     // No cash is received, and the manager voids it before the close.
     mistypeTopup(cashier, amountMinor) {
       mistypedTopups.push(sendPayment(cashier, "topup", amountMinor));
+    },
+    correctTopup(cashier, amountMinor) {
+      server.correctTopup(sendPayment(cashier, "topup", amountMinor * 10), amountMinor);
+      cashier.drawerMinor += amountMinor;
     },
     stealBackdatedTopup(cashier, amountMinor) {
       const topup = buildPayment(cashier, "topup", amountMinor);
