@@ -4,6 +4,7 @@ import { useDayReportSharing } from "../../hooks/queries/days.js";
 import { useDayName } from "../../hooks/useDayName.js";
 import { useFormatters } from "../../hooks/useFormatters.js";
 import { useLocale } from "../../hooks/useLocale.js";
+import AlertsPanel from "../alerts/AlertsPanel.js";
 import ShiftCountsPanel from "../cash/ShiftCountsPanel.js";
 import SalesHeadline from "../dashboard/SalesHeadline.js";
 import ScreenLayout from "../shell/ScreenLayout.js";
@@ -52,6 +53,7 @@ export default function ClosedDay({ details }) {
           cashCountedMinor={day.cashCountedMinor}
         />
       )}
+      <AlertsPanel alerts={details.alerts} />
       <ShiftCountsPanel dayId={day.id} />
       <DevicesPanel title={t("day.skippedDevices")} devices={day.skippedDevices} />
       <DayBreakdown details={details} />

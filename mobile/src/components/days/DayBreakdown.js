@@ -3,6 +3,7 @@ import StandTotalsPanel from "../dashboard/StandTotalsPanel.js";
 import CollapsiblePanel from "../ui/CollapsiblePanel.js";
 import Panel from "../ui/Panel.js";
 import ValueRow from "../ui/ValueRow.js";
+import BankTransferPanel from "./BankTransferPanel.js";
 
 export default function DayBreakdown({ details: { day, totals, stands, cashByStaff } }) {
   const { t } = useLocale();
@@ -33,6 +34,7 @@ export default function DayBreakdown({ details: { day, totals, stands, cashBySta
           <ValueRow label={t("totals.lateCash")} amountMinor={totals.lateCashMinor} />
         )}
       </Panel>
+      <BankTransferPanel totals={totals} />
       <CollapsiblePanel
         title={t("day.splitCash")}
         records={standsWithCash}

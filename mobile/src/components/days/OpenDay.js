@@ -6,6 +6,7 @@ import { useConfirmation } from "../../hooks/useConfirmation.js";
 import { useDayName } from "../../hooks/useDayName.js";
 import { useFormatters } from "../../hooks/useFormatters.js";
 import { useLocale } from "../../hooks/useLocale.js";
+import AlertsPanel from "../alerts/AlertsPanel.js";
 import AddedCashPrompt from "../cash/AddedCashPrompt.js";
 import ShiftCountsPanel from "../cash/ShiftCountsPanel.js";
 import ScreenLayout from "../shell/ScreenLayout.js";
@@ -74,6 +75,7 @@ export default function OpenDay({ details, syncedSince, onRefresh }) {
         <CashDifference cashExpectedMinor={cashExpectedMinor} cashCountedMinor={cashCountedMinor} />
       )}
       <CloseReadiness readiness={details} checks={checks} />
+      <AlertsPanel alerts={details.alerts} />
       <ShiftCountsPanel dayId={day.id} />
       <CommissionReminder standTotals={details.stands} />
       <DayBreakdown details={details} />

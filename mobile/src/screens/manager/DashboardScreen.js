@@ -2,6 +2,7 @@ import { formatDayAndMonth } from "@naqra/domain/localeFormat";
 import LockIcon from "lucide-react-native/icons/lock";
 import WifiIcon from "lucide-react-native/icons/wifi";
 import WifiOffIcon from "lucide-react-native/icons/wifi-off";
+import AlertsPanel from "../../components/alerts/AlertsPanel.js";
 import DashboardAlerts from "../../components/dashboard/DashboardAlerts.js";
 import DashboardMetrics from "../../components/dashboard/DashboardMetrics.js";
 import HourlyChart from "../../components/dashboard/HourlyChart.js";
@@ -42,6 +43,7 @@ export default function DashboardScreen({ navigation }) {
             <HourlyChart hourlyCharges={dashboard.hourlyCharges} />
           )}
         </SalesHeadline>
+        <AlertsPanel alerts={dashboard.alerts} />
         <DashboardMetrics totals={dashboard.totals} cardBalanceMinor={dashboard.cardBalanceMinor} />
         <StandTotalsPanel stands={dashboard.stands} />
         <MovementsPanel movements={dashboard.movements.slice(0, MOVEMENT_COUNT)} />

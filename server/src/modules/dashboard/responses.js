@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { alertSchema } from "../alerts/responses.js";
 import { daySchema, dayTotalsSchema } from "../days/responses.js";
 import { listedMovementSchema } from "../movements/responses.js";
 import { standTotalsSchema } from "../stands/responses.js";
@@ -6,6 +7,7 @@ import { standTotalsSchema } from "../stands/responses.js";
 export const dashboardSchema = z.object({
   businessDate: z.iso.date(),
   totals: dayTotalsSchema,
+  alerts: z.array(alertSchema),
   stands: z.array(standTotalsSchema),
   movements: z.array(listedMovementSchema),
   hourlyCharges: z.array(z.object({ hourStart: z.iso.datetime(), chargedMinor: z.int() })),

@@ -5,6 +5,7 @@ import { readSnapshot } from "../../database/query.js";
 import { getVenueBusinessDate } from "../../lib/venueTime.js";
 import { hasAnyCard } from "../cards/repository.js";
 import { loadCashTotals } from "../cash/dayCash.js";
+import { loadDayAlerts } from "../days/dayAlerts.js";
 import { listDaysOfDate, listOpenDays } from "../days/repository.js";
 import { listStandTotals } from "../days/standTotals.js";
 import { listHourGroups, sumCardBalances } from "../days/totalsRepository.js";
@@ -42,6 +43,7 @@ async function getTodayTotals(client, venueId, businessDate) {
     movements: movements.map((movement) => toDeviceMovement(movement, { role: "manager" })),
     hourlyCharges: listHourlyCharges(hourGroups),
     closedDays: days.filter(({ status }) => status === "closed"),
+    alerts: await loadDayAlerts(client, venueId, { dayIds, lateMovements: dayCash.lateMovements }),
     lateMovementCount: sumBy(lateGroups, (group) => group.movementCount),
   };
 }

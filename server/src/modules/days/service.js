@@ -4,6 +4,7 @@ import { getDrawer } from "@naqra/domain/drawers";
 import { readSnapshot } from "../../database/query.js";
 import { requireRecord } from "../../errors.js";
 import { createPage, PAGE_SIZE } from "../../lib/pagination.js";
+import { loadAlerts } from "../alerts/service.js";
 import {
   listRecordedStaffIds,
   loadCashTotals,
@@ -64,11 +65,19 @@ export function getDayDetails({ pool, clock }, { venueId }, dayId, { syncedSince
         loadDeviceReadiness(client, { venue, syncedSince, nowMs: clock.now() }),
         listRevokedDevices(client, { venue, day }),
       ]);
+    const dayStaff = await toDayStaff(client, day, staff);
+    const alerts = await loadAlerts(client, venue, {
+      dayIds: [dayId],
+      lateMovements: dayCash.lateMovements,
+      revokedDevices,
+      staff: dayStaff,
+    });
     return {
       day: addExpectedCash(day, dayCash),
+      alerts,
       totals: sumTotalsWithCash(dayCash.groups, dayCash),
       stands: listStandTotals(stands, dayCash.groups),
-      cashByStaff: listCashByStaff(await toDayStaff(client, day, staff), dayCash),
+      cashByStaff: listCashByStaff(dayStaff, dayCash),
       ...(isOpen ? getReadiness([day]) : { unsyncedDevices: [], syncedDeviceCount: 0 }),
       revokedDevices,
       pendingReviewCount,

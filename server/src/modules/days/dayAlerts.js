@@ -1,0 +1,16 @@
+import { loadAlerts } from "../alerts/service.js";
+import { findVenue } from "../venues/repository.js";
+import { listRevokedDevices } from "./deviceReadiness.js";
+import { findDay } from "./repository.js";
+
+/** Returns the alerts of several days together, their revoked devices included. */
+export async function loadDayAlerts(client, venueId, { dayIds, lateMovements }) {
+  const [venue, ...days] = await Promise.all([
+    findVenue(client, venueId),
+    ...dayIds.map((dayId) => findDay(client, venueId, dayId)),
+  ]);
+  const deviceLists = await Promise.all(
+    days.map((day) => listRevokedDevices(client, { venue, day })),
+  );
+  return loadAlerts(client, venue, { dayIds, lateMovements, revokedDevices: deviceLists.flat() });
+}
