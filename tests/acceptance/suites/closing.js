@@ -40,6 +40,15 @@ describe("devices that synced 15 s before Close the day opened", () => {
     expect(screen).toShow("1 phone is not synced", /^Open Naqra/, "Synced so far: 1");
   });
 
+  test("return to the list 15 minutes after their last sync", async () => {
+    await syncSellingDevices(venue);
+
+    await setTime("2027-01-07T12:16:00Z");
+    await advanceTime(SYNC_INTERVAL_MS);
+
+    expect(screen).toShow("2 phones are not synced");
+  });
+
   test("stay in the list when they are revoked", async () => {
     await venue.manager.delete(`/devices/${venue.stand.id}`);
     await advanceTime(SYNC_INTERVAL_MS);

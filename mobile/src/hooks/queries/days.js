@@ -6,6 +6,7 @@ import { useRuntime } from "../useRuntime.js";
 import { queryKeys } from "./queryKeys.js";
 
 const OPEN_DAY_REFETCH_INTERVAL_MS = 2000;
+const MAX_SYNC_AGE_MS = 15 * 60_000;
 const CLOSING_QUERY_KEYS = [
   queryKeys.activity,
   queryKeys.dashboard,
@@ -13,6 +14,13 @@ const CLOSING_QUERY_KEYS = [
   queryKeys.movements,
   queryKeys.settlement,
 ];
+
+/** Advances `request.syncedSince` on a screen that stayed open, since trade may have continued. */
+function limitSyncAge({ serverClock }, request) {
+  const earliestTimeMs = serverClock.getTimeMs() - MAX_SYNC_AGE_MS;
+  const timeMs = Math.max(Date.parse(request.syncedSince), earliestTimeMs);
+  return { ...request, syncedSince: new Date(timeMs).toISOString() };
+}
 
 export function useDays() {
   const { dayApi } = useRuntime().services;
@@ -36,31 +44,38 @@ export function useDay(dayId) {
 
 /** A device counts as synced when its last sync is not before the timestamp `syncedSince`. */
 export function useDayDetails(dayId, syncedSince) {
-  const { dayApi } = useRuntime().services;
+  const { services, offlineClient } = useRuntime();
   return useQuery({
     queryKey: [...queryKeys.days, dayId, syncedSince],
-    queryFn: () => dayApi.getDay(dayId, { syncedSince }),
+    queryFn: () => services.dayApi.getDay(dayId, limitSyncAge(offlineClient, { syncedSince })),
     refetchInterval: ({ state }) =>
       state.data?.day.status === "open" && OPEN_DAY_REFETCH_INTERVAL_MS,
   });
 }
 
 export function useDayClosing(dayId) {
-  const { dayApi } = useRuntime().services;
-  return useIdempotentAction((closing) => dayApi.closeDay(dayId, closing), CLOSING_QUERY_KEYS);
+  const { services, offlineClient } = useRuntime();
+  return useIdempotentAction(
+    (closing) => services.dayApi.closeDay(dayId, limitSyncAge(offlineClient, closing)),
+    CLOSING_QUERY_KEYS,
+  );
 }
 
 export function useEarlierDays(syncedSince) {
-  const { dayApi } = useRuntime().services;
+  const { services, offlineClient } = useRuntime();
   return useQuery({
     queryKey: [...queryKeys.days, "earlier", syncedSince],
-    queryFn: () => dayApi.getEarlierDays({ syncedSince }),
+    queryFn: () => services.dayApi.getEarlierDays(limitSyncAge(offlineClient, { syncedSince })),
     refetchInterval: OPEN_DAY_REFETCH_INTERVAL_MS,
   });
 }
 
 export function useEarlierDaysClosing() {
-  return useIdempotentAction(useRuntime().services.dayApi.closeEarlierDays, CLOSING_QUERY_KEYS);
+  const { services, offlineClient } = useRuntime();
+  return useIdempotentAction(
+    (closing) => services.dayApi.closeEarlierDays(limitSyncAge(offlineClient, closing)),
+    CLOSING_QUERY_KEYS,
+  );
 }
 
 export function useDayReportSharing() {
