@@ -4,6 +4,7 @@ import fastifySwagger from "@fastify/swagger";
 import fastifyWebsocket from "@fastify/websocket";
 import Fastify, { LogController } from "fastify";
 import { jsonSchemaTransform, validatorCompiler } from "fastify-type-provider-zod";
+import { createFairPool } from "./database/createFairPool.js";
 import { createLedgerWriter } from "./ledger/createLedgerWriter.js";
 import { createReportLimiter } from "./lib/createReportLimiter.js";
 import { logSerializers } from "./lib/logSerializers.js";
@@ -35,6 +36,7 @@ import cacheControl from "./plugins/cacheControl.js";
 import errorMapping, { sendError } from "./plugins/errorMapping.js";
 import gracefulShutdown from "./plugins/gracefulShutdown.js";
 import optionalJsonBody from "./plugins/optionalJsonBody.js";
+import poolShares from "./plugins/poolShares.js";
 import rateLimits from "./plugins/rateLimits.js";
 import responseSchemas from "./plugins/responseSchemas.js";
 
@@ -72,7 +74,7 @@ const ROUTE_PLUGINS = [
 ];
 
 /** `clock.now()` returns the time in milliseconds. The caller owns `pool` and closes it. */
-export async function buildApp({ pool, config, clock }) {
+export async function buildApp({ pool, config, clock, errorReporter }) {
   const app = Fastify({
     logger: { level: config.logLevel, serializers: logSerializers },
     logController: new LogController({ disableRequestLogging: config.logLevel !== "debug" }),
@@ -84,17 +86,19 @@ export async function buildApp({ pool, config, clock }) {
     routerOptions: { ignoreTrailingSlash: true },
     frameworkErrors: sendError,
   });
+  const fairPool = createFairPool(pool);
   const context = {
-    pool,
+    pool: fairPool,
     config,
     clock,
+    // It uses one connection per venue, outside the share, so that no read delays a charge.
     ledgerWriter: createLedgerWriter({ pool, clock }),
-    cardChangeCache: createCardChangeCache(pool),
-    reportLimiter: createReportLimiter(pool),
+    cardChangeCache: createCardChangeCache(fairPool),
+    reportLimiter: createReportLimiter(fairPool),
   };
 
   app.setValidatorCompiler(validatorCompiler);
-  await app.register(errorMapping);
+  await app.register(errorMapping, { errorReporter });
   await app.register(cacheControl);
   await app.register(optionalJsonBody);
   await app.register(gracefulShutdown);
@@ -111,7 +115,8 @@ export async function buildApp({ pool, config, clock }) {
     openapi: { info: { title: "Naqra API", version: "1.1.0" } },
     transform: jsonSchemaTransform,
   });
-  await app.register(authentication, context);
+  await app.register(authentication, { ...context, pool });
+  await app.register(poolShares);
   await app.register(responseSchemas);
   await app.register(rateLimits, { maxRequestsPerDevice: MAX_REQUESTS_PER_MINUTE_PER_DEVICE });
   for (const routePlugin of ROUTE_PLUGINS) app.register(routePlugin, context);

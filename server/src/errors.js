@@ -9,6 +9,7 @@ export const API_ERRORS = {
   invalid_pairing_code: [401, "code is unknown, used, revoked or expired"],
 
   no_venue: [403, "The account is not linked to a venue"],
+  venue_suspended: [403, "The venue is suspended and takes no top-up, grant or new device"],
   wrong_role: [403, "The token's role does not permit this request"],
   wrong_stand: [403, "The device is bound to another stand"],
   wrong_staff: [403, "The staff id is missing or does not belong to the device's stand"],

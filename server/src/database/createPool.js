@@ -1,5 +1,9 @@
 import pg from "pg";
 
+export const CONNECTION_TIMEOUT_MS = 5000;
+const LOCK_TIMEOUT_MS = 10_000;
+const CLIENT_TIMEOUT_MARGIN_MS = 2000;
+
 const { builtins, getTypeParser } = pg.types;
 const parseTimestamp = getTypeParser(builtins.TIMESTAMPTZ);
 
@@ -22,8 +26,12 @@ export function createPool(databaseUrl, { queryTimeoutMs = 15_000 } = {}) {
     // Concurrent queries on one client share a round trip and run in the order of the calls.
     pipeline: true,
     keepAlive: true,
-    connectionTimeoutMillis: 5000,
-    query_timeout: queryTimeoutMs,
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    // PostgreSQL must time out first, because a waiting backend outlives its client's connection.
+    statement_timeout: queryTimeoutMs,
+    lock_timeout: Math.min(queryTimeoutMs, LOCK_TIMEOUT_MS),
+    // The client's own timeout covers a stalled network.
+    query_timeout: queryTimeoutMs && queryTimeoutMs + CLIENT_TIMEOUT_MARGIN_MS,
     // Releases the venue lock if this process stops responding inside a transaction.
     idle_in_transaction_session_timeout: queryTimeoutMs,
   });

@@ -4,8 +4,20 @@ import { ApiError } from "../errors.js";
 import { computeFingerprint } from "../lib/sha256.js";
 
 // SQLSTATE classes and codes for a lost or refused connection, a missing database, exhausted
-// resources, a shutdown, a read-only standby and a transaction timeout.
-const UNAVAILABLE_SQLSTATE = /^(08|28|55000|3D|53|57|25006|25P03)/;
+// resources, a shutdown, an I/O error, a read-only standby, a deadlock and each timeout.
+const UNAVAILABLE_SQLSTATE = /^(08|28|55000|3D|53|57|58|25006|40|25P03|55P03)/;
+const FAILED_TRANSACTION_SQLSTATE = "25P02";
+
+const latestErrorsByClient = new WeakMap();
+
+/**
+ * The statements that follow a failed one in its transaction all fail with one SQLSTATE, and a
+ * `Promise.all` may reject with any of them. Returns the error that failed the transaction.
+ */
+function getOriginalError(client, error) {
+  if (error.code !== FAILED_TRANSACTION_SQLSTATE) latestErrorsByClient.set(client, error);
+  return latestErrorsByClient.get(client) ?? error;
+}
 
 /** The driver reports a network failure or a timeout as an error without a SQLSTATE. */
 function translateDriverError(error) {
@@ -31,7 +43,7 @@ export async function executeStatement(database, statement, values) {
   try {
     return await database.query({ name, text, values, rowMode: "array" });
   } catch (error) {
-    throw translateDriverError(error);
+    throw translateDriverError(getOriginalError(database, error));
   }
 }
 

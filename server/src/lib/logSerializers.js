@@ -8,7 +8,8 @@ function serializeRequest(request) {
 }
 
 function serializeError(error) {
-  const stackFrames = error.stack?.split("\n").filter((line) => /^\s+at /.test(line));
+  const stackLines = error.stack?.replace(error.message, "").split("\n");
+  const stackFrames = stackLines?.filter((line) => /^\s+at /.test(line));
   const fields = { type: error.constructor.name, code: error.code, stack: stackFrames?.join("\n") };
   if (!(error instanceof pg.DatabaseError)) return fields;
   return { ...fields, table: error.table, constraint: error.constraint, routine: error.routine };

@@ -11,14 +11,25 @@ function toApiError(error) {
   return new ApiError("internal_error", { cause: error });
 }
 
+function recordServerError(request, apiError) {
+  const { statusCode, message, cause = apiError } = apiError;
+  const { method, routeOptions, caller } = request;
+  const venueId = caller?.venueId;
+  request.log.error({ req: request, err: cause, venueId }, message);
+  const tags = { venueId, statusCode, method, route: routeOptions.url };
+  request.server.errorReporter?.reportError(cause, tags);
+}
+
 export function sendError(error, request, reply) {
-  const { statusCode, code, message, card, cause } = toApiError(error);
-  if (statusCode >= 500) request.log.error({ req: request, err: cause }, message);
+  const apiError = toApiError(error);
+  const { statusCode, code, message, card } = apiError;
+  if (statusCode >= 500) recordServerError(request, apiError);
   if (isBalancePageRequest(request)) return sendFailurePage(request, reply, statusCode);
   return reply.code(statusCode).type("application/json").send({ code, message, card });
 }
 
-export default fastifyPlugin(async function registerErrorMapping(app) {
+export default fastifyPlugin(async function registerErrorMapping(app, { errorReporter = null }) {
+  app.decorate("errorReporter", errorReporter);
   app.setErrorHandler(sendError);
   app.setNotFoundHandler(() => {
     throw new ApiError("not_found");

@@ -22,7 +22,10 @@ export async function startDatabaseProxy(context, database) {
     pipeline(socket, connect({ ...target, noDelay: true }), socket, () => sockets.delete(socket));
   });
   await once(proxy.listen(0, "127.0.0.1"), "listening");
-  context.after(() => proxy.close());
+  context.after(() => {
+    proxy.close();
+    for (const socket of sockets) socket.destroy();
+  });
 
   const url = new URL(database.url);
   url.searchParams.set("host", "127.0.0.1");
@@ -32,6 +35,13 @@ export async function startDatabaseProxy(context, database) {
     startOutage() {
       isAvailable = false;
       for (const socket of sockets) socket.destroy();
+    },
+    /** The open connections stay open and deliver nothing more. New connections work. */
+    stallConnections() {
+      for (const socket of sockets) {
+        socket.unpipe();
+        socket.cork();
+      }
     },
     endOutage() {
       isAvailable = true;

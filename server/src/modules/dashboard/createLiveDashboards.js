@@ -1,4 +1,5 @@
 import { setTimeout as delay } from "node:timers/promises";
+import { runWithPoolShare } from "../../database/createFairPool.js";
 import { createSerializer } from "../../lib/responses.js";
 import { findActiveDevices } from "../devices/repository.js";
 import { dashboardSchema } from "./responses.js";
@@ -41,8 +42,8 @@ export function createLiveDashboards(context, log) {
     if (pushingVenueIds.has(venueId)) return;
     pushingVenueIds.add(venueId);
     while (staleVenueIds.delete(venueId)) {
-      await pushDashboard(venueId).catch((error) => {
-        log.warn({ err: error }, "Dashboard push failed");
+      await runWithPoolShare(venueId, () => pushDashboard(venueId)).catch((error) => {
+        log.warn({ err: error, venueId }, "Dashboard push failed");
       });
       await delay(MIN_PUSH_INTERVAL_MS, undefined, { ref: false });
     }

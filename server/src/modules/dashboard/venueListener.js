@@ -1,4 +1,7 @@
+import { Socket } from "node:net";
+import { setTimeout as delay } from "node:timers/promises";
 import pg from "pg";
+import { CONNECTION_TIMEOUT_MS } from "../../database/createPool.js";
 import { VENUE_CHANNEL } from "../../ledger/venueLock.js";
 
 const RECONNECT_DELAY_MS = 500;
@@ -6,40 +9,58 @@ const RECONNECT_DELAY_MS = 500;
 /**
  * Calls `onChange(venueId)` after each commit under a venue lock, in any process. Calls
  * `onConnect()` after each connection, because notifications during an outage are lost.
+ * A connection that does not answer a heartbeat within `heartbeatIntervalMs` is replaced.
  * Returns a function that stops listening.
  */
-export function listenForVenueChanges({ databaseUrl, log, onChange, onConnect }) {
-  let client = null;
+export function listenForVenueChanges({
+  databaseUrl,
+  log,
+  onChange,
+  onConnect,
+  heartbeatIntervalMs = 2000,
+}) {
+  let socket = null;
   let reconnectTimer = null;
   let isStopped = false;
 
-  async function connectClient() {
-    const newClient = new pg.Client({
+  function logFailure(error) {
+    if (!isStopped) log.warn({ err: error }, "LISTEN connection failed");
+  }
+
+  async function runConnection() {
+    // `client.end()` waits for the peer, so a stalled connection is closed through its socket.
+    const newSocket = new Socket();
+    socket = newSocket;
+    const client = new pg.Client({
       connectionString: databaseUrl,
-      keepAlive: true,
-      connectionTimeoutMillis: 5000,
+      stream: () => newSocket,
+      connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+      query_timeout: heartbeatIntervalMs,
     });
-    client = newClient;
-    newClient.on("notification", ({ payload }) => onChange(payload));
-    newClient.on("error", (error) => log.warn({ err: error }, "LISTEN connection lost"));
-    newClient.once("end", () => {
-      if (!isStopped) reconnectTimer = setTimeout(connectClient, RECONNECT_DELAY_MS);
+    client.on("notification", ({ payload }) => onChange(payload));
+    client.on("error", logFailure);
+    newSocket.once("close", () => {
+      if (!isStopped) reconnectTimer = setTimeout(runConnection, RECONNECT_DELAY_MS);
     });
     try {
-      await newClient.connect();
-      await newClient.query(`LISTEN ${VENUE_CHANNEL}`);
+      await client.connect();
+      await client.query(`LISTEN ${VENUE_CHANNEL}`);
       onConnect();
+      while (!newSocket.destroyed) {
+        await client.query("SELECT 1");
+        await delay(heartbeatIntervalMs, undefined, { ref: false });
+      }
     } catch (error) {
-      if (!isStopped) log.warn({ err: error }, "LISTEN connection failed");
-      await newClient.end();
+      logFailure(error);
+      newSocket.destroy();
     }
   }
 
-  connectClient();
+  runConnection();
 
   return async function stopListening() {
     isStopped = true;
     clearTimeout(reconnectTimer);
-    await client.end();
+    socket.destroy();
   };
 }

@@ -1,12 +1,14 @@
 import { z } from "zod";
-import { executeStatement } from "../../database/query.js";
+import { createHealthCheck } from "./createHealthCheck.js";
 
-export default async function registerHealthRoutes(app, { pool }) {
+export default async function registerHealthRoutes(app, context) {
+  const checkHealth = createHealthCheck(context);
+
   app.get("/health", {
     config: { roles: ["anyone"] },
     schema: { response: { 200: z.object({ status: z.literal("ok") }) } },
     async handler() {
-      await executeStatement(pool, "SELECT 1");
+      await checkHealth();
       return { status: "ok" };
     },
   });
