@@ -27,7 +27,7 @@ function getActivationChanges(context) {
   };
 }
 
-function evaluateOperation(context) {
+function evaluateCard(context) {
   const { operation, balanceChangeMinor, venue } = context;
   const { maxBalanceMinor } = venue;
   const card = { ...context.card, ...getActivationChanges(context) };
@@ -48,11 +48,14 @@ export const topup = {
   normalizedTextSchema: paymentSchema,
   onlineRoles: ["entrance"],
   queuedRoles: ["entrance"],
-  evaluateOperation,
+
+  evaluateOperation(context) {
+    return context.venue.isSuspended ? "venue_suspended" : evaluateCard(context);
+  },
 
   evaluateQueuedOperation(context) {
     if (context.card.returnedAt) return "card_returned";
-    return isDeclineOverridden(context) ? "terms_declined" : evaluateOperation(context);
+    return isDeclineOverridden(context) ? "terms_declined" : evaluateCard(context);
   },
 
   needsConnection(context) {

@@ -26,6 +26,7 @@ export const topupVoid = {
     const { operation, target, card, venue } = context;
     if (!isCorrection(operation)) return compensationRules.evaluateOperation(context);
     const increaseMinor = operation.correctedAmountMinor - target.amountMinor;
+    if (increaseMinor > 0 && venue.isSuspended) return "venue_suspended";
     const isAboveMaximum = card.balanceMinor + increaseMinor > venue.maxBalanceMinor;
     return increaseMinor > 0 && isAboveMaximum ? "max_balance_exceeded" : APPROVED;
   },

@@ -1,4 +1,5 @@
-import { CURRENCIES } from "@naqra/domain/amount";
+import { CURRENCIES, formatAmount } from "@naqra/domain/amount";
+import { addDaysToDate } from "@naqra/domain/businessDate";
 import { emailSchema, nameSchema } from "@naqra/domain/schemas/fields";
 import { VENUE_TYPES } from "@naqra/domain/schemas/venue";
 import { Command, InvalidArgumentError } from "commander";
@@ -8,10 +9,12 @@ import { createPool } from "../database/createPool.js";
 import { assertMigrated } from "../database/migrations.js";
 import { hashPassword } from "../lib/passwords.js";
 import { runCommand } from "../lib/runCommand.js";
-import { updatePasswordHash } from "../modules/auth/repository.js";
-import { listVenues, renewCardCacheIds } from "../modules/venues/repository.js";
+import { findAccountByEmail, updatePasswordHash } from "../modules/auth/repository.js";
+import { renewCardCacheIds } from "../modules/venues/repository.js";
 import { createVenueAccount } from "../modules/venues/service.js";
+import { exportVenue } from "./exportVenue.js";
 import { readPassword } from "./readPassword.js";
+import { listVenueSummaries, updateEmail, updateSuspension } from "./repository.js";
 import { verifyLedger } from "./verifyLedger.js";
 
 const timeZoneSchema = z.enum(
@@ -42,10 +45,46 @@ async function runCreateVenue(context, options) {
   console.log(`Created venue ${venue.id} for ${options.email}`);
 }
 
-async function runListVenues({ pool }) {
-  const venues = await listVenues(pool);
-  if (venues.length === 0) console.log("No venues.");
-  else console.table(venues);
+async function requireAccount(pool, email) {
+  const account = await findAccountByEmail(pool, email);
+  if (!account) throw new Error(`No account has email ${email}`);
+  if (!account.venueId) throw new Error(`The account with email ${email} has no venue`);
+  return account;
+}
+
+async function runListVenues({ pool, clock }) {
+  const today = new Date(clock.now()).toISOString().slice(0, 10);
+  const venues = await listVenueSummaries(pool, { afterDate: addDaysToDate(today, -7) });
+  const rows = venues.map(({ salesMinor, ...venue }) => ({
+    ...venue,
+    salesLast7Days: formatAmount(salesMinor, venue.currency),
+  }));
+  if (rows.length === 0) console.log("No venues.");
+  else console.table(rows);
+}
+
+async function runSuspendVenue({ pool }, { email }) {
+  const { venueId } = await requireAccount(pool, email);
+  const { name } = await updateSuspension(pool, venueId, true);
+  console.log(`Suspended ${name}. It takes no top-up, free credit or new device.`);
+}
+
+async function runResumeVenue({ pool }, { email }) {
+  const { venueId } = await requireAccount(pool, email);
+  const { name } = await updateSuspension(pool, venueId, false);
+  console.log(`Resumed ${name}.`);
+}
+
+async function runChangeEmail({ pool }, { email, newEmail }) {
+  const account = await requireAccount(pool, email);
+  await updateEmail(pool, account.id, newEmail);
+  console.log(`Changed ${email} to ${newEmail}. Bound devices stay signed in.`);
+}
+
+async function runExportVenue(context, { email, outputDirectory }) {
+  const { venueId } = await requireAccount(context.pool, email);
+  await exportVenue(context, venueId, outputDirectory);
+  console.log(`Exported venue ${venueId} to ${outputDirectory}`);
 }
 
 async function runResetPassword({ pool }, { email }) {
@@ -68,6 +107,13 @@ async function runRefreshCardCaches({ pool }) {
 
 const program = new Command("npm run admin --").description("Naqra provider commands");
 
+function addAccountCommand(name, description) {
+  return program
+    .command(name)
+    .description(description)
+    .requiredOption("--email <email>", "sign-in email", createParser(emailSchema));
+}
+
 program
   .command("create-venue")
   .description("issue a venue account; the password comes from a prompt or standard input")
@@ -78,13 +124,21 @@ program
   .option("--time-zone <zone>", "default: by currency", createParser(timeZoneSchema))
   .action(createAction(runCreateVenue));
 
-program.command("list-venues").description("list every venue").action(createAction(runListVenues));
+program.command("list-venues").description("list every venue with its recent sales and active devices").action(createAction(runListVenues));
 
-program
-  .command("reset-password")
-  .description("set an account's password from a prompt or standard input")
-  .requiredOption("--email <email>", "sign-in email", createParser(emailSchema))
-  .action(createAction(runResetPassword));
+addAccountCommand("reset-password", "set a password from a prompt or standard input").action(createAction(runResetPassword));
+
+addAccountCommand("change-email", "change an account's sign-in email")
+  .requiredOption("--new-email <email>", "new sign-in email", createParser(emailSchema))
+  .action(createAction(runChangeEmail));
+
+addAccountCommand("suspend-venue", "refuse top-ups, free credit and new devices").action(createAction(runSuspendVenue));
+
+addAccountCommand("resume-venue", "end a suspension").action(createAction(runResumeVenue));
+
+addAccountCommand("export-venue", "write a venue's records as JSON Lines files")
+  .requiredOption("--output-directory <path>", "a new or empty directory")
+  .action(createAction(runExportVenue));
 
 program
   .command("verify-ledger")
@@ -93,7 +147,7 @@ program
 
 program
   .command("refresh-card-caches")
-  .description("make every device download all cards again; run it after restoring a backup")
+  .description("make every device download all cards again; run it after editing cards with SQL")
   .action(createAction(runRefreshCardCaches));
 
 await runCommand(() => program.parseAsync());

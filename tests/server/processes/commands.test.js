@@ -93,6 +93,52 @@ describe("the admin command", { concurrency: 2 }, () => {
     assert.match(output, new RegExp(`${id}.*Winter Market.*${email}`));
   });
 
+  test("list-venues prints the active devices, their oldest version and the recent sales", async () => {
+    const { venue, stand, entrance, card } = await createVenueWithCard(server);
+    await stand.bookCharge(card, 3500);
+    await stand.syncOperations([], { appVersion: "1.0.9" });
+    await entrance.syncOperations([], { appVersion: "1.0.10" });
+    // The command uses the real clock.
+    await server.pool.query("UPDATE days SET date = current_date WHERE venue_id = $1", [venue.id]);
+
+    const { output } = await runAdminCommand(database, ["list-venues"]);
+
+    assert.match(output, new RegExp(`${venue.id}.* 3 .*'1\\.0\\.9'.*'3\\.500'`));
+  });
+
+  for (const [commandNames, expectedStatus] of [
+    [["suspend-venue"], 403],
+    [["suspend-venue", "resume-venue"], 201],
+  ]) {
+    test(`a top-up after ${commandNames.at(-1)} returns ${expectedStatus}`, async () => {
+      const { venue, entrance, card } = await createVenueWithCard(server);
+      for (const name of commandNames) {
+        await runAdminCommand(database, [name, "--email", venue.email]);
+      }
+
+      assert.equal((await entrance.sendTopup(card, 1000)).status, expectedStatus);
+    });
+  }
+
+  function changeEmail(email, newEmail) {
+    return runAdminCommand(database, ["change-email", "--email", email, "--new-email", newEmail]);
+  }
+
+  test("change-email moves the sign-in to the new email", async () => {
+    const { email } = await createTestVenue(server);
+
+    await changeEmail(email, "Changed@naqra.test");
+
+    const responses = [email, "changed@naqra.test"].map((text) => signIn(text, TEST_PASSWORD));
+    assertRecords(await Promise.all(responses), [{ status: 401 }, { status: 200 }]);
+  });
+
+  test("change-email refuses an email in use", async () => {
+    const [first, second] = await runConcurrently(2, () => createTestVenue(server));
+
+    assertFailure(await changeEmail(first.email, second.email), /already exists/);
+  });
+
   describe("reset-password", () => {
     let venue;
 
