@@ -12,10 +12,13 @@ DROP INDEX
 
 -- Each index returns one filter's movements in list order. The columns after `sequence` let
 -- PostgreSQL apply further filters without reading the table rows that they exclude.
-CREATE INDEX movements_by_venue ON movements (venue_id, sequence);
+CREATE INDEX movements_by_venue
+  ON movements (venue_id, sequence, occurred_at, amount_minor, staff_id, type);
 CREATE INDEX movements_by_day ON movements (venue_id, day_id, sequence);
-CREATE INDEX movements_by_stand ON movements (venue_id, stand_id, sequence, day_id, type);
-CREATE INDEX movements_by_type ON movements (venue_id, type, sequence, day_id)
+CREATE INDEX movements_by_stand
+  ON movements (venue_id, stand_id, sequence, day_id, occurred_at, amount_minor, staff_id, type);
+CREATE INDEX movements_by_type
+  ON movements (venue_id, type, sequence, day_id, occurred_at, amount_minor, staff_id)
   WHERE type <> 'charge';
 
 -- By default a table is analyzed after 10% of its rows change, so a new venue in a large database
