@@ -52,13 +52,14 @@ function listUnreliableMovements(dayMovements) {
 }
 
 /** The server never received the device's queue, so it has no amount and no movements. */
-function toRevokedDeviceAlert({ label, lastStaffId }) {
+function toRevokedDeviceAlert({ number, label, lastStaffId }) {
   return {
     type: "unreliable_device",
     staffId: lastStaffId,
     amountMinor: 0,
     movementIds: [],
     movementCount: 0,
+    revokedDeviceNumber: number,
     revokedDeviceLabel: label,
   };
 }

@@ -4,6 +4,7 @@ export const MAX_NOTE_LENGTH = 200;
 export const MAX_REASON_LENGTH = 200;
 export const MAX_SLIP_REF_LENGTH = 64;
 export const MAX_TERMS_LENGTH = 4000;
+export const MIN_PASSWORD_LENGTH = 8;
 export const MAX_PASSWORD_LENGTH = 200;
 export const MAX_PRICE_COUNT = 24;
 export const MAX_CARDS_PER_REQUEST = 5000;

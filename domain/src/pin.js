@@ -21,3 +21,11 @@ export async function verifyPin({ pin, pinHash, sha256 }) {
   const [, roundCount, saltHex] = pinHash.split("$");
   return pinHash === (await hashPin({ pin, saltHex, sha256, roundCount: Number(roundCount) }));
 }
+
+/**
+ * The salt is the stand's id, or the venue's id for a manager. Equal PINs within a stand therefore
+ * have equal hashes, and a unique index refuses them.
+ */
+export function getPinSaltHex({ venueId, standId }) {
+  return (standId ?? venueId).replaceAll("-", "");
+}

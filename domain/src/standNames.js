@@ -1,6 +1,14 @@
 import { groupBy, sortBy } from "es-toolkit";
 import { toSearchKey } from "./text.js";
 
+export const DEFAULT_ENTRANCE_NAMES = { ar: "المدخل", en: "Entrance" };
+
+/** Returns the default entrance's name in `language`, and any other `name` unchanged. */
+export function translateStandName(name, language) {
+  const isDefault = Object.values(DEFAULT_ENTRANCE_NAMES).includes(name);
+  return isDefault ? DEFAULT_ENTRANCE_NAMES[language] : name;
+}
+
 /** Returns true when an unarchived stand other than `id` has `name`, as search compares text. */
 export function isStandNameTaken(stands, { id, name }) {
   const searchKey = toSearchKey(name);

@@ -21,6 +21,8 @@ const serverSchema = databaseSchema.extend({
   PORT: z.coerce.number().int().min(0).max(65535).default(3000),
   HOST: z.string().default("127.0.0.1"),
   PUBLIC_URL: z.url({ protocol: /^https?$/ }).optional(),
+  PRIVACY_POLICY_URL: z.url({ protocol: /^https?$/, normalize: true }).optional(),
+  PRIVACY_CONTACT: z.string().optional(),
   TRUST_PROXY: z.union([z.stringbool(), proxyListSchema]).default(false),
   LOG_LEVEL: z.enum(["silent", "error", "warn", "info", "debug"]).default("info"),
 });
@@ -47,6 +49,8 @@ export function readConfig(environment) {
     port: variables.PORT,
     host: variables.HOST,
     publicUrl: variables.PUBLIC_URL?.replace(/\/+$/, "") ?? null,
+    privacyPolicyUrl: variables.PRIVACY_POLICY_URL ?? null,
+    privacyContact: variables.PRIVACY_CONTACT ?? null,
     trustProxy: variables.TRUST_PROXY,
     logLevel: variables.LOG_LEVEL,
   };

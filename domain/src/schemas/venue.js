@@ -1,6 +1,6 @@
 import { z } from "zod";
 import { MAX_AMOUNT_MINOR } from "../amount.js";
-import { MAX_PASSWORD_LENGTH, MAX_PRICE_COUNT, MAX_TERMS_LENGTH } from "../limits.js";
+import { MAX_PASSWORD_LENGTH, MAX_PRICE_COUNT, MAX_TERMS_LENGTH, MIN_PASSWORD_LENGTH } from "../limits.js";
 import { MAX_BASIS_POINTS } from "../settlement.js";
 import {
   amountSchema,
@@ -39,6 +39,8 @@ export const credentialsSchema = z.object({
   email: emailSchema,
   password: z.string().min(1).max(MAX_PASSWORD_LENGTH),
 });
+
+export const newPasswordSchema = z.string().min(MIN_PASSWORD_LENGTH).max(MAX_PASSWORD_LENGTH);
 
 export const venueSettingsSchema = z.object({
   name: nameSchema,

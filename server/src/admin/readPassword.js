@@ -1,8 +1,6 @@
 import { text as readText } from "node:stream/consumers";
 import promptPassword from "@inquirer/password";
-import { MAX_PASSWORD_LENGTH } from "@naqra/domain/limits";
-
-const MIN_PASSWORD_LENGTH = 8;
+import { MAX_PASSWORD_LENGTH, MIN_PASSWORD_LENGTH } from "@naqra/domain/limits";
 
 async function promptForNewPassword() {
   const password = await promptPassword({ message: "Password:" });

@@ -6,7 +6,7 @@ import DataLoader from "dataloader";
 import fastifyPlugin from "fastify-plugin";
 import { ApiError } from "../errors.js";
 import { findAccount } from "../modules/auth/repository.js";
-import { findActiveDevices } from "../modules/devices/repository.js";
+import { findActiveDevices, updateLastStaffId } from "../modules/devices/repository.js";
 import { findStaffMember } from "../modules/staff/repository.js";
 
 const READ_METHODS = ["GET", "HEAD"];
@@ -22,7 +22,8 @@ function createDeviceLoader(pool) {
 }
 
 /**
- * Sets `request.caller` to `{ venueId, role, device, staffId }`. Each route declares in `config`:
+ * Sets `request.caller` to `{ venueId, role, device, staffId }`, with `email` for an account. Each
+ * route declares in `config`:
  *
  * - `roles`: any of "anyone", "account", "stand", "entrance" and "manager".
  * - `skipStaffCheck`: true for a write that needs no active staff member, or checks one itself.
@@ -49,7 +50,7 @@ export default fastifyPlugin(async function registerAuthentication(app, { pool, 
     if (!account || account.tokenVersion !== claims.tokenVersion || isExpired) {
       throw new ApiError("invalid_token");
     }
-    return { venueId: claims.venueId, role: "account", device: null, staffId: null };
+    return { venueId: claims.venueId, role: "account", device: null, staffId: null, email: account.email };
   }
 
   async function authenticateDevice(claims, staffIdHeader) {
@@ -62,6 +63,10 @@ export default fastifyPlugin(async function registerAuthentication(app, { pool, 
   async function requireActiveStaff({ venueId, device, staffId }) {
     const outcome = evaluateSignedInStaff(await findStaffMember(pool, venueId, staffId), device);
     if (outcome !== APPROVED) throw new ApiError(outcome);
+  }
+
+  async function recordLastStaff({ device, staffId }) {
+    if (staffId && staffId !== device.lastStaffId) await updateLastStaffId(pool, device.id, staffId);
   }
 
   app.decorateRequest("caller", null);
@@ -82,8 +87,9 @@ export default fastifyPlugin(async function registerAuthentication(app, { pool, 
         ? await authenticateAccount(claims)
         : await authenticateDevice(claims, request.headers["x-staff-id"]);
     if (!roles.includes(caller.role)) throw new ApiError("wrong_role");
-    if (caller.device && !skipStaffCheck && !READ_METHODS.includes(request.method)) {
-      await requireActiveStaff(caller);
+    if (caller.device && !READ_METHODS.includes(request.method)) {
+      if (!skipStaffCheck) await requireActiveStaff(caller);
+      await recordLastStaff(caller);
     }
     request.caller = caller;
   });

@@ -8,5 +8,7 @@ export const alertSchema = z.object({
   amountMinor: z.int(),
   movementIds: z.array(z.guid()),
   movementCount: z.int(),
+  deviceNumbers: z.array(z.int()).describe("The devices that made movementIds"),
+  revokedDeviceNumber: z.int().optional(),
   revokedDeviceLabel: z.string().optional(),
 });

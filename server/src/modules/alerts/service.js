@@ -1,6 +1,7 @@
 import { listAlerts } from "@naqra/domain/alerts";
 import { CASH_REFUND_TOLERANCE_MINOR } from "@naqra/domain/alerts/refundAlerts";
-import { sortBy, uniqBy } from "es-toolkit";
+import { sortBy, uniq, uniqBy } from "es-toolkit";
+import { findMovementDevices } from "../devices/repository.js";
 import { listStaff } from "../staff/repository.js";
 import {
   listFlaggedMovements,
@@ -30,8 +31,11 @@ export async function loadAlerts(client, venue, { staff, ...records }) {
   const alerts = listAlerts({ ...records, movements, currency: venue.currency });
   if (alerts.length === 0) return [];
   const namedStaff = staff ?? (await listStaff(client, venue.id));
+  const movementIds = alerts.flatMap((alert) => alert.movementIds);
+  const devicesByMovementId = await findMovementDevices(client, venue.id, movementIds);
   return alerts.map((alert) => ({
     ...alert,
+    deviceNumbers: uniq(alert.movementIds.map((id) => devicesByMovementId.get(id).deviceNumber)),
     staffName: namedStaff.find(({ id }) => id === alert.staffId)?.name ?? null,
   }));
 }

@@ -1,11 +1,15 @@
-import { credentialsSchema } from "@naqra/domain/schemas/venue";
+import { credentialsSchema, newPasswordSchema } from "@naqra/domain/schemas/venue";
 import { z } from "zod";
+import { NO_CONTENT_RESPONSE } from "../../lib/responses.js";
 import { signAccountToken } from "../../lib/tokens.js";
 import { createFailureLimitHooks } from "../../plugins/rateLimits.js";
-import { verifyCredentials } from "./service.js";
+import { changePassword, verifyCredentials } from "./service.js";
 
 const MAX_FAILURES_PER_EMAIL_AND_ADDRESS = 10;
 const MAX_FAILURES_PER_ADDRESS = 100;
+
+const passwordChangeSchema = z.object({
+ currentPassword: credentialsSchema.shape.password, newPassword: newPasswordSchema });
 
 export default async function registerAuthRoutes(app, context) {
   app.post("/auth/login", {
@@ -21,6 +25,21 @@ export default async function registerAuthRoutes(app, context) {
     async handler({ body }) {
       const account = await verifyCredentials(context, body);
       return { token: signAccountToken(app.jwt, account, context.clock.now()) };
+    },
+  });
+
+  app.post("/auth/password", {
+    config: { roles: ["account"] },
+    schema: { body: passwordChangeSchema, response: NO_CONTENT_RESPONSE },
+    ...createFailureLimitHooks(app, [
+      {
+        max: MAX_FAILURES_PER_EMAIL_AND_ADDRESS,
+        keyGenerator: ({ caller, ip }) => `${caller.email} ${ip}`,
+      },
+    ]),
+    async handler({ caller, body }, reply) {
+      await changePassword(context, caller, body);
+      return reply.code(204).send();
     },
   });
 }

@@ -11,8 +11,16 @@ import { PAGE_TEXT } from "./pageText.js";
 
 const STYLE_SHEET = readFileSync(new URL("page.css", import.meta.url), "utf8");
 
-function renderDocument({ language, heading, bodyHtml }) {
-  const { title, otherLanguage } = PAGE_TEXT[language];
+/** The `helmet` route option of a page, which loads nothing and runs no script. */
+export const PAGE_HELMET_OPTIONS = {
+  contentSecurityPolicy: {
+    useDefaults: false,
+    directives: { defaultSrc: ["'none'"], styleSrc: ["'unsafe-inline'"] },
+  },
+};
+
+export function renderDocument({ language, title = PAGE_TEXT[language].title, heading, bodyHtml }) {
+  const { otherLanguage } = PAGE_TEXT[language];
   return `<!doctype html>
 <html lang="${language}" dir="${language === "ar" ? "rtl" : "ltr"}">
 <meta charset="utf-8">

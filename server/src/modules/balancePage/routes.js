@@ -1,7 +1,7 @@
 import { z } from "zod";
 import { createFileResponse } from "../../lib/responses.js";
 import { idParamsSchema } from "../../lib/routeOptions.js";
-import { renderBalancePage } from "./page.js";
+import { PAGE_HELMET_OPTIONS, renderBalancePage } from "./page.js";
 import { getBalanceContent, getBalanceUrl } from "./service.js";
 
 export default async function registerBalancePageRoutes(app, context) {
@@ -20,12 +20,7 @@ export default async function registerBalancePageRoutes(app, context) {
       querystring: z.object({ lang: z.enum(["ar", "en"]).optional().catch(undefined) }),
       response: createFileResponse("text/html"),
     },
-    helmet: {
-      contentSecurityPolicy: {
-        useDefaults: false,
-        directives: { defaultSrc: ["'none'"], styleSrc: ["'unsafe-inline'"] },
-      },
-    },
+    helmet: PAGE_HELMET_OPTIONS,
     async handler({ params, query }, reply) {
       const content = await getBalanceContent(context, params.token);
       const language = query.lang ?? content.card.termsLang ?? "ar";

@@ -6,7 +6,9 @@ import { getVenueBusinessDate } from "../../lib/venueTime.js";
 
 const LISTED_FIELDS = [
   "id",
+  "number",
   "label",
+  "lastStaffName",
   "standName",
   "lastSyncAt",
   "queuedOperationCount",
@@ -17,8 +19,10 @@ const LISTED_FIELDS = [
 async function listSellingDevices(database, venueId) {
   const devices = await queryRows(
     database,
-    `SELECT *, (SELECT name FROM stands WHERE id = stand_id) AS stand_name
-     FROM devices WHERE venue_id = $1 AND role <> 'manager' ORDER BY first_bound_at, id`,
+    `SELECT
+       *, (SELECT name FROM stands WHERE id = stand_id) AS stand_name,
+       (SELECT name FROM staff WHERE id = last_staff_id) AS last_staff_name
+     FROM devices WHERE venue_id = $1 AND role <> 'manager' ORDER BY number`,
     [venueId],
   );
   return devices.sort(
@@ -78,6 +82,7 @@ export async function listRevokedDevices(database, { venue, day }) {
   );
   return devices.map((device) => ({
     ...(day.skippedDevices?.find(({ id }) => id === device.id) ?? pick(device, LISTED_FIELDS)),
+    number: device.number,
     lastStaffId: lastMovements.find(({ deviceId }) => deviceId === device.id)?.staffId ?? null,
   }));
 }

@@ -11,7 +11,10 @@ const unsyncedDeviceSchema = listedDeviceSchema
     standName: true,
     lastSyncAt: true,
     queuedOperationCount: true,
+    number: true,
+    lastStaffName: true,
   })
+  .partial({ number: true, lastStaffName: true })
   .extend({ revokedAt: z.iso.datetime().nullish() });
 
 export const daySchema = z.object({

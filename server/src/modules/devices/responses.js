@@ -1,11 +1,12 @@
 import { z } from "zod";
 import { DEVICE_ROLES } from "../../lib/routeOptions.js";
 
-const deviceSchema = z.object({
+export const deviceSchema = z.object({
   id: z.guid(),
   venueId: z.guid(),
   standId: z.guid().nullable(),
   role: z.enum(DEVICE_ROLES),
+  number: z.int(),
   label: z.string(),
   appVersion: z.string(),
   firstBoundAt: z.iso.datetime(),
@@ -13,6 +14,6 @@ const deviceSchema = z.object({
   queuedOperationCount: z.int(),
 });
 
-export const listedDeviceSchema = deviceSchema.extend({ standName: z.string().nullable() });
+export const listedDeviceSchema = deviceSchema.extend({ standName: z.string().nullable(), lastStaffName: z.string().nullable() });
 export const deviceListSchema = z.object({ devices: z.array(listedDeviceSchema) });
 export const boundDeviceSchema = z.object({ device: deviceSchema, token: z.string() });

@@ -4,8 +4,8 @@ import { NO_CONTENT_RESPONSE } from "../../lib/responses.js";
 import { DEVICE_ROLES, idParamsSchema } from "../../lib/routeOptions.js";
 import { signDeviceToken } from "../../lib/tokens.js";
 import { listActiveDevices } from "./repository.js";
-import { boundDeviceSchema, deviceListSchema } from "./responses.js";
-import { bindDevice, revokeDevice } from "./service.js";
+import { boundDeviceSchema, deviceListSchema, deviceSchema } from "./responses.js";
+import { bindDevice, renameDevice, revokeDevice } from "./service.js";
 
 const bindingSchema = z.object({
   role: z.enum(DEVICE_ROLES),
@@ -29,6 +29,18 @@ export default async function registerDeviceRoutes(app, context) {
     async handler({ caller, params, body }) {
       const device = await bindDevice(context, caller, { ...body, id: params.id });
       return { device, token: signDeviceToken(app.jwt, device) };
+    },
+  });
+
+  app.patch("/devices/:id", {
+    config: { roles: ["manager"] },
+    schema: {
+      params: idParamsSchema,
+      body: z.strictObject({ label: nameSchema }),
+      response: { 200: z.object({ device: deviceSchema }) },
+    },
+    async handler({ caller, params, body }) {
+      return { device: await renameDevice(context, caller, params.id, body.label) };
     },
   });
 

@@ -8,11 +8,18 @@ const pairingCodeRecordSchema = z.object({
   role: z.enum(["stand", "entrance"]),
   standId: z.guid().nullable(),
   standName: z.string().nullable(),
+  codeSuffix: z.string().nullable(),
   createdAt: z.iso.datetime(),
   expiresAt: z.iso.datetime(),
 });
 
-export const pairingCodeListSchema = z.object({ pairingCodes: z.array(pairingCodeRecordSchema) });
+const usedPairingCodeSchema = pairingCodeRecordSchema.extend({
+  deviceId: z.guid(),
+  deviceNumber: z.int(),
+  deviceLabel: z.string(),
+});
+
+export const pairingCodeListSchema = z.object({ pairingCodes: z.array(pairingCodeRecordSchema), usedPairingCodes: z.array(usedPairingCodeSchema) });
 
 export const createdPairingCodeSchema = z.object({
   pairingCode: pairingCodeRecordSchema,
@@ -25,4 +32,6 @@ export const pairingTargetSchema = z.object({
   stand: standSchema.pick({ id: true, name: true }).nullable(),
 });
 
-export const pairedDeviceSchema = boundDeviceSchema.extend({ firstStaffId: z.guid().optional() });
+export const pairedDeviceSchema = boundDeviceSchema.extend({ firstStaffId: z.guid().optional(),
+  earlierSetup: z.object({ standName: z.string(), staffName: z.string().nullable() }).optional().describe("What applies instead, when a repeated request has another newStand"),
+});

@@ -5,21 +5,19 @@ import {
   pairingCodeSchema,
 } from "@naqra/domain/schemas/fields";
 import { z } from "zod";
-import { requireRecord } from "../../errors.js";
 import { NO_CONTENT_RESPONSE } from "../../lib/responses.js";
 import { idParamsSchema } from "../../lib/routeOptions.js";
 import { signDeviceToken } from "../../lib/tokens.js";
 import { createFailureLimitHooks } from "../../plugins/rateLimits.js";
-import { listDeviceStaff } from "../staff/repository.js";
 import { newStandSchema } from "../stands/standSetup.js";
-import { listUnusedPairingCodes, markPairingCodeRevoked } from "./repository.js";
+import { listUnusedPairingCodes, listUsedPairingCodes } from "./repository.js";
 import {
   createdPairingCodeSchema,
   pairedDeviceSchema,
   pairingCodeListSchema,
   pairingTargetSchema,
 } from "./responses.js";
-import { createPairingCode, lookUpPairingCode, redeemPairingCode } from "./service.js";
+import { createPairingCode, lookUpPairingCode, redeemPairingCode, revokePairingCode } from "./service.js";
 
 const MAX_FAILURES_PER_ADDRESS = 30;
 
@@ -45,7 +43,7 @@ export default async function registerPairingRoutes(app, context) {
     config: { roles: ["manager"] },
     schema: { response: { 200: pairingCodeListSchema } },
     async handler({ caller }) {
-      return { pairingCodes: await listUnusedPairingCodes(pool, caller.venueId, clock.now()) };
+      return { pairingCodes: await listUnusedPairingCodes(pool, caller.venueId, clock.now()), usedPairingCodes: await listUsedPairingCodes(pool, caller.venueId, clock.now()) };
     },
   });
 
@@ -62,13 +60,7 @@ export default async function registerPairingRoutes(app, context) {
     config: { roles: ["manager"] },
     schema: { params: idParamsSchema, response: NO_CONTENT_RESPONSE },
     async handler({ caller, params }, reply) {
-      const pairingCode = await markPairingCodeRevoked(
-        pool,
-        caller.venueId,
-        params.id,
-        clock.now(),
-      );
-      requireRecord(pairingCode, "pairing code", params.id);
+      await revokePairingCode(context, caller, params.id);
       return reply.code(204).send();
     },
   });
@@ -85,9 +77,8 @@ export default async function registerPairingRoutes(app, context) {
     schema: { body: redemptionSchema, response: { 200: pairedDeviceSchema } },
     ...failureLimitHooks,
     async handler({ body }) {
-      const device = await redeemPairingCode(context, body);
-      const [firstStaff] = body.newStand ? await listDeviceStaff(pool, device) : [];
-      return { device, token: signDeviceToken(app.jwt, device), firstStaffId: firstStaff?.id };
+      const { device, ...setup } = await redeemPairingCode(context, body);
+      return { device, token: signDeviceToken(app.jwt, device), ...setup };
     },
   });
 }

@@ -2,18 +2,20 @@ import { createHmac, randomInt } from "node:crypto";
 import { PAIRING_CODE_ALPHABET, PAIRING_CODE_LENGTH } from "@naqra/domain/pairingCode";
 import { getDeviceRole } from "@naqra/domain/roles";
 import { addHours } from "date-fns/addHours";
-import { ApiError } from "../../errors.js";
+import { ApiError, requireRecord } from "../../errors.js";
 import { runWithVenueLock } from "../../ledger/venueLock.js";
 import { insertActivityEntry } from "../activity/repository.js";
 import { saveDeviceBinding } from "../devices/deviceBinding.js";
 import { findDevice } from "../devices/repository.js";
-import { findStand } from "../stands/repository.js";
+import { findFirstEntrance, findStand } from "../stands/repository.js";
 import { requireStandOfRole } from "../stands/standReference.js";
 import { insertStandWithStaff } from "../stands/standSetup.js";
 import { findVenue } from "../venues/repository.js";
-import { findPairingCode, markPairingCodeRedeemed, upsertPairingCode } from "./repository.js";
+import { addEntranceStaff, describeAppliedSetup } from "./newStandSetup.js";
+import { findPairingCode, markPairingCodeRedeemed, markPairingCodeRevoked, upsertPairingCode } from "./repository.js";
 
 const CODE_LIFETIME_HOURS = 24;
+const CODE_SUFFIX_LENGTH = 2;
 
 function generateCode() {
   const pickCharacter = () => PAIRING_CODE_ALPHABET[randomInt(PAIRING_CODE_ALPHABET.length)];
@@ -41,6 +43,7 @@ export function createPairingCode({ pool, config, clock }, caller, fields) {
       ...fields,
       venueId,
       codeHash: hashCode(config, code),
+      codeSuffix: code.slice(-CODE_SUFFIX_LENGTH),
       createdAt: new Date(timeMs),
       expiresAt: addHours(timeMs, CODE_LIFETIME_HOURS),
     });
@@ -51,13 +54,30 @@ export function createPairingCode({ pool, config, clock }, caller, fields) {
   });
 }
 
+export function revokePairingCode({ pool, clock }, { venueId }, pairingCodeId) {
+  return runWithVenueLock(pool, venueId, async (client) => {
+    const pairingCode = await markPairingCodeRevoked(client, venueId, pairingCodeId, clock.now());
+    const { redeemedByDeviceId } = requireRecord(pairingCode, "pairing code", pairingCodeId);
+    if (!redeemedByDeviceId) return;
+    const { number } = await findDevice(client, venueId, redeemedByDeviceId);
+    const message = `The code has bound device number ${number}, with id ${redeemedByDeviceId}`;
+    throw new ApiError("pairing_code_used", { message });
+  });
+}
+
+/** An entrance code without a stand creates an entrance only while the venue has none. */
+function findCodeStand(database, { venueId, standId, role }) {
+  if (!standId && role === "entrance") return findFirstEntrance(database, venueId);
+  return findStand(database, venueId, standId);
+}
+
 /** Returns what an unused code grants, without using it. */
 export async function lookUpPairingCode(context, code) {
   const { pool } = context;
   const pairingCode = await requirePairingCode(pool, context, code);
   if (pairingCode.redeemedByDeviceId) throw new ApiError("invalid_pairing_code");
   const venue = await findVenue(pool, pairingCode.venueId);
-  const stand = await findStand(pool, venue.id, pairingCode.standId);
+  const stand = await findCodeStand(pool, pairingCode);
   if (stand?.archived) throw new ApiError("stand_archived");
   return {
     role: pairingCode.role,
@@ -82,23 +102,26 @@ export async function redeemPairingCode(context, { code, deviceId, newStand, ...
         existingDevice.standId === pairingCode.standId &&
         !existingDevice.revokedAt;
       if (!isRetry) throw new ApiError("invalid_pairing_code");
-      return existingDevice;
+      return { device: existingDevice, ...(await describeAppliedSetup(client, existingDevice, newStand)) };
     }
 
-    const standId = pairingCode.standId ?? newStand?.id;
+    const stand = await findCodeStand(client, pairingCode);
+    const standId = stand?.id ?? newStand?.id;
     if (!standId) throw new ApiError("invalid_input", { message: "newStand is required for code" });
     // A code never moves another stand's device, and never opens a stand that it does not name.
     if (existingDevice && existingDevice.standId !== standId) throw new ApiError("id_conflict");
     const timeMs = clock.now();
-    if (!pairingCode.standId) {
+    if (!stand) {
       if (await findStand(client, venueId, standId)) throw new ApiError("id_conflict");
       await insertStandWithStaff(client, { ...newStand, venueId, timeMs });
+    } else if (!pairingCode.standId && newStand) {
+      await addEntranceStaff(client, stand, newStand.firstStaff);
     }
 
     const { role } = pairingCode;
     const binding = { ...deviceFields, id: deviceId, venueId, standId, role, timeMs };
     const device = await saveDeviceBinding(client, binding, "device_paired");
     await markPairingCodeRedeemed(client, pairingCode.id, device);
-    return device;
+    return { device, ...(await describeAppliedSetup(client, device, newStand)) };
   });
 }

@@ -1,15 +1,13 @@
 import { randomUUID } from "node:crypto";
-import { isStandNameTaken } from "@naqra/domain/standNames";
+import { DEFAULT_ENTRANCE_NAMES, isStandNameTaken } from "@naqra/domain/standNames";
 import { ApiError, requireRecord } from "../../errors.js";
 import { findFirstEntrance, findStand, insertStand, listStands } from "./repository.js";
 
-const DEFAULT_ENTRANCE_NAME = "المدخل";
-
 async function insertDefaultEntrance(client, { venueId, timeMs }) {
   const stands = await listStands(client, venueId);
-  let name = DEFAULT_ENTRANCE_NAME;
+  let name = DEFAULT_ENTRANCE_NAMES.ar;
   for (let number = 2; isStandNameTaken(stands, { name }); number += 1) {
-    name = `${DEFAULT_ENTRANCE_NAME} ${number}`;
+    name = `${DEFAULT_ENTRANCE_NAMES.ar} ${number}`;
   }
   return insertStand(client, { id: randomUUID(), venueId, name, kind: "entrance", timeMs });
 }

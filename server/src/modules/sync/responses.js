@@ -2,6 +2,7 @@ import { toCacheRow } from "@naqra/domain/cacheRow";
 import { mapValues } from "es-toolkit";
 import { z } from "zod";
 import { cardSchema } from "../cards/responses.js";
+import { deviceSchema } from "../devices/responses.js";
 import { listedMovementSchema } from "../movements/responses.js";
 import { deviceStaffMemberSchema } from "../staff/responses.js";
 import { standDaySchema, standSchema } from "../stands/responses.js";
@@ -41,6 +42,7 @@ export const syncResponseSchema = z.object({
   venue: venueSchema.optional(),
   stand: standSchema.nullish(),
   staff: z.array(deviceStaffMemberSchema).optional(),
+  device: deviceSchema.pick({ number: true, label: true }).optional(),
   utcOffsetTransitions: z.array(utcOffsetTransitionSchema).optional(),
   profileHash: z.string(),
   standDay: standDaySchema.extend({ movements: z.array(standDayMovementSchema) }).optional(),

@@ -44,7 +44,8 @@ async function getProfile({ pool, clock }, { device, venue, knownProfileHash }) 
     listDeviceStaff(pool, device),
   ]);
   const utcOffsetTransitions = listUtcOffsetTransitions(venue, clock.now());
-  const profile = { venue, stand, staff, utcOffsetTransitions };
+  const { number, label } = device;
+  const profile = { venue, stand, staff, device: { number, label }, utcOffsetTransitions };
   const profileHash = computeFingerprint(JSON.stringify(profile));
   return profileHash === knownProfileHash ? { profileHash } : { ...profile, profileHash };
 }

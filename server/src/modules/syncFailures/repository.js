@@ -64,7 +64,7 @@ export function listSyncFailures(database, venueId, beforeSequence) {
     database,
     `SELECT
        failure.id, sequence, status, code, operation, omitted_count, received_at, device_id,
-       devices.label AS device_label, stands.name AS stand_name
+       devices.number AS device_number, devices.label AS device_label, stands.name AS stand_name
      FROM sync_failures AS failure
      JOIN devices ON devices.id = device_id
      LEFT JOIN stands ON stands.id = devices.stand_id

@@ -10,6 +10,7 @@ const syncFailureSchema = z.object({
   omittedCount: z.int().describe("Later failures of the device that were counted but not stored"),
   receivedAt: z.iso.datetime(),
   deviceId: z.guid(),
+  deviceNumber: z.int(),
   deviceLabel: z.string(),
   standName: z.string().nullable(),
 });

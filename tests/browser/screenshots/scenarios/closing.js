@@ -23,9 +23,9 @@ async function insertIdleStands({ pool, clock }, venueId, standProfile) {
     await pool.query(
       `INSERT INTO devices (
          id, stand_id, venue_id, first_bound_at, last_sync_at, role, app_version,
-         label, queued_operation_count
-       ) VALUES (gen_random_uuid(), $1, $2, $3, $3, 'stand', '1.0.0', $4, $5)`,
-      [...keys, deviceLabel, index === 40 ? 7 : 0],
+         label, queued_operation_count, number
+       ) VALUES (gen_random_uuid(), $1, $2, $3, $3, 'stand', '1.0.0', $4, $5, $6)`,
+      [...keys, deviceLabel, index === 40 ? 7 : 0, index + 20],
     );
   }
 }
