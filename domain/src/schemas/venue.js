@@ -1,6 +1,11 @@
 import { z } from "zod";
 import { MAX_AMOUNT_MINOR } from "../amount.js";
-import { MAX_PASSWORD_LENGTH, MAX_PRICE_COUNT, MAX_TERMS_LENGTH, MIN_PASSWORD_LENGTH } from "../limits.js";
+import {
+  MAX_PASSWORD_LENGTH,
+  MAX_PRICE_COUNT,
+  MAX_TERMS_LENGTH,
+  MIN_PASSWORD_LENGTH,
+} from "../limits.js";
 import { MAX_BASIS_POINTS } from "../settlement.js";
 import {
   amountSchema,

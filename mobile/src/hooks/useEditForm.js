@@ -1,4 +1,5 @@
 import { zodResolver } from "@hookform/resolvers/zod";
+import { pickBy } from "es-toolkit";
 import { useForm } from "react-hook-form";
 import { useDiscardGuard } from "./useDiscardGuard.js";
 import { useLocale } from "./useLocale.js";
@@ -15,24 +16,31 @@ export function useEditForm({ schema, defaultValues, action }) {
   const { isDirty, dirtyFields } = form.formState;
   const leaveAfterSave = useDiscardGuard(isDirty);
 
-  function handleSaved() {
-    showToast(t("common.saved"));
+  function leaveWithToast(message) {
+    showToast(message);
     leaveAfterSave();
   }
 
-  const submitForm = form.handleSubmit((values) => {
-    const changedEntries = Object.entries(values).filter(([name]) => dirtyFields[name]);
-    action.runAction(Object.fromEntries(changedEntries), handleSaved);
-  });
+  const handleSaved = () => leaveWithToast(t("common.saved"));
+
+  /** Validates the form, and saves its changed fields together with `extraChanges`. */
+  function saveForm(extraChanges) {
+    return form.handleSubmit((values) => {
+      const changes = pickBy(values, (_value, name) => dirtyFields[name]);
+      action.runAction({ ...changes, ...extraChanges }, handleSaved);
+    })();
+  }
 
   return {
     form,
+    saveForm,
     handleSaved,
+    leaveWithToast,
     saveButtonProps: {
       label: t("common.save"),
       isDisabled: !isDirty,
       isLoading: action.isPending,
-      onPress: submitForm,
+      onPress: () => saveForm(),
     },
   };
 }

@@ -6,6 +6,7 @@ import {
   formatWeekdayDate,
   getCurrencySymbol,
 } from "@naqra/domain/localeFormat";
+import { translateStandName } from "@naqra/domain/standNames";
 import { isolateText } from "../utils/language.js";
 import { useLocale } from "./useLocale.js";
 import { useRuntime } from "./useRuntime.js";
@@ -61,6 +62,9 @@ export function useFormatters() {
     formatTime,
     formatSaleCount,
     joinParts,
+    formatStandName: (name) => translateStandName(name, language),
+    /** A record that release 1.0 stored has no `number`, and gives nothing. */
+    formatDeviceNumber: (number) => number && t("team.deviceNumber", { number }),
     formatDate: (date) => formatFullDate(date, language),
     formatDay: (date) => formatWeekdayDate(date, language),
     describeMovementType: (type) => t([`movementTypes.${type}`, "movement.unknownType"]),

@@ -5,13 +5,13 @@ import { useLocale } from "./useLocale.js";
 /** Returns functions that name a review group, and say what a manager's decision does. */
 export function useReviewText() {
   const { t } = useLocale();
-  const { formatAmountWithSymbol, joinParts } = useFormatters();
+  const { formatAmountWithSymbol, joinParts, formatStandName } = useFormatters();
 
   function describeReversal(movement) {
     if (needsCorrection(movement)) return t("correction.useInstead");
     const { cardBalanceMinor, balanceChangeMinor, tipMinor, heldDepositMinor } = movement;
     const effectText = t(`movement.reversalEffects.${movement.type}`, {
-      stand: movement.standName,
+      stand: formatStandName(movement.standName),
       amount: formatAmountWithSymbol(movement.amountMinor),
       balance: formatAmountWithSymbol(
         cardBalanceMinor - balanceChangeMinor + tipMinor + heldDepositMinor,
@@ -32,7 +32,7 @@ export function useReviewText() {
   }
 
   function getGroupStandName({ standName }) {
-    return standName ?? t("review.allStands");
+    return formatStandName(standName) ?? t("review.allStands");
   }
 
   function getReasonLabel({ reviewReason }) {

@@ -4,6 +4,9 @@ import { RequestError } from "./errors.js";
 export const REQUEST_TIMEOUT_MS = 10_000;
 export const DOWNLOAD_IDLE_TIMEOUT_MS = 30_000;
 
+/** The request config of a POST that changes no record, so that it has no unknown result. */
+export const READ_CONFIG = { isRead: true };
+
 /** A captive portal can answer any request with status 200 and a page of its own. */
 function isApiSuccess({ status, data }) {
   if (status === 204) return true;
@@ -21,15 +24,17 @@ function decodeErrorResponse({ status, data }) {
   return { status, data: isJSON(text) ? JSON.parse(text) : null };
 }
 
-function toRequestError(response) {
+function toRequestError(response, isWrite) {
   // A proxy refuses a large body with a page of its own, and does not forward the request.
   if (response?.status === 413) return new RequestError("too_large", { isRefusal: true });
   const { code, message, card } = response?.data ?? {};
   if (typeof code !== "string" || typeof message !== "string") {
-    return new RequestError("no_connection");
+    return new RequestError("no_connection", { isResultUnknown: isWrite });
   }
   const isRefusal = response.status >= 400 && response.status < 500 && response.status !== 429;
-  return new RequestError(code, { isRefusal, card });
+  // A server error can follow the commit.
+  const isResultUnknown = isWrite && response.status >= 500;
+  return new RequestError(code, { isRefusal, isResultUnknown, card });
 }
 
 /**
@@ -57,8 +62,8 @@ export function createApiClient({
     };
   }
 
-  function throwRequestError(response, token) {
-    const error = toRequestError(response);
+  function throwRequestError(response, token, { isWrite = false } = {}) {
+    const error = toRequestError(response, isWrite);
     onError(error, token);
     throw error;
   }
@@ -72,10 +77,12 @@ export function createApiClient({
     return { ...config, signal: abortController.signal, requestState: { token, deadlineTimer } };
   }
 
-  function settleRequest({ requestState }, response) {
+  function settleRequest({ requestState, method, isRead }, response) {
     timers.clearTimeout(requestState.deadlineTimer);
     if (response && isApiSuccess(response)) return response.data;
-    return throwRequestError(response, requestState.token);
+    return throwRequestError(response, requestState.token, {
+      isWrite: method !== "get" && !isRead,
+    });
   }
 
   /**

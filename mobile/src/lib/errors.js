@@ -9,13 +9,14 @@ export class AppError extends Error {
 
 /**
  * A failed HTTP request. `isRefusal` is true when the server responded that it did nothing.
- * Otherwise the outcome is unknown, and the request may have been applied.
+ * `isResultUnknown` is true for a write that may have been applied.
  */
 export class RequestError extends AppError {
-  constructor(code, { isRefusal = false, card = null } = {}) {
+  constructor(code, { isRefusal = false, isResultUnknown = false, card = null } = {}) {
     super(code);
     this.name = "RequestError";
     this.isRefusal = isRefusal;
+    this.isResultUnknown = isResultUnknown;
     this.card = card;
   }
 }
@@ -31,6 +32,7 @@ export class StorageError extends AppError {
 /** Returns the code under which the locale files describe `error`, or null for no error. */
 export function getErrorCode(error) {
   if (!error) return null;
+  if (error.isResultUnknown) return "result_unknown";
   return error instanceof AppError ? error.code : "internal_error";
 }
 

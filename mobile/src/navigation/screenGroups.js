@@ -3,6 +3,7 @@ import PairingCodeEntryScreen from "../screens/auth/PairingCodeEntryScreen.js";
 import PinLockScreen from "../screens/auth/PinLockScreen.js";
 import ResetPinScreen from "../screens/auth/ResetPinScreen.js";
 import SignInScreen from "../screens/auth/SignInScreen.js";
+import SignOutScreen from "../screens/auth/SignOutScreen.js";
 import StandSetupScreen from "../screens/auth/StandSetupScreen.js";
 import EntranceHomeScreen from "../screens/entrance/EntranceHomeScreen.js";
 import FindLostCardScreen from "../screens/entrance/FindLostCardScreen.js";
@@ -25,6 +26,7 @@ import CorrectTopupScreen from "../screens/manager/CorrectTopupScreen.js";
 import DashboardScreen from "../screens/manager/DashboardScreen.js";
 import DayScreen from "../screens/manager/DayScreen.js";
 import DaysScreen from "../screens/manager/DaysScreen.js";
+import DeviceDetailScreen from "../screens/manager/DeviceDetailScreen.js";
 import DevicesAndStaffScreen from "../screens/manager/DevicesAndStaffScreen.js";
 import DrawerScreen from "../screens/manager/DrawerScreen.js";
 import DrawersScreen from "../screens/manager/DrawersScreen.js";
@@ -46,6 +48,7 @@ import StaffDetailScreen from "../screens/manager/StaffDetailScreen.js";
 import StandDetailScreen from "../screens/manager/StandDetailScreen.js";
 import StandsScreen from "../screens/manager/StandsScreen.js";
 import StandStatementScreen from "../screens/manager/StandStatementScreen.js";
+import ChangePasswordScreen from "../screens/settings/ChangePasswordScreen.js";
 import ReaderPairingScreen from "../screens/settings/ReaderPairingScreen.js";
 import SettingsScreen from "../screens/settings/SettingsScreen.js";
 import TermsSettingsScreen from "../screens/settings/TermsSettingsScreen.js";
@@ -70,7 +73,7 @@ export const SCREEN_GROUPS = {
     DeviceRole: DeviceRoleScreen,
     StandSetup: StandSetupScreen,
   },
-  locked: { PinLock: PinLockScreen, ResetPin: ResetPinScreen },
+  locked: { PinLock: PinLockScreen, ResetPin: ResetPinScreen, SignOut: SignOutScreen },
   stand: {
     Keypad: KeypadScreen,
     Order: OrderScreen,
@@ -122,6 +125,7 @@ export const SCREEN_GROUPS = {
     FreeCreditTaps: FreeCreditTapsScreen,
     LeftoverBalances: LeftoverBalancesScreen,
     DevicesAndStaff: DevicesAndStaffScreen,
+    DeviceDetail: DeviceDetailScreen,
     AddStaff: AddStaffScreen,
     StaffDetail: StaffDetailScreen,
     PairingCodes: PairingCodesScreen,
@@ -134,6 +138,7 @@ export const SCREEN_GROUPS = {
     ActivityLog: ActivityLogScreen,
     VenueSettings: VenueSettingsScreen,
     TermsSettings: TermsSettingsScreen,
+    ChangePassword: ChangePasswordScreen,
     ...SETTINGS_SCREENS,
   },
 };

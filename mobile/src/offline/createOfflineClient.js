@@ -1,5 +1,5 @@
 import { hashUid } from "@naqra/domain/uid";
-import { AppError, RequestError } from "../lib/errors.js";
+import { AppError, RequestError, StorageError } from "../lib/errors.js";
 import { createSyncScheduler } from "./createSyncScheduler.js";
 import { cacheCard, findLocalCard, toQueuedMovements } from "./localCard.js";
 import { openCardChanges } from "./openCardChanges.js";
@@ -7,6 +7,7 @@ import { openOfflineState } from "./openOfflineState.js";
 import { getEntryCardUid } from "./openOperationQueue.js";
 import { processSubmission } from "./processSubmission.js";
 import { syncOnce } from "./syncOnce.js";
+import { tryWrite } from "./tryWrite.js";
 import { filterByUndoWindow } from "./undoableOperations.js";
 
 /**
@@ -31,10 +32,12 @@ export function createOfflineClient({
     onChange: () => onChange(getStatus()),
   });
   let isSubmitting = false;
+  let isStorageFull = false;
 
   function getStatus() {
     return {
       isOffline: connectivity.isOffline(),
+      isStorageFull,
       queuedOperationCount: state.listQueuedEntries().length,
       profile: profile.getValue(),
       undoableOperations: pendingSubmission.getUndoableOperations(),
@@ -45,6 +48,20 @@ export function createOfflineClient({
   function markOffline() {
     connectivity.markUnreachable();
     onChange(getStatus());
+  }
+
+  /**
+   * Merges `getChanges(profile)` into the stored profile after the server has saved those changes,
+   * so that they show without a sync. The null hash makes the next sync return the whole profile.
+   */
+  function updateProfile(getChanges) {
+    const currentProfile = profile.getValue();
+    if (!currentProfile) return;
+    tryWrite(() =>
+      profile.saveValue({ ...currentProfile, ...getChanges(currentProfile), profileHash: null }),
+    );
+    onChange(getStatus());
+    syncScheduler.requestSync();
   }
 
   async function getCardKey(uid) {
@@ -126,11 +143,13 @@ export function createOfflineClient({
     timers,
     async runSync() {
       const hasMore = await syncOnce(state, { syncApi, appVersion, getDeviceId });
+      isStorageFull = false;
       onChange(getStatus());
       return hasMore;
     },
     onFailure(error) {
       if (!(error instanceof RequestError)) crashReporter.captureException(error);
+      isStorageFull = error instanceof StorageError;
       markOffline();
     },
   });
@@ -141,6 +160,7 @@ export function createOfflineClient({
     cardChanges,
     getStatus,
     markOffline,
+    updateProfile,
     createOperation,
     submitOperation,
     lookUpCard,

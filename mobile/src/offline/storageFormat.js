@@ -10,6 +10,8 @@ const MIGRATIONS = {
       queueEntry,
       undoableOperations: [],
     }),
+    // Version 1 stores the hash of a whole profile, but only the fields that it knows.
+    profile: (profile) => ({ ...profile, profileHash: null }),
   },
 };
 

@@ -70,8 +70,8 @@ export async function syncOnce(state, { syncApi, appVersion, getDeviceId }) {
   const needsAllCards = isCardCacheObsolete(state, response);
   if (needsAllCards) cardCache.clearCache();
 
-  const { venue, stand, staff, utcOffsetTransitions, profileHash } = response;
-  if (venue) profile.saveValue({ venue, stand, staff, utcOffsetTransitions, profileHash });
+  const { venue, stand, staff, device, utcOffsetTransitions, profileHash } = response;
+  if (venue) profile.saveValue({ venue, stand, staff, device, utcOffsetTransitions, profileHash });
   connectivity.markReachable();
   cardCache.compactSegments();
   const hasMoreCards = needsAllCards || (areCardsUsable && response.hasMoreCards);

@@ -35,6 +35,18 @@ function watchAppState({ adapters: { clock }, sessionStore, offlineClient, query
   return () => subscription.remove();
 }
 
+/** Locks the device when a sync brings another PIN for the signed-in staff member. */
+function watchPinReset({ queueStore, sessionStore }) {
+  return queueStore.subscribe(({ profile }, { profile: previousProfile }) => {
+    const { staffId, lockDevice } = sessionStore.getState();
+    // A profile without a hash holds a change that was made on this device.
+    if (!previousProfile || !profile?.profileHash) return;
+    const findPinHash = ({ staff }) => staff.find(({ id }) => id === staffId)?.pinHash;
+    const previousPinHash = findPinHash(previousProfile);
+    if (previousPinHash && previousPinHash !== findPinHash(profile)) lockDevice();
+  });
+}
+
 /** Returns the card of the undismissed result, or else of the last operation that was not undone. */
 function getLastCardUid(offlineClient) {
   const result = offlineClient.getPendingResult();
@@ -73,6 +85,7 @@ export function startRuntime(runtime) {
       if (isConnected) offlineClient.requestSync();
       else offlineClient.markOffline();
     }),
+    watchPinReset(runtime),
     watchAppState(runtime),
     offlineClient.stopSync,
     () => queryClient.clear(),

@@ -1,3 +1,5 @@
+import { READ_CONFIG } from "../lib/createApiClient.js";
+
 export function createCardApi(client) {
   return {
     lookUpCard: (uid, cardId) => client.get(`/cards/${uid}`, { params: { cardId } }),
@@ -9,6 +11,6 @@ export function createCardApi(client) {
     replaceCard: (cardId, newUid) => client.post(`/cards/${cardId}/replace`, { newUid }),
     returnCard: (cardId) => client.post(`/cards/${cardId}/return`, {}),
     deleteCard: (cardId) => client.delete(`/cards/${cardId}`),
-    getBalanceLink: (cardId) => client.post(`/cards/${cardId}/balance-link`, {}),
+    getBalanceLink: (cardId) => client.post(`/cards/${cardId}/balance-link`, {}, READ_CONFIG),
   };
 }

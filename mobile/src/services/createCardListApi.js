@@ -1,13 +1,14 @@
 import { MAX_CARDS_PER_REQUEST } from "@naqra/domain/limits";
 import { chunk, sumBy } from "es-toolkit";
+import { READ_CONFIG } from "../lib/createApiClient.js";
 
 /** Each method sends a list of any length, calls `onProgress(sentCount)`, and is safe to repeat. */
 export function createCardListApi(client) {
-  async function postInChunks({ path, items, buildBody, onProgress }) {
+  async function postInChunks({ path, items, buildBody, onProgress, config }) {
     const responses = [];
     for (const chunkItems of chunk(items, MAX_CARDS_PER_REQUEST)) {
       onProgress(responses.length * MAX_CARDS_PER_REQUEST);
-      responses.push(await client.post(path, buildBody(chunkItems)));
+      responses.push(await client.post(path, buildBody(chunkItems), config));
     }
     return responses;
   }
@@ -17,6 +18,7 @@ export function createCardListApi(client) {
       const buildBody = (cards) => ({ cards });
       const responses = await postInChunks({
         path: "/cards/compare",
+        config: READ_CONFIG,
         items,
         buildBody,
         onProgress,

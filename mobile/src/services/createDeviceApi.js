@@ -2,6 +2,7 @@ export function createDeviceApi(client) {
   return {
     listDevices: () => client.get("/devices"),
     bindDevice: ({ deviceId, ...binding }) => client.put(`/devices/${deviceId}`, binding),
+    updateDevice: (deviceId, changes) => client.patch(`/devices/${deviceId}`, changes),
     revokeDevice: (deviceId) => client.delete(`/devices/${deviceId}`),
   };
 }

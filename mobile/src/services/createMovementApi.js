@@ -5,7 +5,9 @@ export function createMovementApi(client) {
     async postOperation(operation) {
       const response = await client.post("/movements", operation);
       // Only a response that names the operation proves that it was booked.
-      if (response?.movement?.id !== operation.id) throw new RequestError("no_connection");
+      if (response?.movement?.id !== operation.id) {
+        throw new RequestError("no_connection", { isResultUnknown: true });
+      }
       return response;
     },
     listMovements: (params) => client.get("/movements", { params }),

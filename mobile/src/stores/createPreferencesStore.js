@@ -8,7 +8,8 @@ const DEFAULT_PREFERENCES = {
   isMuted: false,
   isQuickSale: false,
   externalReader: null,
-  pinFailureCount: 0,
+  // One staff id for each wrong PIN.
+  pinFailureStaffIds: [],
   pinLockedUntilMs: null,
 };
 

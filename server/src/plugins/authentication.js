@@ -50,7 +50,13 @@ export default fastifyPlugin(async function registerAuthentication(app, { pool, 
     if (!account || account.tokenVersion !== claims.tokenVersion || isExpired) {
       throw new ApiError("invalid_token");
     }
-    return { venueId: claims.venueId, role: "account", device: null, staffId: null, email: account.email };
+    return {
+      venueId: claims.venueId,
+      role: "account",
+      device: null,
+      staffId: null,
+      email: account.email,
+    };
   }
 
   async function authenticateDevice(claims, staffIdHeader) {
@@ -66,7 +72,9 @@ export default fastifyPlugin(async function registerAuthentication(app, { pool, 
   }
 
   async function recordLastStaff({ device, staffId }) {
-    if (staffId && staffId !== device.lastStaffId) await updateLastStaffId(pool, device.id, staffId);
+    if (staffId && staffId !== device.lastStaffId) {
+      await updateLastStaffId(pool, device.id, staffId);
+    }
   }
 
   app.decorateRequest("caller", null);

@@ -152,8 +152,8 @@ describe("with a charge of 3.500", () => {
       await reverseMovement("Spilled drink");
     });
 
-    test("shows a connection error", () => {
-      expect(screen).toShow(/^This needs a connection/);
+    test("says that its result is unknown", () => {
+      expect(screen).toShow(/^No answer arrived/);
     });
 
     test("credits once when it is retried", async () => {

@@ -39,7 +39,7 @@ test("a shared code binds a device to its stand, ignoring case and spaces", asyn
 
   await enterCode(`${code.slice(0, 4)} ${code.slice(4)}`);
 
-  expect(screen).toShow("Mulled Drinks", "Winter Market", "Samir", "Enter your PIN");
+  expect(screen).toShow("Mulled Drinks", "Phone 4 · Winter Market", "Samir", "Enter your PIN");
 });
 
 test("the whole shared message is accepted as the code", async () => {
@@ -50,7 +50,7 @@ test("the whole shared message is accepted as the code", async () => {
 
   await enterCode(message);
 
-  expect(screen).toShow("Mulled Drinks", "Winter Market", "Samir", "Enter your PIN");
+  expect(screen).toShow("Mulled Drinks", "Phone 4 · Winter Market", "Samir", "Enter your PIN");
 });
 
 test("an entrance code opens the entrance's PIN lock", async () => {
@@ -58,7 +58,7 @@ test("an entrance code opens the entrance's PIN lock", async () => {
 
   await enterCode(code);
 
-  expect(screen).toShow("Entrance", "Winter Market", "Elias");
+  expect(screen).toShow("Entrance", "Phone 4 · Winter Market", "Elias");
 });
 
 test("a code for a new stand continues to Stand setup, then Keypad", async () => {

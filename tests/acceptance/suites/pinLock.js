@@ -46,7 +46,12 @@ test("Switch person lists only this stand's staff", async () => {
 
   await openMenuItem("Switch person");
 
-  expect(listScreenTexts().slice(2).sort()).toEqual(["Nour", "Samir", "Who is using this phone?"]);
+  expect(listScreenTexts().slice(2).sort()).toEqual([
+    "Nour",
+    "Samir",
+    "Sign out",
+    "Who is using this phone?",
+  ]);
 });
 
 test("typed digits are masked", async () => {

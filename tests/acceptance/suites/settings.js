@@ -134,7 +134,7 @@ describe("the manager", () => {
       await setNetworkMode("airplane");
       await pressButton("Save");
 
-      expect(screen).toShow(/^This needs a connection/);
+      expect(screen).toShow(/^No answer arrived/);
       expect(screen.getByLabelText("Terms in English")).toHaveDisplayValue("New terms");
     });
 

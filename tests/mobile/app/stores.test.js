@@ -74,9 +74,9 @@ test("the preferences store applies a change that a full disk cannot save", () =
   ({ getState } = createPreferencesStore(adapters));
   adapters.fileStorage.setDiskFull(true);
 
-  getState().savePreferences({ pinFailureCount: 5 });
+  getState().savePreferences({ pinFailureStaffIds: ["staff-1"] });
 
-  expect(getState().pinFailureCount).toBe(5);
+  expect(getState().pinFailureStaffIds).toEqual(["staff-1"]);
 });
 
 describe("the overlay store", () => {

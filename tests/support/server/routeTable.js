@@ -56,6 +56,12 @@ export const ROUTE_TABLE = [
   ["POST /auth/login", ANYONE, ({ venue: { email, password } }) => ({ body: { email, password } })],
   ["POST /auth/logout", DEVICES],
   [
+    "POST /auth/password",
+    ["account"],
+    ({ venue: { password } }) => ({ body: { currentPassword: password, newPassword: password } }),
+  ],
+
+  [
     "GET /balance/:token",
     ANYONE,
     ({ balanceToken }) => ({ parameter: balanceToken, query: { lang: "en" } }),
@@ -107,6 +113,11 @@ export const ROUTE_TABLE = [
     "PUT /devices/:id",
     ["account"],
     ({ manager }) => ({ parameter: manager.id, body: buildBinding(manager) }),
+  ],
+  [
+    "PATCH /devices/:id",
+    MANAGER,
+    ({ stand }) => ({ parameter: stand.id, body: { label: "Red case" } }),
   ],
   ["DELETE /devices/:id", MANAGER, ({ stand }) => ({ parameter: stand.id })],
   ["GET /pairing-codes", MANAGER],

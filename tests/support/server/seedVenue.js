@@ -37,6 +37,12 @@ async function seedDevice({ app, pool, clock }, venueId, { staffName, standField
   return { id: device.id, role, standId, staffId: staffMember.id, token };
 }
 
+const DEVICE_FIELDS = [
+  { staffName: "Maha" },
+  { staffName: "Elias", standFields: { name: "Main Gate", kind: "entrance" } },
+  { staffName: "Samir", standFields: { name: "Mulled Drinks", kind: "stand" } },
+];
+
 /** `bindings` describes the manager, entrance and stand devices, in that order. */
 export async function seedVenue(server, fields) {
   const email = `${randomUUID()}@naqra.test`;
@@ -48,12 +54,10 @@ export async function seedVenue(server, fields) {
     email,
     passwordHash: await passwordHashPromise,
   });
-  const bindings = await Promise.all(
-    [
-      { staffName: "Maha" },
-      { staffName: "Elias", standFields: { name: "Main Gate", kind: "entrance" } },
-      { staffName: "Samir", standFields: { name: "Mulled Drinks", kind: "stand" } },
-    ].map((deviceFields) => seedDevice(server, record.id, deviceFields)),
-  );
+  // One at a time, because each device takes the venue's next number.
+  const bindings = [];
+  for (const deviceFields of DEVICE_FIELDS) {
+    bindings.push(await seedDevice(server, record.id, deviceFields));
+  }
   return { record, accountRow: await findAccountByEmail(server.pool, email), bindings };
 }

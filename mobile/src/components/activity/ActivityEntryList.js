@@ -37,7 +37,7 @@ const ICONS_BY_SUBJECT = {
 
 export default function ActivityEntryList() {
   const { t } = useLocale();
-  const { formatTime, formatDay, joinParts } = useFormatters();
+  const { formatTime, formatDay, joinParts, formatDeviceNumber, formatStandName } = useFormatters();
   const { describeGroup } = useReviewText();
   const [filters, setFilters] = useState({ category: null, staffId: null });
   const query = useActivityEntries(filters);
@@ -59,7 +59,7 @@ export default function ActivityEntryList() {
     const actorName =
       staffName ??
       (action === "device_paired" ? t("signIn.pairingCode") : t("activity.venueAccount"));
-    const target = standName ?? (role && t(`pairing.newTargets.${role}`));
+    const target = formatStandName(standName) ?? (role && t(`pairing.newTargets.${role}`));
     const groupParts =
       action === "reviews_accepted"
         ? [describeGroup(details), t("review.movementCount", { count: details.movementCount })]
@@ -77,7 +77,13 @@ export default function ActivityEntryList() {
             cards: cardCount && t("cards.cardCount", { count: cardCount }),
             date: date && formatDay(date),
           })}
-          subtitle={joinParts(...groupParts, holdReasonText, actorName, formatTime(createdAt))}
+          subtitle={joinParts(
+            ...groupParts,
+            holdReasonText,
+            formatDeviceNumber(details.deviceNumber),
+            actorName,
+            formatTime(createdAt),
+          )}
           endElement={"amountMinor" in details && <Amount amountMinor={details.amountMinor} />}
         />
         {changes.map((change) => (

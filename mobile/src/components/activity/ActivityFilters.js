@@ -9,13 +9,13 @@ const CATEGORIES = ["cards", "staff", "devices", "settings", "days"];
 /** `filters` is `{ category, staffId }`. */
 export default function ActivityFilters({ filters, onChange }) {
   const { t } = useLocale();
-  const { joinParts } = useFormatters();
+  const { joinParts, formatStandName } = useFormatters();
   const { data: staff = [] } = useStaff();
   const optionsByFilter = {
     category: CATEGORIES.map((value) => ({ value, label: t(`activity.categories.${value}`) })),
     staffId: staff.map(({ id, name, standName }) => ({
       value: id,
-      label: joinParts(name, standName),
+      label: joinParts(name, formatStandName(standName)),
     })),
   };
 

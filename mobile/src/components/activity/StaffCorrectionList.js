@@ -11,7 +11,7 @@ import ValueRow from "../ui/ValueRow.js";
 
 export default function StaffCorrectionList() {
   const { t } = useLocale();
-  const { formatDay, formatAmountWithSymbol, joinParts } = useFormatters();
+  const { formatDay, formatAmountWithSymbol, joinParts, formatStandName } = useFormatters();
   const query = useStaffCorrections();
 
   function describeShare({ correctionMinor, salesMinor }) {
@@ -28,7 +28,7 @@ export default function StaffCorrectionList() {
         <ListRow
           icon={UserIcon}
           title={staffName}
-          subtitle={joinParts(formatDay(date), standName)}
+          subtitle={joinParts(formatDay(date), formatStandName(standName))}
           badge={<StatusPill tone="neutral" label={describeShare(amounts)} />}
         />
         {totals.map(({ kind, count, amountMinor }) => (

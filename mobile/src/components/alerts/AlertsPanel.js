@@ -11,7 +11,7 @@ const COLLAPSED_ALERT_COUNT = 3;
 
 export default function AlertsPanel({ alerts }) {
   const { t } = useLocale();
-  const { joinParts, formatAmountWithSymbol } = useFormatters();
+  const { joinParts, formatAmountWithSymbol, formatDeviceNumber } = useFormatters();
   const navigation = useNavigation();
   const [isExpanded, setIsExpanded] = useState(false);
   const visibleAlerts = isExpanded ? alerts : alerts.slice(0, COLLAPSED_ALERT_COUNT);
@@ -25,7 +25,11 @@ export default function AlertsPanel({ alerts }) {
           icon={SmartphoneIcon}
           tone="warning"
           title={t("alerts.revokedDevice")}
-          subtitle={joinParts(staffName, revokedDeviceLabel)}
+          subtitle={joinParts(
+            staffName,
+            formatDeviceNumber(alert.revokedDeviceNumber),
+            revokedDeviceLabel,
+          )}
         />
       );
     }
@@ -35,7 +39,11 @@ export default function AlertsPanel({ alerts }) {
         icon={TriangleAlertIcon}
         tone="warning"
         title={t([`alerts.types.${type}`, "alerts.alert"])}
-        subtitle={joinParts(staffName, formatAmountWithSymbol(amountMinor))}
+        subtitle={joinParts(
+          staffName,
+          formatAmountWithSymbol(amountMinor),
+          ...alert.deviceNumbers.map(formatDeviceNumber),
+        )}
         onPress={() => navigation.navigate("Alert", { alert })}
       />
     );

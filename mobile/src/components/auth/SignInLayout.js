@@ -16,8 +16,8 @@ import Panel from "../ui/Panel.js";
 import PillButton from "../ui/PillButton.js";
 import Typography from "../ui/Typography.js";
 
-/** A centred form card under the brand mark, with the language switch above it. */
-export default function SignInLayout({ subtitle, children }) {
+/** A centred form card under the brand mark, with the language switch above it and `footer` below. */
+export default function SignInLayout({ subtitle, footer, children }) {
   const { statusBarStyle, styles } = useTheme(createStyles);
   const { t } = useLocale();
   const insets = useSafeAreaInsets();
@@ -65,6 +65,7 @@ export default function SignInLayout({ subtitle, children }) {
             {children}
           </Panel>
         </View>
+        {footer && <View style={styles.footer}>{footer}</View>}
       </KeyboardAwareScrollView>
     </View>
   );
@@ -75,6 +76,7 @@ const createStyles = ({ colors }) =>
     screen: { flex: 1, backgroundColor: colors.screen },
     content: { flexGrow: 1, gap: theme.spacing.gap, padding: theme.spacing.screen },
     language: { alignSelf: "flex-end" },
+    footer: { alignSelf: "center" },
     center: { flexGrow: 1, justifyContent: "center" },
     brand: { alignItems: "center", gap: 4 },
   });

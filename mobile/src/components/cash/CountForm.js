@@ -5,8 +5,8 @@ import { useFormatters } from "../../hooks/useFormatters.js";
 import { useLocale } from "../../hooks/useLocale.js";
 import ScreenLayout from "../shell/ScreenLayout.js";
 import AmountField from "../ui/AmountField.js";
+import ErrorNotice from "../ui/ErrorNotice.js";
 import PillButton from "../ui/PillButton.js";
-import CashWriteError from "./CashWriteError.js";
 
 /** The screen that takes a count. It shows no expected figure. `children` precede the amount. */
 export default function CountForm({ title, subtitle, creation, isBlocked, onSubmit, children }) {
@@ -37,7 +37,7 @@ export default function CountForm({ title, subtitle, creation, isBlocked, onSubm
         />
       }
     >
-      <CashWriteError error={creation.error} />
+      <ErrorNotice error={creation.error} />
       {children}
       <AmountField
         label={t("day.countedCash")}

@@ -11,11 +11,11 @@ import DifferencePill from "./DifferencePill.js";
 export default function DrawerRow({ drawer, onPress }) {
   const { name, role, standName, totals, shifts, expectedMinor, isShiftOpen } = drawer;
   const { t } = useLocale();
-  const { formatNumber, joinParts } = useFormatters();
+  const { formatNumber, joinParts, formatStandName } = useFormatters();
   const describeTotal = (key, amountMinor) =>
     amountMinor !== 0 && t(key, { amount: formatNumber(amountMinor) });
   const subtitleLines = [
-    joinParts(standName),
+    joinParts(formatStandName(standName)),
     describeTotal("drawers.terminalAmount", totals.terminalMinor),
     describeTotal("drawers.transferAmount", totals.bankTransferMinor),
   ];

@@ -1,12 +1,16 @@
+import { useFormatters } from "../../hooks/useFormatters.js";
 import DeviceRow from "../team/DeviceRow.js";
 import CollapsiblePanel from "../ui/CollapsiblePanel.js";
 
 export default function DevicesPanel({ title, devices }) {
+  const { formatDeviceNumber, formatStandName } = useFormatters();
   return (
     <CollapsiblePanel
       title={title}
       records={devices}
-      getSearchText={({ standName, label }) => `${standName} ${label}`}
+      getSearchText={({ number, standName, label, lastStaffName }) =>
+        [formatDeviceNumber(number), formatStandName(standName), label, lastStaffName].join(" ")
+      }
       renderRecord={(device) => <DeviceRow key={device.id} device={device} />}
     />
   );

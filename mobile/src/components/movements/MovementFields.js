@@ -6,12 +6,14 @@ import ValueRow from "../ui/ValueRow.js";
 
 export default function MovementFields({ movement }) {
   const { t, language } = useLocale();
-  const { formatTime, formatAmountWithSymbol } = useFormatters();
+  const { formatTime, formatAmountWithSymbol, formatDeviceNumber, formatStandName, joinParts } =
+    useFormatters();
   const fields = [
     [t("movement.time"), formatTime(movement.occurredAt)],
     [t("movement.receivedOffline"), movement.offline && formatTime(movement.receivedAt)],
-    [t("movements.stand"), movement.standName],
+    [t("movements.stand"), formatStandName(movement.standName)],
     [t("movement.staff"), movement.staffName],
+    [t("team.device"), joinParts(formatDeviceNumber(movement.deviceNumber), movement.deviceLabel)],
     [t("payment.method"), movement.method && t(`methods.${movement.method}`)],
     [
       t("movementTypes.cash_part"),

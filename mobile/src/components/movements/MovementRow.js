@@ -46,7 +46,7 @@ function getBadge(movement) {
 export default function MovementRow({ movement, showsCard, onPress }) {
   const { colors } = useTheme();
   const { t } = useLocale();
-  const { formatTime, joinParts, describeMovementType } = useFormatters();
+  const { formatTime, joinParts, describeMovementType, formatStandName } = useFormatters();
   const { currency } = useVenue();
   const role = useDeviceRole();
   const { type, method, standName, note, occurredAt, balanceChangeMinor } = movement;
@@ -56,7 +56,7 @@ export default function MovementRow({ movement, showsCard, onPress }) {
   const amountText = formatMovementAmount(movement, currency);
   const timeLine = joinParts(
     formatTime(occurredAt),
-    methodName || (role === "manager" ? standName : note),
+    methodName || (role === "manager" ? formatStandName(standName) : note),
   );
   const cardLine =
     showsCard && joinParts(t("card.name", { name: movement.cardName }), movement.staffName);

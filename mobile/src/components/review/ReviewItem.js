@@ -17,14 +17,14 @@ import CardBlockTimes from "./CardBlockTimes.js";
 /** One pending movement. `acceptance` is the result of useMovementAcceptance. */
 export default function ReviewItem({ movement, acceptance }) {
   const { t } = useLocale();
-  const { formatTime, joinParts, describeMovementType } = useFormatters();
+  const { formatTime, joinParts, describeMovementType, formatStandName } = useFormatters();
   const { describeAcceptance, describeReversal } = useReviewText();
   const navigation = useNavigation();
   const { id, type, reviewReason, isReversible } = movement;
   return (
     <View style={styles.review}>
       <ListRow
-        title={movement.standName}
+        title={formatStandName(movement.standName)}
         subtitle={joinParts(
           describeMovementType(type),
           formatTime(movement.occurredAt),

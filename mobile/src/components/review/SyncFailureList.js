@@ -23,7 +23,7 @@ import Typography from "../ui/Typography.js";
 
 export default function SyncFailureList() {
   const { t } = useLocale();
-  const { formatTime, joinParts } = useFormatters();
+  const { formatTime, joinParts, formatDeviceNumber, formatStandName } = useFormatters();
   const requestConfirmation = useConfirmation();
   const query = useSyncFailures();
   const dismissal = useSyncFailureDismissal();
@@ -56,7 +56,11 @@ export default function SyncFailureList() {
       ? t(`movementTypes.${operation.type}`)
       : t("review.unknownOperation");
     const { data: uid } = uidSchema.safeParse(operation?.cardUid);
-    const sourceText = joinParts(standName ?? deviceLabel, formatTime(receivedAt));
+    const sourceText = joinParts(
+      formatDeviceNumber(failure.deviceNumber),
+      formatStandName(standName) ?? deviceLabel,
+      formatTime(receivedAt),
+    );
     return (
       <View style={styles.failure}>
         <ListRow

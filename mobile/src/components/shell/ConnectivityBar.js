@@ -25,12 +25,15 @@ export default function ConnectivityBar({ offlineMessage }) {
   const { t } = useLocale();
   const role = useDeviceRole();
   const isOffline = useQueueStatus((status) => status.isOffline);
+  const isStorageFull = useQueueStatus((status) => status.isStorageFull);
   const queuedOperationCount = useQueueStatus((status) => status.queuedOperationCount);
   const [isVisible, setIsVisible] = useState(false);
   if (isOffline && !isVisible) setIsVisible(true);
 
   const isFocused = useIsFocused();
-  const message = offlineMessage ?? getOfflineMessage(t, { role, queuedOperationCount });
+  const message = isStorageFull
+    ? t("errors.storage_failed")
+    : (offlineMessage ?? getOfflineMessage(t, { role, queuedOperationCount }));
   useIosAnnouncement(role && isOffline && isFocused && message);
 
   useEffect(() => {

@@ -15,10 +15,10 @@ import Typography from "../ui/Typography.js";
 export default function PairingCodeDisplay({ code, pairingCode: { role, standName, expiresAt } }) {
   const { colors, styles } = useTheme(createStyles);
   const { t } = useLocale();
-  const { formatTime } = useFormatters();
+  const { formatStandName, formatTime } = useFormatters();
   const venue = useVenue();
   const sharing = useTextSharing();
-  const targetName = standName ?? t(`pairing.newTargets.${role}`);
+  const targetName = formatStandName(standName) ?? t(`pairing.newTargets.${role}`);
   // On its own line and without a space, the code cannot be reordered in a right-to-left message.
   const message = `${t("pairing.message", { venue: venue.name, stand: targetName })}\n${code}`;
 

@@ -5,5 +5,7 @@ import Notice from "./Notice.js";
 /** Describes `error` in the user's language. Renders nothing without an error. */
 export default function ErrorNotice({ error }) {
   const { describeError } = useFormatters();
-  return error ? <Notice tone="danger" message={describeError(getErrorCode(error))} /> : null;
+  if (!error) return null;
+  const tone = error.isResultUnknown ? "warning" : "danger";
+  return <Notice tone={tone} message={describeError(getErrorCode(error))} />;
 }

@@ -7,6 +7,7 @@ import EmptyNotice from "./EmptyNotice.js";
 import NextPageButton from "./NextPageButton.js";
 import Panel from "./Panel.js";
 import QueryView from "./QueryView.js";
+import RecordCell from "./RecordCell.js";
 
 /**
  * A virtualized list of the array in `query.data`, with loading, error and empty states.
@@ -38,6 +39,7 @@ export default function RecordList({
             <RecordKeyContext value={getKey(item)}>{renderRecord(item)}</RecordKeyContext>
           </Panel>
         )}
+        CellRendererComponent={RecordCell}
         ListHeaderComponent={listHeader}
         ListEmptyComponent={
           <QueryView query={query}>{() => emptyProps && <EmptyNotice {...emptyProps} />}</QueryView>

@@ -4,6 +4,8 @@ import { useAction } from "../useAction.js";
 import { useRuntime } from "../useRuntime.js";
 import { queryKeys } from "./queryKeys.js";
 
+const DEVICE_QUERY_KEYS = [queryKeys.devices, queryKeys.days, queryKeys.pairingCodes];
+
 export function useDevices() {
   const { deviceApi } = useRuntime().services;
   return useQuery({
@@ -14,8 +16,15 @@ export function useDevices() {
   });
 }
 
+export function useDeviceUpdate(deviceId) {
+  const { deviceApi } = useRuntime().services;
+  return useAction((changes) => deviceApi.updateDevice(deviceId, changes), {
+    invalidates: DEVICE_QUERY_KEYS,
+  });
+}
+
 export function useDeviceRevocation() {
   return useAction(useRuntime().services.deviceApi.revokeDevice, {
-    invalidates: [queryKeys.devices, queryKeys.days],
+    invalidates: DEVICE_QUERY_KEYS,
   });
 }

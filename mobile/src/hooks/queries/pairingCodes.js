@@ -10,7 +10,7 @@ export function usePairingCodes() {
   return useQuery({
     queryKey: queryKeys.pairingCodes,
     queryFn: pairingApi.listPairingCodes,
-    select: ({ pairingCodes }) => pairingCodes,
+    select: ({ pairingCodes, usedPairingCodes }) => [...pairingCodes, ...usedPairingCodes],
   });
 }
 

@@ -10,14 +10,14 @@ export function usePriceUpdate(oldPrice) {
     const priceChange = { oldPrice, newPrice: changes && { ...oldPrice, ...changes } };
     // The whole list is replaced, so it must include the changes of the stand's other devices.
     await offlineClient.requestSync();
-    const { isOffline, profile } = offlineClient.getStatus();
-    if (isOffline) throw new AppError("no_connection");
+    const { isOffline, isStorageFull, profile } = offlineClient.getStatus();
+    if (isOffline) throw new AppError(isStorageFull ? "storage_failed" : "no_connection");
     const { id, prices, pricesVersion } = profile.stand;
-    await services.standApi.updatePrices(id, {
+    const { stand } = await services.standApi.updatePrices(id, {
       prices: replacePrice(prices, priceChange),
       pricesVersion,
     });
     if (oldPrice) saleStore.getState().replaceItemPrice(priceChange);
-    await offlineClient.requestSync();
+    offlineClient.updateProfile(() => ({ stand }));
   });
 }

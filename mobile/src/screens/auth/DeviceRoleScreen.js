@@ -10,6 +10,7 @@ import Panel from "../../components/ui/Panel.js";
 import QueryView from "../../components/ui/QueryView.js";
 import StatusPill from "../../components/ui/StatusPill.js";
 import { useAccountBinding, useSetupOptions } from "../../hooks/queries/setup.js";
+import { useFormatters } from "../../hooks/useFormatters.js";
 import { useLocale } from "../../hooks/useLocale.js";
 import { useSession } from "../../hooks/useSession.js";
 import { useTheme } from "../../hooks/useTheme.js";
@@ -18,6 +19,7 @@ import { useVenue } from "../../hooks/useVenue.js";
 export default function DeviceRoleScreen({ navigation }) {
   const { colors } = useTheme();
   const { t } = useLocale();
+  const { formatStandName } = useFormatters();
   const venue = useVenue();
   const optionsQuery = useSetupOptions();
   const accountBinding = useAccountBinding();
@@ -83,7 +85,7 @@ export default function DeviceRoleScreen({ navigation }) {
               role: "entrance",
               stand,
               icon: DoorOpenIcon,
-              title: entrances.length > 1 ? stand.name : t("deviceRoles.entrance"),
+              title: entrances.length > 1 ? formatStandName(stand.name) : t("deviceRoles.entrance"),
               subtitle: t("deviceRole.entranceHint"),
             }),
           )}

@@ -5,6 +5,7 @@ import { useState } from "react";
 import PinEntry from "../../components/auth/PinEntry.js";
 import ScreenLayout from "../../components/shell/ScreenLayout.js";
 import ListPlaceholder from "../../components/skeletons/ListPlaceholder.js";
+import ButtonRow from "../../components/ui/ButtonRow.js";
 import EmptyNotice from "../../components/ui/EmptyNotice.js";
 import IconButton from "../../components/ui/IconButton.js";
 import ListRow from "../../components/ui/ListRow.js";
@@ -12,6 +13,7 @@ import Panel from "../../components/ui/Panel.js";
 import PillButton from "../../components/ui/PillButton.js";
 import { useSyncRequest } from "../../hooks/queries/account.js";
 import { useDeviceRole } from "../../hooks/useDeviceRole.js";
+import { useFormatters } from "../../hooks/useFormatters.js";
 import { useHardwareBack } from "../../hooks/useHardwareBack.js";
 import { useLanguageToggle } from "../../hooks/useLanguageToggle.js";
 import { useLocale } from "../../hooks/useLocale.js";
@@ -19,9 +21,11 @@ import { useQueueStatus } from "../../hooks/useQueueStatus.js";
 
 export default function PinLockScreen({ navigation }) {
   const { t } = useLocale();
+  const { formatDeviceNumber, joinParts } = useFormatters();
   const role = useDeviceRole();
   const profile = useQueueStatus((status) => status.profile);
   const isOffline = useQueueStatus((status) => status.isOffline);
+  const isStorageFull = useQueueStatus((status) => status.isStorageFull);
   const toggleLanguage = useLanguageToggle();
   const requestSync = useSyncRequest();
   const [selectedStaffId, setSelectedStaffId] = useState(null);
@@ -36,11 +40,12 @@ export default function PinLockScreen({ navigation }) {
     if (staffMember) return <PinEntry key={staffMember.id} staffMember={staffMember} />;
     if (!profile && !isOffline) return <ListPlaceholder />;
     if (staff.length === 0) {
+      const errorText = isStorageFull ? t("errors.storage_failed") : t("errors.no_connection");
       return (
         <EmptyNotice
           icon={UsersIcon}
           title={profile ? t("pin.noStaff") : t("common.loadFailed")}
-          message={profile ? t("pin.noStaffHint") : t("errors.no_connection")}
+          message={profile ? t("pin.noStaffHint") : errorText}
           actionLabel={t("common.retry")}
           onAction={requestSync}
         />
@@ -58,7 +63,9 @@ export default function PinLockScreen({ navigation }) {
   return (
     <ScreenLayout
       title={role === "stand" && profile ? profile.stand.name : t(`deviceRoles.${role}`)}
-      subtitle={profile?.venue.name}
+      subtitle={
+        profile && joinParts(formatDeviceNumber(profile.device?.number), profile.venue.name)
+      }
       onBack={showStaffList}
       headerEnd={
         <IconButton
@@ -69,14 +76,20 @@ export default function PinLockScreen({ navigation }) {
         />
       }
       footer={
-        role === "manager" &&
-        staffMember && (
+        <ButtonRow>
+          {role === "manager" && staffMember && (
+            <PillButton
+              variant="outline"
+              label={t("pin.forgot")}
+              onPress={() => navigation.navigate("ResetPin", { staffMember })}
+            />
+          )}
           <PillButton
             variant="outline"
-            label={t("pin.forgot")}
-            onPress={() => navigation.navigate("ResetPin", { staffMember })}
+            label={t("settings.signOut")}
+            onPress={() => navigation.navigate("SignOut")}
           />
-        )
+        </ButtonRow>
       }
     >
       {renderContent()}

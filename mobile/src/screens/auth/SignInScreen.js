@@ -1,5 +1,6 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { credentialsSchema } from "@naqra/domain/schemas/venue";
+import ShieldCheckIcon from "lucide-react-native/icons/shield-check";
 import { useForm } from "react-hook-form";
 import CredentialFields from "../../components/auth/CredentialFields.js";
 import SignInLayout from "../../components/auth/SignInLayout.js";
@@ -7,11 +8,13 @@ import ErrorNotice from "../../components/ui/ErrorNotice.js";
 import PillButton from "../../components/ui/PillButton.js";
 import { useSignIn } from "../../hooks/queries/setup.js";
 import { useLocale } from "../../hooks/useLocale.js";
+import { usePrivacyPolicy } from "../../hooks/usePrivacyPolicy.js";
 import { getErrorCode } from "../../lib/errors.js";
 
 export default function SignInScreen({ navigation }) {
   const { t } = useLocale();
   const signIn = useSignIn();
+  const openPrivacyPolicy = usePrivacyPolicy();
   const form = useForm({
     resolver: zodResolver(credentialsSchema),
     defaultValues: { email: "", password: "" },
@@ -27,7 +30,17 @@ export default function SignInScreen({ navigation }) {
   const isRetry = getErrorCode(signIn.error) === "no_connection";
 
   return (
-    <SignInLayout subtitle={t("signIn.subtitle")}>
+    <SignInLayout
+      subtitle={t("signIn.subtitle")}
+      footer={
+        <PillButton
+          variant="tint"
+          icon={ShieldCheckIcon}
+          label={t("signIn.privacyPolicy")}
+          onPress={openPrivacyPolicy}
+        />
+      }
+    >
       <CredentialFields form={form} onSubmitEditing={submitForm} />
       <ErrorNotice error={signIn.error} />
       <PillButton

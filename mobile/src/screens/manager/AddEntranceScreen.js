@@ -1,6 +1,7 @@
 import { nameSchema } from "@naqra/domain/schemas/fields";
 import NewPinFields from "../../components/auth/NewPinFields.js";
 import ScreenLayout from "../../components/shell/ScreenLayout.js";
+import DuplicateNameNotice from "../../components/team/DuplicateNameNotice.js";
 import NameField from "../../components/ui/NameField.js";
 import Notice from "../../components/ui/Notice.js";
 import Panel from "../../components/ui/Panel.js";
@@ -25,6 +26,7 @@ export default function AddEntranceScreen() {
       <Panel>
         <NameField control={form.control} label={t("newEntrance.name")} />
         <NameField control={form.control} name="staffName" label={t("newEntrance.staffName")} />
+        <DuplicateNameNotice control={form.control} name="staffName" />
         <NewPinFields control={form.control} />
       </Panel>
       <Notice message={t("newEntrance.hint")} />

@@ -3,6 +3,7 @@ import { useController } from "react-hook-form";
 import { z } from "zod";
 import NewPinFields from "../../components/auth/NewPinFields.js";
 import ScreenLayout from "../../components/shell/ScreenLayout.js";
+import DuplicateNameNotice from "../../components/team/DuplicateNameNotice.js";
 import NameField from "../../components/ui/NameField.js";
 import Panel from "../../components/ui/Panel.js";
 import PillButton from "../../components/ui/PillButton.js";
@@ -11,6 +12,7 @@ import SelectField from "../../components/ui/SelectField.js";
 import { useStaffCreation } from "../../hooks/queries/staff.js";
 import { useStands } from "../../hooks/queries/stands.js";
 import { useEditForm } from "../../hooks/useEditForm.js";
+import { useFormatters } from "../../hooks/useFormatters.js";
 import { useLocale } from "../../hooks/useLocale.js";
 import { createPinFormSchema, EMPTY_PIN_VALUES } from "../../utils/createPinFormSchema.js";
 
@@ -20,6 +22,7 @@ const formSchema = createPinFormSchema({ name: nameSchema, assignment: z.string(
 
 export default function AddStaffScreen() {
   const { t } = useLocale();
+  const { formatStandName } = useFormatters();
   const standsQuery = useStands();
   const staffCreation = useStaffCreation(standsQuery.data);
   const {
@@ -38,11 +41,12 @@ export default function AddStaffScreen() {
         {(stands) => (
           <Panel>
             <NameField control={control} label={t("staff.name")} />
+            <DuplicateNameNotice control={control} />
             <SelectField
               label={t("staff.assignment")}
               errorText={fieldState.invalid && t("validation.assignment")}
               options={[
-                ...stands.map(({ id, name }) => ({ value: id, label: name })),
+                ...stands.map(({ id, name }) => ({ value: id, label: formatStandName(name) })),
                 { value: MANAGER_ASSIGNMENT, label: t("deviceRoles.manager") },
               ]}
               value={field.value}

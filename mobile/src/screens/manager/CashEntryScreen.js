@@ -6,9 +6,9 @@ import { partition } from "es-toolkit";
 import { useState } from "react";
 import { useController, useForm } from "react-hook-form";
 import { z } from "zod";
-import CashWriteError from "../../components/cash/CashWriteError.js";
 import ScreenLayout from "../../components/shell/ScreenLayout.js";
 import AmountField from "../../components/ui/AmountField.js";
+import ErrorNotice from "../../components/ui/ErrorNotice.js";
 import FormField from "../../components/ui/FormField.js";
 import Panel from "../../components/ui/Panel.js";
 import PillButton from "../../components/ui/PillButton.js";
@@ -38,7 +38,7 @@ const formSchema = z.object({
 export default function CashEntryScreen({ route }) {
   const { dayId, type, staffId } = route.params;
   const { t } = useLocale();
-  const { formatDay, formatTime, joinParts } = useFormatters();
+  const { formatDay, formatTime, joinParts, formatStandName } = useFormatters();
   const showToast = useToast();
   const venue = useVenue();
   const staffQuery = useStaff();
@@ -83,7 +83,7 @@ export default function CashEntryScreen({ route }) {
       { value: OFFICE_OWNER, label: t("drawers.office") },
       ...[...cashiers, ...sellers].map(({ id, name, standName }) => ({
         value: id,
-        label: joinParts(name, standName),
+        label: joinParts(name, formatStandName(standName)),
       })),
     ];
   }
@@ -96,7 +96,7 @@ export default function CashEntryScreen({ route }) {
         <PillButton label={t("common.save")} isLoading={creation.isPending} onPress={submitForm} />
       }
     >
-      <CashWriteError error={creation.error} />
+      <ErrorNotice error={creation.error} />
       <QueryView query={staffQuery}>
         {(staff) => (
           <Panel>

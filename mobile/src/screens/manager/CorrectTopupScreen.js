@@ -3,9 +3,9 @@ import { MAX_REASON_LENGTH } from "@naqra/domain/limits";
 import { reasonSchema } from "@naqra/domain/schemas/fields";
 import { useController, useForm } from "react-hook-form";
 import { z } from "zod";
-import CashWriteError from "../../components/cash/CashWriteError.js";
 import ScreenLayout from "../../components/shell/ScreenLayout.js";
 import AmountField from "../../components/ui/AmountField.js";
+import ErrorNotice from "../../components/ui/ErrorNotice.js";
 import FormField from "../../components/ui/FormField.js";
 import Notice from "../../components/ui/Notice.js";
 import Panel from "../../components/ui/Panel.js";
@@ -54,7 +54,7 @@ export default function CorrectTopupScreen({ route }) {
 
   const footer = (
     <>
-      {error && <CashWriteError error={error} />}
+      <ErrorNotice error={error} />
       {!error && hasAmount && debtMinor > 0 && (
         <Notice
           tone="warning"

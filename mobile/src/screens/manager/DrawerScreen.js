@@ -13,7 +13,7 @@ import { useLocale } from "../../hooks/useLocale.js";
 export default function DrawerScreen({ navigation, route }) {
   const { dayId, staffId } = route.params;
   const { t } = useLocale();
-  const { formatDay, joinParts } = useFormatters();
+  const { formatDay, joinParts, formatStandName } = useFormatters();
   const query = useDrawers(dayId);
   const day = query.data?.day;
   const drawer = query.data?.drawers.find((candidate) => candidate.staffId === staffId);
@@ -45,7 +45,7 @@ export default function DrawerScreen({ navigation, route }) {
   return (
     <ScreenLayout
       title={staffId === null ? t("drawers.office") : (drawer?.name ?? t("cashEntry.drawer"))}
-      subtitle={day && joinParts(drawer?.standName, formatDay(day.date))}
+      subtitle={day && joinParts(formatStandName(drawer?.standName), formatDay(day.date))}
       onRefresh={query.refetch}
       footer={footer}
     >

@@ -1,5 +1,6 @@
 import KeyRoundIcon from "lucide-react-native/icons/key-round";
 import PlusIcon from "lucide-react-native/icons/plus";
+import SmartphoneIcon from "lucide-react-native/icons/smartphone";
 import ScreenLayout from "../../components/shell/ScreenLayout.js";
 import ListRow from "../../components/ui/ListRow.js";
 import PillButton from "../../components/ui/PillButton.js";
@@ -11,33 +12,51 @@ import { useLocale } from "../../hooks/useLocale.js";
 
 export default function PairingCodesScreen({ navigation }) {
   const { t } = useLocale();
-  const { formatTime } = useFormatters();
+  const { formatDeviceNumber, formatStandName, formatTime, joinParts } = useFormatters();
   const requestConfirmation = useConfirmation();
   const query = usePairingCodes();
   const revocation = usePairingCodeRevocation();
 
-  async function confirmRevocation(pairingCodeId) {
+  function describeCode({ role, standName, codeSuffix }) {
+    const targetName = formatStandName(standName) ?? t(`pairing.newTargets.${role}`);
+    return joinParts(targetName, codeSuffix && t("pairing.suffix", { suffix: codeSuffix }));
+  }
+
+  async function confirmRevocation(pairingCode) {
     const isConfirmed = await requestConfirmation({
       title: t("pairing.revokeTitle"),
-      message: t("pairing.revokeMessage"),
+      message: `${describeCode(pairingCode)}\n${t("pairing.revokeMessage")}`,
       confirmLabel: t("pairing.revokeConfirm"),
       isDestructive: true,
     });
-    if (isConfirmed) revocation.runAction(pairingCodeId);
+    if (isConfirmed) revocation.runAction(pairingCode.id);
   }
 
-  function renderPairingCode({ id, role, standName, expiresAt }) {
+  function renderUsedCode({ deviceId, deviceNumber, deviceLabel, ...pairingCode }) {
+    return (
+      <ListRow
+        icon={SmartphoneIcon}
+        tone="neutral"
+        title={describeCode(pairingCode)}
+        subtitle={joinParts(t("pairing.used"), formatDeviceNumber(deviceNumber), deviceLabel)}
+        onPress={() => navigation.navigate("DeviceDetail", { deviceId })}
+      />
+    );
+  }
+
+  function renderPairingCode(pairingCode) {
+    if (pairingCode.deviceId) return renderUsedCode(pairingCode);
     return (
       <ListRow
         icon={KeyRoundIcon}
-        title={standName ?? t(`pairing.newTargets.${role}`)}
-        subtitle={t("pairing.expires", { time: formatTime(expiresAt) })}
+        title={describeCode(pairingCode)}
+        subtitle={t("pairing.expires", { time: formatTime(pairingCode.expiresAt) })}
         endElement={
           <PillButton
             variant="dangerOutline"
             label={t("pairing.revoke")}
             isDisabled={revocation.isPending}
-            onPress={() => confirmRevocation(id)}
+            onPress={() => confirmRevocation(pairingCode)}
           />
         }
       />

@@ -5,6 +5,7 @@ import { useController } from "react-hook-form";
 import { z } from "zod";
 import NewPinFields from "../../components/auth/NewPinFields.js";
 import ScreenLayout from "../../components/shell/ScreenLayout.js";
+import DuplicateNameNotice from "../../components/team/DuplicateNameNotice.js";
 import NameField from "../../components/ui/NameField.js";
 import Panel from "../../components/ui/Panel.js";
 import PillButton from "../../components/ui/PillButton.js";
@@ -30,7 +31,7 @@ export default function StaffDetailScreen({ route }) {
   const { joinParts } = useFormatters();
   const requestConfirmation = useConfirmation();
   const staffUpdate = useStaffUpdate(id);
-  const { form, handleSaved, saveButtonProps } = useEditForm({
+  const { form, saveForm, saveButtonProps } = useEditForm({
     schema: formSchema,
     defaultValues: { ...EMPTY_PIN_VALUES, name, canRefund },
     action: staffUpdate,
@@ -44,7 +45,7 @@ export default function StaffDetailScreen({ route }) {
       confirmLabel: t("staff.disableConfirm"),
       isDestructive: true,
     });
-    if (isConfirmed) staffUpdate.runAction({ active: false }, handleSaved);
+    if (isConfirmed) saveForm({ active: false });
   }
 
   return (
@@ -55,6 +56,7 @@ export default function StaffDetailScreen({ route }) {
     >
       <Panel>
         <NameField control={form.control} label={t("staff.name")} />
+        <DuplicateNameNotice control={form.control} staffId={id} />
       </Panel>
       {role === "entrance" && (
         <Panel hasRows>
@@ -84,7 +86,7 @@ export default function StaffDetailScreen({ route }) {
           icon={CircleCheckIcon}
           label={t("staff.enable")}
           isDisabled={staffUpdate.isPending}
-          onPress={() => staffUpdate.runAction({ active: true }, handleSaved)}
+          onPress={() => saveForm({ active: true })}
         />
       )}
     </ScreenLayout>

@@ -1,21 +1,21 @@
-import LogOutIcon from "lucide-react-native/icons/log-out";
+import KeyRoundIcon from "lucide-react-native/icons/key-round";
 import NfcIcon from "lucide-react-native/icons/nfc";
 import ScrollTextIcon from "lucide-react-native/icons/scroll-text";
+import ShieldCheckIcon from "lucide-react-native/icons/shield-check";
 import StoreIcon from "lucide-react-native/icons/store";
+import SignOutControl from "../../components/auth/SignOutControl.js";
 import DevicePreferences from "../../components/settings/DevicePreferences.js";
 import ScreenLayout from "../../components/shell/ScreenLayout.js";
 import LanguageControl from "../../components/ui/LanguageControl.js";
 import ListRow from "../../components/ui/ListRow.js";
-import Notice from "../../components/ui/Notice.js";
 import Panel from "../../components/ui/Panel.js";
-import PillButton from "../../components/ui/PillButton.js";
 import Typography from "../../components/ui/Typography.js";
-import { useSignOut } from "../../hooks/queries/account.js";
 import { useAdapters } from "../../hooks/useAdapters.js";
-import { useConfirmation } from "../../hooks/useConfirmation.js";
 import { useDeviceRole } from "../../hooks/useDeviceRole.js";
+import { useFormatters } from "../../hooks/useFormatters.js";
 import { useLanguageToggle } from "../../hooks/useLanguageToggle.js";
 import { useLocale } from "../../hooks/useLocale.js";
+import { usePrivacyPolicy } from "../../hooks/usePrivacyPolicy.js";
 import { useQueueStatus } from "../../hooks/useQueueStatus.js";
 import { useVenue } from "../../hooks/useVenue.js";
 
@@ -25,23 +25,15 @@ export default function SettingsScreen({ navigation }) {
   const venue = useVenue();
   const role = useDeviceRole();
   const toggleLanguage = useLanguageToggle();
-  const requestConfirmation = useConfirmation();
-  const signOut = useSignOut();
-  const hasQueuedOperations = useQueueStatus((status) => status.queuedOperationCount > 0);
-  const isOffline = useQueueStatus((status) => status.isOffline);
-
-  async function confirmSignOut() {
-    const isConfirmed = await requestConfirmation({
-      title: t("settings.signOutTitle"),
-      message: t(isOffline ? "settings.signOutOfflineMessage" : "settings.signOutMessage"),
-      confirmLabel: t("settings.signOut"),
-      isDestructive: true,
-    });
-    if (isConfirmed) signOut.runAction();
-  }
+  const { formatDeviceNumber, joinParts } = useFormatters();
+  const device = useQueueStatus((status) => status.profile?.device);
+  const openPrivacyPolicy = usePrivacyPolicy();
 
   return (
-    <ScreenLayout title={t("settings.title")} subtitle={venue.name}>
+    <ScreenLayout
+      title={t("settings.title")}
+      subtitle={joinParts(formatDeviceNumber(device?.number), venue.name)}
+    >
       <Panel title={t("settings.language")}>
         <LanguageControl onToggle={toggleLanguage} />
       </Panel>
@@ -70,15 +62,21 @@ export default function SettingsScreen({ navigation }) {
         />
       </Panel>
       <DevicePreferences />
-      {hasQueuedOperations && <Notice tone="warning" message={t("settings.signOutBlocked")} />}
-      <PillButton
-        variant="dangerOutline"
-        icon={LogOutIcon}
-        label={t("settings.signOutDevice")}
-        isDisabled={hasQueuedOperations}
-        isLoading={signOut.isPending}
-        onPress={confirmSignOut}
-      />
+      <Panel hasRows>
+        {role === "manager" && (
+          <ListRow
+            icon={KeyRoundIcon}
+            title={t("password.title")}
+            onPress={() => navigation.navigate("ChangePassword")}
+          />
+        )}
+        <ListRow
+          icon={ShieldCheckIcon}
+          title={t("signIn.privacyPolicy")}
+          onPress={openPrivacyPolicy}
+        />
+      </Panel>
+      <SignOutControl />
       <Typography variant="caption" isCentered>
         {t("settings.version", { version: appVersion })}
       </Typography>

@@ -9,7 +9,9 @@ const MAX_FAILURES_PER_EMAIL_AND_ADDRESS = 10;
 const MAX_FAILURES_PER_ADDRESS = 100;
 
 const passwordChangeSchema = z.object({
- currentPassword: credentialsSchema.shape.password, newPassword: newPasswordSchema });
+  currentPassword: credentialsSchema.shape.password,
+  newPassword: newPasswordSchema,
+});
 
 export default async function registerAuthRoutes(app, context) {
   app.post("/auth/login", {

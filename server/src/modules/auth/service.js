@@ -20,7 +20,10 @@ export async function verifyCredentials({ pool }, { email, password }) {
 
 /** Invalidates every account token. Bound devices keep their tokens. */
 export async function changePassword(context, caller, { currentPassword, newPassword }) {
-  const { email } = await verifyCredentials(context, { email: caller.email, password: currentPassword });
+  const { email } = await verifyCredentials(context, {
+    email: caller.email,
+    password: currentPassword,
+  });
   const passwordHash = await hashPassword(newPassword);
   await runTransaction(context.pool, async (client) => {
     await updatePasswordHash(client, { email, passwordHash });

@@ -9,7 +9,12 @@ export async function saveDeviceBinding(client, binding, action) {
   const stand = await requireStandOfRole(client, binding, getDeviceRole);
   const device = await upsertDevice(client, binding);
   if (!device) throw new ApiError("id_conflict");
-  const details = { name: device.label, deviceNumber: device.number, role: device.role, standName: stand?.name ?? null };
+  const details = {
+    name: device.label,
+    deviceNumber: device.number,
+    role: device.role,
+    standName: stand?.name ?? null,
+  };
   await insertActivityEntry(
     client,
     { venueId: binding.venueId, staffId: null },

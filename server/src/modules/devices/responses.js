@@ -14,6 +14,9 @@ export const deviceSchema = z.object({
   queuedOperationCount: z.int(),
 });
 
-export const listedDeviceSchema = deviceSchema.extend({ standName: z.string().nullable(), lastStaffName: z.string().nullable() });
+export const listedDeviceSchema = deviceSchema.extend({
+  standName: z.string().nullable(),
+  lastStaffName: z.string().nullable(),
+});
 export const deviceListSchema = z.object({ devices: z.array(listedDeviceSchema) });
 export const boundDeviceSchema = z.object({ device: deviceSchema, token: z.string() });

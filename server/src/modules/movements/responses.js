@@ -51,6 +51,8 @@ export const redactedMovementSchema = movementSchema
 
 export const managerMovementSchema = listedMovementSchema.extend({
   cardUid: z.string(),
+  deviceNumber: z.int(),
+  deviceLabel: z.string(),
   cardBalanceMinor: z.int(),
   cardPromoMinor: z.int(),
   heldDepositMinor: z.int().describe("The deposit of a top-up that its void would cancel"),

@@ -6,6 +6,7 @@ import { runWithVenueLock } from "../../ledger/venueLock.js";
 import { createPage, PAGE_SIZE } from "../../lib/pagination.js";
 import { listCurrentCards, listHistoryCardIds } from "../cards/repository.js";
 import { listOpenDays } from "../days/repository.js";
+import { findMovementDevices } from "../devices/repository.js";
 import { listCardBlockTimes } from "../reviews/cardHistory.js";
 import { findMovement, listMovements, listReferringMovements } from "./repository.js";
 import { resolveTimeRange } from "./timeRange.js";
@@ -15,12 +16,14 @@ import { toDeviceMovement } from "./views.js";
 async function addManagerDetails(database, { venueId, device }, rows) {
   const movementIds = rows.map((row) => row.id);
   const cardIds = rows.map((row) => row.cardId);
-  const [referringMovements, currentCards, openDays, blockTimes] = await Promise.all([
-    listReferringMovements(database, venueId, movementIds),
-    listCurrentCards(database, cardIds),
-    listOpenDays(database, venueId),
-    listCardBlockTimes(database, venueId, rows),
-  ]);
+  const [referringMovements, currentCards, openDays, blockTimes, devicesByMovementId] =
+    await Promise.all([
+      listReferringMovements(database, venueId, movementIds),
+      listCurrentCards(database, cardIds),
+      listOpenDays(database, venueId),
+      listCardBlockTimes(database, venueId, rows),
+      findMovementDevices(database, venueId, movementIds),
+    ]);
 
   return rows.map((row, index) => {
     const parts = referringMovements.filter(({ parentMovementId }) => parentMovementId === row.id);
@@ -31,6 +34,7 @@ async function addManagerDetails(database, { venueId, device }, rows) {
     return {
       ...toDeviceMovement(row, device),
       ...blockTimes[index],
+      ...devicesByMovementId.get(row.id),
       cardBalanceMinor: card.balanceMinor,
       cardPromoMinor: card.promoMinor,
       heldDepositMinor: deposit?.amountMinor ?? 0,

@@ -1,6 +1,10 @@
 import { randomUUID } from "node:crypto";
 import { hashStaffPin } from "../staff/pinHash.js";
-import { findIdenticalStaffMember, insertStaffMember, listDeviceStaff } from "../staff/repository.js";
+import {
+  findIdenticalStaffMember,
+  insertStaffMember,
+  listDeviceStaff,
+} from "../staff/repository.js";
 import { findStand } from "../stands/repository.js";
 
 async function toStaffFields({ id: standId, venueId }, { name, pin }) {

@@ -19,7 +19,10 @@ const usedPairingCodeSchema = pairingCodeRecordSchema.extend({
   deviceLabel: z.string(),
 });
 
-export const pairingCodeListSchema = z.object({ pairingCodes: z.array(pairingCodeRecordSchema), usedPairingCodes: z.array(usedPairingCodeSchema) });
+export const pairingCodeListSchema = z.object({
+  pairingCodes: z.array(pairingCodeRecordSchema),
+  usedPairingCodes: z.array(usedPairingCodeSchema),
+});
 
 export const createdPairingCodeSchema = z.object({
   pairingCode: pairingCodeRecordSchema,
@@ -32,6 +35,10 @@ export const pairingTargetSchema = z.object({
   stand: standSchema.pick({ id: true, name: true }).nullable(),
 });
 
-export const pairedDeviceSchema = boundDeviceSchema.extend({ firstStaffId: z.guid().optional(),
-  earlierSetup: z.object({ standName: z.string(), staffName: z.string().nullable() }).optional().describe("What applies instead, when a repeated request has another newStand"),
+export const pairedDeviceSchema = boundDeviceSchema.extend({
+  firstStaffId: z.guid().optional(),
+  earlierSetup: z
+    .object({ standName: z.string(), staffName: z.string().nullable() })
+    .optional()
+    .describe("What applies instead, when a repeated request has another newStand"),
 });

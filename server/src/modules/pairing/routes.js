@@ -17,7 +17,12 @@ import {
   pairingCodeListSchema,
   pairingTargetSchema,
 } from "./responses.js";
-import { createPairingCode, lookUpPairingCode, redeemPairingCode, revokePairingCode } from "./service.js";
+import {
+  createPairingCode,
+  lookUpPairingCode,
+  redeemPairingCode,
+  revokePairingCode,
+} from "./service.js";
 
 const MAX_FAILURES_PER_ADDRESS = 30;
 
@@ -43,7 +48,10 @@ export default async function registerPairingRoutes(app, context) {
     config: { roles: ["manager"] },
     schema: { response: { 200: pairingCodeListSchema } },
     async handler({ caller }) {
-      return { pairingCodes: await listUnusedPairingCodes(pool, caller.venueId, clock.now()), usedPairingCodes: await listUsedPairingCodes(pool, caller.venueId, clock.now()) };
+      return {
+        pairingCodes: await listUnusedPairingCodes(pool, caller.venueId, clock.now()),
+        usedPairingCodes: await listUsedPairingCodes(pool, caller.venueId, clock.now()),
+      };
     },
   });
 

@@ -12,7 +12,12 @@ import { requireStandOfRole } from "../stands/standReference.js";
 import { insertStandWithStaff } from "../stands/standSetup.js";
 import { findVenue } from "../venues/repository.js";
 import { addEntranceStaff, describeAppliedSetup } from "./newStandSetup.js";
-import { findPairingCode, markPairingCodeRedeemed, markPairingCodeRevoked, upsertPairingCode } from "./repository.js";
+import {
+  findPairingCode,
+  markPairingCodeRedeemed,
+  markPairingCodeRevoked,
+  upsertPairingCode,
+} from "./repository.js";
 
 const CODE_LIFETIME_HOURS = 24;
 const CODE_SUFFIX_LENGTH = 2;
@@ -102,7 +107,10 @@ export async function redeemPairingCode(context, { code, deviceId, newStand, ...
         existingDevice.standId === pairingCode.standId &&
         !existingDevice.revokedAt;
       if (!isRetry) throw new ApiError("invalid_pairing_code");
-      return { device: existingDevice, ...(await describeAppliedSetup(client, existingDevice, newStand)) };
+      return {
+        device: existingDevice,
+        ...(await describeAppliedSetup(client, existingDevice, newStand)),
+      };
     }
 
     const stand = await findCodeStand(client, pairingCode);
