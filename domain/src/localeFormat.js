@@ -20,10 +20,18 @@ export function getCurrencySymbol(currency, language) {
   return CURRENCY_SYMBOLS[language][currency];
 }
 
+function getMonthName(date, language) {
+  return MONTH_NAMES[language].split(",")[Number(date.slice(5, 7)) - 1];
+}
+
+/** Formats "2027-02-06" as "February 2027". */
+export function formatMonthAndYear(date, language) {
+  return `${getMonthName(date, language)} ${date.slice(0, 4)}`;
+}
+
 /** Formats "2027-02-06" as "6 February". */
 export function formatDayAndMonth(date, language) {
-  const [, month, day] = date.split("-").map(Number);
-  return `${day} ${MONTH_NAMES[language].split(",")[month - 1]}`;
+  return `${Number(date.slice(8))} ${getMonthName(date, language)}`;
 }
 
 /** Formats "2027-02-06" as "6 February 2027". */

@@ -15,22 +15,25 @@ import StoreIcon from "lucide-react-native/icons/store";
 import TagsIcon from "lucide-react-native/icons/tags";
 import UsersIcon from "lucide-react-native/icons/users";
 
+const isStandActive = (_venue, stand) => !stand.archived;
+
 const SETTINGS_LINK = { screen: "Settings", icon: SettingsIcon, titleKey: "settings.title" };
-const CHECK_CARD_LINK = { screen: "CheckCard", icon: CreditCardIcon, titleKey: "checkCard.title" };
+const CHECK_CARD_LINK = { screen: "CheckCard", icon: CreditCardIcon, titleKey: "checkCard.title", isAvailable: isStandActive };
 const END_SHIFT_LINK = { screen: "EndShift", icon: BanknoteIcon, titleKey: "shift.end" };
 
-/** A link with `isAvailable(venue)` is in the menu only while that returns true. */
+/** A link with `isAvailable(venue, stand)` is in the menu only while that returns true. */
 export const MENU_LINKS_BY_ROLE = {
   stand: [
     CHECK_CARD_LINK,
     { screen: "StandDay", icon: ReceiptTextIcon, titleKey: "standDay.title" },
-    { screen: "Prices", icon: TagsIcon, titleKey: "prices.title" },
+    { screen: "Statement", icon: HandCoinsIcon, titleKey: "statement.ownTitle" },
+    { screen: "Prices", icon: TagsIcon, titleKey: "prices.title", isAvailable: isStandActive },
     { ...END_SHIFT_LINK, isAvailable: isSplitAllowed },
     SETTINGS_LINK,
   ],
   entrance: [
     CHECK_CARD_LINK,
-    { screen: "FindLostCard", icon: ReplaceIcon, titleKey: "replace.title", needsConnection: true },
+    { screen: "FindLostCard", icon: ReplaceIcon, titleKey: "replace.title", needsConnection: true, isAvailable: isStandActive },
     END_SHIFT_LINK,
     SETTINGS_LINK,
   ],

@@ -2,7 +2,7 @@ import { AppError, RequestError } from "../lib/errors.js";
 import { useAction } from "./useAction.js";
 
 /** `useAction` for an idempotent request. Without a response it fails with `result_unknown`. */
-export function useIdempotentAction(sendRequest, invalidates) {
+export function useIdempotentAction(sendRequest, invalidates, { isErrorInline } = {}) {
   async function performAction(input) {
     try {
       return await sendRequest(input);
@@ -11,5 +11,5 @@ export function useIdempotentAction(sendRequest, invalidates) {
       throw new AppError("result_unknown", { cause: error });
     }
   }
-  return useAction(performAction, { invalidates });
+  return useAction(performAction, { invalidates, isErrorInline });
 }

@@ -1,4 +1,6 @@
 import { formatDecimal, parseDecimal } from "@naqra/domain/amount";
+import { commissionSchema } from "@naqra/domain/schemas/venue";
+import { z } from "zod";
 
 const PERCENT_FRACTION_DIGITS = 2;
 
@@ -11,3 +13,6 @@ export function formatPercent(basisPoints) {
 export function parsePercent(text) {
   return parseDecimal(text.replace(/[,٫]/, "."), PERCENT_FRACTION_DIGITS);
 }
+
+/** Converts a typed percentage to basis points. */
+export const commissionTextSchema = z.string().transform(parsePercent).pipe(commissionSchema);

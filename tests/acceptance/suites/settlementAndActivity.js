@@ -33,15 +33,26 @@ describe("Settlement of two closed days, at 10% and then 20%", () => {
     await pressButton("Settlement");
   });
 
-  test("pays sales less each day's frozen commission", () => {
-    expect(screen).toShow("Card sales", "5.000", "Commission", "−0.600", "Payable", "4.400");
+  test("pays sales less each day's frozen commission", async () => {
+    await pressButton("Totals");
+
+    expect(screen).toShow("Card sales", "5.000", "Commission", "−0.600", "Earned", "4.400");
   });
 
   test("reconciles card balances over the chosen range", async () => {
-    await pressButtons("From: 7 January", "8 January");
+    await pressButtons("Totals", /^Dates: /, "Choose dates");
+
+await pressButtons("From: 7 January 2027", "8 January 2027");
 
     expect(screen).toShow("At the start", "6.000", "Top-ups", "0.000", "Charges", "−1.000");
     expect(screen).toShow("Refunds", "−0.500", "At the end", "4.500");
+  });
+
+  test("a preset keeps the earnings of other dates in what is owed", async () => {
+    await pressButtons(/^Dates: /, "Yesterday");
+
+    expect(screen).toShow("Still owed", "4.400", "Earned", "3.600");
+    expect(screen).toShow("Balance of other dates", "0.800");
   });
 
   test("shares all stands as CSV", async () => {
@@ -53,7 +64,7 @@ describe("Settlement of two closed days, at 10% and then 20%", () => {
   test("shares one stand's statement by day", async () => {
     await pressButtons("Mulled Drinks", "Share the statement");
 
-    expect(getSharedCsvLines().slice(1, 3)).toEqual([
+    expect(getSharedCsvLines().slice(-3, -1)).toEqual([
       expect.stringMatching(/2027-01-07,.*4\.000,.*3\.600/),
       expect.stringMatching(/2027-01-08,.*1\.000,.*0\.800/),
     ]);
@@ -68,7 +79,7 @@ test("Settlement lists free credit and deposits when the range has them", async 
   await venue.closeDay(dayId);
   await openHomeScreen(venue.manager);
 
-  await pressButton("Settlement");
+  await pressButtons("Settlement", "Totals");
 
   expect(screen).toShow("Free credit", "0.700", "Charges", "0.000", "Card deposits", "−1.000");
   expect(screen).toShow("At the end", "14.700", "Forfeited deposits", "1.000");

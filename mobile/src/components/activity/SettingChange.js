@@ -16,7 +16,7 @@ export default function SettingChange({ field, oldValue, newValue }) {
     if (typeof value === "boolean") return value ? t("common.on") : t("common.off");
     if (field === "type") return t(`venueTypes.${value}`);
     if (field.endsWith("Minor")) return formatAmountWithSymbol(value);
-    if (field === "commissionBasisPoints") return formatPercent(value);
+    if (field.endsWith("BasisPoints")) return formatPercent(value);
     return String(value);
   }
 

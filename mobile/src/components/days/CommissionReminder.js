@@ -3,7 +3,7 @@ import { useStands } from "../../hooks/queries/stands.js";
 import { useLocale } from "../../hooks/useLocale.js";
 import Notice from "../ui/Notice.js";
 
-/** Closing freezes each stand's rate, and a stand that paired during the day starts at 0%. */
+/** Closing freezes each stand's rate, and the default commission is 0% until it is set. */
 export default function CommissionReminder({ standTotals }) {
   const { t } = useLocale();
   const navigation = useNavigation();

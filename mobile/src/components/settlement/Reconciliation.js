@@ -20,6 +20,7 @@ export default function Reconciliation({ settlement }) {
         <ValueRow label={t("settlement.topups")} amountMinor={reconciliation.topupMinor} />
         {renderNonZeroRow(t("settlement.freeCredit"), reconciliation.promoMinor)}
         <ValueRow label={t("settlement.charges")} amountMinor={-reconciliation.chargedMinor} />
+        {renderNonZeroRow(t("settlement.tips"), -reconciliation.tipMinor)}
         {renderNonZeroRow(t("settlement.deposits"), -reconciliation.depositMinor)}
         <ValueRow label={t("totals.refunds")} amountMinor={-reconciliation.refundMinor} />
         {renderNonZeroRow(t("settlement.writeOffs"), -reconciliation.writeOffMinor)}

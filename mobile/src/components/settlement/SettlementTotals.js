@@ -1,25 +1,28 @@
+import { getOtherDatesMinor } from "@naqra/domain/standAccount";
 import { useLocale } from "../../hooks/useLocale.js";
-import { formatPercent } from "../../utils/percent.js";
 import Panel from "../ui/Panel.js";
 import ValueRow from "../ui/ValueRow.js";
 
-/** Shows how `totals.payableMinor` follows from card sales. */
+/** Shows how `totals.owedMinor` follows from card sales. */
 export default function SettlementTotals({ title, totals }) {
   const { t } = useLocale();
-  const { chargedMinor, commissionMinor, commissionBasisPoints, cashPartMinor, payableMinor } =
-    totals;
-  const commissionLabel =
-    commissionBasisPoints === undefined
-      ? t("settlement.commission")
-      : t("settlement.commissionRate", { percent: `${formatPercent(commissionBasisPoints)}%` });
+
+  function renderNonZeroRow(label, amountMinor) {
+    return amountMinor !== 0 && <ValueRow label={label} amountMinor={amountMinor} />;
+  }
+
   return (
     <Panel title={title} hasRows>
-      <ValueRow label={t("settlement.cardSales")} amountMinor={chargedMinor} />
-      <ValueRow label={commissionLabel} amountMinor={-commissionMinor} />
-      <ValueRow label={t("settlement.payable")} amountMinor={payableMinor} isTotal />
-      {cashPartMinor !== 0 && (
-        <ValueRow label={t("settlement.splitCashHeld")} amountMinor={cashPartMinor} />
-      )}
+      <ValueRow label={t("settlement.cardSales")} amountMinor={totals.chargedMinor} />
+      <ValueRow label={t("settlement.commission")} amountMinor={-totals.commissionMinor} />
+      {renderNonZeroRow(t("settlement.tips"), totals.tipMinor)}
+      <ValueRow label={t("settlement.earned")} amountMinor={totals.payableMinor} isTotal />
+      {renderNonZeroRow(t("settlement.credits"), totals.creditMinor)}
+      <ValueRow label={t("settlement.fees")} amountMinor={-totals.feeMinor} />
+      <ValueRow label={t("settlement.paid")} amountMinor={-totals.paidMinor} />
+      {renderNonZeroRow(t("settlement.otherDates"), getOtherDatesMinor(totals))}
+      <ValueRow label={t("settlement.owed")} amountMinor={totals.owedMinor} isTotal />
+      {renderNonZeroRow(t("settlement.splitCashHeld"), totals.cashPartMinor)}
     </Panel>
   );
 }

@@ -14,6 +14,7 @@ import { useLocale } from "../../hooks/useLocale.js";
 import { useQueueStatus } from "../../hooks/useQueueStatus.js";
 import { useSession } from "../../hooks/useSession.js";
 import { useSignedInStaff } from "../../hooks/useSignedInStaff.js";
+import { useStand } from "../../hooks/useStand.js";
 import { useTheme } from "../../hooks/useTheme.js";
 import { useVenue } from "../../hooks/useVenue.js";
 import BrandMark from "../ui/BrandMark.js";
@@ -33,6 +34,7 @@ export default function MenuPanel({ onClose }) {
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   const venue = useVenue();
+  const stand = useStand();
   const staffMember = useSignedInStaff();
   const role = useDeviceRole();
   const isOffline = useQueueStatus((status) => status.isOffline);
@@ -40,7 +42,7 @@ export default function MenuPanel({ onClose }) {
   const toggleLanguage = useLanguageToggle();
   const offset = useSharedValue(isRtl ? PANEL_WIDTH : -PANEL_WIDTH);
   const slideStyle = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));
-  const links = MENU_LINKS_BY_ROLE[role].filter((link) => link.isAvailable?.(venue) ?? true);
+  const links = MENU_LINKS_BY_ROLE[role].filter((link) => link.isAvailable?.(venue, stand) ?? true);
 
   useEffect(() => {
     offset.set(withTiming(0, { duration: SLIDE_DURATION_MS }));

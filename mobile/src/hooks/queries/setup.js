@@ -1,7 +1,8 @@
-import { toSearchKey } from "@naqra/domain/text";
+import { isStandNameTaken } from "@naqra/domain/standNames";
 import { useQuery } from "@tanstack/react-query";
 import { useRef } from "react";
 import { AppError } from "../../lib/errors.js";
+import { listSelectableStands } from "../../utils/selectableStands.js";
 import { useAction } from "../useAction.js";
 import { useRuntime } from "../useRuntime.js";
 import { useSession } from "../useSession.js";
@@ -56,7 +57,7 @@ export function useSetupOptions() {
         standApi.listStands(),
         staffApi.listStaff(),
       ]);
-      return { stands, staff };
+      return { stands: listSelectableStands(stands), staff };
     },
     enabled: hasAccountToken,
     gcTime: 0,
@@ -95,8 +96,7 @@ export function useAccountBinding() {
       !stands.some(({ id }) => id === binding.standId);
     newStandIdRef.current ??= isLostStand ? binding.standId : getId("stand");
     const standId = newStandIdRef.current;
-    const nameKey = toSearchKey(newStand.name);
-    if (stands.some(({ id, name }) => toSearchKey(name) === nameKey && id !== standId)) {
+    if (isStandNameTaken(stands, { id: standId, name: newStand.name })) {
       throw new AppError("duplicate_stand");
     }
     return standId;

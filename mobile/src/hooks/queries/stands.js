@@ -1,16 +1,26 @@
 import { useQuery } from "@tanstack/react-query";
+import { listSelectableStands } from "../../utils/selectableStands.js";
 import { useAction } from "../useAction.js";
+import { useIdempotentAction } from "../useIdempotentAction.js";
 import { useRuntime } from "../useRuntime.js";
 import { useStableId } from "../useStableId.js";
 import { queryKeys } from "./queryKeys.js";
 
-export function useStands() {
+const STAND_QUERY_KEYS = [queryKeys.stands, queryKeys.dashboard, queryKeys.days, queryKeys.settlement];
+
+function useStandList(select) {
   const { standApi } = useRuntime().services;
-  return useQuery({
-    queryKey: queryKeys.stands,
-    queryFn: standApi.listStands,
-    select: ({ stands }) => stands,
-  });
+  return useQuery({ queryKey: queryKeys.stands, queryFn: standApi.listStands, select });
+}
+
+/** Returns the stands that a picker offers. */
+export function useStands() {
+  return useStandList(({ stands }) => listSelectableStands(stands));
+}
+
+/** Includes the archived stands. */
+export function useAllStands() {
+  return useStandList(({ stands }) => stands);
 }
 
 export function useEntranceCreation() {
@@ -30,7 +40,9 @@ export function useEntranceCreation() {
 
 export function useStandUpdate(standId) {
   const { standApi } = useRuntime().services;
-  return useAction((settings) => standApi.updateStand(standId, settings), {
-    invalidates: [queryKeys.stands, queryKeys.dashboard, queryKeys.days],
-  });
+  return useIdempotentAction((settings) => standApi.updateStand(standId, settings), STAND_QUERY_KEYS);
+}
+
+export function useStandArchiving() {
+  return useIdempotentAction(useRuntime().services.standApi.archiveStands, STAND_QUERY_KEYS);
 }

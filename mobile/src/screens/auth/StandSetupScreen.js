@@ -14,6 +14,8 @@ import { useLocale } from "../../hooks/useLocale.js";
 import { useVenue } from "../../hooks/useVenue.js";
 import { createPinFormSchema, EMPTY_PIN_VALUES } from "../../utils/createPinFormSchema.js";
 
+const DUPLICATE_NAME_CODES = ["duplicate_stand", "duplicate_stand_name"];
+
 const formSchema = createPinFormSchema({ standName: nameSchema, staffName: nameSchema });
 
 function getDefaultKind(role, venue) {
@@ -32,7 +34,7 @@ export default function StandSetupScreen({ route }) {
   const isNewStand = role !== "manager" && !stand;
   const hasStandFields = isNewStand && role === "stand";
   const [kind, setKind] = useState(() => getDefaultKind(role, venue));
-  const { control, handleSubmit } = useForm({
+  const { control, formState, handleSubmit } = useForm({
     resolver: zodResolver(formSchema),
     defaultValues: {
       ...EMPTY_PIN_VALUES,
@@ -40,6 +42,9 @@ export default function StandSetupScreen({ route }) {
       staffName: "",
     },
   });
+
+  // An entrance's default name is editable only when another stand has it.
+  const hasNameField = hasStandFields || formState.dirtyFields.standName || DUPLICATE_NAME_CODES.includes(binding.error?.code);
 
   const submitForm = handleSubmit(({ standName, staffName, pin }) =>
     binding.runAction({
@@ -64,7 +69,7 @@ export default function StandSetupScreen({ route }) {
       }
     >
       <Panel>
-        {hasStandFields && (
+        {hasNameField && (
           <NameField control={control} name="standName" label={t("stands.name")} />
         )}
         {hasStandFields && venue?.type === "night" && (

@@ -1,24 +1,30 @@
 import DoorOpenIcon from "lucide-react-native/icons/door-open";
 import PlusIcon from "lucide-react-native/icons/plus";
 import StoreIcon from "lucide-react-native/icons/store";
+import { useState } from "react";
 import ScreenLayout from "../../components/shell/ScreenLayout.js";
+import ButtonRow from "../../components/ui/ButtonRow.js";
 import ListRow from "../../components/ui/ListRow.js";
 import PillButton from "../../components/ui/PillButton.js";
 import RecordList from "../../components/ui/RecordList.js";
-import { useStands } from "../../hooks/queries/stands.js";
+import SegmentedControl from "../../components/ui/SegmentedControl.js";
+import { useAllStands } from "../../hooks/queries/stands.js";
 import { useLocale } from "../../hooks/useLocale.js";
 import { formatPercent } from "../../utils/percent.js";
 
 export default function StandsScreen({ navigation }) {
   const { t } = useLocale();
-  const query = useStands();
+  const query = useAllStands();
+  const [isArchiveSelected, setIsArchiveSelected] = useState(false);
+  const hasArchive = Boolean(query.data?.some(({ archived }) => archived));
+  const stands = query.data?.filter(({ archived }) => archived === (hasArchive && isArchiveSelected));
 
   function renderStand(stand) {
     const isEntrance = stand.kind === "entrance";
     return (
       <ListRow
         icon={isEntrance ? DoorOpenIcon : StoreIcon}
-        title={stand.name}
+        title={stand.displayName}
         subtitle={
           !isEntrance &&
           t("settlement.commissionRate", {
@@ -35,17 +41,21 @@ export default function StandsScreen({ navigation }) {
       title={t("stands.title")}
       subtitle={t("stands.subtitle")}
       footer={
+<ButtonRow>
         <PillButton
           variant="outline"
           icon={PlusIcon}
           label={t("newEntrance.title")}
           onPress={() => navigation.navigate("AddEntrance")}
         />
+<PillButton variant="outline" label={t("archive.many")} onPress={() => navigation.navigate("ArchiveStands")} />
+</ButtonRow>
       }
       hasList
     >
       <RecordList
-        query={query}
+        query={{ ...query, data: stands }}
+header={hasArchive && <SegmentedControl label={t("stands.title")} options={[{ value: false, label: t("archive.active") }, { value: true, label: t("archive.list") }]} value={isArchiveSelected} onChange={setIsArchiveSelected} />}
         renderRecord={renderStand}
         emptyProps={{
           icon: StoreIcon,

@@ -1,0 +1,45 @@
+import { changeStand } from "../../support/server/settlementActions.js";
+import { chargeCard, getTotals, openDashboard, openMenuItem, openStand, openStandWithQueue, pressButtons, restoreInternet, screen } from "../support/index.js";
+
+test("archived stands leave the list of active stands", async () => {
+  await openDashboard();
+  await openMenuItem("Stands");
+
+  await pressButtons("Archive stands", "Select all", "Archive", "Yes, archive");
+
+  expect(screen).toShow("Active", "Archived", "Main Gate");
+  expect(screen).not.toShow("Mulled Drinks");
+});
+
+test("a restored stand returns to the list", async () => {
+  const { venue } = await openDashboard();
+  await changeStand(venue, { archived: true });
+  await openMenuItem("Stands");
+
+  await pressButtons("Archived", "Mulled Drinks", "Restore");
+
+  expect(screen).toShow("Main Gate", "Mulled Drinks");
+});
+
+describe("the device of an archived stand", () => {
+  test("sends its queue, and then offers only its statement", async () => {
+    const { venue } = await openStandWithQueue();
+    await changeStand(venue, { archived: true });
+
+    await restoreInternet();
+
+    expect(await getTotals(venue)).toMatchObject({ chargedMinor: 3500 });
+    expect(screen).toShow("This stand is archived", /can't take payments/, "My statement");
+    expect(screen).not.toShow("Arm");
+  });
+
+  test("is refused a charge before its next sync", async () => {
+    const { venue, card } = await openStand();
+    await changeStand(venue, { archived: true });
+
+    await chargeCard(card, "3.5");
+
+    expect(screen).toShow(/This stand is archived/);
+    expect(await venue.getBalance(card)).toBe(10_000);
+  });
+});
