@@ -49,8 +49,8 @@ export default function StandDetailScreen({ navigation, route }) {
 
   return (
     <ScreenLayout
-      title={displayName}
-      subtitle={archived && t("archive.archived")}
+      title={archived ? t("archive.archived") : t("stands.title")}
+      subtitle={displayName}
       footer={<PillButton {...saveButtonProps} />}
     >
       {displayName !== name && <SharedNameNotice standId={id} />}

@@ -62,7 +62,7 @@ export const RARE_STATE_SCENARIOS = [
     steps: {
       reconciliation: runSteps(
         addReconciliationTerms,
-        openScreen("settlement.title"),
+        openScreen("settlement.title", "settlement.totals"),
         scrollToText("settlement.reconciliation"),
       ),
     },
