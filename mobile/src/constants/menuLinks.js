@@ -18,7 +18,12 @@ import UsersIcon from "lucide-react-native/icons/users";
 const isStandActive = (_venue, stand) => !stand.archived;
 
 const SETTINGS_LINK = { screen: "Settings", icon: SettingsIcon, titleKey: "settings.title" };
-const CHECK_CARD_LINK = { screen: "CheckCard", icon: CreditCardIcon, titleKey: "checkCard.title", isAvailable: isStandActive };
+const CHECK_CARD_LINK = {
+  screen: "CheckCard",
+  icon: CreditCardIcon,
+  titleKey: "checkCard.title",
+  isAvailable: isStandActive,
+};
 const END_SHIFT_LINK = { screen: "EndShift", icon: BanknoteIcon, titleKey: "shift.end" };
 
 /** A link with `isAvailable(venue, stand)` is in the menu only while that returns true. */
@@ -33,7 +38,13 @@ export const MENU_LINKS_BY_ROLE = {
   ],
   entrance: [
     CHECK_CARD_LINK,
-    { screen: "FindLostCard", icon: ReplaceIcon, titleKey: "replace.title", needsConnection: true, isAvailable: isStandActive },
+    {
+      screen: "FindLostCard",
+      icon: ReplaceIcon,
+      titleKey: "replace.title",
+      needsConnection: true,
+      isAvailable: isStandActive,
+    },
     END_SHIFT_LINK,
     SETTINGS_LINK,
   ],

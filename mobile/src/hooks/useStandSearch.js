@@ -14,7 +14,12 @@ export function useStandSearch(stands) {
     isSearching: searchKey !== "",
     matchingStands: stands?.filter((stand) => toSearchKey(stand.displayName).includes(searchKey)),
     searchFieldProps: hasSearch
-      ? { label: t("stands.search"), value: searchText, onChangeText: setSearchText, autoCorrect: false }
+      ? {
+          label: t("stands.search"),
+          value: searchText,
+          onChangeText: setSearchText,
+          autoCorrect: false,
+        }
       : null,
   };
 }

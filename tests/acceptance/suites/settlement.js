@@ -1,5 +1,26 @@
-import { buildFee, buildPayout, getOwedMinor, getSettlement, recordStandEntry } from "../../support/server/settlementActions.js";
-import { createVenueWithCard, device, doublePressButton, fillAmountField, fillFields, getSharedCsvLines, getTotals, openHomeScreen, openMenuItem, pressButton, pressButtons, restoreInternet, screen, setNetworkMode } from "../support/index.js";
+import {
+  buildFee,
+  buildPayout,
+  getOwedMinor,
+  getSettlement,
+  recordStandEntry,
+} from "../../support/server/settlementActions.js";
+import {
+  createVenueWithCard,
+  device,
+  doublePressButton,
+  fillAmountField,
+  fillFields,
+  getSharedCsvLines,
+  getTotals,
+  openHomeScreen,
+  openMenuItem,
+  pressButton,
+  pressButtons,
+  restoreInternet,
+  screen,
+  setNetworkMode,
+} from "../support/index.js";
 
 let venue;
 
@@ -106,7 +127,11 @@ describe("My statement", () => {
   test("is shared under the stand's name, with its currency and total", async () => {
     await pressButton("Share the statement");
 
-    expect(device.adapters.sharing.sharedFiles.at(-1).fileName).toBe("naqra-statement-Mulled-Drinks-2027-01-07-2027-01-07.csv");
-    expect(getSharedCsvLines()).toEqual(expect.arrayContaining(["Currency,JOD", "Still owed,3.000"]));
+    expect(device.adapters.sharing.sharedFiles.at(-1).fileName).toBe(
+      "naqra-statement-Mulled-Drinks-2027-01-07-2027-01-07.csv",
+    );
+    expect(getSharedCsvLines()).toEqual(
+      expect.arrayContaining(["Currency,JOD", "Still owed,3.000"]),
+    );
   });
 });

@@ -42,7 +42,7 @@ describe("Settlement of two closed days, at 10% and then 20%", () => {
   test("reconciles card balances over the chosen range", async () => {
     await pressButtons("Totals", /^Dates: /, "Choose dates");
 
-await pressButtons("From: 7 January 2027", "8 January 2027");
+    await pressButtons("From: 7 January 2027", "8 January 2027");
 
     expect(screen).toShow("At the start", "6.000", "Top-ups", "0.000", "Charges", "−1.000");
     expect(screen).toShow("Refunds", "−0.500", "At the end", "4.500");

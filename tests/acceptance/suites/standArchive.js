@@ -1,5 +1,15 @@
 import { changeStand } from "../../support/server/settlementActions.js";
-import { chargeCard, getTotals, openDashboard, openMenuItem, openStand, openStandWithQueue, pressButtons, restoreInternet, screen } from "../support/index.js";
+import {
+  chargeCard,
+  getTotals,
+  openDashboard,
+  openMenuItem,
+  openStand,
+  openStandWithQueue,
+  pressButtons,
+  restoreInternet,
+  screen,
+} from "../support/index.js";
 
 test("archived stands leave the list of active stands", async () => {
   await openDashboard();

@@ -18,7 +18,8 @@ export default function DateRangeField({ selection, range, onChange }) {
 
   function selectPreset(newPreset) {
     if (newPreset !== "custom") onChange({ preset: newPreset });
-    else if (!isCustom) onChange({ preset: newPreset, from: range?.from ?? today, to: range?.to ?? today });
+    else if (!isCustom)
+      onChange({ preset: newPreset, from: range?.from ?? today, to: range?.to ?? today });
   }
 
   function describeRange() {

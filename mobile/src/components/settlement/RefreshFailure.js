@@ -5,5 +5,11 @@ import Notice from "../ui/Notice.js";
 export default function RefreshFailure({ query }) {
   const { t } = useLocale();
   if (!query.isRefetchError) return null;
-  return <Notice tone="warning" message={t("settlement.refreshFailed")} onPress={() => query.refetch()} />;
+  return (
+    <Notice
+      tone="warning"
+      message={t("settlement.refreshFailed")}
+      onPress={() => query.refetch()}
+    />
+  );
 }

@@ -45,11 +45,17 @@ export default function StandAccountList({ query, onSelectStand, children }) {
           {children}
           {searchFieldProps && <TextField {...searchFieldProps} />}
           {stands?.some(isArchivedAndPaid) && (
-            <SwitchRow title={t("settlement.showArchived")} value={isShowingAll} onChange={setIsShowingAll} />
+            <SwitchRow
+              title={t("settlement.showArchived")}
+              value={isShowingAll}
+              onChange={setIsShowingAll}
+            />
           )}
         </ListHeader>
       }
-      renderRecord={(stand) => <StandAccountRow stand={stand} onPress={() => onSelectStand(stand)} />}
+      renderRecord={(stand) => (
+        <StandAccountRow stand={stand} onPress={() => onSelectStand(stand)} />
+      )}
       emptyProps={getEmptyProps()}
     />
   );

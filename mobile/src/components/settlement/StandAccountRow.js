@@ -20,7 +20,10 @@ export default function StandAccountRow({ stand, onPress }) {
         endElement={
           <View style={styles.owed}>
             <Typography variant="caption">{t("settlement.owed")}</Typography>
-            <Amount amountMinor={stand.owedMinor} color={stand.owedMinor < 0 ? colors.danger : colors.primary} />
+            <Amount
+              amountMinor={stand.owedMinor}
+              color={stand.owedMinor < 0 ? colors.danger : colors.primary}
+            />
           </View>
         }
         hasChevron
@@ -31,7 +34,11 @@ export default function StandAccountRow({ stand, onPress }) {
           { label: t("settlement.fees"), amountMinor: stand.feeMinor },
           { label: t("settlement.paid"), amountMinor: stand.paidMinor },
           { label: t("settlement.credits"), amountMinor: stand.creditMinor, isOptional: true },
-          { label: t("settlement.otherDates"), amountMinor: getOtherDatesMinor(stand), isOptional: true },
+          {
+            label: t("settlement.otherDates"),
+            amountMinor: getOtherDatesMinor(stand),
+            isOptional: true,
+          },
         ]}
       />
     </Touchable>

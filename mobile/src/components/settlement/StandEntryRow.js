@@ -26,10 +26,18 @@ export default function StandEntryRow({ entry, title, onPress }) {
       subtitle={lines.join("\n")}
       badge={
         isVoided && (
-          <StatusPill tone="danger" label={joinParts(t("standEntry.voided"), entry.voidedByName, entry.voidReason)} />
+          <StatusPill
+            tone="danger"
+            label={joinParts(t("standEntry.voided"), entry.voidedByName, entry.voidReason)}
+          />
         )
       }
-      endElement={<Amount amountMinor={getOwedChangeMinor(entry)} color={isVoided ? colors.secondary : undefined} />}
+      endElement={
+        <Amount
+          amountMinor={getOwedChangeMinor(entry)}
+          color={isVoided ? colors.secondary : undefined}
+        />
+      }
       hasChevron={Boolean(onPress)}
       onPress={onPress}
     />

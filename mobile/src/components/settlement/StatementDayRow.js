@@ -22,7 +22,11 @@ export default function StatementDayRow({ day }) {
           { label: t("settlement.cardSales"), amountMinor: day.chargedMinor },
           { label: t("settlement.commissionRate", { percent }), amountMinor: -day.commissionMinor },
           { label: t("settlement.tips"), amountMinor: day.tipMinor, isOptional: true },
-          { label: t("settlement.splitCashHeld"), amountMinor: day.cashPartMinor, isOptional: true },
+          {
+            label: t("settlement.splitCashHeld"),
+            amountMinor: day.cashPartMinor,
+            isOptional: true,
+          },
         ]}
       />
     </View>

@@ -30,7 +30,10 @@ export default function StatementList({ query, rangeField, actions, onSelectEntr
       renderRecord: ({ name, amountMinor, quantity, totalMinor }) => (
         <ListRow
           title={name}
-          subtitle={t("statement.quantity", { quantity, price: formatAmountWithSymbol(amountMinor) })}
+          subtitle={t("statement.quantity", {
+            quantity,
+            price: formatAmountWithSymbol(amountMinor),
+          })}
           endElement={<Amount amountMinor={totalMinor} />}
         />
       ),
@@ -49,7 +52,9 @@ export default function StatementList({ query, rangeField, actions, onSelectEntr
     return (
       <>
         {openChargedMinor !== 0 && (
-          <Notice message={t("statement.openSales", { amount: formatAmountWithSymbol(openChargedMinor) })} />
+          <Notice
+            message={t("statement.openSales", { amount: formatAmountWithSymbol(openChargedMinor) })}
+          />
         )}
         <SettlementTotals totals={totals} />
         {actions}
@@ -62,7 +67,10 @@ export default function StatementList({ query, rangeField, actions, onSelectEntr
         )}
         <SegmentedControl
           label={t("statement.title")}
-          options={Object.keys(listsByName).map((value) => ({ value, label: t(`statement.lists.${value}`) }))}
+          options={Object.keys(listsByName).map((value) => ({
+            value,
+            label: t(`statement.lists.${value}`),
+          }))}
           value={listName}
           onChange={setListName}
         />
@@ -73,7 +81,10 @@ export default function StatementList({ query, rangeField, actions, onSelectEntr
   return (
     <RecordList
       {...listsByName[listName]}
-      query={{ ...query, data: listName === "days" ? statement?.days.slice().reverse() : statement?.[listName] }}
+      query={{
+        ...query,
+        data: listName === "days" ? statement?.days.slice().reverse() : statement?.[listName],
+      }}
       listHeader={
         <ListHeader>
           <RefreshFailure query={query} />

@@ -18,8 +18,17 @@ function CheckboxRow({ title, isChecked, onPress }) {
   const { colors } = useTheme();
   const Icon = isChecked ? SquareCheckIcon : SquareIcon;
   return (
-    <Touchable role="checkbox" aria-checked={isChecked} label={title} actionKey={isChecked} onPress={onPress}>
-      <ListRow title={title} endElement={<Icon size={24} color={isChecked ? colors.accent : colors.secondary} />} />
+    <Touchable
+      role="checkbox"
+      aria-checked={isChecked}
+      label={title}
+      actionKey={isChecked}
+      onPress={onPress}
+    >
+      <ListRow
+        title={title}
+        endElement={<Icon size={24} color={isChecked ? colors.accent : colors.secondary} />}
+      />
     </Touchable>
   );
 }
@@ -38,7 +47,9 @@ export default function StandSelection({ title, submitLabel, isPending, onSubmit
   return (
     <ScreenLayout
       title={title}
-      subtitle={stands && t("stands.selected", { selected: selectedStands.length, total: stands.length })}
+      subtitle={
+        stands && t("stands.selected", { selected: selectedStands.length, total: stands.length })
+      }
       footer={
         <PillButton
           label={submitLabel}
@@ -58,7 +69,13 @@ export default function StandSelection({ title, submitLabel, isPending, onSubmit
               <PillButton
                 variant="tint"
                 label={isAllSelected ? t("stands.selectNone") : t("stands.selectAll")}
-                onPress={() => setSelectedIds(isAllSelected ? difference(selectedIds, matchingIds) : union(selectedIds, matchingIds))}
+                onPress={() =>
+                  setSelectedIds(
+                    isAllSelected
+                      ? difference(selectedIds, matchingIds)
+                      : union(selectedIds, matchingIds),
+                  )
+                }
               />
             )}
           </>
@@ -70,7 +87,10 @@ export default function StandSelection({ title, submitLabel, isPending, onSubmit
             onPress={() => setSelectedIds((ids) => xor(ids, [id]))}
           />
         )}
-        emptyProps={{ icon: StoreIcon, title: isSearching ? t("stands.noMatch") : t("stands.empty") }}
+        emptyProps={{
+          icon: StoreIcon,
+          title: isSearching ? t("stands.noMatch") : t("stands.empty"),
+        }}
       />
     </ScreenLayout>
   );

@@ -86,7 +86,12 @@ export default function DateField({ label, value, onChange }) {
 
   return (
     <>
-      <PickerField label={label} valueText={formatDate(value)} icon={CalendarIcon} onPress={() => setIsOpen(true)} />
+      <PickerField
+        label={label}
+        valueText={formatDate(value)}
+        icon={CalendarIcon}
+        onPress={() => setIsOpen(true)}
+      />
       {isOpen && (
         <DialogFrame
           title={label}

@@ -61,15 +61,23 @@ export function useStatementSharing() {
 export function useStandEntryCreation() {
   const { settlementApi } = useRuntime().services;
   const getId = useStableId();
-  return useIdempotentAction(({ standIds, ...entry }) => {
-    const entries = standIds.map((standId) => ({ id: getId(standId), standId }));
-    if (entries.length > 1) return settlementApi.createStandFees({ ...entry, entries });
-    const [{ id, standId }] = entries;
-    return settlementApi.createStandEntry(standId, { ...entry, id });
-  }, ENTRY_QUERY_KEYS, { isErrorInline: true });
+  return useIdempotentAction(
+    ({ standIds, ...entry }) => {
+      const entries = standIds.map((standId) => ({ id: getId(standId), standId }));
+      if (entries.length > 1) return settlementApi.createStandFees({ ...entry, entries });
+      const [{ id, standId }] = entries;
+      return settlementApi.createStandEntry(standId, { ...entry, id });
+    },
+    ENTRY_QUERY_KEYS,
+    { isErrorInline: true },
+  );
 }
 
 export function useStandEntryVoid(entryId) {
   const { settlementApi } = useRuntime().services;
-  return useIdempotentAction((body) => settlementApi.voidStandEntry(entryId, body), ENTRY_QUERY_KEYS, { isErrorInline: true });
+  return useIdempotentAction(
+    (body) => settlementApi.voidStandEntry(entryId, body),
+    ENTRY_QUERY_KEYS,
+    { isErrorInline: true },
+  );
 }

@@ -6,7 +6,12 @@ import { useRuntime } from "../useRuntime.js";
 import { useStableId } from "../useStableId.js";
 import { queryKeys } from "./queryKeys.js";
 
-const STAND_QUERY_KEYS = [queryKeys.stands, queryKeys.dashboard, queryKeys.days, queryKeys.settlement];
+const STAND_QUERY_KEYS = [
+  queryKeys.stands,
+  queryKeys.dashboard,
+  queryKeys.days,
+  queryKeys.settlement,
+];
 
 function useStandList(select) {
   const { standApi } = useRuntime().services;
@@ -40,7 +45,10 @@ export function useEntranceCreation() {
 
 export function useStandUpdate(standId) {
   const { standApi } = useRuntime().services;
-  return useIdempotentAction((settings) => standApi.updateStand(standId, settings), STAND_QUERY_KEYS);
+  return useIdempotentAction(
+    (settings) => standApi.updateStand(standId, settings),
+    STAND_QUERY_KEYS,
+  );
 }
 
 export function useStandArchiving() {

@@ -44,7 +44,10 @@ export default function StandSetupScreen({ route }) {
   });
 
   // An entrance's default name is editable only when another stand has it.
-  const hasNameField = hasStandFields || formState.dirtyFields.standName || DUPLICATE_NAME_CODES.includes(binding.error?.code);
+  const hasNameField =
+    hasStandFields ||
+    formState.dirtyFields.standName ||
+    DUPLICATE_NAME_CODES.includes(binding.error?.code);
 
   const submitForm = handleSubmit(({ standName, staffName, pin }) =>
     binding.runAction({
@@ -69,9 +72,7 @@ export default function StandSetupScreen({ route }) {
       }
     >
       <Panel>
-        {hasNameField && (
-          <NameField control={control} name="standName" label={t("stands.name")} />
-        )}
+        {hasNameField && <NameField control={control} name="standName" label={t("stands.name")} />}
         {hasStandFields && venue?.type === "night" && (
           <SegmentedControl
             label={t("standSetup.kind")}

@@ -84,7 +84,11 @@ export default function PayoutScreen({ route }) {
       footer={
         <>
           <ErrorNotice error={creation.error} />
-          <PillButton label={t("common.save")} isLoading={creation.isPending} onPress={submitForm} />
+          <PillButton
+            label={t("common.save")}
+            isLoading={creation.isPending}
+            onPress={submitForm}
+          />
         </>
       }
     >
@@ -97,7 +101,9 @@ export default function PayoutScreen({ route }) {
           amountMinor={amount.field.value}
           onChange={amount.field.onChange}
         />
-        {amount.field.value > Math.max(owedMinor, 0) && <Notice tone="warning" message={t("standEntry.advance")} />}
+        {amount.field.value > Math.max(owedMinor, 0) && (
+          <Notice tone="warning" message={t("standEntry.advance")} />
+        )}
         <SegmentedControl
           label={t("standEntry.method")}
           options={PAYOUT_METHODS.map((value) => ({ value, label: t(`methods.${value}`) }))}
@@ -112,7 +118,12 @@ export default function PayoutScreen({ route }) {
             onChange={dayCash.onChange}
           />
         )}
-        <FormField control={control} name="reference" label={t("standEntry.reference")} maxLength={MAX_SLIP_REF_LENGTH} />
+        <FormField
+          control={control}
+          name="reference"
+          label={t("standEntry.reference")}
+          maxLength={MAX_SLIP_REF_LENGTH}
+        />
       </Panel>
     </ScreenLayout>
   );

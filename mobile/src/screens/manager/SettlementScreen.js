@@ -37,7 +37,9 @@ export default function SettlementScreen({ navigation }) {
       />
       <DateRangeField selection={rangeSelection} range={query.data} onChange={setRangeSelection} />
       <RefreshFailure query={query} />
-      {query.data?.openDayCount > 0 && <Notice tone="warning" message={t("settlement.openDaysExcluded")} />}
+      {query.data?.openDayCount > 0 && (
+        <Notice tone="warning" message={t("settlement.openDaysExcluded")} />
+      )}
     </>
   );
 
@@ -78,7 +80,9 @@ export default function SettlementScreen({ navigation }) {
       {tab === "stands" ? (
         <StandAccountList
           query={query}
-          onSelectStand={({ id }) => navigation.navigate("Statement", { standId: id, rangeSelection })}
+          onSelectStand={({ id }) =>
+            navigation.navigate("Statement", { standId: id, rangeSelection })
+          }
         >
           {header}
         </StandAccountList>

@@ -45,14 +45,20 @@ export default function StandAdjustmentScreen({ route }) {
       footer={
         <>
           <ErrorNotice error={creation.error} />
-          <PillButton label={t("common.save")} isLoading={creation.isPending} onPress={submitForm} />
+          <PillButton
+            label={t("common.save")}
+            isLoading={creation.isPending}
+            onPress={submitForm}
+          />
         </>
       }
     >
       <Panel hasRows>
         <ListRow
           icon={StoreIcon}
-          title={hasManyStands ? t("stands.count", { count: stands.length }) : stands[0].displayName}
+          title={
+            hasManyStands ? t("stands.count", { count: stands.length }) : stands[0].displayName
+          }
           subtitle={t(`standEntry.hints.${type}`)}
         />
       </Panel>

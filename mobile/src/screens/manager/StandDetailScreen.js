@@ -25,7 +25,11 @@ function SharedNameNotice({ standId }) {
   const { joinParts } = useFormatters();
   const staff = useStaff().data?.filter((staffMember) => staffMember.standId === standId);
   if (!staff) return null;
-  return <Notice message={t("stands.sharedName", { names: joinParts(...staff.map(({ name }) => name)) })} />;
+  return (
+    <Notice
+      message={t("stands.sharedName", { names: joinParts(...staff.map(({ name }) => name)) })}
+    />
+  );
 }
 
 export default function StandDetailScreen({ navigation, route }) {
@@ -55,9 +59,16 @@ export default function StandDetailScreen({ navigation, route }) {
     >
       {displayName !== name && <SharedNameNotice standId={id} />}
       <Panel>
-        <NameField control={form.control} label={isSelling ? t("stands.name") : t("newEntrance.name")} />
+        <NameField
+          control={form.control}
+          label={isSelling ? t("stands.name") : t("newEntrance.name")}
+        />
         {isSelling && (
-          <CommissionField control={form.control} name="commissionBasisPoints" hint={t("stands.commissionHint")} />
+          <CommissionField
+            control={form.control}
+            name="commissionBasisPoints"
+            hint={t("stands.commissionHint")}
+          />
         )}
       </Panel>
       {isSelling && (

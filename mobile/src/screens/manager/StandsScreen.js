@@ -17,7 +17,9 @@ export default function StandsScreen({ navigation }) {
   const query = useAllStands();
   const [isArchiveSelected, setIsArchiveSelected] = useState(false);
   const hasArchive = Boolean(query.data?.some(({ archived }) => archived));
-  const stands = query.data?.filter(({ archived }) => archived === (hasArchive && isArchiveSelected));
+  const stands = query.data?.filter(
+    ({ archived }) => archived === (hasArchive && isArchiveSelected),
+  );
 
   function renderStand(stand) {
     const isEntrance = stand.kind === "entrance";
@@ -41,21 +43,37 @@ export default function StandsScreen({ navigation }) {
       title={t("stands.title")}
       subtitle={t("stands.subtitle")}
       footer={
-<ButtonRow>
-        <PillButton
-          variant="outline"
-          icon={PlusIcon}
-          label={t("newEntrance.title")}
-          onPress={() => navigation.navigate("AddEntrance")}
-        />
-<PillButton variant="outline" label={t("archive.many")} onPress={() => navigation.navigate("ArchiveStands")} />
-</ButtonRow>
+        <ButtonRow>
+          <PillButton
+            variant="outline"
+            icon={PlusIcon}
+            label={t("newEntrance.title")}
+            onPress={() => navigation.navigate("AddEntrance")}
+          />
+          <PillButton
+            variant="outline"
+            label={t("archive.many")}
+            onPress={() => navigation.navigate("ArchiveStands")}
+          />
+        </ButtonRow>
       }
       hasList
     >
       <RecordList
         query={{ ...query, data: stands }}
-header={hasArchive && <SegmentedControl label={t("stands.title")} options={[{ value: false, label: t("archive.active") }, { value: true, label: t("archive.list") }]} value={isArchiveSelected} onChange={setIsArchiveSelected} />}
+        header={
+          hasArchive && (
+            <SegmentedControl
+              label={t("stands.title")}
+              options={[
+                { value: false, label: t("archive.active") },
+                { value: true, label: t("archive.list") },
+              ]}
+              value={isArchiveSelected}
+              onChange={setIsArchiveSelected}
+            />
+          )
+        }
         renderRecord={renderStand}
         emptyProps={{
           icon: StoreIcon,

@@ -19,7 +19,11 @@ export default function VoidStandEntryScreen({ route }) {
   const { entry, stand } = route.params;
   const { t } = useLocale();
   const action = useStandEntryVoid(entry.id);
-  const { form, saveButtonProps } = useEditForm({ schema: formSchema, defaultValues: { reason: "" }, action });
+  const { form, saveButtonProps } = useEditForm({
+    schema: formSchema,
+    defaultValues: { reason: "" },
+    action,
+  });
 
   return (
     <ScreenLayout

@@ -62,7 +62,9 @@ export default function StatementScreen({ navigation, route }) {
           label={t("standEntry.actions.payout")}
           // A refetch follows each entry, and the form must not start from the earlier amount.
           isDisabled={!query.isSuccess || query.isFetching}
-          onPress={() => navigation.navigate("Payout", pick(statement, ["stand", "owedMinor", "lastPayout"]))}
+          onPress={() =>
+            navigation.navigate("Payout", pick(statement, ["stand", "owedMinor", "lastPayout"]))
+          }
         />
       }
       hasList
@@ -79,7 +81,9 @@ export default function StatementScreen({ navigation, route }) {
             </ButtonRow>
           </>
         }
-        onSelectEntry={(entry) => navigation.navigate("VoidStandEntry", { entry, stand: statement.stand })}
+        onSelectEntry={(entry) =>
+          navigation.navigate("VoidStandEntry", { entry, stand: statement.stand })
+        }
       />
     </ScreenLayout>
   );

@@ -5,7 +5,16 @@ import { createRandom } from "../../../../dev/createRandom.js";
 import { DEMO_PASSWORD } from "../../../../dev/demoData.js";
 import { issueCard } from "../../../../dev/seed/cardActions.js";
 import { setUpVenue } from "../../../../dev/seed/setUpVenue.js";
-import { fillField, openPicker, openScreen, pressControls, pressFirstStand, runSteps, scrollToText, waitForText } from "../steps.js";
+import {
+  fillField,
+  openPicker,
+  openScreen,
+  pressControls,
+  pressFirstStand,
+  runSteps,
+  scrollToText,
+  waitForText,
+} from "../steps.js";
 import { createEmptyVenue, FULL_CARD } from "../venues.js";
 
 const LONG_NAME = "كشك الحرف اليدوية والمأكولات Café 24";
@@ -25,21 +34,48 @@ async function createSettledVenue(server, demoProfile, { archived = false } = {}
   const { manager, entrance, stands } = await setUpVenue({ ...server, profile }, credentials);
   await manager.sendRequest("POST", "/cards", { cards: [FULL_CARD] });
   await issueCard({ manager, entrance, random: createRandom(1) }, FULL_CARD.uid, 150_000);
-  await stands[0].clients[0].submitOperation({ type: "charge", cardUid: FULL_CARD.uid, amountMinor: 102_000, items: ITEMS, tipMinor: 4500 });
+  await stands[0].clients[0].submitOperation({
+    type: "charge",
+    cardUid: FULL_CARD.uid,
+    amountMinor: 102_000,
+    items: ITEMS,
+    tipMinor: 4500,
+  });
 
   const [{ id, venueId, cashExpectedMinor }] = (await manager.sendRequest("GET", "/days")).days;
-  await manager.sendRequest("POST", `/days/${id}/close`, { cashExpectedMinor, cashCountedMinor: cashExpectedMinor, overrideUnsynced: true });
+  await manager.sendRequest("POST", `/days/${id}/close`, {
+    cashExpectedMinor,
+    cashCountedMinor: cashExpectedMinor,
+    overrideUnsynced: true,
+  });
   const query = new URLSearchParams(await manager.sendRequest("GET", "/report-range"));
   const [stand] = (await manager.sendRequest("GET", `/settlement?${query}`)).stands;
-  await manager.sendRequest("POST", `/stands/${stand.id}/entries`, { id: randomUUID(), type: "payout", method: "bank_transfer", reference: "CQ-20418", amountMinor: 30_000, expectedOwedMinor: stand.owedMinor });
+  await manager.sendRequest("POST", `/stands/${stand.id}/entries`, {
+    id: randomUUID(),
+    type: "payout",
+    method: "bank_transfer",
+    reference: "CQ-20418",
+    amountMinor: 30_000,
+    expectedOwedMinor: stand.owedMinor,
+  });
 
   const otherStands = await Promise.all(
     range(2, 61).map((number) =>
-      insertStand(server.pool, { id: randomUUID(), venueId, name: `مطبخ ${number}`, kind: "stand", timeMs: server.clock.now() }),
+      insertStand(server.pool, {
+        id: randomUUID(),
+        venueId,
+        name: `مطبخ ${number}`,
+        kind: "stand",
+        timeMs: server.clock.now(),
+      }),
     ),
   );
   const entries = [stand, ...otherStands].map(({ id: standId }) => ({ id: randomUUID(), standId }));
-  await manager.sendRequest("POST", "/stand-fees", { amountMinor: 15_000, reason: "إيجار الأسبوع الأول", entries });
+  await manager.sendRequest("POST", "/stand-fees", {
+    amountMinor: 15_000,
+    reason: "إيجار الأسبوع الأول",
+    entries,
+  });
   await manager.sendRequest("PATCH", `/stands/${stand.id}`, { archived });
   return profile;
 }
@@ -53,12 +89,32 @@ export const SETTLEMENT_SCENARIOS = [
       stands: runSteps(openScreen("settlement.title"), waitForText("settlement.earned")),
       statement: runSteps(pressFirstStand(), waitForText("statement.lastPayout")),
       form: pressControls("standEntry.actions.payout"),
-      entries: runSteps(pressControls("common.back", "statement.lists.entries"), scrollToText("statement.share")),
-      void: runSteps(pressControls("standEntry.types.fee"), fillField("standEntry.voidReason", "خطأ في المبلغ")),
-      "date-dialog": runSteps(pressControls("standEntry.void"), waitForText("statement.lastPayout"), openPicker("dateRange.label"), pressControls("dateRange.presets.custom"), openPicker("dateRange.from")),
-      selection: runSteps(pressControls("common.cancel"), openScreen("settlement.title", "standEntry.actions.fee", "stands.selectAll")),
+      entries: runSteps(
+        pressControls("common.back", "statement.lists.entries"),
+        scrollToText("statement.share"),
+      ),
+      void: runSteps(
+        pressControls("standEntry.types.fee"),
+        fillField("standEntry.voidReason", "خطأ في المبلغ"),
+      ),
+      "date-dialog": runSteps(
+        pressControls("standEntry.void"),
+        waitForText("statement.lastPayout"),
+        openPicker("dateRange.label"),
+        pressControls("dateRange.presets.custom"),
+        openPicker("dateRange.from"),
+      ),
+      selection: runSteps(
+        pressControls("common.cancel"),
+        openScreen("settlement.title", "standEntry.actions.fee", "stands.selectAll"),
+      ),
       fee: pressControls("standEntry.continue"),
-      "archive-dialog": openScreen("stands.title", "archive.many", "stands.selectAll", "archive.action"),
+      "archive-dialog": openScreen(
+        "stands.title",
+        "archive.many",
+        "stands.selectAll",
+        "archive.action",
+      ),
       archive: pressControls("archive.confirm", "archive.list"),
       "archived-stand": pressFirstStand(),
     },
@@ -66,13 +122,17 @@ export const SETTLEMENT_SCENARIOS = [
   {
     name: "payouts-archived",
     role: "stand",
-    createVenue: (server, demoProfile) => createSettledVenue(server, demoProfile, { archived: true }),
+    createVenue: (server, demoProfile) =>
+      createSettledVenue(server, demoProfile, { archived: true }),
     allowsEllipsis: true,
     steps: {
       home: waitForText("archive.deviceMessage"),
       statement: runSteps(pressControls("statement.ownTitle"), waitForText("statement.lastPayout")),
       days: scrollToText("statement.tipsByPerson"),
-      items: runSteps(pressControls("statement.lists.items"), scrollToText("statement.tipsByPerson")),
+      items: runSteps(
+        pressControls("statement.lists.items"),
+        scrollToText("statement.tipsByPerson"),
+      ),
     },
   },
 ];
