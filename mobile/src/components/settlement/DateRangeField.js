@@ -19,7 +19,7 @@ export default function DateRangeField({ selection, range, onChange }) {
   function selectPreset(newPreset) {
     if (newPreset !== "custom") onChange({ preset: newPreset });
     else if (!isCustom)
-      onChange({ preset: newPreset, from: range?.from ?? today, to: range?.to ?? today });
+      {onChange({ preset: newPreset, from: range?.from ?? today, to: range?.to ?? today });}
   }
 
   function describeRange() {

@@ -6,6 +6,7 @@ import Reconciliation from "../../components/settlement/Reconciliation.js";
 import RefreshFailure from "../../components/settlement/RefreshFailure.js";
 import SettlementTotals from "../../components/settlement/SettlementTotals.js";
 import StandAccountList from "../../components/settlement/StandAccountList.js";
+import WorkbookPanel from "../../components/settlement/WorkbookPanel.js";
 import ScreenLayout from "../../components/shell/ScreenLayout.js";
 import ButtonRow from "../../components/ui/ButtonRow.js";
 import Notice from "../../components/ui/Notice.js";
@@ -48,6 +49,7 @@ export default function SettlementScreen({ navigation }) {
       <>
         <SettlementTotals title={t("settlement.allStands")} totals={settlement.totals} />
         <Reconciliation settlement={settlement} />
+        <WorkbookPanel range={{ from: settlement.from, to: settlement.to }} />
         <Typography variant="caption">{t("settlement.rules")}</Typography>
       </>
     );
