@@ -18,6 +18,7 @@ import ActivityLogScreen from "../screens/manager/ActivityLogScreen.js";
 import AddEntranceScreen from "../screens/manager/AddEntranceScreen.js";
 import AddStaffScreen from "../screens/manager/AddStaffScreen.js";
 import AlertScreen from "../screens/manager/AlertScreen.js";
+import ArchiveStandsScreen from "../screens/manager/ArchiveStandsScreen.js";
 import CardDetailScreen from "../screens/manager/CardDetailScreen.js";
 import CardsScreen from "../screens/manager/CardsScreen.js";
 import CashCountScreen from "../screens/manager/CashCountScreen.js";
@@ -31,6 +32,7 @@ import DevicesAndStaffScreen from "../screens/manager/DevicesAndStaffScreen.js";
 import DrawerScreen from "../screens/manager/DrawerScreen.js";
 import DrawersScreen from "../screens/manager/DrawersScreen.js";
 import EarlierDaysScreen from "../screens/manager/EarlierDaysScreen.js";
+import FeeStandsScreen from "../screens/manager/FeeStandsScreen.js";
 import FreeCreditScreen from "../screens/manager/FreeCreditScreen.js";
 import FreeCreditTapsScreen from "../screens/manager/FreeCreditTapsScreen.js";
 import ImportCardsScreen from "../screens/manager/ImportCardsScreen.js";
@@ -41,13 +43,15 @@ import MovementsScreen from "../screens/manager/MovementsScreen.js";
 import NewPairingCodeScreen from "../screens/manager/NewPairingCodeScreen.js";
 import OfflineReviewScreen from "../screens/manager/OfflineReviewScreen.js";
 import PairingCodesScreen from "../screens/manager/PairingCodesScreen.js";
+import PayoutScreen from "../screens/manager/PayoutScreen.js";
 import RegisterCardsScreen from "../screens/manager/RegisterCardsScreen.js";
 import ReviewGroupScreen from "../screens/manager/ReviewGroupScreen.js";
 import SettlementScreen from "../screens/manager/SettlementScreen.js";
 import StaffDetailScreen from "../screens/manager/StaffDetailScreen.js";
+import StandAdjustmentScreen from "../screens/manager/StandAdjustmentScreen.js";
 import StandDetailScreen from "../screens/manager/StandDetailScreen.js";
 import StandsScreen from "../screens/manager/StandsScreen.js";
-import StandStatementScreen from "../screens/manager/StandStatementScreen.js";
+import VoidStandEntryScreen from "../screens/manager/VoidStandEntryScreen.js";
 import ChangePasswordScreen from "../screens/settings/ChangePasswordScreen.js";
 import ReaderPairingScreen from "../screens/settings/ReaderPairingScreen.js";
 import SettingsScreen from "../screens/settings/SettingsScreen.js";
@@ -62,6 +66,8 @@ import PriceFormScreen from "../screens/stand/PriceFormScreen.js";
 import PricesScreen from "../screens/stand/PricesScreen.js";
 import ResultScreen from "../screens/stand/ResultScreen.js";
 import StandDayScreen from "../screens/stand/StandDayScreen.js";
+import StatementScreen from "../screens/stand/StatementScreen.js";
+import { withArchivedScreen } from "./withArchivedScreen.js";
 
 const SETTINGS_SCREENS = { Settings: SettingsScreen, ReaderPairing: ReaderPairingScreen };
 
@@ -75,19 +81,20 @@ export const SCREEN_GROUPS = {
   },
   locked: { PinLock: PinLockScreen, ResetPin: ResetPinScreen, SignOut: SignOutScreen },
   stand: {
-    Keypad: KeypadScreen,
+    Keypad: withArchivedScreen(KeypadScreen),
     Order: OrderScreen,
     Armed: ArmedScreen,
     Result: ResultScreen,
     CheckCard: CheckCardScreen,
     StandDay: StandDayScreen,
+    Statement: StatementScreen,
     Prices: PricesScreen,
     PriceForm: PriceFormScreen,
     EndShift: EndShiftScreen,
     ...SETTINGS_SCREENS,
   },
   entrance: {
-    EntranceHome: EntranceHomeScreen,
+    EntranceHome: withArchivedScreen(EntranceHomeScreen),
     Terms: TermsScreen,
     Payment: PaymentScreen,
     ShowGuest: ShowGuestScreen,
@@ -132,9 +139,14 @@ export const SCREEN_GROUPS = {
     NewPairingCode: NewPairingCodeScreen,
     Stands: StandsScreen,
     StandDetail: StandDetailScreen,
+    ArchiveStands: ArchiveStandsScreen,
     AddEntrance: AddEntranceScreen,
     Settlement: SettlementScreen,
-    StandStatement: StandStatementScreen,
+    Statement: StatementScreen,
+Payout: PayoutScreen,
+FeeStands: FeeStandsScreen,
+StandAdjustment: StandAdjustmentScreen,
+VoidStandEntry: VoidStandEntryScreen,
     ActivityLog: ActivityLogScreen,
     VenueSettings: VenueSettingsScreen,
     TermsSettings: TermsSettingsScreen,
