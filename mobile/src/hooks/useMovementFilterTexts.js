@@ -1,6 +1,6 @@
 import { useDay } from "./queries/days.js";
 import { useStaff } from "./queries/staff.js";
-import { useStands } from "./queries/stands.js";
+import { useAllStands } from "./queries/stands.js";
 import { useFormatters } from "./useFormatters.js";
 import { usePeriodText } from "./usePeriodText.js";
 
@@ -16,7 +16,7 @@ export function useMovementFilterTexts(filters) {
   const { card, amountMinor, hourStartMs, dayId, standId, staffId, type, slipRef } = filters;
   const { formatAmountWithSymbol, describeMovementType } = useFormatters();
   const { data: day } = useDay(dayId);
-  const standsQuery = useStands();
+  const standsQuery = useAllStands();
   const staffQuery = useStaff();
   const { describeDay, describeHour } = usePeriodText();
   return {

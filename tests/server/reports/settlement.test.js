@@ -16,12 +16,8 @@ import {
   setUpTestServer,
   START_TIME,
 } from "../../support/server/index.js";
-import {
-  createVenueWithSettledDay,
-  getSettlement,
-  JANUARY,
-  setCommission,
-} from "../../support/server/settlementActions.js";
+import { createVenueWithSettledDay } from "../../support/server/settledVenue.js";
+import { getSettlement, JANUARY, setCommission } from "../../support/server/settlementActions.js";
 
 const server = await setUpTestServer();
 const { clock } = server;

@@ -9,10 +9,10 @@ import {
   requireSuccess,
   setUpTestServer,
 } from "../../support/server/index.js";
+import { createVenueWithSettledDay } from "../../support/server/settledVenue.js";
 import {
   buildFee,
   buildPayout,
-  createVenueWithSettledDay,
   getOwedMinor,
   getSettlement,
   getStatement,

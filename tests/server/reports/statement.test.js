@@ -10,11 +10,11 @@ import {
   requireSuccess,
   setUpTestServer,
 } from "../../support/server/index.js";
+import { createVenueWithSettledDay } from "../../support/server/settledVenue.js";
 import {
   buildFee,
   buildPayout,
   changeStand,
-  createVenueWithSettledDay,
   getStatement,
   JANUARY,
   recordStandEntry,

@@ -2,11 +2,8 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 import { verifyLedger } from "@naqra/server/admin/verifyLedger";
 import { createVenueWithCard, setUpTestServer } from "../../support/server/index.js";
-import {
-  buildPayout,
-  createVenueWithSettledDay,
-  recordStandEntry,
-} from "../../support/server/settlementActions.js";
+import { createVenueWithSettledDay } from "../../support/server/settledVenue.js";
+import { buildPayout, recordStandEntry } from "../../support/server/settlementActions.js";
 
 const server = await setUpTestServer();
 

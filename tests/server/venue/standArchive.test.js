@@ -12,10 +12,10 @@ import {
   requireSuccess,
   setUpTestServer,
 } from "../../support/server/index.js";
+import { createVenueWithSettledDay } from "../../support/server/settledVenue.js";
 import {
   buildPayout,
   changeStand,
-  createVenueWithSettledDay,
   getOwedMinor,
   getSettlement,
   recordStandEntry,

@@ -1,7 +1,5 @@
 import { randomUUID } from "node:crypto";
 import { requireSuccess } from "./apiClient.js";
-import { DAY_MS } from "./clock.js";
-import { createVenueWithCharge } from "./testVenue.js";
 
 export const JANUARY = "from=2027-01-01&to=2027-01-31";
 
@@ -50,16 +48,4 @@ export function changeStand({ manager, stand }, settings) {
 
 export function setCommission(fixture, commissionBasisPoints) {
   return changeStand(fixture, { commissionBasisPoints });
-}
-
-/**
- * 7 January is closed, with a top-up of 10,000 and a charge of 3500 at 12.5% commission, so the
- * stand is owed 3062. The clock is at 8 January.
- */
-export async function createVenueWithSettledDay(server) {
-  const fixture = await createVenueWithCharge(server);
-  await setCommission(fixture, 1250);
-  await fixture.venue.closeDay(fixture.dayId);
-  server.clock.advanceTime(DAY_MS);
-  return fixture;
 }

@@ -4,7 +4,7 @@ import { millisecondsInDay, millisecondsInHour } from "date-fns/constants";
 import { range } from "es-toolkit";
 import { useDay, useDays } from "../../hooks/queries/days.js";
 import { useStaff } from "../../hooks/queries/staff.js";
-import { useStands } from "../../hooks/queries/stands.js";
+import { useAllStands } from "../../hooks/queries/stands.js";
 import { useFormatters } from "../../hooks/useFormatters.js";
 import { usePeriodText } from "../../hooks/usePeriodText.js";
 import { useRuntime } from "../../hooks/useRuntime.js";
@@ -24,14 +24,14 @@ function listHourStarts(timeMs, hourCount) {
 }
 
 export function StandPicker(pickerProps) {
-  const query = useStands();
+  const query = useAllStands();
   const options = query.data?.map(({ id, name }) => ({ value: id, label: name }));
   return <OptionList {...pickerProps} isSearchable query={query} options={sortOptions(options)} />;
 }
 
 export function StaffPicker(pickerProps) {
   const query = useStaff();
-  const { data: stands } = useStands();
+  const { data: stands } = useAllStands();
   const options = query.data?.map(({ id, name, standId }) => ({
     value: id,
     label: name,

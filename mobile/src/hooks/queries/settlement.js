@@ -1,8 +1,8 @@
 import { getSettlementFileName, getStatementFileName } from "@naqra/domain/reportFileNames";
 import { useQuery } from "@tanstack/react-query";
 import { RANGE_PRESETS } from "../../utils/dateRange.js";
+import { useAction } from "../useAction.js";
 import { useFileSharing } from "../useFileSharing.js";
-import { useIdempotentAction } from "../useIdempotentAction.js";
 import { useLocale } from "../useLocale.js";
 import { useRuntime } from "../useRuntime.js";
 import { useStableId } from "../useStableId.js";
@@ -61,23 +61,21 @@ export function useStatementSharing() {
 export function useStandEntryCreation() {
   const { settlementApi } = useRuntime().services;
   const getId = useStableId();
-  return useIdempotentAction(
+  return useAction(
     ({ standIds, ...entry }) => {
       const entries = standIds.map((standId) => ({ id: getId(standId), standId }));
       if (entries.length > 1) return settlementApi.createStandFees({ ...entry, entries });
       const [{ id, standId }] = entries;
       return settlementApi.createStandEntry(standId, { ...entry, id });
     },
-    ENTRY_QUERY_KEYS,
-    { isErrorInline: true },
+    { invalidates: ENTRY_QUERY_KEYS, isErrorInline: true },
   );
 }
 
 export function useStandEntryVoid(entryId) {
   const { settlementApi } = useRuntime().services;
-  return useIdempotentAction(
-    (body) => settlementApi.voidStandEntry(entryId, body),
-    ENTRY_QUERY_KEYS,
-    { isErrorInline: true },
-  );
+  return useAction((body) => settlementApi.voidStandEntry(entryId, body), {
+    invalidates: ENTRY_QUERY_KEYS,
+    isErrorInline: true,
+  });
 }

@@ -1,7 +1,6 @@
 import { useQuery } from "@tanstack/react-query";
 import { listSelectableStands } from "../../utils/selectableStands.js";
 import { useAction } from "../useAction.js";
-import { useIdempotentAction } from "../useIdempotentAction.js";
 import { useRuntime } from "../useRuntime.js";
 import { useStableId } from "../useStableId.js";
 import { queryKeys } from "./queryKeys.js";
@@ -45,12 +44,11 @@ export function useEntranceCreation() {
 
 export function useStandUpdate(standId) {
   const { standApi } = useRuntime().services;
-  return useIdempotentAction(
-    (settings) => standApi.updateStand(standId, settings),
-    STAND_QUERY_KEYS,
-  );
+  return useAction((settings) => standApi.updateStand(standId, settings), {
+    invalidates: STAND_QUERY_KEYS,
+  });
 }
 
 export function useStandArchiving() {
-  return useIdempotentAction(useRuntime().services.standApi.archiveStands, STAND_QUERY_KEYS);
+  return useAction(useRuntime().services.standApi.archiveStands, { invalidates: STAND_QUERY_KEYS });
 }

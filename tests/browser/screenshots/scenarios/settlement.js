@@ -24,7 +24,7 @@ const ITEMS = [
 ];
 
 /** Creates 60 stands that owe rent. The first has a closed day of sales and a payout. */
-async function createSettledVenue(server, demoProfile, { archived = false } = {}) {
+async function createSettledVenue(server, demoProfile) {
   const profile = {
     ...(await createEmptyVenue(server, demoProfile)),
     settings: { tipsAllowed: true, maxBalanceMinor: 200_000 },
@@ -76,8 +76,14 @@ async function createSettledVenue(server, demoProfile, { archived = false } = {}
     reason: "إيجار الأسبوع الأول",
     entries,
   });
-  await manager.sendRequest("PATCH", `/stands/${stand.id}`, { archived });
   return profile;
+}
+
+/** The reconnection makes the device sync at once. */
+async function archiveStand(device, server) {
+  await device.callControl("setNetworkMode", "airplane");
+  await server.pool.query("UPDATE stands SET archived = true WHERE name = $1", [LONG_NAME]);
+  await device.callControl("setNetworkMode", "online");
 }
 
 export const SETTLEMENT_SCENARIOS = [
@@ -122,11 +128,10 @@ export const SETTLEMENT_SCENARIOS = [
   {
     name: "payouts-archived",
     role: "stand",
-    createVenue: (server, demoProfile) =>
-      createSettledVenue(server, demoProfile, { archived: true }),
+    createVenue: createSettledVenue,
     allowsEllipsis: true,
     steps: {
-      home: waitForText("archive.deviceMessage"),
+      home: runSteps(archiveStand, waitForText("archive.deviceMessage")),
       statement: runSteps(pressControls("statement.ownTitle"), waitForText("statement.lastPayout")),
       days: scrollToText("statement.tipsByPerson"),
       items: runSteps(
