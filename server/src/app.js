@@ -20,6 +20,7 @@ import registerDeviceRoutes from "./modules/devices/routes.js";
 import registerHealthRoutes from "./modules/health/routes.js";
 import registerMovementRoutes from "./modules/movements/routes.js";
 import registerPairingRoutes from "./modules/pairing/routes.js";
+import registerPrivacyRoutes from "./modules/privacy/routes.js";
 import registerReportRoutes from "./modules/reports/routes.js";
 import registerReviewRoutes from "./modules/reviews/routes.js";
 import registerSettlementRoutes from "./modules/settlement/routes.js";
@@ -61,6 +62,7 @@ const ROUTE_PLUGINS = [
   registerHealthRoutes,
   registerMovementRoutes,
   registerPairingRoutes,
+  registerPrivacyRoutes,
   registerReportRoutes,
   registerReviewRoutes,
   registerSettlementRoutes,

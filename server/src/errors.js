@@ -46,6 +46,7 @@ export const API_ERRORS = {
   review_not_pending: [409, "The movement's review is not pending"],
   reviews_changed: [409, "movementCount or amountMinor differs from the group's pending reviews"],
   duplicate_pin: [409, "pin is in use by another staff member of the stand"],
+  pairing_code_used: [409, "The pairing code has already bound a device"],
   last_manager: [409, "The last active manager cannot be disabled"],
   duplicate_stand_name: [409, "name is in use by another unarchived stand"],
   stand_archived: [409, "The stand is archived"],

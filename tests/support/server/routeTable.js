@@ -55,6 +55,7 @@ export const ROUTE_TABLE = [
   ["GET /openapi.json", ANYONE],
   ["POST /auth/login", ANYONE, ({ venue: { email, password } }) => ({ body: { email, password } })],
   ["POST /auth/logout", DEVICES],
+  ["GET /privacy", ANYONE, () => ({ query: { lang: "en" } })],
   [
     "POST /auth/password",
     ["account"],
