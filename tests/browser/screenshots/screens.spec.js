@@ -8,6 +8,7 @@ import { CARD_SCENARIO } from "./scenarios/cards.js";
 import { UNCLOSED_VENUE_SCENARIO } from "./scenarios/closing.js";
 import { ALLOWANCE_SCENARIO, CARD_REUSE_SCENARIO } from "./scenarios/cardReuse.js";
 import { ENTRANCE_SCENARIO, GUEST_PAGE_SCENARIO } from "./scenarios/entrance.js";
+import { DOWNLOAD_SCENARIO } from "./scenarios/downloads.js";
 import { DRAWER_SCENARIOS } from "./scenarios/drawers.js";
 import { LIMIT_SCENARIOS } from "./scenarios/limits.js";
 import {
@@ -57,6 +58,7 @@ const SCENARIOS = [
   UNCLOSED_VENUE_SCENARIO,
   ...LIMIT_SCENARIOS,
   ...WORDING_SCENARIOS,
+  DOWNLOAD_SCENARIO,
   ORDER_SCENARIO,
   TIP_SCENARIO,
   MOVEMENT_SEARCH_SCENARIO,

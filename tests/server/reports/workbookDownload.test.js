@@ -64,6 +64,7 @@ test("each of 1,002 movements is listed once", async () => {
 test("charges booked during the download are on no sheet", async () => {
   const { venue, stand, card } = await createVenueWithCharge(server);
   const reportLimiter = {
+    limitReport: (venueId, callback) => callback(),
     async readReport(venueId, callback) {
       const result = await readSnapshot(server.pool, callback);
       await stand.bookCharge(card, 100);
@@ -73,7 +74,7 @@ test("charges booked during the download are on no sheet", async () => {
   const query = { from: "2027-01-01", to: "2027-01-31", lang: "en" };
 
   const { stream } = await createWorkbook(
-    { reportLimiter, clock: server.clock },
+    { ...server, reportLimiter },
     { venueId: venue.id },
     query,
   );

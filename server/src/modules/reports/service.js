@@ -9,16 +9,17 @@ import { createItemSheet, createPayoutSheet, createStandSheet } from "./sheets/s
 import { getWorkbookText } from "./text/getWorkbookText.js";
 import { writeWorkbook } from "./writeWorkbook.js";
 
-const BATCH_ROW_COUNT = 1000;
+// A larger batch outlives young-generation garbage collection, and the heap grows.
+const BATCH_ROW_COUNT = 200;
 
 /** Each batch is a separate query, so a slow download holds no database connection. */
-async function* generateMovementBatches(reportLimiter, { venue, days, lastSequence }) {
+async function* generateMovementBatches({ pool, reportLimiter }, { venue, days, lastSequence }) {
   for (const day of days) {
     const page = { dayId: day.id, afterSequence: 0, lastSequence, limit: BATCH_ROW_COUNT };
     let movements;
     do {
-      movements = await reportLimiter.readReport(venue.id, (client) =>
-        listWorkbookMovements(client, venue.id, page),
+      movements = await reportLimiter.limitReport(venue.id, () =>
+        listWorkbookMovements(pool, venue.id, page),
       );
       yield { day, movements };
       page.afterSequence = movements.at(-1)?.sequence;
@@ -27,7 +28,8 @@ async function* generateMovementBatches(reportLimiter, { venue, days, lastSequen
 }
 
 /** Returns the `fileName` and the `stream` of the workbook for the dates `from` to `to`. */
-export async function createWorkbook({ reportLimiter, clock }, { venueId }, { lang, ...range }) {
+export async function createWorkbook(context, { venueId }, { lang, ...range }) {
+  const { reportLimiter, clock } = context;
   const nowMs = clock.now();
   const report = await reportLimiter.readReport(venueId, (client) =>
     loadReport(client, venueId, { range, nowMs }),
@@ -48,7 +50,7 @@ export async function createWorkbook({ reportLimiter, clock }, { venueId }, { la
       createDrawerSheet(report, text),
       createCashRecordSheet(report, text),
       createItemSheet(report, text),
-      createMovementSheet(report, text, generateMovementBatches(reportLimiter, report)),
+      createMovementSheet(report, text, generateMovementBatches(context, report)),
     ],
   });
   return { fileName: getWorkbookFileName({ ...range, lang }), stream };

@@ -2,7 +2,6 @@ import { once } from "node:events";
 import { PassThrough } from "node:stream";
 import { setImmediate as yieldToEventLoop } from "node:timers/promises";
 import { chunk, sumBy } from "es-toolkit";
-import ExcelJS from "exceljs";
 import pLimit from "p-limit";
 import { createCellFormats } from "./createCellFormats.js";
 
@@ -15,11 +14,12 @@ import { createCellFormats } from "./createCellFormats.js";
  * @property {object[]} totals `{ label, includesRow }` for each total row, below the table
  */
 
+const COMPRESSION_LEVEL = 4;
 const HEADER_ROW_NUMBER = 4;
 // Keeps a heading within the width of a laptop's screen.
 const MAX_HEADING_COLUMN_COUNT = 9;
 const LINE_HEIGHT_POINTS = 14;
-// About 2 ms of work, after which waiting requests run.
+// A few milliseconds of work, after which waiting requests run.
 const ROWS_PER_TASK = 40;
 // All workbooks share one queue, so the delay of other requests does not grow with their number.
 const limitWriting = pLimit(1);
@@ -127,9 +127,12 @@ export function writeWorkbook({ sheets, currency, isRightToLeft, title, subtitle
   }
 
   async function writeSheets() {
+    // Loaded on first use, because it adds 30 MB to every process that imports it.
+    const { default: ExcelJS } = await import("exceljs");
     const workbook = new ExcelJS.stream.xlsx.WorkbookWriter({
       stream: output,
       useStyles: true,
+      zip: { zlib: { level: COMPRESSION_LEVEL } },
       creator: "Naqra",
       lastModifiedBy: "Naqra",
     });
