@@ -22,7 +22,7 @@ beforeEach(async () => {
   const { dayId } = await venue.stand.bookCharge(card, 3500);
   await venue.closeDay(dayId);
   await openHomeScreen(venue.manager);
-  await pressButton("Settlement");
+  await pressButtons("Settlement", "Totals");
 });
 
 test("a double press shares one workbook, in the chosen language", async () => {

@@ -1,3 +1,4 @@
+import { getDayFileName } from "@naqra/domain/reportFileNames";
 import { useQuery } from "@tanstack/react-query";
 import { useFileSharing } from "../useFileSharing.js";
 import { useIdempotentAction } from "../useIdempotentAction.js";
@@ -81,7 +82,7 @@ export function useEarlierDaysClosing() {
 export function useDayReportSharing() {
   const { dayApi } = useRuntime().services;
   return useFileSharing((day) => ({
-    fileName: `naqra-day-${day.date}.csv`,
+    fileName: getDayFileName(day),
     download: (options) => dayApi.downloadDayReport(day.id, options),
   }));
 }

@@ -8,7 +8,7 @@ import { loadDayCash, selectDayRecords } from "../cash/dayCash.js";
 import { listDrawers } from "../cash/drawerViews.js";
 import { toDayStaff } from "../days/closedNames.js";
 import { listDaysBetween } from "../days/repository.js";
-import { addExpectedCash } from "../days/service.js";
+import { addExpectedCash } from "../days/addExpectedCash.js";
 import { listTotalGroups } from "../days/totalsRepository.js";
 import { listItemTotals } from "../settlement/repository.js";
 import { loadSettlement } from "../settlement/loadSettlement.js";

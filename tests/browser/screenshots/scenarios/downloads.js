@@ -16,6 +16,7 @@ export const DOWNLOAD_SCENARIO = {
   steps: {
     refused: runSteps(
       openScreen("settlement.title"),
+      pressControls("settlement.totals"),
       stubResponse("/report.xlsx*", REFUSAL),
       pressControls("workbook.share"),
       waitForText("errors.report_too_large"),
