@@ -49,19 +49,22 @@ export function openRecordDirectory(fileStorage, directory) {
     return { sequence, value: migrateRecord(directory, record) };
   }
 
+  let hasUnflushedDeletions = false;
+
   function flushDirectory() {
     changeFile(() => fileStorage.flushDirectory(directory));
+    hasUnflushedDeletions = false;
   }
 
   /** A power loss can undo the deletion until the directory is next flushed. */
   function deleteRecord(sequence) {
     changeFile(() => fileStorage.deleteFile(getPath(sequence)));
+    hasUnflushedDeletions = true;
   }
 
   function deleteAndFlush(deletedSequences) {
-    if (deletedSequences.length === 0) return;
     for (const sequence of deletedSequences) deleteRecord(sequence);
-    flushDirectory();
+    if (hasUnflushedDeletions) flushDirectory();
   }
 
   // A killed process can leave a rename or deletion unflushed, and this one is about to rely on it.
@@ -97,7 +100,7 @@ export function openRecordDirectory(fileStorage, directory) {
       return lastSequence;
     },
 
-    /** The last record is deleted after the others are flushed, so none of them outlives it. */
+    /** The last record is deleted after every earlier deletion is flushed, so none outlives it. */
     deleteRecordsDurably(deletedSequences) {
       deleteAndFlush(deletedSequences.slice(0, -1));
       deleteAndFlush(deletedSequences.slice(-1));

@@ -120,6 +120,24 @@ test.each(["flushFile", "flushDirectory"])(
   },
 );
 
+test("a sale stays booked when the power is cut while a full disk deletes its result", async () => {
+  const { stand, listBookedTypes } = await createTestVenue();
+  await stand.submitCharge(3500);
+  const resultPath = stand.listRecordPaths("pending").at(-1);
+  stand.fileStorage.setDiskFull(true);
+  stand.beforeStorageStep = () => {
+    if (!stand.files.has(resultPath)) throw new Error("The device has no power");
+  };
+
+  await stand.submitCharge(100);
+  stand.fileStorage.cutPower({ isChangeLost: jest.fn(() => false).mockReturnValueOnce(true) });
+  stand.fileStorage.setDiskFull(false);
+  stand.beforeStorageStep = () => {};
+  await stand.restartApp();
+
+  expect(listBookedTypes()).toEqual(["charge"]);
+});
+
 test("an offline charge makes two flushed writes", async () => {
   const { stand } = await createTestVenue();
   stand.disconnectNetwork();
