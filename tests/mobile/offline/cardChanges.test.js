@@ -5,7 +5,7 @@ import { openCardChanges } from "../../../mobile/src/offline/openCardChanges.js"
 const CARD = { id: "card-id", uid: "04A1B2C3" };
 const RETURN = { id: "change-id", type: "return", card: CARD };
 const STATE = {
-  pendingSubmission: { getResult: () => null },
+  pendingSubmission: { getResult: () => null, removeUndoableOperations() {} },
   connectivity: { isOffline: () => false },
 };
 
