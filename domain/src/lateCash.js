@@ -54,13 +54,23 @@ function omitCompensatedPairs(movements) {
 
 /**
  * Sets `unexplainedMinor` on `movements` so that it adds up to `totalMinor`. A close's difference
- * does not say whose cash it holds, so the total goes first to a cashier whose clock was set back,
- * then to the one with the most late cash, and within a drawer to the latest movement.
+ * does not say whose cash it holds, so the total goes last to a cashier whose own shift counts show
+ * their late cash. Among the others it goes first to one whose clock was set back, then to the one
+ * with the most late cash, and within a drawer to the latest movement.
  */
-function allocateUnexplainedCash(movements, totalMinor) {
+function allocateUnexplainedCash(movements, { totalMinor, getShiftDifferenceMinor }) {
+  function isInShiftCounts(staffMovements) {
+    const [{ closedDayId, reportingStaffId }] = staffMovements;
+    if (!closedDayId) return false;
+    const lateMinor = sumBy(staffMovements, getReceivedMinor);
+    const differenceMinor = getShiftDifferenceMinor(closedDayId, reportingStaffId);
+    return limitAmount(lateMinor, differenceMinor) === lateMinor;
+  }
+
   const movementLists = sortBy(
     Object.values(groupBy(movements, ({ reportingStaffId }) => reportingStaffId)),
     [
+      (staffMovements) => (isInShiftCounts(staffMovements) ? 1 : 0),
       (staffMovements) => (staffMovements.some(({ isClockSetBack }) => isClockSetBack) ? 0 : 1),
       (staffMovements) => -Math.abs(sumBy(staffMovements, getReceivedMinor)),
     ],
@@ -76,21 +86,20 @@ function allocateUnexplainedCash(movements, totalMinor) {
   }
 }
 
-/** `movements` predate one close. Closed days keep their shares, and open days follow in order. */
-function applyDifference(movements, differenceMinor, daysById) {
-  const [earlierMovements, openMovements] = partition(
+/** `movements` predate one close. Closed days keep their shares, and open days share the rest. */
+function applyDifference(movements, { differenceMinor, daysById, getShiftDifferenceMinor }) {
+  const [closedMovements, openMovements] = partition(
     movements,
     ({ dayId }) => daysById[dayId].status === "closed",
   );
-  for (const dayMovements of Object.values(groupBy(openMovements, ({ dayId }) => dayId))) {
-    const lateMinor = sumBy(dayMovements, getReceivedMinor);
-    const netLateMinor = sumBy(earlierMovements, getReceivedMinor) + lateMinor;
-    const availableMinor =
-      limitAmount(netLateMinor, differenceMinor) - sumExplainedCash(earlierMovements);
-    const unexplainedMinor = lateMinor - limitAmount(lateMinor, availableMinor);
-    allocateUnexplainedCash(omitCompensatedPairs(dayMovements), unexplainedMinor);
-    earlierMovements.push(...dayMovements);
-  }
+  const lateMinor = sumBy(openMovements, getReceivedMinor);
+  const availableMinor =
+    limitAmount(sumBy(movements, getReceivedMinor), differenceMinor) -
+    sumExplainedCash(closedMovements);
+  allocateUnexplainedCash(omitCompensatedPairs(openMovements), {
+    totalMinor: lateMinor - limitAmount(lateMinor, availableMinor),
+    getShiftDifferenceMinor,
+  });
 }
 
 /**
@@ -122,9 +131,9 @@ export function listLateMovements({ movements, days, getBusinessDate }) {
 /**
  * Returns `listLateMovements` with `unexplainedMinor` for open days too: a movement's signed part
  * that its close's difference does not explain, and that its own day therefore expects. A close
- * counts no split cash, so `getSellerDifferenceMinor(closedDayId, staffId)` explains that.
+ * counts no split cash, so `getShiftDifferenceMinor(closedDayId, staffId)` explains that.
  */
-export function explainLateCash(records, getSellerDifferenceMinor = () => 0) {
+export function explainLateCash(records, getShiftDifferenceMinor = () => 0) {
   const daysById = keyBy(records.days, ({ id }) => id);
   const lateMovements = listLateMovements(records);
 
@@ -132,7 +141,7 @@ export function explainLateCash(records, getSellerDifferenceMinor = () => 0) {
     const { closedDayId, reportingStaffId } = movement;
     if (!closedDayId) return 0;
     return isSplitCash(movement)
-      ? getSellerDifferenceMinor(closedDayId, reportingStaffId)
+      ? getShiftDifferenceMinor(closedDayId, reportingStaffId)
       : getClosingDifferenceMinor(daysById[closedDayId]);
   }
 
@@ -142,7 +151,8 @@ export function explainLateCash(records, getSellerDifferenceMinor = () => 0) {
       : movement.closedDayId;
   for (const movements of Object.values(groupBy(lateMovements, getCountKey))) {
     if (movements.every(({ dayId }) => daysById[dayId].status === "closed")) continue;
-    applyDifference(movements, getDifferenceMinor(movements[0]), daysById);
+    const differenceMinor = getDifferenceMinor(movements[0]);
+    applyDifference(movements, { differenceMinor, daysById, getShiftDifferenceMinor });
   }
   return lateMovements;
 }

@@ -3,7 +3,7 @@ import { test } from "node:test";
 import { explainLateCash } from "@naqra/domain/lateCash";
 
 /** Returns the unexplained part of each late movement. A negative amount is a void. */
-function listUnexplainedAmounts(differenceMinor, lateRecords) {
+function listUnexplainedAmounts(differenceMinor, lateRecords, shiftDifferencesByStaffId = {}) {
   const closedDay = {
     id: "closed",
     date: "2027-01-07",
@@ -23,11 +23,19 @@ function listUnexplainedAmounts(differenceMinor, lateRecords) {
     isReceivedAfterClose: true,
     ...fields,
   }));
-  return explainLateCash({
+  const records = {
     movements,
-    days: [closedDay, { id: "open", date: "2027-01-08", status: "open" }],
+    days: [
+      closedDay,
+      { id: "open", date: "2027-01-08", status: "open" },
+      { id: "nextOpen", date: "2027-01-09", status: "open" },
+    ],
     getBusinessDate: (timeMs) => new Date(timeMs).toISOString().slice(0, 10),
-  }).map(({ unexplainedMinor }) => unexplainedMinor);
+  };
+  const getShiftDifferenceMinor = (dayId, staffId) => shiftDifferencesByStaffId[staffId] ?? 0;
+  return explainLateCash(records, getShiftDifferenceMinor).map(
+    ({ unexplainedMinor }) => unexplainedMinor,
+  );
 }
 
 for (const [differenceMinor, amountMinor, expectedMinor] of [
@@ -60,4 +68,16 @@ test("the unexplained rest goes first to a cashier whose clock was set back", ()
   const lateRecords = [{ amountMinor: 600 }, { amountMinor: 50, isClockSetBack: true }];
 
   assert.deepEqual(listUnexplainedAmounts(600, lateRecords), [0, 50]);
+});
+
+test("the unexplained rest goes last to a cashier whose shift count shows their late cash", () => {
+  const lateRecords = [{ amountMinor: 600 }, { amountMinor: 50 }];
+
+  assert.deepEqual(listUnexplainedAmounts(600, lateRecords, { "staff-0": 600 }), [0, 50]);
+});
+
+test("late cash is netted across the open days that received it", () => {
+  const lateRecords = [{ amountMinor: 50 }, { amountMinor: -10, dayId: "nextOpen" }];
+
+  assert.deepEqual(listUnexplainedAmounts(40, lateRecords), [0, 0]);
 });

@@ -1,10 +1,5 @@
 import { getDrawer, sumShiftDifferences } from "@naqra/domain/drawers";
-import {
-  explainLateCash,
-  isLateCash,
-  isSplitCash,
-  listLateMovements,
-} from "@naqra/domain/lateCash";
+import { explainLateCash, isLateCash, listLateMovements } from "@naqra/domain/lateCash";
 import { mapValues, uniq } from "es-toolkit";
 import { getVenueBusinessDate } from "../../lib/venueTime.js";
 import { listTotalGroups } from "../days/totalsRepository.js";
@@ -36,12 +31,12 @@ async function loadShiftRecords(client, venueId, dayIds) {
   return { counts, movements: await listMovementsAfterCounts(client, venueId, dayIds) };
 }
 
-/** Reads the closed drawers that late split cash predates. Returns `getSellerDifferenceMinor`. */
-async function loadSellerDifferences(client, venueId, records) {
+/** Reads the closed drawers that late cash predates. Returns `getShiftDifferenceMinor`. */
+async function loadShiftDifferences(client, venueId, records) {
   const lateMovements = listLateMovements(records);
   const openDayIds = records.days.filter(({ status }) => status === "open").map(({ id }) => id);
   const dayIds = lateMovements
-    .filter((movement) => isSplitCash(movement) && openDayIds.includes(movement.dayId))
+    .filter(({ dayId }) => openDayIds.includes(dayId))
     .map(({ closedDayId }) => closedDayId);
   const [totalRecords, shiftRecords, staff] = await Promise.all([
     loadGroupsAndEntries(client, { dayIds, groupColumns: DRAWER_GROUP_COLUMNS }),
@@ -62,8 +57,8 @@ export async function loadLateCash(client, venueId) {
   ]);
   const getBusinessDate = (timeMs) => getVenueBusinessDate(venue, timeMs);
   const records = { movements, days, getBusinessDate };
-  const getSellerDifferenceMinor = await loadSellerDifferences(client, venueId, records);
-  return { days, lateMovements: explainLateCash(records, getSellerDifferenceMinor) };
+  const getShiftDifferenceMinor = await loadShiftDifferences(client, venueId, records);
+  return { days, lateMovements: explainLateCash(records, getShiftDifferenceMinor) };
 }
 
 /** Returns the `groups`, `entries` and `lateMovements` of `dayIds`, which give expected cash. */
