@@ -79,6 +79,13 @@ testAlertTypes(
   ["refund", 5],
 );
 testAlertTypes(
+  "a refund whose cancel is booked on the next replacement",
+  ["refund_cancelled"],
+  ["transfer_in", 5],
+  ["refund", 5],
+  ["refund_void", 5, { refMovementId: 1, cardId: "replacement" }],
+);
+testAlertTypes(
   "a refund of the renewal and the deposit",
   [],
   ["topup", 5, RENEWAL],

@@ -1,4 +1,4 @@
-import { groupBy, sumBy } from "es-toolkit";
+import { groupBy, keyBy, sumBy } from "es-toolkit";
 
 /** A card may be refunded this much more in cash than it received in cash: 20 JOD or 100 ILS. */
 export const CASH_REFUND_TOLERANCE_MINOR = { JOD: 20_000, ILS: 10_000 };
@@ -80,7 +80,10 @@ function listCardFindings(cardMovements, { isInDay, currency }) {
 
 /** Returns one finding for each refund of the day and each rule that it meets. */
 export function listRefundFindings(movements, options) {
-  return Object.values(groupBy(movements, ({ cardId }) => cardId)).flatMap((cardMovements) =>
+  const movementsById = keyBy(movements, ({ id }) => id);
+  // A compensation counts with its target, also when it was booked on a replacement card.
+  const getCardId = (movement) => (movementsById[movement.refMovementId] ?? movement).cardId;
+  return Object.values(groupBy(movements, getCardId)).flatMap((cardMovements) =>
     listCardFindings(cardMovements, options),
   );
 }
