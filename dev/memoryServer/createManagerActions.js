@@ -1,3 +1,4 @@
+import { listAlerts } from "@naqra/domain/alerts";
 import { APPROVED } from "@naqra/domain/cardChecks";
 import { answerTerms, changeCardStatus } from "@naqra/domain/cardLifecycle";
 import { evaluateDayClosing, sumExpectedCash, sumTotalsWithCash } from "@naqra/domain/dayClosing";
@@ -19,7 +20,7 @@ export function createManagerActions(state, manager) {
   function getDay(dayId) {
     const day = ledger.days.find(({ id }) => id === dayId);
     const dayCash = getDayCash(state, dayId);
-    const { groups } = dayCash;
+    const { groups, lateMovements } = dayCash;
     const totals = sumTotalsWithCash(groups, dayCash);
     const stands = [...devicesById.values()]
       .filter(({ role }) => role === "stand")
@@ -27,7 +28,10 @@ export function createManagerActions(state, manager) {
         ...stand,
         ...sumStandTotals(groups.filter(({ standId }) => standId === stand.id)),
       }));
-    return { day: { ...day, cashExpectedMinor: sumExpectedCash(groups, dayCash) }, totals, stands };
+    const { currency } = ledger.venue;
+    const alerts = listAlerts({ dayIds: [dayId], movements, lateMovements, currency });
+    const cashExpectedMinor = sumExpectedCash(groups, dayCash);
+    return { day: { ...day, cashExpectedMinor }, totals, stands, alerts };
   }
 
   /** Applies a ledger rule that takes a StaffCommand, and returns its result. */

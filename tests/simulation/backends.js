@@ -120,6 +120,10 @@ function adaptTestVenue(app, venue) {
       const type = MANAGER_COMPENSATION_TYPES[target.type];
       return (await manager.sendCompensation(type, target)).status === 201;
     },
+    async correctTopup(target, correctedAmountMinor) {
+      const fields = { correctedAmountMinor };
+      return (await manager.sendCompensation("topup_void", target, fields)).status === 201;
+    },
     async handleRequest(request) {
       const response = await app.inject(request);
       return { status: response.statusCode, text: response.body };

@@ -15,6 +15,9 @@ function listMovementCases(movement, { cards }) {
   return [
     `${movement.offline ? "queued" : "online"} ${type}`,
     movement.isReceivedAfterClose && `late ${type}`,
+    movement.correctedMovementId &&
+      `corrected ${movement.isReceivedAfterClose ? "late " : ""}topup`,
+    movement.method === "bank_transfer" && `bank transfer ${type}`,
     movement.isClockSetBack && "clock set back",
     movement.reason === "request_cancelled" && `cancel booked as ${type}`,
     movement.reviewReason && `review ${movement.reviewReason}`,
@@ -67,6 +70,7 @@ export function listReachedCases({ ledger, screens }) {
     ...ledger.syncFailures.map(({ operation }) => `ignored ${operation.type}`),
     ...ledger.days.map(({ totals }) => totals.lateCashMinor !== 0 && "explained late cash"),
     ...[...ledger.balancePagesByUrl.values()].map((page) => `link ${page ? "open" : "ended"}`),
+    ...ledger.days.flatMap(({ alerts }) => alerts).map(({ type }) => `alert ${type}`),
     ...drawers.flatMap((drawer) => listDrawerCases(drawer, screens)),
     ...physicalCash.thefts.map(({ name }) => `theft: ${name}`),
   ].filter(Boolean);

@@ -101,13 +101,13 @@ export function createDevice({ clock, network, random, screenRecord, errors }, n
   }
 
   /** Resolves when the result is displayed, which can be many steps later. Never rejects. */
-  async function submitOperation(fields, target = null, options = {}) {
+  async function submitOperation(fields, target = null, { usesAllowance, paidMinor } = {}) {
     const { app } = device;
     const operation = app.client.createOperation({ ...fields, staffId: binding.staffId });
-    screenRecord.recordSubmission({ device, operation, target, ...options });
+    screenRecord.recordSubmission({ device, operation, target, usesAllowance, paidMinor });
     app.isSubmitting = true;
     try {
-      displayResult(app, await app.client.submitOperation(operation, target, options));
+      displayResult(app, await app.client.submitOperation(operation, target, { usesAllowance }));
     } catch (error) {
       errors.push(error);
     }

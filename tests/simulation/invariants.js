@@ -1,3 +1,4 @@
+import { ALERT_CHECKS } from "./checks/alerts.js";
 import { CARD_CHECKS } from "./checks/cards.js";
 import { CASH_CHECKS } from "./checks/cash.js";
 import { MOVEMENT_CHECKS } from "./checks/movements.js";
@@ -5,7 +6,13 @@ import { PRIVACY_CHECKS } from "./checks/privacy.js";
 import { buildCardModel } from "./model/buildCardModel.js";
 import { isSuccess } from "./screenRecord.js";
 
-const CHECKS = [...MOVEMENT_CHECKS, ...CARD_CHECKS, ...PRIVACY_CHECKS, ...CASH_CHECKS];
+const CHECKS = [
+  ...MOVEMENT_CHECKS,
+  ...CARD_CHECKS,
+  ...PRIVACY_CHECKS,
+  ...CASH_CHECKS,
+  ...ALERT_CHECKS,
+];
 
 /** Returns the operations that were displayed as successful, and not as undone or reversed. */
 function listEffectiveOperations({ submissions, reversedIds }) {
@@ -13,7 +20,11 @@ function listEffectiveOperations({ submissions, reversedIds }) {
   const compensatedIds = new Set([...reversedIds, ...successes.map(({ target }) => target?.id)]);
   return successes
     .filter(({ operation, target }) => !target && !compensatedIds.has(operation.id))
-    .map(({ operation, device }) => ({ ...operation, standId: device.binding.standId }));
+    .map(({ operation, device, paidMinor = operation.amountMinor }) => ({
+      ...operation,
+      amountMinor: paidMinor,
+      standId: device.binding.standId,
+    }));
 }
 
 /**
@@ -22,7 +33,7 @@ function listEffectiveOperations({ submissions, reversedIds }) {
  */
 export function checkInvariants(simulation, ledger) {
   const { screenRecord, physicalCash, scenario, settings, devices } = simulation;
-  const { reversedIds, closedDays, cardEvents, lookups } = screenRecord;
+  const { reversedIds, correctedIds, closedDays, cardEvents, lookups } = screenRecord;
   const submissions = screenRecord.listSubmissions();
   const screens = {
     scenario,
@@ -30,6 +41,7 @@ export function checkInvariants(simulation, ledger) {
     physicalCash,
     submissions,
     reversedIds,
+    correctedIds,
     closedDays,
     cardEvents,
     lookups,
@@ -37,7 +49,10 @@ export function checkInvariants(simulation, ledger) {
       .filter(({ binding }) => binding.role === "entrance")
       .map(({ binding }) => binding.staffId),
     effectiveOperations: listEffectiveOperations({ submissions, reversedIds }),
-    cardModel: buildCardModel({ settings, submissions, cardEvents }, ledger.movements),
+    cardModel: buildCardModel(
+      { settings, submissions, cardEvents, correctedIds },
+      ledger.movements,
+    ),
   };
   for (const runCheck of CHECKS) runCheck(screens, ledger);
   return screens;

@@ -1,5 +1,7 @@
 // These actions need a connection, so they reach the server directly.
+import assert from "node:assert/strict";
 import { countCashOnHand, endAllShifts, handBackCash, runCount } from "./cashActions.js";
+import { isSuccess } from "./screenRecord.js";
 
 async function reverseAndRecord(simulation, movement) {
   const { server, screenRecord } = simulation;
@@ -8,10 +10,30 @@ async function reverseAndRecord(simulation, movement) {
   await handBackCash(simulation, movement);
 }
 
+function listMistypedTopups({ screenRecord }) {
+  return screenRecord.listSubmissions().filter(({ paidMinor }) => paidMinor !== undefined);
+}
+
+/** Corrects each mistyped top-up that has reached the server and that its cashier has not voided. */
+export async function correctMistypedTopups(simulation) {
+  const { server, screenRecord, physicalCash } = simulation;
+  const { correctedIds } = screenRecord;
+  for (const { device, operation, paidMinor } of listMistypedTopups(simulation).filter(isSuccess)) {
+    const { id } = operation;
+    if (correctedIds.has(id) || physicalCash.isHandedBack(id) || device.app.isSubmitting) continue;
+    if (!(await server.listMovements()).some((movement) => movement.id === id)) continue;
+    assert.ok(await server.correctTopup(operation, paidMinor), `Correcting ${id} was refused`);
+    correctedIds.add(id);
+  }
+}
+
 /** Reverses a recent movement, whose undo or cancel may still be in a device's queue. */
 export async function reverseRecentMovement(simulation) {
   const movements = await simulation.server.listMovements();
-  const candidates = movements.filter(({ type }) => type === "charge" || type === "topup");
+  const mistypedIds = listMistypedTopups(simulation).map(({ operation }) => operation.id);
+  const candidates = movements
+    .filter(({ type }) => type === "charge" || type === "topup")
+    .filter(({ id, correctedMovementId }) => !mistypedIds.includes(correctedMovementId ?? id));
   const movement = simulation.random.pickItem(candidates.slice(-4));
   await reverseAndRecord(simulation, movement);
 }
@@ -35,6 +57,7 @@ export async function closeOldestDay(simulation) {
   const day = (await server.listDays()).find(({ status }) => status === "open");
   if (!day) return;
   await runCount(simulation, async () => {
+    await correctMistypedTopups(simulation);
     await decideReviews(simulation, day);
     if (random.getBoolean()) await endAllShifts(simulation, day);
     await server.closeDay(day.id, await countCashOnHand(simulation, day));

@@ -60,6 +60,7 @@ const ACTIONS = [
   [4, cash.endShift],
   [4, stealCash],
   [5, manager.reverseRecentMovement],
+  [3, manager.correctMistypedTopups],
   [2, manager.closeOldestDay],
   [1, manager.disableOrEnableStaffMember],
   [1, manager.revokeDevice],
@@ -72,6 +73,8 @@ function pickSettings(random) {
     type: "night",
     validityDays: 1,
     maxBalanceMinor: 50_000,
+    bankTransferAlias: "WINTER",
+    tipsAllowed: true,
     offlineAllowanceMinor: random.getBoolean(0.7) ? 5000 : 0,
     cardDepositMinor: random.getBoolean(0.6) ? 1000 : 0,
     refundsAllowed: random.getBoolean(0.85),
@@ -158,6 +161,8 @@ async function recoverDevices(simulation) {
   await runOnEveryDevice(environment.fireSyncTimer);
   await runOnEveryDevice(manager.rebindDevice);
   while (network.hasDelayedMessages()) await network.deliverDelayedMessage();
+  await runOnEveryDevice(environment.fireSyncTimer);
+  await manager.correctMistypedTopups(simulation);
   await runOnEveryDevice(environment.fireSyncTimer);
   for (const { name, app } of devices) {
     assert.ok(!app.client.getStatus().isOffline, `${name} is still offline after recovery`);

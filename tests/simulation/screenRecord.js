@@ -4,13 +4,18 @@ export const isSuccess = ({ result }) => result?.errorCode === null;
 
 /** Records each displayed result. It reads neither a device's files nor the ledger. */
 export function createScreenRecord({ clock, log, physicalCash }) {
-  /** Each is `{ device, operation, target, submittedAtMs, result }`. `result` may stay null. */
+  /**
+   * Each is `{ device, operation, target, usesAllowance, paidMinor, submittedAtMs, result }`.
+   * `result` may stay null. `paidMinor` is what the guest paid for a mistyped top-up.
+   */
   const submissionsById = new Map();
   const cardEvents = [];
 
   return {
     /** The ids of the movements that the manager reversed. */
     reversedIds: new Set(),
+    /** The ids of the mistyped top-ups that the manager corrected to their `paidMinor`. */
+    correctedIds: new Set(),
     /** Each is `{ card, movements, isOffline, requestedAtMs }`. */
     lookups: [],
     cardEvents,

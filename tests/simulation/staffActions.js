@@ -1,3 +1,4 @@
+import { pick } from "es-toolkit";
 import { returnCard } from "./cardActions.js";
 import { getMaxRefundMinor } from "./model/rules.js";
 import { pickAmount, pickUid } from "./randomInput.js";
@@ -7,38 +8,66 @@ function buildCardFields(simulation, maxAmountMinor) {
 }
 
 function buildPaymentFields({ random }) {
-  return random.getBoolean(0.7) ? { method: "cash" } : { method: "terminal", slipRef: "A123" };
+  if (random.getBoolean(0.7)) return { method: "cash" };
+  return {
+    method: random.pickItem(["terminal", "bank_transfer"]),
+    slipRef: random.pickItem(["A123", "B456"]),
+  };
 }
 
 /** Reads a card, then submits what `buildFields(lookup)` returns, unless that is null. */
-async function submitAfterLookup(device, cardUid, buildFields) {
+async function submitAfterLookup(device, cardUid, buildFields, options) {
   const { app } = device;
   app.isSubmitting = true;
   const lookup = await device.lookUpCard(cardUid);
   app.isSubmitting = false;
   const fields = lookup && !app.isKilled && buildFields(lookup);
-  if (fields) device.submitOperation({ cardUid, ...fields });
+  if (fields) device.submitOperation({ cardUid, ...fields }, null, options);
 }
 
 function submitCharge(simulation, device) {
-  device.submitOperation({ type: "charge", ...buildCardFields(simulation, 10_000) });
+  const tip = simulation.random.getBoolean(0.2) && { tipMinor: pickAmount(simulation, 2000) };
+  device.submitOperation({ type: "charge", ...buildCardFields(simulation, 10_000), ...tip });
 }
 
 function submitTopup(simulation, device) {
+  const { random, scenario, settings } = simulation;
   const { cardUid, amountMinor } = buildCardFields(simulation, 20_000);
   const paymentFields = buildPaymentFields(simulation);
-  submitAfterLookup(device, cardUid, ({ card }) => ({
+  const buildFields = ({ card }) => ({
     type: "topup",
     amountMinor,
     ...paymentFields,
-    ...(card.isDepositDue && { depositMinor: simulation.settings.cardDepositMinor }),
+    ...(card.isDepositDue && { depositMinor: settings.cardDepositMinor }),
     ...(card.status === "spare" && { acceptedTermsLang: "ar" }),
-  }));
+  });
+  // The cashier types one zero too many, or confirms for a guest who then does not pay.
+  const isMistyped = scenario.hasAccurateTime && random.getBoolean(0.1);
+  const paidMinor = isMistyped
+    ? random.pickWeighted([
+        [3, amountMinor / 10],
+        [1, 0],
+      ])
+    : undefined;
+  submitAfterLookup(device, cardUid, buildFields, { paidMinor });
+}
+
+function repeatTopup(simulation, device) {
+  if (!device.undoTarget?.slipRef) return;
+  const fieldNames = ["type", "cardUid", "amountMinor", "method", "slipRef"];
+  device.submitOperation(pick(device.undoTarget, fieldNames));
 }
 
 function submitRefund(simulation, device) {
   const fields = { ...buildCardFields(simulation, 10_000), ...buildPaymentFields(simulation) };
   device.submitOperation({ type: "refund", ...fields });
+}
+
+/** Asks for the whole balance, which can include free credit. */
+function submitBalanceRefund(simulation, device) {
+  submitAfterLookup(device, pickUid(simulation), ({ card: { balanceMinor } }) =>
+    balanceMinor > 0 ? { type: "refund", amountMinor: balanceMinor, method: "cash" } : null,
+  );
 }
 
 /** The first step of Return card: it pays back what is refundable, with the deposit. */
@@ -53,9 +82,9 @@ function submitFullRefund(simulation, device) {
   });
 }
 
-function submitUndo(simulation, device) {
+function submitUndo({ screenRecord }, device) {
   const target = device.undoTarget;
-  if (!target) return;
+  if (!target || screenRecord.correctedIds.has(target.id)) return;
   const type = target.type === "charge" ? "undo" : "topup_void";
   device.submitOperation({ type, refMovementId: target.id }, target);
 }
@@ -74,8 +103,9 @@ function splitCharge({ random }, device, { operation, card }) {
   });
 }
 
-function chargeWithAllowance(simulation, device, { operation: { cardUid, amountMinor } }) {
-  device.submitOperation({ type: "charge", cardUid, amountMinor }, null, { usesAllowance: true });
+function chargeWithAllowance(simulation, device, { operation }) {
+  const fields = pick(operation, ["type", "cardUid", "amountMinor", "tipMinor"]);
+  device.submitOperation(fields, null, { usesAllowance: true });
 }
 
 async function returnRefundedCard(simulation, device, result) {
@@ -88,7 +118,7 @@ function listResultActions({ operation, errorCode, card, isWithinAllowance }) {
   const isShortCharge = operation.type === "charge" && errorCode === "short_balance";
   const isFullRefund = operation.type === "refund" && "depositMinor" in operation;
   return [
-    isShortCharge && card.balanceMinor > 0 && splitCharge,
+    isShortCharge && card.balanceMinor > 0 && !operation.tipMinor && splitCharge,
     isWithinAllowance && chargeWithAllowance,
     isFullRefund && !errorCode && returnRefundedCard,
   ].filter(Boolean);
@@ -102,7 +132,9 @@ const ACTIONS_BY_ROLE = {
   ],
   entrance: [
     [7, submitTopup],
+    [2, repeatTopup],
     [2, submitRefund],
+    [2, submitBalanceRefund],
     [3, submitFullRefund],
     [3, submitUndo],
     [1, checkCard],

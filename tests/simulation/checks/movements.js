@@ -1,5 +1,5 @@
 import assert from "node:assert/strict";
-import { sumBy } from "es-toolkit";
+import { camelCase, sumBy } from "es-toolkit";
 import { getBusinessDate, getSignedAmount } from "../model/rules.js";
 import { isSuccess } from "../screenRecord.js";
 import { assertAmount } from "./assertAmount.js";
@@ -7,12 +7,16 @@ import { assertAmount } from "./assertAmount.js";
 const UNDO_WINDOW_MS = 60_000;
 
 function checkNetEffects({ submissions, effectiveOperations }, { movements }) {
-  const effectiveIds = new Set(effectiveOperations.map(({ id }) => id));
+  const amountsById = new Map(
+    effectiveOperations.map((operation) => [operation.id, getSignedAmount(operation)]),
+  );
   for (const { operation } of submissions.filter(({ target }) => !target)) {
     const { id, type } = operation;
-    const related = movements.filter((other) => other.id === id || other.refMovementId === id);
+    const related = movements.filter(
+      (other) => other.id === id || (other.refMovementId ?? other.correctedMovementId) === id,
+    );
     const actualMinor = sumBy(related, getSignedAmount);
-    const expectedMinor = effectiveIds.has(id) ? getSignedAmount(operation) : 0;
+    const expectedMinor = amountsById.get(id) ?? 0;
     assertAmount(`The net effect of ${type} ${id}`, actualMinor, expectedMinor);
   }
 }
@@ -49,10 +53,13 @@ function checkMovementTimes(screens, { movements }) {
   }
 }
 
-function checkTerminalTotal({ effectiveOperations }, { days }) {
-  const payments = effectiveOperations.filter(({ method }) => method === "terminal");
-  const getTerminal = ({ totals }) => totals.terminalTopupMinor - totals.terminalRefundMinor;
-  assertAmount("The terminal total", sumBy(days, getTerminal), sumBy(payments, getSignedAmount));
+function checkNonCashTotals({ effectiveOperations }, { days }) {
+  for (const method of ["terminal", "bank_transfer"]) {
+    const payments = effectiveOperations.filter((operation) => operation.method === method);
+    const prefix = camelCase(method);
+    const getTotal = ({ totals }) => totals[`${prefix}TopupMinor`] - totals[`${prefix}RefundMinor`];
+    assertAmount(`The ${method} total`, sumBy(days, getTotal), sumBy(payments, getSignedAmount));
+  }
 }
 
 function checkStandTotals({ effectiveOperations }, { days }) {
@@ -65,6 +72,7 @@ function checkStandTotals({ effectiveOperations }, { days }) {
     const expectedTotals = {
       chargeCount: charges.length,
       chargedMinor: sumBy(charges, ({ amountMinor }) => amountMinor),
+      tipMinor: sumBy(charges, ({ tipMinor = 0 }) => tipMinor),
       cashPartMinor: sumBy(charges, ({ cashPart }) => cashPart?.amountMinor ?? 0),
     };
     for (const [field, expected] of Object.entries(expectedTotals)) {
@@ -112,7 +120,7 @@ export const MOVEMENT_CHECKS = [
   checkSyncFailures,
   checkUndoWindow,
   checkMovementTimes,
-  checkTerminalTotal,
+  checkNonCashTotals,
   checkStandTotals,
   checkClosedDaysAreUnchanged,
   checkLateMovements,

@@ -16,9 +16,17 @@ const REPLAYED_TYPES = [
  * Applies what the screens showed to the model's own card rows, in the order in which the server
  * received it. Throws when the server booked, reviewed or refused something against the rules.
  */
-export function buildCardModel({ settings, submissions, cardEvents }, movements) {
-  const model = { settings, rows: [], bookingsById: new Map(), balanceLinks: [] };
-  const operationsById = new Map(submissions.map(({ operation }) => [operation.id, operation]));
+export function buildCardModel({ settings, submissions, cardEvents, correctedIds }, movements) {
+  const model = {
+    settings,
+    correctedIds,
+    submissionsById: new Map(
+      submissions.map((submission) => [submission.operation.id, submission]),
+    ),
+    rows: [],
+    bookingsById: new Map(),
+    balanceLinks: [],
+  };
   const remainingEvents = [...cardEvents];
 
   function replayEventsUntil(timeMs) {
@@ -27,7 +35,7 @@ export function buildCardModel({ settings, submissions, cardEvents }, movements)
 
   for (const movement of movements.filter(({ type }) => REPLAYED_TYPES.includes(type))) {
     replayEventsUntil(Date.parse(movement.receivedAt));
-    replayMovement(model, movement, operationsById.get(movement.id));
+    replayMovement(model, movement);
   }
   replayEventsUntil(Infinity);
   return model;

@@ -51,11 +51,12 @@ export function createPhysicalCash(clock) {
     getOpenCashDay,
     getDrawer,
     takePayment,
+    isHandedBack: (operationId) => compensatedIds.has(operationId),
 
-    recordSuccess({ device, operation, target }) {
+    recordSuccess({ device, operation, target, paidMinor = operation.amountMinor }) {
       const drawer = getDrawer(device.binding);
       const shift = drawer.shifts.at(-1);
-      const amountMinor = getReceivedCashMinor(operation);
+      const amountMinor = getReceivedCashMinor({ ...operation, amountMinor: paidMinor });
       if (target) {
         shift.cashMinor -= takePayment(target.id)?.amountMinor ?? 0;
       } else if (amountMinor !== 0 && !compensatedIds.has(operation.id)) {

@@ -34,9 +34,11 @@ function toLateCash({ closedDays, physicalCash }, movement, datedMovement) {
 
 /** Lists the queued cash that is dated before the close of `closedDay` and arrived after it. */
 export function listLateCash(screens, { movements }) {
-  // A queued void in its target's day is on the same cash line as its target.
+  // A correction or queued void in its target's day is on the same cash line as its target.
   function findDatedMovement(movement) {
-    const target = movement.offline && movements.find(({ id }) => id === movement.refMovementId);
+    const targetId = movement.refMovementId ?? movement.correctedMovementId;
+    if (!movement.offline && !screens.correctedIds.has(targetId)) return movement;
+    const target = movements.find(({ id }) => id === targetId);
     return target?.dayId === movement.dayId ? target : movement;
   }
 

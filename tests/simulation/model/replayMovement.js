@@ -20,17 +20,20 @@ export const COVERABLE_CODES = ["short_balance", "card_expired", "card_not_activ
 
 // Each evaluate function returns the code of the first check that fails, or null.
 
-function evaluateCharge(row, { operation, timeMs }) {
+function evaluateCharge(row, { operation: { amountMinor, tipMinor = 0 }, timeMs }) {
   if (row.status !== "active") return CODES_BY_STATUS[row.status];
   if (isExpired(row, timeMs)) return "card_expired";
-  return operation.amountMinor > row.balanceMinor ? "short_balance" : null;
+  const isShort = amountMinor + tipMinor > row.balanceMinor || exceedsPaidBalance(row, -tipMinor);
+  return isShort ? "short_balance" : null;
 }
 
 function exceedsPaidBalance(row, balanceChangeMinor) {
   return balanceChangeMinor < 0 && getPaidMinor(row) + balanceChangeMinor < 0;
 }
 
-function evaluateTopup(row, { operation, settings, isQueued }) {
+function evaluateTopup(row, { operation, settings, isQueued, slipKey }) {
+  const isRepeat = (booking) => booking.slipKey === slipKey && !booking.isCompensated;
+  if (!isQueued && operation.slipRef && row.bookings.some(isRepeat)) return "duplicate_slip";
   const { amountMinor, depositMinor = 0, acceptedTermsLang } = operation;
   const isActivation = row.status === "spare" && acceptedTermsLang;
   if (isQueued && isActivation && row.termsAnswer === "declined") return "terms_declined";
@@ -56,13 +59,20 @@ function assertOutcome({ id, type, offline, reviewReason }, code) {
   assert.ok(reviewReason === code, `${type} ${id} has review ${reviewReason}, expected ${code}`);
 }
 
-function getFundChanges(row, { type, amountMinor, depositMinor = 0 }) {
-  const balanceMinor = getSignedAmount({ type, amountMinor: amountMinor - depositMinor });
+function getFundChanges(row, { type, amountMinor, depositMinor = 0, tipMinor = 0 }) {
+  const balanceMinor = getSignedAmount({
+    type,
+    amountMinor: amountMinor + tipMinor - depositMinor,
+  });
   return {
     balanceMinor,
     promoMinor: type === "charge" ? -Math.min(amountMinor, row.promoMinor) : 0,
     depositMinor: type === "refund" ? -depositMinor : depositMinor,
   };
+}
+
+function getSlipKey({ type, dayId, method, slipRef, amountMinor }) {
+  return [type, dayId, method, slipRef, amountMinor].join();
 }
 
 function addBooking(model, movement, fields) {
@@ -79,13 +89,21 @@ function replayCardOperation(model, movement, operation) {
   const { settings } = model;
   const timeMs = Date.parse(movement.occurredAt);
   const tappedRow = findRowAtTime(model, operation.cardUid, timeMs);
-  const context = { operation, timeMs, settings, isQueued: movement.offline };
+  const slipKey = getSlipKey(movement);
+  const context = { operation, timeMs, settings, isQueued: movement.offline, slipKey };
   const code = EVALUATORS_BY_TYPE[operation.type](tappedRow, context);
   assertOutcome(movement, tappedRow.returnedAt ? "card_returned" : code);
 
   const row = getCurrentRow(tappedRow);
   const changes = getFundChanges(row, operation);
-  const booking = addBooking(model, movement, { row, changes, timeMs });
+  const booking = addBooking(model, movement, {
+    row,
+    changes,
+    timeMs,
+    slipKey,
+    hasTip: operation.tipMinor > 0,
+    isBalanceRenewal: operation.type === "topup" && row.balanceMinor > 0 && isExpired(row, timeMs),
+  });
   row.bookings.push(booking);
   if (operation.type === "topup") renewRow(row, { timeMs, settings, booking });
   if (operation.acceptedTermsLang && row.status === "spare") {
@@ -109,15 +127,32 @@ function replayCompensation(model, movement) {
     promoMinor: -promoMinor,
     depositMinor: skippedDepositMinor - depositMinor,
   };
-  assertOutcome(
-    movement,
-    exceedsPaidBalance(row, changes.balanceMinor) ? "negative_balance" : null,
-  );
+  // A correction may leave the card negative, and keeps its validity unless it is to 0.
+  const isCorrection = model.correctedIds.has(target.id);
+  const isRebooked = isCorrection && model.submissionsById.get(target.id).paidMinor > 0;
+  const isNegative = !isCorrection && exceedsPaidBalance(row, changes.balanceMinor);
+  assertOutcome(movement, isNegative ? "negative_balance" : null);
 
-  target.isCompensated = true;
+  Object.assign(target, { isCompensated: true, voidedDepositMinor: -changes.depositMinor });
   if (target.review === "pending") target.review = "reversed";
-  restoreValidUntil(row);
+  if (!isRebooked) restoreValidUntil(row);
   return addBooking(model, movement, { row, changes, skippedDepositMinor });
+}
+
+function replayRebookedTopup(model, movement) {
+  const target = model.bookingsById.get(movement.correctedMovementId);
+  const row = getCurrentRow(target.row);
+  const changes = getFundChanges(row, {
+    type: "topup",
+    amountMinor: model.submissionsById.get(target.id).paidMinor,
+    depositMinor: target.voidedDepositMinor,
+  });
+  const { offline, timeMs } = target;
+  const fields = { row, changes, offline, timeMs, slipKey: getSlipKey(movement) };
+  const booking = addBooking(model, movement, fields);
+  row.bookings.splice(row.bookings.indexOf(target) + 1, 0, booking);
+  row.guest.renewals.find((renewal) => renewal.booking === target).booking = booking;
+  return booking;
 }
 
 /** Accepts each charge that is in review only because it arrived before an earlier top-up. */
@@ -126,6 +161,7 @@ function acceptCoveredCharges(row) {
   for (const [index, charge] of row.bookings.entries()) {
     if (charge.type !== "charge" || charge.review !== "pending") continue;
     if (!COVERABLE_CODES.includes(charge.reviewReason) || isExpired(row, charge.timeMs)) continue;
+    if (charge.hasTip && getPaidMinor(row) < 0) continue;
     const isDelayedTopup = ({ type, offline, isCompensated, timeMs }) =>
       type === "topup" && offline && !isCompensated && timeMs <= charge.timeMs;
     if (row.bookings.slice(index).some(isDelayedTopup)) {
@@ -134,10 +170,14 @@ function acceptCoveredCharges(row) {
   }
 }
 
-/** Applies a compensation, or the `operation` that a device submitted, at its booking. */
-export function replayMovement(model, movement, operation) {
-  const { row } = movement.refMovementId
-    ? replayCompensation(model, movement)
-    : replayCardOperation(model, movement, operation);
+function replayBooking(model, movement) {
+  if (movement.refMovementId) return replayCompensation(model, movement);
+  if (movement.correctedMovementId) return replayRebookedTopup(model, movement);
+  return replayCardOperation(model, movement, model.submissionsById.get(movement.id).operation);
+}
+
+/** Applies a movement with the amounts that the screens showed for it. */
+export function replayMovement(model, movement) {
+  const { row } = replayBooking(model, movement);
   if (movement.offline && getSignedAmount(movement) > 0) acceptCoveredCharges(row);
 }

@@ -1,0 +1,96 @@
+import assert from "node:assert/strict";
+import { sumBy, uniq } from "es-toolkit";
+
+const CASH_REFUND_TOLERANCE_MINOR = 20_000;
+
+const selectType = (movements, type) => movements.filter((movement) => movement.type === type);
+const sumType = (movements, type) =>
+  sumBy(selectType(movements, type), ({ amountMinor }) => amountMinor);
+const selectCard = (movements, { cardId }) =>
+  movements.filter((movement) => movement.cardId === cardId);
+
+// Each rule takes one day's records, and returns those whose `staffId` an alert must name.
+// `activeMovements` are the day's uncompensated movements.
+
+function listRepeatedSlips({ activeMovements }) {
+  const topups = selectType(activeMovements, "topup").filter(({ method }) => method !== "cash");
+  return topups.filter(({ id, method, slipRef }) =>
+    topups.some((other) => other.id !== id && other.method === method && other.slipRef === slipRef),
+  );
+}
+
+function listRefundsAfterReplacement({ activeMovements, allMovements }) {
+  const transfers = selectType(allMovements, "transfer_in");
+  const refunds = selectType(activeMovements, "refund");
+  return refunds.filter((refund) =>
+    selectCard(transfers, refund).some(({ receivedAt }) => receivedAt <= refund.receivedAt),
+  );
+}
+
+function listCashRefundsOfNonCash({ activeMovements, allMovements }) {
+  const isCash = ({ method }) => method === "cash";
+  const refunds = selectType(activeMovements, "refund").filter(isCash);
+  return refunds.filter((refund) => {
+    const topupMinor = sumType(selectCard(allMovements, refund).filter(isCash), "topup");
+    return (
+      sumType(selectCard(refunds, refund), "refund") > topupMinor + CASH_REFUND_TOLERANCE_MINOR
+    );
+  });
+}
+
+function listRefundsAfterRenewal({ activeMovements, bookingsById }) {
+  return activeMovements.flatMap((renewal, index) => {
+    if (!bookingsById.get(renewal.id)?.isBalanceRenewal) return [];
+    const movements = selectCard(activeMovements.slice(index), renewal);
+    const refundableMinor = sumType(movements, "topup") + sumType(movements, "deposit_return");
+    return sumType(movements, "refund") > refundableMinor ? selectType(movements, "refund") : [];
+  });
+}
+
+/** Nobody else has an alert of these types. */
+const EXACT_RULES_BY_TYPE = {
+  repeated_slip: listRepeatedSlips,
+  refund_after_replacement: listRefundsAfterReplacement,
+  refund_cancelled: ({ movements }) => selectType(movements, "refund_void"),
+  unexplained_late_cash: ({ cashierDrawers }) =>
+    cashierDrawers.filter(({ totals }) => totals.unexplainedLateCashMinor !== 0),
+};
+
+/** These types have further causes: earlier days, voided top-ups and disabled staff. */
+const MINIMUM_RULES_BY_TYPE = {
+  cash_refund_of_non_cash: listCashRefundsOfNonCash,
+  refund_after_renewal: listRefundsAfterRenewal,
+  unreliable_device: ({ movements }) => movements.filter(({ isClockSetBack }) => isClockSetBack),
+};
+
+function selectDayRecords({ cashierIds, cardModel }, ledger, day) {
+  const movements = ledger.movements.filter(({ dayId }) => dayId === day.id);
+  const compensatedIds = new Set(movements.map(({ refMovementId }) => refMovementId));
+  const drawers = ledger.drawersByDayId.get(day.id);
+  return {
+    movements,
+    activeMovements: movements.filter(({ id }) => !compensatedIds.has(id)),
+    allMovements: ledger.movements,
+    cashierDrawers: drawers.filter(({ staffId }) => cashierIds.includes(staffId)),
+    bookingsById: cardModel.bookingsById,
+  };
+}
+
+const listStaffIds = (records) => uniq(records.map(({ staffId }) => staffId)).sort();
+
+function checkAlerts(screens, ledger) {
+  const rules = Object.entries({ ...EXACT_RULES_BY_TYPE, ...MINIMUM_RULES_BY_TYPE });
+  for (const { day, alerts } of ledger.days) {
+    const dayRecords = selectDayRecords(screens, ledger, day);
+    for (const [type, listRecords] of rules) {
+      const expectedIds = listStaffIds(listRecords(dayRecords));
+      const actualIds = listStaffIds(alerts.filter((alert) => alert.type === type)).filter(
+        (staffId) => type in EXACT_RULES_BY_TYPE || expectedIds.includes(staffId),
+      );
+      const message = `${type} on ${day.date} names [${actualIds}], expected [${expectedIds}]`;
+      assert.deepEqual(actualIds, expectedIds, message);
+    }
+  }
+}
+
+export const ALERT_CHECKS = [checkAlerts];
