@@ -44,8 +44,8 @@ function checkPayoutsAreReviewed({ cardModel, effectiveOperations, correctedIds 
   for (const guest of new Set(cardModel.rows.map((row) => row.guest))) {
     const rows = cardModel.rows.filter((row) => row.guest === guest);
     const guestMovements = movements.filter(({ cardId }) => rows.some(({ id }) => id === cardId));
-    if (guestMovements.some(({ id, review }) => review !== "none" || correctedIds.has(id)))
-      continue;
+    const isSeenByManager = ({ id, review }) => review !== "none" || correctedIds.has(id);
+    if (guestMovements.some(isSeenByManager)) continue;
     const ids = new Set(guestMovements.map(({ id }) => id));
     const payments = effectiveOperations.filter(({ id, method }) => method && ids.has(id));
     const forfeits = guestMovements.filter(({ type }) => type === "deposit_forfeit");
