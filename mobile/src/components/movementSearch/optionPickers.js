@@ -25,7 +25,7 @@ function listHourStarts(timeMs, hourCount) {
 
 export function StandPicker(pickerProps) {
   const query = useAllStands();
-  const options = query.data?.map(({ id, name }) => ({ value: id, label: name }));
+  const options = query.data?.map(({ id, displayName }) => ({ value: id, label: displayName }));
   return <OptionList {...pickerProps} isSearchable query={query} options={sortOptions(options)} />;
 }
 
@@ -35,7 +35,7 @@ export function StaffPicker(pickerProps) {
   const options = query.data?.map(({ id, name, standId }) => ({
     value: id,
     label: name,
-    subtitle: stands?.find((stand) => stand.id === standId)?.name,
+    subtitle: stands?.find((stand) => stand.id === standId)?.displayName,
   }));
   return <OptionList {...pickerProps} isSearchable query={query} options={sortOptions(options)} />;
 }
