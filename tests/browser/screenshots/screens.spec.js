@@ -21,6 +21,7 @@ import { ORDER_SCENARIO } from "./scenarios/order.js";
 import { RARE_STATE_SCENARIOS } from "./scenarios/rareStates.js";
 import { KEYBOARD_READER_SCENARIO, READER_SCENARIO } from "./scenarios/reader.js";
 import { REVIEW_SCENARIO } from "./scenarios/review.js";
+import { SETTLEMENT_SCENARIOS } from "./scenarios/settlement.js";
 import { NEW_VENUE_SCENARIO, SETUP_SCENARIO } from "./scenarios/setup.js";
 import { SALE_SCENARIO, SPLIT_SCENARIO } from "./scenarios/stand.js";
 import { TIP_SCENARIO } from "./scenarios/tips.js";
@@ -55,6 +56,7 @@ const SCENARIOS = [
   FAILURE_SCENARIO,
   ...RARE_STATE_SCENARIOS,
   ...DRAWER_SCENARIOS,
+  ...SETTLEMENT_SCENARIOS,
   UNCLOSED_VENUE_SCENARIO,
   ...LIMIT_SCENARIOS,
   ...WORDING_SCENARIOS,
