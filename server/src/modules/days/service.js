@@ -1,4 +1,4 @@
-import { sumExpectedCash, sumTotalsWithCash } from "@naqra/domain/dayClosing";
+import { sumTotalsWithCash } from "@naqra/domain/dayClosing";
 import { sumStandTotals } from "@naqra/domain/dayTotals";
 import { getDrawer } from "@naqra/domain/drawers";
 import { readSnapshot } from "../../database/query.js";
@@ -15,16 +15,11 @@ import { countPendingReviews } from "../movements/repository.js";
 import { listStaff } from "../staff/repository.js";
 import { listStands } from "../stands/repository.js";
 import { findVenue } from "../venues/repository.js";
+import { addExpectedCash } from "./addExpectedCash.js";
 import { listClosedDayStands, toDayStaff } from "./closedNames.js";
 import { listRevokedDevices, loadDeviceReadiness } from "./deviceReadiness.js";
 import { findDay, listDays } from "./repository.js";
 import { listStandTotals } from "./standTotals.js";
-
-/** A closed day stores its expected cash. An open day's comes from its current records. */
-export function addExpectedCash(day, dayCash) {
-  const cashExpectedMinor = day.cashExpectedMinor ?? sumExpectedCash(dayCash.groups, dayCash);
-  return { ...day, cashExpectedMinor };
-}
 
 function listCashByStaff(staff, dayCash) {
   const staffIds = listRecordedStaffIds(dayCash);
