@@ -27,8 +27,9 @@ function toCountCells(cashExpectedMinor, countedMinor) {
 /** Returns a sheet with the rows that `listRows(day)` gives for each day. */
 function createSheetByDay(days, text, { sheetKey, columns, listRows }) {
   function* generateRowBatches() {
-    for (const day of days)
+    for (const day of days) {
       yield listRows(day).map((row) => ({ ...row, ...toDayCells(day, text) }));
+    }
   }
 
   return createSheet(text, {
