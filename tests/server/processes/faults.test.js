@@ -150,6 +150,16 @@ describe("two processes on one database", () => {
     await assertBookedOnce(context, { venue, loads: [load] });
   });
 
+  test("report the same cardCacheId", async (context) => {
+    const { venue, getUrl } = await startTwoProcesses(context);
+
+    const [first, second] = await runConcurrently(2, (index) =>
+      fetchJson(`${getUrl(index)}/sync`, venue.stand, {}),
+    );
+
+    assert.equal(first.body.venue.cardCacheId, second.body.venue.cardCacheId);
+  });
+
   test("push one process's charges to a subscriber of the other", async (context) => {
     const { venue, getUrl } = await startTwoProcesses(context);
     const live = await openLiveDashboard(context, getUrl(0), venue.manager);
@@ -224,15 +234,12 @@ describe("a pg_dump restored into a new database", () => {
     await assertBookedOnce(context, { venue, loads: [load], database });
   });
 
-  test("reports a new cardCacheId after refresh-card-caches", async (context) => {
+  test("reports a new cardCacheId", async (context) => {
     const { stand } = await createVenueForLoad();
     const { venue, profileHash } = await stand.syncOperations();
     const database = await restoreBackup(context);
 
-    const [{ url }] = await Promise.all([
-      startServerProcess(context, getServerEnvironment(database)),
-      runAdminCommand(database, ["refresh-card-caches"]),
-    ]);
+    const { url } = await startServerProcess(context, getServerEnvironment(database));
 
     const { body } = await fetchJson(`${url}/sync`, stand, { profileHash });
     assert.notEqual(body.venue.cardCacheId, venue.cardCacheId);

@@ -1,16 +1,21 @@
-import { executeStatement, queryRow, queryRows } from "../../database/query.js";
+import { omit } from "es-toolkit";
+import { executeStatement, queryRow } from "../../database/query.js";
 
-export function findVenue(database, venueId) {
-  return queryRow(database, "SELECT * FROM venues WHERE id = $1", [venueId]);
-}
+// A failover, a recovery or a restored dump can lose commits that devices have cached. The first two
+// change PostgreSQL's start time and the last changes an OID, so each one changes the reported id.
+const CARD_CACHE_ID_SQL = `md5(concat_ws(
+  ':', card_cache_id, extract(epoch FROM pg_postmaster_start_time()), tableoid,
+  (SELECT oid FROM pg_database WHERE datname = current_database())
+))::uuid`;
 
-export function listVenues(database) {
-  return queryRows(
+/** Devices and server processes discard their cached cards when `cardCacheId` changes. */
+export async function findVenue(database, venueId) {
+  const row = await queryRow(
     database,
-    `SELECT venues.id, name, type, currency, time_zone, email
-     FROM venues LEFT JOIN accounts ON accounts.venue_id = venues.id
-     ORDER BY created_at`,
+    `SELECT *, ${CARD_CACHE_ID_SQL} AS reported_cache_id FROM venues WHERE id = $1`,
+    [venueId],
   );
+  return row && { ...omit(row, ["reportedCacheId"]), cardCacheId: row.reportedCacheId };
 }
 
 export function insertVenue(database, venue) {
@@ -57,7 +62,6 @@ export function updateVenue(database, venue) {
   );
 }
 
-/** After a restore, devices hold cards and versions that the database no longer has. */
 export function renewCardCacheIds(database) {
   return executeStatement(database, "UPDATE venues SET card_cache_id = gen_random_uuid()");
 }

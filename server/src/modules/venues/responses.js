@@ -23,6 +23,7 @@ export const venueSchema = z.object({
   defaultCommissionBasisPoints: z.int(),
   contactPhone: z.string().nullable(),
   bankTransferAlias: z.string().nullable(),
+  isSuspended: z.boolean(),
   cardCacheId: z.guid(),
   createdAt: z.iso.datetime(),
 });

@@ -7,7 +7,7 @@ import { getUtcOffsetMinutes } from "../../lib/venueTime.js";
 import { listChanges } from "../activity/changes.js";
 import { insertActivityEntry } from "../activity/repository.js";
 import { insertAccount } from "../auth/repository.js";
-import { insertVenue, updateVenue } from "./repository.js";
+import { findVenue, insertVenue, updateVenue } from "./repository.js";
 
 const DEFAULT_TERMS = {
   termsAr:
@@ -45,13 +45,14 @@ function getDayStartChange(venue, { dayStartHour = venue.dayStartHour }, timeMs)
 export function changeVenueSettings({ pool, clock }, caller, settings) {
   return runWithVenueLock(pool, caller.venueId, async (client, venue) => {
     const changes = listChanges(venue, settings);
-    if (changes.length === 0) return venue;
+    if (changes.length === 0) return findVenue(client, venue.id);
     await insertActivityEntry(client, caller, {
       action: "settings_changed",
       details: { changes },
       timeMs: clock.now(),
     });
     const dayStartChange = getDayStartChange(venue, settings, clock.now());
-    return updateVenue(client, { ...venue, ...settings, ...dayStartChange });
+    await updateVenue(client, { ...venue, ...settings, ...dayStartChange });
+    return findVenue(client, venue.id);
   });
 }
