@@ -28,7 +28,7 @@ export async function startDevelopmentServer({
   try {
     const url = await app.listen({ port, host });
     config.publicUrl ??= url;
-    return { url, port: app.server.address().port, app, pool, close: closeServer };
+    return { url, port: app.server.address().port, app, pool, config, close: closeServer };
   } catch (error) {
     await closeServer();
     throw error;

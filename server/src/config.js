@@ -25,6 +25,14 @@ const serverSchema = databaseSchema.extend({
   PRIVACY_CONTACT: z.string().optional(),
   TRUST_PROXY: z.union([z.stringbool(), proxyListSchema]).default(false),
   LOG_LEVEL: z.enum(["silent", "error", "warn", "info", "debug"]).default("info"),
+  MINIMUM_APP_VERSION: z
+    .string()
+    .regex(/^\d+\.\d+\.\d+$/, "must be a version such as 1.1.0")
+    .optional(),
+  SENTRY_DSN: z
+    .string()
+    .regex(/^https?:\/\/\w+@[^/]+\/(.+\/)?\d+$/, "must have the form https://KEY@HOST/PROJECT_ID")
+    .optional(),
 });
 
 function parseEnvironment(schema, environment) {
@@ -53,5 +61,7 @@ export function readConfig(environment) {
     privacyContact: variables.PRIVACY_CONTACT ?? null,
     trustProxy: variables.TRUST_PROXY,
     logLevel: variables.LOG_LEVEL,
+    minimumAppVersion: variables.MINIMUM_APP_VERSION ?? null,
+    sentryDsn: variables.SENTRY_DSN ?? null,
   };
 }

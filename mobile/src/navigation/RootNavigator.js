@@ -6,11 +6,16 @@ import { useLocale } from "../hooks/useLocale.js";
 import { useSignedInStaff } from "../hooks/useSignedInStaff.js";
 import { useTheme } from "../hooks/useTheme.js";
 import { SCREEN_GROUPS } from "./screenGroups.js";
+import UpdateGate from "./UpdateGate.js";
 
 const Stack = createNativeStackNavigator();
 
 // A transition on these screens would delay every sale.
 const INSTANT_SCREEN_NAMES = ["Armed", "Result", "ShowGuest"];
+
+function renderHomeLayout({ children }) {
+  return <UpdateGate>{children}</UpdateGate>;
+}
 
 function useScreenGroupName() {
   const role = useDeviceRole();
@@ -34,11 +39,12 @@ export default function RootNavigator() {
   return (
     <NavigationContainer key={groupName} direction={direction} theme={navigationTheme}>
       <Stack.Navigator screenOptions={{ headerShown: false, title: t("app.name") }}>
-        {Object.entries(SCREEN_GROUPS[groupName]).map(([name, component]) => (
+        {Object.entries(SCREEN_GROUPS[groupName]).map(([name, component], index) => (
           <Stack.Screen
             key={name}
             name={name}
             component={component}
+            layout={index === 0 ? renderHomeLayout : undefined}
             options={{ animation: INSTANT_SCREEN_NAMES.includes(name) ? "none" : "default" }}
           />
         ))}

@@ -1,4 +1,15 @@
+import { pick } from "es-toolkit";
 import { selectBatch, sendBatch } from "./syncBatch.js";
+
+const PROFILE_KEYS = [
+  "venue",
+  "stand",
+  "staff",
+  "device",
+  "utcOffsetTransitions",
+  "minimumAppVersion",
+  "profileHash",
+];
 
 function countQueuedOrInFlight({ listQueuedEntries, pendingSubmission }) {
   return listQueuedEntries().length + (pendingSubmission.isInFlight() ? 1 : 0);
@@ -70,8 +81,7 @@ export async function syncOnce(state, { syncApi, appVersion, getDeviceId }) {
   const needsAllCards = isCardCacheObsolete(state, response);
   if (needsAllCards) cardCache.clearCache();
 
-  const { venue, stand, staff, device, utcOffsetTransitions, profileHash } = response;
-  if (venue) profile.saveValue({ venue, stand, staff, device, utcOffsetTransitions, profileHash });
+  if (response.venue) profile.saveValue(pick(response, PROFILE_KEYS));
   connectivity.markReachable();
   cardCache.compactSegments();
   const hasMoreCards = needsAllCards || (areCardsUsable && response.hasMoreCards);

@@ -10,7 +10,7 @@ export const EXPORTED_TABLES = {
   stands: { condition: OF_VENUE },
   staff: { condition: OF_VENUE, omittedColumns: ["pin_hash"] },
   devices: { condition: OF_VENUE, omittedColumns: ["token_version"] },
-  pairing_codes: { condition: OF_VENUE, omittedColumns: ["code_hash"] },
+  pairing_codes: { condition: OF_VENUE, omittedColumns: ["code_hash", "code_suffix"] },
   former_names: { condition: OF_VENUE },
   activity_entries: { condition: OF_VENUE },
   cards: { condition: OF_VENUE, omittedColumns: ["uid_hash"] },

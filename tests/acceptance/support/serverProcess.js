@@ -1,5 +1,6 @@
 // Runs the real server in a child process, because Jest's React Native environment cannot load it.
 // serverClient.js calls the functions below, and any function in their results, over IPC.
+import { updateSuspension } from "@naqra/server/admin/repository";
 import { startTestServer } from "../../support/server/testServer.js";
 import { createTestVenue } from "../../support/server/testVenue.js";
 
@@ -43,6 +44,10 @@ sendResult({
   createEmptyVenue,
   async unlinkAccount(email) {
     await server.pool.query("UPDATE accounts SET venue_id = NULL WHERE email = $1", [email]);
+  },
+  suspendVenue: (venueId) => updateSuspension(server.pool, venueId, true),
+  setMinimumAppVersion(minimumAppVersion) {
+    server.config.minimumAppVersion = minimumAppVersion;
   },
   setHasPublicUrl(hasPublicUrl) {
     server.config.publicUrl = hasPublicUrl ? publicUrl : null;

@@ -16,6 +16,7 @@ import {
   CLOSING_SCENARIO,
   FAILURE_SCENARIO,
 } from "./scenarios/manager.js";
+import { PROVIDER_SCENARIOS } from "./scenarios/provider.js";
 import { MOVEMENT_SEARCH_SCENARIO } from "./scenarios/movementSearch.js";
 import { ORDER_SCENARIO } from "./scenarios/order.js";
 import { RARE_STATE_SCENARIOS } from "./scenarios/rareStates.js";
@@ -69,6 +70,7 @@ const SCENARIOS = [
   CARD_REUSE_SCENARIO,
   ALLOWANCE_SCENARIO,
   GUEST_PAGE_SCENARIO,
+  ...PROVIDER_SCENARIOS,
 ];
 
 // Chromium logs each refused request, and React logs each error that a boundary catches.

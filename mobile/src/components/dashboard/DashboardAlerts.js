@@ -4,6 +4,7 @@ import ClockIcon from "lucide-react-native/icons/clock";
 import CreditCardIcon from "lucide-react-native/icons/credit-card";
 import { useFormatters } from "../../hooks/useFormatters.js";
 import { useLocale } from "../../hooks/useLocale.js";
+import SuspensionNotice from "../shell/SuspensionNotice.js";
 import Notice from "../ui/Notice.js";
 import DayNotices from "./DayNotices.js";
 
@@ -15,6 +16,7 @@ export default function DashboardAlerts({ dashboard }) {
 
   return (
     <>
+      <SuspensionNotice />
       {!hasCards && (
         <Notice
           tone="primary"

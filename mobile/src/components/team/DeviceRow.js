@@ -1,12 +1,24 @@
+import { isAppOutdated } from "@naqra/domain/appVersion";
 import SmartphoneIcon from "lucide-react-native/icons/smartphone";
+import { useAdapters } from "../../hooks/useAdapters.js";
 import { useFormatters } from "../../hooks/useFormatters.js";
 import { useLocale } from "../../hooks/useLocale.js";
+import { useQueueStatus } from "../../hooks/useQueueStatus.js";
 import ListRow from "../ui/ListRow.js";
 import StatusPill from "../ui/StatusPill.js";
+
+/** A device is outdated when it is older than the server's minimum or than this app. */
+function useIsOutdated({ appVersion, revokedAt }) {
+  const { appVersion: ownAppVersion } = useAdapters();
+  const minimumAppVersion = useQueueStatus((status) => status.profile?.minimumAppVersion);
+  if (!appVersion || revokedAt) return false;
+  return isAppOutdated(appVersion, ownAppVersion) || isAppOutdated(appVersion, minimumAppVersion);
+}
 
 export default function DeviceRow({ device, endElement, onPress }) {
   const { t } = useLocale();
   const { formatDeviceNumber, formatStandName, formatTime, joinParts } = useFormatters();
+  const isOutdated = useIsOutdated(device);
   const { role, label, lastStaffName, lastSyncAt, queuedOperationCount, appVersion } = device;
   const standName = formatStandName(device.standName) ?? t("deviceRoles.manager");
   const roleName = role && t(`deviceRoles.${role}`);
@@ -20,6 +32,10 @@ export default function DeviceRow({ device, endElement, onPress }) {
     formatStandName(label) !== standName && label,
     appVersion && t("team.appVersion", { version: appVersion }),
   );
+  const warningText = joinParts(
+    queuedOperationCount > 0 && t("team.queued", { total: queuedOperationCount }),
+    isOutdated && t("update.outdated"),
+  );
 
   return (
     <ListRow
@@ -27,11 +43,7 @@ export default function DeviceRow({ device, endElement, onPress }) {
       tone={revokedText ? "danger" : "neutral"}
       title={joinParts(formatDeviceNumber(device.number), standName)}
       subtitle={[detailText, staffText, syncText, revokedText].filter(Boolean).join("\n")}
-      badge={
-        queuedOperationCount > 0 && (
-          <StatusPill tone="warning" label={t("team.queued", { total: queuedOperationCount })} />
-        )
-      }
+      badge={warningText ? <StatusPill tone="warning" label={warningText} /> : null}
       endElement={endElement}
       onPress={onPress}
     />

@@ -10,6 +10,7 @@ import entrance from "./entrance.json";
 import errors from "./errors.json";
 import filters from "./filters.json";
 import movements from "./movements.json";
+import provider from "./provider.json";
 import reader from "./reader.json";
 import reports from "./reports.json";
 import result from "./result.json";
@@ -35,6 +36,7 @@ export default {
   ...errors,
   ...filters,
   ...movements,
+  ...provider,
   ...reader,
   ...reports,
   ...result,

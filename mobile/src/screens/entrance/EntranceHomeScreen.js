@@ -11,6 +11,7 @@ import SelectedCardActions from "../../components/entrance/SelectedCardActions.j
 import TopupUndoList from "../../components/entrance/TopupUndoList.js";
 import CardPrompt from "../../components/reader/CardPrompt.js";
 import ScreenLayout from "../../components/shell/ScreenLayout.js";
+import SuspensionNotice from "../../components/shell/SuspensionNotice.js";
 import ButtonRow from "../../components/ui/ButtonRow.js";
 import Notice from "../../components/ui/Notice.js";
 import PillButton from "../../components/ui/PillButton.js";
@@ -55,7 +56,7 @@ export default function EntranceHomeScreen({ navigation }) {
   useCardChangeRetries();
 
   const card = lookup.data?.card;
-  const topupRefusalText = card && getTopupRefusalText();
+  const topupRefusalText = card && !venue.isSuspended && getTopupRefusalText();
   const isRefundable =
     card?.status === "active" && getRefundableBalanceMinor({ card, venue, businessDate }) > 0;
 
@@ -118,7 +119,7 @@ export default function EntranceHomeScreen({ navigation }) {
       <PillButton
         icon={PlusIcon}
         label={t("payment.titles.topup")}
-        isDisabled={isPending || !card || Boolean(topupRefusalText)}
+        isDisabled={isPending || !card || venue.isSuspended || Boolean(topupRefusalText)}
         onPress={startTopup}
       />
     </>
@@ -138,6 +139,7 @@ export default function EntranceHomeScreen({ navigation }) {
         style={styles.scroll}
         contentContainerStyle={styles.content}
       >
+        <SuspensionNotice />
         <TopupUndoList selectedUid={uid} isBusy={isPending} onUndo={submitUndo} />
         <CardChangeList />
         {noticeCode && <Notice tone="warning" message={t(`entrance.notices.${noticeCode}`)} />}

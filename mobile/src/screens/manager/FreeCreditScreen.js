@@ -5,6 +5,8 @@ import NfcIcon from "lucide-react-native/icons/nfc";
 import { useController, useForm } from "react-hook-form";
 import { z } from "zod";
 import ScreenLayout from "../../components/shell/ScreenLayout.js";
+import SuspensionNotice from "../../components/shell/SuspensionNotice.js";
+import OutdatedPhonesNotice from "../../components/team/OutdatedPhonesNotice.js";
 import AmountField from "../../components/ui/AmountField.js";
 import FormField from "../../components/ui/FormField.js";
 import Notice from "../../components/ui/Notice.js";
@@ -40,6 +42,7 @@ export default function FreeCreditScreen({ navigation }) {
   });
   const { field: typeField } = useController({ control, name: "type" });
   const { field: amountField } = useController({ control, name: "amountMinor" });
+  const isGrant = typeField.value === "promo_grant";
   const submitForm = handleSubmit((batch) => navigation.navigate("FreeCreditTaps", { batch }));
   const amountErrorText = t("freeCredit.invalidAmount", {
     amount: formatAmountWithSymbol(venue.maxBalanceMinor),
@@ -52,11 +55,12 @@ export default function FreeCreditScreen({ navigation }) {
         <PillButton
           icon={NfcIcon}
           label={t("freeCredit.start")}
-          isDisabled={isOffline}
+          isDisabled={isOffline || (isGrant && venue.isSuspended)}
           onPress={submitForm}
         />
       }
     >
+      <SuspensionNotice />
       <SegmentedControl
         label={t("freeCredit.title")}
         options={OPERATION_TYPES.map((value) => ({ value, label: t(`freeCredit.types.${value}`) }))}
@@ -64,7 +68,7 @@ export default function FreeCreditScreen({ navigation }) {
         onChange={typeField.onChange}
       />
       <Panel>
-        {typeField.value === "promo_grant" && (
+        {isGrant && (
           <AmountField
             label={t("freeCredit.amount")}
             size="metric"
@@ -83,6 +87,7 @@ export default function FreeCreditScreen({ navigation }) {
         />
       </Panel>
       <Notice message={t(`freeCredit.hints.${typeField.value}`)} />
+      {isGrant && <OutdatedPhonesNotice featureVersion="1.1.0" />}
     </ScreenLayout>
   );
 }

@@ -6,6 +6,7 @@ import { z } from "zod";
 import NewPinFields from "../../components/auth/NewPinFields.js";
 import ScreenLayout from "../../components/shell/ScreenLayout.js";
 import DuplicateNameNotice from "../../components/team/DuplicateNameNotice.js";
+import OutdatedPhonesNotice from "../../components/team/OutdatedPhonesNotice.js";
 import NameField from "../../components/ui/NameField.js";
 import Panel from "../../components/ui/Panel.js";
 import PillButton from "../../components/ui/PillButton.js";
@@ -68,6 +69,7 @@ export default function StaffDetailScreen({ route }) {
           />
         </Panel>
       )}
+      {canRefundField.value === false && <OutdatedPhonesNotice featureVersion="1.1.0" />}
       <Panel>
         <Typography variant="caption">{t("staff.pinHint")}</Typography>
         <NewPinFields control={form.control} />

@@ -2,6 +2,7 @@ import { digitTextSchema } from "@naqra/domain/schemas/fields";
 import { MAX_ALIAS_LENGTH, VENUE_TYPES, venueSettingsSchema } from "@naqra/domain/schemas/venue";
 import { useWatch } from "react-hook-form";
 import ScreenLayout from "../../components/shell/ScreenLayout.js";
+import OutdatedPhonesNotice from "../../components/team/OutdatedPhonesNotice.js";
 import AmountField from "../../components/ui/AmountField.js";
 import FormField from "../../components/ui/FormField.js";
 import NameField from "../../components/ui/NameField.js";
@@ -18,6 +19,13 @@ import { useVenue } from "../../hooks/useVenue.js";
 const formSchema = venueSettingsSchema.omit({ termsAr: true, termsEn: true }).extend({
   validityDays: digitTextSchema.transform(Number).pipe(venueSettingsSchema.shape.validityDays),
 });
+
+const SETTINGS_ADDED_IN_1_1 = [
+  "tipsAllowed",
+  "cardDepositMinor",
+  "offlineAllowanceMinor",
+  "bankTransferAlias",
+];
 
 const HOUR_OPTIONS = Array.from({ length: 24 }, (_, hour) => ({
   value: hour,
@@ -70,8 +78,17 @@ export default function VenueSettingsScreen() {
     );
   }
 
+  const footer = (
+    <>
+      {SETTINGS_ADDED_IN_1_1.some((name) => values[name]) && (
+        <OutdatedPhonesNotice featureVersion="1.1.0" />
+      )}
+      <PillButton {...saveButtonProps} />
+    </>
+  );
+
   return (
-    <ScreenLayout title={t("venueSettings.title")} footer={<PillButton {...saveButtonProps} />}>
+    <ScreenLayout title={t("venueSettings.title")} footer={footer}>
       <Panel>
         <NameField control={control} label={t("settingNames.name")} />
         <SegmentedControl

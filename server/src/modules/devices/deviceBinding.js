@@ -2,10 +2,20 @@ import { getDeviceRole } from "@naqra/domain/roles";
 import { ApiError } from "../../errors.js";
 import { insertActivityEntry } from "../activity/repository.js";
 import { requireStandOfRole } from "../stands/standReference.js";
-import { upsertDevice } from "./repository.js";
+import { findVenue } from "../venues/repository.js";
+import { findDevice, upsertDevice } from "./repository.js";
+
+/** A suspended venue's own devices can still be rebound, so that it can refund and close. */
+async function assertDeviceAccepted(client, { venueId, id }) {
+  const { isSuspended } = await findVenue(client, venueId);
+  if (isSuspended && !(await findDevice(client, venueId, id))) {
+    throw new ApiError("venue_suspended");
+  }
+}
 
 /** Binds or rebinds a device in the caller's transaction, and logs it as `action`. */
 export async function saveDeviceBinding(client, binding, action) {
+  await assertDeviceAccepted(client, binding);
   const stand = await requireStandOfRole(client, binding, getDeviceRole);
   const device = await upsertDevice(client, binding);
   if (!device) throw new ApiError("id_conflict");

@@ -41,7 +41,8 @@ async function requirePairingCode(database, { config, clock }, code) {
 export function createPairingCode({ pool, config, clock }, caller, fields) {
   const { venueId } = caller;
   const code = generateCode();
-  return runWithVenueLock(pool, venueId, async (client) => {
+  return runWithVenueLock(pool, venueId, async (client, venue) => {
+    if (venue.isSuspended) throw new ApiError("venue_suspended");
     if (fields.standId) await requireStandOfRole(client, { ...fields, venueId }, getDeviceRole);
     const timeMs = clock.now();
     const pairingCode = await upsertPairingCode(client, {
@@ -82,6 +83,7 @@ export async function lookUpPairingCode(context, code) {
   const pairingCode = await requirePairingCode(pool, context, code);
   if (pairingCode.redeemedByDeviceId) throw new ApiError("invalid_pairing_code");
   const venue = await findVenue(pool, pairingCode.venueId);
+  if (venue.isSuspended) throw new ApiError("venue_suspended");
   const stand = await findCodeStand(pool, pairingCode);
   if (stand?.archived) throw new ApiError("stand_archived");
   return {

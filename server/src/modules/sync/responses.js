@@ -45,6 +45,7 @@ export const syncResponseSchema = z.object({
   device: deviceSchema.pick({ number: true, label: true }).optional(),
   utcOffsetTransitions: z.array(utcOffsetTransitionSchema).optional(),
   profileHash: z.string(),
+  minimumAppVersion: z.string().nullable(),
   standDay: standDaySchema.extend({ movements: z.array(standDayMovementSchema) }).optional(),
   standDayHash: z.string().optional(),
   serverTime: z.iso.datetime(),

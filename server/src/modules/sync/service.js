@@ -37,17 +37,27 @@ async function getCardPage(
   };
 }
 
-/** Returns the device's profile, or only its hash when the device has the profile. */
-async function getProfile({ pool, clock }, { device, venue, knownProfileHash }) {
+/** Returns the device's profile, or only its hash and `minimumAppVersion` when it is unchanged. */
+async function getProfile({ pool, config, clock }, { device, venue, knownProfileHash }) {
   const [stand = null, staff] = await Promise.all([
     findStand(pool, device.venueId, device.standId),
     listDeviceStaff(pool, device),
   ]);
   const utcOffsetTransitions = listUtcOffsetTransitions(venue, clock.now());
   const { number, label } = device;
-  const profile = { venue, stand, staff, device: { number, label }, utcOffsetTransitions };
+  const { minimumAppVersion } = config;
+  const profile = {
+    venue,
+    stand,
+    staff,
+    device: { number, label },
+    utcOffsetTransitions,
+    minimumAppVersion,
+  };
   const profileHash = computeFingerprint(JSON.stringify(profile));
-  return profileHash === knownProfileHash ? { profileHash } : { ...profile, profileHash };
+  return profileHash === knownProfileHash
+    ? { profileHash, minimumAppVersion }
+    : { ...profile, profileHash };
 }
 
 export async function syncDevice(context, caller, request) {
