@@ -24,7 +24,7 @@ test("an alert on the dashboard opens its movements", async () => {
 test("Close the day names the person and the amount of an alert", async () => {
   await pressButton("Close the day");
 
-  expect(screen).toShow("Replacement card refunded", "Elias · 10.000 JD");
+  expect(screen).toShow("Replacement card refunded", "Elias · 10.000 JD · Phone 2");
 });
 
 test("By person shows replacements, and corrections as a share of sales", async () => {

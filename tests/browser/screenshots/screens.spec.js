@@ -2,6 +2,7 @@ import { MARKET_PROFILE } from "../../../dev/seed/marketProfile.js";
 import { NIGHT_PROFILE } from "../../../dev/seed/nightProfile.js";
 import { test } from "../support/fixtures.js";
 import { captureScreen } from "./captureScreen.js";
+import { ALERT_SCENARIOS } from "./scenarios/alerts.js";
 import { CARD_FUNDS_SCENARIO } from "./scenarios/cardFunds.js";
 import { CARD_IMPORT_SCENARIO } from "./scenarios/cardImport.js";
 import { CARD_SCENARIO } from "./scenarios/cards.js";
@@ -57,6 +58,7 @@ const SCENARIOS = [
   FAILURE_SCENARIO,
   ...RARE_STATE_SCENARIOS,
   ...DRAWER_SCENARIOS,
+  ...ALERT_SCENARIOS,
   ...SETTLEMENT_SCENARIOS,
   UNCLOSED_VENUE_SCENARIO,
   ...LIMIT_SCENARIOS,

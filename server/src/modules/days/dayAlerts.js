@@ -1,4 +1,4 @@
-import { loadAlerts } from "../alerts/service.js";
+import { loadAlerts } from "../alerts/loadAlerts.js";
 import { findVenue } from "../venues/repository.js";
 import { listRevokedDevices } from "./deviceReadiness.js";
 import { findDay } from "./repository.js";

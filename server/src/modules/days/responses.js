@@ -1,5 +1,6 @@
 import { z } from "zod";
 import { createPageSchema } from "../../lib/responses.js";
+import { alertSchema } from "../alerts/responses.js";
 import { listedDeviceSchema } from "../devices/responses.js";
 import { salesTotalsSchema, standTotalsSchema } from "../stands/responses.js";
 
@@ -75,6 +76,7 @@ export const earlierDaysSchema = readinessSchema.extend({
 export const dayDetailsSchema = readinessSchema.extend({
   day: daySchema,
   totals: dayTotalsSchema,
+  alerts: z.array(alertSchema),
   stands: z.array(standTotalsSchema),
   cashByStaff: z.array(
     z.object({ staffId: z.guid(), name: z.string(), cashExpectedMinor: z.int() }),

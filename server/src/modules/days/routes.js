@@ -4,7 +4,6 @@ import { sendCsv } from "../../lib/csv.js";
 import { pageQuerySchema } from "../../lib/pagination.js";
 import { createFileResponse } from "../../lib/responses.js";
 import { idParamsSchema } from "../../lib/routeOptions.js";
-import { alertSchema } from "../alerts/responses.js";
 import { closeDay, closeEarlierDays, getEarlierDays } from "./closingService.js";
 import { createDayReport } from "./report.js";
 import { dayDetailsSchema, dayPageSchema, daySchema, earlierDaysSchema } from "./responses.js";
@@ -34,7 +33,7 @@ export default async function registerDayRoutes(app, context) {
     schema: {
       params: idParamsSchema,
       querystring: readinessSchema,
-      response: { 200: dayDetailsSchema.extend({ alerts: z.array(alertSchema) }) },
+      response: { 200: dayDetailsSchema },
     },
     handler: ({ caller, params, query }) => getDayDetails(context, caller, params.id, query),
   });

@@ -4,7 +4,7 @@ import { getDrawer } from "@naqra/domain/drawers";
 import { readSnapshot } from "../../database/query.js";
 import { requireRecord } from "../../errors.js";
 import { createPage, PAGE_SIZE } from "../../lib/pagination.js";
-import { loadAlerts } from "../alerts/service.js";
+import { loadAlerts } from "../alerts/loadAlerts.js";
 import {
   listRecordedStaffIds,
   loadCashTotals,
