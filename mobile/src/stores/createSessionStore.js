@@ -14,9 +14,10 @@ export function createSessionStore({ fileStorage, secureStorage, crashReporter }
     deviceToken: null,
     /** Null at every cold start, which shows PIN lock. */
     staffId: null,
-    // These two exist only in memory, and only during setup.
+    // These three exist only in memory, and only during setup.
     accountToken: null,
     setupVenue: null,
+    setupDraft: null,
 
     async restoreSession() {
       try {
@@ -33,6 +34,14 @@ export function createSessionStore({ fileStorage, secureStorage, crashReporter }
     setAccountToken: (accountToken) => set({ accountToken }),
     beginSetup: (setupVenue) => set({ setupVenue }),
     endSetup: () => set({ accountToken: null, setupVenue: null }),
+    saveSetupDraft: (setupDraft) => set({ setupDraft }),
+
+    /** Removes the draft, and returns its route params when it belongs to `setupVenue`. */
+    takeSetupDraft() {
+      const { setupDraft, setupVenue } = get();
+      set({ setupDraft: null });
+      return setupDraft?.venueId === setupVenue.id ? setupDraft.params : null;
+    },
 
     /** `staffId` skips PIN lock for the staff member who has just chosen a PIN. */
     async saveBinding({ token, standId, staffId = null }) {
@@ -40,7 +49,14 @@ export function createSessionStore({ fileStorage, secureStorage, crashReporter }
       const binding = { deviceId, venueId, role, standId };
       storedBinding.saveValue(binding);
       await secureStorage.setItem(DEVICE_TOKEN_KEY, token);
-      set({ binding, deviceToken: token, staffId, accountToken: null, setupVenue: null });
+      set({
+        binding,
+        deviceToken: token,
+        staffId,
+        accountToken: null,
+        setupVenue: null,
+        setupDraft: null,
+      });
     },
 
     /** Ignores a `token` that a later binding has replaced. */

@@ -8,8 +8,10 @@ import {
   openHomeScreen,
   pressButton,
   pressButtons,
+  restartApp,
   screen,
   server,
+  setNetworkMode,
   setTime,
   submitStandSetup,
 } from "../support/index.js";
@@ -68,6 +70,62 @@ test("a code for a new stand continues to Stand setup, then Keypad", async () =>
   await submitStandSetup({ standName: "Toys", pin: "246810" });
 
   expect(screen).toShow("Toys", "Seller: Rania");
+});
+
+describe("after the response to a new stand's code is lost", () => {
+  let code;
+
+  async function enterCodeAgain() {
+    await pressButton("I have a pairing code");
+    await fillFields({ "Pairing code": code });
+    await pressButton("Pair this phone");
+    await submitStandSetup({ standName: "Toys", pin: "246810" });
+  }
+
+  beforeEach(async () => {
+    ({ code } = await createCode({ role: "stand", standId: null }));
+    await enterCode(code);
+    await setNetworkMode("responses_lost");
+    await submitStandSetup({ standName: "Toys", pin: "246810" });
+    await setNetworkMode("online");
+  });
+
+  test("a corrected retry says which values apply", async () => {
+    await submitStandSetup({ standName: "Games", pin: "135790" });
+
+    expect(screen).toShow(
+      /This phone is for Toys, and Rania unlocks it with the PIN you entered first/,
+    );
+  });
+
+  test("the code still works after Back", async () => {
+    await pressButtons("Back", "Back");
+
+    await enterCodeAgain();
+
+    expect(screen).toShow("Toys", "Seller: Rania");
+  });
+
+  test("the code still works after a restart", async () => {
+    await restartApp();
+
+    await enterCodeAgain();
+
+    expect(screen).toShow("Toys", "Seller: Rania");
+  });
+});
+
+test("revoking a code that was just used names its device", async () => {
+  const { code } = await createCode(venue.stand);
+  await openHomeScreen(venue.manager);
+  await pressButtons("Pairing codes", "Revoke");
+  const redemption = { code, deviceId: randomUUID(), label: "iPhone", appVersion: "1.1.0" };
+  await venue.stand.post("/pairing-codes/redeem", redemption);
+
+  await pressButton("Revoke the code");
+
+  expect(screen).toShow("Already used · Phone 4 · iPhone");
+  expect(screen).toShow(/^Already used: this code has paired/);
 });
 
 test("no code is offered for the manager role", async () => {

@@ -3,12 +3,15 @@ import {
   device,
   fillFields,
   fillNewPin,
+  getButton,
   launchApp,
   listScreenTexts,
   MINUTE_MS,
   openMenuItem,
   openStand,
+  openStandWithQueue,
   pressButton,
+  pressButtons,
   pressKeys,
   restartApp,
   screen,
@@ -26,9 +29,13 @@ async function openPinLock(role = "stand") {
   return venue;
 }
 
+async function enterWrongPins(attemptCount) {
+  for (let index = 0; index < attemptCount; index += 1) await pressKeys(WRONG_PIN);
+}
+
 async function failPinEntry(attemptCount) {
   await openPinLock();
-  for (let index = 0; index < attemptCount; index += 1) await pressKeys(WRONG_PIN);
+  await enterWrongPins(attemptCount);
 }
 
 test("a cold start shows PIN lock", async () => {
@@ -104,6 +111,62 @@ test("a restart does not reset the count of wrong PINs", async () => {
   expect(screen).toShow("Five wrong PINs. Try again in 1:00");
 });
 
+test("another staff member's correct PIN does not clear the wrong ones", async () => {
+  const venue = await server.createVenue();
+  await venue.addStaffMember({ role: "seller", standId: venue.stand.standId, pin: "246802" });
+  await launchApp({ binding: venue.stand });
+  await pressButton("Samir");
+  await enterWrongPins(4);
+  await pressButtons("Back", "Nour");
+  await pressKeys("246802");
+  await openMenuItem("Switch person");
+
+  await pressButton("Samir");
+  await pressKeys(WRONG_PIN);
+
+  expect(screen).toShow("Five wrong PINs. Try again in 1:00");
+});
+
+test("a reset of the signed-in staff member's PIN locks the device at its next sync", async () => {
+  const { venue } = await openStand();
+  await venue.manager.patch(`/staff/${venue.stand.staffId}`, { pin: "135790" });
+
+  await advanceTime(SYNC_INTERVAL_MS);
+
+  expect(screen).toShow("Enter your PIN");
+});
+
+describe("sign-out from PIN lock", () => {
+  async function signOut({ email, password }) {
+    await pressButton("Sign out");
+    await fillFields({ Email: email, Password: password });
+    await pressButtons("Sign this phone out", "Sign out");
+  }
+
+  test("works with the venue password", async () => {
+    await signOut(await openPinLock());
+
+    expect(screen).toShow("Sign in with the venue account");
+  });
+
+  test("is refused for another venue's account", async () => {
+    await openPinLock();
+
+    await signOut(await server.createVenue());
+
+    expect(screen).toShow("The email or password is wrong.");
+  });
+
+  test("waits for the queue", async () => {
+    await openStandWithQueue();
+    await restartApp();
+
+    await pressButton("Sign out");
+
+    expect(getButton("Sign this phone out")).toBeDisabled();
+  });
+});
+
 test("the lockout ends after 60 s", async () => {
   await failPinEntry(5);
 
@@ -146,6 +209,16 @@ describe("a forgotten manager PIN", () => {
 
   test("is reset with the venue password", async () => {
     await resetPin(await openPinLock("manager"));
+
+    await pressKeys("135790");
+
+    expect(screen).toShow("Manage");
+  });
+
+  test("is reset on the device although the next sync fails", async () => {
+    const venue = await openPinLock("manager");
+    device.transport.dropRequests("/sync");
+    await resetPin(venue);
 
     await pressKeys("135790");
 

@@ -1,5 +1,5 @@
 import { useQuery } from "@tanstack/react-query";
-import { useIdempotentAction } from "../useIdempotentAction.js";
+import { useAction } from "../useAction.js";
 import { usePagedQuery } from "../usePagedQuery.js";
 import { useRuntime } from "../useRuntime.js";
 import { LEDGER_QUERY_KEYS, queryKeys } from "./queryKeys.js";
@@ -31,15 +31,14 @@ export function usePendingReviews(filters, queryOptions) {
 
 export function useMovementAcceptance() {
   const { movementApi } = useRuntime().services;
-  return useIdempotentAction(movementApi.acceptMovement, LEDGER_QUERY_KEYS);
+  return useAction(movementApi.acceptMovement, { invalidates: LEDGER_QUERY_KEYS });
 }
 
 export function useReviewGroupAcceptance() {
   const { movementApi } = useRuntime().services;
-  return useIdempotentAction(movementApi.acceptReviewGroup, [
-    ...LEDGER_QUERY_KEYS,
-    queryKeys.activity,
-  ]);
+  return useAction(movementApi.acceptReviewGroup, {
+    invalidates: [...LEDGER_QUERY_KEYS, queryKeys.activity],
+  });
 }
 
 export function useSyncFailures(queryOptions) {
@@ -59,10 +58,10 @@ export function useSyncFailureCount() {
 
 export function useSyncFailureDismissal() {
   const { syncApi } = useRuntime().services;
-  return useIdempotentAction(syncApi.dismissSyncFailure, SYNC_FAILURE_QUERY_KEYS);
+  return useAction(syncApi.dismissSyncFailure, { invalidates: SYNC_FAILURE_QUERY_KEYS });
 }
 
 export function useSyncFailureBulkDismissal() {
   const { syncApi } = useRuntime().services;
-  return useIdempotentAction(syncApi.dismissSyncFailures, SYNC_FAILURE_QUERY_KEYS);
+  return useAction(syncApi.dismissSyncFailures, { invalidates: SYNC_FAILURE_QUERY_KEYS });
 }

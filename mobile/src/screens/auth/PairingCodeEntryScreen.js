@@ -6,7 +6,7 @@ import SignInLayout from "../../components/auth/SignInLayout.js";
 import ErrorNotice from "../../components/ui/ErrorNotice.js";
 import FormField from "../../components/ui/FormField.js";
 import PillButton from "../../components/ui/PillButton.js";
-import { usePairingCodeEntry } from "../../hooks/queries/setup.js";
+import { usePairingCodeEntry } from "../../hooks/queries/pairing.js";
 import { useLocale } from "../../hooks/useLocale.js";
 
 const formSchema = z.object({ code: pairingCodeSchema });

@@ -5,16 +5,20 @@ import { useForm } from "react-hook-form";
 import CredentialFields from "../../components/auth/CredentialFields.js";
 import SignInLayout from "../../components/auth/SignInLayout.js";
 import ErrorNotice from "../../components/ui/ErrorNotice.js";
+import Notice from "../../components/ui/Notice.js";
 import PillButton from "../../components/ui/PillButton.js";
 import { useSignIn } from "../../hooks/queries/setup.js";
 import { useLocale } from "../../hooks/useLocale.js";
 import { usePrivacyPolicy } from "../../hooks/usePrivacyPolicy.js";
+import { useSession } from "../../hooks/useSession.js";
 import { getErrorCode } from "../../lib/errors.js";
 
 export default function SignInScreen({ navigation }) {
   const { t } = useLocale();
   const signIn = useSignIn();
   const openPrivacyPolicy = usePrivacyPolicy();
+  const hasSetupDraft = useSession((session) => session.setupDraft !== null);
+  const takeSetupDraft = useSession((session) => session.takeSetupDraft);
   const form = useForm({
     resolver: zodResolver(credentialsSchema),
     defaultValues: { email: "", password: "" },
@@ -25,6 +29,8 @@ export default function SignInScreen({ navigation }) {
       // The screen stays in the stack, where the next user could reveal the password.
       form.resetField("password");
       navigation.navigate("DeviceRole");
+      const setupParams = takeSetupDraft();
+      if (setupParams) navigation.navigate("StandSetup", setupParams);
     }),
   );
   const isRetry = getErrorCode(signIn.error) === "no_connection";
@@ -41,6 +47,7 @@ export default function SignInScreen({ navigation }) {
         />
       }
     >
+      {hasSetupDraft && <Notice message={t("signIn.setupKept")} />}
       <CredentialFields form={form} onSubmitEditing={submitForm} />
       <ErrorNotice error={signIn.error} />
       <PillButton

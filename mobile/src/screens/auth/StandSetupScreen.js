@@ -9,8 +9,10 @@ import NameField from "../../components/ui/NameField.js";
 import Panel from "../../components/ui/Panel.js";
 import PillButton from "../../components/ui/PillButton.js";
 import SegmentedControl from "../../components/ui/SegmentedControl.js";
-import { useAccountBinding, useNewStandPairing } from "../../hooks/queries/setup.js";
+import { useNewStandPairing } from "../../hooks/queries/pairing.js";
+import { useAccountBinding } from "../../hooks/queries/setup.js";
 import { useLocale } from "../../hooks/useLocale.js";
+import { useSetupDraft } from "../../hooks/useSetupDraft.js";
 import { useVenue } from "../../hooks/useVenue.js";
 import { createPinFormSchema, EMPTY_PIN_VALUES } from "../../utils/createPinFormSchema.js";
 
@@ -25,7 +27,7 @@ function getDefaultKind(role, venue) {
 
 /** Creates the first staff member of a role, and the stand too when `stand` is null. */
 export default function StandSetupScreen({ route }) {
-  const { role, stand, pairingCode } = route.params;
+  const { role, stand, pairingCode, draft } = route.params;
   const { t } = useLocale();
   const venue = useVenue();
   const accountBinding = useAccountBinding();
@@ -33,15 +35,17 @@ export default function StandSetupScreen({ route }) {
   const binding = pairingCode ? standPairing : accountBinding;
   const isNewStand = role !== "manager" && !stand;
   const hasStandFields = isNewStand && role === "stand";
-  const [kind, setKind] = useState(() => getDefaultKind(role, venue));
-  const { control, formState, handleSubmit } = useForm({
+  const [kind, setKind] = useState(() => draft?.kind ?? getDefaultKind(role, venue));
+  const { control, formState, getValues, handleSubmit } = useForm({
     resolver: zodResolver(formSchema),
     defaultValues: {
       ...EMPTY_PIN_VALUES,
       standName: hasStandFields ? "" : (stand?.name ?? t(`deviceRoles.${role}`)),
       staffName: "",
+      ...draft?.values,
     },
   });
+  useSetupDraft(() => ({ kind, values: getValues() }));
 
   // An entrance's default name is editable only when another stand has it.
   const hasNameField =

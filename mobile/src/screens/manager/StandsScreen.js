@@ -9,11 +9,13 @@ import PillButton from "../../components/ui/PillButton.js";
 import RecordList from "../../components/ui/RecordList.js";
 import SegmentedControl from "../../components/ui/SegmentedControl.js";
 import { useAllStands } from "../../hooks/queries/stands.js";
+import { useFormatters } from "../../hooks/useFormatters.js";
 import { useLocale } from "../../hooks/useLocale.js";
 import { formatPercent } from "../../utils/percent.js";
 
 export default function StandsScreen({ navigation }) {
   const { t } = useLocale();
+  const { formatStandName } = useFormatters();
   const query = useAllStands();
   const [isArchiveSelected, setIsArchiveSelected] = useState(false);
   const hasArchive = Boolean(query.data?.some(({ archived }) => archived));
@@ -26,7 +28,7 @@ export default function StandsScreen({ navigation }) {
     return (
       <ListRow
         icon={isEntrance ? DoorOpenIcon : StoreIcon}
-        title={stand.displayName}
+        title={formatStandName(stand.displayName)}
         subtitle={
           !isEntrance &&
           t("settlement.commissionRate", {

@@ -1,4 +1,11 @@
-import { openScreen, pressControls, runSteps, scrollToText, waitForText } from "../steps.js";
+import {
+  openScreen,
+  pressControls,
+  pressLiteral,
+  runSteps,
+  scrollToText,
+  waitForText,
+} from "../steps.js";
 import { createLateMovementVenue } from "../venues.js";
 
 /** Runs in the page, before the app. */
@@ -81,6 +88,23 @@ export const RARE_STATE_SCENARIOS = [
         reloadPage,
         waitForText("crash.title"),
       ),
+    },
+  },
+  {
+    name: "account",
+    role: "manager",
+    steps: {
+      devices: openScreen("team.title"),
+      device: pressLiteral(/(Phone|الهاتف) \D?2\b/),
+      "duplicate-name": runSteps(
+        pressControls("common.back", "team.staff", "staff.add"),
+        (device) => device.fillField("staff.name", device.profile.staffNames[0]),
+      ),
+      codes: runSteps(pressControls("common.back", "discard.confirm"), openScreen("pairing.title")),
+      settings: runSteps(openScreen("settings.title"), scrollToText("settings.signOutDevice")),
+      password: pressControls("password.title", "common.save"),
+      lock: openScreen("menu.switchPerson"),
+      "sign-out": pressControls("settings.signOut"),
     },
   },
 ];
