@@ -1,7 +1,7 @@
 import { getDayFileName } from "@naqra/domain/reportFileNames";
 import { useQuery } from "@tanstack/react-query";
+import { useAction } from "../useAction.js";
 import { useFileSharing } from "../useFileSharing.js";
-import { useIdempotentAction } from "../useIdempotentAction.js";
 import { usePagedQuery } from "../usePagedQuery.js";
 import { useRuntime } from "../useRuntime.js";
 import { queryKeys } from "./queryKeys.js";
@@ -56,9 +56,9 @@ export function useDayDetails(dayId, syncedSince) {
 
 export function useDayClosing(dayId) {
   const { services, offlineClient } = useRuntime();
-  return useIdempotentAction(
+  return useAction(
     (closing) => services.dayApi.closeDay(dayId, limitSyncAge(offlineClient, closing)),
-    CLOSING_QUERY_KEYS,
+    { invalidates: CLOSING_QUERY_KEYS },
   );
 }
 
@@ -73,9 +73,9 @@ export function useEarlierDays(syncedSince) {
 
 export function useEarlierDaysClosing() {
   const { services, offlineClient } = useRuntime();
-  return useIdempotentAction(
+  return useAction(
     (closing) => services.dayApi.closeEarlierDays(limitSyncAge(offlineClient, closing)),
-    CLOSING_QUERY_KEYS,
+    { invalidates: CLOSING_QUERY_KEYS },
   );
 }
 
