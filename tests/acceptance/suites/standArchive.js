@@ -28,7 +28,9 @@ test("a restored stand returns to the list", async () => {
 
   await pressButtons("Archived", "Mulled Drinks", "Restore");
 
-  expect(screen).toShow("Main Gate", "Mulled Drinks");
+  expect(screen).toShow("Main Gate");
+  expect(screen).toShow("Mulled Drinks", "Commission 0%");
+  expect(screen).not.toShow("Archived");
 });
 
 describe("the device of an archived stand", () => {
