@@ -4,7 +4,8 @@ import { sendFile } from "./sendFile.js";
 
 /** Marks a signed decimal, so that its minus sign is not escaped as the start of a formula. */
 export function createNumericCell(text) {
-  return { numericText: text };
+  // csv-stringify validates the options of every marked cell, so only a negative one is marked.
+  return text.startsWith("-") ? { numericText: text } : text;
 }
 
 const STRINGIFY_OPTIONS = {
