@@ -3,6 +3,7 @@ import { MAX_ALIAS_LENGTH, VENUE_TYPES, venueSettingsSchema } from "@naqra/domai
 import { useWatch } from "react-hook-form";
 import ScreenLayout from "../../components/shell/ScreenLayout.js";
 import OutdatedPhonesNotice from "../../components/team/OutdatedPhonesNotice.js";
+import CommissionField from "../../components/stands/CommissionField.js";
 import AmountField from "../../components/ui/AmountField.js";
 import FormField from "../../components/ui/FormField.js";
 import NameField from "../../components/ui/NameField.js";
@@ -15,9 +16,11 @@ import { useVenueUpdate } from "../../hooks/queries/venue.js";
 import { useEditForm } from "../../hooks/useEditForm.js";
 import { useLocale } from "../../hooks/useLocale.js";
 import { useVenue } from "../../hooks/useVenue.js";
+import { commissionTextSchema, formatPercent } from "../../utils/percent.js";
 
 const formSchema = venueSettingsSchema.omit({ termsAr: true, termsEn: true }).extend({
   validityDays: digitTextSchema.transform(Number).pipe(venueSettingsSchema.shape.validityDays),
+  defaultCommissionBasisPoints: commissionTextSchema,
 });
 
 const SETTINGS_ADDED_IN_1_1 = [
@@ -44,6 +47,7 @@ export default function VenueSettingsScreen() {
       tipsAllowed: false,
       ...venue,
       validityDays: String(venue.validityDays),
+      defaultCommissionBasisPoints: formatPercent(venue.defaultCommissionBasisPoints ?? 0),
       contactPhone: venue.contactPhone ?? "",
       bankTransferAlias: venue.bankTransferAlias ?? "",
     },
@@ -137,6 +141,11 @@ export default function VenueSettingsScreen() {
         />
       </Panel>
       <Panel>
+        <CommissionField
+          control={control}
+          name="defaultCommissionBasisPoints"
+          hint={t("venueSettings.hints.defaultCommissionBasisPoints")}
+        />
         {renderFeatureAmount("cardDepositMinor")}
         {renderFeatureAmount("offlineAllowanceMinor")}
         <FormField
