@@ -153,7 +153,7 @@ describe("there is a text for every", () => {
       readSource("server/src/modules") + readSource("server/src/ledger", /Activity\.js$/)
     ).replace(/ApiError\("\w+"/g, "");
     const actions = listSnakeCaseLiterals(source).filter((name) =>
-      /(ed|_held|_reset|_bound|_out|_overridden)$/.test(name),
+      /(ed|_held|_reset|_bound|_signed_out|_overridden)$/.test(name),
     );
 
     expect(listNamesUnder("activity.actions.")).toEqual(actions);
