@@ -135,3 +135,15 @@ describe("My statement", () => {
     );
   });
 });
+
+test("Venue settings saves the default commission", async () => {
+  await openHomeScreen(venue.manager);
+  await openMenuItem("Settings");
+  await pressButton("Venue settings");
+  await fillFields({ "Default commission (%)": "12.5" });
+
+  await pressButton("Save");
+
+  const { body } = await venue.manager.get("/venue");
+  expect(body.venue.defaultCommissionBasisPoints).toBe(1250);
+});
