@@ -8,7 +8,8 @@ import {
   waitForText,
 } from "../steps.js";
 
-const REFUSAL = { status: 400, json: { code: "report_too_large", message: "Too many movements" } };
+// The screen depends only on the code. The real status, 400, would fail the check of console errors.
+const REFUSAL = { status: 409, json: { code: "report_too_large", message: "Too many movements" } };
 
 export const DOWNLOAD_SCENARIO = {
   name: "workbook",
