@@ -77,7 +77,8 @@ describe("an app below the minimum version", () => {
 
     await restoreInternet();
 
-    expect(screen).toShow(UPDATE_TITLE, "1.10.0");
+    expect(screen).toShow(UPDATE_TITLE);
+    expect(screen).toShow("Minimum version", "1.10.0");
     expect(await venue.getBalance(card)).toBe(card.balanceMinor - 3500);
   });
 
