@@ -132,6 +132,20 @@ describe("a revoked device", () => {
     ]);
   });
 
+  test("stays in the closed day's revokedDevices after it is bound again", async () => {
+    const { venue, stand, card, dayId, revokeStand } = await startClosing();
+    await stand.bookCharge(card, 1000);
+    clock.advanceTime(HOUR_MS);
+    await revokeStand();
+
+    await venue.closeDay(dayId);
+    await venue.bindDevice(venue.stand);
+
+    assertRecords((await venue.getDay(dayId)).revokedDevices, [
+      { id: stand.id, lastStaffId: stand.staffId },
+    ]);
+  });
+
   test("is not in revokedDevices when it synced 10 s before its revocation", async () => {
     const { revokeStand, getDetails } = await startClosing();
 

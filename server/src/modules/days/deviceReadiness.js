@@ -59,17 +59,27 @@ export async function loadDeviceReadiness(database, { venue, syncedSince, nowMs 
   };
 }
 
+/** Returns the devices that a closed day skipped, as they were then: a new binding changes a row. */
+function listDevicesAtClose(devices, { skippedDevices }) {
+  return devices.flatMap((device) => {
+    const skippedDevice = skippedDevices?.find(({ id }) => id === device.id);
+    return skippedDevice
+      ? { ...device, revokedAt: null, isSignedOut: false, ...skippedDevice }
+      : [];
+  });
+}
+
 /**
  * Returns the devices that were revoked while `day` was open and before they had synced it.
  * `lastStaffId` made the device's last movement of the day, and is null when it has none.
  */
 export async function listRevokedDevices(database, { venue, day }) {
   const getBusinessDate = (timeMs) => getVenueBusinessDate(venue, timeMs);
-  const devices = (await listSellingDevices(database, venue.id)).filter(
+  const allDevices = await listSellingDevices(database, venue.id);
+  const dayDevices = day.status === "open" ? allDevices : listDevicesAtClose(allDevices, day);
+  const devices = dayDevices.filter(
     (device) =>
-      isRevokedBeforeSync(device, { day, getBusinessDate }) &&
-      !isRevokedBeforeDay(device, day) &&
-      (day.status === "open" || device.revokedAt <= day.closedAt),
+      isRevokedBeforeSync(device, { day, getBusinessDate }) && !isRevokedBeforeDay(device, day),
   );
   if (devices.length === 0) return [];
 
@@ -81,8 +91,7 @@ export async function listRevokedDevices(database, { venue, day }) {
     [venue.id, day.id, devices.map(({ id }) => id)],
   );
   return devices.map((device) => ({
-    ...(day.skippedDevices?.find(({ id }) => id === device.id) ?? pick(device, LISTED_FIELDS)),
-    number: device.number,
+    ...pick(device, LISTED_FIELDS),
     lastStaffId: lastMovements.find(({ deviceId }) => deviceId === device.id)?.staffId ?? null,
   }));
 }
