@@ -1,0 +1,3 @@
+import { runShard } from "../support/server/runShard.js";
+
+await runShard(0);
