@@ -69,7 +69,7 @@ export const LIMIT_SCENARIOS = [
       ),
       card: runSteps(openScreen("cards.title"), tapCard(FULL_CARD)),
       devices: openScreen("team.title"),
-      device: (device) => device.pressLiteral(/(Phone|الهاتف) \D?2\b/),
+      device: (device) => device.pressLiteral(/(Phone|الهاتف) \D?1\b/),
       "revoke-dialog": pressControls("team.revoke"),
     },
   },

@@ -95,7 +95,7 @@ export const RARE_STATE_SCENARIOS = [
     role: "manager",
     steps: {
       devices: openScreen("team.title"),
-      device: pressLiteral(/(Phone|الهاتف) \D?2\b/),
+      device: pressLiteral(/(Phone|الهاتف) \D?1\b/),
       "duplicate-name": runSteps(
         pressControls("common.back", "team.staff", "staff.add"),
         (device) => device.fillField("staff.name", device.profile.staffNames[0]),
