@@ -146,7 +146,10 @@ describe("a generated 10-day market", () => {
   });
 
   function sumRecords(records, signsByType) {
-    return sumBy(records, ({ type, amount }) => (signsByType[type] ?? 0) * parseCsvAmount(amount));
+    return sumBy(
+      records,
+      ({ type, amount }) => (signsByType[type] ?? 0) * Math.abs(parseCsvAmount(amount)),
+    );
   }
 
   test("settles each stand at the sum of the day CSVs", async () => {
