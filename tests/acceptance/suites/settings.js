@@ -1,4 +1,7 @@
+import { venueSettingsSchema } from "@naqra/domain/schemas/venue";
+import { without } from "es-toolkit";
 import { LinearGradient } from "expo-linear-gradient";
+import { createI18n } from "../../../mobile/src/lib/createI18n.js";
 import {
   advanceTime,
   chargeCard,
@@ -6,6 +9,7 @@ import {
   fillFields,
   getBackgroundColor,
   getInheritedStyle,
+  listScreenTexts,
   openDashboard,
   openMenuItem,
   openStand,
@@ -83,7 +87,27 @@ describe("the manager", () => {
     await pressButton("Settings");
   });
 
-  test("saves every venue setting", async () => {
+  test("sees a label and an explanation for every venue setting", async () => {
+    const settingNames = without(Object.keys(venueSettingsSchema.shape), "termsAr", "termsEn");
+    const { t } = createI18n("en");
+    const expectedTexts = settingNames
+      .flatMap((name) => [`settingNames.${name}`, `venueSettings.hints.${name}`])
+      .map((key) => t(key));
+
+    await pressButtons("Venue settings", "Night venue");
+
+    expect(listScreenTexts()).toEqual(expect.arrayContaining(expectedTexts));
+  });
+
+  test("saves the default commission in basis points", async () => {
+    await pressButton("Venue settings");
+    await fillFields({ "Default commission (%)": "12.5" });
+    await pressButton("Save");
+
+    expect(await getSavedVenue()).toMatchObject({ defaultCommissionBasisPoints: 1250 });
+  });
+
+  test("saves several venue settings at once", async () => {
     await pressButtons("Venue settings", "Night venue", "Refunds", "Split: card + cash");
     await fillFields({ Name: "Cellar Club", "Balance valid for (days)": "٩٠" });
     await fillAmountField("Maximum balance", "250");

@@ -1,16 +1,30 @@
 import { fireEvent, screen, within } from "@testing-library/react-native";
 import { DeviceEventEmitter, Modal } from "react-native";
 import { device, runUntilIdle } from "./device.js";
-import { listScreenTexts } from "./screenText.js";
+import { listScreenTexts, normalizeScreenText } from "./screenText.js";
 
 const BUTTON_ROLES = /^(button|radio|switch)$/;
 
-/** Returns the first button with the label or text `name`. An open dialog covers the screen. */
-export function getButton(name) {
+/** An open dialog covers the screen. */
+function queryButtons(options) {
   const modal = screen.UNSAFE_queryByType(Modal);
-  const [button] = (modal ? within(modal) : screen).queryAllByRole(BUTTON_ROLES, { name });
+  return (modal ? within(modal) : screen).queryAllByRole(BUTTON_ROLES, options);
+}
+
+/** Returns the first button with the label or text `name`. */
+export function getButton(name) {
+  const [button] = queryButtons({ name });
   if (!button) throw new Error(`No button ${name} on: ${listScreenTexts().join(" | ")}`);
   return button;
+}
+
+/** Returns the label, or else the first text, of each button. */
+export function listButtonNames() {
+  return queryButtons().map((button) =>
+    normalizeScreenText(
+      button.props.accessibilityLabel ?? within(button).getAllByText(/./)[0].props.children,
+    ),
+  );
 }
 
 export async function pressButton(name) {

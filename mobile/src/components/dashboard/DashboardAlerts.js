@@ -1,7 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import CircleAlertIcon from "lucide-react-native/icons/circle-alert";
 import ClockIcon from "lucide-react-native/icons/clock";
-import CreditCardIcon from "lucide-react-native/icons/credit-card";
 import { useFormatters } from "../../hooks/useFormatters.js";
 import { useLocale } from "../../hooks/useLocale.js";
 import SuspensionNotice from "../shell/SuspensionNotice.js";
@@ -12,19 +11,11 @@ export default function DashboardAlerts({ dashboard }) {
   const { t } = useLocale();
   const { formatAmountWithSymbol } = useFormatters();
   const navigation = useNavigation();
-  const { pendingReviewCount, syncFailureCount, lateMovementCount, totals, hasCards } = dashboard;
+  const { pendingReviewCount, syncFailureCount, lateMovementCount, totals } = dashboard;
 
   return (
     <>
       <SuspensionNotice />
-      {!hasCards && (
-        <Notice
-          tone="primary"
-          icon={CreditCardIcon}
-          message={t("dashboard.noCards")}
-          onPress={() => navigation.navigate("Cards")}
-        />
-      )}
       {pendingReviewCount > 0 && (
         <Notice
           tone="warning"

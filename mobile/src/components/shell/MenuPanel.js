@@ -6,7 +6,7 @@ import { useEffect } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { MENU_LINKS_BY_ROLE } from "../../constants/menuLinks.js";
+import { MENU_GROUPS_BY_ROLE } from "../../constants/menuLinks.js";
 import { theme } from "../../constants/theme.js";
 import { useDeviceRole } from "../../hooks/useDeviceRole.js";
 import { useLanguageToggle } from "../../hooks/useLanguageToggle.js";
@@ -42,7 +42,6 @@ export default function MenuPanel({ onClose }) {
   const toggleLanguage = useLanguageToggle();
   const offset = useSharedValue(isRtl ? PANEL_WIDTH : -PANEL_WIDTH);
   const slideStyle = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));
-  const links = MENU_LINKS_BY_ROLE[role].filter((link) => link.isAvailable?.(venue, stand) ?? true);
 
   useEffect(() => {
     offset.set(withTiming(0, { duration: SLIDE_DURATION_MS }));
@@ -51,6 +50,32 @@ export default function MenuPanel({ onClose }) {
   function selectItem(action) {
     onClose();
     action();
+  }
+
+  function renderLink({ screen, icon, titleKey, needsConnection }) {
+    return (
+      <ListRow
+        key={screen}
+        icon={icon}
+        title={t(titleKey)}
+        hasChevron={false}
+        isDisabled={needsConnection && isOffline}
+        onPress={() => selectItem(() => navigation.navigate(screen))}
+      />
+    );
+  }
+
+  function renderGroup({ titleKey, links }, index) {
+    return (
+      <View key={index}>
+        {titleKey && (
+          <Typography variant="label" role="heading" style={styles.groupTitle}>
+            {t(titleKey)}
+          </Typography>
+        )}
+        {links.filter((link) => link.isAvailable?.(venue, stand) ?? true).map(renderLink)}
+      </View>
+    );
   }
 
   return (
@@ -71,16 +96,7 @@ export default function MenuPanel({ onClose }) {
           <IconButton icon={XIcon} label={t("common.close")} onPress={onClose} />
         </View>
         <ScrollView keyboardShouldPersistTaps="always" contentContainerStyle={styles.items}>
-          {links.map(({ screen, icon, titleKey, needsConnection }) => (
-            <ListRow
-              key={screen}
-              icon={icon}
-              title={t(titleKey)}
-              hasChevron={false}
-              isDisabled={needsConnection && isOffline}
-              onPress={() => selectItem(() => navigation.navigate(screen))}
-            />
-          ))}
+          {MENU_GROUPS_BY_ROLE[role].map(renderGroup)}
         </ScrollView>
         <View style={[styles.items, styles.footer]}>
           <ButtonRow>
@@ -124,6 +140,7 @@ const createStyles = ({ colors }) =>
     },
     names: { flex: 1 },
     items: { paddingHorizontal: theme.spacing.screen, paddingVertical: 4 },
+    groupTitle: { paddingTop: theme.spacing.gap },
     footer: {
       paddingVertical: theme.spacing.gap,
       borderTopWidth: 1,

@@ -5,18 +5,17 @@ import WifiOffIcon from "lucide-react-native/icons/wifi-off";
 import AlertsPanel from "../../components/alerts/AlertsPanel.js";
 import DashboardAlerts from "../../components/dashboard/DashboardAlerts.js";
 import DashboardMetrics from "../../components/dashboard/DashboardMetrics.js";
+import FirstStepsPanel from "../../components/dashboard/FirstStepsPanel.js";
 import HourlyChart from "../../components/dashboard/HourlyChart.js";
+import ManagerLinks from "../../components/dashboard/ManagerLinks.js";
 import SalesHeadline from "../../components/dashboard/SalesHeadline.js";
 import StandTotalsPanel from "../../components/dashboard/StandTotalsPanel.js";
 import MovementsPanel from "../../components/movements/MovementsPanel.js";
 import ScreenLayout from "../../components/shell/ScreenLayout.js";
 import DashboardPlaceholder from "../../components/skeletons/DashboardPlaceholder.js";
-import ListRow from "../../components/ui/ListRow.js";
-import Panel from "../../components/ui/Panel.js";
 import PillButton from "../../components/ui/PillButton.js";
 import QueryView from "../../components/ui/QueryView.js";
 import StatusPill from "../../components/ui/StatusPill.js";
-import { MENU_LINKS_BY_ROLE } from "../../constants/menuLinks.js";
 import { useDashboard, useLiveUpdates } from "../../hooks/queries/dashboard.js";
 import { useBusinessDate } from "../../hooks/useBusinessDate.js";
 import { useFormatters } from "../../hooks/useFormatters.js";
@@ -38,6 +37,7 @@ export default function DashboardScreen({ navigation }) {
     return (
       <>
         <DashboardAlerts dashboard={dashboard} />
+        {!dashboard.hasCharges && <FirstStepsPanel dashboard={dashboard} />}
         <SalesHeadline {...dashboard.totals}>
           {dashboard.hourlyCharges.length > 0 && (
             <HourlyChart hourlyCharges={dashboard.hourlyCharges} />
@@ -80,16 +80,7 @@ export default function DashboardScreen({ navigation }) {
       <QueryView query={query} skeleton={<DashboardPlaceholder />}>
         {renderTotals}
       </QueryView>
-      <Panel title={t("dashboard.manage")} hasRows>
-        {MENU_LINKS_BY_ROLE.manager.map(({ screen, icon, titleKey }) => (
-          <ListRow
-            key={screen}
-            icon={icon}
-            title={t(titleKey)}
-            onPress={() => navigation.navigate(screen)}
-          />
-        ))}
-      </Panel>
+      <ManagerLinks />
     </ScreenLayout>
   );
 }

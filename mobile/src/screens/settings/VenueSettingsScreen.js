@@ -2,9 +2,11 @@ import { digitTextSchema } from "@naqra/domain/schemas/fields";
 import { MAX_ALIAS_LENGTH, VENUE_TYPES, venueSettingsSchema } from "@naqra/domain/schemas/venue";
 import { useWatch } from "react-hook-form";
 import ScreenLayout from "../../components/shell/ScreenLayout.js";
+import CommissionField from "../../components/stands/CommissionField.js";
 import OutdatedPhonesNotice from "../../components/team/OutdatedPhonesNotice.js";
 import CommissionField from "../../components/stands/CommissionField.js";
 import AmountField from "../../components/ui/AmountField.js";
+import FieldLayout from "../../components/ui/FieldLayout.js";
 import FormField from "../../components/ui/FormField.js";
 import NameField from "../../components/ui/NameField.js";
 import Panel from "../../components/ui/Panel.js";
@@ -17,9 +19,11 @@ import { useEditForm } from "../../hooks/useEditForm.js";
 import { useLocale } from "../../hooks/useLocale.js";
 import { useVenue } from "../../hooks/useVenue.js";
 import { commissionTextSchema, formatPercent } from "../../utils/percent.js";
+import { commissionTextSchema, formatPercent } from "../../utils/percent.js";
 
 const formSchema = venueSettingsSchema.omit({ termsAr: true, termsEn: true }).extend({
   validityDays: digitTextSchema.transform(Number).pipe(venueSettingsSchema.shape.validityDays),
+  defaultCommissionBasisPoints: commissionTextSchema,
   defaultCommissionBasisPoints: commissionTextSchema,
 });
 
@@ -48,6 +52,7 @@ export default function VenueSettingsScreen() {
       ...venue,
       validityDays: String(venue.validityDays),
       defaultCommissionBasisPoints: formatPercent(venue.defaultCommissionBasisPoints ?? 0),
+      defaultCommissionBasisPoints: formatPercent(venue.defaultCommissionBasisPoints ?? 0),
       contactPhone: venue.contactPhone ?? "",
       bankTransferAlias: venue.bankTransferAlias ?? "",
     },
@@ -60,22 +65,26 @@ export default function VenueSettingsScreen() {
     return (value) => setValue(name, value, { shouldDirty: true, shouldValidate: true });
   }
 
+  function getTextProps(name) {
+    return { label: t(`settingNames.${name}`), hint: t(`venueSettings.hints.${name}`) };
+  }
+
   function renderSwitch(name) {
+    const { label, hint } = getTextProps(name);
     return (
-      <SwitchRow
-        title={t(`settingNames.${name}`)}
-        subtitle={t(`venueSettings.hints.${name}`)}
-        value={values[name]}
-        onChange={getSetter(name)}
-      />
+      <SwitchRow title={label} subtitle={hint} value={values[name]} onChange={getSetter(name)} />
     );
   }
 
-  function renderFeatureAmount(name) {
+  function renderTextField(name, inputProps) {
+    return <FormField control={control} name={name} {...getTextProps(name)} {...inputProps} />;
+  }
+
+  function renderAmountField(name) {
     return (
       <AmountField
-        label={t(`settingNames.${name}`)}
-        hint={t(`venueSettings.hints.${name}`)}
+        {...getTextProps(name)}
+        errorText={formState.errors[name] && t("validation.amount")}
         amountMinor={values[name]}
         onChange={getSetter(name)}
       />
@@ -93,70 +102,56 @@ export default function VenueSettingsScreen() {
 
   return (
     <ScreenLayout title={t("venueSettings.title")} footer={footer}>
-      <Panel>
-        <NameField control={control} label={t("settingNames.name")} />
-        <SegmentedControl
-          label={t("settingNames.type")}
-          options={VENUE_TYPES.map((value) => ({ value, label: t(`venueTypes.${value}`) }))}
-          value={values.type}
-          onChange={getSetter("type")}
-        />
-        <FormField
-          control={control}
-          name="contactPhone"
-          label={t("settingNames.contactPhone")}
-          hint={t("venueSettings.hints.contactPhone")}
-          errorText={t("venueSettings.invalidPhone")}
-          inputMode="tel"
-        />
-      </Panel>
-      <Panel hasRows>
+      <Panel title={t("venueSettings.groups.venue")}>
+        <NameField control={control} {...getTextProps("name")} />
+        <FieldLayout {...getTextProps("type")}>
+          <SegmentedControl
+            label={t("settingNames.type")}
+            options={VENUE_TYPES.map((value) => ({ value, label: t(`venueTypes.${value}`) }))}
+            value={values.type}
+            onChange={getSetter("type")}
+          />
+        </FieldLayout>
+        {renderTextField("contactPhone", {
+          errorText: t("venueSettings.invalidPhone"),
+          inputMode: "tel",
+        })}
         {renderSwitch("festiveTheme")}
+      </Panel>
+      <Panel title={t("venueSettings.groups.cards")}>
+        {renderTextField("validityDays", {
+          errorText: t("validation.validityDays"),
+          inputMode: "numeric",
+          maxLength: 4,
+        })}
+        {renderAmountField("maxBalanceMinor")}
+        {renderAmountField("cardDepositMinor")}
+      </Panel>
+      <Panel title={t("venueSettings.groups.entrance")}>
         {renderSwitch("refundsAllowed")}
+        {renderTextField("bankTransferAlias", {
+          maxLength: MAX_ALIAS_LENGTH,
+          isLtr: true,
+          autoCapitalize: "characters",
+          autoCorrect: false,
+        })}
+      </Panel>
+      <Panel title={t("venueSettings.groups.stands")}>
         {renderSwitch("tipsAllowed")}
         {values.type === "night" && renderSwitch("splitPaymentAllowed")}
+        {renderAmountField("offlineAllowanceMinor")}
       </Panel>
-      <Panel>
-        <FormField
-          control={control}
-          name="validityDays"
-          label={t("settingNames.validityDays")}
-          hint={t("venueSettings.hints.validityDays")}
-          errorText={t("validation.validityDays")}
-          inputMode="numeric"
-          maxLength={4}
-        />
-        <AmountField
-          label={t("settingNames.maxBalanceMinor")}
-          errorText={formState.errors.maxBalanceMinor && t("validation.amount")}
-          amountMinor={values.maxBalanceMinor}
-          onChange={getSetter("maxBalanceMinor")}
-        />
+      <Panel title={t("venueSettings.groups.closing")}>
         <SelectField
-          label={t("settingNames.dayStartHour")}
-          hint={t("venueSettings.hints.dayStartHour")}
+          {...getTextProps("dayStartHour")}
           options={HOUR_OPTIONS}
           value={values.dayStartHour}
           onChange={getSetter("dayStartHour")}
         />
-      </Panel>
-      <Panel>
         <CommissionField
           control={control}
           name="defaultCommissionBasisPoints"
           hint={t("venueSettings.hints.defaultCommissionBasisPoints")}
-        />
-        {renderFeatureAmount("cardDepositMinor")}
-        {renderFeatureAmount("offlineAllowanceMinor")}
-        <FormField
-          control={control}
-          name="bankTransferAlias"
-          label={t("settingNames.bankTransferAlias")}
-          hint={t("venueSettings.hints.bankTransferAlias")}
-          maxLength={MAX_ALIAS_LENGTH}
-          isLtr
-          autoCapitalize="characters"
-          autoCorrect={false}
         />
       </Panel>
     </ScreenLayout>

@@ -18,4 +18,7 @@ export const dashboardSchema = z.object({
   syncFailureCount: z.int(),
   cardBalanceMinor: z.int(),
   hasCards: z.boolean(),
+  hasEntranceDevice: z.boolean(),
+  hasStandDevice: z.boolean(),
+  hasCharges: z.boolean(),
 });

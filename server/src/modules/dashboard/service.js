@@ -14,6 +14,7 @@ import { toDeviceMovement } from "../movements/views.js";
 import { listStands } from "../stands/repository.js";
 import { countSyncFailures } from "../syncFailures/repository.js";
 import { findVenue } from "../venues/repository.js";
+import { getSetupProgress } from "./repository.js";
 
 const LATEST_MOVEMENT_COUNT = 20;
 
@@ -58,6 +59,7 @@ export function getDashboard({ pool, clock }, venueId) {
       syncFailureCount,
       cardBalanceMinor,
       hasCards,
+      setupProgress,
     ] = await Promise.all([
       getTodayTotals(client, venueId, businessDate),
       listOpenDays(client, venueId),
@@ -65,6 +67,7 @@ export function getDashboard({ pool, clock }, venueId) {
       countSyncFailures(client, venueId),
       sumCardBalances(client, venueId),
       hasAnyCard(client, venueId),
+      getSetupProgress(client, venueId),
     ]);
     return {
       businessDate,
@@ -74,6 +77,7 @@ export function getDashboard({ pool, clock }, venueId) {
       syncFailureCount,
       cardBalanceMinor,
       hasCards,
+      ...setupProgress,
     };
   });
 }
