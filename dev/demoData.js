@@ -17,6 +17,7 @@ export const DEMO_CARDS = {
   onHold: { uid: "04A94BD6A3F980", label: "0009", title: "On hold" },
   replaced: { uid: "04AA5CE7B40A80", label: "0010", title: "Replaced" },
   replacement: { uid: "04AB6DF8C51B80", label: "0011", title: "Replacement" },
+  freeCredit: { uid: "04AC7E09D62C80", label: "0012", title: "Free credit" },
 };
 
 /** Returns cards with consecutive labels, and 7-byte UIDs derived from the labels. */

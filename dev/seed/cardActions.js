@@ -10,25 +10,30 @@ export async function answerTerms(context, cardUid, termsAnswer) {
   await entrance.clients[0].sendRequest("POST", `/cards/${id}/terms`, { termsAnswer, termsLang });
 }
 
-export function topUpCard({ entrance, random }, cardUid, amountMinor) {
-  const payment = random.getBoolean(0.65)
-    ? { method: "cash" }
-    : { method: "terminal", slipRef: String(random.getInteger(100_000, 999_999)) };
+/** Returns the `method` of a top-up or refund, with a `slipRef` when that method requires one. */
+export function buildPaymentFields({ random }, method) {
+  if (method === "cash") return { method };
+  return { method, slipRef: String(random.getInteger(100_000, 999_999)) };
+}
+
+/** `fields` are further fields of the operation. The default `method` is cash. */
+export function topUpCard({ entrance, random }, cardUid, amountMinor, fields) {
   const client = random.pickItem(entrance.clients);
-  return client.submitOperation({ type: "topup", cardUid, amountMinor, ...payment });
+  return client.submitOperation({ type: "topup", method: "cash", cardUid, amountMinor, ...fields });
 }
 
 /** Accepts the terms for a spare card and tops it up. Resolves with `{ movement, card }`. */
-export async function issueCard(context, cardUid, amountMinor) {
+export async function issueCard(context, cardUid, amountMinor, fields) {
   await answerTerms(context, cardUid, "accepted");
-  return topUpCard(context, cardUid, amountMinor);
+  return topUpCard(context, cardUid, amountMinor, fields);
 }
 
-export function refundCard({ entrance }, cardUid, amountMinor) {
+export function refundCard({ entrance }, cardUid, amountMinor, fields) {
   return entrance.clients[0].submitOperation({
     type: "refund",
     method: "cash",
     cardUid,
     amountMinor,
+    ...fields,
   });
 }

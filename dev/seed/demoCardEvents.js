@@ -1,5 +1,5 @@
 import { DEMO_CARDS } from "../demoData.js";
-import { answerTerms, findCard, issueCard, refundCard } from "./cardActions.js";
+import { answerTerms, buildPaymentFields, findCard, issueCard, refundCard } from "./cardActions.js";
 
 /** Charges the price of the stand's first product, and resolves with the movement. */
 async function chargeFirstProduct({ clients, products }, cardUid) {
@@ -56,6 +56,26 @@ async function replaceCard(context) {
   await context.entrance.clients[0].sendRequest("POST", `/cards/${id}/replace`, { newUid });
 }
 
+async function grantFreeCredit(context) {
+  const { manager, profile } = context;
+  const { holderName, ...grant } = profile.freeCredit;
+  const cardUid = DEMO_CARDS.freeCredit.uid;
+  await answerTerms(context, cardUid, "accepted");
+  const { card } = await manager.submitOperation({ type: "promo_grant", cardUid, ...grant });
+  await manager.sendRequest("PATCH", `/cards/${card.id}`, { holderName });
+}
+
+/** Two top-ups with one `slipRef` raise the alert `repeated_slip`. */
+async function repeatSlip(context, cards) {
+  const amountMinor = context.profile.balancesMinor.medium;
+  const fields = buildPaymentFields(context, "terminal");
+  for (const { uid } of cards) await issueCard(context, uid, amountMinor, fields);
+}
+
+export function listAlertEvents(context, spareCards) {
+  return [{ progress: 0.65, run: () => repeatSlip(context, spareCards) }];
+}
+
 /** The first day lies more than `validityDays` in the past, so its cards have expired. */
 export function listFirstDayEvents(context) {
   return [{ progress: 0.3, run: () => issueUsedCard(context, DEMO_CARDS.expired, "medium") }];
@@ -71,6 +91,7 @@ export function listCurrentDayEvents(context) {
     { progress: 0.3, run: () => answerTerms(context, DEMO_CARDS.declined.uid, "declined") },
     { progress: 0.35, run: () => issueUsedCard(context, DEMO_CARDS.lowBalance, "low") },
     { progress: 0.4, run: () => issueUsedCard(context, DEMO_CARDS.negativeBalance, "low") },
+    { progress: 0.45, run: () => grantFreeCredit(context) },
     { progress: 0.5, run: () => undoCharge(context) },
     { progress: 0.6, run: () => replaceCard(context) },
     { progress: 0.7, run: () => reverseCharge(context, DEMO_CARDS.highBalance) },

@@ -1,16 +1,20 @@
 import { randomUUID } from "node:crypto";
 import { splitSaleTotal } from "@naqra/domain/saleItems";
-import { issueCard, refundCard, topUpCard } from "./cardActions.js";
+import { buildPaymentFields, findCard, issueCard, refundCard, topUpCard } from "./cardActions.js";
 
 const PURCHASE_COUNTS = [2, 3, 4, 5];
 const NOTE_PROBABILITY = 0.2;
 const UNDO_PROBABILITY = 0.02;
 const SPLIT_PROBABILITY = 0.5;
-const REFUND_PROBABILITY = 0.15;
+const RETURN_PROBABILITY = 0.25;
+const TIP_PROBABILITY = 0.3;
+const TIP_RATE = 0.1;
 
-/** Returns the events of one guest's visit: a top-up, some purchases and sometimes a refund. */
+/** Returns the events of one guest's visit: a top-up, some purchases and sometimes a return. */
 export function listGuestEvents(context, cardUid) {
-  const { profile, stands, random } = context;
+  const { profile, venue, entrance, stands, random } = context;
+  const method = random.pickItem(profile.paymentMethods);
+  const depositFields = venue.cardDepositMinor > 0 ? { depositMinor: venue.cardDepositMinor } : {};
   let balanceMinor = 0;
 
   function recordBalance({ card }) {
@@ -18,16 +22,32 @@ export function listGuestEvents(context, cardUid) {
   }
 
   async function enterVenue() {
-    recordBalance(await issueCard(context, cardUid, random.pickItem(profile.topupAmountsMinor)));
+    const amountMinor = random.pickItem(profile.topupAmountsMinor);
+    const fields = { ...buildPaymentFields(context, method), ...depositFields };
+    recordBalance(await issueCard(context, cardUid, amountMinor, fields));
+  }
+
+  function buildTipFields(priceMinor) {
+    const tipMinor = Math.round(priceMinor * TIP_RATE);
+    const canTip = venue.tipsAllowed && priceMinor + tipMinor <= balanceMinor;
+    return canTip && random.getBoolean(TIP_PROBABILITY) ? { tipMinor } : {};
+  }
+
+  function buildOrderFields({ hasPriceButtons }, product) {
+    if (hasPriceButtons) return { items: [{ ...product, quantity: 1 }] };
+    return random.getBoolean(NOTE_PROBABILITY) ? { note: product.name } : {};
   }
 
   /** Returns the amount fields of a charge. A short balance leads to a split or another top-up. */
   async function preparePayment(priceMinor) {
-    if (priceMinor <= balanceMinor) return { amountMinor: priceMinor };
+    if (priceMinor <= balanceMinor) {
+      return { amountMinor: priceMinor, ...buildTipFields(priceMinor) };
+    }
     if (profile.hasSplitPayments && balanceMinor > 0 && random.getBoolean(SPLIT_PROBABILITY)) {
       return splitSaleTotal(priceMinor, { balanceMinor, partId: randomUUID() });
     }
-    await topUpCard(context, cardUid, random.pickItem(profile.topupAmountsMinor));
+    const topupMinor = random.pickItem(profile.topupAmountsMinor);
+    await topUpCard(context, cardUid, topupMinor, buildPaymentFields(context, method));
     return { amountMinor: priceMinor };
   }
 
@@ -35,9 +55,9 @@ export function listGuestEvents(context, cardUid) {
     const stand = random.pickItem(stands);
     const client = random.pickItem(stand.clients);
     const product = random.pickItem(stand.products);
-    const note = stand.hasPriceButtons || random.getBoolean(NOTE_PROBABILITY) ? product.name : null;
+    const order = buildOrderFields(stand, product);
     const payment = await preparePayment(product.amountMinor);
-    const charge = await client.submitOperation({ type: "charge", cardUid, note, ...payment });
+    const charge = await client.submitOperation({ type: "charge", cardUid, ...order, ...payment });
     recordBalance(charge);
     if (random.getBoolean(UNDO_PROBABILITY)) {
       recordBalance(
@@ -46,10 +66,13 @@ export function listGuestEvents(context, cardUid) {
     }
   }
 
-  async function bookExitRefund() {
-    if (balanceMinor > 0 && random.getBoolean(REFUND_PROBABILITY)) {
-      await refundCard(context, cardUid, balanceMinor);
-    }
+  async function leaveVenue() {
+    if (!random.getBoolean(RETURN_PROBABILITY)) return;
+    const payoutMinor = balanceMinor + venue.cardDepositMinor;
+    const fields = { ...buildPaymentFields(context, method), ...depositFields };
+    if (payoutMinor > 0) await refundCard(context, cardUid, payoutMinor, fields);
+    const { id } = await findCard(context, cardUid);
+    await entrance.clients[0].sendRequest("POST", `/cards/${id}/return`);
   }
 
   const entryProgress = random.getNumber(0, 0.9);
@@ -58,6 +81,6 @@ export function listGuestEvents(context, cardUid) {
     progress: random.getNumber(entryProgress, exitProgress),
     run: bookPurchase,
   }));
-  const exitEvents = exitProgress < 1 ? [{ progress: exitProgress, run: bookExitRefund }] : [];
+  const exitEvents = exitProgress < 1 ? [{ progress: exitProgress, run: leaveVenue }] : [];
   return [{ progress: entryProgress, run: enterVenue }, ...purchaseEvents, ...exitEvents];
 }

@@ -3,10 +3,11 @@ import { DEMO_EMAILS } from "../demoData.js";
 export const MARKET_PROFILE = {
   account: { email: DEMO_EMAILS.market, name: "سوق الميلاد", type: "market", currency: "JOD" },
   settings: { festiveTheme: true, refundsAllowed: true, validityDays: 30 },
+  featureSettings: { bankTransferAlias: "MILADMARKET", contactPhone: "+962 6 000 0000" },
   randomSeed: 20261224,
   openingHour: 15,
   managerNames: ["منظّم السوق", "مساعد المنظّم"],
-  staffNames: ["الوردية المسائية", "الوردية النهارية"],
+  staffNames: ["المناوبة المسائية", "المناوبة النهارية"],
   managerDeviceLabel: "هاتف المنظّم",
   entrance: { name: "المدخل الرئيسي", kind: "entrance", deviceLabel: "هاتف المدخل" },
   stands: [
@@ -57,9 +58,9 @@ export const MARKET_PROFILE = {
       ],
     },
     {
-      name: "زينة الميلاد",
+      name: "شموع وأكاليل",
       kind: "stand",
-      deviceLabel: "هاتف الزينة",
+      deviceLabel: "هاتف الشموع",
       commissionBasisPoints: 0,
       products: [
         { name: "شمعة", amountMinor: 2500 },
@@ -69,6 +70,10 @@ export const MARKET_PROFILE = {
   ],
   topupAmountsMinor: [10_000, 10_000, 20_000, 20_000, 50_000],
   balancesMinor: { high: 50_000, medium: 10_000, low: 2000 },
+  paymentMethods: ["cash", "cash", "cash", "terminal", "bank_transfer"],
+  floatMinor: 50_000,
+  fee: { amountMinor: 10_000, reason: "إيجار الكشك" },
+  freeCredit: { amountMinor: 5000, reason: "وجبة المتطوعين", holderName: "فريق المتطوعين" },
   cashDifferencesMinor: [0, 0, -1000, 500, 0],
   reversalReason: "خُصم المبلغ مرتين",
   hasSplitPayments: false,

@@ -3,6 +3,7 @@ import { DEMO_EMAILS } from "../demoData.js";
 export const NIGHT_PROFILE = {
   account: { email: DEMO_EMAILS.night, name: "Rooftop Club", type: "night", currency: "ILS" },
   settings: { splitPaymentAllowed: true, refundsAllowed: true, validityDays: 30 },
+  featureSettings: { cardDepositMinor: 300, tipsAllowed: true },
   randomSeed: 20261231,
   openingHour: 20,
   managerNames: ["Duty manager", "Assistant manager"],
@@ -49,6 +50,10 @@ export const NIGHT_PROFILE = {
   ],
   topupAmountsMinor: [5000, 10_000, 10_000, 20_000],
   balancesMinor: { high: 30_000, medium: 10_000, low: 2000 },
+  paymentMethods: ["cash", "cash", "terminal"],
+  floatMinor: 20_000,
+  fee: { amountMinor: 5000, reason: "Cleaning" },
+  freeCredit: { amountMinor: 5000, reason: "Crew meal", holderName: "Sound crew" },
   cashDifferencesMinor: [0, -2000, 0, 0, 500],
   reversalReason: "Charged twice for one order",
   hasSplitPayments: true,

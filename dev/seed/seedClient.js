@@ -28,6 +28,7 @@ function createStaffClient({ app, clock }, { token, staffId }) {
   }
 
   return {
+    staffId,
     sendRequest,
     submitOperation: (fields) => sendRequest("POST", "/movements", buildOperation(fields)),
     syncOperations: (operations) =>

@@ -47,8 +47,9 @@ async function seedVenue({ pool, config, nowMs }, profile) {
       email: `incomplete-${randomUUID()}@example.com`,
       password: DEMO_PASSWORD,
     };
-    const venue = await createVenueAccount({ pool, clock }, { ...profile.account, ...credentials });
+    await createVenueAccount({ pool, clock }, { ...profile.account, ...credentials });
     const { manager, entrance, stands } = await setUpVenue({ app, clock, profile }, credentials);
+    const { venue } = await manager.sendRequest("PATCH", "/venue", profile.featureSettings);
     const random = createRandom(profile.randomSeed);
     const context = { profile, venue, manager, entrance, stands, clock, random, nowMs };
 

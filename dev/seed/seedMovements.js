@@ -1,13 +1,15 @@
 import { buildCardBatch, DEMO_CARDS } from "../demoData.js";
-import { listCurrentDayEvents, listFirstDayEvents } from "./demoCardEvents.js";
+import { listAlertEvents, listCurrentDayEvents, listFirstDayEvents } from "./demoCardEvents.js";
+import { addFloats, endShifts } from "./drawerActions.js";
 import { listGuestEvents } from "./guestEvents.js";
+import { addStandFees, payStands } from "./settlementActions.js";
 import { getCurrentPeriod, getPastPeriod } from "./tradingPeriods.js";
 
 export const CLOSED_DAYS = [
   { daysAgo: 35, guestCount: 5 },
   { daysAgo: 4, guestCount: 8 },
   { daysAgo: 3, guestCount: 10 },
-  { daysAgo: 2, guestCount: 9 },
+  { daysAgo: 2, guestCount: 9, hasPayouts: true },
   { daysAgo: 1, guestCount: 13 },
 ];
 const CURRENT_GUEST_COUNT = 45;
@@ -39,26 +41,35 @@ export async function seedMovements(context) {
   const { manager, profile } = context;
   const spareCards = [...GUEST_CARDS];
 
-  function listVisitEvents(guestCount) {
-    return spareCards.splice(0, guestCount).flatMap(({ uid }) => listGuestEvents(context, uid));
+  function listTradingEvents(guestCount) {
+    return [
+      { progress: 0, run: () => addFloats(context) },
+      ...spareCards.splice(0, guestCount).flatMap(({ uid }) => listGuestEvents(context, uid)),
+    ];
   }
 
   const demoCards = Object.values(DEMO_CARDS).map(({ uid, label }) => ({ uid, label }));
   await manager.sendRequest("POST", "/cards", { cards: [...demoCards, ...GUEST_CARDS] });
 
-  for (const [index, { daysAgo, guestCount }] of CLOSED_DAYS.entries()) {
+  for (const [index, { daysAgo, guestCount, hasPayouts }] of CLOSED_DAYS.entries()) {
     const demoEvents = index === 0 ? listFirstDayEvents(context) : [];
     await runEvents(context, getPastPeriod(context, daysAgo), [
-      ...listVisitEvents(guestCount),
+      ...listTradingEvents(guestCount),
       ...demoEvents,
     ]);
     await syncDevices(context);
+    await endShifts(context, profile.cashDifferencesMinor[index]);
     await closeLatestDay(context, profile.cashDifferencesMinor[index]);
+    if (hasPayouts) {
+      await addStandFees(context);
+      await payStands(context);
+    }
   }
 
   await runEvents(context, getCurrentPeriod(context), [
-    ...listVisitEvents(CURRENT_GUEST_COUNT),
+    ...listTradingEvents(CURRENT_GUEST_COUNT),
     ...listCurrentDayEvents(context),
+    ...listAlertEvents(context, spareCards.splice(0, 2)),
   ]);
   await syncDevices(context);
 }
