@@ -68,8 +68,11 @@ async function grantFreeCredit(context) {
 /** Two top-ups with one `slipRef` raise the alert `repeated_slip`. */
 async function repeatSlip(context, cards) {
   const amountMinor = context.profile.balancesMinor.medium;
-  const fields = buildPaymentFields(context, "terminal");
-  for (const { uid } of cards) await issueCard(context, uid, amountMinor, fields);
+  const [cashier] = context.entrance.clients;
+  const topup = { type: "topup", amountMinor, ...buildPaymentFields(context, "terminal") };
+  for (const { uid } of cards) {
+    await cashier.submitOperation({ ...topup, cardUid: uid, acceptedTermsLang: "ar" });
+  }
 }
 
 export function listAlertEvents(context, spareCards) {

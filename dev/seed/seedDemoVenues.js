@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
 import { buildApp } from "@naqra/server/app";
-import { listVenues } from "@naqra/server/modules/venues/repository";
+import { findAccountByEmail } from "@naqra/server/modules/auth/repository";
 import { createVenueAccount } from "@naqra/server/modules/venues/service";
 import { createRandom } from "../createRandom.js";
 import { DEMO_PASSWORD } from "../demoData.js";
@@ -70,9 +70,9 @@ async function seedVenue({ pool, config, nowMs }, profile) {
  * `{ email, venueId, pairingCode }` for each. Only ids and pairing codes differ between runs.
  */
 export async function seedDemoVenues({ pool, config, nowMs }) {
-  const existingEmails = (await listVenues(pool)).map(({ email }) => email);
-  const missingProfiles = [MARKET_PROFILE, NIGHT_PROFILE].filter(
-    ({ account }) => !existingEmails.includes(account.email),
-  );
+  const missingProfiles = [];
+  for (const profile of [MARKET_PROFILE, NIGHT_PROFILE]) {
+    if (!(await findAccountByEmail(pool, profile.account.email))) missingProfiles.push(profile);
+  }
   return Promise.all(missingProfiles.map((profile) => seedVenue({ pool, config, nowMs }, profile)));
 }

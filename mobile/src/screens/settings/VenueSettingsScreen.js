@@ -2,7 +2,6 @@ import { digitTextSchema } from "@naqra/domain/schemas/fields";
 import { MAX_ALIAS_LENGTH, VENUE_TYPES, venueSettingsSchema } from "@naqra/domain/schemas/venue";
 import { useWatch } from "react-hook-form";
 import ScreenLayout from "../../components/shell/ScreenLayout.js";
-import CommissionField from "../../components/stands/CommissionField.js";
 import OutdatedPhonesNotice from "../../components/team/OutdatedPhonesNotice.js";
 import CommissionField from "../../components/stands/CommissionField.js";
 import AmountField from "../../components/ui/AmountField.js";
@@ -19,11 +18,9 @@ import { useEditForm } from "../../hooks/useEditForm.js";
 import { useLocale } from "../../hooks/useLocale.js";
 import { useVenue } from "../../hooks/useVenue.js";
 import { commissionTextSchema, formatPercent } from "../../utils/percent.js";
-import { commissionTextSchema, formatPercent } from "../../utils/percent.js";
 
 const formSchema = venueSettingsSchema.omit({ termsAr: true, termsEn: true }).extend({
   validityDays: digitTextSchema.transform(Number).pipe(venueSettingsSchema.shape.validityDays),
-  defaultCommissionBasisPoints: commissionTextSchema,
   defaultCommissionBasisPoints: commissionTextSchema,
 });
 
@@ -51,7 +48,6 @@ export default function VenueSettingsScreen() {
       tipsAllowed: false,
       ...venue,
       validityDays: String(venue.validityDays),
-      defaultCommissionBasisPoints: formatPercent(venue.defaultCommissionBasisPoints ?? 0),
       defaultCommissionBasisPoints: formatPercent(venue.defaultCommissionBasisPoints ?? 0),
       contactPhone: venue.contactPhone ?? "",
       bankTransferAlias: venue.bankTransferAlias ?? "",
