@@ -18,7 +18,7 @@ async function enterCorrection(amountText) {
   await venue.stand.bookCharge(card, 3500);
   await openHomeScreen(venue.manager);
   await pressButtons("Top-up", "Correct amount");
-  await fillAmountField("Amount really paid", amountText);
+  await fillAmountField("Amount actually paid", amountText);
   await fillFields({ Reason: "Extra zero" });
 }
 

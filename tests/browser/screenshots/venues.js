@@ -43,7 +43,7 @@ export async function createLimitVenue(server, demoProfile) {
     ...(await createEmptyVenue(server, demoProfile, padName("سوق Expo 2026"))),
     settings: { refundsAllowed: true, maxBalanceMinor: MAX_AMOUNT_MINOR },
     managerNames: [padName("منظّم السوق"), "Deputy (2) نائب"],
-    staffNames: [padName("الوردية المسائية"), "وردية B-2"],
+    staffNames: [padName("المناوبة المسائية"), "مناوبة B-2"],
     stands: [{ ...demoProfile.stands[0], ...standFields }],
   };
   const credentials = { email: profile.account.email, password: DEMO_PASSWORD };

@@ -13,7 +13,7 @@ export const STATEMENT_TEXT = {
     paid: "المدفوع",
     otherDates: "رصيد خارج الفترة",
     owed: "المستحق",
-    splitCashHeld: "نقد مستلم مسبقًا",
+    splitCashHeld: "الباقي نقدًا، مستلم مسبقًا",
     date: "التاريخ",
     saleCount: "عدد المبيعات",
     total: "المجموع",
