@@ -40,7 +40,8 @@ export function searchCards(
        SELECT min(rank) AS rank, sequence, card_id FROM matches GROUP BY sequence, card_id
        ORDER BY rank, sequence DESC OFFSET $6 LIMIT $7 - $6
      )
-     SELECT ${CARD_COLUMNS} FROM page JOIN cards ON id = card_id ORDER BY rank, sequence DESC`,
+     SELECT ${CARD_COLUMNS} FROM page JOIN cards ON id = card_id
+     ORDER BY rank, returned_at DESC NULLS FIRST, sequence DESC`,
     [
       venueId,
       wholeKey,
