@@ -63,9 +63,15 @@ export function isUnusedSpare(card, movements) {
   return card.status === "spare" && movements.length === 0;
 }
 
-function evaluateReplacedCard(card) {
+function isWrittenOff(movements) {
+  return movements.some(({ type }) => type === "write_off" || type === "debt_write_off");
+}
+
+/** Checks the card to be replaced. `movements` are its movements, which a returned row needs. */
+export function evaluateReplacedCard(card, movements = []) {
   if (card.status === "replaced") return "card_replaced";
-  if (card.returnedAt && !hasFunds(card)) return "card_returned";
+  // A reversal after a write-off can credit a charge that the guest never paid for.
+  if (card.returnedAt && (!hasFunds(card) || isWrittenOff(movements))) return "card_returned";
   if (card.status === "spare") return "card_not_activated";
   return card.holdReason === "disputed" ? "card_disputed" : APPROVED;
 }
@@ -74,8 +80,8 @@ export function isCardReplaceable(card) {
   return evaluateReplacedCard(card) === APPROVED;
 }
 
-export function evaluateReplacement({ oldCard, newCard, newCardMovements = [] }) {
-  const outcome = evaluateReplacedCard(oldCard);
+export function evaluateReplacement({ oldCard, oldCardMovements, newCard, newCardMovements = [] }) {
+  const outcome = evaluateReplacedCard(oldCard, oldCardMovements);
   if (outcome !== APPROVED) return outcome;
   if (!newCard) return "unknown_card";
   return isUnusedSpare(newCard, newCardMovements) ? APPROVED : "card_not_spare";

@@ -27,8 +27,9 @@ export function replaceCard(ledger, { oldCardId, newUid, ...staffCommand }) {
   if (replacement?.uid === newUid) return { status: "duplicate", card: replacement, oldCard };
 
   const newCard = ledger.cardsByUid.get(newUid);
+  const oldCardMovements = listCardMovements(ledger, oldCard.id);
   const newCardMovements = listCardMovements(ledger, newCard?.id);
-  const outcome = evaluateReplacement({ oldCard, newCard, newCardMovements });
+  const outcome = evaluateReplacement({ oldCard, oldCardMovements, newCard, newCardMovements });
   if (outcome !== APPROVED) return { status: "rejected", code: outcome };
 
   transferFunds(ledger, staffCommand, { oldCard, newCard });

@@ -17,6 +17,7 @@ export function createModelRow(uid) {
     topupCount: 0,
     isReplacement: false,
     hasMovement: false,
+    isWrittenOff: false,
     returnedAtMs: null,
     replacement: null,
     // The top-ups and grants, each as `{ lastValidDay, isVoided }`.
@@ -177,6 +178,7 @@ export const MODEL_RULES = {
     isValid:
       ["active", "hold"].includes(row.status) &&
       !row.isDisputed &&
+      !row.isWrittenOff &&
       (!isReturned(row) || hasMoney(row)) &&
       isSpare(spareRow) &&
       !spareRow.hasMovement,
@@ -205,6 +207,7 @@ export const MODEL_RULES = {
       hasMoney(row) &&
       (isExpired(row, day) || (isReturned(row) && row.returnedAtMs < dayStartMs)),
     applyChanges() {
+      row.isWrittenOff ||= row.paidMinor !== 0;
       Object.assign(row, { paidMinor: 0, freeMinor: 0, depositMinor: 0 });
       row.returnedAtMs ??= timeMs;
     },

@@ -90,8 +90,28 @@ test("the activity entry of a return has the balance that stays on the row", asy
 
   const [{ action, details }] = (await manager.get("/activity")).body.entries;
   assert.equal(action, "card_returned");
-  assertFields(details, { amountMinor: 10_000, promoMinor: 500 });
+  assertFields(details, { amountMinor: 0, remainingMinor: 10_000, promoMinor: 500 });
 });
+
+for (const [description, elapsedMs, amountMinor] of [
+  ["has the payout, with its deposit", MINUTE_MS, 4000],
+  ["omits a refund of an earlier date", DAY_MS, 0],
+]) {
+  test(`the activity entry of a return ${description}`, async () => {
+    const { venue, manager, entrance, card } = await createVenueWithCard(server, {
+      balanceMinor: 0,
+    });
+    await venue.changeSettings({ cardDepositMinor: 1000 });
+    await entrance.bookTopup(card, 4000, { depositMinor: 1000 });
+    await entrance.bookRefund(card, 4000, { depositMinor: 1000 });
+    server.clock.advanceTime(elapsedMs);
+
+    await returnCard(entrance, card);
+
+    const [{ details }] = (await manager.get("/activity")).body.entries;
+    assertFields(details, { amountMinor, remainingMinor: 0 });
+  });
+}
 
 test("an expired balance on a returned row can be replaced onto a spare", async () => {
   const { venue, entrance, card } = await createVenueWithCard(server);
@@ -160,7 +180,7 @@ test("a search omits an empty returned row", async () => {
   assertRecords((await entrance.get("/cards?query=0011")).body.cards, [{ id }]);
 });
 
-test("a search finds a returned row that a late undo credited", async () => {
+test("a search lists a returned row that a late undo credited after its successor", async () => {
   const { entrance, stand, card, charge } = await createVenueWithSpentCard();
   const { id } = await returnCard(entrance, card);
   await stand.bookCompensation("undo", charge);

@@ -37,7 +37,14 @@ const ICONS_BY_SUBJECT = {
 
 export default function ActivityEntryList() {
   const { t } = useLocale();
-  const { formatTime, formatDay, joinParts, formatDeviceNumber, formatStandName } = useFormatters();
+  const {
+    formatAmountWithSymbol,
+    formatTime,
+    formatDay,
+    joinParts,
+    formatDeviceNumber,
+    formatStandName,
+  } = useFormatters();
   const { describeGroup } = useReviewText();
   const [filters, setFilters] = useState({ category: null, staffId: null });
   const query = useActivityEntries(filters);
@@ -56,6 +63,9 @@ export default function ActivityEntryList() {
     } = details;
     const [subject] = action.split("_");
     const holdReasonText = details.holdReason && t(`card.holdReasons.${details.holdReason}`);
+    const remainingText =
+      Boolean(details.remainingMinor) &&
+      t("activity.remainingBalance", { amount: formatAmountWithSymbol(details.remainingMinor) });
     const actorName =
       staffName ??
       (action === "device_paired" ? t("signIn.pairingCode") : t("activity.venueAccount"));
@@ -80,6 +90,7 @@ export default function ActivityEntryList() {
           subtitle={joinParts(
             ...groupParts,
             holdReasonText,
+            remainingText,
             formatDeviceNumber(details.deviceNumber),
             actorName,
             formatTime(createdAt),

@@ -1,5 +1,5 @@
 import { APPROVED, evaluateCardStatus, isCardExpired } from "@naqra/domain/cardChecks";
-import { evaluateReplacement, isCardReplaceable } from "@naqra/domain/cardLifecycle";
+import { evaluateReplacedCard } from "@naqra/domain/cardLifecycle";
 import { formatCardName } from "@naqra/domain/uid";
 import CirclePauseIcon from "lucide-react-native/icons/circle-pause";
 import WifiOffIcon from "lucide-react-native/icons/wifi-off";
@@ -78,11 +78,8 @@ export default function ReplaceCardScreen({ navigation, route }) {
     if (!isServerCard) {
       return <Notice tone="warning" icon={WifiOffIcon} message={t("replace.needsConnection")} />;
     }
-    if (!isCardReplaceable(card)) {
-      return (
-        <Notice tone="warning" message={describeError(evaluateReplacement({ oldCard: card }))} />
-      );
-    }
+    const outcome = evaluateReplacedCard(card, lookup.data.movements);
+    if (outcome !== APPROVED) return <Notice tone="warning" message={describeError(outcome)} />;
     return (
       <Panel style={styles.prompt}>
         <CardPrompt

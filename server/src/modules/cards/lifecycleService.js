@@ -6,8 +6,10 @@ import { formatCardName } from "@naqra/domain/uid";
 import { ApiError, requireRecord } from "../../errors.js";
 import { applyLedgerRule } from "../../ledger/applyLedgerRule.js";
 import { runWithVenueLock } from "../../ledger/venueLock.js";
+import { getVenueBusinessDate } from "../../lib/venueTime.js";
 import { insertActivityEntry } from "../activity/repository.js";
-import { renewCardCacheId } from "../venues/repository.js";
+import { listCardMovements } from "../movements/repository.js";
+import { findVenue, renewCardCacheId } from "../venues/repository.js";
 import { findCard, updateCard } from "./repository.js";
 
 /**
@@ -23,7 +25,7 @@ function runWithCard({ pool, clock }, caller, cardId, callback) {
     /** Calls a ledger rule with `fields` and the StaffCommand, and throws its refusal. */
     async function applyCardRule(applyRule, fields) {
       const cardUids = [fields.newUid ?? card.uid];
-      const keys = { cardIds: [cardId], cardUids, historyUids: cardUids };
+      const keys = { cardIds: [cardId], cardUids, historyUids: [card.uid, ...cardUids] };
       const result = await applyLedgerRule(client, venueId, keys, (ledger) =>
         applyRule(ledger, { ...fields, device, staffId, receivedAtMs: timeMs }),
       );
@@ -82,16 +84,32 @@ export function replaceLostCard(context, caller, { oldCardId, newUid }) {
   });
 }
 
-/** Resolves with the new spare. The entry's `amountMinor` is what stays on the returned row. */
+/** Returns the amount of the card's last movement if that is a refund of today, and otherwise 0. */
+async function getPayoutMinor(client, card, timeMs) {
+  const movements = await listCardMovements(client, card.id);
+  const lastMovement = movements.find(({ parentMovementId }) => !parentMovementId);
+  if (lastMovement?.type !== "refund") return 0;
+  const venue = await findVenue(client, card.venueId);
+  const refundDate = getVenueBusinessDate(venue, Date.parse(lastMovement.occurredAt));
+  return refundDate === getVenueBusinessDate(venue, timeMs) ? lastMovement.amountMinor : 0;
+}
+
+/** Resolves with the new spare. */
 export function returnUsedCard(context, caller, cardId) {
-  return runWithCard(context, caller, cardId, async ({ card, applyCardRule, logActivity }) => {
+  async function applyReturn({ client, card, timeMs, applyCardRule, logActivity }) {
+    const payoutMinor = await getPayoutMinor(client, card, timeMs);
     const result = await applyCardRule(returnCard, { cardId });
     if (result.status === "applied") {
-      const amounts = { amountMinor: getPaidBalanceMinor(card), promoMinor: card.promoMinor };
-      await logActivity("card_returned", amounts);
+      await logActivity("card_returned", {
+        amountMinor: payoutMinor,
+        remainingMinor: getPaidBalanceMinor(card),
+        promoMinor: card.promoMinor,
+      });
     }
     return result.card;
-  });
+  }
+
+  return runWithCard(context, caller, cardId, applyReturn);
 }
 
 export function deleteCard(context, caller, cardId) {
