@@ -1,3 +1,6 @@
+// Keeps each request of a write-off far below REQUEST_TIMEOUT_MS.
+const MAX_CARDS_PER_REQUEST = 2000;
+
 export function createWriteOffApi(client) {
   return {
     listLeftoverCards: (params) => client.get("/leftover-cards", { params }),
@@ -8,6 +11,15 @@ export function createWriteOffApi(client) {
         mediaType: "text/csv",
         ...options,
       }),
-    postWriteOff: (writeOff) => client.post("/write-offs", writeOff),
+
+    /** Repeats the request until no card remains, and calls `onProgress` with each response. */
+    async runWriteOff(writeOff, onProgress) {
+      const body = { ...writeOff, maxCardCount: MAX_CARDS_PER_REQUEST };
+      let response;
+      do {
+        response = await client.post("/write-offs", body);
+        onProgress(response);
+      } while (response.remainingCardCount > 0);
+    },
   };
 }

@@ -1,6 +1,7 @@
 import {
   DAY_MS,
   device,
+  getButton,
   getSharedCsvLines,
   openDashboard,
   openMenuItem,
@@ -27,6 +28,20 @@ test("the list is shared as CSV", async () => {
   await pressButton("Share CSV");
 
   expect(getSharedCsvLines()).toContain(`${card.uid},A-0001,,2027-02-06,,10.000,0.000,0.000`);
+});
+
+test("the cutoff can be any earlier date", async () => {
+  await pressButton(/^Expired or returned before/);
+
+  await pressButton(/\b6 Feb/);
+
+  expect(screen).toShow("No leftover balances");
+});
+
+test("the cutoff cannot be a later date", async () => {
+  await pressButton(/^Expired or returned before/);
+
+  expect(getButton(/\b8 Feb/)).toBeDisabled();
 });
 
 test("the confirmation states the count and the total", async () => {

@@ -176,6 +176,17 @@ describe("a write-off", () => {
     });
   }
 
+  test("deletes the unprocessed cards of an abandoned write-off", async () => {
+    const { venue } = await createVenueWithExpiredCards();
+    const abandonedId = randomUUID();
+    await requireSuccess(sendWriteOff(venue, { id: abandonedId, maxCardCount: 1 }));
+
+    await sendWriteOff(venue);
+
+    const sql = "SELECT card_id FROM write_off_cards WHERE write_off_id = $1";
+    assert.deepEqual((await server.pool.query(sql, [abandonedId])).rows, []);
+  });
+
   test("has one activity entry with the total of its chunks", async () => {
     const { venue } = await createVenueWithExpiredCards();
     const id = randomUUID();
@@ -221,5 +232,34 @@ describe("a write-off", () => {
     await sendWriteOff(await createTestVenue(server));
 
     assertFields(await getLeftoverTotals(venue), { cardCount: 3 });
+  });
+});
+
+describe("a charge that is reversed after its debt was written off", () => {
+  /** A charge of 5000 leaves a debt of 4000 on the card. */
+  async function createVenueWithReversedDebt() {
+    const { venue, cards } = await createVenueWithExpiredCards();
+    const charge = venue.stand.buildCharge(cards[0], 5000);
+    await venue.stand.syncOperations([charge]);
+    await requireSuccess(sendWriteOff(venue));
+    await venue.manager.bookCompensation("reversal", charge);
+    return { venue, card: cards[0] };
+  }
+
+  test("cannot be moved to a spare", async () => {
+    const { venue, card } = await createVenueWithReversedDebt();
+    const { uid } = await venue.addSpareCard();
+
+    const response = await venue.entrance.post(`/cards/${card.id}/replace`, { newUid: uid });
+
+    assertError(response, 409, "card_returned");
+  });
+
+  test("goes back to the venue with the next write-off", async () => {
+    const { venue } = await createVenueWithReversedDebt();
+
+    const { body } = await sendWriteOff(venue);
+
+    assertFields(body, { cardCount: 1, balanceMinor: 5000 });
   });
 });

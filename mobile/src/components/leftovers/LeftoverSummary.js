@@ -1,28 +1,23 @@
-import { addDaysToDate } from "@naqra/domain/businessDate";
-import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { theme } from "../../constants/theme.js";
-import { useFormatters } from "../../hooks/useFormatters.js";
+import { useBusinessDate } from "../../hooks/useBusinessDate.js";
 import { useLocale } from "../../hooks/useLocale.js";
+import DateField from "../ui/DateField.js";
 import ErrorNotice from "../ui/ErrorNotice.js";
 import Panel from "../ui/Panel.js";
-import SelectField from "../ui/SelectField.js";
 import ValueRow from "../ui/ValueRow.js";
 
-const CUTOFF_DAY_OFFSETS = [0, -7, -30, -90, -180, -365];
-
-/** Selects the cutoff date, whose options count back from the first `before`, and shows its totals. */
+/** Selects the cutoff date and shows its totals. */
 export default function LeftoverSummary({ before, totalsQuery, onChangeBefore }) {
   const { t } = useLocale();
-  const { formatDate } = useFormatters();
-  const [dates] = useState(() => CUTOFF_DAY_OFFSETS.map((offset) => addDaysToDate(before, offset)));
+  const businessDate = useBusinessDate();
   const totals = totalsQuery.data;
 
   return (
     <Panel style={styles.panel}>
-      <SelectField
+      <DateField
         label={t("leftovers.before")}
-        options={dates.map((date) => ({ value: date, label: formatDate(date) }))}
+        maxDate={businessDate}
         value={before}
         onChange={onChangeBefore}
       />

@@ -21,7 +21,7 @@ import Typography from "./Typography.js";
 
 const MAX_MONTH_DAY_COUNT = 31;
 
-function MonthGrid({ selectedDate, onSelect }) {
+function MonthGrid({ selectedDate, maxDate, onSelect }) {
   const { colors, styles } = useTheme(createStyles);
   const { t, language, isRtl } = useLocale();
   const { formatDate } = useFormatters();
@@ -38,6 +38,7 @@ function MonthGrid({ selectedDate, onSelect }) {
         role="radio"
         aria-checked={isSelected}
         label={formatDate(date)}
+        isDisabled={Boolean(maxDate) && date > maxDate}
         onPress={() => onSelect(date)}
         style={selectStyles(styles, "day", { selected: isSelected })}
       >
@@ -62,6 +63,7 @@ function MonthGrid({ selectedDate, onSelect }) {
         <IconButton
           icon={isRtl ? ChevronLeftIcon : ChevronRightIcon}
           label={t("dateRange.nextMonth")}
+          isDisabled={Boolean(maxDate) && month.to >= maxDate}
           onPress={() => setMonth(getMonthRange(addDaysToDate(month.to, 1)))}
         />
       </View>
@@ -72,8 +74,8 @@ function MonthGrid({ selectedDate, onSelect }) {
   );
 }
 
-/** `value` is a business date, such as "2027-01-07", which has no time zone. */
-export default function DateField({ label, value, onChange }) {
+/** `value` and the optional `maxDate` are business dates, such as "2027-01-07". */
+export default function DateField({ label, value, maxDate, onChange }) {
   const { t } = useLocale();
   const { formatDate } = useFormatters();
   const [isOpen, setIsOpen] = useState(false);
@@ -98,7 +100,7 @@ export default function DateField({ label, value, onChange }) {
           footer={<PillButton variant="outline" label={t("common.cancel")} onPress={closeDialog} />}
           onClose={closeDialog}
         >
-          <MonthGrid selectedDate={value} onSelect={selectDate} />
+          <MonthGrid selectedDate={value} maxDate={maxDate} onSelect={selectDate} />
         </DialogFrame>
       )}
     </>

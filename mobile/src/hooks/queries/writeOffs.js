@@ -6,9 +6,6 @@ import { usePagedQuery } from "../usePagedQuery.js";
 import { useRuntime } from "../useRuntime.js";
 import { LEDGER_QUERY_KEYS, queryKeys } from "./queryKeys.js";
 
-// Keeps each request of a write-off far below REQUEST_TIMEOUT_MS.
-const MAX_CARDS_PER_REQUEST = 2000;
-
 export function useLeftoverCards(before) {
   const { writeOffApi } = useRuntime().services;
   return usePagedQuery({
@@ -51,16 +48,10 @@ export function useWriteOff() {
   const { services, adapters } = useRuntime();
   const [progress, setProgress] = useState(null);
 
-  const action = useAction(
-    async (writeOff) => {
-      let response;
-      do {
-        response = await services.writeOffApi.postWriteOff(writeOff);
-        setProgress(response);
-      } while (response.remainingCardCount > 0);
-    },
-    { invalidates: LEDGER_QUERY_KEYS, isErrorInline: true },
-  );
+  const action = useAction((writeOff) => services.writeOffApi.runWriteOff(writeOff, setProgress), {
+    invalidates: LEDGER_QUERY_KEYS,
+    isErrorInline: true,
+  });
 
   function startWriteOff(before, confirmedTotals) {
     setProgress({ remainingCardCount: confirmedTotals.cardCount });
@@ -69,7 +60,6 @@ export function useWriteOff() {
       before,
       expectedCardCount: confirmedTotals.cardCount,
       expectedBalanceMinor: confirmedTotals.balanceMinor,
-      maxCardCount: MAX_CARDS_PER_REQUEST,
     });
   }
 

@@ -109,6 +109,16 @@ export function takeWriteOffCards(database, { venueId, id, remainingCardCount })
   );
 }
 
+/** Deletes the unprocessed cards of each write-off whose date is `before` or earlier. */
+export function deleteWriteOffCards(database, { venueId, before }) {
+  return executeStatement(
+    database,
+    `DELETE FROM write_off_cards WHERE venue_id = $1
+     AND write_off_id IN (SELECT id FROM write_offs WHERE venue_id = $1 AND before <= $2)`,
+    [venueId, before],
+  );
+}
+
 /** Replaces the details of the activity entry whose details have the same `writeOffId`. */
 export function updateWriteOffActivity(database, venueId, details) {
   return executeStatement(

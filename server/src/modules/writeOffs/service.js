@@ -9,6 +9,7 @@ import { getBusinessDateStartMs, getVenueBusinessDate } from "../../lib/venueTim
 import { insertActivityEntry } from "../activity/repository.js";
 import { findVenue } from "../venues/repository.js";
 import {
+  deleteWriteOffCards,
   findWriteOff,
   insertWriteOff,
   insertWriteOffCards,
@@ -116,6 +117,8 @@ async function processChunk(client, caller, { id, chunkSize, timeMs }) {
     remainingCardCount,
   };
   await updateWriteOff(client, writeOff);
+  // A completed write-off has covered the cards of those that were abandoned before it.
+  if (takenCardCount > 0 && remainingCardCount === 0) await deleteWriteOffCards(client, writeOff);
   if (results.length > 0) {
     const isNewEntry = previous.cardCount === 0;
     await saveActivityEntry(client, caller, { writeOff, isNewEntry, timeMs });
