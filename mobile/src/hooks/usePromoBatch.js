@@ -34,30 +34,34 @@ export function usePromoBatch({ type, amountMinor, reason }) {
     setTaps((currentTaps) => [tap, ...currentTaps.filter((otherTap) => otherTap.uid !== uid)]);
   }
 
-  /** Recognizes this batch's grant from before a restart, or from another device. */
-  function isSameGrant(movement) {
-    return (
-      movement.type === "promo_grant" &&
-      movement.amountMinor === amountMinor &&
-      movement.reason === reason &&
-      serverClock.getBusinessDate(venue, Date.parse(movement.occurredAt)) ===
-        serverClock.getBusinessDate(venue, serverClock.getTimeMs())
-    );
+  async function listMovements(filters) {
+    return (await services.movementApi.listMovements(filters)).movements;
   }
 
-  function hasUnrevokedGrant(newestMovements) {
-    const movement = newestMovements.find((row) => row.type === "promo_revoke" || isSameGrant(row));
-    return movement?.type === "promo_grant";
+  /** Recognizes this batch's grant of today from before a restart, or from another device. */
+  async function hasUnrevokedGrant(cardId) {
+    const businessDate = serverClock.getBusinessDate(venue, serverClock.getTimeMs());
+    const grants = await listMovements({ cardId, type: "promo_grant", from: businessDate });
+    const grant = grants.find((row) => row.amountMinor === amountMinor && row.reason === reason);
+    if (!grant) return false;
+    const revocations = await listMovements({
+      cardId,
+      type: "promo_revoke",
+      from: grant.occurredAt,
+    });
+    return revocations.length === 0;
   }
 
   /** Resolves with the tap's status. */
-  async function bookCard(uid) {
+  async function bookCard(uid, { isSecondGrant }) {
     // An operation without a response is sent again, so the server deduplicates it by id.
     let { operation } = tapsByUidRef.current.get(uid);
     if (!operation) {
-      const { card, movements } = await services.cardApi.lookUpCard(uid);
+      const { card } = await services.cardApi.lookUpCard(uid);
       updateTap(uid, { label: card.label });
-      if (type === "promo_grant" && hasUnrevokedGrant(movements)) return "alreadyGranted";
+      if (type === "promo_grant" && !isSecondGrant && (await hasUnrevokedGrant(card.id))) {
+        return "alreadyGranted";
+      }
       if (type === "promo_revoke" && card.promoMinor === 0) return "noPromo";
       operation = offlineClient.createOperation({
         type,
@@ -81,7 +85,8 @@ export function usePromoBatch({ type, amountMinor, reason }) {
     return { status: "failed", errorCode: error.code, operation: null };
   }
 
-  async function submitCard(uid) {
+  /** `isSecondGrant` credits a card whose status is `alreadyGranted`. */
+  async function submitCard(uid, { isSecondGrant = false } = {}) {
     const previousStatus = tapsByUidRef.current.get(uid)?.status;
     if (previousStatus === "pending") return;
     if (previousStatus === "booked") {
@@ -90,7 +95,7 @@ export function usePromoBatch({ type, amountMinor, reason }) {
       return;
     }
     updateTap(uid, { status: "pending" });
-    const changes = await bookCard(uid).then(
+    const changes = await bookCard(uid, { isSecondGrant }).then(
       (status) => ({ status }),
       (error) => toFailureChanges(uid, error),
     );

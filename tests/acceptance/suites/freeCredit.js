@@ -91,6 +91,32 @@ test("the same batch after a restart does not credit a card again", async () => 
   expect(await venue.getBalance(card)).toBe(15_000);
 });
 
+describe("a card that another device credited today", () => {
+  beforeEach(async () => {
+    const grant = await venue.manager.buildGrant(card, 5000);
+    await venue.manager.bookOperation({ ...grant, reason: "Volunteer meal" });
+    await startGrants();
+  });
+
+  test("is not credited again after 12 charges", async () => {
+    for (let index = 0; index < 12; index += 1) await venue.stand.bookCharge(card, 250);
+
+    await tapCards(card);
+
+    expect(screen).toShow(/^Already got this credit today/);
+    expect(await venue.getBalance(card)).toBe(12_000);
+  });
+
+  test("is credited again after a confirmation", async () => {
+    await tapCards(card);
+    await pressButton(/Press here to give it again/);
+
+    await pressButton("Give again");
+
+    expect(await venue.getBalance(card)).toBe(20_000);
+  });
+});
+
 test("a refused card is credited once its hold is lifted", async () => {
   await venue.holdCard(card);
   await startGrants();

@@ -28,16 +28,16 @@ export function describePromoTap(tap, { t, describeError, formatAmountWithSymbol
     : t(`freeCredit.booked.${operation.type}`, { amount });
 }
 
-export default function PromoTapRow({ tap, onRetry }) {
+export default function PromoTapRow({ tap, onRetry, onSecondGrant }) {
   const { t } = useLocale();
   const formatters = useFormatters();
-  const canRetry = tap.status === "unknown" || tap.status === "failed";
+  const handlersByStatus = { unknown: onRetry, failed: onRetry, alreadyGranted: onSecondGrant };
   return (
     <ListRow
       {...APPEARANCE_BY_STATUS[tap.status]}
       title={t("card.name", { name: formatCardName(tap) })}
       subtitle={describePromoTap(tap, { t, ...formatters })}
-      onPress={canRetry ? onRetry : undefined}
+      onPress={handlersByStatus[tap.status]}
     />
   );
 }

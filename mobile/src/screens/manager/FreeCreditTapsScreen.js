@@ -1,3 +1,4 @@
+import { formatCardName } from "@naqra/domain/uid";
 import { sumBy } from "es-toolkit";
 import PromoTapRow, { describePromoTap } from "../../components/freeCredit/PromoTapRow.js";
 import CardPrompt from "../../components/reader/CardPrompt.js";
@@ -5,6 +6,7 @@ import ScreenLayout from "../../components/shell/ScreenLayout.js";
 import Panel from "../../components/ui/Panel.js";
 import PillButton from "../../components/ui/PillButton.js";
 import ValueRow from "../../components/ui/ValueRow.js";
+import { useConfirmation } from "../../hooks/useConfirmation.js";
 import { useDiscardGuard } from "../../hooks/useDiscardGuard.js";
 import { useFormatters } from "../../hooks/useFormatters.js";
 import { useKeepAwake } from "../../hooks/useKeepAwake.js";
@@ -18,6 +20,7 @@ export default function FreeCreditTapsScreen({ route, navigation }) {
   const { batch } = route.params;
   const { t } = useLocale();
   const formatters = useFormatters();
+  const requestConfirmation = useConfirmation();
   const { taps, submitCard } = usePromoBatch(batch);
   useKeepAwake();
   const bookedTaps = taps.filter(({ status }) => status === "booked");
@@ -33,6 +36,16 @@ export default function FreeCreditTapsScreen({ route, navigation }) {
       confirmLabel: t("freeCredit.leave"),
     },
   );
+
+  async function confirmSecondGrant(tap) {
+    const amount = formatters.formatAmountWithSymbol(batch.amountMinor);
+    const isConfirmed = await requestConfirmation({
+      title: t("freeCredit.secondGrantTitle", { amount }),
+      message: t("freeCredit.secondGrantMessage", { name: formatCardName(tap) }),
+      confirmLabel: t("freeCredit.secondGrantConfirm"),
+    });
+    if (isConfirmed) submitCard(tap.uid, { isSecondGrant: true });
+  }
 
   const promptText =
     batch.type === "promo_grant"
@@ -62,7 +75,7 @@ export default function FreeCreditTapsScreen({ route, navigation }) {
         isCompact={taps.length > 0}
         isContinuous
         startsSession
-        onCard={submitCard}
+        onCard={(uid) => submitCard(uid)}
       />
       {taps.length > 0 && (
         <Panel hasRows>
@@ -72,7 +85,12 @@ export default function FreeCreditTapsScreen({ route, navigation }) {
             amountMinor={sumBy(bookedTaps, ({ operation }) => operation.amountMinor)}
           />
           {visibleTaps.map((tap) => (
-            <PromoTapRow key={tap.uid} tap={tap} onRetry={() => submitCard(tap.uid)} />
+            <PromoTapRow
+              key={tap.uid}
+              tap={tap}
+              onRetry={() => submitCard(tap.uid)}
+              onSecondGrant={() => confirmSecondGrant(tap)}
+            />
           ))}
         </Panel>
       )}
