@@ -28,6 +28,13 @@ function buildUnderstatedArchive(byteCount) {
   return Buffer.concat([header, data]);
 }
 
+/** Returns an uncompressed workbook in which one digit of a UID differs from the checksummed one. */
+function buildCorruptedWorkbook() {
+  const bytes = Buffer.from(zipParts(buildWorkbookParts({ Cards: ROWS }), { level: 0 }));
+  bytes.write("05", bytes.indexOf(CARDS[0].uid));
+  return bytes;
+}
+
 test("reads every card of a workbook", async () => {
   assert.deepEqual((await parseWorkbook(buildWorkbook(ROWS))).cards, CARDS);
 });
@@ -105,6 +112,7 @@ describe("refuses", () => {
       () => zipParts({ "content.xml": "<a/>" }),
       "invalid_workbook",
     ],
+    ["a part with a wrong checksum", buildCorruptedWorkbook, "invalid_workbook"],
     ["a truncated archive", () => buildWorkbook(ROWS).subarray(0, 400), "invalid_workbook"],
     [
       "malformed XML",

@@ -65,8 +65,11 @@ export function buildWorkbookParts(rowsBySheetName) {
   };
 }
 
-export function zipParts(xmlByPath) {
-  return zipSync(mapValues(xmlByPath, (xml) => strToU8(xml)));
+export function zipParts(xmlByPath, options) {
+  return zipSync(
+    mapValues(xmlByPath, (xml) => strToU8(xml)),
+    options,
+  );
 }
 
 /** Returns the bytes of an .xlsx file with one sheet. */

@@ -1,6 +1,8 @@
+import crc32 from "crc-32";
 import { DecodeUTF8, Unzip, UnzipInflate } from "fflate";
 import { Parser } from "saxen";
 import { CardListError } from "../errors.js";
+import { readChecksums } from "./checksums.js";
 
 // 200,000 rows of three columns take about 65 MB as LibreOffice writes them.
 export const MAX_INFLATED_BYTES = 100 * 1024 * 1024;
@@ -24,6 +26,7 @@ function splitBytes(bytes, chunkLength) {
 /** Returns the XML parts of a ZIP archive, as a Map from path to byte chunks. */
 export async function inflateParts(bytes, progress) {
   const partsByPath = new Map();
+  const checksumsByPath = new Map();
   let inflatedByteCount = 0;
   const unzip = new Unzip((file) => {
     if (!READ_PART_PATH.test(file.name)) return;
@@ -32,6 +35,7 @@ export async function inflateParts(bytes, progress) {
     file.ondata = (error, data) => {
       if (error) throw error;
       inflatedByteCount += data.length;
+      checksumsByPath.set(file.name, crc32.buf(data, checksumsByPath.get(file.name)));
       part.push(...splitBytes(data, XML_CHUNK_BYTES));
     };
     file.start();
@@ -50,6 +54,11 @@ export async function inflateParts(bytes, progress) {
     // The sizes that an archive declares can be false, so the output is counted.
     if (inflatedByteCount > MAX_INFLATED_BYTES) throw new CardListError("workbook_too_large");
     await progress.report(index / chunks.length);
+  }
+
+  const expectedChecksums = readChecksums(bytes);
+  for (const [path, checksum] of checksumsByPath) {
+    if (checksum !== expectedChecksums.get(path)) throwInvalidWorkbook();
   }
   return partsByPath;
 }
