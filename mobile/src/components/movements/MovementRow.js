@@ -1,9 +1,12 @@
 import { formatMovementAmount, getMovementType, MOVEMENT_TYPES } from "@naqra/domain/movementTypes";
 import ArrowLeftRightIcon from "lucide-react-native/icons/arrow-left-right";
 import BanknoteIcon from "lucide-react-native/icons/banknote";
+import EraserIcon from "lucide-react-native/icons/eraser";
+import GiftIcon from "lucide-react-native/icons/gift";
 import HandCoinsIcon from "lucide-react-native/icons/hand-coins";
 import PlusIcon from "lucide-react-native/icons/plus";
 import ReceiptTextIcon from "lucide-react-native/icons/receipt-text";
+import ShieldCheckIcon from "lucide-react-native/icons/shield-check";
 import ShoppingBagIcon from "lucide-react-native/icons/shopping-bag";
 import Undo2Icon from "lucide-react-native/icons/undo-2";
 import { useDeviceRole } from "../../hooks/useDeviceRole.js";
@@ -22,6 +25,11 @@ const APPEARANCE_BY_TYPE = {
   cash_part: { icon: BanknoteIcon, tone: "neutral" },
   transfer_out: { icon: ArrowLeftRightIcon, tone: "violet" },
   transfer_in: { icon: ArrowLeftRightIcon, tone: "violet" },
+  deposit: { icon: ShieldCheckIcon, tone: "neutral" },
+  promo_grant: { icon: GiftIcon, tone: "primary" },
+  promo_revoke: { icon: GiftIcon, tone: "neutral" },
+  write_off: { icon: EraserIcon, tone: "neutral" },
+  debt_write_off: { icon: EraserIcon, tone: "neutral" },
 };
 const COMPENSATION_APPEARANCE = { icon: Undo2Icon, tone: "warning" };
 const NEUTRAL_APPEARANCE = { icon: ReceiptTextIcon, tone: "neutral" };

@@ -60,6 +60,9 @@ li {
   padding: 8px 0;
   border-bottom: 1px solid #f1f5f9;
 }
+li bdi {
+  display: inline-block;
+}
 li > b {
   flex: none;
 }
