@@ -46,7 +46,7 @@ export function openOfflineState(adapters) {
     listQueuedEntries,
     listQueuedCardEntries,
     serverClock,
-    /** `{ venue, stand, staff, utcOffsetTransitions, profileHash }` from the last sync. */
+    /** The venue, stand, staff and other profile fields of the last sync. */
     profile,
     standDay: openStandDay(fileStorage, { serverClock, profile, listQueuedEntries }),
     syncLimits: createSyncLimits(),

@@ -8,6 +8,7 @@ const PROFILE_KEYS = [
   "device",
   "utcOffsetTransitions",
   "minimumAppVersion",
+  "hasBalancePage",
   "profileHash",
 ];
 

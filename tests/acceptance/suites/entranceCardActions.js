@@ -1,5 +1,6 @@
 import QRCode from "react-native-qrcode-svg";
 import {
+  advanceTime,
   BANK_CARD,
   DAY_MS,
   device,
@@ -10,8 +11,10 @@ import {
   pressButtons,
   runUntilIdle,
   screen,
+  server,
   setNetworkMode,
   suspendApp,
+  SYNC_INTERVAL_MS,
   tapCardOnReader,
 } from "../support/index.js";
 
@@ -40,6 +43,25 @@ test("the QR code is shown again without a payment", async () => {
 
   const { body } = await venue.entrance.post(`/cards/${card.id}/balance-link`, {});
   expect(screen.UNSAFE_getByType(QRCode).props.value).toBe(`${body.url}?lang=ar`);
+});
+
+test("no QR code is offered without PUBLIC_URL", async () => {
+  await server.setHasPublicUrl(false);
+
+  await advanceTime(2 * SYNC_INTERVAL_MS);
+
+  expect(getButton("Holder name")).toBeEnabled();
+  expect(screen.queryByRole("button", { name: "Show QR code" })).toBeNull();
+});
+
+test("no QR code is offered after a full refund", async () => {
+  await pressButton("Clear card");
+  await venue.entrance.bookRefund(card, 10_000);
+
+  await tapCardOnReader(card);
+
+  expect(getButton("New guest")).toBeEnabled();
+  expect(screen.queryByRole("button", { name: "Show QR code" })).toBeNull();
 });
 
 test("every action that needs a connection is disabled offline", async () => {

@@ -31,7 +31,7 @@ async function tapCards(...cards) {
 }
 
 async function tapAndLoseResponse() {
-  const resumeResponses = device.transport.pauseResponses("/movements");
+  const resumeResponses = device.transport.pauseResponses("/movements", "post");
   await tapCards(card);
   await advanceTime(REQUEST_TIMEOUT_MS);
   await runUntilIdle(resumeResponses);

@@ -20,7 +20,7 @@ export function createTransport() {
     newTasks.push(request);
     requestPaths.push(config.url);
     const response = await request;
-    if (config.url === pause?.path) await pause.promise;
+    if (pause?.matchesRequest(config)) await pause.promise;
     return { ...response, data: transformBody(response.data) };
   }
 
@@ -52,13 +52,18 @@ export function createTransport() {
       droppedPath = path;
     },
 
-    /** The server applies requests to `path`, but the app waits. Returns `resumeResponses`. */
-    pauseResponses(path) {
+    /**
+     * The server applies requests to `path`, but the app waits. `method`, such as "post", is
+     * optional. Returns `resumeResponses`.
+     */
+    pauseResponses(path, method) {
       let resumeResponses;
       const promise = new Promise((resolve) => {
         resumeResponses = resolve;
       });
-      pause = { path, promise };
+      const matchesRequest = (config) =>
+        config.url === path && (!method || config.method === method);
+      pause = { matchesRequest, promise };
       return resumeResponses;
     },
   };

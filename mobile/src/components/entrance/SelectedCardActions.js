@@ -10,15 +10,17 @@ import { useBalanceLinkRequest } from "../../hooks/queries/cards.js";
 import { useBusinessDate } from "../../hooks/useBusinessDate.js";
 import { useConfirmation } from "../../hooks/useConfirmation.js";
 import { useLocale } from "../../hooks/useLocale.js";
+import { useQueueStatus } from "../../hooks/useQueueStatus.js";
 import { useReturnNotes } from "../../hooks/useReturnNotes.js";
 import { useToast } from "../../hooks/useToast.js";
 import { useVenue } from "../../hooks/useVenue.js";
+import { canShowBalanceLink } from "../../utils/balanceLink.js";
 import { getReturnAmounts } from "../../utils/returnAmounts.js";
 import IconButton from "../ui/IconButton.js";
 import PillButton from "../ui/PillButton.js";
 
 /** The less frequent actions on an active card. Each needs a connection. */
-export default function SelectedCardActions({ card, isDisabled }) {
+export default function SelectedCardActions({ card, movements, isDisabled }) {
   const { t } = useLocale();
   const navigation = useNavigation();
   const venue = useVenue();
@@ -28,6 +30,10 @@ export default function SelectedCardActions({ card, isDisabled }) {
   const listReturnNotes = useReturnNotes();
   const cardReturn = useCardChange("return");
   const linkRequest = useBalanceLinkRequest();
+  const hasBalancePage = useQueueStatus(({ profile }) => profile?.hasBalancePage);
+  // A deposit_return is a part of its refund.
+  const lastMovement = movements.find(({ type }) => type !== "deposit_return");
+  const hasQrCode = hasBalancePage && canShowBalanceLink(card, lastMovement?.type);
 
   function confirmReissue() {
     const notes = listReturnNotes(getReturnAmounts({ card, venue, businessDate }));
@@ -74,13 +80,15 @@ export default function SelectedCardActions({ card, isDisabled }) {
         isDisabled={isDisabled}
         onPress={() => navigation.navigate("HolderName", { card })}
       />
-      <IconButton
-        isOutlined
-        icon={QrCodeIcon}
-        label={t("entrance.showQrCode")}
-        isDisabled={isDisabled}
-        onPress={() => linkRequest.runAction(card.id, showQrCode)}
-      />
+      {hasQrCode && (
+        <IconButton
+          isOutlined
+          icon={QrCodeIcon}
+          label={t("entrance.showQrCode")}
+          isDisabled={isDisabled}
+          onPress={() => linkRequest.runAction(card.id, showQrCode)}
+        />
+      )}
     </View>
   );
 }

@@ -1,4 +1,3 @@
-import { getPaidBalanceMinor } from "@naqra/domain/cardChecks";
 import WifiOffIcon from "lucide-react-native/icons/wifi-off";
 import { StyleSheet, View } from "react-native";
 import { useBalanceUrl } from "../../hooks/queries/cards.js";
@@ -6,6 +5,7 @@ import { useFormatters } from "../../hooks/useFormatters.js";
 import { useLocale } from "../../hooks/useLocale.js";
 import { useOfflineTopupText } from "../../hooks/useOfflineTopupText.js";
 import { useTheme } from "../../hooks/useTheme.js";
+import { canShowBalanceLink } from "../../utils/balanceLink.js";
 import Notice from "../ui/Notice.js";
 import Typography from "../ui/Typography.js";
 import BalanceQrCode from "./BalanceQrCode.js";
@@ -17,9 +17,7 @@ export default function GuestReceipt({ result: { operation, card, isOffline } })
   const { colors } = useTheme();
   const { t } = useLocale();
   const { formatAmountWithSymbol } = useFormatters();
-  // The link of an emptied card would show the next guest's balance.
-  const isEmptied = type === "refund" && getPaidBalanceMinor(card) <= 0;
-  const balanceUrl = useBalanceUrl(isOffline || isEmptied ? null : card.id);
+  const balanceUrl = useBalanceUrl(!isOffline && canShowBalanceLink(card, type) ? card.id : null);
   const offlineText = useOfflineTopupText({ acceptedTermsLang, isForGuest: true });
   const amount = formatAmountWithSymbol(amountMinor);
 

@@ -147,7 +147,13 @@ export default function EntranceHomeScreen({ navigation }) {
           <CardOverview lookup={lookup} movementCount={MOVEMENT_COUNT}>
             {topupRefusalText && <Notice tone="warning" message={topupRefusalText} />}
             {/* A cached row has no id. */}
-            {card?.id && <SelectedCardActions card={card} isDisabled={isPending || isOffline} />}
+            {card?.id && (
+              <SelectedCardActions
+                card={card}
+                movements={lookup.data.movements}
+                isDisabled={isPending || isOffline}
+              />
+            )}
           </CardOverview>
         )}
       </ScrollView>

@@ -44,6 +44,7 @@ export const syncResponseSchema = z.object({
   staff: z.array(deviceStaffMemberSchema).optional(),
   device: deviceSchema.pick({ number: true, label: true }).optional(),
   utcOffsetTransitions: z.array(utcOffsetTransitionSchema).optional(),
+  hasBalancePage: z.boolean().optional(),
   profileHash: z.string(),
   minimumAppVersion: z.string().nullable(),
   standDay: standDaySchema.extend({ movements: z.array(standDayMovementSchema) }).optional(),

@@ -53,6 +53,7 @@ async function getProfile({ pool, config, clock }, { device, venue, knownProfile
     device: { number, label },
     utcOffsetTransitions,
     minimumAppVersion,
+    hasBalancePage: config.publicUrl !== null,
   };
   const profileHash = computeFingerprint(JSON.stringify(profile));
   return profileHash === knownProfileHash
