@@ -101,11 +101,18 @@ export function markDayClosed(database, dayId, closing) {
   );
 }
 
+/** A void shows its target's slip, so that a slip's rows in a report add up to the bank's figure. */
+export const REPORT_SLIP_COLUMN = `
+  coalesce(movement.slip_ref, (
+    SELECT target.slip_ref FROM movements AS target
+    WHERE target.venue_id = movement.venue_id AND target.id = movement.ref_movement_id
+  )) AS slip_ref`;
+
 export function listReportRows(database, venueId, { dayId, afterSequence, limit }) {
   return queryRows(
     database,
     `SELECT
-       movement.sequence, occurred_at, type, method, amount_minor, slip_ref, reason,
+       movement.sequence, occurred_at, type, method, amount_minor, reason, ${REPORT_SLIP_COLUMN},
        ${MOVEMENT_NAME_COLUMNS}
      FROM (
        SELECT * FROM movements WHERE venue_id = $1 AND day_id = $2 AND sequence > $3

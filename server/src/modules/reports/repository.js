@@ -1,5 +1,6 @@
 import { queryRow, queryRows } from "../../database/query.js";
 import { MOVEMENT_NAME_COLUMNS, MOVEMENT_NAME_JOINS } from "../days/closedNames.js";
+import { REPORT_SLIP_COLUMN } from "../days/repository.js";
 
 /** Returns 0 when the venue has no movement. */
 export async function findLastSequence(database, venueId) {
@@ -16,7 +17,7 @@ export function listWorkbookMovements(database, venueId, page) {
     database,
     `SELECT
        movement.id, movement.sequence, movement.stand_id, occurred_at, type, method, amount_minor,
-       slip_ref, note, reason, is_cancel, offline, is_received_after_close,
+       note, reason, is_cancel, offline, is_received_after_close, ${REPORT_SLIP_COLUMN},
        coalesce(ref_movement_id, parent_movement_id, corrected_movement_id) AS related_id,
        ${MOVEMENT_NAME_COLUMNS}
      FROM (
