@@ -1,7 +1,9 @@
 // Usage: npm run simulate -- [--backend memory|postgres] [--seed N | --seed-count N]
+//        npm run simulate -- --scenario event [--seed N]
 import { parseArgs } from "node:util";
 import { startMemoryBackend, startPostgresBackend } from "./backends.js";
 import { listReachedCases } from "./coverage.js";
+import { rehearseEvent } from "./event/rehearseEvent.js";
 import { runSimulation, STEP_COUNT } from "./runSimulation.js";
 
 const BACKENDS = {
@@ -18,14 +20,26 @@ function parsePositiveInteger(optionName, text) {
 
 function parseOptions() {
   const stringOption = { type: "string" };
-  const options = { backend: stringOption, seed: stringOption, "seed-count": stringOption };
+  const options = {
+    scenario: { ...stringOption, default: "faults" },
+    backend: stringOption,
+    seed: stringOption,
+    "seed-count": stringOption,
+  };
   const { values } = parseArgs({ options });
+  if (!["faults", "event"].includes(values.scenario)) {
+    throw new Error(`--scenario must be faults or event, received ${values.scenario}`);
+  }
+  if (values.scenario === "event" && (values.backend || values["seed-count"])) {
+    throw new Error("--scenario event takes neither --backend nor --seed-count");
+  }
   if (values.backend && !Object.hasOwn(BACKENDS, values.backend)) {
     throw new Error(`--backend must be memory or postgres, received ${values.backend}`);
   }
   const seed = parsePositiveInteger("seed", values.seed);
   const defaultBackendNames = seed ? ["memory"] : Object.keys(BACKENDS);
   return {
+    scenario: values.scenario,
     seed,
     seedCount: parsePositiveInteger("seed-count", values["seed-count"]),
     backendNames: values.backend ? [values.backend] : defaultBackendNames,
@@ -53,8 +67,7 @@ async function runSeeds(backend, seedCount) {
   console.log(`${backend.name}: ${seedCount} seeds of ${STEP_COUNT} steps passed in ${seconds} s`);
 }
 
-async function main() {
-  const { seed, seedCount, backendNames } = parseOptions();
+async function simulateFaults({ seed, seedCount, backendNames }) {
   for (const backendName of backendNames) {
     const { startBackend, defaultSeedCount } = BACKENDS[backendName];
     const backend = await startBackend();
@@ -67,4 +80,6 @@ async function main() {
   }
 }
 
-await main();
+const options = parseOptions();
+if (options.scenario === "event") await rehearseEvent(options.seed ?? 1);
+else await simulateFaults(options);
