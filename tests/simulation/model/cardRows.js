@@ -15,6 +15,7 @@ export function createSpareRow({ id, uid }) {
     returnedAt: null,
     replacementRow: null,
     isReplacement: false,
+    isWrittenOff: false,
     hasMovements: false,
     /** The charges, top-ups and refunds that were booked on this row. */
     bookings: [],

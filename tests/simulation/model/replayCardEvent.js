@@ -48,6 +48,7 @@ const isUnusedSpare = (row) => row.status === "spare" && !row.hasMovements;
 function replaceCard(model, { row, newCardId }) {
   const newRow = findRow(model, newCardId);
   if (row.status !== "active" && row.holdReason !== "lost") return false;
+  if (row.isWrittenOff) return false;
   if ((row.returnedAt && !hasFunds(row)) || !isUnusedSpare(newRow)) return false;
   const movedFields = ["balanceMinor", "promoMinor", "validUntil", "termsAnswer", "guest"];
   Object.assign(newRow, pick(row, movedFields), { status: "active", isReplacement: true });
@@ -81,7 +82,10 @@ function writeOffCards({ rows }, { before, totals, timeMs }) {
     cardCount: leftoverRows.length,
     balanceMinor: sumBy(leftoverRows, ({ balanceMinor }) => balanceMinor),
   });
-  for (const row of leftoverRows) markReturned(Object.assign(row, NO_FUNDS), timeMs);
+  for (const row of leftoverRows) {
+    row.isWrittenOff ||= getPaidMinor(row) !== 0;
+    markReturned(Object.assign(row, NO_FUNDS), timeMs);
+  }
   return true;
 }
 
