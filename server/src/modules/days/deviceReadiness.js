@@ -8,6 +8,7 @@ const LISTED_FIELDS = [
   "id",
   "number",
   "label",
+  "lastStaffId",
   "lastStaffName",
   "standName",
   "lastSyncAt",
@@ -69,10 +70,7 @@ function listDevicesAtClose(devices, { skippedDevices }) {
   });
 }
 
-/**
- * Returns the devices that were revoked while `day` was open and before they had synced it.
- * `lastStaffId` made the device's last movement of the day, and is null when it has none.
- */
+/** Returns the devices that were revoked while `day` was open and before they had synced it. */
 export async function listRevokedDevices(database, { venue, day }) {
   const getBusinessDate = (timeMs) => getVenueBusinessDate(venue, timeMs);
   const allDevices = await listSellingDevices(database, venue.id);
@@ -81,17 +79,5 @@ export async function listRevokedDevices(database, { venue, day }) {
     (device) =>
       isRevokedBeforeSync(device, { day, getBusinessDate }) && !isRevokedBeforeDay(device, day),
   );
-  if (devices.length === 0) return [];
-
-  const lastMovements = await queryRows(
-    database,
-    `SELECT DISTINCT ON (device_id) device_id, staff_id FROM movements
-     WHERE venue_id = $1 AND day_id = $2 AND device_id = ANY($3)
-     ORDER BY device_id, sequence DESC`,
-    [venue.id, day.id, devices.map(({ id }) => id)],
-  );
-  return devices.map((device) => ({
-    ...pick(device, LISTED_FIELDS),
-    lastStaffId: lastMovements.find(({ deviceId }) => deviceId === device.id)?.staffId ?? null,
-  }));
+  return devices.map((device) => pick(device, LISTED_FIELDS));
 }

@@ -16,7 +16,7 @@ const unsyncedDeviceSchema = listedDeviceSchema
     lastStaffName: true,
   })
   .partial({ number: true, lastStaffName: true })
-  .extend({ revokedAt: z.iso.datetime().nullish() });
+  .extend({ revokedAt: z.iso.datetime().nullish(), lastStaffId: z.guid().nullish() });
 
 export const daySchema = z.object({
   id: z.guid(),
@@ -81,5 +81,5 @@ export const dayDetailsSchema = readinessSchema.extend({
   cashByStaff: z.array(
     z.object({ staffId: z.guid(), name: z.string(), cashExpectedMinor: z.int() }),
   ),
-  revokedDevices: z.array(unsyncedDeviceSchema.extend({ lastStaffId: z.guid().nullable() })),
+  revokedDevices: z.array(unsyncedDeviceSchema),
 });
