@@ -2,7 +2,7 @@ import {
   getCountExpectedMinor,
   getDrawer,
   getOffice,
-  sumShiftDifferences,
+  summarizeShifts,
 } from "@naqra/domain/drawers";
 import { explainLateCash, listLateMovements } from "@naqra/domain/lateCash";
 
@@ -24,13 +24,13 @@ export function getDayCash({ ledger, movements, cashEntries, cashCounts }, dayId
     };
   }
 
-  function getShiftDifferenceMinor(closedDayId, staffId) {
+  function getShiftSummary(closedDayId, staffId) {
     const dayCash = selectDayCash(closedDayId, listLateMovements(records));
     const staff = [...ledger.staffById.values()];
-    return sumShiftDifferences(getDrawer(dayCash, { staffId, staff }));
+    return summarizeShifts(getDrawer(dayCash, { staffId, staff }));
   }
 
-  return selectDayCash(dayId, explainLateCash(records, getShiftDifferenceMinor));
+  return selectDayCash(dayId, explainLateCash(records, getShiftSummary));
 }
 
 /** Returns the cash entries and counts of an open day, as direct calls without HTTP. */

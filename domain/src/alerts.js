@@ -1,5 +1,6 @@
 import { groupBy, orderBy, sumBy, uniq } from "es-toolkit";
 import { listRefundFindings, omitCompensated } from "./alerts/refundAlerts.js";
+import { listVoidFindings } from "./alerts/voidAlerts.js";
 import { listUnexplainedCashByStaff } from "./lateCash.js";
 
 export const ALERT_TYPES = [
@@ -8,7 +9,9 @@ export const ALERT_TYPES = [
   "cash_refund_of_non_cash",
   "refund_after_renewal",
   "refund_cancelled",
+  "cash_voided",
   "unexplained_late_cash",
+  "uncounted_split_cash",
   "unreliable_device",
 ];
 
@@ -42,6 +45,13 @@ function listCancelledRefunds(dayMovements) {
       ...toFinding("refund_cancelled", movement, [movement.refMovementId]),
       staffId: movement.reportingStaffId,
     }));
+}
+
+/** No drawer expects this cash, so only the alert shows a split that was backdated. */
+function listUncountedSplitCash(lateMovements) {
+  return omitCompensated(lateMovements)
+    .filter(({ type, isUncountedSplitCash }) => type === "cash_part" && isUncountedSplitCash)
+    .map((movement) => toFinding("uncounted_split_cash", movement));
 }
 
 function listUnreliableMovements(dayMovements) {
@@ -79,7 +89,8 @@ function mergeFindings(findings) {
 /**
  * Returns the alerts of `dayIds`: the MAX_ALERT_COUNT largest, then one for each revoked device.
  * `movements` are in booking order. They may omit those that no alert depends on, but with a refund
- * they must include its card's earlier movements other than charges.
+ * they must include its card's earlier movements other than charges, and with a void of cash the
+ * top-ups, charges and split cash of its target's card.
  */
 export function listAlerts({ dayIds, movements, lateMovements, revokedDevices = [], currency }) {
   const isInDay = ({ dayId }) => dayIds.includes(dayId);
@@ -88,10 +99,12 @@ export function listAlerts({ dayIds, movements, lateMovements, revokedDevices = 
     ...listRepeatedSlips(dayMovements),
     ...listRefundFindings(movements, { isInDay, currency }),
     ...listCancelledRefunds(dayMovements),
+    ...listVoidFindings(movements, { isInDay }),
     ...listUnexplainedCashByStaff(lateMovements).map((finding) => ({
       ...finding,
       type: "unexplained_late_cash",
     })),
+    ...listUncountedSplitCash(lateMovements),
     ...listUnreliableMovements(dayMovements),
   ];
   const alerts = Object.values(groupBy(findings, ({ type, staffId }) => `${type}/${staffId}`)).map(

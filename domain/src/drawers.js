@@ -173,6 +173,14 @@ export function sumShiftDifferences({ shifts }) {
   return sumBy(shifts, ({ countedMinor, expectedMinor }) => countedMinor - expectedMinor);
 }
 
+/** Returns what a closed drawer's counts say about cash that arrives late. */
+export function summarizeShifts(drawer) {
+  return {
+    differenceMinor: sumShiftDifferences(drawer),
+    lastEndedAt: drawer.shifts.at(-1)?.counts[0].createdAt ?? null,
+  };
+}
+
 /** Returns the expected cash that a new count, or a recount, records. */
 export function getCountExpectedMinor(dayCash, { count, staff }) {
   const { staffId, replacesCountId } = count;

@@ -58,12 +58,12 @@ function omitCompensatedPairs(movements) {
  * their late cash. Among the others it goes first to one whose clock was set back, then to the one
  * with the most late cash, and within a drawer to the latest movement.
  */
-function allocateUnexplainedCash(movements, { totalMinor, getShiftDifferenceMinor }) {
+function allocateUnexplainedCash(movements, { totalMinor, getShiftSummary }) {
   function isInShiftCounts(staffMovements) {
     const [{ closedDayId, reportingStaffId }] = staffMovements;
     if (!closedDayId) return false;
     const lateMinor = sumBy(staffMovements, getReceivedMinor);
-    const differenceMinor = getShiftDifferenceMinor(closedDayId, reportingStaffId);
+    const { differenceMinor } = getShiftSummary(closedDayId, reportingStaffId);
     return limitAmount(lateMinor, differenceMinor) === lateMinor;
   }
 
@@ -87,7 +87,7 @@ function allocateUnexplainedCash(movements, { totalMinor, getShiftDifferenceMino
 }
 
 /** `movements` predate one close. Closed days keep their shares, and open days share the rest. */
-function applyDifference(movements, { differenceMinor, daysById, getShiftDifferenceMinor }) {
+function applyDifference(movements, { differenceMinor, daysById, getShiftSummary }) {
   const [closedMovements, openMovements] = partition(
     movements,
     ({ dayId }) => daysById[dayId].status === "closed",
@@ -98,7 +98,7 @@ function applyDifference(movements, { differenceMinor, daysById, getShiftDiffere
     sumExplainedCash(closedMovements);
   allocateUnexplainedCash(omitCompensatedPairs(openMovements), {
     totalMinor: lateMinor - limitAmount(lateMinor, availableMinor),
-    getShiftDifferenceMinor,
+    getShiftSummary,
   });
 }
 
@@ -122,26 +122,42 @@ export function listLateMovements({ movements, days, getBusinessDate }) {
     const datedMovement = findDatedMovement(movement);
     return {
       ...movement,
+      datedAt: datedMovement.occurredAt,
       closedDayId: findClosedDay(datedMovement, { days, getBusinessDate })?.id ?? null,
       unexplainedMinor: daysById[movement.dayId].unexplainedLateCash?.[movement.id] ?? 0,
     };
   });
 }
 
+/** True for split cash that is dated in a shift that its day closed without counting. */
+function isUncountedSplitCash(movement, getShiftSummary) {
+  const { closedDayId, reportingStaffId, datedAt } = movement;
+  if (!isSplitCash(movement) || !closedDayId) return false;
+  const { lastEndedAt } = getShiftSummary(closedDayId, reportingStaffId);
+  return lastEndedAt === null || lastEndedAt <= datedAt;
+}
+
 /**
  * Returns `listLateMovements` with `unexplainedMinor` for open days too: a movement's signed part
- * that its close's difference does not explain, and that its own day therefore expects. A close
- * counts no split cash, so `getShiftDifferenceMinor(closedDayId, staffId)` explains that.
+ * that its close's difference does not explain, and that its own day therefore expects.
+ *
+ * A close counts no split cash, so the seller's shifts explain that: `getShiftSummary(closedDayId,
+ * staffId)` returns their `summarizeShifts`. Split cash of an uncounted shift is expected nowhere,
+ * like the rest of that shift's cash.
  */
-export function explainLateCash(records, getShiftDifferenceMinor = () => 0) {
+export function explainLateCash(records, getShiftSummary) {
   const daysById = keyBy(records.days, ({ id }) => id);
-  const lateMovements = listLateMovements(records);
+  const lateMovements = listLateMovements(records).map((movement) => ({
+    ...movement,
+    isUncountedSplitCash: isUncountedSplitCash(movement, getShiftSummary),
+  }));
+  const countedMovements = lateMovements.filter((movement) => !movement.isUncountedSplitCash);
 
   function getDifferenceMinor(movement) {
     const { closedDayId, reportingStaffId } = movement;
     if (!closedDayId) return 0;
     return isSplitCash(movement)
-      ? getShiftDifferenceMinor(closedDayId, reportingStaffId)
+      ? getShiftSummary(closedDayId, reportingStaffId).differenceMinor
       : getClosingDifferenceMinor(daysById[closedDayId]);
   }
 
@@ -149,10 +165,10 @@ export function explainLateCash(records, getShiftDifferenceMinor = () => 0) {
     isSplitCash(movement)
       ? `${movement.closedDayId}/${movement.reportingStaffId}`
       : movement.closedDayId;
-  for (const movements of Object.values(groupBy(lateMovements, getCountKey))) {
+  for (const movements of Object.values(groupBy(countedMovements, getCountKey))) {
     if (movements.every(({ dayId }) => daysById[dayId].status === "closed")) continue;
     const differenceMinor = getDifferenceMinor(movements[0]);
-    applyDifference(movements, { differenceMinor, daysById, getShiftDifferenceMinor });
+    applyDifference(movements, { differenceMinor, daysById, getShiftSummary });
   }
   return lateMovements;
 }

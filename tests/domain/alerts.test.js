@@ -36,7 +36,7 @@ testAlertTypes(
   "a slip entered again after its void",
   [],
   ["topup", 5, TERMINAL],
-  ["topup_void", 5, { refMovementId: 0 }],
+  ["topup_void", 5, { ...TERMINAL, refMovementId: 0 }],
   ["topup", 6, TERMINAL],
 );
 testAlertTypes(
@@ -94,7 +94,7 @@ testAlertTypes(
 );
 testAlertTypes(
   "a refund whose renewal is voided afterwards",
-  ["refund_after_renewal"],
+  ["refund_after_renewal", "cash_voided"],
   ["topup", 5, RENEWAL],
   ["refund", 5],
   ["topup_void", 5, { refMovementId: 0 }],

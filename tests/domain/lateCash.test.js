@@ -32,10 +32,10 @@ function listUnexplainedAmounts(differenceMinor, lateRecords, shiftDifferencesBy
     ],
     getBusinessDate: (timeMs) => new Date(timeMs).toISOString().slice(0, 10),
   };
-  const getShiftDifferenceMinor = (dayId, staffId) => shiftDifferencesByStaffId[staffId] ?? 0;
-  return explainLateCash(records, getShiftDifferenceMinor).map(
-    ({ unexplainedMinor }) => unexplainedMinor,
-  );
+  const getShiftSummary = (dayId, staffId) => ({
+    differenceMinor: shiftDifferencesByStaffId[staffId] ?? 0,
+  });
+  return explainLateCash(records, getShiftSummary).map(({ unexplainedMinor }) => unexplainedMinor);
 }
 
 for (const [differenceMinor, amountMinor, expectedMinor] of [

@@ -10,6 +10,7 @@ import {
 } from "../../support/server/cashActions.js";
 import {
   assertFields,
+  assertRecords,
   buildCashPart,
   createVenueWithCard,
   DAY_MS,
@@ -141,6 +142,7 @@ for (const [description, countedMinor, expectedMinor] of [
     const fixture = await createVenueWithCard(server, { type: "night" });
     const { manager, stand, card } = fixture;
     const split = stand.buildCharge(card, 10_000, buildCashPart(2000));
+    clock.advanceTime(MINUTE_MS);
     await endShift(stand, countedMinor);
     await closeAndStartNextDay(fixture, 2000);
 
@@ -150,6 +152,20 @@ for (const [description, countedMinor, expectedMinor] of [
     assert.deepEqual(await getTodayCash(fixture), [0, 0]);
   });
 }
+
+test("late split cash of an uncounted shift is an alert instead of a shortage", async () => {
+  const fixture = await createVenueWithCard(server, { type: "night" });
+  const { venue, manager, stand, card } = fixture;
+  const split = stand.buildCharge(card, 10_000, buildCashPart(2000));
+  await closeAndStartNextDay(fixture);
+
+  await stand.syncOperations([split]);
+
+  assert.equal((await getStaffDrawer(manager, stand)).expectedMinor, 0);
+  assertRecords((await venue.getDashboard()).alerts, [
+    { type: "uncounted_split_cash", staffId: stand.staffId, amountMinor: 2000 },
+  ]);
+});
 
 test("verifyLedger accepts a day that closed with an entry and unexplained late cash", async () => {
   const fixture = await createVenueWithCard(server);

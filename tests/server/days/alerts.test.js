@@ -4,6 +4,7 @@ import { endShift } from "../../support/server/cashActions.js";
 import {
   assertFields,
   assertRecords,
+  buildCashPart,
   createVenueWithCard,
   DAY_MS,
   MINUTE_MS,
@@ -98,6 +99,46 @@ test("an expired balance, renewed with a small top-up and refunded, raises an al
   await assertCashierAlerts(fixture, { refund_after_renewal: 10_100 });
 });
 
+test("a cash top-up that its cashier voids raises an alert", async () => {
+  const fixture = await createVenueWithCard(server);
+  const { entrance, card } = fixture;
+
+  await entrance.bookCompensation("topup_void", await entrance.bookTopup(card, 50_000));
+
+  await assertCashierAlerts(fixture, { cash_voided: 50_000 });
+});
+
+test("a typo that is voided and entered again raises no alert", async () => {
+  const fixture = await createVenueWithCard(server);
+  const { entrance, card } = fixture;
+  await entrance.bookCompensation("topup_void", await entrance.bookTopup(card, 50_000));
+
+  await entrance.bookTopup(card, 5000);
+
+  await assertCashierAlerts(fixture, {});
+});
+
+test("a void that is booked on a replacement card raises an alert", async () => {
+  const fixture = await createVenueWithCard(server);
+  const { venue, entrance, card } = fixture;
+  const topup = await entrance.bookTopup(card, 50_000);
+  await venue.replaceCard(card);
+
+  await entrance.bookCompensation("topup_void", topup);
+
+  await assertCashierAlerts(fixture, { cash_voided: 50_000 });
+});
+
+test("an undone split raises an alert that names the seller", async () => {
+  const { venue, stand, card, dayId } = await createVenueWithCard(server, { type: "night" });
+
+  await stand.bookCompensation("undo", await stand.bookCharge(card, 10_000, buildCashPart(2000)));
+
+  assertRecords((await venue.getDay(dayId)).alerts, [
+    { type: "cash_voided", staffId: stand.staffId, amountMinor: 2000 },
+  ]);
+});
+
 test("a disabled cashier's queue raises an alert", async () => {
   const fixture = await createVenueWithCard(server);
   const { venue, entrance, card } = fixture;
@@ -115,6 +156,17 @@ test("a device revoked with a queue raises an alert", async () => {
   await requireSuccess(fixture.manager.delete(`/devices/${fixture.entrance.id}`));
 
   await assertCashierAlerts(fixture, { unreliable_device: 0 });
+});
+
+test("a revoked device without a booked movement names its last staff member", async () => {
+  const { venue, manager, stand, dayId } = await createVenueWithCard(server);
+  await stand.syncOperations([], { remainingOperationCount: 2 });
+
+  await requireSuccess(manager.delete(`/devices/${stand.id}`));
+
+  assertRecords((await venue.getDay(dayId)).alerts, [
+    { type: "unreliable_device", staffId: stand.staffId },
+  ]);
 });
 
 test("corrections, undos, replacements and ordinary refunds raise no alert", async () => {

@@ -7,6 +7,7 @@ import {
   listFlaggedMovements,
   listRefundedCardMovements,
   listRepeatedSlipMovements,
+  listVoidedCashMovements,
 } from "./repository.js";
 
 async function loadAlertMovements(client, venue, dayIds) {
@@ -14,6 +15,7 @@ async function loadAlertMovements(client, venue, dayIds) {
   const movementLists = await Promise.all([
     listRepeatedSlipMovements(client, venue.id, dayIds),
     listRefundedCardMovements(client, venue.id, { dayIds, toleranceMinor }),
+    listVoidedCashMovements(client, venue.id, dayIds),
     listFlaggedMovements(client, venue.id, dayIds),
   ]);
   return sortBy(

@@ -5,7 +5,8 @@ import { queryRows } from "../../database/query.js";
 
 const COLUMNS = `
   id, sequence, day_id, card_id, staff_id, reporting_staff_id, type, method, amount_minor, slip_ref,
-  ref_movement_id, parent_movement_id, is_balance_renewal, is_clock_set_back, is_staff_disabled`;
+  device_id, created_at_device, ref_movement_id, parent_movement_id, corrected_movement_id,
+  is_balance_renewal, is_clock_set_back, is_staff_disabled`;
 
 /** Returns the top-ups that share a slip, and their voids. */
 export function listRepeatedSlipMovements(database, venueId, dayIds) {
@@ -46,6 +47,27 @@ export function listRefundedCardMovements(database, venueId, { dayIds, tolerance
            )
        ))`,
     [venueId, dayIds, toleranceMinor],
+  );
+}
+
+/** Returns the voids of cash payments, and the payments of their targets' cards. */
+export function listVoidedCashMovements(database, venueId, dayIds) {
+  return queryRows(
+    database,
+    `WITH voids AS (
+       SELECT ${COLUMNS} FROM movements
+       WHERE venue_id = $1 AND day_id = ANY($2) AND method = 'cash'
+         AND type IN ('topup_void', 'cash_part_void')
+     )
+     SELECT * FROM voids
+     UNION ALL
+     SELECT ${COLUMNS} FROM movements
+     WHERE type IN ('topup', 'charge', 'cash_part')
+       AND card_id = ANY(ARRAY(
+         SELECT card_id FROM movements
+         WHERE venue_id = $1 AND id = ANY(ARRAY(SELECT ref_movement_id FROM voids))
+       ))`,
+    [venueId, dayIds],
   );
 }
 

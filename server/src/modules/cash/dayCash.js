@@ -1,5 +1,10 @@
-import { getDrawer, sumShiftDifferences } from "@naqra/domain/drawers";
-import { explainLateCash, isLateCash, listLateMovements } from "@naqra/domain/lateCash";
+import { getDrawer, summarizeShifts } from "@naqra/domain/drawers";
+import {
+  explainLateCash,
+  isLateCash,
+  isSplitCash,
+  listLateMovements,
+} from "@naqra/domain/lateCash";
 import { mapValues, uniq } from "es-toolkit";
 import { getVenueBusinessDate } from "../../lib/venueTime.js";
 import { listTotalGroups } from "../days/totalsRepository.js";
@@ -31,12 +36,12 @@ async function loadShiftRecords(client, venueId, dayIds) {
   return { counts, movements: await listMovementsAfterCounts(client, venueId, dayIds) };
 }
 
-/** Reads the closed drawers that late cash predates. Returns `getShiftDifferenceMinor`. */
-async function loadShiftDifferences(client, venueId, records) {
+/** Reads the closed drawers that late cash predates. Returns `getShiftSummary`. */
+async function loadShiftSummaries(client, venueId, records) {
   const lateMovements = listLateMovements(records);
   const openDayIds = records.days.filter(({ status }) => status === "open").map(({ id }) => id);
   const dayIds = lateMovements
-    .filter(({ dayId }) => openDayIds.includes(dayId))
+    .filter((movement) => openDayIds.includes(movement.dayId) || isSplitCash(movement))
     .map(({ closedDayId }) => closedDayId);
   const [totalRecords, shiftRecords, staff] = await Promise.all([
     loadGroupsAndEntries(client, { dayIds, groupColumns: DRAWER_GROUP_COLUMNS }),
@@ -45,7 +50,7 @@ async function loadShiftDifferences(client, venueId, records) {
   ]);
   const cash = { ...totalRecords, ...shiftRecords, lateMovements };
   return (dayId, staffId) =>
-    sumShiftDifferences(getDrawer(selectDayRecords(cash, dayId), { staffId, staff }));
+    summarizeShifts(getDrawer(selectDayRecords(cash, dayId), { staffId, staff }));
 }
 
 /** Returns all the `days` of a venue, and the result of `explainLateCash` as `lateMovements`. */
@@ -57,8 +62,8 @@ export async function loadLateCash(client, venueId) {
   ]);
   const getBusinessDate = (timeMs) => getVenueBusinessDate(venue, timeMs);
   const records = { movements, days, getBusinessDate };
-  const getShiftDifferenceMinor = await loadShiftDifferences(client, venueId, records);
-  return { days, lateMovements: explainLateCash(records, getShiftDifferenceMinor) };
+  const getShiftSummary = await loadShiftSummaries(client, venueId, records);
+  return { days, lateMovements: explainLateCash(records, getShiftSummary) };
 }
 
 /** Returns the `groups`, `entries` and `lateMovements` of `dayIds`, which give expected cash. */
