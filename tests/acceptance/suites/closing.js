@@ -53,7 +53,7 @@ describe("devices that synced 15 s before Close the day opened", () => {
     await venue.manager.delete(`/devices/${venue.stand.id}`);
     await advanceTime(SYNC_INTERVAL_MS);
 
-    expect(screen).toShow("Mulled Drinks", /Revoked 15:00/);
+    expect(screen).toShow("Phone 3 · Mulled Drinks", /Revoked 15:00/);
   });
 
   test("are counted in the confirmation of an override", async () => {

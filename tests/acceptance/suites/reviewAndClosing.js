@@ -113,7 +113,7 @@ describe("with an unsynced stand device", () => {
 
   test("the close is blocked and names the device", () => {
     expect(screen).toShow("1 phone is not synced");
-    expect(screen).toShow("Phones not synced", "Mulled Drinks");
+    expect(screen).toShow("Phones not synced", "Phone 3 · Mulled Drinks");
     expect(getButton("Close the day")).toBeDisabled();
   });
 
@@ -121,7 +121,7 @@ describe("with an unsynced stand device", () => {
     await pressButtons("Close without these phones", "Close the day", "Yes, close");
 
     expect(screen).toShow("No difference", "0.000");
-    expect(screen).toShow("Closed without these phones", "Mulled Drinks");
+    expect(screen).toShow("Closed without these phones", "Phone 3 · Mulled Drinks");
   });
 
   test("a top-up during the confirmation refuses the close and shows the new total", async () => {

@@ -140,7 +140,7 @@ describe("the activity log", () => {
     await openActivityLog();
 
     expect(screen).toShow("Phone set up: Mulled Drinks", "Venue account · 15:00");
-    expect(screen).toShow("Phone revoked: Test stand device", "Maha · 15:00");
+    expect(screen).toShow("Phone revoked: Test stand device", "Phone 3 · Maha · 15:00");
   });
 
   test("keeps the text of changed terms", async () => {
@@ -162,7 +162,11 @@ describe("the activity log", () => {
 
     await openActivityLog();
 
-    expect(screen).toShow(/7 January closed without these phones$/, /^Maha/, "Mulled Drinks");
+    expect(screen).toShow(
+      /7 January closed without these phones$/,
+      /^Maha/,
+      "Phone 3 · Mulled Drinks",
+    );
   });
 
   test("totals each staff member's undos and refunds by day", async () => {
