@@ -1,3 +1,5 @@
+import { fireEvent } from "@testing-library/react-native";
+import { Platform } from "react-native";
 import {
   advanceTime,
   chargeCard,
@@ -29,6 +31,19 @@ import {
   tapCard,
 } from "../support/index.js";
 
+/** On an iPhone, the entrance presses "Read card" before a tap. */
+const SCAN_PRESS_COUNT = Platform.OS === "ios" ? 1 : 0;
+
+// Each check asserts its press count in release 1.0, which a venue with default settings must not
+// exceed. The count includes every key, and so the 6 digits of the PIN.
+let pressSpy;
+
+beforeEach(() => {
+  pressSpy = jest.spyOn(fireEvent, "press");
+});
+
+afterEach(() => pressSpy.mockRestore());
+
 async function setUpFirstStand(pin) {
   const venue = await server.createEmptyVenue();
   await launchApp();
@@ -49,12 +64,14 @@ test("acceptance check 1: a new stand with a 6-digit PIN opens Keypad", async ()
 
   expect(screen).toShow("Mulled Drinks", "Seller: Rania");
   expect(screen).toShow("Arm");
+  expect(pressSpy).toHaveBeenCalledTimes(3);
 });
 
 test("acceptance check 1: a 5-digit PIN is rejected", async () => {
   await setUpFirstStand("24681");
 
   expect(screen).toShow("The PIN must be exactly 6 digits.");
+  expect(pressSpy).toHaveBeenCalledTimes(3);
 });
 
 test("acceptance check 2: a spare card shows Arabic terms, and Accept opens Top up", async () => {
@@ -70,6 +87,7 @@ test("acceptance check 2: a spare card shows Arabic terms, and Accept opens Top 
     termsAnswer: "accepted",
     termsLang: "ar",
   });
+  expect(pressSpy).toHaveBeenCalledTimes(7 + SCAN_PRESS_COUNT);
 });
 
 test("acceptance check 3: a terminal top-up without a slip reference is blocked", async () => {
@@ -79,6 +97,7 @@ test("acceptance check 3: a terminal top-up without a slip reference is blocked"
 
   expect(screen).toShow("Enter the reference on the terminal slip.");
   expect(await venue.listMovements()).toEqual([]);
+  expect(pressSpy).toHaveBeenCalledTimes(11 + SCAN_PRESS_COUNT);
 });
 
 test("acceptance check 3: Show the guest has the amount and today + validityDays", async () => {
@@ -92,6 +111,7 @@ test("acceptance check 3: Show the guest has the amount and today + validityDays
   expect(await venue.listMovements()).toMatchObject([
     { type: "topup", amountMinor: 10_000, method: "terminal", slipRef: "A123" },
   ]);
+  expect(pressSpy).toHaveBeenCalledTimes(12 + SCAN_PRESS_COUNT);
 });
 
 test("acceptance check 4: charging 3.500 of 10.000 is green and leaves 6.500", async () => {
@@ -102,6 +122,7 @@ test("acceptance check 4: charging 3.500 of 10.000 is green and leaves 6.500", a
   expect(getBackgroundColor("Charged")).toBe(RESULT_COLORS.green);
   expect(screen).toShow("Balance left", "6.500");
   expect(await venue.getBalance(card)).toBe(6500);
+  expect(pressSpy).toHaveBeenCalledTimes(10);
 });
 
 test("acceptance check 5: Undo within 60 s restores the balance", async () => {
@@ -113,6 +134,7 @@ test("acceptance check 5: Undo within 60 s restores the balance", async () => {
 
   expect(screen).toShow("Undone", "3.500", "JD", "Balance left", "10.000");
   expect(await venue.getBalance(card)).toBe(10_000);
+  expect(pressSpy).toHaveBeenCalledTimes(11);
 });
 
 test("acceptance check 5: Undo is gone after 61 s", async () => {
@@ -123,6 +145,7 @@ test("acceptance check 5: Undo is gone after 61 s", async () => {
   await advanceTime(61_000);
 
   expect(screen).not.toShow(/^Undo/);
+  expect(pressSpy).toHaveBeenCalledTimes(10);
 });
 
 test("acceptance check 6: a split empties the card and records the cash part", async () => {
@@ -135,6 +158,7 @@ test("acceptance check 6: a split empties the card and records the cash part", a
   expect(screen).toShow("Charged", "Collect in cash", "3.000");
   expect(await venue.getBalance(card)).toBe(0);
   expect(await venue.listMovements("type=cash_part")).toMatchObject([{ amountMinor: 3000 }]);
+  expect(pressSpy).toHaveBeenCalledTimes(9);
 });
 
 test("acceptance check 7: a held card is red On hold, with a next step", async () => {
@@ -145,6 +169,7 @@ test("acceptance check 7: a held card is red On hold, with a next step", async (
 
   expect(getBackgroundColor("On hold")).toBe(RESULT_COLORS.red);
   expect(screen).toShow("Send the guest to the entrance");
+  expect(pressSpy).toHaveBeenCalledTimes(8);
 });
 
 test("acceptance check 8: Check card lists 10 of 12 movements and adds none", async () => {
@@ -157,6 +182,7 @@ test("acceptance check 8: Check card lists 10 of 12 movements and adds none", as
   expect(screen).toShow("Card A-0001", "Active", "8.900", "JD", "Valid until 6 February 2027");
   expect([countTexts("Charge"), countTexts("Top-up")]).toEqual([10, 0]);
   expect(await venue.listMovements()).toHaveLength(12);
+  expect(pressSpy).toHaveBeenCalledTimes(7);
 });
 
 test("acceptance check 9: two offline charges reach the dashboard once each", async () => {
@@ -172,6 +198,7 @@ test("acceptance check 9: two offline charges reach the dashboard once each", as
   expect([countTexts("−3.500"), countTexts("−2.000")]).toEqual([1, 1]);
   await pressButton("Devices and staff");
   expect(screen).toShow("Mulled Drinks", /Last sync 15:05$/);
+  expect(pressSpy).toHaveBeenCalledTimes(20);
 });
 
 test("acceptance check 10: replacing a lost card moves its 4.000 to the spare", async () => {
@@ -184,6 +211,7 @@ test("acceptance check 10: replacing a lost card moves its 4.000 to the spare", 
 
   expect(screen).toShow("Card B-0002", "Active", "4.000");
   expect(await venue.getCard(card)).toMatchObject({ status: "replaced", balanceMinor: 0 });
+  expect(pressSpy).toHaveBeenCalledTimes(9 + SCAN_PRESS_COUNT);
 });
 
 describe("acceptance check 11: counted cash that is 1.000 short", () => {
@@ -198,6 +226,7 @@ describe("acceptance check 11: counted cash that is 1.000 short", () => {
 
   test("shows the difference", () => {
     expect(screen).toShow("Shortage", "1.000");
+    expect(pressSpy).toHaveBeenCalledTimes(10);
   });
 
   test("closes the day, after which Reverse is unavailable", async () => {
@@ -205,6 +234,7 @@ describe("acceptance check 11: counted cash that is 1.000 short", () => {
 
     expect(screen).toShow("Its day is closed, so it can't be changed.");
     expect(screen).not.toShow("Reverse");
+    expect(pressSpy).toHaveBeenCalledTimes(14);
   });
 
   test("closes the day, after which the CSV shares", async () => {
@@ -215,6 +245,7 @@ describe("acceptance check 11: counted cash that is 1.000 short", () => {
       "2027-01-07 15:00:00,Main Gate,Elias,A-0001,topup,cash,10.000,,",
       "2027-01-07 15:00:00,Mulled Drinks,Samir,A-0001,charge,card,3.500,,",
     ]);
+    expect(pressSpy).toHaveBeenCalledTimes(13);
   });
 });
 
@@ -229,4 +260,5 @@ test("acceptance check 12: Today shows no movement of another stand", async () =
   expect(screen).toShow("Charged today · 1 sale", "1.000");
   expect(screen).toShow("Charge", /^15:00/, "1.000");
   expect(screen).not.toShow("2.000");
+  expect(pressSpy).toHaveBeenCalledTimes(7);
 });
