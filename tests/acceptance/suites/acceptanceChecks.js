@@ -197,7 +197,7 @@ test("acceptance check 9: two offline charges reach the dashboard once each", as
   expect(screen).toShow("Charged today · 2 sales", "5.500");
   expect([countTexts("−3.500"), countTexts("−2.000")]).toEqual([1, 1]);
   await pressButton("Devices and staff");
-  expect(screen).toShow("Mulled Drinks", /Last sync 15:05$/);
+  expect(screen).toShow("Phone 3 · Mulled Drinks", /Last sync 15:05$/);
   expect(pressSpy).toHaveBeenCalledTimes(20);
 });
 
