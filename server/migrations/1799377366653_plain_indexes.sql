@@ -1,10 +1,8 @@
 -- Up Migration
 
-DROP INDEX cards_by_version, card_search_keys_by_venue;
+DROP INDEX cards_by_version;
 
 CREATE INDEX cards_by_version ON cards (venue_id, version);
-CREATE INDEX card_search_keys_by_venue ON card_search_keys (venue_id, sequence)
-  INCLUDE (card_id, uid, label);
 
 DROP INDEX
   movements_by_venue, movements_by_day, movements_by_stand, movements_by_stand_and_type,

@@ -28,14 +28,7 @@ WHERE part_void.type = 'cash_part_void'
 ALTER TABLE movements ENABLE TRIGGER movements_change_review_only;
 
 ALTER TABLE movements
-  ADD FOREIGN KEY (parent_movement_id, venue_id) REFERENCES movements (id, venue_id),
-  ADD CONSTRAINT movements_compensation_has_target CHECK (
-    (ref_movement_id IS NOT NULL)
-    = (type IN ('undo', 'reversal', 'topup_void', 'refund_void', 'cash_part_void'))
-  ),
-  ADD CONSTRAINT movements_part_has_parent CHECK (
-    (parent_movement_id IS NOT NULL) = (type IN ('cash_part', 'cash_part_void'))
-  );
+  ADD FOREIGN KEY (parent_movement_id, venue_id) REFERENCES movements (id, venue_id);
 
 DROP INDEX movements_compensated_once;
 

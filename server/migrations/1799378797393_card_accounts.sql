@@ -13,9 +13,7 @@ ALTER TABLE movements
   ADD COLUMN previous_card jsonb,
   -- A manager has no stand.
   ALTER COLUMN stand_id DROP NOT NULL,
-  DROP CONSTRAINT movements_type_check,
-  DROP CONSTRAINT movements_compensation_has_target,
-  DROP CONSTRAINT movements_part_has_parent;
+  DROP CONSTRAINT movements_type_check;
 
 ALTER TABLE movements
   ADD CONSTRAINT movements_type_check CHECK (type IN (
