@@ -1,3 +1,5 @@
+export const STAFF_ROLES = ["manager", "entrance", "seller"];
+
 /** Returns the role of a device that is bound to `stand`. A manager device has no stand. */
 export function getDeviceRole(stand) {
   if (!stand) return "manager";

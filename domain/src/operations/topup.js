@@ -1,4 +1,3 @@
-import { z } from "zod";
 import {
   APPROVED,
   evaluatePaidDebit,
@@ -6,6 +5,7 @@ import {
   extendValidUntil,
   getPaidBalanceMinor,
 } from "../cardChecks.js";
+import { languageSchema } from "../schemas/fields.js";
 import {
   createPaymentOperationSchema,
   listPaymentMovements,
@@ -43,7 +43,7 @@ function isDeclineOverridden(context) {
 
 export const topup = {
   schema: createPaymentOperationSchema("topup", {
-    acceptedTermsLang: z.enum(["ar", "en"]).nullish(),
+    acceptedTermsLang: languageSchema.nullish(),
   }),
   normalizedTextSchema: paymentSchema,
   onlineRoles: ["entrance"],

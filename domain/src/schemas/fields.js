@@ -51,6 +51,9 @@ function createNullableTextSchema(maxLength) {
     .nullable();
 }
 
+export const LANGUAGES = ["ar", "en"];
+
+export const languageSchema = z.enum(LANGUAGES);
 export const idSchema = z.guid().toLowerCase();
 export const nameSchema = createTextSchema({ maxLength: MAX_NAME_LENGTH });
 export const reasonSchema = createTextSchema({ minLength: 3, maxLength: MAX_REASON_LENGTH });

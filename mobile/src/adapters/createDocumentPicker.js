@@ -1,3 +1,4 @@
+import { WORKBOOK_MEDIA_TYPE } from "@naqra/domain/workbook";
 import { getDocumentAsync } from "expo-document-picker";
 import { File } from "expo-file-system";
 import { handleNativeError } from "./nativeErrors.js";
@@ -7,7 +8,7 @@ const TABLE_MIME_TYPES = [
   "text/*",
   "application/csv",
   "application/vnd.ms-excel",
-  "application/vnd.openxmlformats-officedocument.spreadsheetml.sheet",
+  WORKBOOK_MEDIA_TYPE,
 ];
 
 export function createDocumentPicker() {

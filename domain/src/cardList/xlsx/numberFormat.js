@@ -1,6 +1,7 @@
+import { millisecondsInDay } from "date-fns/constants";
+
 const FORMAT_TOKEN = /"[^"]*"|\\.|./g;
 const LITERAL_TOKEN = /^["\\\s()/-]/;
-const MILLISECONDS_PER_DAY = 86_400_000;
 const SERIAL_DATE_EPOCH_MS = Date.UTC(1899, 11, 30);
 const MAX_SERIAL_DATE = 2_958_465;
 
@@ -30,7 +31,7 @@ export function formatNumberCell(value, formatCode) {
   const symbols = tokens.filter((token) => !LITERAL_TOKEN.test(token)).join("");
 
   if (/yy/i.test(symbols) && Math.abs(value) <= MAX_SERIAL_DATE) {
-    return new Date(SERIAL_DATE_EPOCH_MS + value * MILLISECONDS_PER_DAY).toISOString().slice(0, 10);
+    return new Date(SERIAL_DATE_EPOCH_MS + value * millisecondsInDay).toISOString().slice(0, 10);
   }
   const isPaddedInteger = /^0+$/.test(symbols) && /^\d+$/.test(value);
   return isPaddedInteger ? fillDigitPattern(tokens, value) : value;

@@ -10,7 +10,7 @@ const SUBJECTS_BY_CATEGORY = {
   staff: ["staff", "pin"],
   devices: ["device", "pairing"],
   settings: ["settings", "stand"],
-  days: ["day", "days", "close", "reviews"],
+  days: ["day", "close", "reviews"],
 };
 
 const filtersSchema = pageQuerySchema.extend({

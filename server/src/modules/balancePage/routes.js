@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { languageQuerySchema } from "../../lib/pageLanguage.js";
 import { createFileResponse } from "../../lib/responses.js";
 import { idParamsSchema } from "../../lib/routeOptions.js";
 import { PAGE_HELMET_OPTIONS, renderBalancePage } from "./page.js";
@@ -17,7 +18,7 @@ export default async function registerBalancePageRoutes(app, context) {
     config: { roles: ["anyone"] },
     schema: {
       params: z.object({ token: z.string() }),
-      querystring: z.object({ lang: z.enum(["ar", "en"]).optional().catch(undefined) }),
+      querystring: languageQuerySchema,
       response: createFileResponse("text/html"),
     },
     helmet: PAGE_HELMET_OPTIONS,

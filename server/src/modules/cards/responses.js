@@ -1,4 +1,5 @@
 import { HOLD_REASONS } from "@naqra/domain/cardLifecycle";
+import { languageSchema } from "@naqra/domain/schemas/fields";
 import { z } from "zod";
 import { createPageSchema } from "../../lib/responses.js";
 import { listedMovementSchema, redactedMovementSchema } from "../movements/responses.js";
@@ -19,7 +20,7 @@ export const cardSchema = z.object({
   returnedAt: z.iso.datetime().nullable(),
   validUntil: z.iso.date().nullable(),
   termsAnswer: z.enum(["none", "accepted", "declined"]),
-  termsLang: z.enum(["ar", "en"]).nullable(),
+  termsLang: languageSchema.nullable(),
   termsAt: z.iso.datetime().nullable(),
   replacedBy: z.guid().nullable(),
   version: z.int(),

@@ -1,6 +1,12 @@
 import { HOLD_REASONS } from "@naqra/domain/cardLifecycle";
 import { MAX_LABEL_LENGTH } from "@naqra/domain/limits";
-import { createTextSchema, idSchema, labelSchema, uidSchema } from "@naqra/domain/schemas/fields";
+import {
+  createTextSchema,
+  idSchema,
+  labelSchema,
+  languageSchema,
+  uidSchema,
+} from "@naqra/domain/schemas/fields";
 import { z } from "zod";
 import { cursorSchema } from "../../lib/pagination.js";
 import { NO_CONTENT_RESPONSE } from "../../lib/responses.js";
@@ -39,7 +45,7 @@ const cardChangesSchema = z
 
 const termsAnswerSchema = z.object({
   termsAnswer: z.enum(["accepted", "declined"]),
-  termsLang: z.enum(["ar", "en"]),
+  termsLang: languageSchema,
 });
 
 export default async function registerCardRoutes(app, context) {

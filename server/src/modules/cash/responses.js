@@ -1,3 +1,4 @@
+import { STAFF_ROLES } from "@naqra/domain/roles";
 import { cashEntryTypeSchema } from "@naqra/domain/schemas/cash";
 import { z } from "zod";
 import { daySchema } from "../days/responses.js";
@@ -30,7 +31,7 @@ const entryTotalsSchema = z.object({ cashInMinor: z.int(), cashOutMinor: z.int()
 const drawerSchema = z.object({
   staffId: z.guid(),
   name: z.string(),
-  role: z.enum(["manager", "entrance", "seller"]),
+  role: z.enum(STAFF_ROLES),
   standName: z.string().nullable(),
   totals: entryTotalsSchema.extend({
     cashTopupMinor: z.int(),

@@ -39,7 +39,7 @@ const timeBoundSchema = z.union(
 
 const filtersSchema = z.object({
   ids: createOptionalParameter(idListSchema),
-  review: createOptionalParameter(z.enum(["none", "pending", "accepted", "reversed"])),
+  review: createOptionalParameter(movementSchema.shape.review),
   reviewReason: createOptionalParameter(codeSchema),
   standId: createOptionalParameter(idSchema),
   cardId: createOptionalParameter(idSchema),

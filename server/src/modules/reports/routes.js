@@ -1,5 +1,5 @@
+import { languageSchema } from "@naqra/domain/schemas/fields";
 import { WORKBOOK_MEDIA_TYPE } from "@naqra/domain/workbook";
-import { z } from "zod";
 import { createFileResponse } from "../../lib/responses.js";
 import { sendFile } from "../../lib/sendFile.js";
 import { rangeSchema } from "../settlement/routes.js";
@@ -11,7 +11,7 @@ export default async function registerReportRoutes(app, context) {
     // A HEAD request would write the whole file only to discard it.
     exposeHeadRoute: false,
     schema: {
-      querystring: rangeSchema.safeExtend({ lang: z.enum(["ar", "en"]).default("ar") }),
+      querystring: rangeSchema.safeExtend({ lang: languageSchema.default("ar") }),
       response: createFileResponse(WORKBOOK_MEDIA_TYPE),
     },
     async handler({ caller, query }, reply) {

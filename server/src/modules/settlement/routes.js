@@ -1,4 +1,4 @@
-import { dateSchema } from "@naqra/domain/schemas/fields";
+import { dateSchema, languageSchema } from "@naqra/domain/schemas/fields";
 import { z } from "zod";
 import { sendCsv } from "../../lib/csv.js";
 import { createFileResponse } from "../../lib/responses.js";
@@ -49,7 +49,7 @@ export default async function registerSettlementRoutes(app, context) {
     config: { roles: ["stand", "manager"] },
     schema: {
       params: idParamsSchema,
-      querystring: rangeSchema.safeExtend({ lang: z.enum(["ar", "en"]).optional() }),
+      querystring: rangeSchema.safeExtend({ lang: languageSchema.optional() }),
       response: createFileResponse("text/csv"),
     },
     async handler({ caller, params, query: { lang, ...range } }, reply) {

@@ -1,3 +1,4 @@
+import { STAFF_ROLES } from "@naqra/domain/roles";
 import { z } from "zod";
 
 export const staffMemberSchema = z.object({
@@ -5,7 +6,7 @@ export const staffMemberSchema = z.object({
   venueId: z.guid(),
   standId: z.guid().nullable(),
   name: z.string(),
-  role: z.enum(["manager", "entrance", "seller"]),
+  role: z.enum(STAFF_ROLES),
   active: z.boolean(),
   canRefund: z.boolean(),
 });

@@ -1,3 +1,4 @@
+import { STAFF_ROLES } from "@naqra/domain/roles";
 import { idSchema, nameSchema, pinSchema } from "@naqra/domain/schemas/fields";
 import { z } from "zod";
 import { idParamsSchema } from "../../lib/routeOptions.js";
@@ -8,7 +9,7 @@ import { changeStaffMember, createStaffMember } from "./service.js";
 const newStaffMemberSchema = z.object({
   id: idSchema,
   name: nameSchema,
-  role: z.enum(["manager", "entrance", "seller"]),
+  role: z.enum(STAFF_ROLES),
   standId: idSchema.nullable().default(null),
   pin: pinSchema,
   canRefund: z.boolean().optional(),
