@@ -1,4 +1,5 @@
 import { Readable } from "node:stream";
+import { formatPlainAmount } from "@naqra/domain/amount";
 import { stringify } from "csv-stringify/sync";
 import { sendFile } from "./sendFile.js";
 
@@ -6,6 +7,12 @@ import { sendFile } from "./sendFile.js";
 export function createNumericCell(text) {
   // csv-stringify validates the options of every marked cell, so only a negative one is marked.
   return text.startsWith("-") ? { numericText: text } : text;
+}
+
+export function toAmountCells(amountsMinor, currency) {
+  return amountsMinor.map((amountMinor) =>
+    createNumericCell(formatPlainAmount(amountMinor, currency)),
+  );
 }
 
 const STRINGIFY_OPTIONS = {

@@ -1,8 +1,8 @@
 import { languageSchema } from "@naqra/domain/schemas/fields";
 import { WORKBOOK_MEDIA_TYPE } from "@naqra/domain/workbook";
 import { createFileResponse } from "../../lib/responses.js";
+import { dateRangeSchema } from "../../lib/routeOptions.js";
 import { sendFile } from "../../lib/sendFile.js";
-import { rangeSchema } from "../settlement/routes.js";
 import { createWorkbook } from "./service.js";
 
 export default async function registerReportRoutes(app, context) {
@@ -11,7 +11,7 @@ export default async function registerReportRoutes(app, context) {
     // A HEAD request would write the whole file only to discard it.
     exposeHeadRoute: false,
     schema: {
-      querystring: rangeSchema.safeExtend({ lang: languageSchema.default("ar") }),
+      querystring: dateRangeSchema.safeExtend({ lang: languageSchema.default("ar") }),
       response: createFileResponse(WORKBOOK_MEDIA_TYPE),
     },
     async handler({ caller, query }, reply) {

@@ -1,6 +1,6 @@
-import { formatDecimal, formatPlainAmount } from "@naqra/domain/amount";
+import { formatDecimal } from "@naqra/domain/amount";
 import { getSettlementFileName, getStatementFileName } from "@naqra/domain/reportFileNames";
-import { createNumericCell } from "../../lib/csv.js";
+import { createNumericCell, toAmountCells } from "../../lib/csv.js";
 
 const EARNINGS_HEADER = [
   "saleCount",
@@ -10,12 +10,6 @@ const EARNINGS_HEADER = [
   "splitCashHeld",
   "tips",
 ];
-
-export function toAmountCells(amountsMinor, currency) {
-  return amountsMinor.map((amountMinor) =>
-    createNumericCell(formatPlainAmount(amountMinor, currency)),
-  );
-}
 
 function toEarningsCells(totals, currency) {
   const { chargedMinor, commissionMinor, payableMinor, cashPartMinor, tipMinor } = totals;

@@ -1,17 +1,12 @@
-import { dateSchema, languageSchema } from "@naqra/domain/schemas/fields";
-import { z } from "zod";
+import { languageSchema } from "@naqra/domain/schemas/fields";
 import { sendCsv } from "../../lib/csv.js";
 import { createFileResponse } from "../../lib/responses.js";
-import { idParamsSchema } from "../../lib/routeOptions.js";
+import { dateRangeSchema, idParamsSchema } from "../../lib/routeOptions.js";
 import { createSettlementReport, createStatementTable } from "./report.js";
 import { reportRangeSchema, settlementSchema, statementSchema } from "./responses.js";
 import { getFullRange, getSettlement } from "./service.js";
 import { createStatementDocument } from "./statementDocument.js";
 import { getStatement } from "./statementService.js";
-
-export const rangeSchema = z
-  .object({ from: dateSchema, to: dateSchema })
-  .refine(({ from, to }) => from <= to, { path: ["to"], error: "must not be before from" });
 
 export default async function registerSettlementRoutes(app, context) {
   app.get("/report-range", {
@@ -22,13 +17,13 @@ export default async function registerSettlementRoutes(app, context) {
 
   app.get("/settlement", {
     config: { roles: ["manager"] },
-    schema: { querystring: rangeSchema, response: { 200: settlementSchema } },
+    schema: { querystring: dateRangeSchema, response: { 200: settlementSchema } },
     handler: ({ caller, query }) => getSettlement(context, caller, query),
   });
 
   app.get("/settlement.csv", {
     config: { roles: ["manager"] },
-    schema: { querystring: rangeSchema, response: createFileResponse("text/csv") },
+    schema: { querystring: dateRangeSchema, response: createFileResponse("text/csv") },
     async handler({ caller, query }, reply) {
       return sendCsv(reply, createSettlementReport(await getSettlement(context, caller, query)));
     },
@@ -38,7 +33,7 @@ export default async function registerSettlementRoutes(app, context) {
     config: { roles: ["stand", "manager"] },
     schema: {
       params: idParamsSchema,
-      querystring: rangeSchema,
+      querystring: dateRangeSchema,
       response: { 200: statementSchema },
     },
     handler: ({ caller, params, query }) =>
@@ -49,7 +44,7 @@ export default async function registerSettlementRoutes(app, context) {
     config: { roles: ["stand", "manager"] },
     schema: {
       params: idParamsSchema,
-      querystring: rangeSchema.safeExtend({ lang: languageSchema.optional() }),
+      querystring: dateRangeSchema.safeExtend({ lang: languageSchema.optional() }),
       response: createFileResponse("text/csv"),
     },
     async handler({ caller, params, query: { lang, ...range } }, reply) {

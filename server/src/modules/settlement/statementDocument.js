@@ -2,8 +2,7 @@ import { formatDecimal, formatPlainAmount } from "@naqra/domain/amount";
 import { getStatementFileName } from "@naqra/domain/reportFileNames";
 import { getOtherDatesMinor, getOwedChangeMinor } from "@naqra/domain/standAccount";
 import { compact } from "es-toolkit";
-import { createNumericCell } from "../../lib/csv.js";
-import { toAmountCells } from "./report.js";
+import { createNumericCell, toAmountCells } from "../../lib/csv.js";
 import { STATEMENT_TEXT } from "./statementText.js";
 
 /** A section is an empty row, a header and `rows`. A section without rows is left out. */

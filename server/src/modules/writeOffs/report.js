@@ -1,14 +1,12 @@
-import { formatPlainAmount } from "@naqra/domain/amount";
 import { chunk } from "es-toolkit";
-import { createNumericCell } from "../../lib/csv.js";
+import { toAmountCells } from "../../lib/csv.js";
 import { formatVenueTime } from "../../lib/venueTime.js";
 
 const ROWS_PER_BATCH = 1000;
 
 function toRow(card, venue) {
-  const amountCells = [card.balanceMinor, card.promoMinor, card.depositMinor].map((amountMinor) =>
-    createNumericCell(formatPlainAmount(amountMinor, venue.currency)),
-  );
+  const amountsMinor = [card.balanceMinor, card.promoMinor, card.depositMinor];
+  const amountCells = toAmountCells(amountsMinor, venue.currency);
   const returnTime = card.returnedAt && formatVenueTime(venue, card.returnedAt);
   return [card.uid, card.label, card.holderName, card.validUntil, returnTime, ...amountCells];
 }
