@@ -22,7 +22,7 @@ export function isClockSetBack({ operation, isQueued, isDeviceClockBehind }) {
   return isQueued && Boolean(operation.isClockSetBack || isDeviceClockBehind);
 }
 
-function findOpenDay(ledger, date) {
+export function findOpenDay(ledger, date) {
   return ledger.days.find((day) => day.date === date && day.status === "open");
 }
 

@@ -1,7 +1,7 @@
 import { uniq } from "es-toolkit";
 import { listOperationIds } from "../operations.js";
 import { normalizeText } from "../text.js";
-import { getMovementTimeMs } from "./bookingDay.js";
+import { findOpenDay, getMovementTimeMs } from "./bookingDay.js";
 import { bookOperation } from "./bookOperation.js";
 import { findCardAtTime, listCardMovements } from "./state.js";
 
@@ -13,8 +13,7 @@ function hasReusedId(ledger, operation) {
 /** Returns true when the open day has an uncompensated top-up that the operation repeats. */
 function isDuplicateSlip(ledger, { operation, isQueued, receivedAtMs }, card) {
   if (isQueued || operation.type !== "topup" || operation.method === "cash") return false;
-  const businessDate = ledger.getBusinessDate(receivedAtMs);
-  const day = ledger.days.find(({ date, status }) => date === businessDate && status === "open");
+  const day = findOpenDay(ledger, ledger.getBusinessDate(receivedAtMs));
   return listCardMovements(ledger, card.id).some(
     (movement) =>
       movement.type === "topup" &&

@@ -12,7 +12,7 @@ import { rebookTopup } from "./rebookTopup.js";
 import { getCurrentCard, listParts, recordRefusal } from "./state.js";
 import { getCardChangesAfterVoid } from "./topupVoidEffects.js";
 
-// The undo window plus the 10 s for which the undo ledgerCommand may be in transit.
+// The undo window plus the 10 s for which the undo's request may be in transit.
 const MAX_TARGET_AGE_MS = UNDO_WINDOW_MS + 10_000;
 
 /** A manager compensates while the target's day is open, and a device within the undo window. */

@@ -5,16 +5,11 @@ import { runWithVenueLock } from "../../ledger/venueLock.js";
 import { getVenueBusinessDate } from "../../lib/venueTime.js";
 import { listChanges } from "../activity/changes.js";
 import { insertActivityEntry } from "../activity/repository.js";
-import { listDayIdsOfDate } from "../days/repository.js";
-import { listTotalGroups } from "../days/totalsRepository.js";
-import { listLatestMovements } from "../movements/repository.js";
-import { toDeviceMovement } from "../movements/views.js";
 import { findVenue } from "../venues/repository.js";
 import { updateStand, updateStandPrices } from "./repository.js";
+import { listStandDayMovements, listStandGroups } from "./standDay.js";
 import { requireAccessibleStand } from "./standReference.js";
 import { assertStandNameIsUnique, insertStandWithStaff } from "./standSetup.js";
-
-const LATEST_MOVEMENT_COUNT = 20;
 
 export function createStand({ pool, clock }, { venueId }, newStand) {
   return runWithVenueLock(pool, venueId, (client) =>
@@ -66,14 +61,9 @@ export async function getStandDay({ pool, clock }, caller, standId) {
   const { venueId } = caller;
   await requireAccessibleStand(pool, caller, standId);
   const businessDate = getVenueBusinessDate(await findVenue(pool, venueId), clock.now());
-  const dayIds = await listDayIdsOfDate(pool, venueId, businessDate);
   const [groups, movements] = await Promise.all([
-    listTotalGroups(pool, { dayIds, standId, groupColumns: ["stand_id"] }),
-    listLatestMovements(pool, venueId, { dayIds, standId, limit: LATEST_MOVEMENT_COUNT }),
+    listStandGroups(pool, venueId, { standId, businessDate }),
+    listStandDayMovements(pool, caller.device, { standId, businessDate }),
   ]);
-  return {
-    businessDate,
-    ...sumStandTotals(groups),
-    movements: movements.map((movement) => toDeviceMovement(movement, caller.device)),
-  };
+  return { businessDate, ...sumStandTotals(groups), movements };
 }

@@ -1,12 +1,9 @@
 import { sumStandTotals } from "@naqra/domain/dayTotals";
-import { toStandDayMovements, STAND_DAY_MOVEMENT_COUNT } from "@naqra/domain/standDay";
+import { toStandDayMovements } from "@naqra/domain/standDay";
 import { sumBy } from "es-toolkit";
 import { readSnapshot } from "../../database/query.js";
 import { computeFingerprint } from "../../lib/sha256.js";
-import { listDayIdsOfDate } from "../days/repository.js";
-import { listLatestMovements } from "../movements/repository.js";
-import { toDeviceMovement } from "../movements/views.js";
-import { listStandGroups } from "./repository.js";
+import { listStandDayMovements, listStandGroups } from "../stands/standDay.js";
 
 /** Movements are never deleted, so their count changes whenever the list of them does. */
 async function readTotals(database, { venueId, standId }, businessDate) {
@@ -18,13 +15,10 @@ async function readTotals(database, { venueId, standId }, businessDate) {
 }
 
 async function readStandDay(client, device, businessDate) {
-  const { venueId, standId } = device;
+  const { standId } = device;
   const { totals, standDayHash } = await readTotals(client, device, businessDate);
-  const dayIds = await listDayIdsOfDate(client, venueId, businessDate);
-  const limit = STAND_DAY_MOVEMENT_COUNT;
-  const rows = await listLatestMovements(client, venueId, { dayIds, standId, limit });
-  const movements = toStandDayMovements(rows.map((row) => toDeviceMovement(row, device)));
-  return { standDay: { ...totals, movements }, standDayHash };
+  const movements = await listStandDayMovements(client, device, { standId, businessDate });
+  return { standDay: { ...totals, movements: toStandDayMovements(movements) }, standDayHash };
 }
 
 /** Returns the day of the device's stand, or only its hash when that equals `knownHash`. */
