@@ -24,8 +24,7 @@ export const DRAWER_SCENARIOS = [
     role: "manager",
     steps: {
       list: runSteps(openScreen("drawers.title"), waitForText("drawers.office")),
-      drawer: (device) =>
-        device.pressLocator(device.page.getByRole("button", { name: /·/ }).first()),
+      drawer: (device) => device.pressLiteral(device.profile.staffNames[0]),
       float: runSteps(
         pressControls("cashEntry.actions.cash_in"),
         enterAmount("cashEntry.amount", "50"),
