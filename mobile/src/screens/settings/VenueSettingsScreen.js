@@ -1,6 +1,7 @@
 import { digitTextSchema } from "@naqra/domain/schemas/fields";
 import { MAX_ALIAS_LENGTH, VENUE_TYPES, venueSettingsSchema } from "@naqra/domain/schemas/venue";
 import { useWatch } from "react-hook-form";
+import SettingGroup from "../../components/settings/SettingGroup.js";
 import ScreenLayout from "../../components/shell/ScreenLayout.js";
 import OutdatedPhonesNotice from "../../components/team/OutdatedPhonesNotice.js";
 import CommissionField from "../../components/stands/CommissionField.js";
@@ -8,7 +9,6 @@ import AmountField from "../../components/ui/AmountField.js";
 import FieldLayout from "../../components/ui/FieldLayout.js";
 import FormField from "../../components/ui/FormField.js";
 import NameField from "../../components/ui/NameField.js";
-import Panel from "../../components/ui/Panel.js";
 import PillButton from "../../components/ui/PillButton.js";
 import SegmentedControl from "../../components/ui/SegmentedControl.js";
 import SelectField from "../../components/ui/SelectField.js";
@@ -98,7 +98,7 @@ export default function VenueSettingsScreen() {
 
   return (
     <ScreenLayout title={t("venueSettings.title")} footer={footer}>
-      <Panel title={t("venueSettings.groups.venue")}>
+      <SettingGroup title={t("venueSettings.groups.venue")}>
         <NameField control={control} {...getTextProps("name")} />
         <FieldLayout {...getTextProps("type")}>
           <SegmentedControl
@@ -113,8 +113,8 @@ export default function VenueSettingsScreen() {
           inputMode: "tel",
         })}
         {renderSwitch("festiveTheme")}
-      </Panel>
-      <Panel title={t("venueSettings.groups.cards")}>
+      </SettingGroup>
+      <SettingGroup title={t("venueSettings.groups.cards")}>
         {renderTextField("validityDays", {
           errorText: t("validation.validityDays"),
           inputMode: "numeric",
@@ -122,8 +122,8 @@ export default function VenueSettingsScreen() {
         })}
         {renderAmountField("maxBalanceMinor")}
         {renderAmountField("cardDepositMinor")}
-      </Panel>
-      <Panel title={t("venueSettings.groups.entrance")}>
+      </SettingGroup>
+      <SettingGroup title={t("venueSettings.groups.entrance")}>
         {renderSwitch("refundsAllowed")}
         {renderTextField("bankTransferAlias", {
           maxLength: MAX_ALIAS_LENGTH,
@@ -131,13 +131,13 @@ export default function VenueSettingsScreen() {
           autoCapitalize: "characters",
           autoCorrect: false,
         })}
-      </Panel>
-      <Panel title={t("venueSettings.groups.stands")}>
+      </SettingGroup>
+      <SettingGroup title={t("venueSettings.groups.stands")}>
         {renderSwitch("tipsAllowed")}
         {values.type === "night" && renderSwitch("splitPaymentAllowed")}
         {renderAmountField("offlineAllowanceMinor")}
-      </Panel>
-      <Panel title={t("venueSettings.groups.closing")}>
+      </SettingGroup>
+      <SettingGroup title={t("venueSettings.groups.closing")}>
         <SelectField
           {...getTextProps("dayStartHour")}
           options={HOUR_OPTIONS}
@@ -149,7 +149,7 @@ export default function VenueSettingsScreen() {
           name="defaultCommissionBasisPoints"
           hint={t("venueSettings.hints.defaultCommissionBasisPoints")}
         />
-      </Panel>
+      </SettingGroup>
     </ScreenLayout>
   );
 }
