@@ -2,9 +2,10 @@ import fastifyCompress from "@fastify/compress";
 import fastifyHelmet from "@fastify/helmet";
 import fastifySwagger from "@fastify/swagger";
 import fastifyWebsocket from "@fastify/websocket";
+import { memoize } from "es-toolkit";
 import Fastify, { LogController } from "fastify";
 import { jsonSchemaTransform, validatorCompiler } from "fastify-type-provider-zod";
-import { createFairPool } from "./database/createFairPool.js";
+import { createPoolShare } from "./database/createPoolShare.js";
 import { createLedgerWriter } from "./ledger/createLedgerWriter.js";
 import { createReportLimiter } from "./lib/createReportLimiter.js";
 import { logSerializers } from "./lib/logSerializers.js";
@@ -37,8 +38,8 @@ import cacheControl from "./plugins/cacheControl.js";
 import errorMapping, { sendError } from "./plugins/errorMapping.js";
 import gracefulShutdown from "./plugins/gracefulShutdown.js";
 import optionalJsonBody from "./plugins/optionalJsonBody.js";
-import poolShares from "./plugins/poolShares.js";
 import rateLimits from "./plugins/rateLimits.js";
+import requestContext from "./plugins/requestContext.js";
 import responseSchemas from "./plugins/responseSchemas.js";
 
 const DEFAULT_BODY_LIMIT_BYTES = 64 * 1024;
@@ -88,15 +89,16 @@ export async function buildApp({ pool, config, clock, errorReporter }) {
     routerOptions: { ignoreTrailingSlash: true },
     frameworkErrors: sendError,
   });
-  const fairPool = createFairPool(pool);
-  const context = {
-    pool: fairPool,
+  // Returns the same share for every call with one key, which is a venue id or a public route.
+  const getPoolShare = memoize((_shareKey) => createPoolShare(pool));
+  const services = {
+    getPoolShare,
     config,
     clock,
     // It uses one connection per venue, outside the share, so that no read delays a charge.
     ledgerWriter: createLedgerWriter({ pool, clock }),
-    cardChangeCache: createCardChangeCache(fairPool),
-    reportLimiter: createReportLimiter(fairPool),
+    cardChangeCache: createCardChangeCache(getPoolShare),
+    reportLimiter: createReportLimiter(getPoolShare),
   };
 
   app.setValidatorCompiler(validatorCompiler);
@@ -117,10 +119,10 @@ export async function buildApp({ pool, config, clock, errorReporter }) {
     openapi: { info: { title: "Naqra API", version: "1.1.0" } },
     transform: jsonSchemaTransform,
   });
-  await app.register(authentication, { ...context, pool });
-  await app.register(poolShares);
+  await app.register(authentication, { pool, config, clock });
+  await app.register(requestContext, { services });
   await app.register(responseSchemas);
   await app.register(rateLimits, { maxRequestsPerDevice: MAX_REQUESTS_PER_MINUTE_PER_DEVICE });
-  for (const routePlugin of ROUTE_PLUGINS) app.register(routePlugin, context);
+  for (const routePlugin of ROUTE_PLUGINS) app.register(routePlugin, services);
   return app;
 }

@@ -1,4 +1,4 @@
-import { camelCase } from "es-toolkit";
+import { camelCase, memoize } from "es-toolkit";
 import pg from "pg";
 import { ApiError } from "../errors.js";
 import { computeFingerprint } from "../lib/sha256.js";
@@ -8,6 +8,7 @@ import { computeFingerprint } from "../lib/sha256.js";
 const UNAVAILABLE_SQLSTATE = /^(08|28|55000|3D|53|57|58|25006|40|25P03|55P03)/;
 const FAILED_TRANSACTION_SQLSTATE = "25P02";
 
+const toRecordKey = memoize(camelCase);
 const latestErrorsByClient = new WeakMap();
 
 /**
@@ -50,7 +51,7 @@ export async function executeStatement(database, statement, values) {
 /** Returns the rows of a statement as objects with camelCase keys. */
 export async function queryRows(database, statement, values) {
   const { fields, rows } = await executeStatement(database, statement, values);
-  const keys = fields.map((field) => camelCase(field.name));
+  const keys = fields.map((field) => toRecordKey(field.name));
   return rows.map((row) => {
     const record = {};
     keys.forEach((key, index) => {

@@ -8,7 +8,7 @@ const MAX_CONNECTIONS_PER_VENUE = 2;
 export const MAX_VENUE_REPORT_COUNT = 200;
 
 /** Limits the database connections that reports hold, for each venue and in total. */
-export function createReportLimiter(pool) {
+export function createReportLimiter(getPoolShare) {
   const limitAllVenues = pLimit(MAX_CONNECTIONS);
   const limitersByVenueId = new Map();
 
@@ -31,7 +31,7 @@ export function createReportLimiter(pool) {
 
   /** Runs `callback(client)` in a read-only snapshot, within the limits. */
   function readReport(venueId, callback) {
-    return limitReport(venueId, () => readSnapshot(pool, callback));
+    return limitReport(venueId, () => readSnapshot(getPoolShare(venueId), callback));
   }
 
   return { limitReport, readReport };

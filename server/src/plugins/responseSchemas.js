@@ -1,4 +1,4 @@
-import { memoize, omit } from "es-toolkit";
+import { memoize } from "es-toolkit";
 import fastifyPlugin from "fastify-plugin";
 import { z } from "zod";
 import { API_ERRORS } from "../errors.js";
@@ -16,7 +16,7 @@ const errorSchema = z
 /** Applies to every response and error body that has a `card`. */
 async function omitHolderNameForStand({ caller }, _reply, body) {
   if (caller?.role !== "stand" || !body.card) return body;
-  return { ...body, card: omit(body.card, ["holderName"]) };
+  return { ...body, card: { ...body.card, holderName: undefined } };
 }
 
 /** Requires `schema.response` of each route, and sends only the fields that it lists. */

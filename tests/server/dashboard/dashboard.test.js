@@ -197,7 +197,8 @@ describe("a subscriber", () => {
   /** Runs the module on its own socket server, so that the test sends each heartbeat. */
   async function subscribeWithManualHeartbeat(context, socketOptions) {
     const { id: venueId, manager } = await createTestVenue(server);
-    const liveDashboards = createLiveDashboards(server, server.app.log);
+    const services = { getPoolShare: () => server.pool, clock: server.clock };
+    const liveDashboards = createLiveDashboards(services, server.app.log);
     const socketServer = new WebSocketServer({ host: "127.0.0.1", port: 0 });
     context.after(() => socketServer.close());
     socketServer.on("connection", (socket) =>

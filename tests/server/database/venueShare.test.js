@@ -1,10 +1,6 @@
 import assert from "node:assert/strict";
 import { describe, test } from "node:test";
-import {
-  createFairPool,
-  MAX_CONNECTIONS_PER_SHARE,
-  runWithPoolShare,
-} from "@naqra/server/database/createFairPool";
+import { createPoolShare, MAX_CONNECTIONS_PER_SHARE } from "@naqra/server/database/createPoolShare";
 import { executeStatement } from "@naqra/server/database/query";
 import {
   countStatuses,
@@ -66,32 +62,30 @@ describe("with 30 blocked reads of one venue", () => {
 });
 
 describe("a query that finds its share exhausted", () => {
-  function acquireWholeShare(fairPool) {
-    return runWithPoolShare("venue-id", () =>
-      runConcurrently(MAX_CONNECTIONS_PER_SHARE, () => fairPool.connect()),
-    );
+  function acquireWholeShare(poolShare) {
+    return runConcurrently(MAX_CONNECTIONS_PER_SHARE, () => poolShare.connect());
   }
 
   /** Resolves with the query's error, after releasing the share. */
-  async function queryExhaustedShare(fairPool) {
-    const clients = await acquireWholeShare(fairPool);
-    const query = runWithPoolShare("venue-id", () => executeStatement(fairPool, "SELECT 1"));
+  async function queryExhaustedShare(poolShare) {
+    const clients = await acquireWholeShare(poolShare);
+    const query = executeStatement(poolShare, "SELECT 1");
     const [{ reason }] = await Promise.allSettled([query]);
     for (const client of clients) client.release();
     return reason;
   }
 
   test("fails after the timeout", async () => {
-    const error = await queryExhaustedShare(createFairPool(server.pool, { timeoutMs: 1 }));
+    const error = await queryExhaustedShare(createPoolShare(server.pool, { timeoutMs: 1 }));
 
     assert.equal(error.code, "database_unavailable");
   });
 
   test("leaks no permit", async () => {
-    const fairPool = createFairPool(server.pool, { timeoutMs: 1 });
-    await queryExhaustedShare(fairPool);
+    const poolShare = createPoolShare(server.pool, { timeoutMs: 1 });
+    await queryExhaustedShare(poolShare);
 
-    const clients = await acquireWholeShare(fairPool);
+    const clients = await acquireWholeShare(poolShare);
 
     for (const client of clients) client.release();
     assert.equal(clients.length, MAX_CONNECTIONS_PER_SHARE);

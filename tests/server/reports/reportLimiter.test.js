@@ -8,7 +8,7 @@ const server = await setUpTestServer();
 
 /** Starts one report for each of `venueIds`. None of them finishes before the test ends. */
 function startBlockedReports(context, venueIds) {
-  const limiter = createReportLimiter(server.pool);
+  const limiter = createReportLimiter(() => server.pool);
   let finishReports;
   const promise = new Promise((resolve) => {
     finishReports = resolve;

@@ -32,7 +32,7 @@ function createObservedCache() {
     rowCounts.push(result.rowCount);
     return result;
   }
-  return { cache: createCardChangeCache({ query }, LIMITS), rowCounts };
+  return { cache: createCardChangeCache(() => ({ query }), LIMITS), rowCounts };
 }
 
 test("reads only the cards that changed since the previous request", async () => {
@@ -66,7 +66,7 @@ test("returns the database's rows for any changes and concurrent requests", asyn
   });
 
   async function assertSameRows(steps) {
-    const cache = createCardChangeCache(pool, { ...LIMITS, maxRowCount: 6 });
+    const cache = createCardChangeCache(() => pool, { ...LIMITS, maxRowCount: 6 });
     for (const { cardIndexes, requests } of steps) {
       for (const index of cardIndexes) await changeCard(index);
       const { version } = fromCacheRow((await listCacheRows(pool, venue.id, ALL_CARDS)).at(-1));

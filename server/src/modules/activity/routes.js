@@ -18,13 +18,16 @@ const filtersSchema = pageQuerySchema.extend({
   staffId: createOptionalParameter(idSchema),
 });
 
-export default async function registerActivityRoutes(app, { pool }) {
+export default async function registerActivityRoutes(app) {
   app.get("/activity", {
     config: { roles: ["manager"] },
     schema: { querystring: filtersSchema, response: { 200: activityPageSchema } },
-    async handler({ caller, query: { category, ...filters } }) {
+    async handler({ context, caller, query: { category, ...filters } }) {
       const subjects = SUBJECTS_BY_CATEGORY[category];
-      const rows = await listActivityEntries(pool, caller.venueId, { ...filters, subjects });
+      const rows = await listActivityEntries(context.pool, caller.venueId, {
+        ...filters,
+        subjects,
+      });
       const { items, nextCursor } = createPage(rows);
       return { entries: items, nextCursor };
     },
@@ -33,8 +36,8 @@ export default async function registerActivityRoutes(app, { pool }) {
   app.get("/activity/corrections", {
     config: { roles: ["manager"] },
     schema: { querystring: pageQuerySchema, response: { 200: correctionPageSchema } },
-    async handler({ caller, query: { cursor: offset = 0 } }) {
-      const rows = await listStaffCorrections(pool, caller.venueId, offset);
+    async handler({ context, caller, query: { cursor: offset = 0 } }) {
+      const rows = await listStaffCorrections(context.pool, caller.venueId, offset);
       const { items, nextCursor } = createPage(rows, () => offset + PAGE_SIZE);
       return { corrections: items, nextCursor };
     },

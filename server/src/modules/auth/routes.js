@@ -13,7 +13,7 @@ const passwordChangeSchema = z.object({
   newPassword: newPasswordSchema,
 });
 
-export default async function registerAuthRoutes(app, context) {
+export default async function registerAuthRoutes(app) {
   app.post("/auth/login", {
     config: { roles: ["anyone"] },
     schema: { body: credentialsSchema, response: { 200: z.object({ token: z.string() }) } },
@@ -24,7 +24,7 @@ export default async function registerAuthRoutes(app, context) {
       },
       { max: MAX_FAILURES_PER_ADDRESS },
     ]),
-    async handler({ body }) {
+    async handler({ context, body }) {
       const account = await verifyCredentials(context, body);
       return { token: signAccountToken(app.jwt, account, context.clock.now()) };
     },
@@ -39,7 +39,7 @@ export default async function registerAuthRoutes(app, context) {
         keyGenerator: ({ caller, ip }) => `${caller.email} ${ip}`,
       },
     ]),
-    async handler({ caller, body }, reply) {
+    async handler({ context, caller, body }, reply) {
       await changePassword(context, caller, body);
       return reply.code(204).send();
     },

@@ -5,11 +5,11 @@ import { idParamsSchema } from "../../lib/routeOptions.js";
 import { PAGE_HELMET_OPTIONS, renderBalancePage } from "./page.js";
 import { getBalanceContent, getBalanceUrl } from "./service.js";
 
-export default async function registerBalancePageRoutes(app, context) {
+export default async function registerBalancePageRoutes(app) {
   app.post("/cards/:id/balance-link", {
     config: { roles: ["entrance", "manager"] },
     schema: { params: idParamsSchema, response: { 200: z.object({ url: z.string().nullable() }) } },
-    async handler({ caller, params }) {
+    async handler({ context, caller, params }) {
       return { url: await getBalanceUrl(context, caller, params.id) };
     },
   });
@@ -22,7 +22,7 @@ export default async function registerBalancePageRoutes(app, context) {
       response: createFileResponse("text/html"),
     },
     helmet: PAGE_HELMET_OPTIONS,
-    async handler({ params, query }, reply) {
+    async handler({ context, params, query }, reply) {
       const content = await getBalanceContent(context, params.token);
       const language = query.lang ?? content.card.termsLang ?? "ar";
       reply.type("text/html; charset=utf-8");

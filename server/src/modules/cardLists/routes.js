@@ -14,7 +14,7 @@ const cardsSchema = createListSchema(
   z.object({ uid: registrableUidSchema, label: labelSchema.optional() }),
 );
 
-export default async function registerCardListRoutes(app, context) {
+export default async function registerCardListRoutes(app) {
   app.post("/cards", {
     config: { roles: ["manager"] },
     bodyLimit: BODY_LIMIT_BYTES,
@@ -22,7 +22,7 @@ export default async function registerCardListRoutes(app, context) {
       body: z.object({ cards: cardsSchema, updateLabels: z.boolean().default(false) }),
       response: { 201: cardRegistrationSchema },
     },
-    async handler({ caller, body }, reply) {
+    async handler({ context, caller, body }, reply) {
       const counts = await registerCards(context, caller, body);
       return reply.code(201).send(counts);
     },
@@ -32,7 +32,7 @@ export default async function registerCardListRoutes(app, context) {
     config: { roles: ["manager"] },
     bodyLimit: BODY_LIMIT_BYTES,
     schema: { body: z.object({ cards: cardsSchema }), response: { 200: cardComparisonSchema } },
-    handler: ({ caller, body }) => compareCards(context, caller, body.cards),
+    handler: ({ context, caller, body }) => compareCards(context, caller, body.cards),
   });
 
   app.post("/cards/delete-spares", {
@@ -42,6 +42,6 @@ export default async function registerCardListRoutes(app, context) {
       body: z.object({ cardIds: createListSchema(idSchema) }),
       response: { 200: spareDeletionSchema },
     },
-    handler: ({ caller, body }) => deleteSpareCards(context, caller, body.cardIds),
+    handler: ({ context, caller, body }) => deleteSpareCards(context, caller, body.cardIds),
   });
 }

@@ -48,7 +48,7 @@ const termsAnswerSchema = z.object({
   termsLang: languageSchema,
 });
 
-export default async function registerCardRoutes(app, context) {
+export default async function registerCardRoutes(app) {
   app.get("/cards/:uid", {
     config: { roles: DEVICE_ROLES },
     schema: {
@@ -56,19 +56,20 @@ export default async function registerCardRoutes(app, context) {
       querystring: z.object({ cardId: idSchema.optional() }),
       response: { 200: cardLookupSchema },
     },
-    handler: ({ caller, params, query }) => lookUpCard(context, caller, { ...params, ...query }),
+    handler: ({ context, caller, params, query }) =>
+      lookUpCard(context, caller, { ...params, ...query }),
   });
 
   app.get("/cards", {
     config: { roles: ["entrance", "manager"] },
     schema: { querystring: searchSchema, response: { 200: cardPageSchema } },
-    handler: ({ caller, query }) => findMatchingCards(context, caller, query),
+    handler: ({ context, caller, query }) => findMatchingCards(context, caller, query),
   });
 
   app.get("/card-counts", {
     config: { roles: ["manager"] },
     schema: { response: { 200: cardCountsSchema } },
-    handler: ({ caller }) => getCardCounts(context, caller),
+    handler: ({ context, caller }) => getCardCounts(context, caller),
   });
 
   app.patch("/cards/:id", {
@@ -78,7 +79,7 @@ export default async function registerCardRoutes(app, context) {
       body: cardChangesSchema,
       response: { 200: z.object({ card: cardSchema }) },
     },
-    async handler({ caller, params, body }) {
+    async handler({ context, caller, params, body }) {
       return { card: await changeCard(context, caller, params.id, body) };
     },
   });
@@ -86,7 +87,7 @@ export default async function registerCardRoutes(app, context) {
   app.delete("/cards/:id", {
     config: { roles: ["manager"] },
     schema: { params: idParamsSchema, response: NO_CONTENT_RESPONSE },
-    async handler({ caller, params }, reply) {
+    async handler({ context, caller, params }, reply) {
       await deleteCard(context, caller, params.id);
       return reply.code(204).send();
     },
@@ -95,7 +96,7 @@ export default async function registerCardRoutes(app, context) {
   app.post("/cards/:id/return", {
     config: { roles: ["entrance", "manager"] },
     schema: { params: idParamsSchema, response: { 200: z.object({ card: cardSchema }) } },
-    async handler({ caller, params }) {
+    async handler({ context, caller, params }) {
       return { card: await returnUsedCard(context, caller, params.id) };
     },
   });
@@ -107,7 +108,7 @@ export default async function registerCardRoutes(app, context) {
       body: termsAnswerSchema,
       response: { 200: z.object({ card: cardSchema }) },
     },
-    async handler({ caller, params, body }) {
+    async handler({ context, caller, params, body }) {
       return { card: await recordTermsAnswer(context, caller, params.id, body) };
     },
   });
@@ -119,7 +120,7 @@ export default async function registerCardRoutes(app, context) {
       body: z.object({ newUid: uidSchema }),
       response: { 200: cardReplacementSchema },
     },
-    handler: ({ caller, params, body }) =>
+    handler: ({ context, caller, params, body }) =>
       replaceLostCard(context, caller, { oldCardId: params.id, newUid: body.newUid }),
   });
 }

@@ -6,20 +6,20 @@ import { getDrawers, getOwnShifts } from "./drawerViews.js";
 import { cashCountSchema, cashEntrySchema, drawersSchema, ownShiftsSchema } from "./responses.js";
 import { recordCashCount, recordCashEntry } from "./service.js";
 
-export default async function registerCashRoutes(app, context) {
+export default async function registerCashRoutes(app) {
   app.get("/drawers", {
     config: { roles: ["manager"] },
     schema: {
       querystring: z.object({ dayId: idSchema.optional() }),
       response: { 200: drawersSchema },
     },
-    handler: ({ caller, query }) => getDrawers(context, caller, query.dayId),
+    handler: ({ context, caller, query }) => getDrawers(context, caller, query.dayId),
   });
 
   app.get("/shifts", {
     config: { roles: ["entrance", "stand"] },
     schema: { response: { 200: ownShiftsSchema } },
-    handler: ({ caller }) => getOwnShifts(context, caller),
+    handler: ({ context, caller }) => getOwnShifts(context, caller),
   });
 
   app.post("/cash-entries", {
@@ -28,7 +28,7 @@ export default async function registerCashRoutes(app, context) {
       body: newCashEntrySchema,
       response: { 201: z.object({ cashEntry: cashEntrySchema }) },
     },
-    async handler({ caller, body }, reply) {
+    async handler({ context, caller, body }, reply) {
       return reply.code(201).send({ cashEntry: await recordCashEntry(context, caller, body) });
     },
   });
@@ -39,7 +39,7 @@ export default async function registerCashRoutes(app, context) {
       body: newCashCountSchema,
       response: { 201: z.object({ cashCount: cashCountSchema }) },
     },
-    async handler({ caller, body }, reply) {
+    async handler({ context, caller, body }, reply) {
       return reply.code(201).send({ cashCount: await recordCashCount(context, caller, body) });
     },
   });

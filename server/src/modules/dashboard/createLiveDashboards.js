@@ -1,5 +1,4 @@
 import { setTimeout as delay } from "node:timers/promises";
-import { runWithPoolShare } from "../../database/createFairPool.js";
 import { createSerializer } from "../../lib/responses.js";
 import { findActiveDevices } from "../devices/repository.js";
 import { dashboardSchema } from "./responses.js";
@@ -13,7 +12,7 @@ const CLOSE_CODE_INVALID_TOKEN = 4401;
 const serializeDashboard = createSerializer(dashboardSchema);
 
 /** Pushes each venue's dashboard to the WebSockets that this process holds for it. */
-export function createLiveDashboards(context, log) {
+export function createLiveDashboards({ getPoolShare, clock }, log) {
   /** Each subscriber is `{ socket, device, hasReceivedPong }`. */
   const subscribers = new Set();
   const staleVenueIds = new Set();
@@ -22,9 +21,10 @@ export function createLiveDashboards(context, log) {
   async function pushDashboard(venueId) {
     const venueSubscribers = [...subscribers].filter(({ device }) => device.venueId === venueId);
     if (venueSubscribers.length === 0) return;
-    const message = serializeDashboard(await getDashboard(context, venueId));
+    const pool = getPoolShare(venueId);
+    const message = serializeDashboard(await getDashboard({ pool, clock }, venueId));
     const deviceIds = venueSubscribers.map(({ device }) => device.id);
-    const activeDevices = await findActiveDevices(context.pool, deviceIds);
+    const activeDevices = await findActiveDevices(pool, deviceIds);
 
     for (const { socket, device } of venueSubscribers) {
       const isAuthorized = activeDevices.some(
@@ -42,7 +42,7 @@ export function createLiveDashboards(context, log) {
     if (pushingVenueIds.has(venueId)) return;
     pushingVenueIds.add(venueId);
     while (staleVenueIds.delete(venueId)) {
-      await runWithPoolShare(venueId, () => pushDashboard(venueId)).catch((error) => {
+      await pushDashboard(venueId).catch((error) => {
         log.warn({ err: error, venueId }, "Dashboard push failed");
       });
       await delay(MIN_PUSH_INTERVAL_MS, undefined, { ref: false });

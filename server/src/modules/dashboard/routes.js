@@ -6,11 +6,11 @@ import { listenForVenueChanges } from "./venueListener.js";
 
 const HEARTBEAT_INTERVAL_MS = 15_000;
 
-export default async function registerDashboardRoutes(app, context) {
-  const liveDashboards = createLiveDashboards(context, app.log);
+export default async function registerDashboardRoutes(app, { getPoolShare, config, clock }) {
+  const liveDashboards = createLiveDashboards({ getPoolShare, clock }, app.log);
   const heartbeatTimer = setInterval(liveDashboards.sendHeartbeats, HEARTBEAT_INTERVAL_MS);
   const stopListening = listenForVenueChanges({
-    databaseUrl: context.config.databaseUrl,
+    databaseUrl: config.databaseUrl,
     log: app.log,
     onChange: liveDashboards.requestPush,
     onConnect: liveDashboards.requestPushForAll,
@@ -24,7 +24,7 @@ export default async function registerDashboardRoutes(app, context) {
   app.get("/dashboard", {
     config: { roles: ["manager"] },
     schema: { response: { 200: dashboardSchema } },
-    handler: ({ caller }) => getDashboard(context, caller.venueId),
+    handler: ({ context, caller }) => getDashboard(context, caller.venueId),
   });
 
   app.get("/live", {

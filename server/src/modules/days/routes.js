@@ -21,11 +21,11 @@ const closeRequestSchema = overrideSchema.extend({
   cashCountedMinor: z.int().min(0).nullable(),
 });
 
-export default async function registerDayRoutes(app, context) {
+export default async function registerDayRoutes(app) {
   app.get("/days", {
     config: { roles: ["manager"] },
     schema: { querystring: pageQuerySchema, response: { 200: dayPageSchema } },
-    handler: ({ caller, query }) => getDayPage(context, caller, query.cursor),
+    handler: ({ context, caller, query }) => getDayPage(context, caller, query.cursor),
   });
 
   app.get("/days/:id", {
@@ -35,7 +35,8 @@ export default async function registerDayRoutes(app, context) {
       querystring: readinessSchema,
       response: { 200: dayDetailsSchema },
     },
-    handler: ({ caller, params, query }) => getDayDetails(context, caller, params.id, query),
+    handler: ({ context, caller, params, query }) =>
+      getDayDetails(context, caller, params.id, query),
   });
 
   app.post("/days/:id/close", {
@@ -45,7 +46,7 @@ export default async function registerDayRoutes(app, context) {
       body: closeRequestSchema,
       response: { 200: z.object({ day: daySchema }) },
     },
-    async handler({ caller, params, body }) {
+    async handler({ context, caller, params, body }) {
       return { day: await closeDay(context, caller, params.id, body) };
     },
   });
@@ -53,7 +54,7 @@ export default async function registerDayRoutes(app, context) {
   app.get("/earlier-days", {
     config: { roles: ["manager"] },
     schema: { querystring: readinessSchema, response: { 200: earlierDaysSchema } },
-    handler: ({ caller, query }) => getEarlierDays(context, caller, query),
+    handler: ({ context, caller, query }) => getEarlierDays(context, caller, query),
   });
 
   app.post("/earlier-days/close", {
@@ -62,7 +63,7 @@ export default async function registerDayRoutes(app, context) {
       body: overrideSchema.extend({ lastDate: z.iso.date() }),
       response: { 200: z.object({ closedDayCount: z.int() }) },
     },
-    async handler({ caller, body }) {
+    async handler({ context, caller, body }) {
       return { closedDayCount: await closeEarlierDays(context, caller, body) };
     },
   });
@@ -70,7 +71,7 @@ export default async function registerDayRoutes(app, context) {
   app.get("/days/:id/report.csv", {
     config: { roles: ["manager"] },
     schema: { params: idParamsSchema, response: createFileResponse("text/csv") },
-    async handler({ caller, params }, reply) {
+    async handler({ context, caller, params }, reply) {
       return sendCsv(reply, await createDayReport(context, caller, params.id));
     },
   });

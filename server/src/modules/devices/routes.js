@@ -14,11 +14,11 @@ const bindingSchema = z.object({
   appVersion: appVersionSchema,
 });
 
-export default async function registerDeviceRoutes(app, context) {
+export default async function registerDeviceRoutes(app) {
   app.get("/devices", {
     config: { roles: ["manager"] },
     schema: { response: { 200: deviceListSchema } },
-    async handler({ caller }) {
+    async handler({ context, caller }) {
       return { devices: await listActiveDevices(context.pool, caller.venueId) };
     },
   });
@@ -26,7 +26,7 @@ export default async function registerDeviceRoutes(app, context) {
   app.put("/devices/:id", {
     config: { roles: ["account"] },
     schema: { params: idParamsSchema, body: bindingSchema, response: { 200: boundDeviceSchema } },
-    async handler({ caller, params, body }) {
+    async handler({ context, caller, params, body }) {
       const device = await bindDevice(context, caller, { ...body, id: params.id });
       return { device, token: signDeviceToken(app.jwt, device) };
     },
@@ -39,7 +39,7 @@ export default async function registerDeviceRoutes(app, context) {
       body: z.strictObject({ label: nameSchema }),
       response: { 200: z.object({ device: deviceSchema }) },
     },
-    async handler({ caller, params, body }) {
+    async handler({ context, caller, params, body }) {
       return { device: await renameDevice(context, caller, params.id, body.label) };
     },
   });
@@ -47,7 +47,7 @@ export default async function registerDeviceRoutes(app, context) {
   app.delete("/devices/:id", {
     config: { roles: ["manager"] },
     schema: { params: idParamsSchema, response: NO_CONTENT_RESPONSE },
-    async handler({ caller, params }, reply) {
+    async handler({ context, caller, params }, reply) {
       await revokeDevice(context, caller, params.id);
       return reply.code(204).send();
     },
@@ -57,7 +57,7 @@ export default async function registerDeviceRoutes(app, context) {
   app.post("/auth/logout", {
     config: { roles: DEVICE_ROLES },
     schema: { response: NO_CONTENT_RESPONSE },
-    async handler({ caller }, reply) {
+    async handler({ context, caller }, reply) {
       await revokeDevice(context, caller, caller.device.id);
       return reply.code(204).send();
     },

@@ -1,8 +1,8 @@
 import { z } from "zod";
 import { createHealthCheck } from "./createHealthCheck.js";
 
-export default async function registerHealthRoutes(app, context) {
-  const checkHealth = createHealthCheck(context);
+export default async function registerHealthRoutes(app, { getPoolShare, clock }) {
+  const checkHealth = createHealthCheck({ pool: getPoolShare("/health"), clock });
 
   app.get("/health", {
     config: { roles: ["anyone"] },

@@ -55,20 +55,22 @@ const filtersSchema = z.object({
 
 const bookingSchema = z.object({ movement: movementSchema, card: cardSchema });
 
-export default async function registerMovementRoutes(app, context) {
-  const { ledgerWriter } = context;
-
+export default async function registerMovementRoutes(app) {
   app.post("/movements", {
     // The ledger checks the staff member after deduplication, so a replay always succeeds.
     config: { roles: DEVICE_ROLES, skipStaffCheck: true },
     // No browser renders the response, and the security headers add 9% to a charge's CPU time.
     helmet: false,
+    // The response is about one packet, and gzip adds 15% to a charge's CPU time.
+    compress: false,
     schema: {
       body: operationSchema,
       response: { 200: bookingSchema.describe("A replay"), 201: bookingSchema },
     },
-    async handler({ caller, body }, reply) {
-      const [result] = await ledgerWriter.submitOperations(caller, [body], { isQueued: false });
+    async handler({ context, caller, body }, reply) {
+      const [result] = await context.ledgerWriter.submitOperations(caller, [body], {
+        isQueued: false,
+      });
       const { status, code, movement, card } = result;
       if (!movement) throw new ApiError(code, { card });
       reply.code(status === "applied" ? 201 : 200);
@@ -79,7 +81,7 @@ export default async function registerMovementRoutes(app, context) {
   app.get("/movements", {
     config: { roles: ["manager"] },
     schema: { querystring: filtersSchema, response: { 200: movementPageSchema } },
-    handler: ({ caller, query }) => getMovementPage(context, caller, query),
+    handler: ({ context, caller, query }) => getMovementPage(context, caller, query),
   });
 
   app.get("/movements/:id", {
@@ -88,7 +90,7 @@ export default async function registerMovementRoutes(app, context) {
       params: idParamsSchema,
       response: { 200: z.object({ movement: managerMovementSchema }) },
     },
-    async handler({ caller, params }) {
+    async handler({ context, caller, params }) {
       return { movement: await getMovementDetails(context, caller, params.id) };
     },
   });
@@ -99,7 +101,7 @@ export default async function registerMovementRoutes(app, context) {
       params: idParamsSchema,
       response: { 200: z.object({ movement: managerMovementSchema }) },
     },
-    async handler({ caller, params }) {
+    async handler({ context, caller, params }) {
       return { movement: await acceptMovement(context, caller, params.id) };
     },
   });

@@ -40,17 +40,24 @@ const redemptionSchema = z.object({
   newStand: newStandSchema.optional(),
 });
 
-export default async function registerPairingRoutes(app, context) {
-  const { pool, clock } = context;
+export default async function registerPairingRoutes(app) {
   const failureLimitHooks = createFailureLimitHooks(app, [{ max: MAX_FAILURES_PER_ADDRESS }]);
 
   app.get("/pairing-codes", {
     config: { roles: ["manager"] },
     schema: { response: { 200: pairingCodeListSchema } },
-    async handler({ caller }) {
+    async handler({ context, caller }) {
       return {
-        pairingCodes: await listUnusedPairingCodes(pool, caller.venueId, clock.now()),
-        usedPairingCodes: await listUsedPairingCodes(pool, caller.venueId, clock.now()),
+        pairingCodes: await listUnusedPairingCodes(
+          context.pool,
+          caller.venueId,
+          context.clock.now(),
+        ),
+        usedPairingCodes: await listUsedPairingCodes(
+          context.pool,
+          caller.venueId,
+          context.clock.now(),
+        ),
       };
     },
   });
@@ -58,7 +65,7 @@ export default async function registerPairingRoutes(app, context) {
   app.post("/pairing-codes", {
     config: { roles: ["manager"] },
     schema: { body: newPairingCodeSchema, response: { 201: createdPairingCodeSchema } },
-    async handler({ caller, body }, reply) {
+    async handler({ context, caller, body }, reply) {
       const { pairingCode, code } = await createPairingCode(context, caller, body);
       return reply.code(201).send({ pairingCode, code });
     },
@@ -67,7 +74,7 @@ export default async function registerPairingRoutes(app, context) {
   app.delete("/pairing-codes/:id", {
     config: { roles: ["manager"] },
     schema: { params: idParamsSchema, response: NO_CONTENT_RESPONSE },
-    async handler({ caller, params }, reply) {
+    async handler({ context, caller, params }, reply) {
       await revokePairingCode(context, caller, params.id);
       return reply.code(204).send();
     },
@@ -77,14 +84,14 @@ export default async function registerPairingRoutes(app, context) {
     config: { roles: ["anyone"] },
     schema: { body: z.object({ code: pairingCodeSchema }), response: { 200: pairingTargetSchema } },
     ...failureLimitHooks,
-    handler: ({ body }) => lookUpPairingCode(context, body.code),
+    handler: ({ context, body }) => lookUpPairingCode(context, body.code),
   });
 
   app.post("/pairing-codes/redeem", {
     config: { roles: ["anyone"] },
     schema: { body: redemptionSchema, response: { 200: pairedDeviceSchema } },
     ...failureLimitHooks,
-    async handler({ body }) {
+    async handler({ context, body }) {
       const { device, ...setup } = await redeemPairingCode(context, body);
       return { device, token: signDeviceToken(app.jwt, device), ...setup };
     },

@@ -1,3 +1,4 @@
+import { Readable } from "node:stream";
 import { getWorkbookFileName } from "@naqra/domain/reportFileNames";
 import { formatVenueTime } from "../../lib/venueTime.js";
 import { loadReport } from "./loadReport.js";
@@ -37,6 +38,8 @@ export async function createWorkbook(context, { venueId }, { lang, ...range }) {
   const { venue } = report;
   const text = getWorkbookText(lang, venue);
   const createdAt = formatVenueTime(venue, new Date(nowMs).toISOString());
+  // A stream reads one batch ahead, so PostgreSQL works while the previous batch is written.
+  const movementBatches = Readable.from(generateMovementBatches(context, report));
   const stream = writeWorkbook({
     title: venue.name,
     subtitle: text.formatSubtitle({ ...venue, ...range, createdAt }),
@@ -50,7 +53,7 @@ export async function createWorkbook(context, { venueId }, { lang, ...range }) {
       createDrawerSheet(report, text),
       createCashRecordSheet(report, text),
       createItemSheet(report, text),
-      createMovementSheet(report, text, generateMovementBatches(context, report)),
+      createMovementSheet(report, text, movementBatches),
     ],
   });
   return { fileName: getWorkbookFileName({ ...range, lang }), stream };

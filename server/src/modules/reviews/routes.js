@@ -15,11 +15,11 @@ const acceptanceSchema = z.object({
   lastSequence: z.int().min(1),
 });
 
-export default async function registerReviewRoutes(app, context) {
+export default async function registerReviewRoutes(app) {
   app.get("/review-groups", {
     config: { roles: ["manager"] },
     schema: { response: { 200: z.object({ reviewGroups: z.array(reviewGroupSchema) }) } },
-    async handler({ caller }) {
+    async handler({ context, caller }) {
       return { reviewGroups: await listReviewGroups(context.pool, caller.venueId) };
     },
   });
@@ -27,6 +27,6 @@ export default async function registerReviewRoutes(app, context) {
   app.post("/review-groups/accept", {
     config: { roles: ["manager"] },
     schema: { body: acceptanceSchema, response: { 200: z.object({ acceptedCount: z.int() }) } },
-    handler: ({ caller, body }) => acceptReviewGroup(context, caller, body),
+    handler: ({ context, caller, body }) => acceptReviewGroup(context, caller, body),
   });
 }

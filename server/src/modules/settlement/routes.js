@@ -8,23 +8,23 @@ import { getFullRange, getSettlement } from "./service.js";
 import { createStatementDocument } from "./statementDocument.js";
 import { getStatement } from "./statementService.js";
 
-export default async function registerSettlementRoutes(app, context) {
+export default async function registerSettlementRoutes(app) {
   app.get("/report-range", {
     config: { roles: ["stand", "manager"] },
     schema: { response: { 200: reportRangeSchema } },
-    handler: ({ caller }) => getFullRange(context, caller),
+    handler: ({ context, caller }) => getFullRange(context, caller),
   });
 
   app.get("/settlement", {
     config: { roles: ["manager"] },
     schema: { querystring: dateRangeSchema, response: { 200: settlementSchema } },
-    handler: ({ caller, query }) => getSettlement(context, caller, query),
+    handler: ({ context, caller, query }) => getSettlement(context, caller, query),
   });
 
   app.get("/settlement.csv", {
     config: { roles: ["manager"] },
     schema: { querystring: dateRangeSchema, response: createFileResponse("text/csv") },
-    async handler({ caller, query }, reply) {
+    async handler({ context, caller, query }, reply) {
       return sendCsv(reply, createSettlementReport(await getSettlement(context, caller, query)));
     },
   });
@@ -36,7 +36,7 @@ export default async function registerSettlementRoutes(app, context) {
       querystring: dateRangeSchema,
       response: { 200: statementSchema },
     },
-    handler: ({ caller, params, query }) =>
+    handler: ({ context, caller, params, query }) =>
       getStatement(context, caller, { ...query, standId: params.id }),
   });
 
@@ -47,7 +47,7 @@ export default async function registerSettlementRoutes(app, context) {
       querystring: dateRangeSchema.safeExtend({ lang: languageSchema.optional() }),
       response: createFileResponse("text/csv"),
     },
-    async handler({ caller, params, query: { lang, ...range } }, reply) {
+    async handler({ context, caller, params, query: { lang, ...range } }, reply) {
       const statement = await getStatement(context, caller, { ...range, standId: params.id });
       return sendCsv(
         reply,

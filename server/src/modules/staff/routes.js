@@ -19,11 +19,11 @@ const staffChangesSchema = z
   .strictObject({ name: nameSchema, pin: pinSchema, active: z.boolean(), canRefund: z.boolean() })
   .partial();
 
-export default async function registerStaffRoutes(app, context) {
+export default async function registerStaffRoutes(app) {
   app.get("/staff", {
     config: { roles: ["account", "manager"] },
     schema: { response: { 200: staffListSchema } },
-    async handler({ caller }) {
+    async handler({ context, caller }) {
       return { staff: await listStaff(context.pool, caller.venueId) };
     },
   });
@@ -34,7 +34,7 @@ export default async function registerStaffRoutes(app, context) {
       body: newStaffMemberSchema,
       response: { 201: z.object({ staffMember: staffMemberSchema }) },
     },
-    async handler({ caller, body }, reply) {
+    async handler({ context, caller, body }, reply) {
       const staffMember = await createStaffMember(context, caller, body);
       return reply.code(201).send({ staffMember });
     },
@@ -47,7 +47,7 @@ export default async function registerStaffRoutes(app, context) {
       body: staffChangesSchema,
       response: { 200: z.object({ staffMember: staffMemberSchema }) },
     },
-    async handler({ caller, params, body }) {
+    async handler({ context, caller, params, body }) {
       return { staffMember: await changeStaffMember(context, caller, params.id, body) };
     },
   });

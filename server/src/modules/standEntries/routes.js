@@ -5,7 +5,7 @@ import { idParamsSchema } from "../../lib/routeOptions.js";
 import { standEntrySchema } from "./responses.js";
 import { recordStandEntries, voidStandEntry } from "./service.js";
 
-export default async function registerStandEntryRoutes(app, context) {
+export default async function registerStandEntryRoutes(app) {
   app.post("/stands/:id/entries", {
     config: { roles: ["manager"] },
     schema: {
@@ -13,7 +13,7 @@ export default async function registerStandEntryRoutes(app, context) {
       body: newStandEntrySchema,
       response: { 201: z.object({ standEntry: standEntrySchema }) },
     },
-    async handler({ caller, params, body }, reply) {
+    async handler({ context, caller, params, body }, reply) {
       const entry = { ...body, standId: params.id };
       const [standEntry] = await recordStandEntries(context, caller, [entry]);
       return reply.code(201).send({ standEntry });
@@ -26,7 +26,7 @@ export default async function registerStandEntryRoutes(app, context) {
       body: newStandFeesSchema,
       response: { 201: z.object({ standEntries: z.array(standEntrySchema) }) },
     },
-    async handler({ caller, body: { entries, amountMinor, reason } }, reply) {
+    async handler({ context, caller, body: { entries, amountMinor, reason } }, reply) {
       const fees = entries.map((entry) => ({ ...entry, type: "fee", amountMinor, reason }));
       return reply
         .code(201)
@@ -41,7 +41,7 @@ export default async function registerStandEntryRoutes(app, context) {
       body: z.object({ reason: reasonSchema }),
       response: { 200: z.object({ standEntry: standEntrySchema }) },
     },
-    async handler({ caller, params, body }) {
+    async handler({ context, caller, params, body }) {
       return { standEntry: await voidStandEntry(context, caller, params.id, body.reason) };
     },
   });

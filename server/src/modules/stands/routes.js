@@ -15,11 +15,11 @@ import {
 } from "./service.js";
 import { newStandSchema } from "./standSetup.js";
 
-export default async function registerStandRoutes(app, context) {
+export default async function registerStandRoutes(app) {
   app.get("/stands", {
     config: { roles: ["account", "manager"] },
     schema: { response: { 200: standListSchema } },
-    async handler({ caller }) {
+    async handler({ context, caller }) {
       return { stands: await listStands(context.pool, caller.venueId) };
     },
   });
@@ -27,7 +27,7 @@ export default async function registerStandRoutes(app, context) {
   app.post("/stands", {
     config: { roles: ["account", "manager"] },
     schema: { body: newStandSchema, response: { 201: createdStandSchema } },
-    async handler({ caller, body }, reply) {
+    async handler({ context, caller, body }, reply) {
       const { stand, staffMember } = await createStand(context, caller, body);
       return reply.code(201).send({ stand, staffMember });
     },
@@ -40,7 +40,7 @@ export default async function registerStandRoutes(app, context) {
       body: standSettingsSchema.extend({ archived: z.boolean() }).partial().strict(),
       response: { 200: z.object({ stand: standSchema }) },
     },
-    async handler({ caller, params, body }) {
+    async handler({ context, caller, params, body }) {
       return { stand: await changeStandSettings(context, caller, params.id, body) };
     },
   });
@@ -51,7 +51,7 @@ export default async function registerStandRoutes(app, context) {
       body: z.object({ standIds: z.array(idSchema).min(1).max(MAX_SELECTED_STAND_COUNT) }),
       response: NO_CONTENT_RESPONSE,
     },
-    async handler({ caller, body }, reply) {
+    async handler({ context, caller, body }, reply) {
       await archiveStands(context, caller, body.standIds);
       return reply.code(204).send();
     },
@@ -67,7 +67,7 @@ export default async function registerStandRoutes(app, context) {
       }),
       response: { 200: z.object({ stand: standSchema }) },
     },
-    async handler({ caller, params, body }) {
+    async handler({ context, caller, params, body }) {
       return { stand: await changeStandPrices(context, caller, params.id, body) };
     },
   });
@@ -75,6 +75,6 @@ export default async function registerStandRoutes(app, context) {
   app.get("/stands/:id/today", {
     config: { roles: ["stand", "manager"] },
     schema: { params: idParamsSchema, response: { 200: standDaySchema } },
-    handler: ({ caller, params }) => getStandDay(context, caller, params.id),
+    handler: ({ context, caller, params }) => getStandDay(context, caller, params.id),
   });
 }

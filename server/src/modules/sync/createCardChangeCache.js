@@ -41,14 +41,15 @@ function selectRows(range, { afterVersion, limit }) {
  * memory and reads only the newer changes for each request, so a result is never stale.
  * Ranges are keyed by `venue.cardCacheId`, which changes after a recovery that loses commits.
  */
-export function createCardChangeCache(pool, limits = DEFAULT_LIMITS) {
+export function createCardChangeCache(getPoolShare, limits = DEFAULT_LIMITS) {
   const rangesByCacheId = new Map();
+  const readRows = (venue, page) => listCacheRows(getPoolShare(venue.id), venue.id, page);
 
   /** Returns null when the venue's range cannot provide the page. */
   async function readFromRange(venue, { afterVersion, limit }) {
     const range = rangesByCacheId.get(venue.cardCacheId);
     if (!range || afterVersion < range.startVersion) return null;
-    const newRows = await listCacheRows(pool, venue.id, { afterVersion: range.endVersion, limit });
+    const newRows = await readRows(venue, { afterVersion: range.endVersion, limit });
     appendRows(range, newRows, limits.maxRowCount);
     const isComplete = newRows.length < limit && afterVersion >= range.startVersion;
     return isComplete ? selectRows(range, { afterVersion, limit }) : null;
@@ -56,7 +57,7 @@ export function createCardChangeCache(pool, limits = DEFAULT_LIMITS) {
 
   /** A last page with `minRowCount` rows or more starts a new range. */
   async function readFromDatabase(venue, { afterVersion, limit }) {
-    const rows = await listCacheRows(pool, venue.id, { afterVersion, limit });
+    const rows = await readRows(venue, { afterVersion, limit });
     if (rows.length < limits.minRowCount || rows.length === limit) return rows;
     const range = createRange(afterVersion);
     appendRows(range, rows, limits.maxRowCount);

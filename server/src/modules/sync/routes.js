@@ -18,11 +18,11 @@ const syncRequestSchema = z.object({
   appVersion: appVersionSchema.nullish(),
 });
 
-export default async function registerSyncRoutes(app, context) {
+export default async function registerSyncRoutes(app) {
   app.post("/sync", {
     config: { roles: DEVICE_ROLES, skipStaffCheck: true },
     bodyLimit: SYNC_BODY_LIMIT_BYTES,
     schema: { body: syncRequestSchema, response: { 200: syncResponseSchema } },
-    handler: ({ caller, body }) => syncDevice(context, caller, body),
+    handler: ({ context, caller, body }) => syncDevice(context, caller, body),
   });
 }

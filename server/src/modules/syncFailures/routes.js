@@ -6,17 +6,17 @@ import { idParamsSchema } from "../../lib/routeOptions.js";
 import { syncFailurePageSchema } from "./responses.js";
 import { dismissFailure, dismissFailuresThrough, getSyncFailurePage } from "./service.js";
 
-export default async function registerSyncFailureRoutes(app, context) {
+export default async function registerSyncFailureRoutes(app) {
   app.get("/sync-failures", {
     config: { roles: ["manager"] },
     schema: { querystring: pageQuerySchema, response: { 200: syncFailurePageSchema } },
-    handler: ({ caller, query }) => getSyncFailurePage(context, caller, query.cursor),
+    handler: ({ context, caller, query }) => getSyncFailurePage(context, caller, query.cursor),
   });
 
   app.post("/sync-failures/:id/dismiss", {
     config: { roles: ["manager"] },
     schema: { params: idParamsSchema, response: NO_CONTENT_RESPONSE },
-    async handler({ caller, params }, reply) {
+    async handler({ context, caller, params }, reply) {
       await dismissFailure(context, caller, params.id);
       return reply.code(204).send();
     },
@@ -25,7 +25,7 @@ export default async function registerSyncFailureRoutes(app, context) {
   app.post("/sync-failures/dismiss", {
     config: { roles: ["manager"] },
     schema: { body: z.object({ newestFailureId: idSchema }), response: NO_CONTENT_RESPONSE },
-    async handler({ caller, body }, reply) {
+    async handler({ context, caller, body }, reply) {
       await dismissFailuresThrough(context, caller, body.newestFailureId);
       return reply.code(204).send();
     },

@@ -4,11 +4,11 @@ import { findVenue } from "./repository.js";
 import { venueSchema } from "./responses.js";
 import { changeVenueSettings } from "./service.js";
 
-export default async function registerVenueRoutes(app, context) {
+export default async function registerVenueRoutes(app) {
   app.get("/venue", {
     config: { roles: ["account", "manager"] },
     schema: { response: { 200: z.object({ venue: venueSchema }) } },
-    async handler({ caller }) {
+    async handler({ context, caller }) {
       return { venue: await findVenue(context.pool, caller.venueId) };
     },
   });
@@ -19,7 +19,7 @@ export default async function registerVenueRoutes(app, context) {
       body: venueSettingsSchema.partial().strict(),
       response: { 200: z.object({ venue: venueSchema }) },
     },
-    async handler({ caller, body }) {
+    async handler({ context, caller, body }) {
       return { venue: await changeVenueSettings(context, caller, body) };
     },
   });

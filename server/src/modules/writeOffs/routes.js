@@ -23,26 +23,26 @@ const writeOffRequestSchema = z.strictObject({
   maxCardCount: z.int().min(1).optional().describe("The most cards that this request processes"),
 });
 
-export default async function registerWriteOffRoutes(app, context) {
+export default async function registerWriteOffRoutes(app) {
   app.get("/leftover-cards", {
     config: { roles: ["manager"] },
     schema: {
       querystring: cutoffSchema.extend({ cursor: cursorSchema }),
       response: { 200: cardPageSchema },
     },
-    handler: ({ caller, query }) => getLeftoverCardPage(context, caller, query),
+    handler: ({ context, caller, query }) => getLeftoverCardPage(context, caller, query),
   });
 
   app.get("/leftover-cards/totals", {
     config: { roles: ["manager"] },
     schema: { querystring: cutoffSchema, response: { 200: leftoverTotalsSchema } },
-    handler: ({ caller, query }) => getLeftoverTotals(context, caller, query.before),
+    handler: ({ context, caller, query }) => getLeftoverTotals(context, caller, query.before),
   });
 
   app.get("/leftover-cards.csv", {
     config: { roles: ["manager"] },
     schema: { querystring: cutoffSchema, response: createFileResponse("text/csv") },
-    async handler({ caller, query }, reply) {
+    async handler({ context, caller, query }, reply) {
       const leftovers = await getAllLeftoverCards(context, caller, query.before);
       return sendCsv(reply, createLeftoverReport(leftovers));
     },
@@ -51,6 +51,6 @@ export default async function registerWriteOffRoutes(app, context) {
   app.post("/write-offs", {
     config: { roles: ["manager"] },
     schema: { body: writeOffRequestSchema, response: { 200: writeOffSchema } },
-    handler: ({ caller, body }) => runWriteOff(context, caller, body),
+    handler: ({ context, caller, body }) => runWriteOff(context, caller, body),
   });
 }
