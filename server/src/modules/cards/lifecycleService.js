@@ -9,18 +9,26 @@ import { runWithVenueLock } from "../../ledger/venueLock.js";
 import { getVenueBusinessDate } from "../../lib/venueTime.js";
 import { insertActivityEntry } from "../activity/repository.js";
 import { listCardMovements } from "../movements/repository.js";
+import { findStand } from "../stands/repository.js";
 import { findVenue, renewCardCacheId } from "../venues/repository.js";
 import { findCard, updateCard } from "./repository.js";
 
 /**
- * Runs `callback({ client, card, timeMs, applyCardRule, logActivity })` under the venue lock.
- * `card` is the card of `cardId` as it was before the callback.
+ * Runs `callback({ client, card, timeMs, assertAccepted, applyCardRule, logActivity })` under the
+ * venue lock. `card` is the card of `cardId` as it was before the callback.
  */
 function runWithCard({ pool, clock }, caller, cardId, callback) {
   const { venueId, device, staffId } = caller;
   return runWithVenueLock(pool, venueId, async (client) => {
     const card = requireRecord(await findCard(client, venueId, cardId), "card", cardId);
+    const stand = await findStand(client, venueId, device.standId);
     const timeMs = clock.now();
+
+    /** An archived entrance can still repeat a change, so that it learns an unknown outcome. */
+    function assertAccepted({ status, code }) {
+      if (status === "rejected") throw new ApiError(code, { card });
+      if (status === "applied" && stand?.archived) throw new ApiError("stand_archived", { card });
+    }
 
     /** Calls a ledger rule with `fields` and the StaffCommand, and throws its refusal. */
     async function applyCardRule(applyRule, fields) {
@@ -29,7 +37,7 @@ function runWithCard({ pool, clock }, caller, cardId, callback) {
       const result = await applyLedgerRule(client, venueId, keys, (ledger) =>
         applyRule(ledger, { ...fields, device, staffId, receivedAtMs: timeMs }),
       );
-      if (result.status === "rejected") throw new ApiError(result.code, { card });
+      assertAccepted(result);
       return result;
     }
 
@@ -38,7 +46,7 @@ function runWithCard({ pool, clock }, caller, cardId, callback) {
       return insertActivityEntry(client, caller, { action, details, timeMs });
     }
 
-    return callback({ client, card, timeMs, applyCardRule, logActivity });
+    return callback({ client, card, timeMs, assertAccepted, applyCardRule, logActivity });
   });
 }
 
@@ -47,25 +55,27 @@ export function changeCard(context, caller, cardId, changes) {
   const { role } = caller;
   if (!isCardChangePermitted(changes, role)) throw new ApiError("wrong_role");
 
-  return runWithCard(context, caller, cardId, async ({ client, card, logActivity }) => {
+  async function applyChanges({ client, card, assertAccepted, logActivity }) {
     if (!status && !holdReason) {
       if (card.returnedAt) throw new ApiError("card_returned", { card });
       return updateCard(client, { ...card, ...textChanges });
     }
     const result = changeCardStatus(card, status ?? "hold", { holdReason, role });
-    if (result.status === "rejected") throw new ApiError(result.code, { card });
+    assertAccepted(result);
     if (result.status === "applied") {
       const action = status === "active" ? "card_reactivated" : "card_held";
       await logActivity(action, { holdReason: result.card.holdReason });
     }
     return updateCard(client, { ...result.card, ...textChanges });
-  });
+  }
+
+  return runWithCard(context, caller, cardId, applyChanges);
 }
 
 export function recordTermsAnswer(context, caller, cardId, answer) {
-  return runWithCard(context, caller, cardId, ({ client, card, timeMs }) => {
+  return runWithCard(context, caller, cardId, ({ client, card, timeMs, assertAccepted }) => {
     const result = answerTerms(card, { ...answer, termsAt: new Date(timeMs).toISOString() });
-    if (result.status === "rejected") throw new ApiError(result.code, { card });
+    assertAccepted(result);
     return result.status === "applied" ? updateCard(client, result.card) : card;
   });
 }
