@@ -21,7 +21,7 @@ export function createManagerActions(state, manager) {
     const day = ledger.days.find(({ id }) => id === dayId);
     const dayCash = getDayCash(state, dayId);
     const { groups, lateMovements } = dayCash;
-    const totals = sumTotalsWithCash(groups, dayCash);
+    const totals = sumTotalsWithCash(dayCash);
     const stands = [...devicesById.values()]
       .filter(({ role }) => role === "stand")
       .map(({ stand }) => ({
@@ -30,7 +30,7 @@ export function createManagerActions(state, manager) {
       }));
     const { currency } = ledger.venue;
     const alerts = listAlerts({ dayIds: [dayId], movements, lateMovements, currency });
-    const cashExpectedMinor = sumExpectedCash(groups, dayCash);
+    const cashExpectedMinor = sumExpectedCash(dayCash);
     return { day: { ...day, cashExpectedMinor }, totals, stands, alerts };
   }
 
@@ -128,10 +128,9 @@ export function createManagerActions(state, manager) {
       const day = ledger.days.find(({ id }) => id === dayId);
       const dayCash = getDayCash(state, dayId);
       const { groups, lateMovements } = dayCash;
-      const cashExpectedMinor = sumExpectedCash(groups, dayCash);
+      const cashExpectedMinor = sumExpectedCash(dayCash);
       const outcome = evaluateDayClosing({
         day,
-        groups,
         dayCash,
         closing: { cashExpectedMinor },
         pendingReviewCount: groups.filter(({ review }) => review === "pending").length,

@@ -4,8 +4,10 @@ import { isDeviceOverridden } from "./deviceReadiness.js";
 import { isVenueCash, sumEntryTotals } from "./drawers.js";
 import { omitSplitCash, sumUnexplainedCash } from "./lateCash.js";
 
+// `dayCash` has the `groups`, `entries` and `lateMovements` of a DayCash; see drawers.js.
+
 /** Adds the cash entries to `sumDayTotals`, and separates the unexplained part of its late cash. */
-export function sumTotalsWithCash(groups, { entries = [], lateMovements = [] } = {}) {
+export function sumTotalsWithCash({ groups, entries = [], lateMovements = [] }) {
   const totals = sumDayTotals(groups);
   const unexplainedLateCashMinor = sumUnexplainedCash(omitSplitCash(lateMovements));
   return {
@@ -16,19 +18,18 @@ export function sumTotalsWithCash(groups, { entries = [], lateMovements = [] } =
   };
 }
 
-/** `dayCash` has the day's `entries` and `lateMovements`. */
-export function sumExpectedCash(groups, dayCash) {
-  const totals = sumTotalsWithCash(groups, dayCash);
+export function sumExpectedCash(dayCash) {
+  const totals = sumTotalsWithCash(dayCash);
   const receivedMinor =
     totals.cashTopupMinor + totals.cashInMinor + totals.unexplainedLateCashMinor;
   return receivedMinor - totals.cashRefundMinor - totals.cashOutMinor;
 }
 
 /** Returns the totals that a day stores when it closes. */
-export function sumClosingTotals(groups, dayCash) {
+export function sumClosingTotals(dayCash) {
   return {
-    cashExpectedMinor: sumExpectedCash(groups, dayCash),
-    cardBalanceChangeMinor: sumBalanceChanges(groups),
+    cashExpectedMinor: sumExpectedCash(dayCash),
+    cardBalanceChangeMinor: sumBalanceChanges(dayCash.groups),
   };
 }
 
@@ -39,7 +40,6 @@ export function sumClosingTotals(groups, dayCash) {
 export function evaluateDayClosing({
   day,
   closing,
-  groups,
   dayCash,
   pendingReviewCount,
   unsyncedDevices = [],
@@ -49,7 +49,5 @@ export function evaluateDayClosing({
   if (!unsyncedDevices.every((device) => isDeviceOverridden(device, closing))) {
     return "devices_unsynced";
   }
-  return closing.cashExpectedMinor === sumExpectedCash(groups, dayCash)
-    ? APPROVED
-    : "totals_changed";
+  return closing.cashExpectedMinor === sumExpectedCash(dayCash) ? APPROVED : "totals_changed";
 }

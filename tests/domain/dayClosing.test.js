@@ -5,7 +5,7 @@ import { evaluateDayClosing } from "@naqra/domain/dayClosing";
 const CLOSABLE_DAY = {
   day: { status: "open" },
   closing: { cashExpectedMinor: 5000 },
-  groups: [{ type: "topup", method: "cash", amountMinor: 5000 }],
+  dayCash: { groups: [{ type: "topup", method: "cash", amountMinor: 5000 }] },
   pendingReviewCount: 0,
   unsyncedDevices: [],
 };

@@ -55,7 +55,10 @@ testInvariant("the cards hold the cash received minus the sales", ({ cards, subm
 testInvariant("expected cash plus late cash is the cash received", ({ movements, submissions }) => {
   const { lateCashMinor } = sumDayTotals(movements);
 
-  assert.equal(sumExpectedCash(movements) + lateCashMinor, sumCashReceived(submissions));
+  assert.equal(
+    sumExpectedCash({ groups: movements }) + lateCashMinor,
+    sumCashReceived(submissions),
+  );
 });
 
 testInvariant("split cash is that of the splits still in effect", ({ movements, submissions }) => {

@@ -93,14 +93,14 @@ describe("day totals", () => {
   });
 
   test("expect cash top-ups minus cash refunds, without split cash", () => {
-    assert.equal(sumExpectedCash(GROUPS), 42_000);
+    assert.equal(sumExpectedCash({ groups: GROUPS }), 42_000);
   });
 
   test("keep late cash on its own line, and late charges in the charged total", () => {
     const lateGroups = GROUPS.map((group) => ({ ...group, isReceivedAfterClose: true }));
 
     assertFields(sumDayTotals(lateGroups), { lateCashMinor: 42_000, chargedMinor: 8000 });
-    assert.equal(sumExpectedCash(lateGroups), 0);
+    assert.equal(sumExpectedCash({ groups: lateGroups }), 0);
   });
 });
 

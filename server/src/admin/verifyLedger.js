@@ -106,10 +106,11 @@ async function findClosedDayMismatches(client, { entries, lateMovements }) {
   ].map((records) => groupBy(records, ({ dayId }) => dayId));
   return days.flatMap((day) => {
     const dayCash = {
+      groups: groupsByDayId[day.id] ?? [],
       entries: entriesByDayId[day.id],
       lateMovements: lateMovementsByDayId[day.id],
     };
-    const expectedTotals = sumClosingTotals(groupsByDayId[day.id] ?? [], dayCash);
+    const expectedTotals = sumClosingTotals(dayCash);
     return Object.entries(expectedTotals)
       .filter(([field, sum]) => day[field] !== sum)
       .map(([field, sum]) => `Day ${day.id}: ${field} is ${day[field]}, its movements give ${sum}`);

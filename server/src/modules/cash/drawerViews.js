@@ -43,7 +43,7 @@ export function getDrawers({ pool, clock }, { venueId }, dayId) {
     return {
       day,
       otherOpenDays: openDays.filter(({ id }) => id !== day.id),
-      cashExpectedMinor: sumExpectedCash(dayCash.groups, dayCash),
+      cashExpectedMinor: sumExpectedCash(dayCash),
       office: getOffice(dayCash),
       drawers: listDrawers(dayCash, await toDayStaff(client, day, staff)),
       unexplainedLateCash: listUnexplainedCashByStaff(dayCash.lateMovements),

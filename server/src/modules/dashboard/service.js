@@ -36,7 +36,7 @@ async function getTodayTotals(client, venueId, businessDate) {
   ]);
   const lateGroups = dayCash.groups.filter((group) => group.isReceivedAfterClose);
   return {
-    totals: sumTotalsWithCash(dayCash.groups, dayCash),
+    totals: sumTotalsWithCash(dayCash),
     stands: listStandTotals(
       stands.filter(({ archived }) => !archived),
       dayCash.groups,

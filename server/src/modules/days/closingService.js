@@ -35,12 +35,10 @@ function loadClosingCash(client, day) {
 
 /** Closes one day in a transaction that holds the venue lock. Throws when a rule refuses. */
 async function applyClosing(client, caller, { day, dayCash, closing, unsyncedDevices, nowMs }) {
-  const { groups, lateMovements } = dayCash;
   const pendingReviewCount = await countPendingReviews(client, day.venueId, day.id);
   const outcome = evaluateDayClosing({
     day,
     closing,
-    groups,
     dayCash,
     pendingReviewCount,
     unsyncedDevices,
@@ -49,9 +47,9 @@ async function applyClosing(client, caller, { day, dayCash, closing, unsyncedDev
 
   await freezeCommissions(client, day.venueId, day.id);
   await freezeSettlement(client, day.venueId, day.id);
-  await freezeUnexplainedLateCash(client, day.id, toUnexplainedLateCash(lateMovements));
+  await freezeUnexplainedLateCash(client, day.id, toUnexplainedLateCash(dayCash.lateMovements));
   return markDayClosed(client, day.id, {
-    ...sumClosingTotals(groups, dayCash),
+    ...sumClosingTotals(dayCash),
     cashCountedMinor: closing.cashCountedMinor,
     skippedDevices: unsyncedDevices,
     closedAtMs: nowMs,
@@ -101,7 +99,7 @@ export function getEarlierDays({ pool, clock }, { venueId }, { syncedSince }) {
       dayCount: days.length,
       firstDate: days.at(0)?.date ?? null,
       lastDate: days.at(-1)?.date ?? null,
-      cashExpectedMinor: sumExpectedCash(cash.groups, cash),
+      cashExpectedMinor: sumExpectedCash(cash),
       totals: sumStandTotals(cash.groups),
       stands: listStandTotals(stands, cash.groups),
       pendingReviewCount: sum(reviewCounts),
@@ -125,7 +123,7 @@ export function closeEarlierDays({ pool, clock }, caller, { lastDate, syncedSinc
     // Oldest first, because a day's late cash depends on the closes before it.
     for (const day of days) {
       const dayCash = await loadClosingCash(client, day);
-      const cashExpectedMinor = sumExpectedCash(dayCash.groups, dayCash);
+      const cashExpectedMinor = sumExpectedCash(dayCash);
       const closing = { ...override, cashExpectedMinor, cashCountedMinor: null };
       const { unsyncedDevices } = getReadiness([day]);
       await applyClosing(client, caller, { day, dayCash, closing, unsyncedDevices, nowMs });

@@ -70,7 +70,7 @@ export function getDayDetails({ pool, clock }, { venueId }, dayId, { syncedSince
     return {
       day: addExpectedCash(day, dayCash),
       alerts,
-      totals: sumTotalsWithCash(dayCash.groups, dayCash),
+      totals: sumTotalsWithCash(dayCash),
       stands: listStandTotals(stands, dayCash.groups),
       cashByStaff: listCashByStaff(dayStaff, dayCash),
       ...(isOpen ? getReadiness([day]) : { unsyncedDevices: [], syncedDeviceCount: 0 }),

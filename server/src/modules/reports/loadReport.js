@@ -41,7 +41,7 @@ async function loadDayReports(client, venueId, days) {
       const dayCash = selectDayRecords(cash, day.id);
       dayReports.push({
         ...addExpectedCash(day, dayCash),
-        totals: sumTotalsWithCash(dayCash.groups, dayCash),
+        totals: sumTotalsWithCash(dayCash),
         balanceChangeMinor: sumBalanceChanges(dayCash.groups),
         office: getOffice(dayCash),
         drawers: listDrawers(dayCash, await toDayStaff(client, day, staff)),
