@@ -1,5 +1,5 @@
 import { randomUUID } from "node:crypto";
-import { executeStatement, queryRow, queryRows } from "../../database/query.js";
+import { queryRow, queryRows } from "../../database/query.js";
 
 const RECORD_COLUMNS = `
   *, (SELECT role FROM staff WHERE staff.id = staff_id) AS staff_role,
@@ -90,12 +90,4 @@ export function listDayClosings(database, venueId) {
      FROM days WHERE venue_id = $1 ORDER BY sequence`,
     [venueId],
   );
-}
-
-/** Must precede `markDayClosed`, after which the row is read-only. */
-export function freezeUnexplainedLateCash(database, dayId, unexplainedLateCash) {
-  return executeStatement(database, "UPDATE days SET unexplained_late_cash = $2 WHERE id = $1", [
-    dayId,
-    JSON.stringify(unexplainedLateCash),
-  ]);
 }

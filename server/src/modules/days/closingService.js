@@ -9,7 +9,6 @@ import { runWithVenueLock } from "../../ledger/venueLock.js";
 import { getVenueBusinessDate } from "../../lib/venueTime.js";
 import { insertActivityEntry } from "../activity/repository.js";
 import { loadCashTotals } from "../cash/dayCash.js";
-import { freezeUnexplainedLateCash } from "../cash/repository.js";
 import { countPendingReviews } from "../movements/repository.js";
 import { freezeSettlement } from "../settlement/freezeSettlement.js";
 import { listStands } from "../stands/repository.js";
@@ -47,10 +46,10 @@ async function applyClosing(client, caller, { day, dayCash, closing, unsyncedDev
 
   await freezeCommissions(client, day.venueId, day.id);
   await freezeSettlement(client, day.venueId, day.id);
-  await freezeUnexplainedLateCash(client, day.id, toUnexplainedLateCash(dayCash.lateMovements));
   return markDayClosed(client, day.id, {
     ...sumClosingTotals(dayCash),
     cashCountedMinor: closing.cashCountedMinor,
+    unexplainedLateCash: toUnexplainedLateCash(dayCash.lateMovements),
     skippedDevices: unsyncedDevices,
     closedAtMs: nowMs,
     closedBy: caller.staffId,

@@ -87,7 +87,7 @@ export function markDayClosed(database, dayId, closing) {
     `UPDATE days SET
        status = 'closed', cash_expected_minor = $2, cash_counted_minor = $3,
        card_balance_change_minor = $4, skipped_devices = $5, closed_at = $6, closed_by = $7,
-       close_sequence = nextval('former_names_sequence_seq')
+       unexplained_late_cash = $8, close_sequence = nextval('former_names_sequence_seq')
      WHERE id = $1 RETURNING ${DAY_COLUMNS}`,
     [
       dayId,
@@ -97,6 +97,7 @@ export function markDayClosed(database, dayId, closing) {
       JSON.stringify(closing.skippedDevices),
       new Date(closing.closedAtMs),
       closing.closedBy,
+      JSON.stringify(closing.unexplainedLateCash),
     ],
   );
 }
