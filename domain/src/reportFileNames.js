@@ -23,3 +23,7 @@ export function getSettlementFileName({ from, to }) {
 export function getStatementFileName({ stand, from, to }) {
   return createReportFileName(["statement", stand.displayName, from, to], "csv");
 }
+
+export function getLeftoverFileName(before) {
+  return createReportFileName(["leftover", "balances", before], "csv");
+}

@@ -1,3 +1,4 @@
+import { getLeftoverFileName } from "@naqra/domain/reportFileNames";
 import { useQuery } from "@tanstack/react-query";
 import { useState } from "react";
 import { useAction } from "../useAction.js";
@@ -29,7 +30,7 @@ export function useLeftoverTotals(before) {
 export function useLeftoverSharing() {
   const { writeOffApi } = useRuntime().services;
   return useFileSharing((before) => ({
-    fileName: `naqra-leftover-balances-${before}.csv`,
+    fileName: getLeftoverFileName(before),
     download: (options) => writeOffApi.downloadLeftoverCards(before, options),
   }));
 }

@@ -77,10 +77,10 @@ export default function ImportCardsScreen({ navigation }) {
   function deleteSpares() {
     const items = plan.unusedSpareIds;
     writeAction.runAction({ methodName: "deleteSpares", items }, (deletedCount) => {
-      const keptCount = plan.registeredCount - deletedCount;
+      const remainingCount = plan.registeredCount - deletedCount;
       setSummary({
         title: t("cardImport.deleted", { total: deletedCount }),
-        message: keptCount > 0 && t("cardImport.kept", { total: keptCount }),
+        message: remainingCount > 0 && t("cardImport.kept", { total: remainingCount }),
       });
     });
   }

@@ -1,3 +1,4 @@
+import { getLeftoverFileName } from "@naqra/domain/reportFileNames";
 import { chunk } from "es-toolkit";
 import { toAmountCells } from "../../lib/csv.js";
 import { formatVenueTime } from "../../lib/venueTime.js";
@@ -18,7 +19,7 @@ function* generateRowBatches(cards, venue) {
 /** One row per card. */
 export function createLeftoverReport({ venue, before, cards }) {
   return {
-    fileName: `naqra-leftover-balances-${before}.csv`,
+    fileName: getLeftoverFileName(before),
     header: [
       "cardUid",
       "cardLabel",
