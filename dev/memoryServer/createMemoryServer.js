@@ -1,5 +1,6 @@
 import { createCashActions } from "./createCashActions.js";
 import { createManagerActions } from "./createManagerActions.js";
+import { createSettlementActions } from "./createSettlementActions.js";
 import { createSetupActions } from "./createSetupActions.js";
 import { createVenueState } from "./createVenueState.js";
 import { routeRequest } from "./deviceRoutes.js";
@@ -11,11 +12,13 @@ import { routeRequest } from "./deviceRoutes.js";
 export function createMemoryServer({ clock, crypto, venue }) {
   const state = createVenueState({ clock, crypto, venue });
   const { addManager, ...setupActions } = createSetupActions(state);
+  const cashActions = createCashActions(state);
   const liveListeners = new Set();
 
   return {
     ...setupActions,
-    ...createCashActions(state),
+    ...cashActions,
+    ...createSettlementActions(state, cashActions),
     ...createManagerActions(state, addManager()),
 
     /** Takes `{ method, url, headers, body }` and returns `{ status, text }`, with JSON text. */

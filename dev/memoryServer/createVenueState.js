@@ -21,6 +21,7 @@ const DEFAULT_VENUE = {
   contactPhone: null,
   bankTransferAlias: null,
   tipsAllowed: false,
+  defaultCommissionBasisPoints: 0,
 };
 
 /** Holds the records of one venue, as the database does for the real server. */

@@ -8,6 +8,11 @@ import { createRandom } from "../../dev/createRandom.js";
 import { createMemoryServer } from "../../dev/memoryServer/createMemoryServer.js";
 import { requireSuccess } from "../support/server/apiClient.js";
 import { createFakeClock, START_TIME } from "../support/server/clock.js";
+import {
+  getStatement,
+  sendStandEntry,
+  voidStandEntry,
+} from "../support/server/settlementActions.js";
 import { startTestServer } from "../support/server/testServer.js";
 import { buildBinding, createTestVenue } from "../support/server/testVenue.js";
 import { createNodeCrypto } from "./support/connectOfflineClient.js";
@@ -86,6 +91,15 @@ function adaptCashRoutes({ manager, getDay }) {
   };
 }
 
+function adaptSettlementRoutes({ manager }) {
+  return {
+    getStandOwedMinor: async (stand) => (await getStatement(manager, stand)).owedMinor,
+    recordStandEntry: async (stand, entry) =>
+      (await toRuleResult(sendStandEntry(manager, stand, entry))).status === "applied",
+    voidStandEntry: (entry) => voidStandEntry(manager, entry),
+  };
+}
+
 function adaptTestVenue(app, venue) {
   const { manager } = venue;
 
@@ -104,6 +118,7 @@ function adaptTestVenue(app, venue) {
   return {
     ...adaptCardRoutes(venue),
     ...adaptCashRoutes(venue),
+    ...adaptSettlementRoutes(venue),
     addStand: venue.addStand,
     getDay: venue.getDay,
     listDays: () => listRecords("/days", "days"),

@@ -57,6 +57,10 @@ function listDrawerCases({ staffId, entries, shifts, totals }, { physicalCash, c
   ];
 }
 
+function toStandEntryCase({ type, isVoided, isFromDayCash }) {
+  return `${isVoided ? "voided " : ""}${type}${isFromDayCash ? " from day cash" : ""}`;
+}
+
 /** Returns a name for each case that a run reached, once for each time that it did. */
 export function listReachedCases({ ledger, screens }) {
   const { scenario, submissions, cardEvents, cardModel, physicalCash } = screens;
@@ -72,6 +76,7 @@ export function listReachedCases({ ledger, screens }) {
     ...[...ledger.balancePagesByUrl.values()].map((page) => `link ${page ? "open" : "ended"}`),
     ...ledger.days.flatMap(({ alerts }) => alerts).map(({ type }) => `alert ${type}`),
     ...drawers.flatMap((drawer) => listDrawerCases(drawer, screens)),
-    ...physicalCash.thefts.map(({ name }) => `theft: ${name}`),
+    ...[...physicalCash.thefts, ...physicalCash.voidThefts].map(({ name }) => `theft: ${name}`),
+    ...screens.standEntries.map(toStandEntryCase),
   ].filter(Boolean);
 }

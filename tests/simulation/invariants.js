@@ -3,6 +3,7 @@ import { CARD_CHECKS } from "./checks/cards.js";
 import { CASH_CHECKS } from "./checks/cash.js";
 import { MOVEMENT_CHECKS } from "./checks/movements.js";
 import { PRIVACY_CHECKS } from "./checks/privacy.js";
+import { STAND_ACCOUNT_CHECKS } from "./checks/standAccounts.js";
 import { buildCardModel } from "./model/buildCardModel.js";
 import { isSuccess } from "./screenRecord.js";
 
@@ -12,6 +13,7 @@ const CHECKS = [
   ...PRIVACY_CHECKS,
   ...CASH_CHECKS,
   ...ALERT_CHECKS,
+  ...STAND_ACCOUNT_CHECKS,
 ];
 
 /** Returns the operations that were displayed as successful, and not as undone or reversed. */
@@ -33,7 +35,7 @@ function listEffectiveOperations({ submissions, reversedIds }) {
  */
 export function checkInvariants(simulation, ledger) {
   const { screenRecord, physicalCash, scenario, settings, devices } = simulation;
-  const { reversedIds, correctedIds, closedDays, cardEvents, lookups } = screenRecord;
+  const { reversedIds, correctedIds, closedDays, cardEvents, lookups, standEntries } = screenRecord;
   const submissions = screenRecord.listSubmissions();
   const screens = {
     scenario,
@@ -45,6 +47,7 @@ export function checkInvariants(simulation, ledger) {
     closedDays,
     cardEvents,
     lookups,
+    standEntries,
     cashierIds: devices
       .filter(({ binding }) => binding.role === "entrance")
       .map(({ binding }) => binding.staffId),

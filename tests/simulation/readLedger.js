@@ -16,15 +16,21 @@ async function readValuesByKey(keys, readValue) {
 
 /** Reads everything that the checks compare: the server's records and the devices' caches. */
 export async function readLedger(simulation) {
-  const { server, cardRows, screenRecord } = simulation;
+  const { server, cardRows, screenRecord, devices } = simulation;
   const dayIds = (await server.listDays()).map(({ id }) => id);
   const urls = screenRecord.cardEvents.map(({ url }) => url).filter(Boolean);
+  const standIds = devices
+    .filter(({ binding }) => binding.role === "stand")
+    .map(({ binding }) => binding.standId);
   return {
     cachedCards: await readCachedCards(simulation),
     cards: await Promise.all(cardRows.map((row) => server.getCardRow(row))),
     days: await Promise.all(dayIds.map((id) => server.getDay(id))),
     drawersByDayId: await readValuesByKey(dayIds, server.listDrawers),
     balancePagesByUrl: await readValuesByKey(urls, (url) => server.balancePages.readPage(url)),
+    owedMinorByStandId: await readValuesByKey(standIds, (standId) =>
+      server.getStandOwedMinor({ standId }),
+    ),
     movements: await server.listMovements(),
     syncFailures: await server.listSyncFailures(),
   };

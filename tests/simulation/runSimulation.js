@@ -12,7 +12,8 @@ import { readLedger } from "./readLedger.js";
 import { runDevices } from "./runDevices.js";
 import { createScreenRecord } from "./screenRecord.js";
 import { runStaffAction } from "./staffActions.js";
-import { stealCash } from "./theftActions.js";
+import * as standEntries from "./standEntryActions.js";
+import { stealCash, stealUndoneSplit } from "./theftActions.js";
 
 export const STEP_COUNT = 200;
 
@@ -58,7 +59,11 @@ const ACTIONS = [
   [2, cash.addFloat],
   [2, cash.takeCashOut],
   [4, cash.endShift],
-  [4, stealCash],
+  [5, stealCash],
+  [1, stealUndoneSplit],
+  [1, standEntries.recordFeeOrCredit],
+  [2, standEntries.recordPayoutTwice],
+  [1, standEntries.voidStandEntry],
   [5, manager.reverseRecentMovement],
   [3, manager.correctMistypedTopups],
   [2, manager.closeOldestDay],
@@ -75,6 +80,7 @@ function pickSettings(random) {
     maxBalanceMinor: 50_000,
     bankTransferAlias: "WINTER",
     tipsAllowed: true,
+    defaultCommissionBasisPoints: 1250,
     offlineAllowanceMinor: random.getBoolean(0.7) ? 5000 : 0,
     cardDepositMinor: random.getBoolean(0.6) ? 1000 : 0,
     refundsAllowed: random.getBoolean(0.85),

@@ -21,6 +21,8 @@ export function createScreenRecord({ clock, log, physicalCash }) {
     cardEvents,
     /** The totals of each day, as displayed when it was closed. */
     closedDays: [],
+    /** The payouts, fees and credits that were displayed as saved, with `standId` and `isVoided`. */
+    standEntries: [],
 
     listSubmissions: () => [...submissionsById.values()],
 

@@ -11,6 +11,7 @@ const REQUIRED_CASES = [
   "alert refund_after_replacement",
   "alert refund_cancelled",
   "alert repeated_slip",
+  "alert uncounted_split_cash",
   "alert unexplained_late_cash",
   "alert unreliable_device",
   "allowance offered for card_expired",
@@ -39,6 +40,7 @@ const REQUIRED_CASES = [
   "online reversal",
   "online transfer_in",
   "online write_off",
+  "payout from day cash",
   "queued cash_part_void",
   "queued deposit_return_void",
   "queued deposit_void",
@@ -60,7 +62,10 @@ const REQUIRED_CASES = [
   "shift recounted",
   "theft: force-quit refund",
   "theft: top-up with the clock set back",
+  "theft: undone split",
+  "theft: voided top-up",
   "unexplained late cash of thief after a theft",
+  "voided payout from day cash",
 ];
 
 const memoryBackend = startMemoryBackend();

@@ -1,5 +1,6 @@
 import assert from "node:assert/strict";
-import { sumBy, uniq } from "es-toolkit";
+import { difference, sumBy, uniq } from "es-toolkit";
+import { listLateCash } from "../model/lateCash.js";
 
 const CASH_REFUND_TOLERANCE_MINOR = 20_000;
 
@@ -93,4 +94,34 @@ function checkAlerts(screens, ledger) {
   }
 }
 
-export const ALERT_CHECKS = [checkAlerts];
+/** A manager who reversed the payment first sees the queued void as a sync failure instead. */
+function checkVoidThefts({ physicalCash, reversedIds }, { days }) {
+  const alerts = days.flatMap((day) => day.alerts).filter(({ type }) => type === "cash_voided");
+  for (const { name, staffId, paymentId } of physicalCash.voidThefts) {
+    if (reversedIds.has(paymentId)) continue;
+    const isReported = alerts.some(
+      (alert) => alert.staffId === staffId && alert.movementIds.includes(paymentId),
+    );
+    assert.ok(isReported, `No alert names ${staffId} for the ${name} ${paymentId}`);
+  }
+}
+
+/** Late split cash that no count included is expected in no drawer, so it must raise an alert. */
+function checkUncountedSplitCash(screens, ledger) {
+  if (!screens.scenario.hasAccurateTime) return;
+  const alerts = ledger.days.flatMap((day) => day.alerts);
+  const actualIds = selectType(alerts, "uncounted_split_cash").flatMap(
+    ({ movementIds }) => movementIds,
+  );
+  const lateCash = listLateCash(screens, ledger);
+  const expectedIds = lateCash
+    .filter(
+      ({ isSplitCash, isInShiftCount, cashMinor }) =>
+        isSplitCash && !isInShiftCount && cashMinor > 0,
+    )
+    .filter(({ id }) => !lateCash.some(({ refMovementId }) => refMovementId === id))
+    .map(({ id }) => id);
+  assert.deepEqual(difference(expectedIds, actualIds), [], "Uncounted split cash has no alert");
+}
+
+export const ALERT_CHECKS = [checkAlerts, checkVoidThefts, checkUncountedSplitCash];

@@ -1,7 +1,6 @@
 import { sumBy } from "es-toolkit";
 import { sumCashOnHand, sumDrawerCash } from "../model/createPhysicalCash.js";
 import {
-  isNettable,
   listAmbiguousLateCash,
   listLateCash,
   sumCash,
@@ -24,7 +23,7 @@ function checkTotalCash({ physicalCash }, { days }) {
 function checkTheftsAreShortages(screens, ledger) {
   const { physicalCash, scenario } = screens;
   const lateCash = listLateCash(screens, ledger).filter(({ isSplitCash }) => !isSplitCash);
-  if (!scenario.hasAccurateTime || !isNettable(lateCash)) return;
+  if (!scenario.hasAccurateTime) return;
   const shortageMinor =
     sumBy(ledger.days, ({ day }) => day.cashExpectedMinor) +
     sumExplainedCash(lateCash) -

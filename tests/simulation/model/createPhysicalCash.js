@@ -48,6 +48,8 @@ export function createPhysicalCash(clock) {
     cashDays,
     /** Each is `{ name, staffId, amountMinor }`. */
     thefts: [],
+    /** Cash that a void owed to a guest and that staff kept, as `{ name, staffId, paymentId }`. */
+    voidThefts: [],
     getOpenCashDay,
     getDrawer,
     takePayment,

@@ -6,7 +6,7 @@ const SIGNS_BY_SPLIT_CASH_TYPE = { cash_part: 1, cash_part_void: -1 };
 export const sumCash = (lateCash) => sumBy(lateCash, ({ cashMinor }) => cashMinor);
 
 function toLateCash({ closedDays, physicalCash }, movement, datedMovement) {
-  const { type, amountMinor, receivedAt, dayId } = movement;
+  const { id, refMovementId, type, amountMinor, receivedAt, dayId } = movement;
   const { offline, occurredAt, staffId } = datedMovement;
   const timeMs = Date.parse(occurredAt);
   const days = closedDays.map(({ day }) => day);
@@ -20,6 +20,8 @@ function toLateCash({ closedDays, physicalCash }, movement, datedMovement) {
   const endedShifts = drawers.find(isOwn)?.shifts.slice(0, -1) ?? [];
   const splitCashSign = SIGNS_BY_SPLIT_CASH_TYPE[type];
   return {
+    id,
+    refMovementId,
     staffId,
     dayId,
     receivedAt,
@@ -66,7 +68,7 @@ function listSeparatedPairs(countCash) {
 }
 
 /** False when a day closed between two late amounts of opposite signs, and froze the first. */
-export function isNettable(lateCash) {
+function isNettable(lateCash) {
   return groupByCount(lateCash)
     .flatMap(listSeparatedPairs)
     .every(([first, second]) => first.cashMinor * second.cashMinor > 0);
@@ -82,9 +84,9 @@ export function sumExplainedCash(lateCash) {
 
 function isHonestCashProven(countCash) {
   if (!isNettable(countCash)) return false;
+  if (countCash[0].isSplitCash) return true;
   const honestCash = countCash.filter(({ isHonest }) => isHonest);
   const isInShiftCounts = honestCash.every(({ isInShiftCount }) => isInShiftCount);
-  if (countCash[0].isSplitCash) return isInShiftCounts;
   const differenceMinor = getDifferenceMinor(countCash);
   if (sumCash(countCash) === differenceMinor) return true;
   const isSeparated = listSeparatedPairs(countCash).length > 0;
