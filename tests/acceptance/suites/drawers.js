@@ -95,6 +95,30 @@ describe("End shift", () => {
     expect(screen).toShow("No difference");
   });
 
+  test("says what to do when the drawer has cash of two days", async () => {
+    const { venue, card } = await createVenueWithCard();
+    await setTime(Date.now() + DAY_MS);
+    await venue.entrance.bookTopup(card, 5000);
+    await openHomeScreen(venue.entrance);
+
+    await openMenuItem("End shift");
+
+    expect(screen).toShow(
+      "Each day has its own count. If the cash is mixed, ask the organiser to count it with you.",
+    );
+  });
+
+  test("is blind at an outlet, whose own totals omit split cash", async () => {
+    const { venue, card } = await createVenueWithCard({ type: "night" });
+    await venue.stand.bookCharge(card, 10_000, buildCashPart(2000));
+    await openHomeScreen(venue.stand);
+
+    await openMenuItem("Tonight at this outlet");
+
+    expect(screen).toShow("10.000");
+    expect(screen).not.toShow(/in split cash/);
+  });
+
   test("counts an outlet's split cash", async () => {
     const { venue, card } = await openStand({ type: "night" });
     await venue.stand.bookCharge(card, 10_000, buildCashPart(2000));

@@ -9,7 +9,7 @@ export default function SalesHeadline({
   title,
   chargedMinor,
   chargeCount,
-  cashPartMinor,
+  cashPartMinor = 0,
   tipMinor,
   children,
 }) {

@@ -87,6 +87,7 @@ export default function EndShiftScreen({ navigation }) {
       {openShifts.length > 1 && (
         <SelectField
           label={t("drawers.day")}
+          hint={t("shift.severalDaysHint")}
           options={openShifts.map(({ dayId, date }) => ({ value: dayId, label: formatDay(date) }))}
           value={shift.dayId}
           onChange={setSelectedDayId}

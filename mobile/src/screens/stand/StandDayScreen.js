@@ -14,24 +14,20 @@ import { useLocale } from "../../hooks/useLocale.js";
 import { useStand } from "../../hooks/useStand.js";
 import { useStandDay } from "../../hooks/useStandDay.js";
 
+/** Omits the total of split cash, because End shift takes a count before it shows that figure. */
 export default function StandDayScreen() {
   const { t } = useLocale();
   const { formatAmountWithSymbol, formatTime } = useFormatters();
   const stand = useStand();
   const { day, isOffline, refreshDay } = useStandDay();
-  const { chargedMinor, chargeCount, cashPartMinor, queuedMinor, movements, syncedAt } = day;
+  const { chargedMinor, chargeCount, queuedMinor, movements, syncedAt } = day;
   const undoneIds = new Set(movements.map((movement) => movement.refMovementId));
   const unlistedMinor = chargedMinor - sumBy(movements, (movement) => movement.chargedMinor);
   const time = syncedAt && formatTime(syncedAt);
 
   return (
     <ScreenLayout title={t("standDay.title")} subtitle={stand.name} onRefresh={refreshDay}>
-      <SalesHeadline
-        chargedMinor={chargedMinor}
-        chargeCount={chargeCount}
-        cashPartMinor={cashPartMinor}
-        tipMinor={day.tipMinor}
-      >
+      <SalesHeadline chargedMinor={chargedMinor} chargeCount={chargeCount} tipMinor={day.tipMinor}>
         <Typography variant="caption">
           {syncedAt
             ? t(isOffline ? "standDay.updatedBeforeOffline" : "standDay.updated", { time })
