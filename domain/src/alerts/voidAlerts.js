@@ -29,7 +29,7 @@ function getPaymentCashMinor(payment, cardMovements) {
   return cashMovement?.amountMinor ?? 0;
 }
 
-/** Returns null for a manager's void, which has a reason and is in the activity log. */
+/** Returns null for a manager's void, which needs a reason. */
 function toVoidFinding(cashVoid, { movementsById, movementsByCardId }) {
   const target = movementsById[cashVoid.refMovementId];
   if (target.deviceId !== cashVoid.deviceId || target.correctedMovementId) return null;
