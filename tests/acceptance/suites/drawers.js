@@ -221,6 +221,16 @@ describe("Close the day", () => {
     expect(screen).toShow("Shift counts", "Elias", "Counted 9.000 JD", "Shortage 1.000 JD");
   });
 
+  test("lists a seller's shortage of split cash", async () => {
+    const { venue, card } = await openDashboard({ type: "night" });
+    await venue.stand.bookCharge(card, 10_000, buildCashPart(2000));
+    await endShift(venue.stand, 500);
+
+    await pressButton("Close the night");
+
+    expect(screen).toShow("Samir", "Split cash · Counted 0.500 JD", "Shortage 1.500 JD");
+  });
+
   test("asks for the added cash when expected cash is negative", async () => {
     const { venue } = await openDashboard();
     await recordCashEntry(venue.manager, null, 80_000, { type: "cash_out" });

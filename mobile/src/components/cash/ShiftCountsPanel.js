@@ -9,7 +9,7 @@ import Panel from "../ui/Panel.js";
 import ValueRow from "../ui/ValueRow.js";
 import DifferencePill from "./DifferencePill.js";
 
-/** Lists the cashiers' shift counts of a day. Renders nothing for a day without any count. */
+/** Lists a day's shift counts and uncounted cashiers. Renders nothing without any count. */
 export default function ShiftCountsPanel({ dayId }) {
   const { t } = useLocale();
   const { formatAmountWithSymbol, joinParts } = useFormatters();
@@ -18,13 +18,14 @@ export default function ShiftCountsPanel({ dayId }) {
   if (!data) return <ErrorNotice error={error} />;
   if (data.drawers.every(({ shifts }) => shifts.length === 0)) return null;
 
-  function renderDrawer({ staffId, name, shifts, isShiftOpen, expectedMinor }) {
+  function renderDrawer({ staffId, name, role, shifts, isShiftOpen, expectedMinor }) {
     const countedText = formatAmountWithSymbol(sumBy(shifts, (shift) => shift.countedMinor));
     return (
       <ListRow
         key={staffId}
         title={name}
         subtitle={joinParts(
+          role === "seller" && t("drawers.splitCash"),
           shifts.length > 0 && t("shift.countedAmount", { amount: countedText }),
           isShiftOpen && t("shift.uncounted", { amount: formatAmountWithSymbol(expectedMinor) }),
         )}
@@ -39,7 +40,7 @@ export default function ShiftCountsPanel({ dayId }) {
       {data.drawers
         .filter(
           ({ role, shifts, isShiftOpen }) =>
-            role !== "seller" && (shifts.length > 0 || isShiftOpen),
+            shifts.length > 0 || (isShiftOpen && role !== "seller"),
         )
         .map(renderDrawer)}
       <ValueRow label={t("drawers.inOffice")} amountMinor={data.office.expectedMinor} />
