@@ -34,5 +34,6 @@ export const EXPORTED_TABLES = {
 export const EXCLUDED_TABLE_NAMES = [
   "balance_links", // Secret tokens.
   "card_search_keys", // An index of cards.
+  "slip_counts", // An index of movements.
   "migrations", // Belongs to no venue.
 ];

@@ -1,3 +1,4 @@
+import { mapValues } from "es-toolkit/map";
 import { loadLedger } from "./loadLedger.js";
 import { saveChanges } from "./saveChanges.js";
 
@@ -7,7 +8,8 @@ import { saveChanges } from "./saveChanges.js";
  */
 export async function applyLedgerRule(client, venueId, keys, applyRule) {
   const ledger = await loadLedger(client, venueId, keys);
+  const storedCardsById = mapValues(ledger.cardsById, (card) => ({ ...card }));
   const result = applyRule(ledger);
-  await saveChanges(client, ledger);
+  await saveChanges(client, ledger, storedCardsById);
   return result;
 }

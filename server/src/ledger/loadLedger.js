@@ -4,7 +4,7 @@ import {
   indexMovement,
   listFullReplacementChain,
 } from "@naqra/domain/ledger/state";
-import { compact, difference, sortBy, uniq, uniqBy } from "es-toolkit";
+import { compact, difference, memoize, sortBy, uniq, uniqBy } from "es-toolkit";
 import { prepareStatement, queryRows } from "../database/query.js";
 import { getVenueBusinessDate } from "../lib/venueTime.js";
 import { CARD_COLUMNS } from "./cardColumns.js";
@@ -115,7 +115,7 @@ export async function loadLedger(client, venueId, keys) {
     days,
     staff,
     refusals,
-    getBusinessDate: (timeMs) => getVenueBusinessDate(venue, timeMs),
+    getBusinessDate: memoize((timeMs) => getVenueBusinessDate(venue, timeMs)),
     createId: randomUUID,
   });
 

@@ -63,14 +63,14 @@ export function resolveReviews(client, venueId, movementIds, review) {
 }
 
 /** Writes `ledger.changes` in one round trip. The statements run in the order listed. */
-export async function saveChanges(client, ledger) {
+export async function saveChanges(client, ledger, storedCardsById) {
   const { venue, changes } = ledger;
   const { days, movements, emptiedCardIds, acceptedReviewIds, reversedReviewIds, refusalsById } =
     changes;
   await Promise.all([
     days.length > 0 && insertDays(client, venue.id, days),
     movements.length > 0 && insertMovements(client, venue.id, movements),
-    saveCards(client, venue.id, changes),
+    saveCards(client, venue.id, changes, storedCardsById),
     insertPromoActivity(client, ledger),
     emptiedCardIds.length > 0 && endBalanceLinks(client, emptiedCardIds),
     acceptedReviewIds.length > 0 && resolveReviews(client, venue.id, acceptedReviewIds, "accepted"),

@@ -1,3 +1,4 @@
+import { memoize } from "es-toolkit";
 import fastifyPlugin from "fastify-plugin";
 
 /**
@@ -5,10 +6,13 @@ import fastifyPlugin from "fastify-plugin";
  * `pool`. Each public route has a share of its own.
  */
 export default fastifyPlugin(async function registerRequestContext(app, { services }) {
+  const getContext = memoize((shareKey) => ({
+    ...services,
+    pool: services.getPoolShare(shareKey),
+  }));
   app.decorateRequest("context", {
     getter() {
-      const shareKey = this.caller?.venueId ?? this.routeOptions.url;
-      return { ...services, pool: services.getPoolShare(shareKey) };
+      return getContext(this.caller?.venueId ?? this.routeOptions.url);
     },
   });
 });

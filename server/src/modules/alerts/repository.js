@@ -16,9 +16,7 @@ export function listRepeatedSlipMovements(database, venueId, dayIds) {
        SELECT ${COLUMNS} FROM movements
        WHERE venue_id = $1 AND day_id = ANY($2) AND type = 'topup' AND method <> 'cash'
          AND slip_ref = ANY(ARRAY(
-           SELECT slip_ref FROM movements
-           WHERE venue_id = $1 AND day_id = ANY($2) AND type = 'topup' AND method <> 'cash'
-           GROUP BY slip_ref HAVING count(*) > 1
+           SELECT slip_ref FROM slip_counts WHERE day_id = ANY($2) AND topup_count > 1
          ))
      )
      SELECT * FROM topups

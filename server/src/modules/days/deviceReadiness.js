@@ -17,14 +17,15 @@ const LISTED_FIELDS = [
 ];
 
 /** Returns the stand and entrance devices, revoked ones included. The longest queue is first. */
-async function listSellingDevices(database, venueId) {
+async function listSellingDevices(database, venueId, { isRevokedOnly = false } = {}) {
   const devices = await queryRows(
     database,
-    `SELECT
-       *, (SELECT name FROM stands WHERE id = stand_id) AS stand_name,
-       (SELECT name FROM staff WHERE id = last_staff_id) AS last_staff_name
-     FROM devices WHERE venue_id = $1 AND role <> 'manager' ORDER BY number`,
-    [venueId],
+    `SELECT devices.*, stands.name AS stand_name, staff.name AS last_staff_name
+     FROM devices
+     JOIN stands ON stands.id = devices.stand_id
+     LEFT JOIN staff ON staff.id = last_staff_id
+     WHERE devices.venue_id = $1 AND (revoked_at IS NOT NULL OR NOT $2) ORDER BY number`,
+    [venueId, isRevokedOnly],
   );
   return devices.sort(
     (first, second) =>
@@ -73,8 +74,9 @@ function listDevicesAtClose(devices, { skippedDevices }) {
 /** Returns the devices that were revoked while `day` was open and before they had synced it. */
 export async function listRevokedDevices(database, { venue, day }) {
   const getBusinessDate = (timeMs) => getVenueBusinessDate(venue, timeMs);
-  const allDevices = await listSellingDevices(database, venue.id);
-  const dayDevices = day.status === "open" ? allDevices : listDevicesAtClose(allDevices, day);
+  const isOpen = day.status === "open";
+  const currentDevices = await listSellingDevices(database, venue.id, { isRevokedOnly: isOpen });
+  const dayDevices = isOpen ? currentDevices : listDevicesAtClose(currentDevices, day);
   const devices = dayDevices.filter(
     (device) =>
       isRevokedBeforeSync(device, { day, getBusinessDate }) && !isRevokedBeforeDay(device, day),

@@ -64,7 +64,7 @@ export default async function registerMovementRoutes(app) {
     // The response is about one packet, and gzip adds 15% to a charge's CPU time.
     compress: false,
     schema: {
-      body: operationSchema,
+      body: z.compile(operationSchema),
       response: { 200: bookingSchema.describe("A replay"), 201: bookingSchema },
     },
     async handler({ context, caller, body }, reply) {

@@ -25,7 +25,10 @@ export function listDayCommissions(database, dayId) {
   return queryRows(database, "SELECT * FROM day_commissions WHERE day_id = $1", [dayId]);
 }
 
-/** Sums the day's compensations of charges of other days, by the rate of the charge's day. */
+/**
+ * Sums the day's compensations of charges of other days, by the rate of the charge's day. It skips
+ * a stand that has had one rate on all its days, whose commission the groups cannot change.
+ */
 export function listLateCompensationGroups(database, venueId, dayId) {
   return queryRows(
     database,
@@ -36,6 +39,11 @@ export function listLateCompensationGroups(database, venueId, dayId) {
        )
        FROM movements AS compensation
        WHERE venue_id = $1 AND day_id = $2 AND type IN ('undo', 'reversal')
+         AND stand_id = ANY(ARRAY(
+           SELECT stand_id FROM day_commissions JOIN days ON days.id = day_id
+           WHERE days.venue_id = $1
+           GROUP BY stand_id HAVING min(commission_basis_points) < max(commission_basis_points)
+         ))
      ) AS compensated_charges
      JOIN day_commissions USING (day_id, stand_id)
      WHERE day_id <> $2 GROUP BY 1, 2, 3`,

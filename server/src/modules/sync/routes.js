@@ -3,6 +3,7 @@ import { appVersionSchema } from "@naqra/domain/schemas/fields";
 import { z } from "zod";
 import { DEVICE_ROLES } from "../../lib/routeOptions.js";
 import { syncResponseSchema } from "./responses.js";
+import { serializeSyncResponse } from "./serializeSyncResponse.js";
 import { syncDevice } from "./service.js";
 
 const SYNC_BODY_LIMIT_BYTES = 1024 * 1024;
@@ -23,6 +24,9 @@ export default async function registerSyncRoutes(app) {
     config: { roles: DEVICE_ROLES, skipStaffCheck: true },
     bodyLimit: SYNC_BODY_LIMIT_BYTES,
     schema: { body: syncRequestSchema, response: { 200: syncResponseSchema } },
-    handler: ({ context, caller, body }) => syncDevice(context, caller, body),
+    async handler({ context, caller, body }, reply) {
+      const json = serializeSyncResponse(await syncDevice(context, caller, body));
+      return reply.type("application/json").send(json);
+    },
   });
 }
