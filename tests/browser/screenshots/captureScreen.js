@@ -1,26 +1,40 @@
 import { fileURLToPath } from "node:url";
 import { expect } from "@playwright/test";
 import { findScreenDefects } from "../support/screenDefects.js";
+import { setFontScale } from "../support/setFontScale.js";
 
 const OUTPUT_URL = new URL("../../../screenshots/", import.meta.url);
-const VIEWPORTS = [
-  { width: 360, height: 640 },
-  { width: 430, height: 932 },
-];
+const DISPLAYS_BY_WIDTH = {
+  320: { width: 320, height: 568, fontScale: 1.3 },
+  360: { width: 360, height: 640, fontScale: 1 },
+  430: { width: 430, height: 932, fontScale: 1 },
+};
+
+/** `widthList` is comma-separated, such as "320,430". */
+function selectDisplays(widthList = Object.keys(DISPLAYS_BY_WIDTH).join()) {
+  return widthList.split(",").map((width) => {
+    if (width in DISPLAYS_BY_WIDTH) return DISPLAYS_BY_WIDTH[width];
+    throw new Error(`SCREENSHOT_WIDTHS has "${width}", expected ${Object.keys(DISPLAYS_BY_WIDTH)}`);
+  });
+}
+
+const DISPLAYS = selectDisplays(process.env.SCREENSHOT_WIDTHS);
 
 /**
- * Writes screenshots/<size>/<name>.png for each viewport. A defect fails the test without stopping
+ * Writes screenshots/<size>/<name>.png for each display. A defect fails the test without stopping
  * it. `options` are those of `findScreenDefects`.
  */
 export async function captureScreen(device, name, options) {
   const { page } = device;
   // Starting with the current viewport saves one layout per capture.
-  const isFirstViewport = page.viewportSize().width === VIEWPORTS[0].width;
-  for (const viewport of isFirstViewport ? VIEWPORTS : VIEWPORTS.toReversed()) {
-    const relativePath = `${viewport.width}x${viewport.height}/${name}.png`;
-    await page.setViewportSize(viewport);
+  const isFirstDisplay = page.viewportSize().width === DISPLAYS[0].width;
+  for (const { width, height, fontScale } of isFirstDisplay ? DISPLAYS : DISPLAYS.toReversed()) {
+    const relativePath = `${width}x${height}/${name}.png`;
+    await page.setViewportSize({ width, height });
     await device.waitUntilIdle();
+    await page.evaluate(setFontScale, fontScale);
     await page.screenshot({ path: fileURLToPath(new URL(relativePath, OUTPUT_URL)) });
     expect.soft(await findScreenDefects(page, options), relativePath).toEqual([]);
+    await page.evaluate(setFontScale, 1);
   }
 }

@@ -1,3 +1,4 @@
+import { expect } from "@playwright/test";
 import { chargeCard, openFromMenu } from "../support/actions.js";
 
 // Each function returns a step: an async function of `(device, server)`.
@@ -59,6 +60,21 @@ export function scrollToText(key) {
       element.style.scrollMarginTop = "36px";
       element.scrollIntoView();
     });
+}
+
+/** Asserts that the screen with the number keys fits 360x640. */
+export function expectKeypadWithoutScrolling() {
+  return async (device) => {
+    await device.page.setViewportSize({ width: 360, height: 640 });
+    await device.waitUntilIdle();
+    const scrollDistance = await device.getControl("0").evaluate((key) => {
+      let scrollView = key.parentElement;
+      while (getComputedStyle(scrollView).overflowY !== "auto")
+        scrollView = scrollView.parentElement;
+      return scrollView.scrollHeight - scrollView.clientHeight;
+    });
+    expect.soft(scrollDistance, "scroll distance at 360x640").toBe(0);
+  };
 }
 
 export function stallRequests() {

@@ -3,6 +3,7 @@ import { unlockDevice } from "../../support/actions.js";
 import { createBalanceUrl } from "../../support/balancePage.js";
 import {
   callControl,
+  expectKeypadWithoutScrolling,
   fillField,
   openScreen,
   pressControls,
@@ -61,7 +62,11 @@ export const ENTRANCE_SCENARIO = {
       callControl("setNetworkMode", "airplane"),
       tapCard(DEMO_CARDS.replacement),
     ),
-    "topup-offline": runSteps(pressControls("payment.titles.topup"), typeDigits("20")),
+    "topup-offline": runSteps(
+      pressControls("payment.titles.topup"),
+      typeDigits("20"),
+      expectKeypadWithoutScrolling(),
+    ),
     "show-guest-offline": confirmPayment,
     "declined-offline": runSteps(pressControls("common.done"), tapCard(DEMO_CARDS.declined)),
     "topup-refused": runSteps(

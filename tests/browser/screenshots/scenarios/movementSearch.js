@@ -2,7 +2,7 @@ import { DEMO_CARDS } from "../../../../dev/demoData.js";
 import { fillField, openScreen, pressControls, runSteps, tapCard, waitForText } from "../steps.js";
 
 function selectFirstOption(device) {
-  return device.page.getByRole("radio").first().click();
+  return device.pressLocator(device.page.getByRole("radio").first());
 }
 
 export const MOVEMENT_SEARCH_SCENARIO = {

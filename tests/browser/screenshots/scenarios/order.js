@@ -2,6 +2,7 @@ import { DEMO_CARDS } from "../../../../dev/demoData.js";
 import { setUpDevice } from "../../support/actions.js";
 import {
   callControl,
+  expectKeypadWithoutScrolling,
   openScreen,
   pressControls,
   runSteps,
@@ -52,5 +53,6 @@ export const ORDER_SCENARIO = {
       pressPrices(0),
       waitForText("reader.tapCard"),
     ),
+    "digits-offline": runSteps(pressControls("keypad.showDigits"), expectKeypadWithoutScrolling()),
   },
 };

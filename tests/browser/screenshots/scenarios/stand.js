@@ -1,8 +1,8 @@
-import { expect } from "@playwright/test";
 import { DEMO_CARDS, SUPPLIER_CARDS } from "../../../../dev/demoData.js";
 import { enterPin } from "../../support/actions.js";
 import {
   callControl,
+  expectKeypadWithoutScrolling,
   fillField,
   openScreen,
   pressControls,
@@ -27,17 +27,6 @@ async function restartApp(device) {
   await device.page.reload();
   await device.restoreRequests();
   await enterPin(device, "stand");
-}
-
-async function expectKeypadWithoutScrolling(device) {
-  await device.page.setViewportSize({ width: 360, height: 640 });
-  await device.waitUntilIdle();
-  const scrollDistance = await device.getControl("0").evaluate((key) => {
-    let scrollView = key.parentElement;
-    while (getComputedStyle(scrollView).overflowY !== "auto") scrollView = scrollView.parentElement;
-    return scrollView.scrollHeight - scrollView.clientHeight;
-  });
-  expect(scrollDistance).toBe(0);
 }
 
 export const SALE_SCENARIO = {
@@ -79,7 +68,7 @@ export const SALE_SCENARIO = {
     "keypad-offline": runSteps(
       pressControls("common.back"),
       callControl("setNetworkMode", "airplane"),
-      expectKeypadWithoutScrolling,
+      expectKeypadWithoutScrolling(),
     ),
     "not-cached": submitCharge(SUPPLIER_CARDS[1], "5"),
     "charged-offline": runSteps(

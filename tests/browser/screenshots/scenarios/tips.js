@@ -1,7 +1,16 @@
 import { buildCardBatch, DEMO_PASSWORD } from "../../../../dev/demoData.js";
 import { setUpVenue } from "../../../../dev/seed/setUpVenue.js";
 import { setUpDevice } from "../../support/actions.js";
-import { openScreen, pressControls, runSteps, tapCard, typeDigits, waitForText } from "../steps.js";
+import {
+  callControl,
+  expectKeypadWithoutScrolling,
+  openScreen,
+  pressControls,
+  runSteps,
+  tapCard,
+  typeDigits,
+  waitForText,
+} from "../steps.js";
 import { createEmptyVenue } from "../venues.js";
 
 const CARDS = buildCardBatch({ firstNumber: 1, cardCount: 2 });
@@ -54,6 +63,11 @@ export const TIP_SCENARIO = {
       openScreen("settings.title", "settings.quickSale", "common.back"),
       pressFirstPrice,
       waitForText("reader.tapCard"),
+    ),
+    "digits-offline": runSteps(
+      callControl("setNetworkMode", "airplane"),
+      pressControls("keypad.showDigits"),
+      expectKeypadWithoutScrolling(),
     ),
   },
 };
