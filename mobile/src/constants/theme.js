@@ -104,6 +104,8 @@ export const theme = {
   },
   radii: { panel: 24, tile: 20, notice: 12, iconSquare: 10, round: 999 },
   spacing: { screen: 16, gap: 12, tight: 8 },
-  sizes: { touchTarget: 48, mainAction: 56, key: 56 },
+  sizes: { touchTarget: 48, mainAction: 56, key: 56, minTextColumn: 120 },
   maxFontScale: 1.5,
+  // For bars and controls: two small Arabic lines at this scale are as high as a touch target.
+  maxControlFontScale: 1.15,
 };

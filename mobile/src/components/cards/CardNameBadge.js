@@ -1,6 +1,7 @@
 import { formatCardName } from "@naqra/domain/uid";
 import { StyleSheet, View } from "react-native";
 import { theme } from "../../constants/theme.js";
+import { useIsCompactScreen } from "../../hooks/useIsCompactScreen.js";
 import { useLocale } from "../../hooks/useLocale.js";
 import { useTheme } from "../../hooks/useTheme.js";
 import Typography from "../ui/Typography.js";
@@ -9,9 +10,16 @@ import Typography from "../ui/Typography.js";
 export default function CardNameBadge({ card }) {
   const { t } = useLocale();
   const { colors, styles } = useTheme(createStyles);
+  const isCompact = useIsCompactScreen();
   return (
     <View style={styles.badge}>
-      <Typography variant="lead" color={colors.panel} numberOfLines={1} ellipsizeMode="middle">
+      <Typography
+        variant={isCompact ? "badge" : "lead"}
+        isControl
+        color={colors.panel}
+        numberOfLines={1}
+        ellipsizeMode="middle"
+      >
         {t("card.name", { name: formatCardName(card) })}
       </Typography>
     </View>
@@ -21,7 +29,7 @@ export default function CardNameBadge({ card }) {
 const createStyles = ({ colors }) =>
   StyleSheet.create({
     badge: {
-      maxWidth: 184,
+      maxWidth: 160,
       paddingVertical: 6,
       paddingHorizontal: theme.spacing.gap,
       borderRadius: theme.radii.notice,

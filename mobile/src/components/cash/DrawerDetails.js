@@ -1,7 +1,7 @@
 import { useLocale } from "../../hooks/useLocale.js";
 import Notice from "../ui/Notice.js";
 import Panel from "../ui/Panel.js";
-import ValueRow from "../ui/ValueRow.js";
+import ValueRow, { renderNonZeroRow } from "../ui/ValueRow.js";
 import CashEntriesPanel from "./CashEntriesPanel.js";
 import ShiftPanel from "./ShiftPanel.js";
 
@@ -12,8 +12,8 @@ export default function DrawerDetails({ drawer, onRecount }) {
 
   function renderNonZeroRows(amountsByKey) {
     return Object.entries(amountsByKey)
-      .filter(([, amountMinor]) => amountMinor !== 0)
-      .map(([key, amountMinor]) => <ValueRow key={key} label={t(key)} amountMinor={amountMinor} />);
+      .map(([key, amountMinor]) => renderNonZeroRow(t(key), amountMinor))
+      .filter(Boolean);
   }
 
   const nonCashRows = renderNonZeroRows({

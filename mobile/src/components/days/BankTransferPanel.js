@@ -1,6 +1,6 @@
 import { useLocale } from "../../hooks/useLocale.js";
 import Panel from "../ui/Panel.js";
-import ValueRow from "../ui/ValueRow.js";
+import ValueRow, { renderNonZeroRow } from "../ui/ValueRow.js";
 
 /** Shows nothing for a day without bank transfers. */
 export default function BankTransferPanel({ totals }) {
@@ -15,7 +15,7 @@ export default function BankTransferPanel({ totals }) {
     <Panel title={t("bankTransfer.title")} hasRows>
       <ValueRow label={t("bankTransfer.topups")} amountMinor={topupMinor} />
       <ValueRow label={t("bankTransfer.refunds")} amountMinor={-refundMinor} />
-      {lateMinor !== 0 && <ValueRow label={t("totals.lateTerminal")} amountMinor={-lateMinor} />}
+      {renderNonZeroRow(t("totals.lateTerminal"), -lateMinor)}
       <ValueRow
         label={t("bankTransfer.total")}
         amountMinor={topupMinor - refundMinor - lateMinor}

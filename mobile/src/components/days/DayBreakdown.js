@@ -2,7 +2,7 @@ import { useLocale } from "../../hooks/useLocale.js";
 import StandTotalsPanel from "../dashboard/StandTotalsPanel.js";
 import CollapsiblePanel from "../ui/CollapsiblePanel.js";
 import Panel from "../ui/Panel.js";
-import ValueRow from "../ui/ValueRow.js";
+import ValueRow, { renderNonZeroRow } from "../ui/ValueRow.js";
 import BankTransferPanel from "./BankTransferPanel.js";
 
 export default function DayBreakdown({ details: { day, totals, stands, cashByStaff } }) {
@@ -20,9 +20,7 @@ export default function DayBreakdown({ details: { day, totals, stands, cashBySta
       <Panel title={t("day.notInDrawer")} hasRows>
         <ValueRow label={t("totals.terminalTopups")} amountMinor={totals.terminalTopupMinor} />
         <ValueRow label={t("totals.terminalRefunds")} amountMinor={-totals.terminalRefundMinor} />
-        {totals.lateTerminalMinor !== 0 && (
-          <ValueRow label={t("totals.lateTerminal")} amountMinor={-totals.lateTerminalMinor} />
-        )}
+        {renderNonZeroRow(t("totals.lateTerminal"), -totals.lateTerminalMinor)}
         <ValueRow
           label={t("totals.terminalTotal")}
           amountMinor={
@@ -30,9 +28,7 @@ export default function DayBreakdown({ details: { day, totals, stands, cashBySta
           }
           isTotal
         />
-        {totals.lateCashMinor !== 0 && (
-          <ValueRow label={t("totals.lateCash")} amountMinor={totals.lateCashMinor} />
-        )}
+        {renderNonZeroRow(t("totals.lateCash"), totals.lateCashMinor)}
       </Panel>
       <BankTransferPanel totals={totals} />
       <CollapsiblePanel

@@ -1,6 +1,6 @@
 import { useLocale } from "../../hooks/useLocale.js";
 import Panel from "../ui/Panel.js";
-import ValueRow from "../ui/ValueRow.js";
+import ValueRow, { renderNonZeroRow } from "../ui/ValueRow.js";
 
 export default function ExpectedCashPanel({ day, totals }) {
   const { t } = useLocale();
@@ -8,15 +8,9 @@ export default function ExpectedCashPanel({ day, totals }) {
     <Panel hasRows>
       <ValueRow label={t("totals.cashTopups")} amountMinor={totals.cashTopupMinor} />
       <ValueRow label={t("totals.cashRefunds")} amountMinor={-totals.cashRefundMinor} />
-      {totals.cashInMinor !== 0 && (
-        <ValueRow label={t("cashEntry.types.cash_in")} amountMinor={totals.cashInMinor} />
-      )}
-      {totals.cashOutMinor !== 0 && (
-        <ValueRow label={t("cashEntry.types.cash_out")} amountMinor={-totals.cashOutMinor} />
-      )}
-      {totals.unexplainedLateCashMinor !== 0 && (
-        <ValueRow label={t("drawers.lateCash")} amountMinor={totals.unexplainedLateCashMinor} />
-      )}
+      {renderNonZeroRow(t("cashEntry.types.cash_in"), totals.cashInMinor)}
+      {renderNonZeroRow(t("cashEntry.types.cash_out"), -totals.cashOutMinor)}
+      {renderNonZeroRow(t("drawers.lateCash"), totals.unexplainedLateCashMinor)}
       <ValueRow label={t("day.expectedCash")} amountMinor={day.cashExpectedMinor} isTotal />
       {day.status === "closed" && (
         <ValueRow

@@ -5,7 +5,7 @@ import { useLocale } from "../../hooks/useLocale.js";
 import DateField from "../ui/DateField.js";
 import ErrorNotice from "../ui/ErrorNotice.js";
 import Panel from "../ui/Panel.js";
-import ValueRow from "../ui/ValueRow.js";
+import ValueRow, { renderNonZeroRow } from "../ui/ValueRow.js";
 
 /** Selects the cutoff date and shows its totals. */
 export default function LeftoverSummary({ before, totalsQuery, onChangeBefore }) {
@@ -29,15 +29,9 @@ export default function LeftoverSummary({ before, totalsQuery, onChangeBefore })
             label={t("cards.cardCount", { count: totals.cardCount })}
             amountMinor={totals.balanceMinor}
           />
-          {totals.promoMinor > 0 && (
-            <ValueRow label={t("leftovers.promo")} amountMinor={totals.promoMinor} />
-          )}
-          {totals.debtMinor > 0 && (
-            <ValueRow label={t("leftovers.debts")} amountMinor={-totals.debtMinor} />
-          )}
-          {totals.depositMinor > 0 && (
-            <ValueRow label={t("leftovers.deposits")} amountMinor={totals.depositMinor} />
-          )}
+          {renderNonZeroRow(t("leftovers.promo"), totals.promoMinor)}
+          {renderNonZeroRow(t("leftovers.debts"), -totals.debtMinor)}
+          {renderNonZeroRow(t("leftovers.deposits"), totals.depositMinor)}
         </View>
       )}
     </Panel>

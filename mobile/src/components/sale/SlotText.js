@@ -1,9 +1,6 @@
 import { StyleSheet } from "react-native";
 import Typography from "../ui/Typography.js";
 
-// Two Arabic lines at this scale are as high as a touch target.
-const MAX_FONT_SCALE = 1.15;
-
 /** Text above the keys. It never increases the height of its row, so the keys do not move. */
 export default function SlotText({ color, children }) {
   return (
@@ -11,8 +8,8 @@ export default function SlotText({ color, children }) {
       variant="badge"
       color={color}
       isCentered
+      isControl
       numberOfLines={2}
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
       style={styles.text}
     >
       {children}

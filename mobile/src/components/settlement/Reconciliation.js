@@ -1,11 +1,6 @@
 import { useLocale } from "../../hooks/useLocale.js";
 import Panel from "../ui/Panel.js";
-import ValueRow from "../ui/ValueRow.js";
-
-/** A venue that does not use a feature has no row for it. */
-function renderNonZeroRow(label, amountMinor) {
-  return amountMinor ? <ValueRow label={label} amountMinor={amountMinor} /> : null;
-}
+import ValueRow, { renderNonZeroRow } from "../ui/ValueRow.js";
 
 export default function Reconciliation({ settlement }) {
   const { t } = useLocale();

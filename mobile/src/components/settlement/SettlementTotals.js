@@ -1,15 +1,11 @@
 import { getOtherDatesMinor } from "@naqra/domain/standAccount";
 import { useLocale } from "../../hooks/useLocale.js";
 import Panel from "../ui/Panel.js";
-import ValueRow from "../ui/ValueRow.js";
+import ValueRow, { renderNonZeroRow } from "../ui/ValueRow.js";
 
 /** Shows how `totals.owedMinor` follows from card sales. */
 export default function SettlementTotals({ title, totals }) {
   const { t } = useLocale();
-
-  function renderNonZeroRow(label, amountMinor) {
-    return amountMinor !== 0 && <ValueRow label={label} amountMinor={amountMinor} />;
-  }
 
   return (
     <Panel title={title} hasRows>

@@ -48,7 +48,7 @@ export default function ConnectivityBar({ offlineMessage }) {
   return (
     <View style={[styles.bar, { backgroundColor: background }]} aria-live="polite">
       <Icon size={16} color={foreground} />
-      <Typography variant="badge" color={foreground} style={styles.message}>
+      <Typography variant="badge" color={foreground} isControl style={styles.message}>
         {isOffline ? message : t("connectivity.online")}
       </Typography>
     </View>

@@ -5,6 +5,7 @@ import { KeyboardAwareScrollView, KeyboardStickyView } from "react-native-keyboa
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { theme } from "../../constants/theme.js";
 import { useBackGuard } from "../../hooks/useBackGuard.js";
+import { useIsCompactScreen } from "../../hooks/useIsCompactScreen.js";
 import { usePullToRefresh } from "../../hooks/usePullToRefresh.js";
 import { useTheme } from "../../hooks/useTheme.js";
 import ConnectivityBar from "./ConnectivityBar.js";
@@ -29,6 +30,7 @@ export default function ScreenLayout({
   const { styles } = useTheme(createStyles);
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
+  const isCompact = useIsCompactScreen();
   const isBusy = useBackGuard();
   const refreshProps = usePullToRefresh(onRefresh);
   const [footerHeight, setFooterHeight] = useState(0);
@@ -51,7 +53,7 @@ export default function ScreenLayout({
         <KeyboardAwareScrollView
           bottomOffset={footerHeight + 2 * theme.spacing.screen}
           keyboardShouldPersistTaps="handled"
-          contentContainerStyle={styles.body}
+          contentContainerStyle={[styles.body, isCompact && styles.compactBody]}
           refreshControl={onRefresh && <RefreshControl {...refreshProps} />}
         >
           {children}
@@ -82,6 +84,7 @@ const createStyles = ({ colors }) =>
       paddingTop: theme.spacing.gap,
       paddingBottom: theme.spacing.tight,
     },
+    compactBody: { gap: theme.spacing.tight, paddingTop: theme.spacing.tight },
     footer: {
       gap: theme.spacing.tight,
       paddingHorizontal: theme.spacing.screen,

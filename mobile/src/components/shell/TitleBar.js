@@ -30,6 +30,8 @@ export default function TitleBar({ title, subtitle, hasMenu, onBack, isBusy, end
   // The bar grows under a long toast, which would otherwise cover the first field.
   const toastHeight = useOverlay((overlay) => (overlay.toast ? overlay.toastHeight : 0));
   const color = isFestive ? theme.festive.foreground : undefined;
+  // A home screen is titled with names, which must not push its keys off the screen.
+  const lineCount = hasMenu ? 1 : 2;
 
   return (
     <View
@@ -64,11 +66,17 @@ export default function TitleBar({ title, subtitle, hasMenu, onBack, isBusy, end
           covered: toastHeight > 0,
         })}
       >
-        <Typography variant="heading" role="heading" color={color} numberOfLines={1}>
+        <Typography
+          variant="heading"
+          role="heading"
+          color={color}
+          isControl
+          numberOfLines={lineCount}
+        >
           {title}
         </Typography>
         {subtitle && (
-          <Typography variant="caption" color={color} numberOfLines={hasMenu ? 1 : 2}>
+          <Typography variant="caption" color={color} isControl numberOfLines={lineCount}>
             {subtitle}
           </Typography>
         )}

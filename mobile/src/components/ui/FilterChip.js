@@ -24,6 +24,7 @@ export default function FilterChip({ label, valueText, onPress, onClear }) {
       >
         <Typography
           variant="badge"
+          isControl
           color={valueText ? colors.primary : colors.text}
           style={styles.text}
         >

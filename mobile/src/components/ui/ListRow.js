@@ -1,11 +1,15 @@
 import { StyleSheet, View } from "react-native";
 import { theme } from "../../constants/theme.js";
+import { useIsCompactScreen } from "../../hooks/useIsCompactScreen.js";
 import Chevron from "./Chevron.js";
 import IconSquare from "./IconSquare.js";
 import Touchable from "./Touchable.js";
 import Typography from "./Typography.js";
 
-/** `badge` appears under the subtitle, and `endElement` at the end side. */
+/**
+ * `badge` appears under the subtitle, and `endElement` at the end side, or under the texts when it
+ * would leave them too little room. On a compact screen, a row with an `endElement` has no icon.
+ */
 export default function ListRow({
   icon,
   tone,
@@ -19,19 +23,22 @@ export default function ListRow({
   isDisabled,
   hasChevron = Boolean(onPress) && !endElement,
 }) {
+  const isCompact = useIsCompactScreen();
   const content = (
     <>
-      {icon && <IconSquare icon={icon} tone={tone} />}
-      <View style={styles.texts}>
-        <Typography variant="strong">{title}</Typography>
-        {Boolean(subtitle) && (
-          <Typography variant="caption" numberOfLines={subtitleLineCount}>
-            {subtitle}
-          </Typography>
-        )}
-        {badge && <View style={styles.badge}>{badge}</View>}
+      {icon && !(isCompact && endElement) && <IconSquare icon={icon} tone={tone} />}
+      <View style={styles.body}>
+        <View style={styles.texts}>
+          <Typography variant="strong">{title}</Typography>
+          {Boolean(subtitle) && (
+            <Typography variant="caption" numberOfLines={subtitleLineCount}>
+              {subtitle}
+            </Typography>
+          )}
+          {badge && <View style={styles.badge}>{badge}</View>}
+        </View>
+        {endElement}
       </View>
-      {endElement}
       {hasChevron && <Chevron />}
     </>
   );
@@ -52,6 +59,14 @@ const styles = StyleSheet.create({
     minHeight: theme.sizes.touchTarget,
     paddingVertical: theme.spacing.tight,
   },
-  texts: { flex: 1 },
+  body: {
+    flex: 1,
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    justifyContent: "flex-end",
+    columnGap: theme.spacing.gap,
+  },
+  texts: { flexGrow: 1, flexBasis: theme.sizes.minTextColumn },
   badge: { flexDirection: "row", paddingTop: 4 },
 });

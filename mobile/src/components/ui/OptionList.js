@@ -1,13 +1,10 @@
 import { toSearchKey } from "@naqra/domain/text";
-import CheckIcon from "lucide-react-native/icons/check";
 import SearchIcon from "lucide-react-native/icons/search";
 import { useState } from "react";
 import { useLocale } from "../../hooks/useLocale.js";
-import { useTheme } from "../../hooks/useTheme.js";
-import ListRow from "./ListRow.js";
+import OptionRow from "./OptionRow.js";
 import RecordList from "./RecordList.js";
 import TextField from "./TextField.js";
-import Touchable from "./Touchable.js";
 
 const STATIC_QUERY = { refetch: () => {} };
 
@@ -23,7 +20,6 @@ export default function OptionList({
   onSelect,
 }) {
   const { t } = useLocale();
-  const { colors } = useTheme();
   const [searchText, setSearchText] = useState("");
   const searchKey = toSearchKey(searchText);
   const matchingOptions = options?.filter(({ label, subtitle = "" }) =>
@@ -50,17 +46,11 @@ export default function OptionList({
         title: searchKey ? t("filters.noName") : t("movements.empty"),
       }}
       renderRecord={(option) => (
-        <Touchable
-          role="radio"
-          aria-checked={option.value === value}
+        <OptionRow
+          option={option}
+          isSelected={option.value === value}
           onPress={() => onSelect(option.value)}
-        >
-          <ListRow
-            title={option.label}
-            subtitle={option.subtitle}
-            endElement={option.value === value && <CheckIcon size={20} color={colors.accent} />}
-          />
-        </Touchable>
+        />
       )}
     />
   );

@@ -57,6 +57,7 @@ export default function PillButton({
         variant={isLarge ? "lead" : smallTextVariant}
         color={foreground}
         isCentered
+        isControl
         style={styles.label}
       >
         {label}

@@ -24,7 +24,7 @@ export default function SegmentedControl({ label, options, value, isDisabled, on
             style={selectStyles(styles, "segment", { selected: isSelected })}
           >
             {Icon && <Icon size={18} color={color} />}
-            <Typography variant="strong" color={color} isCentered style={styles.label}>
+            <Typography variant="strong" color={color} isCentered isControl style={styles.label}>
               {option.label}
             </Typography>
           </Touchable>
@@ -48,7 +48,7 @@ const createStyles = ({ colors }) =>
       justifyContent: "center",
       gap: theme.spacing.tight,
       minHeight: theme.sizes.touchTarget,
-      paddingHorizontal: theme.spacing.tight,
+      paddingHorizontal: 4,
       borderWidth: 1,
       borderColor: colors.muted,
       borderRadius: theme.radii.round,

@@ -1,14 +1,11 @@
-import CheckIcon from "lucide-react-native/icons/check";
 import ChevronDownIcon from "lucide-react-native/icons/chevron-down";
 import { useState } from "react";
 import { View } from "react-native";
 import { useLocale } from "../../hooks/useLocale.js";
-import { useTheme } from "../../hooks/useTheme.js";
 import DialogFrame from "./DialogFrame.js";
-import ListRow from "./ListRow.js";
+import OptionRow from "./OptionRow.js";
 import PickerField from "./PickerField.js";
 import PillButton from "./PillButton.js";
-import Touchable from "./Touchable.js";
 
 /** Each of `options` is `{ value, label }`. `listFooter` follows the options in the dialog. */
 export default function SelectField({
@@ -20,7 +17,6 @@ export default function SelectField({
   onChange,
   listFooter,
 }) {
-  const { colors } = useTheme();
   const { t } = useLocale();
   const [isOpen, setIsOpen] = useState(false);
   const selectedOption = options.find((option) => option.value === value);
@@ -55,20 +51,12 @@ export default function SelectField({
         >
           <View role="radiogroup">
             {options.map((option) => (
-              <Touchable
+              <OptionRow
                 key={option.value}
-                role="radio"
-                aria-checked={option === selectedOption}
-                label={option.label}
+                option={option}
+                isSelected={option === selectedOption}
                 onPress={() => selectOption(option)}
-              >
-                <ListRow
-                  title={option.label}
-                  endElement={
-                    option === selectedOption && <CheckIcon size={20} color={colors.accent} />
-                  }
-                />
-              </Touchable>
+              />
             ))}
           </View>
           {listFooter}

@@ -12,14 +12,16 @@ const VARIANTS = {
   strong: { fontSize: 15, weight: "bold" },
   lead: { fontSize: 17, weight: "bold" },
   heading: { fontSize: 19, weight: "display" },
-  title: { fontSize: 26, weight: "display" },
+  title: { fontSize: 26, weight: "display", maxFontScale: 1.15 },
   result: { fontSize: 40, weight: "display", maxFontScale: 1 },
 };
 
+/** `isControl` is for the text of a bar or a control, which grows less than the content. */
 export default function Typography({
   variant = "body",
   color,
   isCentered,
+  isControl,
   style,
   children,
   ...textProps
@@ -47,7 +49,9 @@ export default function Typography({
 
   return (
     <Text
-      maxFontSizeMultiplier={maxFontScale ?? theme.maxFontScale}
+      maxFontSizeMultiplier={
+        maxFontScale ?? (isControl ? theme.maxControlFontScale : theme.maxFontScale)
+      }
       {...textProps}
       style={[textStyle, isLatinLabel && styles.latinLabel, style]}
     >

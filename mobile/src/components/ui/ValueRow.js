@@ -21,14 +21,22 @@ export default function ValueRow({ label, amountMinor, value, isTotal }) {
   );
 }
 
+/** A function, not a component, so that a Panel draws no separator for an omitted row. */
+export function renderNonZeroRow(label, amountMinor) {
+  return amountMinor ? <ValueRow key={label} label={label} amountMinor={amountMinor} /> : null;
+}
+
 const styles = StyleSheet.create({
   row: {
     flexDirection: "row",
+    flexWrap: "wrap",
     alignItems: "center",
-    gap: theme.spacing.gap,
+    alignContent: "center",
+    justifyContent: "flex-end",
+    columnGap: theme.spacing.gap,
     minHeight: 44,
     paddingVertical: theme.spacing.tight,
   },
-  label: { flex: 1 },
-  value: { maxWidth: "62%" },
+  label: { flexGrow: 1, flexBasis: theme.sizes.minTextColumn },
+  value: { flexShrink: 1 },
 });

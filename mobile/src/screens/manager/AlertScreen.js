@@ -1,11 +1,10 @@
-import { StyleSheet } from "react-native";
 import MovementRow from "../../components/movements/MovementRow.js";
 import ScreenLayout from "../../components/shell/ScreenLayout.js";
 import Amount from "../../components/ui/Amount.js";
+import ListHeader from "../../components/ui/ListHeader.js";
 import Panel from "../../components/ui/Panel.js";
 import RecordList from "../../components/ui/RecordList.js";
 import Typography from "../../components/ui/Typography.js";
-import { theme } from "../../constants/theme.js";
 import { useMovements } from "../../hooks/queries/movements.js";
 import { useLocale } from "../../hooks/useLocale.js";
 
@@ -16,7 +15,7 @@ export default function AlertScreen({ navigation, route }) {
   const query = useMovements({ ids: movementIds.join() });
 
   const summary = (
-    <Panel style={styles.summary}>
+    <Panel>
       <Typography variant="heading" role="heading">
         {t([`alerts.types.${type}`, "alerts.alert"])}
       </Typography>
@@ -34,7 +33,7 @@ export default function AlertScreen({ navigation, route }) {
     <ScreenLayout title={t("alerts.alert")} subtitle={staffName} hasList>
       <RecordList
         query={query}
-        listHeader={summary}
+        listHeader={<ListHeader>{summary}</ListHeader>}
         renderRecord={(movement) => (
           <MovementRow
             movement={movement}
@@ -45,5 +44,3 @@ export default function AlertScreen({ navigation, route }) {
     </ScreenLayout>
   );
 }
-
-const styles = StyleSheet.create({ summary: { marginBottom: theme.spacing.gap } });

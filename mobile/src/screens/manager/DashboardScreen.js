@@ -19,6 +19,7 @@ import StatusPill from "../../components/ui/StatusPill.js";
 import { useDashboard, useLiveUpdates } from "../../hooks/queries/dashboard.js";
 import { useBusinessDate } from "../../hooks/useBusinessDate.js";
 import { useFormatters } from "../../hooks/useFormatters.js";
+import { useIsCompactScreen } from "../../hooks/useIsCompactScreen.js";
 import { useLocale } from "../../hooks/useLocale.js";
 import { useVenue } from "../../hooks/useVenue.js";
 
@@ -31,6 +32,7 @@ export default function DashboardScreen({ navigation }) {
   const businessDate = useBusinessDate();
   const query = useDashboard();
   const isLive = useLiveUpdates();
+  const isCompact = useIsCompactScreen();
   const currentDay = query.data?.openDays.find(({ date }) => date === query.data.businessDate);
 
   function renderTotals(dashboard) {
@@ -72,6 +74,7 @@ export default function DashboardScreen({ navigation }) {
           icon={isLive ? WifiIcon : WifiOffIcon}
           tone={isLive ? "primary" : "warning"}
           label={isLive ? t("dashboard.live") : t("dashboard.connecting")}
+          isLabelHidden={isCompact}
         />
       }
       onRefresh={query.refetch}

@@ -7,6 +7,7 @@ import CashEntryButtons from "../../components/cash/CashEntryButtons.js";
 import DrawerRow from "../../components/cash/DrawerRow.js";
 import ScreenLayout from "../../components/shell/ScreenLayout.js";
 import Amount from "../../components/ui/Amount.js";
+import ListHeader from "../../components/ui/ListHeader.js";
 import ListRow from "../../components/ui/ListRow.js";
 import Panel from "../../components/ui/Panel.js";
 import RecordList from "../../components/ui/RecordList.js";
@@ -55,7 +56,7 @@ export default function DrawersScreen({ navigation, route }) {
   }
 
   const header = data && (
-    <>
+    <ListHeader>
       {data.otherOpenDays.length > 0 && (
         <SelectField
           label={t("drawers.day")}
@@ -80,7 +81,7 @@ export default function DrawersScreen({ navigation, route }) {
           onChangeText={setSearchText}
         />
       )}
-    </>
+    </ListHeader>
   );
 
   return (
@@ -92,7 +93,7 @@ export default function DrawersScreen({ navigation, route }) {
     >
       <RecordList
         query={{ ...query, data: data && listRecords(data, listOptions) }}
-        header={header}
+        listHeader={header}
         getKey={({ staffId }) => staffId ?? "office"}
         renderRecord={renderRecord}
         emptyProps={{ icon: SearchIcon, title: t("drawers.noMatch") }}

@@ -16,6 +16,7 @@ import IconButton from "../../components/ui/IconButton.js";
 import NumberPad from "../../components/ui/NumberPad.js";
 import { selectStyles } from "../../components/ui/selectStyles.js";
 import { theme } from "../../constants/theme.js";
+import { useIsCompactScreen } from "../../hooks/useIsCompactScreen.js";
 import { useKeepAwake } from "../../hooks/useKeepAwake.js";
 import { useLocale } from "../../hooks/useLocale.js";
 import { useOperationSubmission } from "../../hooks/useOperationSubmission.js";
@@ -40,6 +41,7 @@ export default function KeypadScreen({ navigation }) {
   const { submitUndo, isPending: isUndoing } = useOperationSubmission();
   const { submitArmedCharge, isPending: isCharging } = useOperationSubmission();
   const [prefersDigits, setPrefersDigits] = useState(false);
+  const isCompact = useIsCompactScreen();
   useKeepAwake();
   useResultNavigation();
   useUnarmedTaps();
@@ -99,6 +101,7 @@ export default function KeypadScreen({ navigation }) {
         <AmountDisplay
           amountMinor={amountMinor}
           amountText={hasItems ? "" : draft.amountText}
+          size={isCompact ? "headline" : "hero"}
           style={styles.amount}
         >
           <SaleDetails hasPrices={hasPrices || hasItems} isBusy={isCharging} />
