@@ -63,6 +63,7 @@ describe("End shift", () => {
     await restoreInternet();
 
     expect(screen).toShow("Counted cash", "10.000", "No difference");
+    expect(screen).toShow(/^Hand the cash to the office/);
   });
 
   test("offers no second count of an ended shift", async () => {

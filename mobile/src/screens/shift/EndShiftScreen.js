@@ -42,10 +42,13 @@ export default function EndShiftScreen({ navigation }) {
   }
 
   if (count) {
+    const isSubmittedHere = Boolean(savedCount ?? creation.error);
     const otherShift = openShifts.find(({ dayId }) => dayId !== count.dayId);
     return (
       <CountResult count={count} staffName={staffMember?.name}>
-        {savedCount && staffMember?.role === "entrance" && <Notice message={t("shift.handOver")} />}
+        {isSubmittedHere && staffMember?.role === "entrance" && (
+          <Notice message={t("shift.handOver")} />
+        )}
         {otherShift && (
           <Notice
             tone="warning"
