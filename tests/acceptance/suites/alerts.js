@@ -21,6 +21,12 @@ test("an alert on the dashboard opens its movements", async () => {
   expect(screen).not.toShow("Top-up");
 });
 
+test("an alert's movements name their card", async () => {
+  await pressButton("Replacement card refunded");
+
+  expect(screen).toShow(/Card .+ · Elias$/);
+});
+
 test("Close the day names the person and the amount of an alert", async () => {
   await pressButton("Close the day");
 

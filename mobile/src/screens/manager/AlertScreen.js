@@ -37,6 +37,7 @@ export default function AlertScreen({ navigation, route }) {
         renderRecord={(movement) => (
           <MovementRow
             movement={movement}
+            showsCard
             onPress={() => navigation.push("MovementDetail", { movementId: movement.id })}
           />
         )}
