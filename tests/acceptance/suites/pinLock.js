@@ -149,6 +149,15 @@ describe("sign-out from PIN lock", () => {
     expect(screen).toShow("Sign in with the venue account");
   });
 
+  test("removes the device from the manager's list", async () => {
+    const venue = await openPinLock();
+
+    await signOut(venue);
+
+    const { devices } = (await venue.manager.get("/devices")).body;
+    expect(devices.map(({ role }) => role).sort()).toEqual(["entrance", "manager"]);
+  });
+
   test("is refused for another venue's account", async () => {
     await openPinLock();
 

@@ -121,6 +121,7 @@ export const ROUTE_TABLE = [
     ({ stand }) => ({ parameter: stand.id, body: { label: "Red case" } }),
   ],
   ["DELETE /devices/:id", MANAGER, ({ stand }) => ({ parameter: stand.id })],
+  ["POST /devices/:id/logout", ["account"], ({ stand }) => ({ parameter: stand.id })],
   ["GET /pairing-codes", MANAGER],
   [
     "POST /pairing-codes",

@@ -8,7 +8,7 @@ import { useManagerCaching } from "./staff.js";
 
 /**
  * Returns `runWithAccount(credentials, callback)`. It checks that `credentials` are those of this
- * device's venue, and holds the account token only while the optional `callback` runs.
+ * device's venue, and holds the account token only while `callback` runs.
  */
 function useVenueAccount() {
   const { accountServices, sessionStore } = useRuntime();
@@ -18,7 +18,7 @@ function useVenueAccount() {
     if (jwtDecode(token).venueId !== binding.venueId) throw new AppError("invalid_credentials");
     setAccountToken(token);
     try {
-      return await callback?.(accountServices);
+      return await callback(accountServices);
     } finally {
       endSetup();
     }
@@ -69,10 +69,14 @@ export function useSignOut() {
   const runWithAccount = useVenueAccount();
   return useAction(
     async (credentials) => {
-      if (credentials) await runWithAccount(credentials);
       if (offlineClient.hasQueuedOperations()) throw new AppError("queue_not_empty");
-      // Offline, the device signs out anyway and stays in the manager's list until it is revoked.
-      await services.authApi.signOut().catch(ignoreAppError);
+      if (credentials) {
+        const { deviceId } = sessionStore.getState().binding;
+        await runWithAccount(credentials, ({ deviceApi }) => deviceApi.signOutDevice(deviceId));
+      } else {
+        // Offline, the device signs out anyway and stays in the manager's list until it is revoked.
+        await services.authApi.signOut().catch(ignoreAppError);
+      }
       sessionStore.getState().clearBinding();
       offlineClient.clearVenueData();
     },

@@ -53,6 +53,16 @@ export default async function registerDeviceRoutes(app) {
     },
   });
 
+  // A locked device has no signed-in staff member, so it signs out with the venue account.
+  app.post("/devices/:id/logout", {
+    config: { roles: ["account"] },
+    schema: { params: idParamsSchema, response: NO_CONTENT_RESPONSE },
+    async handler({ context, caller, params }, reply) {
+      await revokeDevice(context, caller, params.id);
+      return reply.code(204).send();
+    },
+  });
+
   // A signed-out device revokes itself, so that it does not block closing the day.
   app.post("/auth/logout", {
     config: { roles: DEVICE_ROLES },

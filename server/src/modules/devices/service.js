@@ -36,7 +36,7 @@ export function revokeDevice({ pool, clock }, caller, deviceId) {
   return runWithVenueLock(pool, caller.venueId, async (client) => {
     const device = await requireDevice(client, caller.venueId, deviceId);
     if (device.revokedAt) return;
-    const isSignedOut = deviceId === caller.device.id;
+    const isSignedOut = caller.role === "account" || deviceId === caller.device.id;
     await markDeviceRevoked(client, deviceId, { timeMs: clock.now(), isSignedOut });
     await insertActivityEntry(client, caller, {
       action: isSignedOut ? "device_signed_out" : "device_revoked",
