@@ -12,6 +12,16 @@ import {
 
 const server = await setUpTestServer();
 
+test("recording a device's staff member does not wait for the device's row lock", async () => {
+  const { stand, card } = await createVenueWithCard(server);
+  const client = await server.pool.connect();
+  await client.query("BEGIN; SELECT FROM devices FOR NO KEY UPDATE");
+
+  const response = await stand.sendCharge(card, 1).finally(() => client.release(true));
+
+  assert.equal(response.status, 201);
+});
+
 describe("with 30 blocked reads of one venue", () => {
   async function countBlockedReads() {
     const { rowCount } = await server.pool.query(

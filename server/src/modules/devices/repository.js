@@ -71,11 +71,13 @@ export function updateDeviceLabel(database, deviceId, label) {
 }
 
 /** Ignores a `staffId` that does not belong to the device's stand. */
+/** Skips a locked row, because authentication runs outside the venue's pool share. */
 export function updateLastStaffId(database, deviceId, staffId) {
   return executeStatement(
     database,
     `UPDATE devices SET last_staff_id = staff.id FROM staff
-     WHERE devices.id = $1 AND staff.id = $2
+     WHERE devices.id = (SELECT id FROM devices WHERE id = $1 FOR NO KEY UPDATE SKIP LOCKED)
+       AND staff.id = $2
        AND staff.venue_id = devices.venue_id AND staff.stand_id IS NOT DISTINCT FROM devices.stand_id`,
     [deviceId, staffId],
   );
