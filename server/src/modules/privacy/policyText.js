@@ -43,7 +43,7 @@ export const POLICY_TEXT = {
       {
         heading: "مدة الحفظ وطلباتك",
         paragraphs: [
-          "الحركات هي السجلات المحاسبية للمكان، ولا يُحذف منها شيء تلقائيًا. للاطلاع على ما حُفظ عنك أو تصحيحه أو إزالة اسمك عن بطاقة، راجع إدارة المكان، وهي تتواصل مع المزوّد عند الحاجة.",
+          "الحركات هي السجلات المحاسبية للمكان، ولا يُحذف منها شيء تلقائيًا. ويبقى اسم صاحب البطاقة في سجلها بعد إرجاعها أو استبدالها. للاطلاع على ما حُفظ عنك أو تصحيحه أو إزالة اسمك عن بطاقة، راجع إدارة المكان، وهي تتواصل مع المزوّد عند الحاجة.",
         ],
       },
     ],
@@ -91,7 +91,7 @@ export const POLICY_TEXT = {
       {
         heading: "How long it is kept, and your requests",
         paragraphs: [
-          "Payments are the venue's accounting records, and nothing is deleted automatically. To see or correct what is stored about you, or to have your name removed from a card, ask the venue, which can contact its provider.",
+          "Payments are the venue's accounting records, and nothing is deleted automatically. The record of a returned or replaced card keeps its holder's name. To see or correct what is stored about you, or to have your name removed from a card, ask the venue, which can contact its provider.",
         ],
       },
     ],
