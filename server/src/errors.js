@@ -66,13 +66,14 @@ export const API_ERRORS = {
 };
 
 export class ApiError extends Error {
-  constructor(code, { statusCode, message, card, cause } = {}) {
+  constructor(code, { statusCode, message, card, isStaffDisabled, cause } = {}) {
     const [defaultStatusCode, defaultMessage] = API_ERRORS[code];
     super(message ?? defaultMessage, { cause });
     this.name = "ApiError";
     this.code = code;
     this.statusCode = statusCode ?? defaultStatusCode;
     this.card = card;
+    this.isStaffDisabled = isStaffDisabled;
   }
 }
 

@@ -27,11 +27,14 @@ function decodeErrorResponse({ status, data }) {
 function toRequestError(response, isWrite) {
   // A proxy refuses a large body with a page of its own, and does not forward the request.
   if (response?.status === 413) return new RequestError("too_large", { isRefusal: true });
-  const { code, message, card } = response?.data ?? {};
+  const { code, message, card, isStaffDisabled } = response?.data ?? {};
   if (typeof code !== "string" || typeof message !== "string") {
     return new RequestError("no_connection", { isResultUnknown: isWrite });
   }
   const isRefusal = response.status >= 400 && response.status < 500 && response.status !== 429;
+  if (code === "duplicate_pin" && isStaffDisabled) {
+    return new RequestError("disabled_staff_pin", { isRefusal });
+  }
   // A server error can follow the commit.
   const isResultUnknown = isWrite && response.status >= 500;
   return new RequestError(code, { isRefusal, isResultUnknown, card });

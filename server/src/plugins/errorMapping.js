@@ -22,10 +22,14 @@ function recordServerError(request, apiError) {
 
 export function sendError(error, request, reply) {
   const apiError = toApiError(error);
-  const { statusCode, code, message, card } = apiError;
-  if (statusCode >= 500) recordServerError(request, apiError);
+  const { statusCode, code, message, card, isStaffDisabled } = apiError;
+  const isClientDisconnect = error.code === "ERR_STREAM_PREMATURE_CLOSE" && reply.raw.destroyed;
+  if (statusCode >= 500 && !isClientDisconnect) recordServerError(request, apiError);
   if (isBalancePageRequest(request)) return sendFailurePage(request, reply, statusCode);
-  return reply.code(statusCode).type("application/json").send({ code, message, card });
+  return reply
+    .code(statusCode)
+    .type("application/json")
+    .send({ code, message, card, isStaffDisabled });
 }
 
 export default fastifyPlugin(async function registerErrorMapping(app, { errorReporter = null }) {

@@ -10,6 +10,10 @@ const errorSchema = z
     code: z.enum(Object.keys(API_ERRORS)),
     message: z.string(),
     card: cardSchema.optional(),
+    isStaffDisabled: z
+      .boolean()
+      .optional()
+      .describe("With duplicate_pin: the PIN's owner is disabled"),
   })
   .describe("An error");
 

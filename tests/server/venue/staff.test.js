@@ -41,6 +41,20 @@ describe("a PIN", () => {
     );
   });
 
+  for (const active of [true, false]) {
+    test(`of a staff member with active ${active} is refused with isStaffDisabled ${!active}`, async () => {
+      const { manager, stand, sellerFields } = await createVenueWithSeller();
+      await requireSuccess(manager.patch(`/staff/${stand.staffId}`, { pin: "222222", active }));
+
+      const { body } = await manager.post(
+        "/staff",
+        buildNewStaffMember({ ...sellerFields, pin: "222222" }),
+      );
+
+      assert.deepEqual([body.code, body.isStaffDisabled], ["duplicate_pin", !active]);
+    });
+  }
+
   test("can be the same at another stand", async () => {
     const { manager, entrance } = await createVenueWithSeller();
 

@@ -5,8 +5,14 @@ import { ApiError } from "../../errors.js";
 
 const STAFF_COLUMNS = "id, venue_id, stand_id, name, role, active, can_refund";
 
-function throwTranslatedError(error) {
-  throw error.constraint === "staff_pin_is_unique" ? new ApiError("duplicate_pin") : error;
+/** The caller holds the venue lock. A disabled staff member keeps their PIN. */
+async function assertPinIsUnused(database, { id, venueId, pinHash }) {
+  const owner = await queryRow(
+    database,
+    "SELECT active FROM staff WHERE venue_id = $1 AND pin_hash = $2 AND id <> $3",
+    [venueId, pinHash, id],
+  );
+  if (owner) throw new ApiError("duplicate_pin", { isStaffDisabled: !owner.active });
 }
 
 export function findStaffMember(database, venueId, staffId) {
@@ -46,14 +52,15 @@ export async function countActiveManagers(database, venueId) {
 }
 
 /** Returns undefined when `id` is in use. */
-export function insertStaffMember(database, staffMember) {
+export async function insertStaffMember(database, staffMember) {
   const { id, venueId, standId, name, role, pinHash, canRefund = true } = staffMember;
+  await assertPinIsUnused(database, staffMember);
   return queryRow(
     database,
     `INSERT INTO staff (id, venue_id, stand_id, name, role, pin_hash, can_refund)
      VALUES ($1, $2, $3, $4, $5, $6, $7) ON CONFLICT (id) DO NOTHING RETURNING ${STAFF_COLUMNS}`,
     [id, venueId, standId, name, role, pinHash, canRefund],
-  ).catch(throwTranslatedError);
+  );
 }
 
 /** Returns the staff member that an earlier request with exactly these fields created. */
@@ -67,7 +74,9 @@ export function findIdenticalStaffMember(database, { id, venueId, name, pinHash 
   );
 }
 
-export function updateStaffMember(database, staffId, { name, active, pinHash, canRefund }) {
+export async function updateStaffMember(database, venueId, staffId, changes) {
+  const { name, active, pinHash, canRefund } = changes;
+  if (pinHash) await assertPinIsUnused(database, { id: staffId, venueId, pinHash });
   return queryRow(
     database,
     `UPDATE staff SET
@@ -75,5 +84,5 @@ export function updateStaffMember(database, staffId, { name, active, pinHash, ca
        can_refund = coalesce($5, can_refund)
      WHERE id = $1 RETURNING ${STAFF_COLUMNS}`,
     [staffId, name, active, pinHash, canRefund],
-  ).catch(throwTranslatedError);
+  );
 }

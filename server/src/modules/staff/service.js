@@ -61,7 +61,10 @@ export async function changeStaffMember({ pool, clock }, caller, staffId, change
 
   // The lock keeps two managers from disabling each other concurrently.
   return runWithVenueLock(pool, venueId, async (client) => {
-    const updatedStaffMember = await updateStaffMember(client, staffId, { ...fields, pinHash });
+    const updatedStaffMember = await updateStaffMember(client, venueId, staffId, {
+      ...fields,
+      pinHash,
+    });
     if (staffMember.role === "manager" && (await countActiveManagers(client, venueId)) === 0) {
       throw new ApiError("last_manager");
     }
