@@ -1,5 +1,5 @@
 import { useMutation } from "@tanstack/react-query";
-import { useRef } from "react";
+import { useRef, useState } from "react";
 import { AppError, getErrorCode } from "../lib/errors.js";
 import { useFormatters } from "./useFormatters.js";
 import { useRuntime } from "./useRuntime.js";
@@ -9,6 +9,7 @@ import { useToast } from "./useToast.js";
  * Wraps a write. `runAction(input, onSuccess)` ignores calls while one is in flight, and shows a
  * failure as a toast unless `isErrorInline` is true. The queries under the key prefixes in
  * `invalidates` are refetched after a failure too, because a write without a response may apply.
+ * `isResultUnknown` is true from such a write until the next success.
  */
 export function useAction(performAction, { invalidates = [], isErrorInline = false } = {}) {
   const { queryClient, adapters } = useRuntime();
@@ -16,10 +17,13 @@ export function useAction(performAction, { invalidates = [], isErrorInline = fal
   const showToast = useToast();
   // `isPending` changes only on the next render, which is too late for a double press.
   const isInFlightRef = useRef(false);
+  const [isResultUnknown, setIsResultUnknown] = useState(false);
 
   const { mutate, isPending, error, variables, reset } = useMutation({
     mutationFn: (input) => performAction(input),
+    onSuccess: () => setIsResultUnknown(false),
     onError(actionError) {
+      if (actionError.isResultUnknown) setIsResultUnknown(true);
       if (!(actionError instanceof AppError)) {
         adapters.crashReporter.captureException(actionError);
       }
@@ -42,5 +46,5 @@ export function useAction(performAction, { invalidates = [], isErrorInline = fal
     if (!isInFlightRef.current) reset();
   }
 
-  return { runAction, clearError, isPending, error, input: variables };
+  return { runAction, clearError, isPending, isResultUnknown, error, input: variables };
 }

@@ -1,7 +1,7 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { pickBy } from "es-toolkit";
 import { useForm } from "react-hook-form";
-import { useDiscardGuard } from "./useDiscardGuard.js";
+import { useFormGuard } from "./useFormGuard.js";
 import { useLocale } from "./useLocale.js";
 import { useToast } from "./useToast.js";
 
@@ -14,7 +14,7 @@ export function useEditForm({ schema, defaultValues, action }) {
   const showToast = useToast();
   const form = useForm({ resolver: zodResolver(schema), defaultValues });
   const { isDirty, dirtyFields } = form.formState;
-  const leaveAfterSave = useDiscardGuard(isDirty);
+  const leaveAfterSave = useFormGuard(isDirty, action);
 
   function leaveWithToast(message) {
     showToast(message);
@@ -23,10 +23,15 @@ export function useEditForm({ schema, defaultValues, action }) {
 
   const handleSaved = () => leaveWithToast(t("common.saved"));
 
+  /** An attempt with an unknown result may have changed a field that is back at its default. */
+  function isFieldChanged(name) {
+    return dirtyFields[name] || (action.isResultUnknown && action.input?.[name] !== undefined);
+  }
+
   /** Validates the form, and saves its changed fields together with `extraChanges`. */
   function saveForm(extraChanges) {
     return form.handleSubmit((values) => {
-      const changes = pickBy(values, (_value, name) => dirtyFields[name]);
+      const changes = pickBy(values, (_value, name) => isFieldChanged(name));
       action.runAction({ ...changes, ...extraChanges }, handleSaved);
     })();
   }
@@ -38,7 +43,7 @@ export function useEditForm({ schema, defaultValues, action }) {
     leaveWithToast,
     saveButtonProps: {
       label: t("common.save"),
-      isDisabled: !isDirty,
+      isDisabled: !isDirty && !action.isResultUnknown,
       isLoading: action.isPending,
       onPress: () => saveForm(),
     },

@@ -9,8 +9,10 @@ import {
   pressButton,
   pressButtons,
   pressKeys,
+  restoreInternet,
   screen,
   server,
+  setNetworkMode,
   SYNC_INTERVAL_MS,
   TEST_PIN,
 } from "../support/index.js";
@@ -61,6 +63,7 @@ test("a layout event of a row that has left the list is ignored", async () => {
 
   await advanceTime(SYNC_INTERVAL_MS);
 
+  expect(screen).not.toShow(/^Phone 3/);
   expect(() => onLayout({ nativeEvent: { layout: { width: 360, height: 80 } } })).not.toThrow();
 });
 
@@ -89,7 +92,15 @@ describe("Staff", () => {
 
     await addSeller("135790");
 
-    expect(screen).toShow(/^Someone here already has this PIN, perhaps a disabled person/);
+    expect(screen).toShow("Someone here already has this PIN. Choose another.");
+  });
+
+  test("explains that a disabled staff member has the PIN", async () => {
+    await venue.manager.patch(`/staff/${venue.stand.staffId}`, { pin: "135790", active: false });
+
+    await addSeller("135790");
+
+    expect(screen).toShow(/^A disabled person here still has this PIN/);
   });
 
   test.each([
@@ -122,6 +133,20 @@ describe("Staff", () => {
     await pressKeys("135790");
 
     expect(screen).toShow("Seller: Nour");
+  });
+
+  test("restores a name whose change had no response", async () => {
+    await pressButton("Samir");
+    await fillFields({ Name: "Nour" });
+    await setNetworkMode("responses_lost");
+    await pressButton("Save");
+    await restoreInternet();
+    await fillFields({ Name: "Samir" });
+
+    await pressButton("Save");
+
+    const { staff } = (await venue.manager.get("/staff")).body;
+    expect(staff.find(({ id }) => id === venue.stand.staffId).name).toBe("Samir");
   });
 
   test("warns about a name that is in use", async () => {

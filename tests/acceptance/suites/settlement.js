@@ -67,6 +67,15 @@ describe("Record payment", () => {
     expect(screen).toShow(/isn't known whether this was saved/);
   });
 
+  test("warns that it may be saved when the form is left after a lost response", async () => {
+    await setNetworkMode("responses_lost");
+    await pressButton("Save");
+
+    await pressButton("Back");
+
+    expect(screen).toShow("This may have been saved");
+  });
+
   test("is recorded once when it is saved again after a lost response", async () => {
     await setNetworkMode("responses_lost");
     await pressButton("Save");

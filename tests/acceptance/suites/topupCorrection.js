@@ -40,6 +40,19 @@ test("a correction retried after a lost response is booked once", async () => {
   expect(await venue.getBalance(card)).toBe(1500);
 });
 
+test("an edited retry after a lost response says that the first correction applies", async () => {
+  await enterCorrection("5");
+  await setNetworkMode("responses_lost");
+  await pressButton("Confirm correction");
+  await setNetworkMode("online");
+  await fillFields({ Reason: "Paid less" });
+
+  await pressButton("Confirm correction");
+
+  expect(screen).toShow(/^An earlier attempt was already saved/);
+  expect(await venue.getBalance(card)).toBe(1500);
+});
+
 describe("the instruction to give cash back", () => {
   const INSTRUCTION = /give back the cash/;
 

@@ -17,8 +17,8 @@ import SelectField from "../../components/ui/SelectField.js";
 import SwitchRow from "../../components/ui/SwitchRow.js";
 import { useCashEntryCreation, useDrawers } from "../../hooks/queries/cash.js";
 import { useStaff } from "../../hooks/queries/staff.js";
-import { useDiscardGuard } from "../../hooks/useDiscardGuard.js";
 import { useFormatters } from "../../hooks/useFormatters.js";
+import { useFormGuard } from "../../hooks/useFormGuard.js";
 import { useLocale } from "../../hooks/useLocale.js";
 import { useToast } from "../../hooks/useToast.js";
 import { useVenue } from "../../hooks/useVenue.js";
@@ -55,7 +55,7 @@ export default function CashEntryScreen({ route }) {
   });
   const owner = useController({ control, name: "owner" });
   const amount = useController({ control, name: "amountMinor" });
-  const leaveAfterSave = useDiscardGuard(formState.isDirty);
+  const leaveAfterSave = useFormGuard(formState.isDirty, creation);
   const lastCount = drawers.find((drawer) => drawer.staffId === owner.field.value)?.shifts.at(-1)
     ?.counts[0];
 
@@ -93,10 +93,16 @@ export default function CashEntryScreen({ route }) {
       title={t(`cashEntry.actions.${type}`)}
       subtitle={day && formatDay(day.date)}
       footer={
-        <PillButton label={t("common.save")} isLoading={creation.isPending} onPress={submitForm} />
+        <>
+          <ErrorNotice error={creation.error} />
+          <PillButton
+            label={t("common.save")}
+            isLoading={creation.isPending}
+            onPress={submitForm}
+          />
+        </>
       }
     >
-      <ErrorNotice error={creation.error} />
       <QueryView query={staffQuery}>
         {(staff) => (
           <Panel>

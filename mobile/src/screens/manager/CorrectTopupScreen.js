@@ -13,8 +13,8 @@ import PillButton from "../../components/ui/PillButton.js";
 import Typography from "../../components/ui/Typography.js";
 import ValueRow from "../../components/ui/ValueRow.js";
 import { useMovement } from "../../hooks/queries/movements.js";
-import { useDiscardGuard } from "../../hooks/useDiscardGuard.js";
 import { useFormatters } from "../../hooks/useFormatters.js";
+import { useFormGuard } from "../../hooks/useFormGuard.js";
 import { useLocale } from "../../hooks/useLocale.js";
 import { useManagerOperation } from "../../hooks/useManagerOperation.js";
 import { useToast } from "../../hooks/useToast.js";
@@ -34,13 +34,14 @@ export default function CorrectTopupScreen({ route }) {
   const { data: latestMovement } = useMovement(route.params.movement.id);
   // After a lost response, the latest balance may already include this correction.
   const movement = latestMovement?.isReversible ? latestMovement : route.params.movement;
-  const { runAction, isPending, error } = useManagerOperation({ isErrorInline: true });
+  const correction = useManagerOperation({ isErrorInline: true });
+  const { runAction, isPending, error } = correction;
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(createFormSchema(movement)),
     defaultValues: { correctedAmountMinor: null, reason: "" },
   });
   const { field, fieldState } = useController({ control, name: "correctedAmountMinor" });
-  const leaveAfterSave = useDiscardGuard(formState.isDirty);
+  const leaveAfterSave = useFormGuard(formState.isDirty, correction);
   const hasAmount = field.value !== null;
   const balanceMinor = movement.cardBalanceMinor - movement.amountMinor + field.value;
   const debtMinor = movement.cardPromoMinor - balanceMinor;

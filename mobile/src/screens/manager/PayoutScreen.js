@@ -19,7 +19,7 @@ import PillButton from "../../components/ui/PillButton.js";
 import SegmentedControl from "../../components/ui/SegmentedControl.js";
 import SwitchRow from "../../components/ui/SwitchRow.js";
 import { useStandEntryCreation } from "../../hooks/queries/settlement.js";
-import { useDiscardGuard } from "../../hooks/useDiscardGuard.js";
+import { useFormGuard } from "../../hooks/useFormGuard.js";
 import { useLocale } from "../../hooks/useLocale.js";
 import { useToast } from "../../hooks/useToast.js";
 import { getErrorCode } from "../../lib/errors.js";
@@ -46,7 +46,7 @@ export default function PayoutScreen({ route }) {
   const amount = useController({ control, name: "amountMinor" });
   const method = useController({ control, name: "method" }).field;
   const dayCash = useController({ control, name: "isFromDayCash" }).field;
-  const leaveScreen = useDiscardGuard(formState.isDirty);
+  const leaveScreen = useFormGuard(formState.isDirty, creation);
   const isCash = method.value === "cash";
   const title = t("standEntry.actions.payout");
 

@@ -24,7 +24,7 @@ const formSchema = createPinFormSchema({
   name: nameSchema,
   pin: pinSchema.or(z.literal("")),
   canRefund: z.boolean(),
-}).transform(({ name, pin, canRefund }) => ({ name, pin, canRefund }));
+}).transform(({ name, pin, canRefund }) => ({ name, pin: pin || undefined, canRefund }));
 
 export default function StaffDetailScreen({ route }) {
   const { id, name, role, standName, active, canRefund } = route.params.staffMember;

@@ -12,7 +12,7 @@ import ListRow from "../../components/ui/ListRow.js";
 import Panel from "../../components/ui/Panel.js";
 import PillButton from "../../components/ui/PillButton.js";
 import { useStandEntryCreation } from "../../hooks/queries/settlement.js";
-import { useDiscardGuard } from "../../hooks/useDiscardGuard.js";
+import { useFormGuard } from "../../hooks/useFormGuard.js";
 import { useLocale } from "../../hooks/useLocale.js";
 import { useToast } from "../../hooks/useToast.js";
 
@@ -29,7 +29,7 @@ export default function StandAdjustmentScreen({ route }) {
     defaultValues: { amountMinor: null, reason: "" },
   });
   const amount = useController({ control, name: "amountMinor" });
-  const leaveAfterSave = useDiscardGuard(formState.isDirty);
+  const leaveAfterSave = useFormGuard(formState.isDirty, creation);
   const hasManyStands = stands.length > 1;
 
   const submitForm = handleSubmit((values) =>
