@@ -8,7 +8,8 @@ import { usePeriodText } from "./usePeriodText.js";
 const UNKNOWN_NAME = "…";
 
 function findName({ data: records }, recordId) {
-  return records?.find(({ id }) => id === recordId)?.name ?? UNKNOWN_NAME;
+  const record = records?.find(({ id }) => id === recordId);
+  return record?.displayName ?? record?.name ?? UNKNOWN_NAME;
 }
 
 /** Returns the text of each filter's value by filter name, in display order. */

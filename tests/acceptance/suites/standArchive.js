@@ -55,3 +55,13 @@ describe("the device of an archived stand", () => {
     expect(await venue.getBalance(card)).toBe(10_000);
   });
 });
+
+test("Stand detail names the default entrance in the app's language", async () => {
+  const { venue } = await openDashboard();
+  await venue.manager.patch(`/stands/${venue.entrance.standId}`, { name: "المدخل" });
+  await openMenuItem("Stands");
+
+  await pressButtons("Entrance");
+
+  expect(screen.getByDisplayValue("Entrance")).toBeOnTheScreen();
+});

@@ -158,3 +158,12 @@ describe("after an emptying refund and the next guest's top-up", () => {
     assert.deepEqual(await listPageAmounts(fixture), ["+7.777"]);
   });
 });
+
+test("the default entrance is named in the page's language", async () => {
+  const fixture = await createVenueWithCard(server);
+  await requireSuccess(
+    fixture.manager.patch(`/stands/${fixture.entrance.standId}`, { name: "المدخل" }),
+  );
+
+  assert.match(await getCardPageText(fixture), /· Entrance/);
+});

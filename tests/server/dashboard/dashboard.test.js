@@ -62,6 +62,7 @@ describe("the dashboard", () => {
       {
         id: stand.standId,
         name: "Mulled Drinks",
+        displayName: "Mulled Drinks",
         chargedMinor: 3500,
         chargeCount: 1,
         cashPartMinor: 0,
@@ -70,6 +71,7 @@ describe("the dashboard", () => {
       {
         id: standId,
         name: "Candles",
+        displayName: "Candles",
         chargedMinor: 0,
         chargeCount: 0,
         cashPartMinor: 0,

@@ -231,3 +231,14 @@ test("both languages have the same texts, with one for each movement type", () =
   assert.deepEqual(Object.keys(flattenObject(arabicText)), Object.keys(flattenObject(englishText)));
   assert.deepEqual(Object.keys(englishText.movementTypes).sort(), MOVEMENT_TYPES.toSorted());
 });
+
+for (const sheetName of ["Drawers", "Movements"]) {
+  test(`${sheetName} names the default entrance in the workbook's language`, async () => {
+    const fixture = await createVenueWithCard(server);
+    await fixture.manager.patch(`/stands/${fixture.entrance.standId}`, { name: "المدخل" });
+
+    const { rows } = readSheet(await getWorkbook(server, fixture.manager), sheetName);
+
+    assert.equal(rows[0].Stand, "Entrance");
+  });
+}

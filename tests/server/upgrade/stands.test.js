@@ -17,6 +17,18 @@ test("two stands that release 1.0 gave one name have different display names", (
   );
 });
 
+test("the dashboard tells them apart", async () => {
+  const { body } = await manager.get("/dashboard");
+
+  assert.deepEqual(
+    body.stands
+      .filter(({ name }) => name === SHARED_NAME)
+      .map(({ displayName }) => displayName)
+      .sort(),
+    [`${SHARED_NAME} (1)`, `${SHARED_NAME} (2)`],
+  );
+});
+
 test("one of them can change its commission and keep the name", async () => {
   const settings = { name: SHARED_NAME, commissionBasisPoints: 700 };
 

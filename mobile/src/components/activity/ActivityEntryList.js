@@ -80,7 +80,7 @@ export default function ActivityEntryList() {
           icon={ICONS_BY_SUBJECT[subject]}
           tone={action === "close_overridden" ? "warning" : "neutral"}
           title={t(`activity.actions.${action}`, {
-            name,
+            name: formatStandName(name),
             oldName,
             target,
             cardCount,

@@ -12,12 +12,12 @@ export default function StandTotalsPanel({ stands, dayId }) {
   const { joinParts, formatAmountWithSymbol, formatSaleCount } = useFormatters();
   const navigation = useNavigation();
 
-  function renderStand({ id, name, chargedMinor, chargeCount, cashPartMinor, tipMinor }) {
+  function renderStand({ id, displayName, chargedMinor, chargeCount, cashPartMinor, tipMinor }) {
     return (
       <ListRow
         key={id}
         icon={StoreIcon}
-        title={name}
+        title={displayName}
         subtitle={joinParts(
           formatSaleCount(chargeCount),
           cashPartMinor !== 0 &&

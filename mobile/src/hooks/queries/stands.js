@@ -1,6 +1,7 @@
 import { useQuery } from "@tanstack/react-query";
 import { listSelectableStands } from "../../utils/selectableStands.js";
 import { useAction } from "../useAction.js";
+import { useFormatters } from "../useFormatters.js";
 import { useRuntime } from "../useRuntime.js";
 import { useStableId } from "../useStableId.js";
 import { queryKeys } from "./queryKeys.js";
@@ -12,19 +13,30 @@ const STAND_QUERY_KEYS = [
   queryKeys.settlement,
 ];
 
-function useStandList(select) {
+/** Passes `selectStands` the stands with their names in the current language. */
+function useStandList(selectStands) {
   const { standApi } = useRuntime().services;
-  return useQuery({ queryKey: queryKeys.stands, queryFn: standApi.listStands, select });
+  const { formatStandName } = useFormatters();
+
+  function translateStand({ name, displayName, ...stand }) {
+    return { ...stand, name: formatStandName(name), displayName: formatStandName(displayName) };
+  }
+
+  return useQuery({
+    queryKey: queryKeys.stands,
+    queryFn: standApi.listStands,
+    select: ({ stands }) => selectStands(stands.map(translateStand)),
+  });
 }
 
 /** Returns the stands that a picker offers. */
 export function useStands() {
-  return useStandList(({ stands }) => listSelectableStands(stands));
+  return useStandList(listSelectableStands);
 }
 
 /** Includes the archived stands. */
 export function useAllStands() {
-  return useStandList(({ stands }) => stands);
+  return useStandList((stands) => stands);
 }
 
 export function useEntranceCreation() {

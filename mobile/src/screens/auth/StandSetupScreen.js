@@ -11,6 +11,7 @@ import PillButton from "../../components/ui/PillButton.js";
 import SegmentedControl from "../../components/ui/SegmentedControl.js";
 import { useNewStandPairing } from "../../hooks/queries/pairing.js";
 import { useAccountBinding } from "../../hooks/queries/setup.js";
+import { useFormatters } from "../../hooks/useFormatters.js";
 import { useLocale } from "../../hooks/useLocale.js";
 import { useSetupDraft } from "../../hooks/useSetupDraft.js";
 import { useVenue } from "../../hooks/useVenue.js";
@@ -29,6 +30,7 @@ function getDefaultKind(role, venue) {
 export default function StandSetupScreen({ route }) {
   const { role, stand, pairingCode, draft } = route.params;
   const { t } = useLocale();
+  const { formatStandName } = useFormatters();
   const venue = useVenue();
   const accountBinding = useAccountBinding();
   const standPairing = useNewStandPairing(pairingCode);
@@ -66,7 +68,7 @@ export default function StandSetupScreen({ route }) {
   return (
     <ScreenLayout
       title={t(`standSetup.titles.${role}`)}
-      subtitle={stand?.name ?? venue?.name}
+      subtitle={formatStandName(stand?.name) ?? venue?.name}
       footer={
         <PillButton
           label={role === "stand" ? t("standSetup.startSelling") : t("standSetup.start")}

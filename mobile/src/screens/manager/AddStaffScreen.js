@@ -12,7 +12,6 @@ import SelectField from "../../components/ui/SelectField.js";
 import { useStaffCreation } from "../../hooks/queries/staff.js";
 import { useStands } from "../../hooks/queries/stands.js";
 import { useEditForm } from "../../hooks/useEditForm.js";
-import { useFormatters } from "../../hooks/useFormatters.js";
 import { useLocale } from "../../hooks/useLocale.js";
 import { createPinFormSchema, EMPTY_PIN_VALUES } from "../../utils/createPinFormSchema.js";
 
@@ -22,7 +21,6 @@ const formSchema = createPinFormSchema({ name: nameSchema, assignment: z.string(
 
 export default function AddStaffScreen() {
   const { t } = useLocale();
-  const { formatStandName } = useFormatters();
   const standsQuery = useStands();
   const staffCreation = useStaffCreation(standsQuery.data);
   const {
@@ -46,7 +44,7 @@ export default function AddStaffScreen() {
               label={t("staff.assignment")}
               errorText={fieldState.invalid && t("validation.assignment")}
               options={[
-                ...stands.map(({ id, name }) => ({ value: id, label: formatStandName(name) })),
+                ...stands.map(({ id, name }) => ({ value: id, label: name })),
                 { value: MANAGER_ASSIGNMENT, label: t("deviceRoles.manager") },
               ]}
               value={field.value}

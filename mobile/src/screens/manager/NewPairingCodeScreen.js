@@ -11,12 +11,10 @@ import PillButton from "../../components/ui/PillButton.js";
 import QueryView from "../../components/ui/QueryView.js";
 import { usePairingCodeCreation } from "../../hooks/queries/pairingCodes.js";
 import { useStands } from "../../hooks/queries/stands.js";
-import { useFormatters } from "../../hooks/useFormatters.js";
 import { useLocale } from "../../hooks/useLocale.js";
 
 export default function NewPairingCodeScreen({ navigation }) {
   const { t } = useLocale();
-  const { formatStandName } = useFormatters();
   const standsQuery = useStands();
   const creation = usePairingCodeCreation();
   const [createdCode, setCreatedCode] = useState(null);
@@ -44,7 +42,7 @@ export default function NewPairingCodeScreen({ navigation }) {
             role: getDeviceRole(stand),
             standId: stand.id,
             icon: stand.kind === "entrance" ? DoorOpenIcon : StoreIcon,
-            title: formatStandName(stand.name),
+            title: stand.name,
           }),
         )}
       </Panel>

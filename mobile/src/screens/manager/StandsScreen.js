@@ -9,13 +9,11 @@ import PillButton from "../../components/ui/PillButton.js";
 import RecordList from "../../components/ui/RecordList.js";
 import SegmentedControl from "../../components/ui/SegmentedControl.js";
 import { useAllStands } from "../../hooks/queries/stands.js";
-import { useFormatters } from "../../hooks/useFormatters.js";
 import { useLocale } from "../../hooks/useLocale.js";
 import { formatPercent } from "../../utils/percent.js";
 
 export default function StandsScreen({ navigation }) {
   const { t } = useLocale();
-  const { formatStandName } = useFormatters();
   const query = useAllStands();
   const [isArchiveSelected, setIsArchiveSelected] = useState(false);
   const hasArchive = Boolean(query.data?.some(({ archived }) => archived));
@@ -28,7 +26,7 @@ export default function StandsScreen({ navigation }) {
     return (
       <ListRow
         icon={isEntrance ? DoorOpenIcon : StoreIcon}
-        title={formatStandName(stand.displayName)}
+        title={stand.displayName}
         subtitle={
           !isEntrance &&
           t("settlement.commissionRate", {

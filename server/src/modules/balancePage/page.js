@@ -5,6 +5,7 @@ import { getRefundableBalanceMinor } from "@naqra/domain/cardFunds";
 import { findUidMatches } from "@naqra/domain/cardList/encodings";
 import { formatDayAndMonth, formatFullDate, getCurrencySymbol } from "@naqra/domain/localeFormat";
 import { formatMovementAmount, getBalanceChangeMinor } from "@naqra/domain/movementTypes";
+import { translateStandName } from "@naqra/domain/standNames";
 import escapeHtml from "escape-html";
 import { formatVenueTime } from "../../lib/venueTime.js";
 import { PAGE_TEXT } from "./pageText.js";
@@ -88,7 +89,8 @@ function renderBalance(content, language) {
 function renderMovement(movement, venue, language) {
   const [date, time] = formatVenueTime(venue, movement.occurredAt).split(" ");
   const className = getBalanceChangeMinor(movement) > 0 ? "credit" : "debit";
-  const standHtml = movement.standName ? ` · <bdi>${escapeHtml(movement.standName)}</bdi>` : "";
+  const standName = translateStandName(movement.standName, language);
+  const standHtml = standName ? ` · <bdi>${escapeHtml(standName)}</bdi>` : "";
   return `<li>
     <p>
       ${PAGE_TEXT[language].movementTypes[movement.type]}${standHtml}<br>

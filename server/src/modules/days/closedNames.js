@@ -1,3 +1,4 @@
+import { addDisplayNames } from "@naqra/domain/standNames";
 import { queryRows } from "../../database/query.js";
 
 // A closed day shows the names of the moment of its close; see the former_names table.
@@ -49,14 +50,15 @@ export async function toDayStaff(database, day, staff) {
 }
 
 /** Returns the selling stands that existed when a day closed, with their names at that time. */
-export function listClosedDayStands(database, dayId) {
-  return queryRows(
+export async function listClosedDayStands(database, dayId) {
+  const stands = await queryRows(
     database,
-    `SELECT stands.id, kind, ${buildNameSql("stands.id", "stands.name")} AS name
+    `SELECT stands.id, kind, stands.created_at, ${buildNameSql("stands.id", "stands.name")} AS name
      FROM day_commissions
      JOIN days ON days.id = day_id
      JOIN stands ON stands.id = stand_id
      WHERE day_id = $1 ORDER BY stands.created_at, stands.id`,
     [dayId],
   );
+  return addDisplayNames(stands);
 }

@@ -10,6 +10,11 @@ export function listStandTotals(stands, groups) {
   return stands
     .filter((stand) => stand.kind !== "entrance")
     .filter((stand) => !stand.archived || stand.id in groupsByStandId)
-    .map(({ id, name }) => ({ id, name, ...sumStandTotals(groupsByStandId[id] ?? []) }))
+    .map(({ id, name, displayName }) => ({
+      id,
+      name,
+      displayName,
+      ...sumStandTotals(groupsByStandId[id] ?? []),
+    }))
     .sort((first, second) => second.chargedMinor - first.chargedMinor);
 }

@@ -32,7 +32,11 @@ export const salesTotalsSchema = z.object({
   tipMinor: z.int(),
 });
 
-export const standTotalsSchema = salesTotalsSchema.extend({ id: z.guid(), name: z.string() });
+export const standTotalsSchema = salesTotalsSchema.extend({
+  id: z.guid(),
+  name: z.string(),
+  displayName: z.string(),
+});
 
 export const standDaySchema = salesTotalsSchema.extend({
   businessDate: z.iso.date(),

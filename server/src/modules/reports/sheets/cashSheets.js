@@ -72,13 +72,13 @@ export function createDaySheet({ venue, days }, text) {
   });
 }
 
-function toDrawerRow(drawer) {
+function toDrawerRow(drawer, text) {
   const { totals, shifts } = drawer;
   const isCounted = shifts.length > 0;
   return {
     ...totals,
     drawerName: drawer.name,
-    standName: drawer.standName,
+    standName: text.formatStandName(drawer.standName),
     countedMinor: isCounted ? sumBy(shifts, (shift) => shift.countedMinor) : null,
     differenceMinor: isCounted ? sumShiftDifferences(drawer) : null,
     uncountedMinor: drawer.expectedMinor,
@@ -112,7 +112,7 @@ export function createDrawerSheet({ days }, text) {
       ["bankTransferMinor", "amount"],
     ],
     listRows: ({ drawers, office }) => [
-      ...drawers.filter(hasActivity).map(toDrawerRow),
+      ...drawers.filter(hasActivity).map((drawer) => toDrawerRow(drawer, text)),
       ...(office.entries.length > 0 ? [toOfficeRow(office, text)] : []),
     ],
   });

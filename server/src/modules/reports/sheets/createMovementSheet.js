@@ -35,7 +35,7 @@ export function createMovementSheet({ venue, days, standsById }, text, movementB
       id: movement.id,
       relatedId: movement.relatedId,
       time: formatVenueTime(venue, movement.occurredAt),
-      standName: movement.standName,
+      standName: text.formatStandName(movement.standName),
       standNumber: standsById.get(movement.standId)?.number,
       staffName: movement.staffName,
       card: formatCardName({ uid: movement.cardUid, label: movement.cardLabel }),
