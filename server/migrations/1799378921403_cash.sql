@@ -61,3 +61,6 @@ ALTER TABLE days ADD COLUMN unexplained_late_cash jsonb;
 
 CREATE INDEX movements_with_late_cash ON movements (venue_id, sequence)
   WHERE is_received_after_close AND method = 'cash';
+
+CREATE INDEX cash_movements_by_drawer ON movements (venue_id, day_id, reporting_staff_id, sequence)
+  WHERE method = 'cash';

@@ -5,7 +5,7 @@ import { openRecordDirectory } from "./openRecordDirectory.js";
 const MAX_SEGMENT_COUNT = 200;
 const COMPACTION_ROW_COUNT = 5000;
 const COMPACTION_SCANNED_ROW_COUNT = 10_000;
-const COMPACTION_SEGMENT_COUNT = 20;
+const COMPACTION_SEGMENT_COUNT = 10;
 
 const INITIAL_CHECKPOINT = { cursor: null, lastOperationId: null };
 

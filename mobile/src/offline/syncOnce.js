@@ -1,3 +1,4 @@
+import { MAX_CARDS_PER_SYNC } from "@naqra/domain/limits";
 import { pick } from "es-toolkit";
 import { selectBatch, sendBatch } from "./syncBatch.js";
 
@@ -84,7 +85,8 @@ export async function syncOnce(state, { syncApi, appVersion, getDeviceId }) {
 
   if (response.venue) profile.saveValue(pick(response, PROFILE_KEYS));
   connectivity.markReachable();
-  cardCache.compactSegments();
+  // A full page and a compaction in one task would block the thread for too long.
+  if (response.cards.length < MAX_CARDS_PER_SYNC) cardCache.compactSegments();
   const hasMoreCards = needsAllCards || (areCardsUsable && response.hasMoreCards);
   return hasMoreCards || queue.listEntries().length > 0;
 }

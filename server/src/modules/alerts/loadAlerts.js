@@ -10,7 +10,7 @@ import {
   listVoidedCashMovements,
 } from "./repository.js";
 
-async function loadAlertMovements(client, venue, dayIds) {
+export async function loadAlertMovements(client, venue, dayIds) {
   const toleranceMinor = CASH_REFUND_TOLERANCE_MINOR[venue.currency];
   const movementLists = await Promise.all([
     listRepeatedSlipMovements(client, venue.id, dayIds),
@@ -25,12 +25,12 @@ async function loadAlertMovements(client, venue, dayIds) {
 }
 
 /**
- * Returns the alerts of `dayIds`, given their `lateMovements` and `revokedDevices`. `staff` gives
- * the names, and defaults to the current ones. `client` reads a snapshot.
+ * Returns the alerts of `dayIds`, given their `lateMovements`, `revokedDevices` and the `movements`
+ * of `loadAlertMovements`. `staff` gives the names, and defaults to the current ones. `client` reads
+ * a snapshot.
  */
 export async function loadAlerts(client, venue, { staff, ...records }) {
-  const movements = await loadAlertMovements(client, venue, records.dayIds);
-  const alerts = listAlerts({ ...records, movements, currency: venue.currency });
+  const alerts = listAlerts({ ...records, currency: venue.currency });
   if (alerts.length === 0) return [];
   const namedStaff = staff ?? (await listStaff(client, venue.id));
   const movementIds = alerts.flatMap((alert) => alert.movementIds);

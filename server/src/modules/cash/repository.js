@@ -62,7 +62,11 @@ export function listMovementsAfterCounts(database, venueId, dayIds) {
        SELECT day_id, staff_id, min(sequence) AS sequence FROM cash_counts
        WHERE day_id = ANY($2) GROUP BY day_id, staff_id
      )
-     SELECT movements.* FROM movements
+     SELECT
+       id, movements.sequence, movements.day_id, movements.staff_id, reporting_staff_id, type, method,
+       amount_minor, ref_movement_id, corrected_movement_id, occurred_at, offline,
+       is_received_after_close
+     FROM movements
      JOIN first_counts
        ON (first_counts.day_id, first_counts.staff_id) = (movements.day_id, reporting_staff_id)
      WHERE venue_id = $1 AND movements.day_id = ANY($2) AND method = 'cash'

@@ -1,4 +1,4 @@
-import { loadAlerts } from "../alerts/loadAlerts.js";
+import { loadAlertMovements, loadAlerts } from "../alerts/loadAlerts.js";
 import { findVenue } from "../venues/repository.js";
 import { listRevokedDevices } from "./deviceReadiness.js";
 import { findDay } from "./repository.js";
@@ -9,8 +9,10 @@ export async function loadDayAlerts(client, venueId, { dayIds, lateMovements }) 
     findVenue(client, venueId),
     ...dayIds.map((dayId) => findDay(client, venueId, dayId)),
   ]);
-  const deviceLists = await Promise.all(
-    days.map((day) => listRevokedDevices(client, { venue, day })),
-  );
-  return loadAlerts(client, venue, { dayIds, lateMovements, revokedDevices: deviceLists.flat() });
+  const [movements, ...deviceLists] = await Promise.all([
+    loadAlertMovements(client, venue, dayIds),
+    ...days.map((day) => listRevokedDevices(client, { venue, day })),
+  ]);
+  const revokedDevices = deviceLists.flat();
+  return loadAlerts(client, venue, { dayIds, movements, lateMovements, revokedDevices });
 }

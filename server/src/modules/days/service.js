@@ -4,7 +4,7 @@ import { getDrawer } from "@naqra/domain/drawers";
 import { readSnapshot } from "../../database/query.js";
 import { requireRecord } from "../../errors.js";
 import { createPage, PAGE_SIZE } from "../../lib/pagination.js";
-import { loadAlerts } from "../alerts/loadAlerts.js";
+import { loadAlertMovements, loadAlerts } from "../alerts/loadAlerts.js";
 import {
   listRecordedStaffIds,
   loadCashTotals,
@@ -51,7 +51,7 @@ export function getDayDetails({ pool, clock }, { venueId }, dayId, { syncedSince
     const day = requireRecord(await findDay(client, venueId, dayId), "day", dayId);
     const isOpen = day.status === "open";
     const venue = await findVenue(client, venueId);
-    const [dayCash, stands, staff, pendingReviewCount, getReadiness, revokedDevices] =
+    const [dayCash, stands, staff, pendingReviewCount, getReadiness, revokedDevices, movements] =
       await Promise.all([
         loadDayCash(client, venueId, [dayId]),
         isOpen ? listStands(client, venueId) : listClosedDayStands(client, dayId),
@@ -59,10 +59,12 @@ export function getDayDetails({ pool, clock }, { venueId }, dayId, { syncedSince
         countPendingReviews(client, venueId, dayId),
         loadDeviceReadiness(client, { venue, syncedSince, nowMs: clock.now() }),
         listRevokedDevices(client, { venue, day }),
+        loadAlertMovements(client, venue, [dayId]),
       ]);
     const dayStaff = await toDayStaff(client, day, staff);
     const alerts = await loadAlerts(client, venue, {
       dayIds: [dayId],
+      movements,
       lateMovements: dayCash.lateMovements,
       revokedDevices,
       staff: dayStaff,
