@@ -26,7 +26,7 @@ function toLateCash({ closedDays, physicalCash }, movement, datedMovement) {
     dayId,
     receivedAt,
     closedDay,
-    ownDayClosedAt: days.find(({ id }) => id === dayId)?.closedAt ?? null,
+    ownDayClosedAt: days.find((day) => day.id === dayId)?.closedAt ?? null,
     cashMinor: splitCashSign ? splitCashSign * amountMinor : getSignedAmount(movement),
     isSplitCash: Boolean(splitCashSign),
     isInShiftCount: endedShifts.some(({ endedAtMs }) => timeMs < endedAtMs),
