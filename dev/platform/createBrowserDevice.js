@@ -1,5 +1,5 @@
 import axios from "axios";
-import Constants from "expo-constants";
+import appConfig from "../../mobile/app.json";
 import { createFakeAdapters } from "../fakes/createFakeAdapters.js";
 import BrowserAppFrame, { setLayoutDirection } from "./BrowserAppFrame.js";
 import { confineModalsToFrame } from "./confineModalsToFrame.js";
@@ -29,7 +29,8 @@ export function createBrowserDevice({ apiPort }) {
     secureItems: createSessionStorageMap("secureItems"),
     systemPicker: createBrowserDocumentPicker(),
     settings: JSON.parse(controlStorage.get("settings") ?? "{}"),
-    appVersion: Constants.expoConfig.version,
+    // On the web, expo-constants keeps an outdated version until Metro's cache is cleared.
+    appVersion: appConfig.expo.version,
     setLayoutDirection,
     sharing: createBrowserSharing(),
     restartApp: async () => location.reload(),
