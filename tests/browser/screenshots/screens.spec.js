@@ -39,9 +39,9 @@ const VARIANTS = {
 const DEFAULT_VARIANT_NAMES = ["ar-market", "en-night"];
 
 /**
- * A scenario is `{ name, steps }`, with optional `role`, `variantNames`, `allowsEllipsis` and
- * `createVenue(server, demoProfile)`. `steps` maps each screenshot's name to the function that
- * reaches it from the previous one.
+ * A scenario is `{ name, steps }`, with optional `role`, `variantNames`, `allowsEllipsis` (or
+ * `ellipsisStepNames`, for some steps only) and `createVenue(server, demoProfile)`. `steps` maps
+ * each screenshot's name to the function that reaches it from the previous one.
  */
 const SCENARIOS = [
   CLOSING_SCENARIO,
@@ -82,7 +82,7 @@ test.use({
 });
 
 for (const scenario of SCENARIOS) {
-  const { name, steps, role, createVenue, allowsEllipsis } = scenario;
+  const { name, steps, role, createVenue, allowsEllipsis, ellipsisStepNames = [] } = scenario;
   for (const variantName of scenario.variantNames ?? DEFAULT_VARIANT_NAMES) {
     test(`${name} (${variantName})`, async ({ openDevice, server }) => {
       const { language, demoProfile } = VARIANTS[variantName];
@@ -92,7 +92,9 @@ for (const scenario of SCENARIOS) {
       for (const [stepName, runStep] of Object.entries(steps)) {
         await test.step(stepName, async () => {
           await runStep(device, server);
-          await captureScreen(device, `${variantName}/${name}-${stepName}`, { allowsEllipsis });
+          await captureScreen(device, `${variantName}/${name}-${stepName}`, {
+            allowsEllipsis: allowsEllipsis || ellipsisStepNames.includes(stepName),
+          });
         });
       }
     });

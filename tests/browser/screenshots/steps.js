@@ -69,8 +69,9 @@ export function expectKeypadWithoutScrolling() {
     await device.waitUntilIdle();
     const scrollDistance = await device.getControl("0").evaluate((key) => {
       let scrollView = key.parentElement;
-      while (getComputedStyle(scrollView).overflowY !== "auto")
+      while (getComputedStyle(scrollView).overflowY !== "auto") {
         scrollView = scrollView.parentElement;
+      }
       return scrollView.scrollHeight - scrollView.clientHeight;
     });
     expect.soft(scrollDistance, "scroll distance at 360x640").toBe(0);

@@ -12,6 +12,7 @@ import UserIcon from "lucide-react-native/icons/user";
 import { useState } from "react";
 import { useActivityEntries } from "../../hooks/queries/activity.js";
 import { useFormatters } from "../../hooks/useFormatters.js";
+import { useIsCompactScreen } from "../../hooks/useIsCompactScreen.js";
 import { useLocale } from "../../hooks/useLocale.js";
 import { useReviewText } from "../../hooks/useReviewText.js";
 import DeviceRow from "../team/DeviceRow.js";
@@ -46,6 +47,7 @@ export default function ActivityEntryList() {
     formatStandName,
   } = useFormatters();
   const { describeGroup } = useReviewText();
+  const isCompact = useIsCompactScreen();
   const [filters, setFilters] = useState({ category: null, staffId: null });
   const query = useActivityEntries(filters);
 
@@ -77,7 +79,7 @@ export default function ActivityEntryList() {
     return (
       <>
         <ListRow
-          icon={ICONS_BY_SUBJECT[subject]}
+          icon={!isCompact && ICONS_BY_SUBJECT[subject]}
           tone={action === "close_overridden" ? "warning" : "neutral"}
           title={t(`activity.actions.${action}`, {
             name: formatStandName(name),

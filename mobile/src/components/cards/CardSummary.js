@@ -11,6 +11,7 @@ import { StyleSheet, View } from "react-native";
 import { theme } from "../../constants/theme.js";
 import { useBusinessDate } from "../../hooks/useBusinessDate.js";
 import { useFormatters } from "../../hooks/useFormatters.js";
+import { useIsCompactScreen } from "../../hooks/useIsCompactScreen.js";
 import { useLocale } from "../../hooks/useLocale.js";
 import { useTheme } from "../../hooks/useTheme.js";
 import { useVenue } from "../../hooks/useVenue.js";
@@ -21,10 +22,15 @@ import CardStatusPill from "./CardStatusPill.js";
 
 function DetailLine({ icon: Icon, text }) {
   const { colors } = useTheme();
+  const isCompact = useIsCompactScreen();
   return (
     <View style={styles.row}>
       <Icon size={16} color={colors.secondary} />
-      <Typography color={colors.secondary} style={styles.text}>
+      <Typography
+        variant={isCompact ? "caption" : "body"}
+        color={colors.secondary}
+        style={styles.text}
+      >
         {text}
       </Typography>
     </View>
@@ -47,7 +53,7 @@ export default function CardSummary({ card, replacementName, isOffline }) {
 
   return (
     <Panel style={styles.panel}>
-      <View style={styles.row}>
+      <View style={[styles.row, styles.header]}>
         <Typography variant="badge" color={colors.secondary} style={styles.text}>
           {t("card.name", { name: formatCardName(card) })}
         </Typography>
@@ -95,5 +101,6 @@ export default function CardSummary({ card, replacementName, isOffline }) {
 const styles = StyleSheet.create({
   panel: { gap: 4 },
   row: { flexDirection: "row", alignItems: "center", gap: theme.spacing.tight },
-  text: { flex: 1 },
+  header: { flexWrap: "wrap", justifyContent: "space-between" },
+  text: { flexShrink: 1 },
 });

@@ -32,6 +32,6 @@ export default function CashDifference({ cashExpectedMinor, cashCountedMinor }) 
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: "row", alignItems: "center" },
-  label: { flex: 1 },
+  row: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", justifyContent: "flex-end" },
+  label: { flexGrow: 1 },
 });

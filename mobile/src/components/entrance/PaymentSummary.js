@@ -47,6 +47,7 @@ export default function PaymentSummary({
               aria-live="polite"
               color={refusalText ? colors.danger : colors.secondaryStrong}
               isCentered
+              isControl
               style={styles.message}
             >
               {message}
@@ -54,7 +55,7 @@ export default function PaymentSummary({
           )}
           {!message && guestText && (
             <View style={[styles.guestNote, { backgroundColor: colors.tint }]}>
-              <Typography variant="badge" color={colors.primary} isCentered>
+              <Typography variant="badge" color={colors.primary} isCentered isControl>
                 {guestText}
               </Typography>
             </View>
@@ -79,5 +80,5 @@ const styles = StyleSheet.create({
     borderRadius: theme.radii.notice,
     transform: [{ rotate: "180deg" }],
   },
-  message: { paddingHorizontal: theme.spacing.gap, paddingBottom: 4 },
+  message: { paddingHorizontal: 4, paddingBottom: 4 },
 });

@@ -21,7 +21,7 @@ export default function BalanceQrCode({ url }) {
           backgroundColor={theme.qrCode.background}
         />
       </View>
-      <Typography variant="badge" color={colors.secondaryStrong} style={styles.text}>
+      <Typography variant="badge" color={colors.secondaryStrong} isControl style={styles.text}>
         {t("guest.scan")}
       </Typography>
     </View>

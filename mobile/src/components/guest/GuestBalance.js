@@ -2,6 +2,7 @@ import { getRefundableBalanceMinor } from "@naqra/domain/cardFunds";
 import { StyleSheet, View } from "react-native";
 import { useBusinessDate } from "../../hooks/useBusinessDate.js";
 import { useFormatters } from "../../hooks/useFormatters.js";
+import { useIsCompactScreen } from "../../hooks/useIsCompactScreen.js";
 import { useLocale } from "../../hooks/useLocale.js";
 import { useTheme } from "../../hooks/useTheme.js";
 import { useVenue } from "../../hooks/useVenue.js";
@@ -12,6 +13,7 @@ export default function GuestBalance({ card, isOffline }) {
   const { secondaryStrong } = useTheme().colors;
   const { t } = useLocale();
   const { formatDate, formatAmountWithSymbol, joinParts } = useFormatters();
+  const isCompact = useIsCompactScreen();
   const venue = useVenue();
   const businessDate = useBusinessDate();
   const refundableMinor = getRefundableBalanceMinor({ card, venue, businessDate });
@@ -19,10 +21,10 @@ export default function GuestBalance({ card, isOffline }) {
   return (
     <>
       <View style={styles.group} accessible>
-        <Typography variant="lead" color={secondaryStrong} isCentered>
+        <Typography variant="lead" color={secondaryStrong} isCentered isControl>
           {isOffline ? t("card.lastKnownBalance") : t("guest.balance")}
         </Typography>
-        <Amount amountMinor={card.balanceMinor} size="hero" />
+        <Amount amountMinor={card.balanceMinor} size={isCompact ? "headline" : "hero"} />
         {card.promoMinor > 0 && (
           <Typography variant="badge" color={secondaryStrong} isCentered>
             {joinParts(
@@ -34,8 +36,10 @@ export default function GuestBalance({ card, isOffline }) {
       </View>
       {card.validUntil && (
         <View style={styles.group} accessible>
-          <Typography color={secondaryStrong}>{t("card.validUntil")}</Typography>
-          <Typography variant="heading" isCentered>
+          <Typography color={secondaryStrong} isControl>
+            {t("card.validUntil")}
+          </Typography>
+          <Typography variant={isCompact ? "strong" : "heading"} isCentered>
             {formatDate(card.validUntil)}
           </Typography>
         </View>

@@ -28,7 +28,7 @@ export default function GuestReceipt({ result: { operation, card, isOffline } })
           {depositMinor > 0 ? t("guest.paid", { amount }) : t(`guest.done.${type}`, { amount })}
         </Typography>
         {depositMinor > 0 && (
-          <Typography variant="badge" color={colors.secondaryStrong} isCentered>
+          <Typography variant="badge" color={colors.secondaryStrong} isCentered isControl>
             {t("guest.deposit", { amount: formatAmountWithSymbol(depositMinor) })}
           </Typography>
         )}

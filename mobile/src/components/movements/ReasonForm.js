@@ -50,13 +50,13 @@ export default function ReasonForm({
       <ButtonRow>
         <PillButton
           variant="outline"
-          isLarge
-          label={t("common.cancel")}
+          label={t("common.goBack")}
           isDisabled={isPending}
           onPress={onCancel}
         />
         <PillButton
           variant="danger"
+          isLarge={false}
           label={confirmLabel}
           isLoading={isPending}
           onPress={submitForm}

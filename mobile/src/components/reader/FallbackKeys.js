@@ -58,6 +58,7 @@ const createStyles = ({ colors }) =>
       alignItems: "center",
       justifyContent: "center",
       width: "18%",
+      minWidth: theme.sizes.touchTarget,
       minHeight: theme.sizes.touchTarget,
       borderWidth: 1,
       borderColor: colors.border,

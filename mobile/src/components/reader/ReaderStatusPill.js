@@ -1,13 +1,12 @@
 import NfcIcon from "lucide-react-native/icons/nfc";
-import { useIsCompactScreen } from "../../hooks/useIsCompactScreen.js";
 import { useLocale } from "../../hooks/useLocale.js";
 import { useReaderStatus } from "../../hooks/useReaderStatus.js";
 import StatusPill from "../ui/StatusPill.js";
 
-export default function ReaderStatusPill() {
+/** With `isCompact`, only a problem is spelled out. */
+export default function ReaderStatusPill({ isCompact }) {
   const { t } = useLocale();
   const { status } = useReaderStatus();
-  const isCompact = useIsCompactScreen();
   return (
     <StatusPill
       icon={NfcIcon}

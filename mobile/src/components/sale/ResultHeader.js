@@ -11,10 +11,10 @@ export default function ResultHeader({ cardName, timestamp, isOtherStaff, color,
   return (
     <View style={styles.header}>
       <View accessible style={styles.texts}>
-        <Typography variant="strong" color={color}>
+        <Typography variant="strong" color={color} isControl>
           {t("card.name", { name: cardName })}
         </Typography>
-        <Typography variant="caption" color={color}>
+        <Typography variant="caption" color={color} isControl>
           {joinParts(formatTime(timestamp), isOtherStaff && t("result.byOtherStaff"))}
         </Typography>
       </View>

@@ -1,5 +1,6 @@
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { theme } from "../../constants/theme.js";
+import { useIsCompactScreen } from "../../hooks/useIsCompactScreen.js";
 import Amount from "../ui/Amount.js";
 import Typography from "../ui/Typography.js";
 
@@ -19,8 +20,10 @@ export default function ResultSummary({ description }) {
   } = description;
   const { background, foreground, panel } = theme.results[tone];
   const { height } = useWindowDimensions();
+  const isCompact = useIsCompactScreen();
   const iconSize = Math.min(64, Math.round(height / 18));
-  const hasRoomForIcon = height >= TALL_SCREEN_HEIGHT || !warning || amountRows.length < 2;
+  const hasRoomForIcon =
+    height >= TALL_SCREEN_HEIGHT || !(warning || isCompact) || amountRows.length < 2;
 
   return (
     <View style={styles.summary}>
@@ -29,12 +32,17 @@ export default function ResultSummary({ description }) {
           <Icon size={iconSize} strokeWidth={2.5} color={background} />
         </View>
       )}
-      <Typography variant="result" role="heading" color={foreground} isCentered>
+      <Typography
+        variant={isCompact ? "title" : "result"}
+        role="heading"
+        color={foreground}
+        isCentered
+      >
         {title}
       </Typography>
       <View style={styles.amount}>
         {amountLabel && (
-          <Typography variant="lead" color={foreground} isCentered>
+          <Typography variant="lead" color={foreground} isCentered isControl>
             {amountLabel}
           </Typography>
         )}
@@ -50,7 +58,7 @@ export default function ResultSummary({ description }) {
               accessible
               style={amountRows.length === 1 ? styles.amount : styles.amountRow}
             >
-              <Typography color={foreground} style={styles.rowLabel}>
+              <Typography color={foreground} isControl style={styles.rowLabel}>
                 {row.label}
               </Typography>
               <Amount
@@ -63,11 +71,11 @@ export default function ResultSummary({ description }) {
           ))}
         </View>
       )}
-      <Typography variant="lead" color={foreground} isCentered>
+      <Typography variant={isCompact ? "strong" : "lead"} color={foreground} isCentered>
         {nextStep}
       </Typography>
       {warning && (
-        <Typography color={foreground} isCentered>
+        <Typography variant={isCompact ? "caption" : "body"} color={foreground} isCentered>
           {warning}
         </Typography>
       )}

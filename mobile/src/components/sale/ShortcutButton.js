@@ -4,7 +4,7 @@ import { useTheme } from "../../hooks/useTheme.js";
 import Touchable from "../ui/Touchable.js";
 import SlotText from "./SlotText.js";
 
-/** A button of Keypad's top row. `variant` is "outline" or "tint". */
+/** A button of Keypad's top row, whose slots cannot grow. `variant` is "outline" or "tint". */
 export default function ShortcutButton({
   label,
   variant = "outline",
@@ -26,7 +26,13 @@ export default function ShortcutButton({
       onPress={onPress}
       style={[styles.button, styles[variant]]}
     >
-      {isLoading ? <ActivityIndicator color={color} /> : <SlotText color={color}>{text}</SlotText>}
+      {isLoading ? (
+        <ActivityIndicator color={color} />
+      ) : (
+        <SlotText color={color} maxFontSizeMultiplier={1}>
+          {text}
+        </SlotText>
+      )}
     </Touchable>
   );
 }
@@ -38,7 +44,7 @@ const createStyles = ({ colors }) =>
       alignItems: "center",
       justifyContent: "center",
       minHeight: theme.sizes.touchTarget,
-      paddingHorizontal: theme.spacing.tight,
+      paddingHorizontal: 4,
       borderWidth: 1,
       borderRadius: theme.radii.round,
     },

@@ -2,11 +2,11 @@ import { StyleSheet } from "react-native";
 import Typography from "../ui/Typography.js";
 
 /** Text above the keys. It never increases the height of its row, so the keys do not move. */
-export default function SlotText({ color, children }) {
+export default function SlotText({ children, ...textProps }) {
   return (
     <Typography
       variant="badge"
-      color={color}
+      {...textProps}
       isCentered
       isControl
       numberOfLines={2}

@@ -23,8 +23,9 @@ const styles = StyleSheet.create({
   row: {
     flexDirection: "row",
     flexWrap: "wrap",
-    gap: theme.spacing.tight,
+    rowGap: theme.spacing.tight,
+    columnGap: theme.spacing.screen,
     paddingBottom: theme.spacing.tight,
   },
-  column: { alignItems: "flex-start", minWidth: "30%" },
+  column: { alignItems: "flex-start", minWidth: "28%" },
 });

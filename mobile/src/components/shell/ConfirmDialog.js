@@ -14,11 +14,9 @@ export default function ConfirmDialog() {
   if (!confirmation) return null;
 
   const { title, message, confirmLabel, isDestructive } = confirmation;
-  return (
-    <DialogFrame title={title} onClose={() => answerConfirmation(false)}>
-      <Typography isCentered color={colors.secondaryStrong}>
-        {message}
-      </Typography>
+  const footer = (
+    <>
+      {" "}
       <PillButton
         variant={isDestructive ? "danger" : "primary"}
         label={confirmLabel}
@@ -29,6 +27,13 @@ export default function ConfirmDialog() {
         label={t("common.goBack")}
         onPress={() => answerConfirmation(false)}
       />
+    </>
+  );
+  return (
+    <DialogFrame title={title} footer={footer} onClose={() => answerConfirmation(false)}>
+      <Typography isCentered color={colors.secondaryStrong}>
+        {message}
+      </Typography>
     </DialogFrame>
   );
 }

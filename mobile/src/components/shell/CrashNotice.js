@@ -1,5 +1,6 @@
 import CircleAlertIcon from "lucide-react-native/icons/circle-alert";
 import { StyleSheet, View } from "react-native";
+import { theme } from "../../constants/theme.js";
 import { useAdapters } from "../../hooks/useAdapters.js";
 import { useLocale } from "../../hooks/useLocale.js";
 import { useTheme } from "../../hooks/useTheme.js";
@@ -24,5 +25,10 @@ export default function CrashNotice() {
 
 const createStyles = ({ colors }) =>
   StyleSheet.create({
-    screen: { flex: 1, justifyContent: "center", backgroundColor: colors.screen },
+    screen: {
+      flex: 1,
+      justifyContent: "center",
+      padding: theme.spacing.screen,
+      backgroundColor: colors.screen,
+    },
   });

@@ -1,13 +1,10 @@
 import { useNavigation } from "@react-navigation/native";
 import { useDevices } from "../../hooks/queries/devices.js";
-import { useLocale } from "../../hooks/useLocale.js";
 import { useSession } from "../../hooks/useSession.js";
 import RecordList from "../ui/RecordList.js";
-import StatusPill from "../ui/StatusPill.js";
 import DeviceRow from "./DeviceRow.js";
 
 export default function DeviceList() {
-  const { t } = useLocale();
   const navigation = useNavigation();
   const ownDeviceId = useSession((session) => session.binding?.deviceId);
   const query = useDevices();
@@ -16,7 +13,7 @@ export default function DeviceList() {
     return (
       <DeviceRow
         device={device}
-        endElement={device.id === ownDeviceId && <StatusPill label={t("team.thisDevice")} />}
+        isOwnDevice={device.id === ownDeviceId}
         onPress={() => navigation.navigate("DeviceDetail", { deviceId: device.id })}
       />
     );

@@ -15,7 +15,7 @@ function useIsOutdated({ appVersion, revokedAt }) {
   return isAppOutdated(appVersion, ownAppVersion) || isAppOutdated(appVersion, minimumAppVersion);
 }
 
-export default function DeviceRow({ device, endElement, onPress }) {
+export default function DeviceRow({ device, isOwnDevice, onPress }) {
   const { t } = useLocale();
   const { formatDeviceNumber, formatStandName, formatTime, joinParts } = useFormatters();
   const isOutdated = useIsOutdated(device);
@@ -36,6 +36,7 @@ export default function DeviceRow({ device, endElement, onPress }) {
     queuedOperationCount > 0 && t("team.queued", { total: queuedOperationCount }),
     isOutdated && t("update.outdated"),
   );
+  const badgeText = isOwnDevice ? joinParts(t("team.thisDevice"), warningText) : warningText;
 
   return (
     <ListRow
@@ -43,8 +44,11 @@ export default function DeviceRow({ device, endElement, onPress }) {
       tone={revokedText ? "danger" : "neutral"}
       title={joinParts(formatDeviceNumber(device.number), standName)}
       subtitle={[detailText, staffText, syncText, revokedText].filter(Boolean).join("\n")}
-      badge={warningText ? <StatusPill tone="warning" label={warningText} /> : null}
-      endElement={endElement}
+      badge={
+        badgeText ? (
+          <StatusPill tone={warningText ? "warning" : "primary"} label={badgeText} />
+        ) : null
+      }
       onPress={onPress}
     />
   );

@@ -15,13 +15,13 @@ export default function DialogFrame({ title, footer, onClose, children }) {
       style={[styles.layer, { paddingTop: insets.top, paddingBottom: insets.bottom }]}
     >
       <View style={styles.dialog}>
-        <Typography variant="heading" role="heading" isCentered style={styles.section}>
+        <Typography variant="heading" role="heading" isCentered style={styles.title}>
           {title}
         </Typography>
         <ScrollView contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled">
           {children}
         </ScrollView>
-        {footer && <View style={styles.section}>{footer}</View>}
+        {footer && <View style={styles.content}>{footer}</View>}
       </View>
     </ModalLayer>
   );
@@ -44,6 +44,6 @@ const createStyles = ({ colors }) =>
       borderRadius: theme.radii.panel,
       backgroundColor: colors.panel,
     },
-    section: { paddingHorizontal: theme.spacing.screen },
+    title: { paddingHorizontal: theme.spacing.screen },
     content: { gap: theme.spacing.gap, paddingHorizontal: theme.spacing.screen },
   });

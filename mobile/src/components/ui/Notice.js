@@ -55,7 +55,7 @@ const styles = StyleSheet.create({
     gap: theme.spacing.tight,
     minHeight: theme.sizes.touchTarget,
     paddingVertical: theme.spacing.tight,
-    paddingHorizontal: theme.spacing.screen,
+    paddingHorizontal: theme.spacing.gap,
     borderWidth: 1,
     borderRadius: theme.radii.notice,
   },

@@ -1,5 +1,6 @@
 import { ActivityIndicator, StyleSheet } from "react-native";
 import { theme } from "../../constants/theme.js";
+import { useIsCompactScreen } from "../../hooks/useIsCompactScreen.js";
 import { useTheme } from "../../hooks/useTheme.js";
 import { selectStyles } from "./selectStyles.js";
 import Touchable from "./Touchable.js";
@@ -36,8 +37,10 @@ export default function PillButton({
 }) {
   const appearance = useTheme();
   const { background, border, foreground } = palette ?? getVariantPalettes(appearance)[variant];
-  // Two buttons with icons must fit side by side on a 360-point screen.
-  const smallTextVariant = Icon ? "badge" : "strong";
+  const isCompact = useIsCompactScreen();
+  // Two small buttons must fit side by side.
+  const hasIcon = Boolean(Icon) && (isLarge || !isCompact);
+  const smallTextVariant = hasIcon || isCompact ? "badge" : "strong";
   return (
     <Touchable
       label={label}
@@ -52,7 +55,7 @@ export default function PillButton({
       ]}
     >
       {isLoading && <ActivityIndicator color={foreground} />}
-      {!isLoading && Icon && <Icon size={isLarge ? 20 : 18} color={foreground} />}
+      {!isLoading && hasIcon && <Icon size={isLarge ? 20 : 18} color={foreground} />}
       <Typography
         variant={isLarge ? "lead" : smallTextVariant}
         color={foreground}
@@ -72,7 +75,7 @@ const styles = StyleSheet.create({
     alignItems: "center",
     justifyContent: "center",
     gap: theme.spacing.tight,
-    minWidth: 1.5 * sizes.touchTarget,
+    minWidth: 64,
     minHeight: sizes.touchTarget,
     paddingVertical: 4,
     paddingHorizontal: theme.spacing.tight,

@@ -7,7 +7,10 @@ import Typography from "./Typography.js";
 export default function ValueRow({ label, amountMinor, value, isTotal }) {
   return (
     <View style={styles.row} accessible>
-      <Typography variant={isTotal ? "strong" : "body"} style={styles.label}>
+      <Typography
+        variant={isTotal ? "strong" : "body"}
+        style={[styles.label, value === undefined && styles.amountLabel]}
+      >
         {label}
       </Typography>
       {value === undefined ? (
@@ -37,6 +40,7 @@ const styles = StyleSheet.create({
     minHeight: 44,
     paddingVertical: theme.spacing.tight,
   },
-  label: { flexGrow: 1, flexBasis: theme.sizes.minTextColumn },
+  label: { flexGrow: 1, flexShrink: 1 },
+  amountLabel: { flexBasis: theme.sizes.minTextColumn },
   value: { flexShrink: 1 },
 });

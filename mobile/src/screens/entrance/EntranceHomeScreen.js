@@ -130,7 +130,7 @@ export default function EntranceHomeScreen({ navigation }) {
       hasMenu
       hasList
       title={t("deviceRoles.entrance")}
-      subtitle={joinParts(staffMember.name, venue.name)}
+      subtitle={joinParts(staffMember.name, !uid && venue.name)}
       headerEnd={clearButton}
       footer={footer}
     >

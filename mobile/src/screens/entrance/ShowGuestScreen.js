@@ -18,6 +18,7 @@ import { useBackGuard } from "../../hooks/useBackGuard.js";
 import { useFormatters } from "../../hooks/useFormatters.js";
 import { useLocale } from "../../hooks/useLocale.js";
 import { useOperationSubmission } from "../../hooks/useOperationSubmission.js";
+import { useOverlay } from "../../hooks/useOverlay.js";
 import { useQueueStatus } from "../../hooks/useQueueStatus.js";
 import { useResultPresentation } from "../../hooks/useResultPresentation.js";
 import { useRuntime } from "../../hooks/useRuntime.js";
@@ -37,6 +38,7 @@ export default function ShowGuestScreen({ navigation, route }) {
   const cardReturn = useQueueStatus(({ cardChanges }) =>
     cardChanges.find(({ id }) => id === operation.id),
   );
+  const hasToast = useOverlay((overlay) => Boolean(overlay.toast));
   const amount = formatAmountWithSymbol(operation.amountMinor);
   useBackGuard();
   useResultPresentation(result, {
@@ -54,7 +56,12 @@ export default function ShowGuestScreen({ navigation, route }) {
       <StatusBar style={statusBarStyle} />
       <View style={styles.content}>
         <View style={styles.titleRow}>
-          <Typography variant="heading" role="heading" style={styles.title}>
+          <Typography
+            variant="heading"
+            role="heading"
+            isControl
+            style={[styles.title, hasToast && styles.covered]}
+          >
             {t("guest.title")}
           </Typography>
           {undoWindow && (
@@ -100,4 +107,5 @@ const createStyles = ({ colors }) =>
     // The row keeps its height when Undo expires.
     titleRow: { flexDirection: "row", alignItems: "center", minHeight: theme.sizes.touchTarget },
     title: { flex: 1 },
+    covered: { opacity: 0 },
   });

@@ -67,6 +67,7 @@ export default function RegisterCardsScreen({ navigation }) {
       <CardPrompt
         title={t("register.prompt")}
         sessionMessage={`${latestText}\n${countText}`}
+        isCompact={registrations.length > 0}
         isContinuous
         isRegistration
         startsSession

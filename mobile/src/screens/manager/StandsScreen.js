@@ -1,3 +1,4 @@
+import ArchiveIcon from "lucide-react-native/icons/archive";
 import DoorOpenIcon from "lucide-react-native/icons/door-open";
 import PlusIcon from "lucide-react-native/icons/plus";
 import StoreIcon from "lucide-react-native/icons/store";
@@ -52,6 +53,7 @@ export default function StandsScreen({ navigation }) {
           />
           <PillButton
             variant="outline"
+            icon={ArchiveIcon}
             label={t("archive.many")}
             onPress={() => navigation.navigate("ArchiveStands")}
           />

@@ -93,7 +93,7 @@ export default function KeypadScreen({ navigation }) {
       hasMenu
       title={stand.name}
       subtitle={t("keypad.seller", { name: staffMember.name })}
-      headerEnd={<ReaderStatusPill />}
+      headerEnd={<ReaderStatusPill isCompact={isCompact} />}
       footer={footer}
     >
       <View style={selectStyles(styles, "header", { headerAboveKeys: !showsPrices })}>

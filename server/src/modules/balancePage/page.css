@@ -22,6 +22,9 @@ li,
   justify-content: space-between;
   gap: 12px;
 }
+.contact {
+  flex-wrap: wrap;
+}
 h1,
 h2,
 p,

@@ -128,9 +128,12 @@ export const FAILURE_SCENARIO = {
     ),
     "list-loading": openScreen("movements.title"),
     "import-progress": runSteps(
+      (device) => device.restoreRequests(),
       openScreen("cards.title", "cardImport.title", "cardImport.pick"),
       waitForText("cardImport.tapSample"),
       tapCard(SUPPLIER_CARDS[0]),
+      waitForText("cardImport.submit"),
+      stallRequests(),
       pressControls("cardImport.submit"),
     ),
     "signed-out": runSteps(

@@ -15,6 +15,8 @@ import {
 export const READER_SCENARIO = {
   name: "reader",
   role: "stand",
+  // In the title bar, a reader problem takes precedence over the names.
+  ellipsisStepNames: ["keypad-nfc-off"],
   steps: {
     "bank-card": runSteps(typeDigits("5"), pressControls("keypad.arm"), callControl("tapBankCard")),
     "unreadable-card": callControl("tapUnreadableCard"),

@@ -89,7 +89,7 @@ export const NEW_VENUE_SCENARIO = {
       fillField("standSetup.staffNames.manager", "Duty manager"),
       fillPinFields,
       pressControls("standSetup.start"),
-      waitForText("dashboard.live"),
+      waitForText("firstSteps.title"),
     ),
     "dashboard-links": scrollToText("dashboard.manage"),
     menu: pressControls("menu.open"),
