@@ -9,7 +9,8 @@ import { findVenue } from "../venues/repository.js";
 import { findDay, listReportRows } from "./repository.js";
 
 const HEADER = ["time", "stand", "staff", "card", "type", "method", "amount", "slipRef", "reason"];
-const BATCH_ROW_COUNT = 500;
+// A batch of 500 raises the peak memory of a large download by 30 MB.
+const BATCH_ROW_COUNT = 200;
 
 function toCsvRow(venue, row) {
   return [
