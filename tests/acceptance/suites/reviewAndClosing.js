@@ -72,7 +72,12 @@ describe("a sync failure", () => {
   });
 
   test("is listed with its stand, amount and reason", () => {
-    expect(screen).toShow("Charge", /^Mulled Drinks/, "1.500", /^The card isn't registered here/);
+    expect(screen).toShow(
+      "Charge",
+      /^Phone 3 · Mulled Drinks/,
+      "1.500",
+      /^The card isn't registered here/,
+    );
   });
 
   test("is removed from the list when it is dismissed", async () => {

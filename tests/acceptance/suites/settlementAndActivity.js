@@ -139,8 +139,8 @@ describe("the activity log", () => {
 
     await openActivityLog();
 
-    expect(screen).toShow("Phone set up: Mulled Drinks", "Venue account · 15:00");
-    expect(screen).toShow("Phone revoked: Test stand device", "Phone 3 · Maha · 15:00");
+    expect(screen).toShow("Phone set up: Mulled Drinks", "Phone 4 · Venue account · 15:00");
+    expect(screen).toShow("Phone revoked: Test stand device", "Phone 4 · Maha · 15:00");
   });
 
   test("keeps the text of changed terms", async () => {
@@ -176,7 +176,19 @@ describe("the activity log", () => {
     await openActivityLog();
     await pressButton("By person");
 
-    expect(screen).toShow("Samir", "Thursday 7 January · Mulled Drinks", "Undos: 1", "1.500");
-    expect(screen).toShow("Elias", "Thursday 7 January · Main Gate", "Refunds: 1", "2.000");
+    expect(screen).toShow(
+      "Samir",
+      "Thursday 7 January · Mulled Drinks",
+      "100% of 1.500 JD taken",
+      "Undos: 1",
+      "1.500",
+    );
+    expect(screen).toShow(
+      "Elias",
+      "Thursday 7 January · Main Gate",
+      "20% of 10.000 JD taken",
+      "Refunds: 1",
+      "2.000",
+    );
   });
 });

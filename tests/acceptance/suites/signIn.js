@@ -116,7 +116,7 @@ test("Stand setup refuses two different PINs", async () => {
 
 test.each([
   { role: "Entrance", nameLabel: "Staff member's name", homeText: "Top up" },
-  { role: "Organiser", nameLabel: "Organiser's name", homeText: /^No cards yet/ },
+  { role: "Organiser", nameLabel: "Organiser's name", homeText: "Steps to your first sale" },
 ])("the first $role device creates its staff member", async ({ role, nameLabel, homeText }) => {
   await launchApp();
   await signIn(await server.createEmptyVenue());
