@@ -6,6 +6,7 @@ import { useLocale } from "../../hooks/useLocale.js";
 import ScreenLayout from "../shell/ScreenLayout.js";
 import AmountField from "../ui/AmountField.js";
 import ErrorNotice from "../ui/ErrorNotice.js";
+import Panel from "../ui/Panel.js";
 import PillButton from "../ui/PillButton.js";
 
 /** The screen that takes a count. It shows no expected figure. `children` precede the amount. */
@@ -39,14 +40,16 @@ export default function CountForm({ title, subtitle, creation, isBlocked, onSubm
     >
       <ErrorNotice error={creation.error} />
       {children}
-      <AmountField
-        label={t("day.countedCash")}
-        hint={t("shift.countHint")}
-        size="headline"
-        maxIntegerDigits={MAX_CASH_INTEGER_DIGITS}
-        amountMinor={countedMinor}
-        onChange={setCountedMinor}
-      />
+      <Panel>
+        <AmountField
+          label={t("day.countedCash")}
+          hint={t("shift.countHint")}
+          size="headline"
+          maxIntegerDigits={MAX_CASH_INTEGER_DIGITS}
+          amountMinor={countedMinor}
+          onChange={setCountedMinor}
+        />
+      </Panel>
     </ScreenLayout>
   );
 }

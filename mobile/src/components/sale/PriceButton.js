@@ -19,7 +19,9 @@ function PriceButton({ price, quantity, isBusy, onAdd }) {
       onPress={() => onAdd(price)}
       style={selectStyles(styles, "button", { selected: quantity > 0 })}
     >
-      <Typography variant="strong">{price.name}</Typography>
+      <Typography variant="strong" isControl>
+        {price.name}
+      </Typography>
       <View style={styles.amounts}>
         <Amount amountMinor={price.amountMinor} color={colors.primary} />
         {quantity > 0 && <Amount text={`×${quantity}`} />}

@@ -11,7 +11,7 @@ export default function ResultHeader({ cardName, timestamp, isOtherStaff, color,
   return (
     <View style={styles.header}>
       <View accessible style={styles.texts}>
-        <Typography variant="strong" color={color} isControl>
+        <Typography variant="strong" color={color} isControl numberOfLines={2}>
           {t("card.name", { name: cardName })}
         </Typography>
         <Typography variant="caption" color={color} isControl>

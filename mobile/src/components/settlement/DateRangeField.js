@@ -3,7 +3,6 @@ import { useFormatters } from "../../hooks/useFormatters.js";
 import { useLocale } from "../../hooks/useLocale.js";
 import { RANGE_PRESETS } from "../../utils/dateRange.js";
 import DateField from "../ui/DateField.js";
-import FieldRow from "../ui/FieldRow.js";
 import SelectField from "../ui/SelectField.js";
 
 const PRESET_NAMES = [...Object.keys(RANGE_PRESETS), "custom"];
@@ -18,8 +17,9 @@ export default function DateRangeField({ selection, range, onChange }) {
 
   function selectPreset(newPreset) {
     if (newPreset !== "custom") onChange({ preset: newPreset });
-    else if (!isCustom)
-      {onChange({ preset: newPreset, from: range?.from ?? today, to: range?.to ?? today });}
+    else if (!isCustom) {
+      onChange({ preset: newPreset, from: range?.from ?? today, to: range?.to ?? today });
+    }
   }
 
   function describeRange() {
@@ -38,7 +38,7 @@ export default function DateRangeField({ selection, range, onChange }) {
         onChange={selectPreset}
       />
       {isCustom && (
-        <FieldRow>
+        <>
           <DateField
             label={t("dateRange.from")}
             value={from}
@@ -49,7 +49,7 @@ export default function DateRangeField({ selection, range, onChange }) {
             value={to}
             onChange={(date) => onChange({ preset, from: date < from ? date : from, to: date })}
           />
-        </FieldRow>
+        </>
       )}
     </>
   );

@@ -3,11 +3,11 @@ import HandCoinsIcon from "lucide-react-native/icons/hand-coins";
 import SearchIcon from "lucide-react-native/icons/search";
 import { useState } from "react";
 import { useLocale } from "../../hooks/useLocale.js";
-import { useStandSearch } from "../../hooks/useStandSearch.js";
+import { useRecordSearch } from "../../hooks/useRecordSearch.js";
 import ListHeader from "../ui/ListHeader.js";
 import RecordList from "../ui/RecordList.js";
+import SearchField from "../ui/SearchField.js";
 import SwitchRow from "../ui/SwitchRow.js";
-import TextField from "../ui/TextField.js";
 import StandAccountRow from "./StandAccountRow.js";
 
 function isArchivedAndPaid({ archived, owedMinor }) {
@@ -19,7 +19,8 @@ export default function StandAccountList({ query, onSelectStand, children }) {
   const { t } = useLocale();
   const navigation = useNavigation();
   const stands = query.data?.stands;
-  const { isSearching, matchingStands, searchFieldProps } = useStandSearch(stands);
+  const search = useRecordSearch(stands, (stand) => stand.displayName);
+  const { isSearching, matches: matchingStands } = search;
   const [isShowingAll, setIsShowingAll] = useState(false);
   const visibleStands = matchingStands?.filter(
     (stand) => isShowingAll || isSearching || !isArchivedAndPaid(stand),
@@ -43,7 +44,7 @@ export default function StandAccountList({ query, onSelectStand, children }) {
       listHeader={
         <ListHeader>
           {children}
-          {searchFieldProps && <TextField {...searchFieldProps} />}
+          {search.isSearchable && <SearchField {...search.fieldProps} />}
           {stands?.some(isArchivedAndPaid) && (
             <SwitchRow
               title={t("settlement.showArchived")}

@@ -5,13 +5,13 @@ import StoreIcon from "lucide-react-native/icons/store";
 import { useState } from "react";
 import { useStands } from "../../hooks/queries/stands.js";
 import { useLocale } from "../../hooks/useLocale.js";
-import { useStandSearch } from "../../hooks/useStandSearch.js";
+import { useRecordSearch } from "../../hooks/useRecordSearch.js";
 import { useTheme } from "../../hooks/useTheme.js";
 import ScreenLayout from "../shell/ScreenLayout.js";
 import ListRow from "../ui/ListRow.js";
 import PillButton from "../ui/PillButton.js";
 import RecordList from "../ui/RecordList.js";
-import TextField from "../ui/TextField.js";
+import SearchField from "../ui/SearchField.js";
 import Touchable from "../ui/Touchable.js";
 
 function CheckboxRow({ title, isChecked, onPress }) {
@@ -38,7 +38,8 @@ export default function StandSelection({ title, submitLabel, isPending, onSubmit
   const { t } = useLocale();
   const query = useStands();
   const stands = query.data?.filter(({ kind }) => kind !== "entrance");
-  const { isSearching, matchingStands, searchFieldProps } = useStandSearch(stands);
+  const search = useRecordSearch(stands, (stand) => stand.displayName);
+  const { isSearching, matches: matchingStands } = search;
   const [selectedIds, setSelectedIds] = useState([]);
   const selectedStands = stands?.filter(({ id }) => selectedIds.includes(id)) ?? [];
   const matchingIds = matchingStands?.map(({ id }) => id) ?? [];
@@ -64,7 +65,7 @@ export default function StandSelection({ title, submitLabel, isPending, onSubmit
         query={{ ...query, data: matchingStands }}
         header={
           <>
-            {searchFieldProps && <TextField {...searchFieldProps} />}
+            {search.isSearchable && <SearchField {...search.fieldProps} />}
             {matchingIds.length > 0 && (
               <PillButton
                 variant="tint"

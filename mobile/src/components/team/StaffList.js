@@ -1,10 +1,13 @@
 import { useNavigation } from "@react-navigation/native";
+import SearchIcon from "lucide-react-native/icons/search";
 import UserIcon from "lucide-react-native/icons/user";
 import { useStaff } from "../../hooks/queries/staff.js";
 import { useFormatters } from "../../hooks/useFormatters.js";
 import { useLocale } from "../../hooks/useLocale.js";
+import { useRecordSearch } from "../../hooks/useRecordSearch.js";
 import ListRow from "../ui/ListRow.js";
 import RecordList from "../ui/RecordList.js";
+import SearchField from "../ui/SearchField.js";
 import StatusPill from "../ui/StatusPill.js";
 
 export default function StaffList() {
@@ -12,6 +15,7 @@ export default function StaffList() {
   const { joinParts } = useFormatters();
   const navigation = useNavigation();
   const query = useStaff();
+  const search = useRecordSearch(query.data, ({ name, standName }) => `${name} ${standName ?? ""}`);
 
   function renderStaffMember(staffMember) {
     const { name, role, standName, active } = staffMember;
@@ -27,5 +31,12 @@ export default function StaffList() {
     );
   }
 
-  return <RecordList query={query} renderRecord={renderStaffMember} />;
+  return (
+    <RecordList
+      query={{ ...query, data: search.matches }}
+      header={search.isSearchable && <SearchField {...search.fieldProps} />}
+      emptyProps={{ icon: SearchIcon, title: t("common.noNameMatch") }}
+      renderRecord={renderStaffMember}
+    />
+  );
 }

@@ -1,18 +1,16 @@
-import { toSearchKey } from "@naqra/domain/text";
 import ChevronDownIcon from "lucide-react-native/icons/chevron-down";
 import ChevronUpIcon from "lucide-react-native/icons/chevron-up";
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { theme } from "../../constants/theme.js";
 import { useLocale } from "../../hooks/useLocale.js";
+import { useRecordSearch } from "../../hooks/useRecordSearch.js";
 import Panel from "./Panel.js";
 import PillButton from "./PillButton.js";
-import TextField from "./TextField.js";
+import SearchField from "./SearchField.js";
 import Typography from "./Typography.js";
 
 const COLLAPSED_ROW_COUNT = 5;
-/** The search field and the button take the height of the rows that a shorter list would hide. */
-const MIN_COLLAPSIBLE_COUNT = 9;
 
 /**
  * A panel with a row for each of `records`. A long list shows its first rows and a field that
@@ -25,10 +23,10 @@ export default function CollapsiblePanel({
   getSearchText = (record) => record.name,
 }) {
   const { t } = useLocale();
-  const [searchText, setSearchText] = useState("");
+  const { matches, isSearchable, fieldProps } = useRecordSearch(records, getSearchText);
   const [isExpanded, setIsExpanded] = useState(false);
   if (records.length === 0) return null;
-  if (records.length < MIN_COLLAPSIBLE_COUNT) {
+  if (!isSearchable) {
     return (
       <Panel title={title} hasRows>
         {records.map(renderRecord)}
@@ -36,22 +34,10 @@ export default function CollapsiblePanel({
     );
   }
 
-  const searchKey = toSearchKey(searchText);
-  const matches = records.filter((record) =>
-    toSearchKey(getSearchText(record)).includes(searchKey),
-  );
   return (
     <Panel title={title} hasRows>
       <View style={styles.row}>
-        <TextField
-          label={t("common.searchIn", { title })}
-          placeholder={t("common.searchByName")}
-          isLabelHidden
-          autoCorrect={false}
-          returnKeyType="search"
-          value={searchText}
-          onChangeText={setSearchText}
-        />
+        <SearchField label={t("common.searchIn", { title })} {...fieldProps} />
       </View>
       {(isExpanded ? matches : matches.slice(0, COLLAPSED_ROW_COUNT)).map(renderRecord)}
       {matches.length === 0 && (

@@ -1,10 +1,9 @@
-import { toSearchKey } from "@naqra/domain/text";
 import SearchIcon from "lucide-react-native/icons/search";
-import { useState } from "react";
 import { useLocale } from "../../hooks/useLocale.js";
+import { useRecordSearch } from "../../hooks/useRecordSearch.js";
 import OptionRow from "./OptionRow.js";
 import RecordList from "./RecordList.js";
-import TextField from "./TextField.js";
+import SearchField from "./SearchField.js";
 
 const STATIC_QUERY = { refetch: () => {} };
 
@@ -20,30 +19,16 @@ export default function OptionList({
   onSelect,
 }) {
   const { t } = useLocale();
-  const [searchText, setSearchText] = useState("");
-  const searchKey = toSearchKey(searchText);
-  const matchingOptions = options?.filter(({ label, subtitle = "" }) =>
-    toSearchKey(`${label} ${subtitle}`).includes(searchKey),
-  );
+  const search = useRecordSearch(options, ({ label, subtitle = "" }) => `${label} ${subtitle}`);
 
   return (
     <RecordList
-      query={{ ...query, data: matchingOptions }}
+      query={{ ...query, data: search.matches }}
       getKey={(option) => String(option.value)}
-      header={
-        isSearchable && (
-          <TextField
-            label={t("filters.searchByName")}
-            autoCorrect={false}
-            enterKeyHint="search"
-            value={searchText}
-            onChangeText={setSearchText}
-          />
-        )
-      }
+      header={isSearchable && <SearchField {...search.fieldProps} />}
       emptyProps={{
         icon: SearchIcon,
-        title: searchKey ? t("filters.noName") : t("movements.empty"),
+        title: search.isSearching ? t("filters.noName") : t("movements.empty"),
       }}
       renderRecord={(option) => (
         <OptionRow

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from "react-native";
 import { theme } from "../../constants/theme.js";
+import { useIsCompactScreen } from "../../hooks/useIsCompactScreen.js";
 import { useTheme } from "../../hooks/useTheme.js";
 import { selectStyles } from "./selectStyles.js";
 import Touchable from "./Touchable.js";
@@ -8,6 +9,7 @@ import Typography from "./Typography.js";
 /** Each of `options` is `{ value, label, icon }`. */
 export default function SegmentedControl({ label, options, value, isDisabled, onChange }) {
   const { colors, styles } = useTheme(createStyles);
+  const isCompact = useIsCompactScreen();
   return (
     <View style={styles.track} role="radiogroup" aria-label={label}>
       {options.map(({ icon: Icon, ...option }) => {
@@ -24,7 +26,13 @@ export default function SegmentedControl({ label, options, value, isDisabled, on
             style={selectStyles(styles, "segment", { selected: isSelected })}
           >
             {Icon && <Icon size={18} color={color} />}
-            <Typography variant="strong" color={color} isCentered isControl style={styles.label}>
+            <Typography
+              variant={isCompact ? "badge" : "strong"}
+              color={color}
+              isCentered
+              isControl
+              style={styles.label}
+            >
               {option.label}
             </Typography>
           </Touchable>

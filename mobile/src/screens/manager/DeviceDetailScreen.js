@@ -9,7 +9,6 @@ import NameField from "../../components/ui/NameField.js";
 import Panel from "../../components/ui/Panel.js";
 import PillButton from "../../components/ui/PillButton.js";
 import QueryView from "../../components/ui/QueryView.js";
-import Typography from "../../components/ui/Typography.js";
 import { useDeviceRevocation, useDevices, useDeviceUpdate } from "../../hooks/queries/devices.js";
 import { useConfirmation } from "../../hooks/useConfirmation.js";
 import { useEditForm } from "../../hooks/useEditForm.js";
@@ -49,8 +48,12 @@ function DeviceForm({ device }) {
         <DeviceRow device={device} />
       </Panel>
       <Panel>
-        <NameField control={form.control} name="label" label={t("team.label")} />
-        <Typography variant="caption">{t("team.labelHint")}</Typography>
+        <NameField
+          control={form.control}
+          name="label"
+          label={t("team.label")}
+          hint={t("team.labelHint")}
+        />
       </Panel>
       {device.id !== ownDeviceId && (
         <PillButton

@@ -1,8 +1,6 @@
-import { toSearchKey } from "@naqra/domain/text";
 import { partition } from "es-toolkit";
 import BriefcaseIcon from "lucide-react-native/icons/briefcase";
 import SearchIcon from "lucide-react-native/icons/search";
-import { useState } from "react";
 import CashEntryButtons from "../../components/cash/CashEntryButtons.js";
 import DrawerRow from "../../components/cash/DrawerRow.js";
 import ScreenLayout from "../../components/shell/ScreenLayout.js";
@@ -11,23 +9,18 @@ import ListHeader from "../../components/ui/ListHeader.js";
 import ListRow from "../../components/ui/ListRow.js";
 import Panel from "../../components/ui/Panel.js";
 import RecordList from "../../components/ui/RecordList.js";
+import SearchField from "../../components/ui/SearchField.js";
 import SelectField from "../../components/ui/SelectField.js";
-import TextField from "../../components/ui/TextField.js";
 import ValueRow from "../../components/ui/ValueRow.js";
 import { useDrawers } from "../../hooks/queries/cash.js";
 import { useFormatters } from "../../hooks/useFormatters.js";
 import { useLocale } from "../../hooks/useLocale.js";
+import { useRecordSearch } from "../../hooks/useRecordSearch.js";
 
-const MIN_SEARCHABLE_DRAWER_COUNT = 10;
-
-/** Lists the office, the cashiers and then the stands' drawers, or those that match `searchKey`. */
-function listRecords({ office, drawers }, { officeName, searchKey }) {
+/** Lists the office, the cashiers and then the stands' drawers. */
+function listRecords({ office, drawers }, officeName) {
   const [standDrawers, cashierDrawers] = partition(drawers, ({ role }) => role === "seller");
-  return [
-    { ...office, staffId: null, name: officeName },
-    ...cashierDrawers,
-    ...standDrawers,
-  ].filter(({ name, standName }) => toSearchKey(`${name} ${standName ?? ""}`).includes(searchKey));
+  return [{ ...office, staffId: null, name: officeName }, ...cashierDrawers, ...standDrawers];
 }
 
 export default function DrawersScreen({ navigation, route }) {
@@ -35,9 +28,9 @@ export default function DrawersScreen({ navigation, route }) {
   const { t } = useLocale();
   const { formatDay } = useFormatters();
   const query = useDrawers(dayId);
-  const [searchText, setSearchText] = useState("");
   const { data } = query;
-  const listOptions = { officeName: t("drawers.office"), searchKey: toSearchKey(searchText) };
+  const records = data && listRecords(data, t("drawers.office"));
+  const search = useRecordSearch(records, ({ name, standName }) => `${name} ${standName ?? ""}`);
 
   function renderRecord(record) {
     const openDrawer = () =>
@@ -71,16 +64,7 @@ export default function DrawersScreen({ navigation, route }) {
       <Panel hasRows>
         <ValueRow label={t("day.expectedCash")} amountMinor={data.cashExpectedMinor} isTotal />
       </Panel>
-      {(data.drawers.length >= MIN_SEARCHABLE_DRAWER_COUNT || searchText !== "") && (
-        <TextField
-          label={t("drawers.search")}
-          placeholder={t("drawers.search")}
-          isLabelHidden
-          autoCorrect={false}
-          value={searchText}
-          onChangeText={setSearchText}
-        />
-      )}
+      {search.isSearchable && <SearchField {...search.fieldProps} />}
     </ListHeader>
   );
 
@@ -92,7 +76,7 @@ export default function DrawersScreen({ navigation, route }) {
       hasList
     >
       <RecordList
-        query={{ ...query, data: data && listRecords(data, listOptions) }}
+        query={{ ...query, data: search.matches }}
         listHeader={header}
         getKey={({ staffId }) => staffId ?? "office"}
         renderRecord={renderRecord}

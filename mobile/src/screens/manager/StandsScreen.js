@@ -1,16 +1,20 @@
 import ArchiveIcon from "lucide-react-native/icons/archive";
 import DoorOpenIcon from "lucide-react-native/icons/door-open";
 import PlusIcon from "lucide-react-native/icons/plus";
+import SearchIcon from "lucide-react-native/icons/search";
 import StoreIcon from "lucide-react-native/icons/store";
 import { useState } from "react";
 import ScreenLayout from "../../components/shell/ScreenLayout.js";
 import ButtonRow from "../../components/ui/ButtonRow.js";
+import ListHeader from "../../components/ui/ListHeader.js";
 import ListRow from "../../components/ui/ListRow.js";
 import PillButton from "../../components/ui/PillButton.js";
 import RecordList from "../../components/ui/RecordList.js";
+import SearchField from "../../components/ui/SearchField.js";
 import SegmentedControl from "../../components/ui/SegmentedControl.js";
 import { useAllStands } from "../../hooks/queries/stands.js";
 import { useLocale } from "../../hooks/useLocale.js";
+import { useRecordSearch } from "../../hooks/useRecordSearch.js";
 import { formatPercent } from "../../utils/percent.js";
 
 export default function StandsScreen({ navigation }) {
@@ -21,6 +25,7 @@ export default function StandsScreen({ navigation }) {
   const stands = query.data?.filter(
     ({ archived }) => archived === (hasArchive && isArchiveSelected),
   );
+  const search = useRecordSearch(stands, (stand) => stand.displayName);
 
   function renderStand(stand) {
     const isEntrance = stand.kind === "entrance";
@@ -62,7 +67,14 @@ export default function StandsScreen({ navigation }) {
       hasList
     >
       <RecordList
-        query={{ ...query, data: stands }}
+        query={{ ...query, data: search.matches }}
+        listHeader={
+          search.isSearchable && (
+            <ListHeader>
+              <SearchField {...search.fieldProps} />
+            </ListHeader>
+          )
+        }
         header={
           hasArchive && (
             <SegmentedControl
@@ -77,13 +89,17 @@ export default function StandsScreen({ navigation }) {
           )
         }
         renderRecord={renderStand}
-        emptyProps={{
-          icon: StoreIcon,
-          title: t("stands.empty"),
-          message: t("pairing.explanation"),
-          actionLabel: t("pairing.new"),
-          onAction: () => navigation.navigate("NewPairingCode"),
-        }}
+        emptyProps={
+          search.isSearching
+            ? { icon: SearchIcon, title: t("stands.noMatch") }
+            : {
+                icon: StoreIcon,
+                title: t("stands.empty"),
+                message: t("pairing.explanation"),
+                actionLabel: t("pairing.new"),
+                onAction: () => navigation.navigate("NewPairingCode"),
+              }
+        }
       />
     </ScreenLayout>
   );
