@@ -1,4 +1,4 @@
-import RecordCell from "../../../mobile/src/components/ui/RecordCell.js";
+import RecordCell from "../../../mobile/src/components/lists/RecordCell.js";
 import {
   advanceTime,
   fillFields,

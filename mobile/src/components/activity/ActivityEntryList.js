@@ -15,10 +15,10 @@ import { useFormatters } from "../../hooks/useFormatters.js";
 import { useIsCompactScreen } from "../../hooks/useIsCompactScreen.js";
 import { useLocale } from "../../hooks/useLocale.js";
 import { useReviewText } from "../../hooks/useReviewText.js";
+import ListRow from "../lists/ListRow.js";
+import RecordList from "../lists/RecordList.js";
 import DeviceRow from "../team/DeviceRow.js";
 import Amount from "../ui/Amount.js";
-import ListRow from "../ui/ListRow.js";
-import RecordList from "../ui/RecordList.js";
 import ActivityFilters from "./ActivityFilters.js";
 import SettingChange from "./SettingChange.js";
 

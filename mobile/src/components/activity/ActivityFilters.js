@@ -1,8 +1,8 @@
 import { useStaff } from "../../hooks/queries/staff.js";
 import { useFormatters } from "../../hooks/useFormatters.js";
 import { useLocale } from "../../hooks/useLocale.js";
-import FieldRow from "../ui/FieldRow.js";
-import SelectField from "../ui/SelectField.js";
+import FieldRow from "../fields/FieldRow.js";
+import SelectField from "../fields/SelectField.js";
 
 const CATEGORIES = ["cards", "staff", "devices", "settings", "days"];
 

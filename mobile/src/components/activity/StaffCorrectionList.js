@@ -4,10 +4,10 @@ import UserIcon from "lucide-react-native/icons/user";
 import { useStaffCorrections } from "../../hooks/queries/activity.js";
 import { useFormatters } from "../../hooks/useFormatters.js";
 import { useLocale } from "../../hooks/useLocale.js";
-import ListRow from "../ui/ListRow.js";
-import RecordList from "../ui/RecordList.js";
+import ListRow from "../lists/ListRow.js";
+import RecordList from "../lists/RecordList.js";
+import ValueRow from "../lists/ValueRow.js";
 import StatusPill from "../ui/StatusPill.js";
-import ValueRow from "../ui/ValueRow.js";
 
 export default function StaffCorrectionList() {
   const { t } = useLocale();

@@ -1,5 +1,5 @@
 import { useLocale } from "../../hooks/useLocale.js";
-import FormField from "../ui/FormField.js";
+import FormField from "../fields/FormField.js";
 
 export default function CredentialFields({ form, onSubmitEditing }) {
   const { t } = useLocale();

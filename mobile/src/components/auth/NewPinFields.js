@@ -1,6 +1,6 @@
 import { PIN_LENGTH } from "@naqra/domain/pin";
 import { useLocale } from "../../hooks/useLocale.js";
-import FormField from "../ui/FormField.js";
+import FormField from "../fields/FormField.js";
 
 export default function NewPinFields({ control }) {
   const { t } = useLocale();

@@ -7,11 +7,11 @@ import { useLocale } from "../../hooks/useLocale.js";
 import { usePinLock } from "../../hooks/usePinLock.js";
 import { useTheme } from "../../hooks/useTheme.js";
 import { BACKSPACE_KEY } from "../../utils/amountInput.js";
+import VisibilityToggle from "../fields/VisibilityToggle.js";
 import NumberPad from "../ui/NumberPad.js";
 import Panel from "../ui/Panel.js";
 import { selectStyles } from "../ui/selectStyles.js";
 import Typography from "../ui/Typography.js";
-import VisibilityToggle from "../ui/VisibilityToggle.js";
 import LockoutNotice from "./LockoutNotice.js";
 
 const PIN_INDEXES = Array.from({ length: PIN_LENGTH }, (_, index) => index);

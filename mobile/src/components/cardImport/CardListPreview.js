@@ -2,10 +2,10 @@ import CreditCardIcon from "lucide-react-native/icons/credit-card";
 import { useFormatters } from "../../hooks/useFormatters.js";
 import { useLocale } from "../../hooks/useLocale.js";
 import { isolateText } from "../../utils/language.js";
-import ListRow from "../ui/ListRow.js";
+import SelectField from "../fields/SelectField.js";
+import ListRow from "../lists/ListRow.js";
 import Notice from "../ui/Notice.js";
 import Panel from "../ui/Panel.js";
-import SelectField from "../ui/SelectField.js";
 import LineList from "./LineList.js";
 import RegisteredCards from "./RegisteredCards.js";
 

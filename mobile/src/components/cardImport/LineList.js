@@ -1,5 +1,5 @@
 import { useLocale } from "../../hooks/useLocale.js";
-import ListRow from "../ui/ListRow.js";
+import ListRow from "../lists/ListRow.js";
 import Panel from "../ui/Panel.js";
 
 const LISTED_LINE_COUNT = 20;

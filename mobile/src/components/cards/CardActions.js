@@ -12,8 +12,8 @@ import { useFormatters } from "../../hooks/useFormatters.js";
 import { useLocale } from "../../hooks/useLocale.js";
 import { useToast } from "../../hooks/useToast.js";
 import { useVenue } from "../../hooks/useVenue.js";
+import ListRow from "../lists/ListRow.js";
 import ReasonForm from "../movements/ReasonForm.js";
-import ListRow from "../ui/ListRow.js";
 import Panel from "../ui/Panel.js";
 
 function ActionRow(rowProps) {

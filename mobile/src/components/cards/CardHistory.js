@@ -1,7 +1,7 @@
 import { useMovements } from "../../hooks/queries/movements.js";
 import { useLocale } from "../../hooks/useLocale.js";
+import NextPageButton from "../lists/NextPageButton.js";
 import MovementsPanel from "../movements/MovementsPanel.js";
-import NextPageButton from "../ui/NextPageButton.js";
 import QueryView from "../ui/QueryView.js";
 
 /** Pages through the movements of a card and of the cards that it replaced. */

@@ -8,8 +8,8 @@ import { useCardUpdate } from "../../hooks/queries/cards.js";
 import { useDiscardGuard } from "../../hooks/useDiscardGuard.js";
 import { useLocale } from "../../hooks/useLocale.js";
 import { useToast } from "../../hooks/useToast.js";
-import FormField from "../ui/FormField.js";
-import NameField from "../ui/NameField.js";
+import FormField from "../fields/FormField.js";
+import NameField from "../fields/NameField.js";
 import Panel from "../ui/Panel.js";
 import PillButton from "../ui/PillButton.js";
 

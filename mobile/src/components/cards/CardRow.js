@@ -2,8 +2,8 @@ import { formatCardName } from "@naqra/domain/uid";
 import CreditCardIcon from "lucide-react-native/icons/credit-card";
 import { useDeviceRole } from "../../hooks/useDeviceRole.js";
 import { useLocale } from "../../hooks/useLocale.js";
+import ListRow from "../lists/ListRow.js";
 import Amount from "../ui/Amount.js";
-import ListRow from "../ui/ListRow.js";
 import CardStatusPill from "./CardStatusPill.js";
 
 /** Only a manager sees the balance, so a list does not show which card is worth claiming as lost. */

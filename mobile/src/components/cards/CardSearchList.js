@@ -5,9 +5,9 @@ import { useState } from "react";
 import { useCardSearch } from "../../hooks/queries/cards.js";
 import { useDebouncedValue } from "../../hooks/useDebouncedValue.js";
 import { useLocale } from "../../hooks/useLocale.js";
+import TextField from "../fields/TextField.js";
+import RecordList from "../lists/RecordList.js";
 import CardPrompt from "../reader/CardPrompt.js";
-import RecordList from "../ui/RecordList.js";
-import TextField from "../ui/TextField.js";
 import CardRow from "./CardRow.js";
 
 /**

@@ -3,8 +3,8 @@ import CirclePauseIcon from "lucide-react-native/icons/circle-pause";
 import { useState } from "react";
 import { useCardUpdate } from "../../hooks/queries/cards.js";
 import { useLocale } from "../../hooks/useLocale.js";
+import ListRow from "../lists/ListRow.js";
 import DialogFrame from "../ui/DialogFrame.js";
-import ListRow from "../ui/ListRow.js";
 import PillButton from "../ui/PillButton.js";
 
 /** Asks for a hold reason, then holds an active card or changes the reason of a held one. */

@@ -1,8 +1,8 @@
 import { getEntryChangeMinor } from "@naqra/domain/drawers";
 import { useFormatters } from "../../hooks/useFormatters.js";
 import { useLocale } from "../../hooks/useLocale.js";
+import ListRow from "../lists/ListRow.js";
 import Amount from "../ui/Amount.js";
-import ListRow from "../ui/ListRow.js";
 import Panel from "../ui/Panel.js";
 
 export default function CashEntriesPanel({ entries }) {

@@ -2,10 +2,10 @@ import { useNavigation } from "@react-navigation/native";
 import { useFormatters } from "../../hooks/useFormatters.js";
 import { useLocale } from "../../hooks/useLocale.js";
 import CashDifference from "../days/CashDifference.js";
+import ValueRow from "../lists/ValueRow.js";
 import ScreenLayout from "../shell/ScreenLayout.js";
 import Panel from "../ui/Panel.js";
 import PillButton from "../ui/PillButton.js";
-import ValueRow from "../ui/ValueRow.js";
 
 /** The screen of a saved count. `children` follow its figures. */
 export default function CountResult({ count, staffName, children }) {

@@ -1,7 +1,7 @@
 import { useLocale } from "../../hooks/useLocale.js";
+import ValueRow, { renderNonZeroRow } from "../lists/ValueRow.js";
 import Notice from "../ui/Notice.js";
 import Panel from "../ui/Panel.js";
-import ValueRow, { renderNonZeroRow } from "../ui/ValueRow.js";
 import CashEntriesPanel from "./CashEntriesPanel.js";
 import ShiftPanel from "./ShiftPanel.js";
 

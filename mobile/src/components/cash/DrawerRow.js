@@ -3,8 +3,8 @@ import DoorOpenIcon from "lucide-react-native/icons/door-open";
 import StoreIcon from "lucide-react-native/icons/store";
 import { useFormatters } from "../../hooks/useFormatters.js";
 import { useLocale } from "../../hooks/useLocale.js";
+import ListRow from "../lists/ListRow.js";
 import Amount from "../ui/Amount.js";
-import ListRow from "../ui/ListRow.js";
 import Typography from "../ui/Typography.js";
 import DifferencePill from "./DifferencePill.js";
 

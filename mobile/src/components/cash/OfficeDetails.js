@@ -1,6 +1,6 @@
 import { useLocale } from "../../hooks/useLocale.js";
+import ValueRow from "../lists/ValueRow.js";
 import Panel from "../ui/Panel.js";
-import ValueRow from "../ui/ValueRow.js";
 import CashEntriesPanel from "./CashEntriesPanel.js";
 
 export default function OfficeDetails({ office }) {

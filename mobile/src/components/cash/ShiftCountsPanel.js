@@ -3,10 +3,10 @@ import { sumBy } from "es-toolkit";
 import { useDrawers } from "../../hooks/queries/cash.js";
 import { useFormatters } from "../../hooks/useFormatters.js";
 import { useLocale } from "../../hooks/useLocale.js";
+import ListRow from "../lists/ListRow.js";
+import ValueRow from "../lists/ValueRow.js";
 import ErrorNotice from "../ui/ErrorNotice.js";
-import ListRow from "../ui/ListRow.js";
 import Panel from "../ui/Panel.js";
-import ValueRow from "../ui/ValueRow.js";
 import DifferencePill from "./DifferencePill.js";
 
 /** Lists a day's shift counts and uncounted cashiers. Renders nothing without any count. */

@@ -1,9 +1,9 @@
 import { useFormatters } from "../../hooks/useFormatters.js";
 import { useLocale } from "../../hooks/useLocale.js";
+import ListRow from "../lists/ListRow.js";
+import ValueRow from "../lists/ValueRow.js";
 import Amount from "../ui/Amount.js";
-import ListRow from "../ui/ListRow.js";
 import Panel from "../ui/Panel.js";
-import ValueRow from "../ui/ValueRow.js";
 import DifferencePill from "./DifferencePill.js";
 
 export default function ShiftPanel({ shift, shiftNumber, onRecount }) {

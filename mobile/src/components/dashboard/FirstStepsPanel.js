@@ -5,7 +5,7 @@ import DoorOpenIcon from "lucide-react-native/icons/door-open";
 import NfcIcon from "lucide-react-native/icons/nfc";
 import StoreIcon from "lucide-react-native/icons/store";
 import { useLocale } from "../../hooks/useLocale.js";
-import ListRow from "../ui/ListRow.js";
+import ListRow from "../lists/ListRow.js";
 import Panel from "../ui/Panel.js";
 
 /** A step is complete when the dashboard's field `flagName` is true. */

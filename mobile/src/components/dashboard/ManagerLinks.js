@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { MENU_GROUPS_BY_ROLE } from "../../constants/menuLinks.js";
 import { useLocale } from "../../hooks/useLocale.js";
-import ListRow from "../ui/ListRow.js";
+import ListRow from "../lists/ListRow.js";
 import Panel from "../ui/Panel.js";
 import Typography from "../ui/Typography.js";
 

@@ -2,9 +2,9 @@ import { useNavigation } from "@react-navigation/native";
 import StoreIcon from "lucide-react-native/icons/store";
 import { useFormatters } from "../../hooks/useFormatters.js";
 import { useLocale } from "../../hooks/useLocale.js";
+import CollapsiblePanel from "../lists/CollapsiblePanel.js";
+import ListRow from "../lists/ListRow.js";
 import Amount from "../ui/Amount.js";
-import CollapsiblePanel from "../ui/CollapsiblePanel.js";
-import ListRow from "../ui/ListRow.js";
 
 /** Each row opens the stand's movements, limited to `dayId` when it is set. */
 export default function StandTotalsPanel({ stands, dayId }) {

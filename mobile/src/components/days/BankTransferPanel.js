@@ -1,6 +1,6 @@
 import { useLocale } from "../../hooks/useLocale.js";
+import ValueRow, { renderNonZeroRow } from "../lists/ValueRow.js";
 import Panel from "../ui/Panel.js";
-import ValueRow, { renderNonZeroRow } from "../ui/ValueRow.js";
 
 /** Shows nothing for a day without bank transfers. */
 export default function BankTransferPanel({ totals }) {

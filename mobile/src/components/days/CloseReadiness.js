@@ -2,10 +2,10 @@ import { useNavigation } from "@react-navigation/native";
 import CircleCheckIcon from "lucide-react-native/icons/circle-check";
 import TriangleAlertIcon from "lucide-react-native/icons/triangle-alert";
 import { useLocale } from "../../hooks/useLocale.js";
-import ListRow from "../ui/ListRow.js";
+import SwitchRow from "../fields/SwitchRow.js";
+import ListRow from "../lists/ListRow.js";
 import Panel from "../ui/Panel.js";
 import StatusPill from "../ui/StatusPill.js";
-import SwitchRow from "../ui/SwitchRow.js";
 import DevicesPanel from "./DevicesPanel.js";
 
 /** `checks` is the result of `useClosingChecks(readiness)`. */

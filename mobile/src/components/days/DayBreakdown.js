@@ -1,8 +1,8 @@
 import { useLocale } from "../../hooks/useLocale.js";
 import StandTotalsPanel from "../dashboard/StandTotalsPanel.js";
-import CollapsiblePanel from "../ui/CollapsiblePanel.js";
+import CollapsiblePanel from "../lists/CollapsiblePanel.js";
+import ValueRow, { renderNonZeroRow } from "../lists/ValueRow.js";
 import Panel from "../ui/Panel.js";
-import ValueRow, { renderNonZeroRow } from "../ui/ValueRow.js";
 import BankTransferPanel from "./BankTransferPanel.js";
 
 export default function DayBreakdown({ details: { day, totals, stands, cashByStaff } }) {

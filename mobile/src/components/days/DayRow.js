@@ -9,8 +9,8 @@ import { useFormatters } from "../../hooks/useFormatters.js";
 import { useLocale } from "../../hooks/useLocale.js";
 import { useTheme } from "../../hooks/useTheme.js";
 import DifferencePill from "../cash/DifferencePill.js";
+import ListRow from "../lists/ListRow.js";
 import IconButton from "../ui/IconButton.js";
-import ListRow from "../ui/ListRow.js";
 import StatusPill from "../ui/StatusPill.js";
 
 /** `sharing` is the result of `useDayReportSharing`. */

@@ -1,6 +1,6 @@
 import { useFormatters } from "../../hooks/useFormatters.js";
+import CollapsiblePanel from "../lists/CollapsiblePanel.js";
 import DeviceRow from "../team/DeviceRow.js";
-import CollapsiblePanel from "../ui/CollapsiblePanel.js";
 
 export default function DevicesPanel({ title, devices }) {
   const { formatDeviceNumber, formatStandName } = useFormatters();

@@ -2,11 +2,11 @@ import { StyleSheet, View } from "react-native";
 import { theme } from "../../constants/theme.js";
 import { useLocale } from "../../hooks/useLocale.js";
 import { useReturnNotes } from "../../hooks/useReturnNotes.js";
+import ValueRow from "../lists/ValueRow.js";
 import Amount from "../ui/Amount.js";
 import Notice from "../ui/Notice.js";
 import Panel from "../ui/Panel.js";
 import Typography from "../ui/Typography.js";
-import ValueRow from "../ui/ValueRow.js";
 
 /** `amounts` comes from `getReturnAmounts`. */
 export default function ReturnSummary({ amounts }) {

@@ -1,7 +1,7 @@
 import { MAX_SLIP_REF_LENGTH } from "@naqra/domain/limits";
 import { useWatch } from "react-hook-form";
 import { useLocale } from "../../hooks/useLocale.js";
-import FormField from "../ui/FormField.js";
+import FormField from "../fields/FormField.js";
 
 /** `control` comes from `usePaymentForm`. */
 export default function SlipField({ control, isDisabled }) {

@@ -1,5 +1,5 @@
 import { useUndoWindows } from "../../hooks/useUndoWindows.js";
-import UndoButton from "../sale/UndoButton.js";
+import UndoButton from "../result/UndoButton.js";
 
 /**
  * Lists the undoable top-ups of `selectedUid`, or of every card when it is null. The oldest is

@@ -3,9 +3,9 @@ import { StyleSheet } from "react-native";
 import { useFormatters } from "../../hooks/useFormatters.js";
 import { useLocale } from "../../hooks/useLocale.js";
 import { useTheme } from "../../hooks/useTheme.js";
+import ValueRow from "../lists/ValueRow.js";
 import Panel from "../ui/Panel.js";
 import Typography from "../ui/Typography.js";
-import ValueRow from "../ui/ValueRow.js";
 
 /** The content of GuestPanel after the refund of a return. */
 export default function ReturnReceipt({ result: { operation, card } }) {

@@ -7,7 +7,7 @@ import { useFormatters } from "../../hooks/useFormatters.js";
 import { useLocale } from "../../hooks/useLocale.js";
 import { useVenue } from "../../hooks/useVenue.js";
 import { isolateText } from "../../utils/language.js";
-import ListRow from "../ui/ListRow.js";
+import ListRow from "../lists/ListRow.js";
 import Panel from "../ui/Panel.js";
 
 /** The terms that follow from the venue's settings, whatever its own text says. */

@@ -2,10 +2,10 @@ import { StyleSheet, View } from "react-native";
 import { theme } from "../../constants/theme.js";
 import { useBusinessDate } from "../../hooks/useBusinessDate.js";
 import { useLocale } from "../../hooks/useLocale.js";
-import DateField from "../ui/DateField.js";
+import DateField from "../fields/DateField.js";
+import ValueRow, { renderNonZeroRow } from "../lists/ValueRow.js";
 import ErrorNotice from "../ui/ErrorNotice.js";
 import Panel from "../ui/Panel.js";
-import ValueRow, { renderNonZeroRow } from "../ui/ValueRow.js";
 
 /** Selects the cutoff date and shows its totals. */
 export default function LeftoverSummary({ before, totalsQuery, onChangeBefore }) {

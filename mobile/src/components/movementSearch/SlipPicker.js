@@ -3,9 +3,9 @@ import { MAX_SLIP_REF_LENGTH } from "@naqra/domain/limits";
 import { normalizeText } from "@naqra/domain/text";
 import { useState } from "react";
 import { useLocale } from "../../hooks/useLocale.js";
+import TextField from "../fields/TextField.js";
 import Panel from "../ui/Panel.js";
 import PillButton from "../ui/PillButton.js";
-import TextField from "../ui/TextField.js";
 
 export default function SlipPicker({ value = "", onSelect }) {
   const { t } = useLocale();

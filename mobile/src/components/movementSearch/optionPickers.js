@@ -9,7 +9,7 @@ import { useFormatters } from "../../hooks/useFormatters.js";
 import { usePeriodText } from "../../hooks/usePeriodText.js";
 import { useRuntime } from "../../hooks/useRuntime.js";
 import { useVenue } from "../../hooks/useVenue.js";
-import OptionList from "../ui/OptionList.js";
+import OptionList from "../lists/OptionList.js";
 
 // Each picker takes `{ value, onSelect }`.
 

@@ -1,8 +1,8 @@
 import { useFormatters } from "../../hooks/useFormatters.js";
 import { useLocale } from "../../hooks/useLocale.js";
 import { isolateText } from "../../utils/language.js";
+import ValueRow from "../lists/ValueRow.js";
 import Panel from "../ui/Panel.js";
-import ValueRow from "../ui/ValueRow.js";
 
 export default function MovementFields({ movement }) {
   const { t, language } = useLocale();

@@ -6,7 +6,7 @@ import { useLocale } from "../../hooks/useLocale.js";
 import { useReaderScan } from "../../hooks/useReaderScan.js";
 import { useReaderState } from "../../hooks/useReaderState.js";
 import { useTheme } from "../../hooks/useTheme.js";
-import ListRow from "../ui/ListRow.js";
+import ListRow from "../lists/ListRow.js";
 import Notice from "../ui/Notice.js";
 import Panel from "../ui/Panel.js";
 import PillButton from "../ui/PillButton.js";

@@ -7,7 +7,7 @@ import {
 import { useGroupAcceptance } from "../../hooks/useGroupAcceptance.js";
 import { useLocale } from "../../hooks/useLocale.js";
 import { countMovements, getReviewGroupKey, listVenueGroups } from "../../utils/reviewGroups.js";
-import RecordList from "../ui/RecordList.js";
+import RecordList from "../lists/RecordList.js";
 import ReviewGroupItem from "./ReviewGroupItem.js";
 import ReviewItem from "./ReviewItem.js";
 

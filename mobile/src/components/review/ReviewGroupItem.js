@@ -10,8 +10,8 @@ import { theme } from "../../constants/theme.js";
 import { useFormatters } from "../../hooks/useFormatters.js";
 import { useLocale } from "../../hooks/useLocale.js";
 import { useReviewText } from "../../hooks/useReviewText.js";
+import ListRow from "../lists/ListRow.js";
 import Amount from "../ui/Amount.js";
-import ListRow from "../ui/ListRow.js";
 import StatusPill from "../ui/StatusPill.js";
 import ReviewGroupAcceptButton from "./ReviewGroupAcceptButton.js";
 

@@ -14,11 +14,11 @@ import {
 import { useConfirmation } from "../../hooks/useConfirmation.js";
 import { useFormatters } from "../../hooks/useFormatters.js";
 import { useLocale } from "../../hooks/useLocale.js";
+import ListRow from "../lists/ListRow.js";
+import RecordList from "../lists/RecordList.js";
 import Amount from "../ui/Amount.js";
-import ListRow from "../ui/ListRow.js";
 import Notice from "../ui/Notice.js";
 import PillButton from "../ui/PillButton.js";
-import RecordList from "../ui/RecordList.js";
 import Typography from "../ui/Typography.js";
 
 export default function SyncFailureList() {

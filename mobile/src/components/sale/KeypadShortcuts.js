@@ -3,8 +3,8 @@ import { StyleSheet, View } from "react-native";
 import { theme } from "../../constants/theme.js";
 import { useLocale } from "../../hooks/useLocale.js";
 import { useUndoWindows } from "../../hooks/useUndoWindows.js";
+import UndoButton from "../result/UndoButton.js";
 import ShortcutButton from "./ShortcutButton.js";
-import UndoButton from "./UndoButton.js";
 
 /** Three slots of fixed size, so no control moves when an undo window opens or closes. */
 export default function KeypadShortcuts({ onUndo, isUndoing, isBusy }) {

@@ -5,9 +5,9 @@ import { StyleSheet, View } from "react-native";
 import { useFormatters } from "../../hooks/useFormatters.js";
 import { useLocale } from "../../hooks/useLocale.js";
 import { useSale } from "../../hooks/useSale.js";
+import ListRow from "../lists/ListRow.js";
 import Amount from "../ui/Amount.js";
 import IconButton from "../ui/IconButton.js";
-import ListRow from "../ui/ListRow.js";
 
 /** One item of the open sale, with buttons that change its quantity. */
 export default function OrderLine({ item }) {

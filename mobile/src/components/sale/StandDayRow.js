@@ -3,8 +3,8 @@ import Undo2Icon from "lucide-react-native/icons/undo-2";
 import { useFormatters } from "../../hooks/useFormatters.js";
 import { useLocale } from "../../hooks/useLocale.js";
 import { isolateText } from "../../utils/language.js";
+import ListRow from "../lists/ListRow.js";
 import Amount from "../ui/Amount.js";
-import ListRow from "../ui/ListRow.js";
 import StatusPill from "../ui/StatusPill.js";
 
 /** A sale, or the compensation of one. The amount is its effect on the stand's charged total. */

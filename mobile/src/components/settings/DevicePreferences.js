@@ -5,9 +5,9 @@ import { useFeedback } from "../../hooks/useFeedback.js";
 import { useLocale } from "../../hooks/useLocale.js";
 import { usePreferences } from "../../hooks/usePreferences.js";
 import { useTheme } from "../../hooks/useTheme.js";
+import SwitchRow from "../fields/SwitchRow.js";
 import Panel from "../ui/Panel.js";
 import SegmentedControl from "../ui/SegmentedControl.js";
-import SwitchRow from "../ui/SwitchRow.js";
 
 /** The settings that apply to this phone only. */
 export default function DevicePreferences() {

@@ -2,8 +2,8 @@ import { useBusinessDate } from "../../hooks/useBusinessDate.js";
 import { useFormatters } from "../../hooks/useFormatters.js";
 import { useLocale } from "../../hooks/useLocale.js";
 import { RANGE_PRESETS } from "../../utils/dateRange.js";
-import DateField from "../ui/DateField.js";
-import SelectField from "../ui/SelectField.js";
+import DateField from "../fields/DateField.js";
+import SelectField from "../fields/SelectField.js";
 
 const PRESET_NAMES = [...Object.keys(RANGE_PRESETS), "custom"];
 

@@ -1,6 +1,6 @@
 import { useLocale } from "../../hooks/useLocale.js";
+import ListRow from "../lists/ListRow.js";
 import Amount from "../ui/Amount.js";
-import ListRow from "../ui/ListRow.js";
 import Panel from "../ui/Panel.js";
 import StatusPill from "../ui/StatusPill.js";
 import StandEntryRow from "./StandEntryRow.js";

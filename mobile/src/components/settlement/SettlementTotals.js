@@ -1,7 +1,7 @@
 import { getOtherDatesMinor } from "@naqra/domain/standAccount";
 import { useLocale } from "../../hooks/useLocale.js";
+import ValueRow, { renderNonZeroRow } from "../lists/ValueRow.js";
 import Panel from "../ui/Panel.js";
-import ValueRow, { renderNonZeroRow } from "../ui/ValueRow.js";
 
 /** Shows how `totals.owedMinor` follows from card sales. */
 export default function SettlementTotals({ title, totals }) {

@@ -4,10 +4,10 @@ import SearchIcon from "lucide-react-native/icons/search";
 import { useState } from "react";
 import { useLocale } from "../../hooks/useLocale.js";
 import { useRecordSearch } from "../../hooks/useRecordSearch.js";
-import ListHeader from "../ui/ListHeader.js";
-import RecordList from "../ui/RecordList.js";
-import SearchField from "../ui/SearchField.js";
-import SwitchRow from "../ui/SwitchRow.js";
+import SearchField from "../fields/SearchField.js";
+import SwitchRow from "../fields/SwitchRow.js";
+import ListHeader from "../lists/ListHeader.js";
+import RecordList from "../lists/RecordList.js";
 import StandAccountRow from "./StandAccountRow.js";
 
 function isArchivedAndPaid({ archived, owedMinor }) {

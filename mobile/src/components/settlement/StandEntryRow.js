@@ -2,8 +2,8 @@ import { getOwedChangeMinor } from "@naqra/domain/standAccount";
 import { useFormatters } from "../../hooks/useFormatters.js";
 import { useLocale } from "../../hooks/useLocale.js";
 import { useTheme } from "../../hooks/useTheme.js";
+import ListRow from "../lists/ListRow.js";
 import Amount from "../ui/Amount.js";
-import ListRow from "../ui/ListRow.js";
 import StatusPill from "../ui/StatusPill.js";
 
 export default function StandEntryRow({ entry, title, onPress }) {

@@ -2,8 +2,8 @@ import { View } from "react-native";
 import { useFormatters } from "../../hooks/useFormatters.js";
 import { useLocale } from "../../hooks/useLocale.js";
 import { formatPercent } from "../../utils/percent.js";
+import ListRow from "../lists/ListRow.js";
 import Amount from "../ui/Amount.js";
-import ListRow from "../ui/ListRow.js";
 import AmountColumns from "./AmountColumns.js";
 
 export default function StatementDayRow({ day }) {

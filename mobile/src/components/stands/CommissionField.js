@@ -1,5 +1,5 @@
 import { useLocale } from "../../hooks/useLocale.js";
-import FormField from "../ui/FormField.js";
+import FormField from "../fields/FormField.js";
 
 /** The form validates this field with `commissionTextSchema`. */
 export default function CommissionField({ name, ...fieldProps }) {

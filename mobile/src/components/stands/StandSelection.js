@@ -7,11 +7,11 @@ import { useStands } from "../../hooks/queries/stands.js";
 import { useLocale } from "../../hooks/useLocale.js";
 import { useRecordSearch } from "../../hooks/useRecordSearch.js";
 import { useTheme } from "../../hooks/useTheme.js";
+import SearchField from "../fields/SearchField.js";
+import ListRow from "../lists/ListRow.js";
+import RecordList from "../lists/RecordList.js";
 import ScreenLayout from "../shell/ScreenLayout.js";
-import ListRow from "../ui/ListRow.js";
 import PillButton from "../ui/PillButton.js";
-import RecordList from "../ui/RecordList.js";
-import SearchField from "../ui/SearchField.js";
 import Touchable from "../ui/Touchable.js";
 
 function CheckboxRow({ title, isChecked, onPress }) {

@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { useDevices } from "../../hooks/queries/devices.js";
 import { useSession } from "../../hooks/useSession.js";
-import RecordList from "../ui/RecordList.js";
+import RecordList from "../lists/RecordList.js";
 import DeviceRow from "./DeviceRow.js";
 
 export default function DeviceList() {

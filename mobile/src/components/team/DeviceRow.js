@@ -4,7 +4,7 @@ import { useAdapters } from "../../hooks/useAdapters.js";
 import { useFormatters } from "../../hooks/useFormatters.js";
 import { useLocale } from "../../hooks/useLocale.js";
 import { useQueueStatus } from "../../hooks/useQueueStatus.js";
-import ListRow from "../ui/ListRow.js";
+import ListRow from "../lists/ListRow.js";
 import StatusPill from "../ui/StatusPill.js";
 
 /** A device is outdated when it is older than the server's minimum or than this app. */

@@ -5,9 +5,9 @@ import { useStaff } from "../../hooks/queries/staff.js";
 import { useFormatters } from "../../hooks/useFormatters.js";
 import { useLocale } from "../../hooks/useLocale.js";
 import { useRecordSearch } from "../../hooks/useRecordSearch.js";
-import ListRow from "../ui/ListRow.js";
-import RecordList from "../ui/RecordList.js";
-import SearchField from "../ui/SearchField.js";
+import SearchField from "../fields/SearchField.js";
+import ListRow from "../lists/ListRow.js";
+import RecordList from "../lists/RecordList.js";
 import StatusPill from "../ui/StatusPill.js";
 
 export default function StaffList() {

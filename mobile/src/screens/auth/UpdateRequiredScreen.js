@@ -1,9 +1,9 @@
 import DownloadIcon from "lucide-react-native/icons/download";
+import ValueRow from "../../components/lists/ValueRow.js";
 import ScreenLayout from "../../components/shell/ScreenLayout.js";
 import EmptyNotice from "../../components/ui/EmptyNotice.js";
 import Notice from "../../components/ui/Notice.js";
 import Panel from "../../components/ui/Panel.js";
-import ValueRow from "../../components/ui/ValueRow.js";
 import { useLocale } from "../../hooks/useLocale.js";
 import { useVenue } from "../../hooks/useVenue.js";
 

@@ -1,8 +1,8 @@
 import { labelSchema } from "@naqra/domain/schemas/fields";
 import { z } from "zod";
 import CardNameBadge from "../../components/cards/CardNameBadge.js";
+import NameField from "../../components/fields/NameField.js";
 import ScreenLayout from "../../components/shell/ScreenLayout.js";
-import NameField from "../../components/ui/NameField.js";
 import Panel from "../../components/ui/Panel.js";
 import PillButton from "../../components/ui/PillButton.js";
 import { useCardUpdate } from "../../hooks/queries/cards.js";

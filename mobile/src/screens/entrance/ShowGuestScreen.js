@@ -9,7 +9,7 @@ import GuestLanguage from "../../components/guest/GuestLanguage.js";
 import GuestPanel from "../../components/guest/GuestPanel.js";
 import GuestReceipt from "../../components/guest/GuestReceipt.js";
 import ReturnReceipt from "../../components/guest/ReturnReceipt.js";
-import UndoButton from "../../components/sale/UndoButton.js";
+import UndoButton from "../../components/result/UndoButton.js";
 import Notice from "../../components/ui/Notice.js";
 import PillButton from "../../components/ui/PillButton.js";
 import Typography from "../../components/ui/Typography.js";

@@ -4,9 +4,9 @@ import { credentialsSchema, newPasswordSchema } from "@naqra/domain/schemas/venu
 import { useForm } from "react-hook-form";
 import { z } from "zod";
 import CredentialFields from "../../components/auth/CredentialFields.js";
+import FormField from "../../components/fields/FormField.js";
 import ScreenLayout from "../../components/shell/ScreenLayout.js";
 import ErrorNotice from "../../components/ui/ErrorNotice.js";
-import FormField from "../../components/ui/FormField.js";
 import Panel from "../../components/ui/Panel.js";
 import PillButton from "../../components/ui/PillButton.js";
 import Typography from "../../components/ui/Typography.js";

@@ -1,7 +1,7 @@
 import { MAX_TERMS_LENGTH } from "@naqra/domain/limits";
 import { venueSettingsSchema } from "@naqra/domain/schemas/venue";
+import FormField from "../../components/fields/FormField.js";
 import ScreenLayout from "../../components/shell/ScreenLayout.js";
-import FormField from "../../components/ui/FormField.js";
 import Notice from "../../components/ui/Notice.js";
 import PillButton from "../../components/ui/PillButton.js";
 import { useVenueUpdate } from "../../hooks/queries/venue.js";

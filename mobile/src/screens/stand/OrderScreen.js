@@ -1,12 +1,12 @@
 import CreditCardIcon from "lucide-react-native/icons/credit-card";
 import TrashIcon from "lucide-react-native/icons/trash";
 import { View } from "react-native";
+import ListRow from "../../components/lists/ListRow.js";
 import ArmButton from "../../components/sale/ArmButton.js";
 import OrderLine from "../../components/sale/OrderLine.js";
 import ScreenLayout from "../../components/shell/ScreenLayout.js";
 import AmountDisplay from "../../components/ui/AmountDisplay.js";
 import IconButton from "../../components/ui/IconButton.js";
-import ListRow from "../../components/ui/ListRow.js";
 import Notice from "../../components/ui/Notice.js";
 import Panel from "../../components/ui/Panel.js";
 import { useFormatters } from "../../hooks/useFormatters.js";

@@ -1,9 +1,9 @@
 import { priceSchema } from "@naqra/domain/schemas/venue";
 import TrashIcon from "lucide-react-native/icons/trash";
 import { useController } from "react-hook-form";
+import AmountField from "../../components/fields/AmountField.js";
+import NameField from "../../components/fields/NameField.js";
 import ScreenLayout from "../../components/shell/ScreenLayout.js";
-import AmountField from "../../components/ui/AmountField.js";
-import NameField from "../../components/ui/NameField.js";
 import Panel from "../../components/ui/Panel.js";
 import PillButton from "../../components/ui/PillButton.js";
 import { usePriceUpdate } from "../../hooks/queries/prices.js";

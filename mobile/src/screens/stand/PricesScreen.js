@@ -1,10 +1,10 @@
 import { MAX_PRICE_COUNT } from "@naqra/domain/limits";
 import PlusIcon from "lucide-react-native/icons/plus";
 import TagsIcon from "lucide-react-native/icons/tags";
+import ListRow from "../../components/lists/ListRow.js";
 import ScreenLayout from "../../components/shell/ScreenLayout.js";
 import Amount from "../../components/ui/Amount.js";
 import EmptyNotice from "../../components/ui/EmptyNotice.js";
-import ListRow from "../../components/ui/ListRow.js";
 import Notice from "../../components/ui/Notice.js";
 import Panel from "../../components/ui/Panel.js";
 import PillButton from "../../components/ui/PillButton.js";

@@ -1,11 +1,11 @@
 import { StatusBar } from "expo-status-bar";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { describeResult, describeUnarmedTap } from "../../components/sale/describeResult.js";
-import RefusalActions from "../../components/sale/RefusalActions.js";
-import ResultHeader from "../../components/sale/ResultHeader.js";
-import ResultSummary from "../../components/sale/ResultSummary.js";
-import UndoButton from "../../components/sale/UndoButton.js";
+import { describeResult, describeUnarmedTap } from "../../components/result/describeResult.js";
+import RefusalActions from "../../components/result/RefusalActions.js";
+import ResultHeader from "../../components/result/ResultHeader.js";
+import ResultSummary from "../../components/result/ResultSummary.js";
+import UndoButton from "../../components/result/UndoButton.js";
 import PillButton from "../../components/ui/PillButton.js";
 import Touchable from "../../components/ui/Touchable.js";
 import { theme } from "../../constants/theme.js";
