@@ -1,5 +1,6 @@
 import axios from "axios";
 import appConfig from "../../mobile/app.json";
+import appJson from "../../mobile/app.json";
 import { createFakeAdapters } from "../fakes/createFakeAdapters.js";
 import BrowserAppFrame, { setLayoutDirection } from "./BrowserAppFrame.js";
 import { confineModalsToFrame } from "./confineModalsToFrame.js";
