@@ -50,10 +50,10 @@ describe("a small honest market", () => {
     assert.deepEqual(honestOutcome.ledgerProblems, []);
   });
 
-  test("raises only the alerts that an honest guest's refund can cause", () => {
+  test("raises an alert only for the refund of a replacement card", () => {
     const alertTypes = uniq(honestOutcome.alerts.map(({ type }) => type)).sort();
 
-    assert.deepEqual(alertTypes, ["cash_refund_of_non_cash", "refund_after_replacement"]);
+    assert.deepEqual(alertTypes, ["refund_after_replacement"]);
   });
 });
 

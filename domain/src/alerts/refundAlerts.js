@@ -3,6 +3,13 @@ import { groupBy, keyBy, sumBy } from "es-toolkit";
 /** A card may be refunded this much more in cash than it received in cash: 20 JOD or 100 ILS. */
 export const CASH_REFUND_TOLERANCE_MINOR = { JOD: 20_000, ILS: 10_000 };
 
+/** Takes the totals of one card. `dayCashRefundMinor` is the day's part of `cashRefundMinor`. */
+export function exceedsCashRefundTolerance(totals, currency) {
+  const { cashTopupMinor, cashRefundMinor, dayCashRefundMinor } = totals;
+  const excessMinor = Math.min(cashRefundMinor - cashTopupMinor, dayCashRefundMinor);
+  return excessMinor > CASH_REFUND_TOLERANCE_MINOR[currency];
+}
+
 // A rule receives one card's `history`, the `activeMovements` of it that are not compensated, and
 // among those the day's `refunds`. It returns the refunds to report, or nothing.
 
@@ -26,12 +33,13 @@ function findRefundAfterReplacement({ history, refunds }) {
 function findCashRefundOfNonCash({ activeMovements, refunds, currency }) {
   const cashMovements = selectCash(activeMovements);
   const cashRefunds = selectCash(refunds);
-  const excessMinor = Math.min(
-    sumType(cashMovements, "refund") - sumType(cashMovements, "topup"),
-    sumType(cashRefunds, "refund"),
-  );
+  const totals = {
+    cashTopupMinor: sumType(cashMovements, "topup"),
+    cashRefundMinor: sumType(cashMovements, "refund"),
+    dayCashRefundMinor: sumType(cashRefunds, "refund"),
+  };
   const causes = selectType(activeMovements, "topup");
-  return excessMinor > CASH_REFUND_TOLERANCE_MINOR[currency] && { refunds: cashRefunds, causes };
+  return exceedsCashRefundTolerance(totals, currency) && { refunds: cashRefunds, causes };
 }
 
 /** A voided renewal counts too, because its void can follow the refund. */

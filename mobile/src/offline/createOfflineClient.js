@@ -111,10 +111,10 @@ export function createOfflineClient({
   async function lookUpCard(uid) {
     if (connectivity.isOffline()) return lookUpLocalCard(uid);
     try {
-      const { card, replacementName, movements } = await cardApi.lookUpCard(uid);
+      const { card, replacementName, movements, paymentTotals } = await cardApi.lookUpCard(uid);
       if (!card) throw new RequestError("no_connection");
       cacheCard(state, card);
-      return { card, replacementName, movements, isOffline: false };
+      return { card, replacementName, movements, paymentTotals, isOffline: false };
     } catch (error) {
       if (!(error instanceof RequestError) || error.isRefusal) throw error;
       markOffline();

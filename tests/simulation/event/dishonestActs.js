@@ -7,7 +7,7 @@ import { replaceLostCard, returnCard, topUpCard } from "./entranceActions.js";
 import { startVisit } from "./visits.js";
 
 function createScriptedGuest(market, fields) {
-  const defaultFields = { method: "cash", prefersCashRefund: true, drawRareEvent: () => false };
+  const defaultFields = { method: "cash", drawRareEvent: () => false };
   return Object.assign(createGuest(market), defaultFields, fields);
 }
 
@@ -92,7 +92,7 @@ function createRepeatedSlipAct(market, cashier) {
       const topups = [];
       for (const guest of range(3).map(() => createScriptedGuest(market, fields))) {
         topups.push(await topUpCard(market, guest, cashier));
-        await returnCard(market, guest, cashier);
+        await returnCard(market, guest, cashier, { forcedMethod: "cash" });
       }
       return topups;
     },
@@ -110,7 +110,7 @@ function createFoundCardAct(market, cashier, colleague) {
       const stranger = createScriptedGuest(market, { topupMinor: 30_000 });
       await topUpCard(market, stranger, colleague);
       await replaceLostCard(market, stranger, cashier);
-      return [await returnCard(market, stranger, cashier)];
+      return [await returnCard(market, stranger, cashier, { forcedMethod: "cash" })];
     },
     finishAct: async () => [],
   };

@@ -1,5 +1,6 @@
 import assert from "node:assert/strict";
 import { getDueDepositMinor } from "@naqra/domain/cardFunds";
+import { getDefaultRefundMethod } from "@naqra/domain/refundMethod";
 import { getReturnAmounts } from "../../../mobile/src/utils/returnAmounts.js";
 import { requireSuccess } from "../../support/server/apiClient.js";
 import { addFloat } from "./drawerActions.js";
@@ -92,8 +93,7 @@ export async function replaceLostCard(market, guest, cashier) {
   market.caseNames.push("lost card replaced");
 }
 
-async function createRefund(market, guest, cashier, { payoutMinor, depositMinor }) {
-  const method = guest.prefersCashRefund ? "cash" : guest.method;
+async function createRefund(market, guest, cashier, { payoutMinor, depositMinor, method }) {
   const drawer = market.model.getCashDay().getDrawer(cashier.name);
   while (method === "cash" && drawer.cashMinor < payoutMinor) await addFloat(market, cashier);
   if (method !== guest.method) market.caseNames.push("bank payment refunded in cash");
@@ -106,18 +106,25 @@ async function createRefund(market, guest, cashier, { payoutMinor, depositMinor 
   });
 }
 
-/** Pays what the Return card screen shows. Resolves with the refund, or null without one. */
-export async function returnCard(market, guest, cashier) {
+/**
+ * Pays what the Return card screen shows, by its preselected method unless the guest asks for their
+ * own or the cashier selects `forcedMethod`. Resolves with the refund, or null without one.
+ */
+export async function returnCard(market, guest, cashier, { forcedMethod } = {}) {
   const { model } = market;
-  const { card } = await cashier.client.lookUpCard(guest.card.uid);
+  const venue = getVenueProfile(cashier);
+  const { card, paymentTotals } = await cashier.client.lookUpCard(guest.card.uid);
   const businessDate = model.getCashDay().date;
-  const amounts = getReturnAmounts({ card, venue: getVenueProfile(cashier), businessDate });
+  const amounts = getReturnAmounts({ card, venue, businessDate });
   const { payoutMinor } = amounts;
   const expectedMinor = guest.account.getRefundableMinor();
   const message = `Guest ${guest.number} was offered ${payoutMinor}, expected ${expectedMinor}`;
   assert.equal(payoutMinor, expectedMinor, message);
 
-  const refund = payoutMinor > 0 ? await createRefund(market, guest, cashier, amounts) : null;
+  const defaultMethod = getDefaultRefundMethod({ paymentTotals, amountMinor: payoutMinor, venue });
+  const method = forcedMethod ?? (guest.prefersCashRefund ? defaultMethod : guest.method);
+  const refund =
+    payoutMinor > 0 ? await createRefund(market, guest, cashier, { ...amounts, method }) : null;
   await cashier.submitCardChange({ type: "return", card }, refund);
   if (refund) {
     model.recordPayment(cashier.name, { ...refund, amountMinor: -payoutMinor });

@@ -52,6 +52,30 @@ export async function listHistoryCardIds(database, cardId) {
   return cards.map(({ id }) => id);
 }
 
+/** Sums a card's uncompensated payments. `nonCashMethod` is that of its largest non-cash top-up. */
+export function getPaymentTotals(database, cardId) {
+  return queryRow(
+    database,
+    `WITH payments AS (
+       SELECT type, method, amount_minor, sequence, day_id FROM movements AS payment
+       WHERE card_id = $1 AND type IN ('topup', 'refund') AND NOT EXISTS (
+         SELECT FROM movements WHERE ref_movement_id = payment.id AND venue_id = payment.venue_id
+       )
+     )
+     SELECT
+       coalesce(sum(amount_minor) FILTER (WHERE type = 'topup'), 0)::bigint AS cash_topup_minor,
+       coalesce(sum(amount_minor) FILTER (WHERE type = 'refund'), 0)::bigint AS cash_refund_minor,
+       coalesce(sum(amount_minor) FILTER (WHERE type = 'refund' AND days.status = 'open'), 0)::bigint
+         AS day_cash_refund_minor,
+       (
+         SELECT method FROM payments WHERE type = 'topup' AND method <> 'cash'
+         ORDER BY amount_minor DESC, sequence DESC LIMIT 1
+       ) AS non_cash_method
+     FROM payments JOIN days ON days.id = payments.day_id WHERE method = 'cash'`,
+    [cardId],
+  );
+}
+
 export async function hasAnyCard(database, venueId) {
   const card = await queryRow(
     database,

@@ -36,6 +36,13 @@ export const cardCountsSchema = z.object({
   replaced: z.int(),
 });
 
+const paymentTotalsSchema = z.object({
+  cashTopupMinor: z.int(),
+  cashRefundMinor: z.int(),
+  dayCashRefundMinor: z.int().describe("The part of cashRefundMinor in open days"),
+  nonCashMethod: z.enum(["terminal", "bank_transfer"]).nullable(),
+});
+
 export const cardLookupSchema = z.object({
   card: cardSchema,
   replacementName: z
@@ -43,6 +50,7 @@ export const cardLookupSchema = z.object({
     .nullable()
     .describe("Names the card of replacedBy, except to a stand"),
   movements: z.array(z.union([listedMovementSchema, redactedMovementSchema])),
+  paymentTotals: paymentTotalsSchema.nullable().describe("Null except for an entrance"),
 });
 
 export const cardReplacementSchema = z.object({ card: cardSchema, oldCard: cardSchema });

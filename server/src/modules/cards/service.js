@@ -2,7 +2,7 @@ import { formatCardName } from "@naqra/domain/uid";
 import { ApiError } from "../../errors.js";
 import { listCardMovements } from "../movements/repository.js";
 import { toDeviceMovement } from "../movements/views.js";
-import { findCard, findCardByUid } from "./repository.js";
+import { findCard, findCardByUid, getPaymentTotals } from "./repository.js";
 
 /** `cardId` selects one of the rows of `uid`, which may be a returned one. */
 export async function lookUpCard({ pool }, { venueId, device }, { uid, cardId }) {
@@ -11,13 +11,15 @@ export async function lookUpCard({ pool }, { venueId, device }, { uid, cardId })
   const card = await (cardId ? findCard(pool, venueId, cardId) : findCardByUid(pool, venueId, uid));
   if (card?.uid !== uid) throw new ApiError("unknown_card", { statusCode: 404 });
 
-  const [movements, replacement] = await Promise.all([
+  const [movements, replacement, paymentTotals] = await Promise.all([
     listCardMovements(pool, card.id),
     card.replacedBy && !isStand ? findCard(pool, venueId, card.replacedBy) : null,
+    device.role === "entrance" ? getPaymentTotals(pool, card.id) : null,
   ]);
   return {
     card,
     replacementName: replacement && formatCardName(replacement),
     movements: movements.map((movement) => toDeviceMovement(movement, device)),
+    paymentTotals,
   };
 }
