@@ -57,6 +57,39 @@ describe("a top-up by transfer", () => {
   });
 });
 
+describe("a card with 10.000 paid in cash and 30.000 by terminal", () => {
+  const HINT_TEXT = "Paid by terminal: refund the same way.";
+
+  beforeEach(async () => {
+    ({ venue, card } = await createVenueWithCard());
+    await venue.entrance.bookTopup(card, 30_000, { method: "terminal", slipRef: "771" });
+    await openHomeScreen(venue.entrance);
+    await tapCard(card);
+  });
+
+  test("is refunded whole by terminal by default", async () => {
+    await pressButtons("Refund", "Whole balance: 40.000 JD");
+    await fillFields({ "Slip reference": "R77" });
+
+    await pressButton("Confirm 40.000 JD");
+
+    expect(await getTotals(venue)).toMatchObject({ terminalRefundMinor: 40_000 });
+  });
+
+  test("is refunded in cash if Cash was selected before the amount", async () => {
+    await pressButtons("Refund", "Cash", "Whole balance: 40.000 JD", "Confirm 40.000 JD");
+
+    expect(await getTotals(venue)).toMatchObject({ cashRefundMinor: 40_000 });
+  });
+
+  test("has Terminal preselected and explained on Return card", async () => {
+    await pressButton("Return card");
+
+    expect(screen).toShow(HINT_TEXT);
+    expect(screen.getByRole("radio", { name: "Terminal" })).toBeChecked();
+  });
+});
+
 describe("a cashier who cannot refund", () => {
   beforeEach(async () => {
     ({ venue, card } = await createVenueWithCard());

@@ -31,6 +31,8 @@ export default function PaymentMethodControl({ control, topupMinor = null, isDis
 
   function selectMethod(method) {
     field.onChange(method);
+    // onBlur sets isTouched, so that a later default does not replace the selection.
+    field.onBlur();
     setIsAliasShown(method === "bank_transfer" && topupMinor !== null);
   }
 

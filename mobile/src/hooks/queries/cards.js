@@ -22,8 +22,8 @@ export function useCardSource() {
 }
 
 /**
- * Returns a query for `{ card, replacementName, movements, isOffline }`. It is idle while `uid` is
- * null. `cardId` selects one of the rows of `uid`, which only the server can do.
+ * Returns a query for `{ card, replacementName, movements, paymentTotals, isOffline }`. It is idle
+ * while `uid` is null. `cardId` selects one of the rows of `uid`, which only the server can do.
  */
 export function useCardLookup(uid, cardId) {
   const { cardApi } = useRuntime().services;

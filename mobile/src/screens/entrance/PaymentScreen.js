@@ -2,6 +2,7 @@ import { parseAmount } from "@naqra/domain/amount";
 import { APPROVED } from "@naqra/domain/cardChecks";
 import { getDueDepositMinor, getRefundableBalanceMinor } from "@naqra/domain/cardFunds";
 import { evaluateOfflineOperation, evaluateOperation } from "@naqra/domain/operations";
+import { getDefaultRefundMethod } from "@naqra/domain/refundMethod";
 import { useState } from "react";
 import CardNameBadge from "../../components/cards/CardNameBadge.js";
 import PaymentMethodControl from "../../components/entrance/PaymentMethodControl.js";
@@ -99,7 +100,13 @@ export default function PaymentScreen({ route }) {
     deposit: formatAmountWithSymbol(depositMinor),
     amount: formatAmountWithSymbol(Math.max(amountMinor - depositMinor, 0)),
   });
-  const { control, hasSlip, submitForm } = usePaymentForm((payment) => {
+  const defaultRefundMethod = getDefaultRefundMethod({
+    paymentTotals: lookup.data?.paymentTotals,
+    amountMinor: Math.min(amountMinor, refundableMinor),
+    venue,
+  });
+  const defaultMethod = type === "refund" ? defaultRefundMethod : "cash";
+  const { control, hasSlip, methodHint, submitForm } = usePaymentForm(defaultMethod, (payment) => {
     setConfirmedCard(card);
     submitOperation({ ...operation, ...payment });
   });
@@ -123,7 +130,7 @@ export default function PaymentScreen({ route }) {
         amountMinor={amountMinor}
         amountText={amountText}
         refusalText={refusalText}
-        detailText={depositMinor > 0 ? depositText : null}
+        detailText={depositMinor > 0 ? depositText : methodHint}
         guestText={type === "topup" && isOffline ? t("payment.guestNote") : null}
         slipField={hasSlip && <SlipField control={control} isDisabled={isConfirmed} />}
       />

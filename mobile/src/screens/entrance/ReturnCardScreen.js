@@ -1,4 +1,5 @@
 import { APPROVED, evaluateCardStatus } from "@naqra/domain/cardChecks";
+import { getDefaultRefundMethod } from "@naqra/domain/refundMethod";
 import CardNameBadge from "../../components/cards/CardNameBadge.js";
 import PaymentMethodControl from "../../components/entrance/PaymentMethodControl.js";
 import ReturnSummary from "../../components/entrance/ReturnSummary.js";
@@ -49,7 +50,9 @@ export default function ReturnCardScreen({ navigation, route }) {
     if (spareCard) showToast(t("cardReturn.done"));
   }
 
-  const { control, hasSlip, submitForm } = usePaymentForm((payment) => {
+  const paymentTotals = lookup.data?.paymentTotals;
+  const defaultMethod = getDefaultRefundMethod({ paymentTotals, amountMinor: payoutMinor, venue });
+  const { control, hasSlip, methodHint, submitForm } = usePaymentForm(defaultMethod, (payment) => {
     const refundFields = {
       type: "refund",
       cardUid: card.uid,
@@ -82,6 +85,7 @@ export default function ReturnCardScreen({ navigation, route }) {
     >
       {outcome !== APPROVED && <Notice tone="danger" message={describeError(outcome)} />}
       <ReturnSummary amounts={amounts} />
+      {payoutMinor > 0 && methodHint && <Notice message={methodHint} />}
       {payoutMinor > 0 && <PaymentMethodControl control={control} isDisabled={isConfirmed} />}
       {payoutMinor > 0 && hasSlip && <SlipField control={control} isDisabled={isConfirmed} />}
       <Typography variant="caption" isCentered>

@@ -36,8 +36,20 @@ export const ENTRANCE_SCENARIO = {
     "show-guest": confirmPayment,
     "home-undo": pressControls("common.done"),
     "topup-undone": pressControls("result.undoAmount"),
-    refund: runSteps(
+    "refund-terminal-preselected": runSteps(
       pressControls("result.dismiss"),
+      tapCard(DEMO_CARDS.zeroBalance),
+      pressControls("payment.titles.topup"),
+      typeDigits("150"),
+      pressControls("methods.terminal"),
+      fillField("payment.slipRef", "A124"),
+      confirmPayment,
+      pressControls("common.done"),
+      tapCard(DEMO_CARDS.zeroBalance),
+      pressControls("entrance.refund", "payment.wholeBalance"),
+      waitForText("payment.methodHints.terminal"),
+    ),
+    refund: runSteps(
       tapCard(DEMO_CARDS.lowBalance),
       pressControls("entrance.refund", "payment.wholeBalance"),
     ),
