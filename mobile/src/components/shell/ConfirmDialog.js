@@ -16,7 +16,6 @@ export default function ConfirmDialog() {
   const { title, message, confirmLabel, isDestructive } = confirmation;
   const footer = (
     <>
-      {" "}
       <PillButton
         variant={isDestructive ? "danger" : "primary"}
         label={confirmLabel}
