@@ -52,7 +52,7 @@ export default function PinEntry({ staffMember }) {
   return (
     <>
       <Panel style={styles.panel}>
-        <Typography variant="lead" isCentered>
+        <Typography variant="lead" isCentered isControl numberOfLines={2}>
           {staffMember.name}
         </Typography>
         <View style={styles.entry}>

@@ -12,8 +12,9 @@ export default function DifferencePill({ shifts }) {
   const surplusMinor = sumBy(differences, (differenceMinor) => Math.max(differenceMinor, 0));
   const amount = formatAmountWithSymbol(shortageMinor || surplusMinor);
 
-  if (shortageMinor > 0)
+  if (shortageMinor > 0) {
     return <StatusPill tone="danger" label={t("shift.shortage", { amount })} />;
+  }
   if (surplusMinor > 0) return <StatusPill tone="warning" label={t("shift.surplus", { amount })} />;
   return <StatusPill label={t("day.differences.balanced")} />;
 }

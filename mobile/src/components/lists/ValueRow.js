@@ -14,7 +14,7 @@ export default function ValueRow({ label, amountMinor, value, isTotal }) {
         {label}
       </Typography>
       {value === undefined ? (
-        <Amount amountMinor={amountMinor} size={isTotal ? "metric" : "row"} />
+        <Amount amountMinor={amountMinor} size={isTotal ? "total" : "row"} />
       ) : (
         <Typography variant="strong" style={styles.value}>
           {value}

@@ -28,6 +28,7 @@ export default function CardPrompt({
   isBusy,
   isCompact,
   isPayment,
+  compactTitleVariant = isPayment ? "title" : "badge",
   isRegistration,
   sessionMessage = title,
   startsSession,
@@ -60,7 +61,8 @@ export default function CardPrompt({
       <View style={styles.compactTitle}>
         <NfcIcon size={isPayment ? 28 : 20} color={colors.accent} />
         <Typography
-          variant={isPayment ? "title" : "badge"}
+          variant={compactTitleVariant}
+          isControl
           color={colors.primary}
           isCentered
           style={styles.compactText}

@@ -2,6 +2,7 @@ import NfcIcon from "lucide-react-native/icons/nfc";
 import { ActivityIndicator, StyleSheet, useWindowDimensions, View } from "react-native";
 import Animated from "react-native-reanimated";
 import { theme } from "../../constants/theme.js";
+import { useIsCompactScreen } from "../../hooks/useIsCompactScreen.js";
 import { usePulseStyle } from "../../hooks/usePulseStyle.js";
 import { useTheme } from "../../hooks/useTheme.js";
 
@@ -9,7 +10,8 @@ export default function TapTarget({ isBusy }) {
   const { colors, styles } = useTheme(createStyles);
   const { height } = useWindowDimensions();
   const pulseStyle = usePulseStyle();
-  const diameter = Math.min(232, Math.round(height * 0.27));
+  const isCompact = useIsCompactScreen();
+  const diameter = Math.min(232, Math.round(height * (isCompact ? 0.2 : 0.27)));
 
   return (
     <View style={[styles.target, { width: diameter, height: diameter }]} aria-hidden>

@@ -22,8 +22,8 @@ export default function ResultSummary({ description }) {
   const { height } = useWindowDimensions();
   const isCompact = useIsCompactScreen();
   const iconSize = Math.min(64, Math.round(height / 18));
-  const hasRoomForIcon =
-    height >= TALL_SCREEN_HEIGHT || !(warning || isCompact) || amountRows.length < 2;
+  const isCrowded = amountRows.length >= 2 && (warning || (isCompact && tone === "warning"));
+  const hasRoomForIcon = height >= TALL_SCREEN_HEIGHT || !isCrowded;
 
   return (
     <View style={styles.summary}>
@@ -47,7 +47,11 @@ export default function ResultSummary({ description }) {
           </Typography>
         )}
         {amountMinor !== undefined && (
-          <Amount amountMinor={amountMinor} size="hero" color={foreground} />
+          <Amount
+            amountMinor={amountMinor}
+            size={isCompact && warning ? "headline" : "hero"}
+            color={foreground}
+          />
         )}
       </View>
       {amountRows.length > 0 && (

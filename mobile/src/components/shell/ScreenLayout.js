@@ -19,6 +19,7 @@ export default function ScreenLayout({
   title,
   subtitle,
   hasMenu,
+  hasNameTitle,
   onBack,
   headerEnd,
   offlineMessage,
@@ -42,6 +43,7 @@ export default function ScreenLayout({
         title={title}
         subtitle={subtitle}
         hasMenu={hasMenu}
+        hasNameTitle={hasNameTitle}
         onBack={onBack ?? (canGoBack ? navigation.goBack : undefined)}
         isBusy={isBusy}
         endElement={headerEnd}

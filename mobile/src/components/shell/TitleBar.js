@@ -18,7 +18,15 @@ import FestiveBackdrop from "./FestiveBackdrop.js";
 import MenuPanel from "./MenuPanel.js";
 
 /** Shows a menu button when `hasMenu` is true, and otherwise a back button when `onBack` is set. */
-export default function TitleBar({ title, subtitle, hasMenu, onBack, isBusy, endElement }) {
+export default function TitleBar({
+  title,
+  subtitle,
+  hasMenu,
+  hasNameTitle = hasMenu,
+  onBack,
+  isBusy,
+  endElement,
+}) {
   const { statusBarStyle, styles } = useTheme(createStyles);
   const { t, isRtl } = useLocale();
   const insets = useSafeAreaInsets();
@@ -30,8 +38,8 @@ export default function TitleBar({ title, subtitle, hasMenu, onBack, isBusy, end
   // The bar grows under a long toast, which would otherwise cover the first field.
   const toastHeight = useOverlay((overlay) => (overlay.toast ? overlay.toastHeight : 0));
   const color = isFestive ? theme.festive.foreground : undefined;
-  // A home screen is titled with names, which must not push its keys off the screen.
-  const lineCount = hasMenu ? 1 : 2;
+  // Long names must not push the keys off the screen.
+  const lineCount = hasNameTitle ? 1 : 2;
 
   return (
     <View

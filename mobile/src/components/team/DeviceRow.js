@@ -15,6 +15,13 @@ function useIsOutdated({ appVersion, revokedAt }) {
   return isAppOutdated(appVersion, ownAppVersion) || isAppOutdated(appVersion, minimumAppVersion);
 }
 
+/** Returns a function that gives the text by which a search finds a device. */
+export function useDeviceSearchText() {
+  const { formatDeviceNumber, formatStandName } = useFormatters();
+  return ({ number, standName, label, lastStaffName }) =>
+    [formatDeviceNumber(number), formatStandName(standName), label, lastStaffName].join(" ");
+}
+
 export default function DeviceRow({ device, isOwnDevice, onPress }) {
   const { t } = useLocale();
   const { formatDeviceNumber, formatStandName, formatTime, joinParts } = useFormatters();

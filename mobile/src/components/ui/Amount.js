@@ -4,11 +4,12 @@ import { useFormatters } from "../../hooks/useFormatters.js";
 import { useTheme } from "../../hooks/useTheme.js";
 import Typography from "./Typography.js";
 
-const FONT_SIZES = { row: 16, metric: 22, headline: 36, hero: 56 };
-const SYMBOL_SIZES = { row: 13, metric: 14, headline: 18, hero: 22 };
+const FONT_SIZES = { row: 16, total: 22, metric: 22, headline: 36, hero: 56 };
+const SYMBOL_SIZES = { row: 13, total: 14, metric: 14, headline: 18, hero: 22 };
+const MAX_FONT_SCALES = { row: theme.maxFontScale, total: theme.maxControlFontScale };
 
 // The number of characters that fit at full size on a 360-point screen. Longer amounts shrink.
-const MAX_CHARACTER_COUNTS = { row: 20, metric: 10, headline: 12, hero: 8 };
+const MAX_CHARACTER_COUNTS = { row: 20, total: 20, metric: 10, headline: 12, hero: 8 };
 
 const REFERENCE_WINDOW_WIDTH = 360;
 // The padding and the currency symbol, which do not shrink with the window.
@@ -43,7 +44,7 @@ export default function Amount({
   // Independent of the shrunken fontSize, so the keys below do not move during typing.
   const lineHeight = Math.round(FONT_SIZES[size] * 1.2);
   const symbolSize = SYMBOL_SIZES[size];
-  const maxFontScale = size === "row" ? theme.maxFontScale : 1;
+  const maxFontScale = MAX_FONT_SCALES[size] ?? 1;
 
   return (
     <View style={styles.row} accessible>

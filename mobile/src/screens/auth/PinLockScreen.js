@@ -62,6 +62,7 @@ export default function PinLockScreen({ navigation }) {
 
   return (
     <ScreenLayout
+      hasNameTitle
       title={role === "stand" && profile ? profile.stand.name : t(`deviceRoles.${role}`)}
       subtitle={
         profile && joinParts(formatDeviceNumber(profile.device?.number), profile.venue.name)

@@ -13,7 +13,7 @@ export default function UpdateRequiredScreen({ appVersion, minimumAppVersion }) 
   return (
     <ScreenLayout title={t("app.name")} subtitle={venue?.name}>
       <EmptyNotice icon={DownloadIcon} title={t("update.title")} message={t("update.message")} />
-      <Panel>
+      <Panel hasRows>
         <ValueRow label={t("update.installedVersion")} value={appVersion} />
         <ValueRow label={t("update.minimumVersion")} value={minimumAppVersion} />
       </Panel>

@@ -162,7 +162,7 @@ export default function EntranceHomeScreen({ navigation }) {
         <CardPrompt
           title={uid ? t("reader.tapAnother") : t("reader.tapCard")}
           sessionMessage={t("reader.tapCard")}
-          isCompact={Boolean(uid) || hasCardChanges}
+          isCompact={Boolean(uid) || hasCardChanges || venue.isSuspended}
           isBusy={isPending}
           // A failed iPhone session delivers no read, although the next guest may have tapped.
           onReadError={deselectCard}

@@ -52,6 +52,7 @@ export default function ArmedScreen({ navigation, route }) {
 
   return (
     <ScreenLayout
+      hasNameTitle
       title={stand.name}
       subtitle={t("keypad.seller", { name: staffMember.name })}
       footer={

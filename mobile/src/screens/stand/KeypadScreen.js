@@ -72,6 +72,7 @@ export default function KeypadScreen({ navigation }) {
         {isQuickArmed ? (
           <SalePrompt
             isCompact
+            compactTitleVariant={isCompact ? "lead" : "title"}
             offersTip={tipsAllowed}
             amountMinor={amountMinor}
             isBusy={isBusy}

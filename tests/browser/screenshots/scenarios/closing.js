@@ -69,5 +69,7 @@ export const UNCLOSED_VENUE_SCENARIO = {
     dialog: pressControls("day.override", "earlierDays.close"),
     closed: runSteps(pressControls("day.confirm"), waitForText("day.notCounted")),
     "closed-day": runSteps(pressControls("days.statuses.closed"), waitForText("day.reversals")),
+    "device-list": openScreen("team.title"),
+    "stand-list": openScreen("stands.title"),
   },
 };

@@ -114,7 +114,7 @@ export const FAILURE_SCENARIO = {
       pressControls("settingNames.festiveTheme", "common.save"),
     ),
     crash: runSteps(
-      pressControls("common.back", "discard.confirm"),
+      pressControls("common.back", "discard.unknownConfirm"),
       callControl("setNetworkMode", "online"),
       stubResponse("/days/*", { status: 200, json: {} }),
       openScreen("days.title", "days.statuses.open"),
