@@ -1,6 +1,5 @@
 import axios from "axios";
 import appConfig from "../../mobile/app.json";
-import appJson from "../../mobile/app.json";
 import { createFakeAdapters } from "../fakes/createFakeAdapters.js";
 import BrowserAppFrame, { setLayoutDirection } from "./BrowserAppFrame.js";
 import { confineModalsToFrame } from "./confineModalsToFrame.js";
