@@ -25,6 +25,8 @@ function createOperationContext({ serverClock, profile }, { operation, target })
 export function cacheCard({ cardCache }, card) {
   // A returned row does not hold its UID, and a deleted spare has no later row to replace it.
   if (card.returnedAt) return;
+  // The spare of a delayed response may have been deleted since, so only a sync adds a spare.
+  if (card.status === "spare" && !cardCache.findCard(card.uidHash)) return;
   tryWrite(() => cardCache.saveRows([toCacheRow(card)]));
 }
 

@@ -35,10 +35,12 @@ function buildSyncRequest(state) {
   };
 }
 
-/** True after the server was restored from a backup, which lacks the newest cached cards. */
-function isCardCacheObsolete({ profile }, { venue }) {
+/** True when the cache may hold a card that the server lacks, after a restore or a deletion. */
+function isCardCacheObsolete({ profile, cardCache }, { venue }) {
   const knownVenue = profile.getValue()?.venue;
-  return Boolean(venue && knownVenue) && venue.cardCacheId !== knownVenue.cardCacheId;
+  // An interrupted first sync saved its cards without the profile that holds their cardCacheId.
+  if (!knownVenue) return cardCache.getCheckpoint().cursor !== null;
+  return Boolean(venue) && venue.cardCacheId !== knownVenue.cardCacheId;
 }
 
 /**
@@ -78,9 +80,8 @@ export async function syncOnce(state, { syncApi, appVersion, getDeviceId }) {
   } else {
     standDay.addSyncedOperations(request.operations);
   }
-  if (areCardsUsable) saveCardsAndDequeue(state, request.operations, response);
-
   const needsAllCards = isCardCacheObsolete(state, response);
+  if (areCardsUsable) saveCardsAndDequeue(state, request.operations, response);
   if (needsAllCards) cardCache.clearCache();
 
   if (response.venue) profile.saveValue(pick(response, PROFILE_KEYS));

@@ -82,7 +82,10 @@ describe("clearVenueData", () => {
 
     await stand.restartApp();
 
-    expect(stand.listRequestBodies("/sync")).toMatchObject([{ cardCursor: null }]);
+    expect(stand.listRequestBodies("/sync")).toMatchObject([
+      { cardCursor: null },
+      { cardCursor: null },
+    ]);
   });
 
   test("is not undone by the sync response of the previous binding", async () => {

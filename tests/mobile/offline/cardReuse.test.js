@@ -35,3 +35,33 @@ test("the void of a top-up on a deleted spare does not cache that spare", async 
     code: "card_not_cached",
   });
 });
+
+test("a delayed refusal does not cache a spare that a sync has since removed", async () => {
+  const { server, card, stand } = await createVenueWithSpare();
+  stand.transport = async (callServer) => {
+    const response = await callServer();
+    server.deleteCard(card);
+    await stand.reconnectNetwork();
+    return response;
+  };
+
+  await stand.submitCharge(1000);
+  stand.disconnectNetwork();
+
+  await expect(stand.client.lookUpCard(card.uid)).rejects.toMatchObject({
+    code: "card_not_cached",
+  });
+});
+
+test("a sync discards cards that were cached without their profile", async () => {
+  const { server, card, stand } = await createVenueWithSpare();
+  for (const path of stand.listRecordPaths("profile")) stand.files.delete(path);
+  server.deleteCard(card);
+
+  await stand.restartApp();
+  stand.disconnectNetwork();
+
+  await expect(stand.client.lookUpCard(card.uid)).rejects.toMatchObject({
+    code: "card_not_cached",
+  });
+});
