@@ -190,11 +190,11 @@ export function toUnexplainedLateCash(lateMovements) {
 /** Returns `{ staffId, amountMinor, movementIds }` for each cashier with unexplained late cash. */
 export function listUnexplainedCashByStaff(lateMovements) {
   const movements = listUnexplainedMovements(omitSplitCash(lateMovements));
-  return Object.entries(groupBy(movements, ({ reportingStaffId }) => reportingStaffId)).map(
-    ([staffId, staffMovements]) => ({
+  return Object.entries(groupBy(movements, ({ reportingStaffId }) => reportingStaffId))
+    .map(([staffId, staffMovements]) => ({
       staffId,
       amountMinor: sumUnexplainedCash(staffMovements),
       movementIds: staffMovements.map(({ id }) => id),
-    }),
-  );
+    }))
+    .filter(({ amountMinor }) => amountMinor !== 0);
 }
