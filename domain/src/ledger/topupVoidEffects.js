@@ -9,7 +9,15 @@ function getRestoredValidUntil(ledger, card, topup) {
   const renewals = listFullReplacementChain(ledger, topup.cardId)
     .flatMap(({ id }) => listCardMovements(ledger, id))
     .filter(({ type }) => type === "topup" || type === "promo_grant");
-  const voidedTopups = takeRightWhile(renewals, ({ id }) => ledger.compensatedMovementIds.has(id));
+
+  // A corrected top-up keeps its position, and is in effect for as long as its correction is.
+  function isVoided({ id }) {
+    const correction = renewals.find(({ correctedMovementId }) => correctedMovementId === id);
+    return correction ? isVoided(correction) : ledger.compensatedMovementIds.has(id);
+  }
+
+  const originalRenewals = renewals.filter(({ correctedMovementId }) => !correctedMovementId);
+  const voidedTopups = takeRightWhile(originalRenewals, isVoided);
   const firstVoidedTopup = voidedTopups.find(({ previousCard }) => previousCard);
   return (firstVoidedTopup?.previousCard ?? card).validUntil;
 }

@@ -74,6 +74,18 @@ test("a correction keeps the deposit, the free credit and validUntil", async () 
   assertFields(body.card, { balanceMinor: 7500, depositMinor: 1000, promoMinor: 2000, validUntil });
 });
 
+test("a void restores validUntil after an earlier top-up was corrected", async () => {
+  const fixture = await createVenueWithTypo();
+  const { validUntil } = await fixture.venue.getCard(fixture.card);
+  clock.advanceTime(DAY_MS);
+  const laterTopup = await fixture.entrance.bookTopup(fixture.card, 5000);
+  await correctTopup(fixture, 10_000);
+
+  const { body } = await fixture.manager.sendCompensation("topup_void", laterTopup);
+
+  assertFields(body.card, { balanceMinor: 6500, validUntil });
+});
+
 test("a correction to 0 is the void alone, and may leave a debt", async () => {
   const fixture = await createVenueWithTypo({ depositMinor: 1000 });
 
