@@ -16,7 +16,7 @@ export function createEntranceStore() {
   return createStore((set, get) => ({
     ...EMPTY_SELECTION,
 
-    recordTap: (uid) => set({ lastTappedUid: uid, selectedUid: uid }),
+    recordTap: (uid) => set({ lastTappedUid: uid, selectedUid: uid, noticeCode: null }),
     deferTap: () => set({ isTapDeferred: true }),
     completeTap: (noticeCode) => set({ isTapDeferred: false, noticeCode }),
     deselectCard: () => set({ selectedUid: null, noticeCode: null }),

@@ -37,7 +37,7 @@ test("By person shows replacements, and corrections as a share of sales", async 
   await openMenuItem("Activity log");
   await pressButton("By person");
 
-  expect(screen).toShow("200% of 10.000 JD taken", "Cards replaced: 1", "10.000");
+  expect(screen).toShow("200% of 10.000 JD in takings", "Cards replaced: 1", "10.000");
 });
 
 test("Changes can be filtered", async () => {

@@ -179,14 +179,14 @@ describe("the activity log", () => {
     expect(screen).toShow(
       "Samir",
       "Thursday 7 January · Mulled Drinks",
-      "100% of 1.500 JD taken",
+      "100% of 1.500 JD in takings",
       "Undos: 1",
       "1.500",
     );
     expect(screen).toShow(
       "Elias",
       "Thursday 7 January · Main Gate",
-      "20% of 10.000 JD taken",
+      "20% of 10.000 JD in takings",
       "Refunds: 1",
       "2.000",
     );

@@ -76,7 +76,7 @@ export default function CardPrompt({
   function renderTapTarget() {
     return (
       <>
-        <TapTarget isBusy={isBusy} />
+        {!(needsSession && errorText) && <TapTarget isBusy={isBusy} />}
         <View>
           <Typography variant="title" isCentered>
             {isBusy ? t("common.oneMoment") : title}

@@ -118,12 +118,19 @@ export default function PaymentScreen({ route }) {
       headerEnd={<CardNameBadge card={card} />}
       offlineMessage={type === "topup" ? offlineTopupText : undefined}
       footer={
-        <PillButton
-          label={t("payment.confirm", { amount: formatAmountWithSymbol(amountMinor) })}
-          isDisabled={amountMinor === 0 || Boolean(refusalText) || isWholeBalanceLoading}
-          isLoading={isPending}
-          onPress={submitForm}
-        />
+        <>
+          <PaymentMethodControl
+            control={control}
+            topupMinor={type === "topup" ? amountMinor : null}
+            isDisabled={isConfirmed}
+          />
+          <PillButton
+            label={t("payment.confirm", { amount: formatAmountWithSymbol(amountMinor) })}
+            isDisabled={amountMinor === 0 || Boolean(refusalText) || isWholeBalanceLoading}
+            isLoading={isPending}
+            onPress={submitForm}
+          />
+        </>
       }
     >
       <PaymentSummary
@@ -141,11 +148,6 @@ export default function PaymentScreen({ route }) {
         onSelect={handlePreset}
       />
       <NumberPad onKey={pressKey} isDisabled={isConfirmed} />
-      <PaymentMethodControl
-        control={control}
-        topupMinor={type === "topup" ? amountMinor : null}
-        isDisabled={isConfirmed}
-      />
     </ScreenLayout>
   );
 }

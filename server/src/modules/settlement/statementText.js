@@ -3,7 +3,7 @@ export const STATEMENT_TEXT = {
     title: "كشف حساب",
     range: "الفترة",
     currency: "العملة",
-    cardSales: "مبيعات البطاقات",
+    cardSales: "المبيعات بالبطاقة",
     commission: "العمولة",
     commissionPercent: "نسبة العمولة %",
     tips: "الإكراميات",

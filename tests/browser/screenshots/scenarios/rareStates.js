@@ -32,8 +32,8 @@ function addReconciliationTerms({ page }) {
     const response = await route.fetch();
     const json = await response.json();
     Object.assign(json.reconciliation, {
-      promoMinor: 90_000,
-      depositMinor: 64_000,
+      promoMinor: json.reconciliation.promoMinor + 90_000,
+      depositMinor: json.reconciliation.depositMinor + 64_000,
       writeOffMinor: 26_000,
       forfeitedDepositMinor: 7000,
     });
