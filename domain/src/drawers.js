@@ -58,6 +58,11 @@ function sumDrawerTotals({ groups, entries, lateMovements }) {
   };
 }
 
+/** Returns the `totals` of `getDrawer`, which need neither `counts` nor `movements`. */
+export function getDrawerTotals(dayCash, staffId) {
+  return sumDrawerTotals(selectDrawerCash({ ...dayCash, counts: [], movements: [] }, staffId));
+}
+
 /** Returns one list for each ended shift: its first count, followed by its recounts. */
 function listCountChains(counts) {
   const chains = [];

@@ -63,10 +63,14 @@ export function listStaffCorrections(database, venueId, offset) {
        FROM movements JOIN days ON days.id = day_id
        WHERE movements.venue_id = $1 AND type = 'transfer_in'
        GROUP BY 1, 2
+     ), rows_through_page AS (
+       -- Dates older than these rows are after the page, so they need no sales and no rank.
+       SELECT DISTINCT date, staff_id FROM totals ORDER BY date DESC LIMIT $2::bigint + $3::bigint
      ), sales AS (
        SELECT date, staff_id, sum(amount_minor)::bigint AS sales_minor
        FROM day_totals JOIN days ON days.id = day_id
        WHERE venue_id = $1 AND type IN ('charge', 'topup')
+         AND date >= (SELECT min(date) FROM rows_through_page)
        GROUP BY 1, 2
      ), page AS (
        SELECT
@@ -77,6 +81,7 @@ export function listStaffCorrections(database, venueId, offset) {
              sum(amount_minor) DESC, staff.sequence
          ) AS rank
        FROM totals LEFT JOIN sales USING (date, staff_id) JOIN staff ON staff.id = staff_id
+       WHERE date >= (SELECT min(date) FROM rows_through_page)
        GROUP BY date, staff_id, staff.id, sales_minor
        ORDER BY rank OFFSET $2 LIMIT $3
      )

@@ -1,6 +1,7 @@
 import { listAlerts } from "@naqra/domain/alerts";
 import { CASH_REFUND_TOLERANCE_MINOR } from "@naqra/domain/alerts/refundAlerts";
 import { sortBy, uniq, uniqBy } from "es-toolkit";
+import { toDayStaff } from "../days/closedNames.js";
 import { findMovementDevices } from "../devices/repository.js";
 import { listStaff } from "../staff/repository.js";
 import {
@@ -26,13 +27,14 @@ export async function loadAlertMovements(client, venue, dayIds) {
 
 /**
  * Returns the alerts of `dayIds`, given their `lateMovements`, `revokedDevices` and the `movements`
- * of `loadAlertMovements`. `staff` gives the names, and defaults to the current ones. `client` reads
- * a snapshot.
+ * of `loadAlertMovements`. Staff names are those of `day`, or the current ones without it. `client`
+ * reads a snapshot.
  */
-export async function loadAlerts(client, venue, { staff, ...records }) {
+export async function loadAlerts(client, venue, { day, ...records }) {
   const alerts = listAlerts({ ...records, currency: venue.currency });
   if (alerts.length === 0) return [];
-  const namedStaff = staff ?? (await listStaff(client, venue.id));
+  const staff = await listStaff(client, venue.id, { ids: alerts.map(({ staffId }) => staffId) });
+  const namedStaff = day ? await toDayStaff(client, day, staff) : staff;
   const movementIds = alerts.flatMap((alert) => alert.movementIds);
   const devicesByMovementId = await findMovementDevices(client, venue.id, movementIds);
   return alerts.map((alert) => ({

@@ -36,10 +36,12 @@ export function listRefundedCardMovements(database, venueId, { dayIds, tolerance
          'deposit_return_void', 'transfer_in')
        AND card_id = ANY(ARRAY(
          SELECT card_id FROM movements
+         WHERE venue_id = $1 AND day_id = ANY($2) AND type = 'refund' AND method = 'cash'
+         GROUP BY card_id HAVING sum(amount_minor) > $3
+         UNION ALL
+         SELECT card_id FROM movements
          WHERE venue_id = $1 AND day_id = ANY($2) AND type = 'refund'
-         GROUP BY card_id
-         HAVING sum(amount_minor) FILTER (WHERE method = 'cash') > $3
-           OR card_id IN (
+           AND card_id IN (
              SELECT card_id FROM movements
              WHERE venue_id = $1 AND (type = 'transfer_in' OR is_balance_renewal)
            )

@@ -1,6 +1,8 @@
 import { isDeviceSynced, isRevokedBeforeSync } from "@naqra/domain/deviceReadiness";
 import { compareNames } from "@naqra/domain/text";
-import { memoize, partition, pick } from "es-toolkit";
+import { millisecondsInMinute } from "date-fns/constants";
+import { keyBy, memoize, partition, pick } from "es-toolkit";
+import { buildFilterSql } from "../../database/buildFilterSql.js";
 import { queryRows } from "../../database/query.js";
 import { getVenueBusinessDate } from "../../lib/venueTime.js";
 
@@ -17,15 +19,22 @@ const LISTED_FIELDS = [
 ];
 
 /** Returns the stand and entrance devices, revoked ones included. The longest queue is first. */
-async function listSellingDevices(database, venueId, { isRevokedOnly = false } = {}) {
+async function listSellingDevices(database, venueId, { ids, isRevoked } = {}) {
+  const { filterSql, values } = buildFilterSql([venueId], {
+    "devices.id = ANY(?)": ids,
+    "(revoked_at IS NOT NULL) = ?": isRevoked,
+  });
   const devices = await queryRows(
     database,
-    `SELECT devices.*, stands.name AS stand_name, staff.name AS last_staff_name
+    `SELECT
+       devices.id, devices.role, number, label, last_staff_id, first_bound_at, last_sync_at,
+       queued_operation_count, revoked_at, is_signed_out,
+       stands.name AS stand_name, staff.name AS last_staff_name
      FROM devices
      JOIN stands ON stands.id = devices.stand_id
      LEFT JOIN staff ON staff.id = last_staff_id
-     WHERE devices.venue_id = $1 AND (revoked_at IS NOT NULL OR NOT $2) ORDER BY number`,
-    [venueId, isRevokedOnly],
+     WHERE devices.venue_id = $1 AND ${filterSql} ORDER BY number`,
+    values,
   );
   return devices.sort(
     (first, second) =>
@@ -45,7 +54,10 @@ function isRevokedBeforeDay({ revokedAt }, { previousClosedAt }) {
  */
 export async function loadDeviceReadiness(database, { venue, syncedSince, nowMs }) {
   const devices = await listSellingDevices(database, venue.id);
-  const getBusinessDate = memoize((timeMs) => getVenueBusinessDate(venue, timeMs));
+  // A business date starts on a whole minute.
+  const getBusinessDate = memoize((timeMs) => getVenueBusinessDate(venue, timeMs), {
+    getCacheKey: (timeMs) => Math.floor(timeMs / millisecondsInMinute),
+  });
   const isReady = (device, day) =>
     isRevokedBeforeDay(device, day) ||
     isDeviceSynced(device, { day, syncedSince, nowMs, getBusinessDate });
@@ -61,22 +73,26 @@ export async function loadDeviceReadiness(database, { venue, syncedSince, nowMs 
   };
 }
 
-/** Returns the devices that a closed day skipped, as they were then: a new binding changes a row. */
-function listDevicesAtClose(devices, { skippedDevices }) {
-  return devices.flatMap((device) => {
-    const skippedDevice = skippedDevices?.find(({ id }) => id === device.id);
-    return skippedDevice
-      ? { ...device, revokedAt: null, isSignedOut: false, ...skippedDevice }
-      : [];
-  });
+/** Returns a closed day's revoked skipped devices as they were then: a new binding changes a row. */
+async function listRevokedDevicesAtClose(database, { venueId, skippedDevices }) {
+  const revokedDevices = skippedDevices.filter(({ revokedAt }) => revokedAt);
+  const revokedDevicesById = keyBy(revokedDevices, ({ id }) => id);
+  const ids = Object.keys(revokedDevicesById);
+  const devices = await listSellingDevices(database, venueId, { ids });
+  return devices.map((device) => ({
+    ...device,
+    isSignedOut: false,
+    ...revokedDevicesById[device.id],
+  }));
 }
 
 /** Returns the devices that were revoked while `day` was open and before they had synced it. */
 export async function listRevokedDevices(database, { venue, day }) {
   const getBusinessDate = (timeMs) => getVenueBusinessDate(venue, timeMs);
-  const isOpen = day.status === "open";
-  const currentDevices = await listSellingDevices(database, venue.id, { isRevokedOnly: isOpen });
-  const dayDevices = isOpen ? currentDevices : listDevicesAtClose(currentDevices, day);
+  const dayDevices =
+    day.status === "open"
+      ? await listSellingDevices(database, venue.id, { isRevoked: true })
+      : await listRevokedDevicesAtClose(database, day);
   const devices = dayDevices.filter(
     (device) =>
       isRevokedBeforeSync(device, { day, getBusinessDate }) && !isRevokedBeforeDay(device, day),

@@ -6,9 +6,12 @@ import { queryRow, queryRows } from "../../database/query.js";
  * Returns the totals of `dayIds` as groups for the functions of `@naqra/domain/dayTotals`.
  * `groupColumns` holds day_totals column names and never comes from a request.
  */
-export function listTotalGroups(database, { dayIds, standId, groupColumns }) {
+export function listTotalGroups(database, { dayIds, standId, reportingStaffIds, groupColumns }) {
   const columns = [...groupColumns, "type", "method", "is_received_after_close"].join(", ");
-  const { filterSql, values } = buildFilterSql([dayIds], { "stand_id = ?": standId });
+  const { filterSql, values } = buildFilterSql([dayIds], {
+    "stand_id = ?": standId,
+    "reporting_staff_id = ANY(?)": reportingStaffIds,
+  });
   return queryRows(
     database,
     `SELECT

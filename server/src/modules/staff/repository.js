@@ -22,12 +22,14 @@ export function findStaffMember(database, venueId, staffId) {
   ]);
 }
 
-export async function listStaff(database, venueId) {
+/** Each filter is optional. */
+export async function listStaff(database, venueId, { ids, role } = {}) {
+  const { filterSql, values } = buildFilterSql([venueId], { "id = ANY(?)": ids, "role = ?": role });
   const staff = await queryRows(
     database,
     `SELECT ${STAFF_COLUMNS}, (SELECT name FROM stands WHERE id = stand_id) AS stand_name
-     FROM staff WHERE venue_id = $1 ORDER BY sequence`,
-    [venueId],
+     FROM staff WHERE venue_id = $1 AND ${filterSql} ORDER BY sequence`,
+    values,
   );
   return staff.sort((first, second) => compareNames(first.standName, second.standName));
 }
