@@ -124,15 +124,22 @@ program
   .option("--time-zone <zone>", "default: by currency", createParser(timeZoneSchema))
   .action(createAction(runCreateVenue));
 
-program.command("list-venues").description("list every venue with its recent sales and active devices").action(createAction(runListVenues));
+program
+  .command("list-venues")
+  .description("list every venue with its recent sales and active devices")
+  .action(createAction(runListVenues));
 
-addAccountCommand("reset-password", "set a password from a prompt or standard input").action(createAction(runResetPassword));
+addAccountCommand("reset-password", "set a password from a prompt or standard input").action(
+  createAction(runResetPassword),
+);
 
 addAccountCommand("change-email", "change an account's sign-in email")
   .requiredOption("--new-email <email>", "new sign-in email", createParser(emailSchema))
   .action(createAction(runChangeEmail));
 
-addAccountCommand("suspend-venue", "refuse top-ups, free credit and new devices").action(createAction(runSuspendVenue));
+addAccountCommand("suspend-venue", "refuse top-ups, free credit and new devices").action(
+  createAction(runSuspendVenue),
+);
 
 addAccountCommand("resume-venue", "end a suspension").action(createAction(runResumeVenue));
 

@@ -24,7 +24,9 @@ async function listValues(text) {
 }
 
 test("every table is exported or excluded", async () => {
-  const tableNames = await listValues("SELECT tablename FROM pg_tables WHERE schemaname = 'public'");
+  const tableNames = await listValues(
+    "SELECT tablename FROM pg_tables WHERE schemaname = 'public'",
+  );
 
   assert.deepEqual(
     [...Object.keys(EXPORTED_TABLES), ...EXCLUDED_TABLE_NAMES].sort(),
