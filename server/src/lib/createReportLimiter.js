@@ -4,7 +4,7 @@ import { ApiError } from "../errors.js";
 
 // The pool has 10 connections, so most of them stay available for sales.
 const MAX_CONNECTIONS = 4;
-const MAX_CONNECTIONS_PER_VENUE = 2;
+const MAX_CONNECTIONS_PER_VENUE = 1;
 export const MAX_VENUE_REPORT_COUNT = 200;
 
 /** Limits the database connections that reports hold, for each venue and in total. */
