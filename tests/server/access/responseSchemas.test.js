@@ -41,7 +41,7 @@ describe("the OpenAPI document", () => {
       Object.keys(responses.default.content["application/json"].schema.properties).join(),
     );
 
-    assert.deepEqual(new Set(errorFields), new Set(["code,message,card"]));
+    assert.deepEqual(new Set(errorFields), new Set(["code,message,card,isStaffDisabled"]));
   });
 
   test("describes a /live message with the fields of GET /dashboard", () => {
