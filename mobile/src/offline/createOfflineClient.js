@@ -1,7 +1,7 @@
 import { hashUid } from "@naqra/domain/uid";
 import { AppError, RequestError, StorageError } from "../lib/errors.js";
 import { createSyncScheduler } from "./createSyncScheduler.js";
-import { cacheCard, findLocalCard, toQueuedMovements } from "./localCard.js";
+import { cacheCard, findLocalCard, prepareCardCaching, toQueuedMovements } from "./localCard.js";
 import { openCardChanges } from "./openCardChanges.js";
 import { openOfflineState } from "./openOfflineState.js";
 import { getEntryCardUid } from "./openOperationQueue.js";
@@ -110,10 +110,11 @@ export function createOfflineClient({
 
   async function lookUpCard(uid) {
     if (connectivity.isOffline()) return lookUpLocalCard(uid);
+    const cacheResponseCard = prepareCardCaching(state);
     try {
       const { card, replacementName, movements, paymentTotals } = await cardApi.lookUpCard(uid);
       if (!card) throw new RequestError("no_connection");
-      cacheCard(state, card);
+      cacheResponseCard(card);
       return { card, replacementName, movements, paymentTotals, isOffline: false };
     } catch (error) {
       if (!(error instanceof RequestError) || error.isRefusal) throw error;

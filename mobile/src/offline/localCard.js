@@ -25,9 +25,19 @@ function createOperationContext({ serverClock, profile }, { operation, target })
 export function cacheCard({ cardCache }, card) {
   // A returned row does not hold its UID, and a deleted spare has no later row to replace it.
   if (card.returnedAt) return;
-  // The spare of a delayed response may have been deleted since, so only a sync adds a spare.
-  if (card.status === "spare" && !cardCache.findCard(card.uidHash)) return;
   tryWrite(() => cardCache.saveRows([toCacheRow(card)]));
+}
+
+/**
+ * Call before a request. Returns `cacheCard` for its response, which caches nothing once the
+ * venue's `cardCacheId` has changed, because the card may have been deleted meanwhile.
+ */
+export function prepareCardCaching(state) {
+  const getCacheId = () => state.profile.getValue()?.venue.cardCacheId;
+  const cacheId = getCacheId();
+  return function cacheResponseCard(card) {
+    if (getCacheId() === cacheId) cacheCard(state, card);
+  };
 }
 
 /** Returns `card` as it is after the operation of `entry`. */

@@ -4,23 +4,24 @@ import { RequestError } from "../lib/errors.js";
 import { createCancelDecision, createFinalDecision, createQueuedDecision } from "./decisions.js";
 import {
   applyEntryToCard,
-  cacheCard,
   evaluateEntry,
   findLocalCard,
   isEntryWithinAllowance,
+  prepareCardCaching,
 } from "./localCard.js";
 
 /** Returns the decision for the server's response, or null without a response. */
 async function decideOnline(state, movementApi, submission) {
+  const cacheResponseCard = prepareCardCaching(state);
   try {
     const { card } = await movementApi.postOperation(submission.operation);
-    cacheCard(state, card);
+    cacheResponseCard(card);
     state.standDay.addBookedEntry(submission, card);
     return createFinalDecision(submission, { card });
   } catch (error) {
     if (!(error instanceof RequestError)) throw error;
     if (!error.isRefusal) return null;
-    if (error.card) cacheCard(state, error.card);
+    if (error.card) cacheResponseCard(error.card);
     return createFinalDecision(submission, { errorCode: error.code, card: error.card });
   }
 }
