@@ -2,6 +2,7 @@ import { toCacheRow } from "@naqra/domain/cacheRow";
 import { sumStandTotals } from "@naqra/domain/dayTotals";
 import { isSyncFailure } from "@naqra/domain/ledger/applyOperation";
 import { isDeviceTimeBehind } from "@naqra/domain/ledger/bookingDay";
+import { isDeviceTimeAhead } from "@naqra/domain/ledger/earliestTime";
 import { toPublicMovement } from "@naqra/domain/ledger/publicMovement";
 import { operationSchema } from "@naqra/domain/schemas/operation";
 import { toStandDayMovements, STAND_DAY_MOVEMENT_COUNT } from "@naqra/domain/standDay";
@@ -30,14 +31,14 @@ function getCard({ ledger, movements }, uid) {
   return { status: 200, body: { card, movements: history.reverse().map(toPublicMovement) } };
 }
 
-function bookQueuedOperation(state, { device, isDeviceClockBehind }, operation) {
+function bookQueuedOperation(state, caller, operation) {
   const parsedOperation = operationSchema.safeParse(operation).data;
   const result = parsedOperation
-    ? state.bookOperation(parsedOperation, { device, isQueued: true, isDeviceClockBehind })
+    ? state.bookOperation(parsedOperation, { ...caller, isQueued: true })
     : { status: "rejected", code: "invalid_input" };
   if (isSyncFailure(operation, result)) {
     const failure = { operation, status: result.status, code: result.code };
-    state.syncFailuresByKey.set(JSON.stringify([device.id, operation]), failure);
+    state.syncFailuresByKey.set(JSON.stringify([caller.device.id, operation]), failure);
   }
   return result;
 }
@@ -85,11 +86,14 @@ function getStandDayUpdate({ ledger, movements, clock }, { stand }, knownHash) {
 }
 
 function postSync(state, { device }, request) {
-  const { operations, cardCursor, cardLimit, profileHash, standDayHash, deviceTimeMs } = request;
-  const isDeviceClockBehind = isDeviceTimeBehind({ receivedAtMs: state.clock.now(), deviceTimeMs });
-  const results = operations.map((operation) =>
-    bookQueuedOperation(state, { device, isDeviceClockBehind }, operation),
-  );
+  const { operations, cardCursor, cardLimit, profileHash, standDayHash } = request;
+  const clockReading = { ...request, receivedAtMs: state.clock.now() };
+  const caller = {
+    device,
+    isDeviceClockBehind: isDeviceTimeBehind(clockReading),
+    isDeviceClockAhead: isDeviceTimeAhead(clockReading),
+  };
+  const results = operations.map((operation) => bookQueuedOperation(state, caller, operation));
   const touchedCards = results.map(({ card }) => card).filter((card) => card && !card.returnedAt);
   const body = {
     results: results.map(({ status }, index) => ({ id: operations[index].id, status })),

@@ -75,6 +75,13 @@ testInvariant(
   },
 );
 
+testInvariant("no operation has reached a later guest without a review", ({ outcomes }) => {
+  assert.deepEqual(
+    outcomes.filter(({ isLaterGuest, actual }) => isLaterGuest && actual !== "reviewed"),
+    [],
+  );
+});
+
 testInvariant("the reconciliation gives the model's balances", ({ rows, movements }) => {
   const terms = reconcileBalances({ closedGroups: movements, openGroups: [] });
   const debitMinor =
@@ -90,10 +97,18 @@ testInvariant("the reconciliation gives the model's balances", ({ rows, movement
   );
 });
 
-test("the generated card histories book and refuse every action", () => {
-  const outcomes = fc
+function sampleOutcomes() {
+  return fc
     .sample(cardHistories, { seed: 1, numRuns: 100 })
     .flatMap((history) => runCardHistory(history).outcomes);
+}
+
+test("the generated card histories include a wrong clock that leaves no evidence", () => {
+  assert.ok(sampleOutcomes().some(({ isLaterGuest }) => isLaterGuest));
+});
+
+test("the generated card histories book and refuse every action", () => {
+  const outcomes = sampleOutcomes();
 
   for (const outcome of ["booked", "refused"]) {
     const actions = outcomes.filter(({ actual }) => actual === outcome).map(({ action }) => action);

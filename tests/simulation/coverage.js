@@ -26,8 +26,9 @@ function listMovementCases(movement, { cards }) {
   ];
 }
 
-function listBookingCases({ isCovered, reviewReason, skippedDepositMinor }) {
+function listBookingCases({ isCovered, isBackdated, reviewReason, skippedDepositMinor }) {
   return [
+    isBackdated && "earlier row for a clock set forward",
     isCovered && `automatic acceptance of ${reviewReason}`,
     skippedDepositMinor > 0 && "void skips a deposit",
   ];

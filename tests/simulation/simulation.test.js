@@ -51,6 +51,7 @@ const REQUIRED_CASES = [
   "result storage_failed",
   "returned row gets undo",
   "review card_on_hold",
+  "review card_reissued",
   "review card_replaced",
   "review card_returned",
   "review deposit_not_due",

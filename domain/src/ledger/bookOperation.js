@@ -14,8 +14,10 @@ import { getCurrentCard } from "./state.js";
 /**
  * Evaluates an operation against `card`, and books its movements on the card that holds the
  * balance. `target` is the movement that the operation compensates, with its `parts`.
+ * `booking.reviewReason` takes precedence over the result of a queued operation's checks.
  */
-export function bookOperation(ledger, ledgerCommand, { card, target }) {
+export function bookOperation(ledger, ledgerCommand, booking) {
+  const { card, target } = booking;
   const { operation, isQueued } = ledgerCommand;
   const timeMs = getMovementTimeMs(ledgerCommand);
   const businessDate = ledger.getBusinessDate(timeMs);
@@ -26,7 +28,7 @@ export function bookOperation(ledger, ledgerCommand, { card, target }) {
   const outcome = isQueued ? APPROVED : evaluateOperation(context);
   // The card is copied, so that a later top-up in the same batch cannot contradict the refusal.
   if (outcome !== APPROVED) return { status: "rejected", code: outcome, card: { ...card } };
-  const reviewReason = isQueued ? getReviewReason(context) : null;
+  const reviewReason = isQueued ? (booking.reviewReason ?? getReviewReason(context)) : null;
 
   const currentCard = getCurrentCard(ledger, card.id);
   const bookingContext = { ...context, card: currentCard };

@@ -3,6 +3,7 @@ import { listOperationIds } from "../operations.js";
 import { normalizeText } from "../text.js";
 import { findOpenDay, getMovementTimeMs } from "./bookingDay.js";
 import { bookOperation } from "./bookOperation.js";
+import { getEarliestTimestamp, isClockSetForward } from "./earliestTime.js";
 import { findCardAtTime, listCardMovements } from "./state.js";
 
 function hasReusedId(ledger, operation) {
@@ -25,19 +26,33 @@ function isDuplicateSlip(ledger, { operation, isQueued, receivedAtMs }, card) {
   );
 }
 
+/** Returns `{ card, mayBeEarlierGuest }`. `card` is the likeliest row to have been tapped. */
+function findTappedCard(ledger, ledgerCommand) {
+  const { operation, isQueued } = ledgerCommand;
+  const datedCard = isQueued
+    ? findCardAtTime(ledger, operation.cardUid, getMovementTimeMs(ledgerCommand))
+    : ledger.cardsByUid.get(operation.cardUid);
+  const earliestAt = getEarliestTimestamp(ledgerCommand);
+  const earliestCard = earliestAt
+    ? findCardAtTime(ledger, operation.cardUid, Date.parse(earliestAt))
+    : datedCard;
+  const card = isClockSetForward(ledgerCommand) ? earliestCard : datedCard;
+  return { card, mayBeEarlierGuest: card !== earliestCard };
+}
+
 /** Applies an operation that names a tapped card in `cardUid`. */
 export function applyCardOperation(ledger, ledgerCommand) {
   const { operation, isQueued } = ledgerCommand;
-  const card = isQueued
-    ? findCardAtTime(ledger, operation.cardUid, getMovementTimeMs(ledgerCommand))
-    : ledger.cardsByUid.get(operation.cardUid);
+  const { card, mayBeEarlierGuest } = findTappedCard(ledger, ledgerCommand);
   if (!card) return { status: "rejected", code: "unknown_card" };
   if (hasReusedId(ledger, operation)) return { status: "rejected", code: "id_conflict" };
+  if (mayBeEarlierGuest && !isQueued) return { status: "rejected", code: "card_returned" };
   if (isDuplicateSlip(ledger, ledgerCommand, card)) {
     return { status: "rejected", code: "duplicate_slip", card: { ...card } };
   }
 
-  const result = bookOperation(ledger, ledgerCommand, { card });
+  const reviewReason = mayBeEarlierGuest && !card.returnedAt ? "card_reissued" : null;
+  const result = bookOperation(ledger, ledgerCommand, { card, reviewReason });
   if (result.movement?.type === "refund" && card.balanceMinor === 0) {
     ledger.changes.emptiedCardIds.push(card.id);
   }

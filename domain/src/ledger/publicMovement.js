@@ -7,6 +7,7 @@ export function toPublicMovement(movement) {
     fingerprint,
     reportingStaffId,
     reportingTime,
+    earliestAt,
     replacedCardId,
     previousCard,
     isBalanceRenewal,

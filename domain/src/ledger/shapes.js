@@ -36,6 +36,7 @@
  * @property {boolean} isStaffDisabled true when it arrived after its staff member was disabled
  * @property {boolean} isCancel true when a `cancel` operation booked it
  * @property {{ name: string, amountMinor: number, quantity: number }[] | null} items
+ * @property {string | null} earliestAt set when it may have occurred before its `occurredAt`
  * @property {boolean} offline true when it came from a device's queue
  * @property {boolean} isReceivedAfterClose true when it occurred before a close and arrived after it
  * @property {boolean} isClockSetBack true when it was queued while its device's clock was set back
@@ -56,10 +57,11 @@
 /**
  * @typedef {object} LedgerCommand An operation with its sender and its time of receipt.
  * @property {object} operation a value parsed by `operationSchema`
- * @property {{ id: string, role: string, standId: string | null, firstBoundAt: string }} device
+ * @property {object} device has `id`, `role`, `standId`, `firstBoundAt` and `lastSyncAt`
  * @property {string} fingerprint the result of `serializeOperation`, or a hash of it
  * @property {boolean} isQueued true when the operation comes from a device's offline queue
  * @property {boolean} [isDeviceClockBehind] true when the sync that carried it found the clock behind
+ * @property {boolean} [isDeviceClockAhead] the result of `isDeviceTimeAhead` for that sync
  * @property {string} [signedInStaffId] the staff member who sent an online operation
  * @property {number} receivedAtMs the server's time
  */

@@ -9,7 +9,7 @@ import { useRuntime } from "./useRuntime.js";
 
 /** A refused charge is repeated under a new id, because a queued cancel may block the first. */
 function getRetryFields(operation) {
-  return omit(operation, ["id", "createdAtDevice", "isClockSetBack"]);
+  return omit(operation, ["id", "createdAtDevice", "earliestAt", "isClockSetBack"]);
 }
 
 /** Submits a stand's or the entrance's operation, online or offline. */

@@ -73,13 +73,14 @@ export function createOfflineClient({
     return new Date(serverClock.getTimeMs()).toISOString();
   }
 
-  /** Adds `id`, `createdAtDevice` and, when it is true, `isClockSetBack` to `fields`. */
+  /** Adds `id`, `createdAtDevice`, `earliestAt` and, when it is true, `isClockSetBack` to `fields`. */
   function createOperation(fields) {
-    const { timeMs, isClockSetBack } = serverClock.readTime();
+    const { timeMs, minTimeMs, isClockSetBack } = serverClock.readTime();
     const operation = {
       ...fields,
       id: crypto.createUuid(),
       createdAtDevice: new Date(timeMs).toISOString(),
+      earliestAt: new Date(minTimeMs).toISOString(),
     };
     return isClockSetBack ? { ...operation, isClockSetBack } : operation;
   }

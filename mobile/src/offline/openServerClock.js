@@ -41,7 +41,10 @@ export function openServerClock({ fileStorage, clock, uptimeClock }, { profile, 
   let state = { ...UNSYNCED_STATE, ...storedState.getValue() };
   let latestReading = { timeMs: getNewestEntryTimeMs(queuedEntries), uptimeMs: getUptimeMs() };
 
-  /** Returns `{ timeMs, isClockSetBack }`. `timeMs` is never before the last server time. */
+  /**
+   * Returns `{ timeMs, minTimeMs, isClockSetBack }`. No setting of `clock` affects `minTimeMs`, and
+   * neither `timeMs` nor the server's time is before it.
+   */
   function readTime() {
     const uptimeMs = getUptimeMs();
     const clockTimeMs = clock.now() + state.offsetMs;
@@ -56,6 +59,7 @@ export function openServerClock({ fileStorage, clock, uptimeClock }, { profile, 
       setBackMs >= MIN_CORRECTION_MS && clockTimeMs >= minTimeMs - SET_BACK_TOLERANCE_MS;
     return {
       timeMs: isCorrection ? Math.max(clockTimeMs, minTimeMs) : timeMs,
+      minTimeMs,
       isClockSetBack: setBackMs > SET_BACK_TOLERANCE_MS,
     };
   }

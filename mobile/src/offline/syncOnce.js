@@ -24,8 +24,10 @@ function buildSyncRequest(state) {
   return {
     operations,
     remainingOperationCount,
-    // The server compares it with its own time, which reveals a step back that the device missed.
+    // The server compares it with its own time, which reveals a step that the device missed.
     deviceTimeMs: state.serverClock.getQueueTimeMs(),
+    // A step back may have corrected a clock that was ahead when it dated `operations`.
+    isClockSetBack: state.serverClock.readTime().isClockSetBack,
     // Without a profile, a cursor is left over from an interrupted clearVenueData.
     cardCursor: profile ? state.cardCache.getCheckpoint().cursor : null,
     cardLimit: state.syncLimits.getCardLimit(),

@@ -73,6 +73,22 @@ async function findReplacementMismatches(client) {
   return rows.map(({ id, oldCardId }) => `Card ${id}: replacesCardId must be ${oldCardId}`);
 }
 
+async function findUnreviewedReissues(client) {
+  const rows = await queryRows(
+    client,
+    `SELECT DISTINCT movements.id, card_id
+     FROM movements
+     JOIN cards ON cards.id = card_id
+     JOIN cards AS earlier ON (earlier.uid, earlier.venue_id) = (cards.uid, cards.venue_id)
+     WHERE offline AND review = 'none' AND type IN ('charge', 'topup')
+       AND earlier.version < cards.version AND earlier.returned_at >= earliest_at`,
+  );
+  return rows.map(
+    ({ id, cardId }) =>
+      `Card ${cardId}: movement ${id} may be an earlier guest's, but has no review`,
+  );
+}
+
 /** Returns one line for each stored card field that contradicts the movements or another row. */
 export async function findCardMismatches(client) {
   const lineLists = await Promise.all([
@@ -80,6 +96,7 @@ export async function findCardMismatches(client) {
     findDepositDueMismatches(client),
     findVersionMismatches(client),
     findReplacementMismatches(client),
+    findUnreviewedReissues(client),
   ]);
   return lineLists.flat();
 }

@@ -1,4 +1,5 @@
 import { applyOperation } from "@naqra/domain/ledger/applyOperation";
+import { getEarliestTimestamp } from "@naqra/domain/ledger/earliestTime";
 import { listOperationIds } from "@naqra/domain/operations";
 import { runTransaction } from "../database/query.js";
 import { applyLedgerRule } from "./applyLedgerRule.js";
@@ -8,17 +9,27 @@ function needsCardHistory({ operation, isQueued }) {
   return operation.type === "topup" && (isQueued || operation.method !== "cash");
 }
 
-function getLedgerKeys(ledgerCommands) {
+/** Returns `{ cardUid, earliestAt }` for each operation that may have occurred before `receivedAtMs`. */
+function listDelayedTaps(ledgerCommands, receivedAtMs) {
+  return ledgerCommands.flatMap((ledgerCommand) => {
+    const { cardUid, createdAtDevice } = ledgerCommand.operation;
+    const earliestAt = getEarliestTimestamp({ ...ledgerCommand, receivedAtMs });
+    if (!earliestAt && !ledgerCommand.isQueued) return [];
+    return [{ cardUid, earliestAt: earliestAt ?? createdAtDevice }];
+  });
+}
+
+function getLedgerKeys(ledgerCommands, receivedAtMs) {
   const operations = ledgerCommands.map((ledgerCommand) => ledgerCommand.operation);
   const queuedCommands = ledgerCommands.filter((ledgerCommand) => ledgerCommand.isQueued);
-  const queuedOperations = queuedCommands.map((ledgerCommand) => ledgerCommand.operation);
+  const delayedTaps = listDelayedTaps(ledgerCommands, receivedAtMs);
   return {
     operationIds: operations.flatMap(listOperationIds),
     targetIds: operations.map((operation) => operation.refMovementId),
     cardUids: operations.map((operation) => operation.cardUid),
     historyUids: ledgerCommands.filter(needsCardHistory).map(({ operation }) => operation.cardUid),
-    queuedUids: queuedOperations.map((operation) => operation.cardUid),
-    queuedSince: queuedOperations.map((operation) => operation.createdAtDevice).sort()[0],
+    delayedUids: delayedTaps.map(({ cardUid }) => cardUid),
+    returnedSince: delayedTaps.map(({ earliestAt }) => earliestAt).sort()[0],
     staffIds: operations.map((operation) => operation.staffId),
     // Only a day that closed after a device was first bound can make its queued operation late.
     closedSince: queuedCommands.map((ledgerCommand) => ledgerCommand.device.firstBoundAt).sort()[0],
@@ -35,6 +46,6 @@ export function commitLedgerCommands({ pool, clock }, venueId, ledgerCommands) {
   }
 
   return runTransaction(pool, (client) =>
-    applyLedgerRule(client, venueId, getLedgerKeys(ledgerCommands), applyCommands),
+    applyLedgerRule(client, venueId, getLedgerKeys(ledgerCommands, clock.now()), applyCommands),
   );
 }

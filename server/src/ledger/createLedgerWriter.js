@@ -54,7 +54,7 @@ export function createLedgerWriter({ pool, clock }) {
   async function submitOperations(
     { venueId, device, staffId },
     operations,
-    { isQueued, isDeviceClockBehind },
+    { isQueued, isDeviceClockBehind, isDeviceClockAhead },
   ) {
     if (operations.length === 0) return [];
     const queue = queuesByVenueId.get(venueId) ?? { jobs: [], operationCount: 0 };
@@ -66,6 +66,7 @@ export function createLedgerWriter({ pool, clock }) {
       device,
       isQueued,
       isDeviceClockBehind,
+      isDeviceClockAhead,
       signedInStaffId: staffId,
       fingerprint: computeFingerprint(serializeOperation(operation, device.id)),
     }));

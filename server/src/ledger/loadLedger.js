@@ -86,11 +86,11 @@ function listHistoryCardIds(ledger, { targets, historyUids }) {
  *
  * - `targetIds`: the movements to compensate, with their parts, compensations and card history.
  * - `historyUids`: the `cardUids` whose history is read too.
- * - `queuedUids`: the `cardUids` whose rows returned since `queuedSince` are read too.
+ * - `delayedUids`: the `cardUids` whose rows returned since `returnedSince` are read too.
  */
 export async function loadLedger(client, venueId, keys) {
   const { operationIds = [], targetIds = [], staffIds = [], closedSince = null } = keys;
-  const { cardIds = [], cardUids = [], historyUids = [], queuedUids = [], queuedSince } = keys;
+  const { cardIds = [], cardUids = [], historyUids = [], delayedUids = [], returnedSince } = keys;
   const ids = [...operationIds, ...targetIds];
   // The statements share a round trip and run in order, so every read follows the lock.
   const [venue, movements, compensations, parts, refusals, staff, days, ...cardLists] =
@@ -103,10 +103,10 @@ export async function loadLedger(client, venueId, keys) {
       selectStaff(client, venueId, staffIds),
       queryRows(client, SELECT_DAYS, [venueId, closedSince]),
       selectCardsByUid(client, venueId, cardUids),
-      selectReturnedCards(client, venueId, queuedUids, queuedSince),
+      selectReturnedCards(client, venueId, delayedUids, returnedSince),
     ]);
   const tappedCards = cardLists.flat();
-  tappedCards.push(...(await selectDeletedCards(client, venueId, queuedUids, tappedCards)));
+  tappedCards.push(...(await selectDeletedCards(client, venueId, delayedUids, tappedCards)));
   const relatedCardIds = [...cardIds, ...movements.map((movement) => movement.cardId)];
 
   const ledger = createLedgerState({

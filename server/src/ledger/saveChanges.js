@@ -8,7 +8,7 @@ const INSERT_MOVEMENTS = prepareStatement(`
     venue_id, id, day_id, card_id, stand_id, staff_id, device_id,
     type, amount_minor, method, slip_ref, note, reason, items,
     ref_movement_id, parent_movement_id, is_cancel,
-    created_at_device, occurred_at, received_at, offline, is_received_after_close,
+    created_at_device, earliest_at, occurred_at, received_at, offline, is_received_after_close,
     is_clock_set_back, review, review_reason, replaced_card_id,
     reporting_staff_id, reporting_time, fingerprint, promo_minor, previous_card,
     corrected_movement_id, is_balance_renewal, is_staff_disabled
@@ -17,7 +17,7 @@ const INSERT_MOVEMENTS = prepareStatement(`
     id uuid, "dayId" uuid, "cardId" uuid, "standId" uuid, "staffId" uuid, "deviceId" uuid,
     type text, "amountMinor" bigint, method text, "slipRef" text, note text, reason text,
     items jsonb, "refMovementId" uuid, "parentMovementId" uuid, "isCancel" boolean,
-    "createdAtDevice" timestamptz, "occurredAt" timestamptz,
+    "createdAtDevice" timestamptz, "earliestAt" timestamptz, "occurredAt" timestamptz,
     "receivedAt" timestamptz, offline boolean, "isReceivedAfterClose" boolean,
     "isClockSetBack" boolean, review text,
     "reviewReason" text, "replacedCardId" uuid,

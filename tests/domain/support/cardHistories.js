@@ -19,6 +19,8 @@ const ROLES_BY_TYPE = {
 };
 const MANAGER_TYPES_BY_TARGET_TYPE = { topup: "topup_void", charge: "reversal" };
 
+const ONLINE_TIMING = { transitMs: 0, clockLeadMs: 0, sleepMs: 0 };
+
 const getDayNumber = (timeMs) => Math.floor((timeMs - DAY_START_OFFSET_MS) / DAY_MS);
 
 export const formatDayNumber = (day) => new Date(day * DAY_MS).toISOString().slice(0, 10);
@@ -39,12 +41,36 @@ function selectRow(run, { uid, index }) {
   return index < 3 ? findRow(run, uid) : run.rows[index % run.rows.length];
 }
 
+/**
+ * The clock of a queued operation leads the true time by `clockLeadMs`, and its uptime lags by
+ * `sleepMs`. With `isClockRestored`, its sync shows no sign of the lead.
+ */
+function dateOperation(run, { uid, transitMs, clockLeadMs, sleepMs, isClockRestored }) {
+  const nowMs = run.ledger.clock.now();
+  const trueTimeMs = nowMs - transitMs;
+  const deviceTimeMs = trueTimeMs + clockLeadMs;
+  const timeMs = Math.min(deviceTimeMs, nowMs);
+  const isDeviceClockAhead = clockLeadMs > 0 && !isClockRestored;
+  const earliestRow = findRow(run, uid, trueTimeMs - sleepMs);
+  const isLeadEvident = isDeviceClockAhead || deviceTimeMs > nowMs;
+  const row = isLeadEvident ? earliestRow : findRow(run, uid, timeMs);
+  return {
+    row,
+    timeMs,
+    isDeviceClockAhead,
+    isGuestUncertain: row !== earliestRow,
+    isLaterGuest: run.rows.indexOf(row) > run.rows.indexOf(findRow(run, uid, trueTimeMs)),
+    createdAtDevice: new Date(deviceTimeMs).toISOString(),
+    earliestAt: new Date(trueTimeMs - sleepMs).toISOString(),
+  };
+}
+
 function runCardOperation(run, step) {
   const { ledger, refundsAllowed } = run;
   const { action: type, uid } = step;
   const isQueued = step.isQueued && (type === "topup" || type === "charge");
-  const timeMs = ledger.clock.now() - (isQueued ? step.transitMs : 0);
-  const row = findRow(run, uid, timeMs);
+  const dating = dateOperation(run, isQueued ? step : { uid, ...ONLINE_TIMING });
+  const { row, timeMs, isDeviceClockAhead } = dating;
   const isFullRefund = type === "refund" && step.index % 2 === 0;
   const depositMinor = isFullRefund ? row.depositMinor : step.depositMinor;
   const amountMinor = isFullRefund ? Math.max(row.paidMinor + depositMinor, 1) : step.amountMinor;
@@ -57,14 +83,16 @@ function runCardOperation(run, step) {
     method: "cash",
     reason: "Volunteer meal",
     acceptedTermsLang: step.acceptsTerms ? "ar" : null,
-    createdAtDevice: new Date(timeMs).toISOString(),
+    createdAtDevice: dating.createdAtDevice,
+    earliestAt: dating.earliestAt,
   });
   const fields = { ...step, amountMinor, depositMinor, refundsAllowed, day: getDayNumber(timeMs) };
   return {
     operation,
     isQueued,
+    dating,
     plan: MODEL_RULES[type](row, fields),
-    result: ledger.submitOperation(operation, { isQueued }),
+    result: ledger.submitOperation(operation, { isQueued, isDeviceClockAhead }),
   };
 }
 
@@ -172,7 +200,10 @@ const cardSteps = fc.record({
   holdReason: fc.constantFrom(undefined, undefined, "lost", "disputed"),
   role: fc.constantFrom("entrance", "manager"),
   isQueued: fc.constantFrom(false, false, true),
-  transitMs: fc.constantFrom(0, 2500, HOUR_MS),
+  transitMs: fc.constantFrom(0, 2500, HOUR_MS, HOUR_MS),
+  clockLeadMs: fc.constantFrom(0, HOUR_MS),
+  isClockRestored: fc.constantFrom(true, true, false),
+  sleepMs: fc.constantFrom(0, 0, 2500),
   delayMs: fc.oneof(
     { weight: 12, arbitrary: fc.constant(1000) },
     { weight: 1, arbitrary: fc.constantFrom(DAY_MS, 31 * DAY_MS) },
@@ -191,12 +222,12 @@ function getLedgerOutcome({ status, movement }) {
   return movement?.reviewReason ? "reviewed" : "booked";
 }
 
-function applyPlan({ rows, targets }, { plan, isQueued, operation }) {
+function applyPlan({ rows, targets }, { plan, isQueued, operation, dating }) {
   if (!plan.isValid && !isQueued) return "refused";
   const planCompensation = plan.applyChanges();
   if (operation && planCompensation) targets.push({ operation, planCompensation });
   rows.push(...UIDS.filter((uid) => !findRow({ rows }, uid)).map(createModelRow));
-  return plan.isValid ? "booked" : "reviewed";
+  return plan.isValid && !dating?.isGuestUncertain ? "booked" : "reviewed";
 }
 
 /** Runs a value of `cardHistories` on the ledger and on the model. */
@@ -229,6 +260,7 @@ export function runCardHistory({ refundsAllowed, hasOutages, hasCorrections, ste
       action: step.action,
       actual: getLedgerOutcome(stepResult.result),
       expected: applyPlan(run, stepResult),
+      isLaterGuest: stepResult.dating?.isLaterGuest,
     });
   }
   const { cardsById, changes } = ledger.state;

@@ -43,12 +43,13 @@ export function createTestLedger(cards = [buildCard()], settings = {}) {
     return { id: createId(), staffId: role, createdAtDevice: clock.getTimestamp(), ...fields };
   }
 
-  function submitOperation(operation, { isQueued = false } = {}) {
+  function submitOperation(operation, { isQueued = false, isDeviceClockAhead } = {}) {
     const device = buildDevice(operation.staffId);
     return applyOperation(state, {
       operation,
       device,
       isQueued,
+      isDeviceClockAhead,
       signedInStaffId: operation.staffId,
       fingerprint: serializeOperation(operation, device.id),
       receivedAtMs: clock.now(),

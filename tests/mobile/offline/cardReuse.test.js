@@ -1,4 +1,5 @@
-import { createTestVenue } from "./support/index.js";
+import { millisecondsInHour, millisecondsInMinute } from "date-fns/constants";
+import { advanceTime, createTestVenue } from "./support/index.js";
 
 function createVenueWithSpare() {
   return createTestVenue({ card: { status: "spare", balanceMinor: 0 } });
@@ -65,3 +66,26 @@ test("a sync discards cards that were cached without their profile", async () =>
     code: "card_not_cached",
   });
 });
+
+test.each([
+  ["is still ahead", millisecondsInHour],
+  ["has been corrected", 0],
+])(
+  "a sale that its clock dated after a return is the first guest's when the clock %s",
+  async (description, finalOffsetMs) => {
+    const { server, card, stand } = await createTestVenue({ venue: { refundsAllowed: false } });
+    stand.disconnectNetwork();
+    stand.clockOffsetMs = millisecondsInHour;
+    await stand.submitCharge(1000);
+    stand.clockOffsetMs = finalOffsetMs;
+    await advanceTime(millisecondsInMinute);
+    server.returnCard(card);
+    await advanceTime(millisecondsInHour);
+
+    await stand.reconnectNetwork();
+
+    expect(server.listMovements()).toMatchObject([
+      { cardId: card.id, reviewReason: "card_returned" },
+    ]);
+  },
+);

@@ -29,6 +29,17 @@ test("books a charge at its receipt when the clock moved an hour ahead offline",
   expect(server.listMovements()).toMatchObject([{ occurredAt: "2027-01-07T12:00:00.000Z" }]);
 });
 
+test("earliestAt follows the uptime when the clock moved an hour ahead offline", async () => {
+  const { stand } = await createTestVenue();
+  stand.disconnectNetwork();
+  stand.clockOffsetMs = millisecondsInHour;
+  await advanceTime(5000);
+
+  const { operation } = await stand.submitCharge(1000);
+
+  expect(operation.earliestAt).toBe("2027-01-07T12:00:05.000Z");
+});
+
 test("dates a charge at the last serverTime when the clock moved an hour back offline", async () => {
   const { stand } = await createTestVenue();
   stand.disconnectNetwork();

@@ -5,6 +5,7 @@ import {
   copyMovement,
   createVenueWithCard,
   createVenueWithCharge,
+  MINUTE_MS,
   requireSuccess,
   setUpTestServer,
 } from "../../support/server/index.js";
@@ -37,6 +38,19 @@ test("verifyLedger reports a returned row with a newer version than its successo
   await server.pool.query("UPDATE cards SET version = DEFAULT WHERE id = $1", [card.id]);
 
   assert.match((await listMismatches(card)).join(), /version is not below its successor's/);
+});
+
+test("verifyLedger reports an unreviewed movement that may precede its card's reissue", async () => {
+  const { entrance, card } = await createVenueWithCard(server, { balanceMinor: 0 });
+  await requireSuccess(entrance.post(`/cards/${card.id}/return`));
+  server.clock.advanceTime(MINUTE_MS);
+  const topup = entrance.buildTopup(card, 500, { acceptedTermsLang: "en" });
+  await entrance.sendQueue([topup]);
+
+  await copyMovement(server.pool, topup, { earliest_at: "2027-01-01T00:00:00Z" });
+
+  const { body } = await entrance.get(`/cards/${card.uid}`);
+  assert.match((await listMismatches(body.card)).join(), /may be an earlier guest's/);
 });
 
 test("verifyLedger reports a transfer without its counterpart", async () => {

@@ -1,7 +1,7 @@
 // No cache, lookup or balance link shows one guest's data to the next guest of the same card.
 import assert from "node:assert/strict";
 import { pick } from "es-toolkit";
-import { getCurrentRow } from "../model/cardRows.js";
+import { findRowAtTime, getCurrentRow } from "../model/cardRows.js";
 import { assertAmount } from "./assertAmount.js";
 
 const CACHED_FIELDS = [
@@ -12,6 +12,34 @@ const CACHED_FIELDS = [
   "termsAnswer",
   "isDepositDue",
 ];
+
+const GUEST_REVIEW_REASONS = ["card_returned", "card_reissued"];
+// No real card passes from a stand to its next guest as quickly as a simulated one can.
+const MIN_HANDOVER_MS = 20_000;
+
+/** Lists the booked operations with the true time of their tap, which the product cannot know. */
+function listTaps({ submissions, cardModel }, movements) {
+  return submissions.flatMap(({ operation: { id, cardUid }, submittedAtMs }) => {
+    const movement = movements.find((other) => other.id === id);
+    if (!movement || !cardUid) return [];
+    const delayMs = Date.parse(movement.receivedAt) - submittedAtMs;
+    if (!movement.offline && delayMs <= MIN_HANDOVER_MS) return [];
+    const { tappedRow } = cardModel.bookingsById.get(id);
+    const isOtherGuest = tappedRow !== findRowAtTime(cardModel, cardUid, submittedAtMs);
+    return [{ movement, submittedAtMs, isOtherGuest }];
+  });
+}
+
+/** Only a wrong clock books an operation to another guest, and then a review names that risk. */
+function checkBookedGuests(screens, { movements }) {
+  const { hasAccurateTime, hasThief } = screens.scenario;
+  for (const { movement, isOtherGuest } of listTaps(screens, movements)) {
+    if (!isOtherGuest) continue;
+    const message = `${movement.type} ${movement.id} is booked to another guest`;
+    assert.ok(!hasAccurateTime || hasThief, `${message} although every clock is right`);
+    assert.ok(GUEST_REVIEW_REASONS.includes(movement.reviewReason), `${message} without a review`);
+  }
+}
 
 /** A synced cache holds the unreturned row of each UID, and nothing for a deleted spare. */
 function checkCardCaches(screens, { cards, cachedCards }) {
@@ -40,18 +68,26 @@ function checkOnlineLookups({ lookups, cardModel }, { movements }) {
   }
 }
 
-/** Lists the guest's movements after the last refund that emptied the card. */
-function listLinkMovements({ rows }, guest, movements) {
+/** Lists the guest's movements after the last refund that emptied the card, by their true times. */
+function listLinkMovements(screens, guest, movements) {
+  const { rows } = screens.cardModel;
   const { emptyingRefundId } = guest;
   const cardIds = rows.filter((row) => row.guest === guest).map(({ id }) => id);
   const refundIndex = movements.findLastIndex(
     ({ id, parentMovementId }) => (parentMovementId ?? id) === emptyingRefundId,
   );
-  return movements.slice(refundIndex + 1).filter(({ cardId }) => cardIds.includes(cardId));
+  const refundTimeMs = refundIndex === -1 ? 0 : Date.parse(movements[refundIndex].occurredAt);
+  const otherGuestIds = listTaps(screens, movements)
+    .filter(({ isOtherGuest, submittedAtMs }) => isOtherGuest || submittedAtMs < refundTimeMs)
+    .map(({ movement }) => movement.id);
+  return movements
+    .slice(refundIndex + 1)
+    .filter(({ cardId }) => cardIds.includes(cardId))
+    .filter(({ id, parentMovementId }) => !otherGuestIds.includes(parentMovementId ?? id));
 }
 
-function checkBalanceLinks({ cardModel }, { balancePagesByUrl, movements }) {
-  for (const { url, row, emptyingRefundId } of cardModel.balanceLinks) {
+function checkBalanceLinks(screens, { balancePagesByUrl, movements }) {
+  for (const { url, row, emptyingRefundId } of screens.cardModel.balanceLinks) {
     const page = balancePagesByUrl.get(url);
     const { uid, guest, balanceMinor } = getCurrentRow(row);
     const hasEnded = guest.emptyingRefundId !== emptyingRefundId;
@@ -59,7 +95,7 @@ function checkBalanceLinks({ cardModel }, { balancePagesByUrl, movements }) {
     if (hasEnded) continue;
 
     assertAmount(`The balance on the page of ${uid}`, page.balanceMinor, balanceMinor);
-    const ownMovements = listLinkMovements(cardModel, guest, movements);
+    const ownMovements = listLinkMovements(screens, guest, movements);
     for (const amountMinor of page.movementAmounts) {
       const index = ownMovements.findIndex((movement) => movement.amountMinor === amountMinor);
       assert.ok(index >= 0, `The page of ${uid} shows ${amountMinor} of another guest`);
@@ -68,4 +104,9 @@ function checkBalanceLinks({ cardModel }, { balancePagesByUrl, movements }) {
   }
 }
 
-export const PRIVACY_CHECKS = [checkCardCaches, checkOnlineLookups, checkBalanceLinks];
+export const PRIVACY_CHECKS = [
+  checkBookedGuests,
+  checkCardCaches,
+  checkOnlineLookups,
+  checkBalanceLinks,
+];

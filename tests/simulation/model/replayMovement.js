@@ -85,19 +85,37 @@ function addBooking(model, movement, fields) {
   return booking;
 }
 
+/**
+ * Returns the row of the movement's time, or of its `earliestAt` when the server distrusted the
+ * device's clock. `checkBookedGuests` compares that choice with the true time.
+ */
+function findTappedRow(model, movement, operation) {
+  const findRow = (timestamp) => findRowAtTime(model, operation.cardUid, Date.parse(timestamp));
+  const datedRow = findRow(movement.occurredAt);
+  const earliestRow = movement.offline ? findRow(operation.earliestAt) : datedRow;
+  const isOnEarliestRow =
+    movement.reviewReason === "card_returned" && movement.cardId === getCurrentRow(earliestRow).id;
+  const tappedRow = isOnEarliestRow ? earliestRow : datedRow;
+  return { tappedRow, isReissued: tappedRow !== earliestRow, isBackdated: tappedRow !== datedRow };
+}
+
 function replayCardOperation(model, movement, operation) {
   const { settings } = model;
   const timeMs = Date.parse(movement.occurredAt);
-  const tappedRow = findRowAtTime(model, operation.cardUid, timeMs);
+  const { tappedRow, isReissued, isBackdated } = findTappedRow(model, movement, operation);
   const slipKey = getSlipKey(movement);
   const context = { operation, timeMs, settings, isQueued: movement.offline, slipKey };
-  const code = EVALUATORS_BY_TYPE[operation.type](tappedRow, context);
+  const code = isReissued
+    ? "card_reissued"
+    : EVALUATORS_BY_TYPE[operation.type](tappedRow, context);
   assertOutcome(movement, tappedRow.returnedAt ? "card_returned" : code);
 
   const row = getCurrentRow(tappedRow);
   const changes = getFundChanges(row, operation);
   const booking = addBooking(model, movement, {
     row,
+    tappedRow,
+    isBackdated,
     changes,
     timeMs,
     slipKey,

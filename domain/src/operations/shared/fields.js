@@ -17,6 +17,7 @@ export function createOperationSchema(type, fields) {
     type: z.literal(type),
     staffId: idSchema,
     createdAtDevice: timestampSchema,
+    earliestAt: timestampSchema.nullish(),
     isClockSetBack: z.boolean().nullish(),
     ...fields,
   });

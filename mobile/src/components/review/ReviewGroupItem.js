@@ -25,6 +25,7 @@ const ICONS_BY_REASON = {
   card_expired: CalendarXIcon,
   card_not_activated: CreditCardIcon,
   card_returned: CreditCardIcon,
+  card_reissued: CreditCardIcon,
   terms_declined: ScrollTextIcon,
 };
 

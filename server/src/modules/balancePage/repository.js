@@ -18,8 +18,9 @@ export function findBalanceLink(database, token) {
 }
 
 /**
- * Lists the latest movements of `cardIds` since the refund that ended their previous link. A late
- * movement dated before that refund, or a compensation of one, belongs to the previous guest.
+ * Lists the latest movements of `cardIds` since the refund that ended their previous link. It omits
+ * each that may be another guest's, with its parts and compensations: a late movement that may
+ * precede that refund, and one that may be from the other side of a return.
  */
 export function listGuestMovements(database, cardIds) {
   return queryRows(
@@ -29,16 +30,20 @@ export function listGuestMovements(database, cardIds) {
        SELECT sequence, occurred_at FROM history
        WHERE sequence = (SELECT max(link_start_sequence) FROM cards WHERE id = ANY($1))
      ),
-     later AS (
-       SELECT * FROM history WHERE NOT EXISTS (
+     own AS (
+       SELECT *, coalesce(ref_movement_id, corrected_movement_id) AS target_id FROM history
+       WHERE NOT EXISTS (
          SELECT FROM link_start
-         WHERE history.sequence <= link_start.sequence OR history.occurred_at < link_start.occurred_at
+         WHERE history.sequence <= link_start.sequence
+           OR coalesce(history.earliest_at, history.occurred_at) < link_start.occurred_at
+       ) AND coalesce(parent_movement_id, id) NOT IN (
+         SELECT id FROM history WHERE review_reason IN ('card_returned', 'card_reissued')
        )
      )
      SELECT type, amount_minor, occurred_at, stands.name AS stand_name
-     FROM later LEFT JOIN stands ON stands.id = stand_id
-     WHERE ref_movement_id IS NULL OR ref_movement_id IN (SELECT id FROM later)
-     ORDER BY later.sequence DESC LIMIT $2`,
+     FROM own LEFT JOIN stands ON stands.id = stand_id
+     WHERE target_id IS NULL OR target_id IN (SELECT id FROM own)
+     ORDER BY own.sequence DESC LIMIT $2`,
     [cardIds, MOVEMENT_COUNT],
   );
 }

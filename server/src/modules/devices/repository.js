@@ -2,7 +2,9 @@ import { compareNames } from "@naqra/domain/text";
 import { executeStatement, prepareStatement, queryRow, queryRows } from "../../database/query.js";
 
 const SELECT_ACTIVE_DEVICES = prepareStatement(`
-  SELECT id, venue_id, stand_id, role, number, label, last_staff_id, token_version, first_bound_at
+  SELECT
+    id, venue_id, stand_id, role, number, label, last_staff_id, token_version,
+    first_bound_at, last_sync_at
   FROM devices WHERE id = ANY($1) AND revoked_at IS NULL`);
 
 export function findActiveDevices(database, deviceIds) {

@@ -1,4 +1,5 @@
 import { isDeviceTimeBehind } from "@naqra/domain/ledger/bookingDay";
+import { isDeviceTimeAhead } from "@naqra/domain/ledger/earliestTime";
 import { isSyncFailure } from "@naqra/domain/ledger/applyOperation";
 import { operationSchema } from "@naqra/domain/schemas/operation";
 import { recordSyncFailures } from "./recordSyncFailures.js";
@@ -12,13 +13,14 @@ const MALFORMED_RESULT = { status: "rejected", code: "invalid_input" };
  */
 export async function bookQueuedOperations(context, caller, request) {
   const { clock, ledgerWriter } = context;
-  const { operations: rawOperations, deviceTimeMs } = request;
-  const isDeviceClockBehind = isDeviceTimeBehind({ receivedAtMs: clock.now(), deviceTimeMs });
+  const { operations: rawOperations, deviceTimeMs, isClockSetBack } = request;
+  const clockReading = { receivedAtMs: clock.now(), deviceTimeMs, isClockSetBack };
   const parsedOperations = rawOperations.map((value) => operationSchema.safeParse(value).data);
   const validOperations = parsedOperations.filter(Boolean);
   const results = await ledgerWriter.submitOperations(caller, validOperations, {
     isQueued: true,
-    isDeviceClockBehind,
+    isDeviceClockBehind: isDeviceTimeBehind(clockReading),
+    isDeviceClockAhead: isDeviceTimeAhead(clockReading),
   });
   const outcomes = rawOperations.map((operation, index) => ({
     operation: limitOperationDepth(operation),

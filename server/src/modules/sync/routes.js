@@ -16,6 +16,7 @@ const syncRequestSchema = z.object({
   profileHash: z.string().nullish(),
   standDayHash: z.string().nullish(),
   deviceTimeMs: z.number().optional(),
+  isClockSetBack: z.boolean().optional(),
   appVersion: appVersionSchema.nullish(),
 });
 

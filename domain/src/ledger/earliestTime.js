@@ -1,0 +1,32 @@
+// An operation occurred between its earliest time and its receipt, whatever its device's clock
+// says. When its card was returned in between, it may belong to either guest.
+import { getMovementTimeMs } from "./bookingDay.js";
+
+// More than the drift of a clock during several days offline.
+const MAX_DEVICE_TIME_LEAD_MS = 60_000;
+// Two request timeouts: for the response that gave the device its time, and for the operation.
+const MAX_TRANSIT_MS = 20_000;
+
+/** True when a sync shows that the device's clock is ahead, or has stepped back since it was read. */
+export function isDeviceTimeAhead({ receivedAtMs, deviceTimeMs = receivedAtMs, isClockSetBack }) {
+  return Boolean(isClockSetBack) || deviceTimeMs - receivedAtMs > MAX_DEVICE_TIME_LEAD_MS;
+}
+
+/** True when there is evidence that a queued operation occurred before its `createdAtDevice`. */
+export function isClockSetForward({ operation, isQueued, isDeviceClockAhead, receivedAtMs }) {
+  if (!isQueued) return false;
+  const deviceTimeMs = Date.parse(operation.createdAtDevice);
+  return Boolean(isDeviceClockAhead) || isDeviceTimeAhead({ receivedAtMs, deviceTimeMs });
+}
+
+/**
+ * Returns the earliest time at which the operation can have occurred, or null when that is its
+ * movement's time. Without `earliestAt`, a clock that was set forward has the last sync as its bound.
+ */
+export function getEarliestTimestamp(ledgerCommand) {
+  const { operation, device, isQueued } = ledgerCommand;
+  if (!operation.earliestAt && !isClockSetForward(ledgerCommand)) return null;
+  const earliestAt = operation.earliestAt ?? device.lastSyncAt ?? device.firstBoundAt;
+  const uncertaintyMs = getMovementTimeMs(ledgerCommand) - Date.parse(earliestAt);
+  return uncertaintyMs > (isQueued ? 0 : MAX_TRANSIT_MS) ? earliestAt : null;
+}
