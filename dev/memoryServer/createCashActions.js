@@ -2,9 +2,10 @@ import {
   getCountExpectedMinor,
   getDrawer,
   getOffice,
-  summarizeShifts,
+  listShiftSummaries,
 } from "@naqra/domain/drawers";
-import { explainLateCash, listLateMovements } from "@naqra/domain/lateCash";
+import { explainLateCash } from "@naqra/domain/explainLateCash";
+import { listLateMovements } from "@naqra/domain/lateCash";
 
 /** Returns the DayCash of `@naqra/domain/drawers`. */
 export function getDayCash({ ledger, movements, cashEntries, cashCounts }, dayId) {
@@ -24,17 +25,16 @@ export function getDayCash({ ledger, movements, cashEntries, cashCounts }, dayId
     };
   }
 
-  function getShiftSummary(closedDayId, staffId) {
+  function getShiftSummaries(closedDayId) {
     const dayCash = selectDayCash(closedDayId, listLateMovements(records));
-    const staff = [...ledger.staffById.values()];
-    return summarizeShifts(getDrawer(dayCash, { staffId, staff }));
+    return listShiftSummaries(dayCash, [...ledger.staffById.values()]);
   }
 
-  return selectDayCash(dayId, explainLateCash(records, getShiftSummary));
+  return selectDayCash(dayId, explainLateCash(records, getShiftSummaries));
 }
 
-/** Returns the cash entries and counts of an open day, as direct calls without HTTP. */
-export function createCashActions(state) {
+/** Returns the cash entries and counts that `manager` records, as direct calls without HTTP. */
+export function createCashActions(state, manager) {
   const { clock, crypto, ledger } = state;
   const listStaff = () => [...ledger.staffById.values()];
 
@@ -43,6 +43,7 @@ export function createCashActions(state) {
       id: crypto.createUuid(),
       sequence: state.createSequence(),
       createdAt: new Date(clock.now()).toISOString(),
+      createdBy: manager.staffId,
       staffRole: ledger.staffById.get(fields.staffId)?.role ?? null,
       ...fields,
     };

@@ -1,9 +1,9 @@
-import { listAlerts } from "@naqra/domain/alerts";
+import { listAlerts, listCashVoids } from "@naqra/domain/alerts";
 import { APPROVED } from "@naqra/domain/cardChecks";
 import { answerTerms, changeCardStatus } from "@naqra/domain/cardLifecycle";
 import { evaluateDayClosing, sumExpectedCash, sumTotalsWithCash } from "@naqra/domain/dayClosing";
 import { sumStandTotals } from "@naqra/domain/dayTotals";
-import { toUnexplainedLateCash } from "@naqra/domain/lateCash";
+import { toStoredLateCash } from "@naqra/domain/lateCash";
 import { toPublicMovement } from "@naqra/domain/ledger/publicMovement";
 import { replaceCard } from "@naqra/domain/ledger/replaceCard";
 import { deleteSpareCard, returnCard } from "@naqra/domain/ledger/returnCard";
@@ -20,7 +20,7 @@ export function createManagerActions(state, manager) {
   function getDay(dayId) {
     const day = ledger.days.find(({ id }) => id === dayId);
     const dayCash = getDayCash(state, dayId);
-    const { groups, lateMovements } = dayCash;
+    const { groups, lateMovements, counts } = dayCash;
     const totals = sumTotalsWithCash(dayCash);
     const stands = [...devicesById.values()]
       .filter(({ role }) => role === "stand")
@@ -28,10 +28,12 @@ export function createManagerActions(state, manager) {
         ...stand,
         ...sumStandTotals(groups.filter(({ standId }) => standId === stand.id)),
       }));
-    const { currency } = ledger.venue;
-    const alerts = listAlerts({ dayIds: [dayId], movements, lateMovements, currency });
+    const { days, getBusinessDate, venue } = ledger;
+    const records = { dayIds: [dayId], movements, lateMovements, counts, days, getBusinessDate };
+    const alerts = listAlerts({ ...records, currency: venue.currency });
+    const cashVoids = listCashVoids(records);
     const cashExpectedMinor = sumExpectedCash(dayCash);
-    return { day: { ...day, cashExpectedMinor }, totals, stands, alerts };
+    return { day: { ...day, cashExpectedMinor }, totals, stands, alerts, cashVoids };
   }
 
   /** Applies a ledger rule that takes a StaffCommand, and returns its result. */
@@ -124,7 +126,7 @@ export function createManagerActions(state, manager) {
     },
 
     /** Closes a day without regard to unsynced devices. Throws when another rule refuses. */
-    closeDay(dayId, countedMinor) {
+    closeDay(dayId, countedMinor, bankReports = []) {
       const day = ledger.days.find(({ id }) => id === dayId);
       const dayCash = getDayCash(state, dayId);
       const { groups, lateMovements } = dayCash;
@@ -132,7 +134,7 @@ export function createManagerActions(state, manager) {
       const outcome = evaluateDayClosing({
         day,
         dayCash,
-        closing: { cashExpectedMinor },
+        closing: { cashExpectedMinor, bankReports },
         pendingReviewCount: groups.filter(({ review }) => review === "pending").length,
       });
       if (outcome !== APPROVED) throw new Error(`Closing day ${dayId} was refused with ${outcome}`);
@@ -141,7 +143,8 @@ export function createManagerActions(state, manager) {
         closedAt: getTimestamp(),
         cashExpectedMinor,
         cashCountedMinor: countedMinor === undefined ? cashExpectedMinor : countedMinor,
-        unexplainedLateCash: toUnexplainedLateCash(lateMovements),
+        bankReports,
+        ...toStoredLateCash(lateMovements),
       });
     },
   };

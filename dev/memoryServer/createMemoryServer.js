@@ -12,14 +12,15 @@ import { routeRequest } from "./deviceRoutes.js";
 export function createMemoryServer({ clock, crypto, venue }) {
   const state = createVenueState({ clock, crypto, venue });
   const { addManager, ...setupActions } = createSetupActions(state);
-  const cashActions = createCashActions(state);
+  const manager = addManager();
+  const cashActions = createCashActions(state, manager);
   const liveListeners = new Set();
 
   return {
     ...setupActions,
     ...cashActions,
     ...createSettlementActions(state, cashActions),
-    ...createManagerActions(state, addManager()),
+    ...createManagerActions(state, manager),
 
     /** Takes `{ method, url, headers, body }` and returns `{ status, text }`, with JSON text. */
     handleRequest(request) {

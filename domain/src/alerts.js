@@ -1,4 +1,5 @@
 import { groupBy, orderBy, sumBy, uniq } from "es-toolkit";
+import { listUnreportedPayments } from "./alerts/lateBankAlerts.js";
 import { listRefundFindings, omitCompensated } from "./alerts/refundAlerts.js";
 import { listVoidFindings } from "./alerts/voidAlerts.js";
 import { listUnexplainedCashByStaff } from "./lateCash.js";
@@ -12,6 +13,7 @@ export const ALERT_TYPES = [
   "cash_voided",
   "unexplained_late_cash",
   "uncounted_split_cash",
+  "unreported_late_payment",
   "unreliable_device",
 ];
 
@@ -86,35 +88,64 @@ function mergeFindings(findings) {
   };
 }
 
+/** Returns one sum for each type and staff member, the largest first. */
+function sumFindings(findings) {
+  const findingLists = Object.values(
+    groupBy(findings, ({ type, staffId }) => `${type}/${staffId}`),
+  );
+  return orderBy(
+    findingLists.map(mergeFindings),
+    [({ amountMinor }) => Math.abs(amountMinor)],
+    ["desc"],
+  );
+}
+
+/** Returns the cash by which each staff member's voids lowered `dayIds`, with or without an alert. */
+export function listCashVoids({ dayIds, movements }) {
+  return sumFindings(
+    listVoidFindings(movements, { isInDay: ({ dayId }) => dayIds.includes(dayId) }),
+  );
+}
+
 /**
  * Returns the alerts of `dayIds`: the MAX_ALERT_COUNT largest, then one for each revoked device.
- * `movements` are in booking order. They may omit those that no alert depends on, but with a refund
- * they must include its card's earlier movements other than charges, and with a void of cash the
- * top-ups, charges and split cash of its target's card.
+ * `movements` are in booking order, and may omit those that no alert depends on.
+ *
+ * - A refund needs its card's earlier movements other than charges.
+ * - A void of cash needs the payments and refunds of its target's card, and the days' `counts`.
+ * - A late terminal payment or transfer needs all of them, all `days`, and `getBusinessDate`.
  */
-export function listAlerts({ dayIds, movements, lateMovements, revokedDevices = [], currency }) {
+export function listAlerts({
+  dayIds,
+  movements,
+  lateMovements,
+  counts,
+  days = [],
+  getBusinessDate,
+  revokedDevices = [],
+  currency,
+}) {
   const isInDay = ({ dayId }) => dayIds.includes(dayId);
   const dayMovements = movements.filter(isInDay);
   const findings = [
     ...listRepeatedSlips(dayMovements),
     ...listRefundFindings(movements, { isInDay, currency }),
     ...listCancelledRefunds(dayMovements),
-    ...listVoidFindings(movements, { isInDay }),
+    ...listVoidFindings(movements, { isInDay, counts }).filter(
+      (finding) => !finding.hasSecondPerson,
+    ),
     ...listUnexplainedCashByStaff(lateMovements).map((finding) => ({
       ...finding,
       type: "unexplained_late_cash",
     })),
     ...listUncountedSplitCash(lateMovements),
+    ...listUnreportedPayments(movements, { isInDay, days, getBusinessDate }).map((payment) =>
+      toFinding("unreported_late_payment", payment),
+    ),
     ...listUnreliableMovements(dayMovements),
   ];
-  const alerts = Object.values(groupBy(findings, ({ type, staffId }) => `${type}/${staffId}`)).map(
-    mergeFindings,
-  );
   return [
-    ...orderBy(alerts, [({ amountMinor }) => Math.abs(amountMinor)], ["desc"]).slice(
-      0,
-      MAX_ALERT_COUNT,
-    ),
+    ...sumFindings(findings).slice(0, MAX_ALERT_COUNT),
     ...revokedDevices.slice(0, MAX_ALERT_COUNT).map(toRevokedDeviceAlert),
   ];
 }

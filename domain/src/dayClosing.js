@@ -1,3 +1,4 @@
+import { getBankTotals } from "./bankReports.js";
 import { APPROVED } from "./cardChecks.js";
 import { sumBalanceChanges, sumDayTotals } from "./dayTotals.js";
 import { isDeviceOverridden } from "./deviceReadiness.js";
@@ -33,9 +34,16 @@ export function sumClosingTotals(dayCash) {
   };
 }
 
+function hasCurrentTotals({ cashExpectedMinor, bankReports = [] }, dayCash) {
+  const totals = sumDayTotals(dayCash.groups);
+  const isCurrentReport = ({ method, expectedMinor }) =>
+    expectedMinor === getBankTotals(totals, method).expectedMinor;
+  return cashExpectedMinor === sumExpectedCash(dayCash) && bankReports.every(isCurrentReport);
+}
+
 /**
  * Returns APPROVED or an error code. `closing` has the `cashExpectedMinor` that the manager saw,
- * and optionally `overrideUnsynced` and `overriddenDeviceIds`.
+ * and optionally `bankReports`, `overrideUnsynced` and `overriddenDeviceIds`.
  */
 export function evaluateDayClosing({
   day,
@@ -49,5 +57,5 @@ export function evaluateDayClosing({
   if (!unsyncedDevices.every((device) => isDeviceOverridden(device, closing))) {
     return "devices_unsynced";
   }
-  return closing.cashExpectedMinor === sumExpectedCash(dayCash) ? APPROVED : "totals_changed";
+  return hasCurrentTotals(closing, dayCash) ? APPROVED : "totals_changed";
 }

@@ -1,6 +1,11 @@
-import { groupBy, keyBy, sumBy } from "es-toolkit";
+import { groupBy, keyBy, sumBy, uniqBy } from "es-toolkit";
 import { sumNet } from "./dayTotals.js";
-import { getReceivedMinor, limitAmount, sumUnexplainedCash } from "./lateCash.js";
+import {
+  getDrawerLateMinor,
+  getReceivedMinor,
+  limitAmount,
+  sumDrawerLateCash,
+} from "./lateCash.js";
 
 /**
  * @typedef {object} DayCash The cash records of one day. Entries, counts and movements share one
@@ -38,11 +43,14 @@ function isOwnDayCash({ method, isReceivedAfterClose }) {
   return method === "cash" && !isReceivedAfterClose;
 }
 
+function sumMethod(groups, method) {
+  return sumBy(groups, (group) => (group.method === method ? getReceivedMinor(group) : 0));
+}
+
 function sumDrawerTotals({ groups, entries, lateMovements }) {
   const cashGroups = groups.filter(isOwnDayCash);
-  const sumMethod = (method) =>
-    sumBy(groups, (group) => (group.method === method ? getReceivedMinor(group) : 0));
-  const unexplainedLateCashMinor = sumUnexplainedCash(lateMovements);
+  const lateGroups = groups.filter(({ isReceivedAfterClose }) => isReceivedAfterClose);
+  const unexplainedLateCashMinor = sumDrawerLateCash(lateMovements);
   return {
     ...sumEntryTotals(entries),
     cashTopupMinor: sumNet(cashGroups, "topup"),
@@ -53,8 +61,10 @@ function sumDrawerTotals({ groups, entries, lateMovements }) {
       sumBy(cashGroups, getReceivedMinor) +
       sumBy(entries, getEntryChangeMinor) +
       unexplainedLateCashMinor,
-    terminalMinor: sumMethod("terminal"),
-    bankTransferMinor: sumMethod("bank_transfer"),
+    terminalMinor: sumMethod(groups, "terminal"),
+    bankTransferMinor: sumMethod(groups, "bank_transfer"),
+    lateTerminalMinor: sumMethod(lateGroups, "terminal"),
+    lateBankTransferMinor: sumMethod(lateGroups, "bank_transfer"),
   };
 }
 
@@ -114,7 +124,7 @@ function listCashChanges({ entries, lateMovements, movements }, { chains, manage
         : getShiftIndex(entry),
     })),
     ...lateMovements.map((movement) => ({
-      amountMinor: movement.unexplainedMinor,
+      amountMinor: getDrawerLateMinor(movement),
       shiftIndex: locateMovement(movement).shiftIndex,
     })),
     ...movements.filter(isOwnDayCash).map((movement) => ({
@@ -178,12 +188,17 @@ export function sumShiftDifferences({ shifts }) {
   return sumBy(shifts, ({ countedMinor, expectedMinor }) => countedMinor - expectedMinor);
 }
 
-/** Returns what a closed drawer's counts say about cash that arrives late. */
-export function summarizeShifts(drawer) {
-  return {
-    differenceMinor: sumShiftDifferences(drawer),
-    lastEndedAt: drawer.shifts.at(-1)?.counts[0].createdAt ?? null,
-  };
+/** Returns what each counted drawer of a closed day says about cash that arrives late. */
+export function listShiftSummaries(dayCash, staff) {
+  return uniqBy(dayCash.counts, ({ staffId }) => staffId).map(({ staffId, staffRole }) => {
+    const drawer = getDrawer(dayCash, { staffId, staff });
+    return {
+      staffId,
+      staffRole,
+      differenceMinor: sumShiftDifferences(drawer),
+      lastEndedAt: drawer.shifts.at(-1).counts[0].createdAt,
+    };
+  });
 }
 
 /** Returns the expected cash that a new count, or a recount, records. */
@@ -200,15 +215,17 @@ export function isVenueCash({ staffRole }) {
   return staffRole !== "seller";
 }
 
-/** The office holds its own entries and the cash that was counted at the end of each shift. */
+/** The office expects its own entries, the counted cash of each shift, and its part of late cash. */
 export function getOffice(dayCash) {
   const entries = dayCash.entries.filter(({ staffId }) => staffId === null);
   const chains = listCountChains(dayCash.counts.filter(isVenueCash));
   const shiftCashMinor = sumBy(chains, (chain) => chain.at(-1).countedMinor);
+  const unexplainedLateCashMinor = sumBy(dayCash.lateMovements, ({ officeMinor }) => officeMinor);
   return {
     ...sumEntryTotals(entries),
     entries,
     shiftCashMinor,
-    expectedMinor: shiftCashMinor + sumBy(entries, getEntryChangeMinor),
+    unexplainedLateCashMinor,
+    expectedMinor: shiftCashMinor + sumBy(entries, getEntryChangeMinor) + unexplainedLateCashMinor,
   };
 }

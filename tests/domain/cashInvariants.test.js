@@ -39,12 +39,17 @@ testInvariant("the closes' shortages cover all stolen cash", THEFT_ACTIONS, (res
   assert.ok(shortageMinor >= result.stolenMinor);
 });
 
-testInvariant("the drawers add up to the days' expected cash", THEFT_ACTIONS, (result) => {
-  const getDrawerMinor = ({ shifts, expectedMinor }) =>
-    sumBy(shifts, (shift) => shift.expectedMinor) + expectedMinor;
+testInvariant(
+  "the drawers and offices add up to the days' expected cash",
+  THEFT_ACTIONS,
+  (result) => {
+    const getDrawerMinor = ({ shifts, expectedMinor }) =>
+      sumBy(shifts, (shift) => shift.expectedMinor) + expectedMinor;
 
-  assert.equal(
-    sumBy(result.drawers, getDrawerMinor),
-    sumBy(result.days, ({ day }) => day.cashExpectedMinor),
-  );
-});
+    assert.equal(
+      sumBy(result.drawers, getDrawerMinor) +
+        sumBy(result.offices, (office) => office.unexplainedLateCashMinor),
+      sumBy(result.days, ({ day }) => day.cashExpectedMinor),
+    );
+  },
+);

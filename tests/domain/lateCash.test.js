@@ -1,9 +1,9 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import { explainLateCash } from "@naqra/domain/lateCash";
+import { explainLateCash } from "@naqra/domain/explainLateCash";
 
-/** Returns the unexplained part of each late movement. A negative amount is a void. */
-function listUnexplainedAmounts(differenceMinor, lateRecords, shiftDifferencesByStaffId = {}) {
+/** A negative amount in `lateRecords` is a void. */
+function explainRecords(differenceMinor, lateRecords, shiftDifferencesByStaffId = {}) {
   const closedDay = {
     id: "closed",
     date: "2027-01-07",
@@ -32,10 +32,16 @@ function listUnexplainedAmounts(differenceMinor, lateRecords, shiftDifferencesBy
     ],
     getBusinessDate: (timeMs) => new Date(timeMs).toISOString().slice(0, 10),
   };
-  const getShiftSummary = (dayId, staffId) => ({
-    differenceMinor: shiftDifferencesByStaffId[staffId] ?? 0,
-  });
-  return explainLateCash(records, getShiftSummary).map(({ unexplainedMinor }) => unexplainedMinor);
+  const shiftSummaries = Object.entries(shiftDifferencesByStaffId).map(([staffId, shiftMinor]) => ({
+    staffId,
+    differenceMinor: shiftMinor,
+    lastEndedAt: closedDay.closedAt,
+  }));
+  return explainLateCash(records, () => shiftSummaries);
+}
+
+function listUnexplainedAmounts(...args) {
+  return explainRecords(...args).map(({ unexplainedMinor }) => unexplainedMinor);
 }
 
 for (const [differenceMinor, amountMinor, expectedMinor] of [
@@ -81,3 +87,20 @@ test("late cash is netted across the open days that received it", () => {
 
   assert.deepEqual(listUnexplainedAmounts(40, lateRecords), [0, 0]);
 });
+
+for (const [description, differenceMinor, shiftDifferences, expectedMinor] of [
+  ["without shift counts", 0, {}, 0],
+  ["when its own shift balanced", 0, { "staff-0": 0 }, 0],
+  ["when only a colleague's shift was over", 0, { "staff-0": 0, colleague: 50 }, 0],
+  ["when its own shift was 50 over", 0, { "staff-0": 50 }, 50],
+  ["when its own shift was 48 over", 0, { "staff-0": 48 }, 48],
+  ["when only a colleague's shift was counted, 50 short", 0, { colleague: -50 }, 50],
+  ["when its own shift was 50 over and the close not counted", null, { "staff-0": 50 }, 50],
+  ["when a colleague's shift was short and the close not counted", null, { colleague: -50 }, 0],
+]) {
+  test(`the office gets ${expectedMinor} of an unexplained 50 ${description}`, () => {
+    const [movement] = explainRecords(differenceMinor, [{ amountMinor: 50 }], shiftDifferences);
+
+    assert.deepEqual([movement.unexplainedMinor, movement.officeMinor], [50, expectedMinor]);
+  });
+}

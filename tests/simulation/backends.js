@@ -7,6 +7,7 @@ import { verifyLedger } from "@naqra/server/admin/verifyLedger";
 import { createRandom } from "../../dev/createRandom.js";
 import { createMemoryServer } from "../../dev/memoryServer/createMemoryServer.js";
 import { requireSuccess } from "../support/server/apiClient.js";
+import { getDrawers } from "../support/server/cashActions.js";
 import { createFakeClock, START_TIME } from "../support/server/clock.js";
 import {
   getStatement,
@@ -81,11 +82,11 @@ function adaptCashRoutes({ manager, getDay }) {
   return {
     recordCashEntry: (fields) => postRecord("/cash-entries", fields),
     recordCashCount: async (fields) => (await postRecord("/cash-counts", fields)).cashCount,
-    listDrawers: async (dayId) =>
-      (await requireSuccess(manager.get(`/drawers?dayId=${dayId}`))).drawers,
-    async closeDay(dayId, cashCountedMinor) {
+    listDrawers: async (dayId) => (await getDrawers(manager, dayId)).drawers,
+    getOffice: async (dayId) => (await getDrawers(manager, dayId)).office,
+    async closeDay(dayId, cashCountedMinor, bankReports) {
       const { cashExpectedMinor } = (await getDay(dayId)).day;
-      const closing = { cashExpectedMinor, cashCountedMinor, overrideUnsynced: true };
+      const closing = { cashExpectedMinor, cashCountedMinor, bankReports, overrideUnsynced: true };
       await requireSuccess(manager.post(`/days/${dayId}/close`, closing));
     },
   };

@@ -1,6 +1,14 @@
 // Each action moves physical cash and records on the server what a manager would enter.
+import { getBankTotals } from "@naqra/domain/bankReports";
 import { millisecondsInMinute } from "date-fns/constants";
-import { createShift, OFFICE, sumCashOnHand } from "./model/createPhysicalCash.js";
+import { sumBy } from "es-toolkit";
+import {
+  addMoney,
+  BANK_METHODS,
+  createShift,
+  OFFICE,
+  sumCashOnHand,
+} from "./model/createPhysicalCash.js";
 import { pickAmount } from "./randomInput.js";
 import { endRequestsInFlight } from "./runDevices.js";
 
@@ -95,6 +103,17 @@ export async function countCashOnHand(simulation, day) {
   return 0;
 }
 
+/** Resolves with the totals that Close the day shows, and those that the bank reports. */
+export async function listBankReports({ server, physicalCash }, day) {
+  const { totals } = await server.getDay(day.id);
+  const { drawers } = physicalCash.getOpenCashDay(day.date);
+  return BANK_METHODS.map((method) => ({
+    method,
+    expectedMinor: getBankTotals(totals, method).expectedMinor,
+    reportedMinor: sumBy(drawers, ({ bankMinorByMethod }) => bankMinorByMethod[method]),
+  }));
+}
+
 /** A closed day's cash is gone, so late cash comes out of the shift in which it was received. */
 function locatePayment({ physicalCash }, { payment, day, receivedAt }) {
   if (!payment.drawer.cashDay.closedDayId && payment.drawer.cashDay.date === day.date) {
@@ -105,13 +124,15 @@ function locatePayment({ physicalCash }, { payment, day, receivedAt }) {
   return { day, drawer, shift };
 }
 
-/** Pays back the cash of a movement that the manager reversed, and recounts an ended shift. */
+/** Pays back a movement that the manager reversed, and recounts an ended shift. */
 export async function handBackCash(simulation, { id, dayId, receivedAt }) {
   const { server, physicalCash } = simulation;
   const payment = physicalCash.takePayment(id);
   if (!payment) return;
   const day = (await server.listDays()).find((candidate) => candidate.id === dayId);
   const location = locatePayment(simulation, { payment, day, receivedAt });
-  location.shift.cashMinor -= payment.amountMinor;
+  addMoney(location, payment.method, -payment.amountMinor);
+  if (payment.method !== "cash") return;
+  physicalCash.managerVoids.push({ paymentId: id, shift: location.shift });
   if (location.shift.countId) await countShift(simulation, location);
 }

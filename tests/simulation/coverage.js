@@ -66,6 +66,8 @@ function toStandEntryCase({ type, isVoided, isFromDayCash }) {
 export function listReachedCases({ ledger, screens }) {
   const { scenario, submissions, cardEvents, cardModel, physicalCash } = screens;
   const drawers = scenario.hasAccurateTime ? [...ledger.drawersByDayId.values()].flat() : [];
+  const offices = [...ledger.officesByDayId.values()];
+  const { thefts, voidThefts, slipThefts, managerVoids } = physicalCash;
   return [
     `scenario ${scenario.name}`,
     ...submissions.flatMap(listResultCases),
@@ -77,7 +79,9 @@ export function listReachedCases({ ledger, screens }) {
     ...[...ledger.balancePagesByUrl.values()].map((page) => `link ${page ? "open" : "ended"}`),
     ...ledger.days.flatMap(({ alerts }) => alerts).map(({ type }) => `alert ${type}`),
     ...drawers.flatMap((drawer) => listDrawerCases(drawer, screens)),
-    ...[...physicalCash.thefts, ...physicalCash.voidThefts].map(({ name }) => `theft: ${name}`),
+    ...offices.map((office) => office.unexplainedLateCashMinor !== 0 && "late cash of the office"),
+    ...[...thefts, ...voidThefts, ...slipThefts].map(({ name }) => `theft: ${name}`),
+    ...managerVoids.map(({ shift }) => shift.countId && "manager voids cash that they count"),
     ...screens.standEntries.map(toStandEntryCase),
   ].filter(Boolean);
 }

@@ -1,9 +1,11 @@
 import { ALERT_CHECKS } from "./checks/alerts.js";
+import { BANK_CHECKS } from "./checks/bank.js";
 import { CARD_CHECKS } from "./checks/cards.js";
 import { CASH_CHECKS } from "./checks/cash.js";
 import { MOVEMENT_CHECKS } from "./checks/movements.js";
 import { PRIVACY_CHECKS } from "./checks/privacy.js";
 import { STAND_ACCOUNT_CHECKS } from "./checks/standAccounts.js";
+import { VOID_CHECKS } from "./checks/voids.js";
 import { buildCardModel } from "./model/buildCardModel.js";
 import { isSuccess } from "./screenRecord.js";
 
@@ -12,7 +14,9 @@ const CHECKS = [
   ...CARD_CHECKS,
   ...PRIVACY_CHECKS,
   ...CASH_CHECKS,
+  ...BANK_CHECKS,
   ...ALERT_CHECKS,
+  ...VOID_CHECKS,
   ...STAND_ACCOUNT_CHECKS,
 ];
 

@@ -1,9 +1,15 @@
 // These actions need a connection, so they reach the server directly.
 import assert from "node:assert/strict";
-import { countCashOnHand, endAllShifts, handBackCash, runCount } from "./cashActions.js";
+import {
+  countCashOnHand,
+  endAllShifts,
+  handBackCash,
+  listBankReports,
+  runCount,
+} from "./cashActions.js";
 import { isSuccess } from "./screenRecord.js";
 
-async function reverseAndRecord(simulation, movement) {
+export async function reverseAndRecord(simulation, movement) {
   const { server, screenRecord } = simulation;
   if (!(await server.reverseMovement(movement))) return;
   screenRecord.reversedIds.add(movement.id);
@@ -60,7 +66,8 @@ export async function closeOldestDay(simulation) {
     await correctMistypedTopups(simulation);
     await decideReviews(simulation, day);
     if (random.getBoolean()) await endAllShifts(simulation, day);
-    await server.closeDay(day.id, await countCashOnHand(simulation, day));
+    const countedMinor = await countCashOnHand(simulation, day);
+    await server.closeDay(day.id, countedMinor, await listBankReports(simulation, day));
     physicalCash.getOpenCashDay(day.date).closedDayId = day.id;
     screenRecord.closedDays.push(await server.getDay(day.id));
   });

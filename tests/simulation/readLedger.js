@@ -27,6 +27,7 @@ export async function readLedger(simulation) {
     cards: await Promise.all(cardRows.map((row) => server.getCardRow(row))),
     days: await Promise.all(dayIds.map((id) => server.getDay(id))),
     drawersByDayId: await readValuesByKey(dayIds, server.listDrawers),
+    officesByDayId: await readValuesByKey(dayIds, server.getOffice),
     balancePagesByUrl: await readValuesByKey(urls, (url) => server.balancePages.readPage(url)),
     owedMinorByStandId: await readValuesByKey(standIds, (standId) =>
       server.getStandOwedMinor({ standId }),

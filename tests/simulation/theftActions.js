@@ -1,7 +1,9 @@
 // A dishonest cashier takes cash from their drawer, and uses the app to hide the shortage.
 import { millisecondsInMinute } from "date-fns/constants";
+import { endShift } from "./cashActions.js";
 import { cutPower, disconnectDevice, killApp, skipHours } from "./environmentActions.js";
-import { closeOldestDay } from "./managerActions.js";
+import { closeOldestDay, reverseAndRecord } from "./managerActions.js";
+import { BANK_METHODS } from "./model/createPhysicalCash.js";
 import { pickAmount, pickUid } from "./randomInput.js";
 import { endRequestsInFlight, runDevices } from "./runDevices.js";
 import { isSuccess } from "./screenRecord.js";
@@ -78,13 +80,14 @@ async function completeOperation(simulation, device, fields, target) {
 }
 
 /** The cash leaves the drawer as after any void, but the guest has gone and does not get it. */
-async function keepVoidedCash(simulation, device, { name, fields, voidType }) {
+async function keepVoidedCash(simulation, device, { name, fields, voidType, reentryFields }) {
   const payment = await completeOperation(simulation, device, fields);
   if (!payment) return;
   const voidFields = { type: voidType, refMovementId: payment.id };
   if (!(await completeOperation(simulation, device, voidFields, payment))) return;
-  const { staffId } = device.binding;
-  simulation.physicalCash.voidThefts.push({ name, staffId, paymentId: payment.id });
+  const reentry = reentryFields && (await completeOperation(simulation, device, reentryFields));
+  const ids = { paymentId: payment.id, reentryId: reentry?.id };
+  simulation.physicalCash.voidThefts.push({ name, staffId: device.binding.staffId, ...ids });
   simulation.clock.advanceTime(GUEST_ABSENCE_MS);
 }
 
@@ -95,6 +98,42 @@ function stealVoidedTopup(simulation, device) {
     fields,
     voidType: "topup_void",
   });
+}
+
+function stealLoweredTopup(simulation, device) {
+  const reentryFields = buildCashPayment(simulation, "topup");
+  const amountMinor = reentryFields.amountMinor + pickAmount(simulation, 5000);
+  return keepVoidedCash(simulation, device, {
+    name: "top-up entered again with less",
+    fields: { ...reentryFields, amountMinor },
+    voidType: "topup_void",
+    reentryFields,
+  });
+}
+
+/** The guest pays cash, which never reaches the drawer, and the bank receives nothing. */
+async function stealWithInventedSlip(simulation, device) {
+  const { physicalCash, random } = simulation;
+  const method = random.pickItem(BANK_METHODS);
+  const slipRef = String(random.getInteger(1000, 9999));
+  const fields = { ...buildCashPayment(simulation, "topup"), method, slipRef };
+  const isQueuedPastClose = random.getBoolean();
+  if (isQueuedPastClose) disconnectDevice(device);
+  if (!(await completeOperation(simulation, device, fields))) return;
+
+  const { amountMinor } = fields;
+  const drawer = physicalCash.getDrawer(device.binding);
+  drawer.bankMinorByMethod[method] -= amountMinor;
+  physicalCash.slipThefts.push({ name: "invented slip", drawer, method, amountMinor });
+  if (isQueuedPastClose) await closeOldestDay(simulation);
+}
+
+/** The manager voids a top-up of a shift that was handed in, keeps its cash, and recounts. */
+async function stealCountedTopup(simulation, device) {
+  const topup = await completeOperation(simulation, device, buildCashPayment(simulation, "topup"));
+  await endShift(simulation, device);
+  const movement = (await simulation.server.listMovements()).find(({ id }) => id === topup?.id);
+  if (movement) await reverseAndRecord(simulation, movement);
 }
 
 /** Any seller undoes a split and keeps its cash, in the scenario that has a thief. */
@@ -112,6 +151,9 @@ export async function stealUndoneSplit(simulation, device) {
 
 const THEFTS = [
   stealVoidedTopup,
+  stealLoweredTopup,
+  stealWithInventedSlip,
+  stealCountedTopup,
   stealFromDrawer,
   stealQueuedTopup,
   stealBackdatedTopup,

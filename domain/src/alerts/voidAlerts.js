@@ -1,14 +1,18 @@
-import { groupBy, keyBy } from "es-toolkit";
+import { compact, groupBy, keyBy } from "es-toolkit";
+import { omitCompensated } from "./refundAlerts.js";
 
-// A void lowers expected cash, so a drawer balances whether or not the guest got the cash back.
+// A void lowers expected cash, so a drawer balances whether or not the guest got the cash back. A
+// typo and a theft book the same movements, and only a second person can tell them apart.
 
 /** A payment that follows a void within this time, on the same card and device, is its re-entry. */
 export const REENTRY_WINDOW_MS = 5 * 60_000;
 
-/** A re-entry with less cash is taken for a typo, up to this many times for each staff member. */
-export const MAX_TYPO_COUNT = 2;
+/** A guest could overlook the loss of a smaller share of their top-up. */
+const MIN_NOTICEABLE_SHARE = 0.5;
 
-const CASH_VOID_TYPES = ["topup_void", "cash_part_void"];
+export function isCashVoid({ type, method }) {
+  return ["topup_void", "cash_part_void"].includes(type) && method === "cash";
+}
 
 function findReentry(cashVoid, payment, cardMovements) {
   const nextPayment = cardMovements.find(
@@ -29,35 +33,66 @@ function getPaymentCashMinor(payment, cardMovements) {
   return cashMovement?.amountMinor ?? 0;
 }
 
-/** Returns null for a manager's void, which needs a reason. */
-function toVoidFinding(cashVoid, { movementsById, movementsByCardId }) {
+/** True when the guest took a refund from another cashier, and so accepted the lower balance. */
+function isAcceptedByGuest(cashVoid, reentry, cardMovements) {
+  if (reentry?.method !== "cash") return false;
+  if (1 - reentry.amountMinor / cashVoid.amountMinor < MIN_NOTICEABLE_SHARE) return false;
+  const involvedStaffIds = [cashVoid.reportingStaffId, cashVoid.staffId, reentry.staffId];
+  return omitCompensated(cardMovements.filter(({ dayId }) => dayId === cashVoid.dayId)).some(
+    ({ type, sequence, staffId }) =>
+      type === "refund" && sequence > reentry.sequence && !involvedStaffIds.includes(staffId),
+  );
+}
+
+/** True when the manager who voided `target` also counted its cash, and so had it in hand. */
+function isCountedByManager(cashVoid, target, counts) {
+  return counts.some(
+    ({ dayId, staffId, createdBy, sequence }) =>
+      dayId === cashVoid.dayId &&
+      staffId === cashVoid.reportingStaffId &&
+      createdBy === cashVoid.staffId &&
+      sequence > target.sequence,
+  );
+}
+
+function evaluateStaffVoid(cashVoid, { payment, cardMovements }) {
+  const reentry = findReentry(cashVoid, payment, cardMovements);
+  const hasSecondPerson = isAcceptedByGuest(cashVoid, reentry, cardMovements);
+  return { staffId: cashVoid.reportingStaffId, reentry, hasSecondPerson };
+}
+
+function evaluateManagerVoid(cashVoid, { payment, cardMovements, counts }) {
+  const reentry = cardMovements.find(
+    ({ correctedMovementId }) => correctedMovementId === payment.id,
+  );
+  const hasSecondPerson = !isCountedByManager(cashVoid, payment, counts);
+  return { staffId: cashVoid.staffId, reentry, hasSecondPerson };
+}
+
+function toVoidFinding(cashVoid, { movementsById, movementsByCardId, counts }) {
   const target = movementsById[cashVoid.refMovementId];
-  if (target.deviceId !== cashVoid.deviceId || target.correctedMovementId) return null;
   const payment = movementsById[target.parentMovementId] ?? target;
   const cardMovements = movementsByCardId[payment.cardId];
-  const reentry = findReentry(cashVoid, payment, cardMovements);
+  const isManagerVoid = target.deviceId !== cashVoid.deviceId || target.correctedMovementId;
+  const evaluateVoid = isManagerVoid ? evaluateManagerVoid : evaluateStaffVoid;
+  const { reentry, ...fields } = evaluateVoid(cashVoid, { payment, cardMovements, counts });
   return {
+    ...fields,
     type: "cash_voided",
-    staffId: cashVoid.reportingStaffId,
     amountMinor: cashVoid.amountMinor - (reentry ? getPaymentCashMinor(reentry, cardMovements) : 0),
-    movementIds: [cashVoid, payment, reentry].filter(Boolean).map(({ id }) => id),
-    hasReentry: reentry !== null,
+    movementIds: compact([cashVoid, payment, reentry]).map(({ id }) => id),
   };
 }
 
-/** Returns one finding for each cash top-up or split that staff voided and did not enter again. */
-export function listVoidFindings(movements, { isInDay }) {
+/** Returns one finding, with `hasSecondPerson`, for each void or correction that lowered cash. */
+export function listVoidFindings(movements, { isInDay, counts = [] }) {
   const indexes = {
     movementsById: keyBy(movements, ({ id }) => id),
     movementsByCardId: groupBy(movements, ({ cardId }) => cardId),
   };
-  const findings = movements
+  return movements
     .filter(isInDay)
-    .filter(({ type, method }) => CASH_VOID_TYPES.includes(type) && method === "cash")
-    .map((cashVoid) => toVoidFinding(cashVoid, indexes))
-    .filter((finding) => finding?.amountMinor > 0);
-  return Object.values(groupBy(findings, ({ staffId }) => staffId)).flatMap((staffFindings) => {
-    const typoCount = staffFindings.filter(({ hasReentry }) => hasReentry).length;
-    return staffFindings.filter(({ hasReentry }) => !hasReentry || typoCount > MAX_TYPO_COUNT);
-  });
+    .filter(isCashVoid)
+    .map((cashVoid) => toVoidFinding(cashVoid, { ...indexes, counts }))
+    .filter(({ amountMinor }) => amountMinor > 0);
 }

@@ -1,4 +1,6 @@
+import { uniqBy } from "es-toolkit";
 import { z } from "zod";
+import { BANK_METHODS } from "../bankReports.js";
 import { idSchema, reasonSchema } from "./fields.js";
 
 /** A drawer holds many payments, so its limit is far above that of one payment. */
@@ -6,6 +8,20 @@ export const MAX_CASH_INTEGER_DIGITS = 7;
 const MAX_CASH_MINOR = 9_999_999_999;
 
 export const cashEntryTypeSchema = z.enum(["cash_in", "cash_out"]);
+
+/** `reportedMinor` is negative when refunds exceed payments. */
+export const bankReportSchema = z.object({
+  method: z.enum(BANK_METHODS),
+  expectedMinor: z.int(),
+  reportedMinor: z.int().min(-MAX_CASH_MINOR).max(MAX_CASH_MINOR),
+});
+
+export const bankReportListSchema = z
+  .array(bankReportSchema)
+  .refine(
+    (reports) => uniqBy(reports, ({ method }) => method).length === reports.length,
+    "must not repeat a method",
+  );
 
 export const newCashEntrySchema = z.object({
   id: idSchema,

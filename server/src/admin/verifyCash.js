@@ -36,6 +36,18 @@ function findExcessiveParts(lateMovements) {
     );
 }
 
+function findExcessiveOfficeParts(lateMovements) {
+  return lateMovements
+    .filter(
+      ({ officeMinor, unexplainedMinor }) =>
+        limitAmount(officeMinor, unexplainedMinor) !== officeMinor,
+    )
+    .map(
+      ({ id, officeMinor }) =>
+        `Movement ${id}: the office's ${officeMinor} is not part of its unexplained late cash`,
+    );
+}
+
 function findOverusedDifferences({ days, lateMovements }) {
   const daysById = keyBy(days, ({ id }) => id);
   const movementsByClosedDayId = groupBy(
@@ -56,5 +68,9 @@ function findOverusedDifferences({ days, lateMovements }) {
 }
 
 export function findLateCashMismatches(cash) {
-  return [...findExcessiveParts(cash.lateMovements), ...findOverusedDifferences(cash)];
+  return [
+    ...findExcessiveParts(cash.lateMovements),
+    ...findExcessiveOfficeParts(cash.lateMovements),
+    ...findOverusedDifferences(cash),
+  ];
 }

@@ -147,6 +147,7 @@ export async function runCashHistory(history) {
   return {
     stolenMinor,
     days: dayIds.map(server.getDay),
+    offices: dayIds.map(server.getOffice),
     drawers: dayIds.flatMap((id) => cashiers.map(({ staffId }) => server.getDrawer(id, staffId))),
   };
 }

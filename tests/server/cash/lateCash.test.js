@@ -1,5 +1,5 @@
 import assert from "node:assert/strict";
-import { test } from "node:test";
+import { describe, test } from "node:test";
 import { verifyLedger } from "@naqra/server/admin/verifyLedger";
 import {
   closeDayWithDifference,
@@ -39,6 +39,12 @@ async function syncLateTopup({ venue, entrance, card }, amountMinor) {
 async function getTodayCash({ venue, manager }) {
   const { day, totals } = await venue.getDay((await getDrawers(manager)).day.id);
   return [totals.lateCashMinor, day.cashExpectedMinor];
+}
+
+async function getExpectedCash({ manager, entrance, dayId }) {
+  const { cashExpectedMinor, office } = await getDrawers(manager, dayId);
+  const drawer = await getStaffDrawer(manager, entrance, dayId);
+  return { day: cashExpectedMinor, office: office.expectedMinor, drawer: drawer.expectedMinor };
 }
 
 test("top-ups backdated before a balanced close are a shortage in the cashier's drawer", async () => {
@@ -132,6 +138,65 @@ test("a manager's void of unexplained late cash clears its shift's shortage", as
 
   const { shifts, expectedMinor } = await getStaffDrawer(manager, entrance);
   assert.deepEqual([shifts[0].expectedMinor, expectedMinor], [0, 0]);
+});
+
+describe("a queued 50 that its shift count held, at a close from which 50 was taken,", () => {
+  async function createVenueWithLateTopup() {
+    const fixture = await createVenueWithCard(server);
+    clock.advanceTime(MINUTE_MS);
+    await endShift(fixture.entrance, 60_000);
+    await closeAndStartNextDay(fixture);
+    const { dayId } = await syncLateTopup(fixture, 50_000);
+    return { ...fixture, dayId };
+  }
+
+  test("is expected in the office, not in the cashier's drawer", async () => {
+    const fixture = await createVenueWithLateTopup();
+
+    assert.deepEqual(await getExpectedCash(fixture), { day: 50_000, office: 50_000, drawer: 0 });
+  });
+
+  test("raises an alert that names no cashier", async () => {
+    const { venue, dayId } = await createVenueWithLateTopup();
+
+    assertRecords((await venue.getDay(dayId)).alerts, [
+      { type: "unexplained_late_cash", staffId: null, amountMinor: 50_000 },
+    ]);
+  });
+
+  test("stays the office's when its day closes", async () => {
+    const fixture = await createVenueWithLateTopup();
+
+    await closeAndStartNextDay(fixture, -50_000);
+
+    assert.deepEqual(await getExpectedCash(fixture), { day: 50_000, office: 50_000, drawer: 0 });
+  });
+});
+
+test("counted shifts balance when a day closes between their opposite late amounts", async () => {
+  const fixture = await createVenueWithCard(server);
+  const { venue, entrance } = fixture;
+  const [topup] = await venue.listMovements("type=topup");
+  const colleague = await venue.addStand({ name: "North Gate", kind: "entrance" });
+  clock.advanceTime(MINUTE_MS);
+  await endShift(colleague, 50_000);
+  await endShift(entrance, 0);
+  await closeAndStartNextDay(fixture, 40_000);
+  const { dayId } = await syncLateTopup({ ...fixture, entrance: colleague }, 50_000);
+  await closeAndStartNextDay({ venue, dayId }, -10_000);
+
+  await entrance.syncOperations([entrance.buildCompensation("topup_void", topup, BEFORE_CLOSE)]);
+
+  assert.deepEqual(
+    [
+      await getExpectedCash({ ...fixture, entrance: colleague, dayId }),
+      await getExpectedCash({ ...fixture, dayId: null }),
+    ],
+    [
+      { day: 10_000, office: 10_000, drawer: 0 },
+      { day: -10_000, office: -10_000, drawer: 0 },
+    ],
+  );
 });
 
 for (const [description, countedMinor, expectedMinor] of [

@@ -5,7 +5,7 @@ import { findLateCashMismatches } from "@naqra/server/admin/verifyCash";
 /** A late top-up of 50 follows a close with a surplus of 48. */
 function buildCash(unexplainedMinor, unexplainedLateCash = { topup: unexplainedMinor }) {
   const closing = { status: "closed", cashExpectedMinor: 0, cashCountedMinor: 48 };
-  const topup = { id: "topup", type: "topup", amountMinor: 50, unexplainedMinor };
+  const topup = { id: "topup", type: "topup", amountMinor: 50, unexplainedMinor, officeMinor: 0 };
   return {
     days: [
       { ...closing, id: "first", unexplainedLateCash: {} },
@@ -24,6 +24,15 @@ test("reports a difference that explains more than itself", () => {
 test("reports an unexplained part that exceeds its movement", () => {
   assert.deepEqual(findLateCashMismatches(buildCash(60)), [
     "Movement topup: its unexplained late cash of 60 is not part of its amount",
+  ]);
+});
+
+test("reports an office's part that exceeds the unexplained part", () => {
+  const cash = buildCash(2);
+  cash.lateMovements[0].officeMinor = 3;
+
+  assert.deepEqual(findLateCashMismatches(cash), [
+    "Movement topup: the office's 3 is not part of its unexplained late cash",
   ]);
 });
 

@@ -108,14 +108,14 @@ test("a cash top-up that its cashier voids raises an alert", async () => {
   await assertCashierAlerts(fixture, { cash_voided: 50_000 });
 });
 
-test("a typo that is voided and entered again raises no alert", async () => {
+test("50 that is voided and entered again as 5 raises an alert for 45", async () => {
   const fixture = await createVenueWithCard(server);
   const { entrance, card } = fixture;
   await entrance.bookCompensation("topup_void", await entrance.bookTopup(card, 50_000));
 
   await entrance.bookTopup(card, 5000);
 
-  await assertCashierAlerts(fixture, {});
+  await assertCashierAlerts(fixture, { cash_voided: 45_000 });
 });
 
 test("a void that is booked on a replacement card raises an alert", async () => {

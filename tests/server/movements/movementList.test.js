@@ -87,6 +87,7 @@ for (const query of [
   "amountMinor=3.5",
   "amountMinor=0",
   "slipRef=%00",
+  "method=cheque",
   "from=yesterday",
   "from=2027-01-08&to=2027-01-07",
 ]) {
@@ -96,6 +97,18 @@ for (const query of [
     assertError(await manager.get(`/movements?${query}`), 400, "invalid_input");
   });
 }
+
+test("method selects the payments of one method", async () => {
+  const { venue, entrance, card } = await createVenueWithCard(server);
+  const topup = await entrance.bookTopup(card, 7000, { method: "terminal", slipRef: "A1" });
+
+  const movements = await venue.listMovements("method=terminal");
+
+  assert.deepEqual(
+    movements.map(({ id }) => id),
+    [topup.id],
+  );
+});
 
 test("a cursor continues a filtered list", async () => {
   const { venue, manager, stand, card } = await createVenueWithCard(server);

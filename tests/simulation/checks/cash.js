@@ -1,5 +1,5 @@
 import { sumBy } from "es-toolkit";
-import { sumCashOnHand, sumDrawerCash } from "../model/createPhysicalCash.js";
+import { findLedgerDay, sumCashOnHand, sumDrawerCash } from "../model/createPhysicalCash.js";
 import {
   listAmbiguousLateCash,
   listLateCash,
@@ -31,11 +31,6 @@ function checkTheftsAreShortages(screens, ledger) {
   assertAmount("The shortage of all days", shortageMinor, sumThefts(physicalCash));
 }
 
-function findLedgerDay({ date, closedDayId }, { days }) {
-  const isOpenDay = (day) => day.date === date && day.status === "open";
-  return days.find(({ day }) => (closedDayId ? day.id === closedDayId : isOpenDay(day)))?.day;
-}
-
 /** `lateMinor` is the drawer's cash that reached the ledger only after its day had closed. */
 function checkDrawer(drawer, { ledgerDrawer, lateMinor, unexplainedMinor }) {
   const subject = `The expected cash of ${drawer.role} ${drawer.staffId} on ${drawer.cashDay.date}`;
@@ -57,7 +52,7 @@ function checkHonestDrawers(screens, ledger) {
   const { physicalCash, scenario } = screens;
   if (!scenario.hasAccurateTime) return;
   const allLateCash = listLateCash(screens, ledger);
-  const ambiguousLateCash = listAmbiguousLateCash(allLateCash);
+  const ambiguousLateCash = listAmbiguousLateCash(allLateCash, screens, ledger);
 
   for (const drawer of physicalCash.cashDays.flatMap(({ drawers }) => drawers)) {
     const isOwn = ({ staffId }) => staffId === drawer.staffId;
@@ -83,7 +78,8 @@ function checkDrawersAddUp({ physicalCash, cashierIds }, ledger) {
     const cashierDrawers = ledger.drawersByDayId.get(day.id).filter(isCashier);
     const sumMinor =
       sumBy(cashierDrawers, ({ totals }) => totals.cashExpectedMinor) +
-      sumBy(offices, sumDrawerCash);
+      sumBy(offices, sumDrawerCash) +
+      ledger.officesByDayId.get(day.id).unexplainedLateCashMinor;
     assertAmount(`The sum of the drawers on ${day.date}`, sumMinor, day.cashExpectedMinor);
   }
 }

@@ -3,19 +3,28 @@ import { getBusinessDate, getSignedAmount } from "./rules.js";
 
 export const OFFICE = { staffId: null, role: "office" };
 
+export const BANK_METHODS = ["terminal", "bank_transfer"];
+
 export const sumDrawerCash = ({ shifts }) => sumBy(shifts, ({ cashMinor }) => cashMinor);
 
 export const createShift = () => ({ cashMinor: 0, countId: null, endedAtMs: Infinity });
 
-function getReceivedCashMinor(operation) {
-  if (operation.cashPart) return operation.cashPart.amountMinor;
-  return operation.method === "cash" ? getSignedAmount(operation) : 0;
+function getTender(operation) {
+  const { cashPart, method } = operation;
+  if (cashPart) return { method: "cash", amountMinor: cashPart.amountMinor };
+  return { method, amountMinor: method ? getSignedAmount(operation) : 0 };
+}
+
+/** Adds the signed `amountMinor` to a shift's cash, or to what the bank received for its drawer. */
+export function addMoney({ drawer, shift }, method, amountMinor) {
+  if (method === "cash") shift.cashMinor += amountMinor;
+  else drawer.bankMinorByMethod[method] += amountMinor;
 }
 
 /**
- * Tracks the banknotes, which move when a screen tells staff to take or pay them. A cash day is
- * `{ date, closedDayId, drawers }`, and a drawer is `{ staffId, role, shifts }`. The last shift is
- * the open one; the office keeps the cash of each ended shift apart.
+ * Tracks the banknotes and the bank's receipts, which move when a screen tells staff to take or pay
+ * money. A cash day is `{ date, closedDayId, drawers }`, and a drawer is `{ staffId, role, shifts,
+ * bankMinorByMethod }`. The last shift is the open one; the office keeps each ended shift apart.
  */
 export function createPhysicalCash(clock) {
   const cashDays = [];
@@ -32,7 +41,8 @@ export function createPhysicalCash(clock) {
     const cashDay = getOpenCashDay(date);
     const isOwnDrawer = (drawer) => drawer.staffId === staffId;
     if (!cashDay.drawers.some(isOwnDrawer)) {
-      cashDay.drawers.push({ staffId, role, cashDay, shifts: [createShift()] });
+      const bankMinorByMethod = { terminal: 0, bank_transfer: 0 };
+      cashDay.drawers.push({ staffId, role, cashDay, shifts: [createShift()], bankMinorByMethod });
     }
     return cashDay.drawers.find(isOwnDrawer);
   }
@@ -48,8 +58,12 @@ export function createPhysicalCash(clock) {
     cashDays,
     /** Each is `{ name, staffId, amountMinor }`. */
     thefts: [],
-    /** Cash that a void owed to a guest and that staff kept, as `{ name, staffId, paymentId }`. */
+    /** Voided cash that staff kept, as `{ name, staffId, paymentId, reentryId }`. */
     voidThefts: [],
+    /** Cash that staff recorded as a bank payment and kept, as `{ name, drawer, method, amountMinor }`. */
+    slipThefts: [],
+    /** Cash that the manager took from a shift for a reversal, as `{ paymentId, shift }`. */
+    managerVoids: [],
     getOpenCashDay,
     getDrawer,
     takePayment,
@@ -58,15 +72,21 @@ export function createPhysicalCash(clock) {
     recordSuccess({ device, operation, target, paidMinor = operation.amountMinor }) {
       const drawer = getDrawer(device.binding);
       const shift = drawer.shifts.at(-1);
-      const amountMinor = getReceivedCashMinor({ ...operation, amountMinor: paidMinor });
+      const tender = getTender({ ...operation, amountMinor: paidMinor });
       if (target) {
-        shift.cashMinor -= takePayment(target.id)?.amountMinor ?? 0;
-      } else if (amountMinor !== 0 && !compensatedIds.has(operation.id)) {
-        shift.cashMinor += amountMinor;
-        paymentsById.set(operation.id, { drawer, shift, amountMinor });
+        const payment = takePayment(target.id);
+        if (payment) addMoney({ drawer, shift }, payment.method, -payment.amountMinor);
+      } else if (tender.amountMinor !== 0 && !compensatedIds.has(operation.id)) {
+        addMoney({ drawer, shift }, tender.method, tender.amountMinor);
+        paymentsById.set(operation.id, { drawer, shift, ...tender });
       }
     },
   };
+}
+
+export function findLedgerDay({ date, closedDayId }, { days }) {
+  const isOpenDay = (day) => day.date === date && day.status === "open";
+  return days.find(({ day }) => (closedDayId ? day.id === closedDayId : isOpenDay(day)))?.day;
 }
 
 /** Returns the cash that a close counts. A stand's split cash is outside it. */

@@ -1,4 +1,4 @@
-import { clamp, groupBy, sumBy } from "es-toolkit";
+import { clamp, groupBy, partition, sumBy } from "es-toolkit";
 import { getBusinessDate, getSignedAmount } from "./rules.js";
 
 const SIGNS_BY_SPLIT_CASH_TYPE = { cash_part: 1, cash_part_void: -1 };
@@ -30,12 +30,11 @@ function toLateCash({ closedDays, physicalCash }, movement, datedMovement) {
     cashMinor: splitCashSign ? splitCashSign * amountMinor : getSignedAmount(movement),
     isSplitCash: Boolean(splitCashSign),
     isInShiftCount: endedShifts.some(({ endedAtMs }) => timeMs < endedAtMs),
-    isHonest: !physicalCash.thefts.some(isOwn),
   };
 }
 
-/** Lists the queued cash that is dated before the close of `closedDay` and arrived after it. */
-export function listLateCash(screens, { movements }) {
+/** Lists the queued payments that are dated before the close of `closedDay` and arrived after it. */
+export function listLatePayments(screens, { movements }, method) {
   // A correction or queued void in its target's day is on the same cash line as its target.
   function findDatedMovement(movement) {
     const targetId = movement.refMovementId ?? movement.correctedMovementId;
@@ -45,57 +44,62 @@ export function listLateCash(screens, { movements }) {
   }
 
   return movements
-    .filter(({ method }) => method === "cash")
+    .filter((movement) => movement.method === method)
     .map((movement) => toLateCash(screens, movement, findDatedMovement(movement)))
     .filter(Boolean);
 }
 
-/** A close counts the cashiers' cash together. Only a seller's own shifts count split cash. */
-function groupByCount(lateCash) {
-  const getKey = ({ closedDay, isSplitCash, staffId }) => [closedDay.id, isSplitCash && staffId];
-  return Object.values(groupBy(lateCash, (cash) => getKey(cash).join()));
-}
+export const listLateCash = (screens, ledger) => listLatePayments(screens, ledger, "cash");
 
-const getDifferenceMinor = ([{ closedDay }]) =>
-  closedDay.cashCountedMinor - closedDay.cashExpectedMinor;
-
-/** Lists each `[first, second]` of one count whose `first` was in a closed day before `second` came. */
-function listSeparatedPairs(countCash) {
-  return countCash
-    .filter(({ ownDayClosedAt }) => ownDayClosedAt)
-    .flatMap((first) => countCash.map((second) => [first, second]))
-    .filter(([first, second]) => first.ownDayClosedAt < second.receivedAt);
-}
-
-/** False when a day closed between two late amounts of opposite signs, and froze the first. */
-function isNettable(lateCash) {
-  return groupByCount(lateCash)
-    .flatMap(listSeparatedPairs)
-    .every(([first, second]) => first.cashMinor * second.cashMinor > 0);
-}
+const getDifferenceMinor = (day) => day.cashCountedMinor - day.cashExpectedMinor;
 
 /** Returns the part of the cashiers' late cash that the differences of the closes explain. */
 export function sumExplainedCash(lateCash) {
-  return sumBy(groupByCount(lateCash), (countCash) => {
-    const differenceMinor = getDifferenceMinor(countCash);
-    return clamp(sumCash(countCash), Math.min(differenceMinor, 0), Math.max(differenceMinor, 0));
+  return sumBy(Object.values(groupBy(lateCash, ({ closedDay }) => closedDay.id)), (closeCash) => {
+    const differenceMinor = getDifferenceMinor(closeCash[0].closedDay);
+    return clamp(sumCash(closeCash), Math.min(differenceMinor, 0), Math.max(differenceMinor, 0));
   });
 }
 
-function isHonestCashProven(countCash) {
-  if (!isNettable(countCash)) return false;
-  if (countCash[0].isSplitCash) return true;
-  const honestCash = countCash.filter(({ isHonest }) => isHonest);
-  const isInShiftCounts = honestCash.every(({ isInShiftCount }) => isInShiftCount);
-  const differenceMinor = getDifferenceMinor(countCash);
-  if (sumCash(countCash) === differenceMinor) return true;
-  const isSeparated = listSeparatedPairs(countCash).length > 0;
-  return isInShiftCounts && !isSeparated && sumCash(honestCash) === differenceMinor;
+/** False when a day closed between two late amounts of opposite signs, and froze the first. */
+function isNettable(countCash) {
+  return countCash
+    .filter(({ ownDayClosedAt }) => ownDayClosedAt)
+    .flatMap((first) => countCash.map((second) => [first, second]))
+    .filter(([first, second]) => first.ownDayClosedAt < second.receivedAt)
+    .every(([first, second]) => first.cashMinor * second.cashMinor > 0);
 }
 
-/** Lists the late cash for which the counts do not show whether, or in whose drawer, it was. */
-export function listAmbiguousLateCash(lateCash) {
-  return groupByCount(lateCash)
-    .filter((countCash) => !isHonestCashProven(countCash))
-    .flat();
+/** True when a count's difference is exactly the late cash that the count included. */
+function isProvenByCount(countCash, differenceMinor) {
+  return sumCash(countCash) === differenceMinor && isNettable(countCash);
+}
+
+function sumShiftDifferences(drawers, staffIds) {
+  const shifts = drawers
+    .filter(({ staffId }) => staffIds.includes(staffId))
+    .flatMap((drawer) => drawer.shifts);
+  return sumBy(shifts, ({ countedMinor, expectedMinor }) => countedMinor - expectedMinor);
+}
+
+/** Lists the late cash that neither its own shift's count nor the close proves to be handed in. */
+export function listAmbiguousLateCash(lateCash, { cashierIds }, { drawersByDayId }) {
+  function isProven({ staffId, closedDay, isSplitCash, isInShiftCount }) {
+    const drawers = drawersByDayId.get(closedDay.id);
+    const closeCash = lateCash.filter(
+      (cash) => cash.closedDay === closedDay && cash.isSplitCash === isSplitCash,
+    );
+    const [countedCash, uncountedCash] = partition(closeCash, (cash) => cash.isInShiftCount);
+    const ownCash = countedCash.filter((cash) => cash.staffId === staffId);
+    const isProvenByShift = isProvenByCount(ownCash, sumShiftDifferences(drawers, [staffId]));
+    // No close counts split cash, and no drawer expects that of an uncounted shift.
+    if (isSplitCash) return !isInShiftCount || isProvenByShift;
+
+    const differenceMinor = getDifferenceMinor(closedDay);
+    if (isProvenByCount(closeCash, differenceMinor)) return true;
+    const remainingMinor = differenceMinor - sumShiftDifferences(drawers, cashierIds);
+    return isInShiftCount ? isProvenByShift : isProvenByCount(uncountedCash, remainingMinor);
+  }
+
+  return lateCash.filter((cash) => !isProven(cash));
 }

@@ -5,7 +5,9 @@ import { MAX_SLIP_REF_LENGTH } from "../../limits.js";
 import { slipRefSchema } from "../../schemas/fields.js";
 import { cardFields, createOperationSchema, createOptionalTextSchema } from "./fields.js";
 
-const methodSchema = z.enum(["cash", "terminal", "bank_transfer"]);
+export const PAYMENT_METHODS = ["cash", "terminal", "bank_transfer"];
+
+const methodSchema = z.enum(PAYMENT_METHODS);
 
 const slipRefField = z
   .string()

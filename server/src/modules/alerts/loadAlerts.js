@@ -1,11 +1,16 @@
-import { listAlerts } from "@naqra/domain/alerts";
+import { listAlerts, listCashVoids } from "@naqra/domain/alerts";
+import { isLateBankPayment } from "@naqra/domain/alerts/lateBankAlerts";
 import { CASH_REFUND_TOLERANCE_MINOR } from "@naqra/domain/alerts/refundAlerts";
+import { isCashVoid } from "@naqra/domain/alerts/voidAlerts";
 import { sortBy, uniq, uniqBy } from "es-toolkit";
+import { getVenueBusinessDate } from "../../lib/venueTime.js";
+import { listCashCounts, listDayClosings } from "../cash/repository.js";
 import { toDayStaff } from "../days/closedNames.js";
 import { findMovementDevices } from "../devices/repository.js";
 import { listStaff } from "../staff/repository.js";
 import {
   listFlaggedMovements,
+  listLateBankMovements,
   listRefundedCardMovements,
   listRepeatedSlipMovements,
   listVoidedCashMovements,
@@ -17,6 +22,7 @@ export async function loadAlertMovements(client, venue, dayIds) {
     listRepeatedSlipMovements(client, venue.id, dayIds),
     listRefundedCardMovements(client, venue.id, { dayIds, toleranceMinor }),
     listVoidedCashMovements(client, venue.id, dayIds),
+    listLateBankMovements(client, venue.id, dayIds),
     listFlaggedMovements(client, venue.id, dayIds),
   ]);
   return sortBy(
@@ -25,21 +31,49 @@ export async function loadAlertMovements(client, venue, dayIds) {
   );
 }
 
+/** Staff names are those of `day`, or the current ones without it. */
+async function addStaffNames(client, venue, { day, records }) {
+  if (records.length === 0) return [];
+  const staff = await listStaff(client, venue.id, { ids: records.map(({ staffId }) => staffId) });
+  const namedStaff = day ? await toDayStaff(client, day, staff) : staff;
+  return records.map((record) => ({
+    ...record,
+    staffName: namedStaff.find(({ id }) => id === record.staffId)?.name ?? null,
+  }));
+}
+
+/** Takes the `movements` of `loadAlertMovements`. */
+export function loadCashVoids(client, venue, { day, movements }) {
+  const records = listCashVoids({ dayIds: [day.id], movements });
+  return addStaffNames(client, venue, { day, records });
+}
+
 /**
  * Returns the alerts of `dayIds`, given their `lateMovements`, `revokedDevices` and the `movements`
- * of `loadAlertMovements`. Staff names are those of `day`, or the current ones without it. `client`
- * reads a snapshot.
+ * of `loadAlertMovements`. `day` is optional. `client` reads a snapshot.
  */
 export async function loadAlerts(client, venue, { day, ...records }) {
-  const alerts = listAlerts({ ...records, currency: venue.currency });
+  const { dayIds, movements } = records;
+  const [counts, days] = await Promise.all([
+    movements.some(isCashVoid) ? listCashCounts(client, dayIds) : [],
+    movements.some(isLateBankPayment) ? listDayClosings(client, venue.id) : [],
+  ]);
+  const getBusinessDate = (timeMs) => getVenueBusinessDate(venue, timeMs);
+  const alerts = listAlerts({
+    ...records,
+    counts,
+    days,
+    getBusinessDate,
+    currency: venue.currency,
+  });
   if (alerts.length === 0) return [];
-  const staff = await listStaff(client, venue.id, { ids: alerts.map(({ staffId }) => staffId) });
-  const namedStaff = day ? await toDayStaff(client, day, staff) : staff;
   const movementIds = alerts.flatMap((alert) => alert.movementIds);
-  const devicesByMovementId = await findMovementDevices(client, venue.id, movementIds);
-  return alerts.map((alert) => ({
+  const [namedAlerts, devicesByMovementId] = await Promise.all([
+    addStaffNames(client, venue, { day, records: alerts }),
+    findMovementDevices(client, venue.id, movementIds),
+  ]);
+  return namedAlerts.map((alert) => ({
     ...alert,
     deviceNumbers: uniq(alert.movementIds.map((id) => devicesByMovementId.get(id).deviceNumber)),
-    staffName: namedStaff.find(({ id }) => id === alert.staffId)?.name ?? null,
   }));
 }

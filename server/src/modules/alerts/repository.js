@@ -6,7 +6,7 @@ import { queryRows } from "../../database/query.js";
 const COLUMNS = `
   id, sequence, day_id, card_id, staff_id, reporting_staff_id, type, method, amount_minor, slip_ref,
   device_id, created_at_device, ref_movement_id, parent_movement_id, corrected_movement_id,
-  is_balance_renewal, is_clock_set_back, is_staff_disabled`;
+  occurred_at, is_received_after_close, is_balance_renewal, is_clock_set_back, is_staff_disabled`;
 
 /** Returns the top-ups that share a slip, and their voids. */
 export function listRepeatedSlipMovements(database, venueId, dayIds) {
@@ -50,7 +50,7 @@ export function listRefundedCardMovements(database, venueId, { dayIds, tolerance
   );
 }
 
-/** Returns the voids of cash payments, and the payments of their targets' cards. */
+/** Returns the voids of cash payments, and the payments and refunds of their targets' cards. */
 export function listVoidedCashMovements(database, venueId, dayIds) {
   return queryRows(
     database,
@@ -62,11 +62,24 @@ export function listVoidedCashMovements(database, venueId, dayIds) {
      SELECT * FROM voids
      UNION ALL
      SELECT ${COLUMNS} FROM movements
-     WHERE type IN ('topup', 'charge', 'cash_part')
+     WHERE type IN ('topup', 'charge', 'cash_part', 'refund', 'refund_void')
        AND card_id = ANY(ARRAY(
          SELECT card_id FROM movements
          WHERE venue_id = $1 AND id = ANY(ARRAY(SELECT ref_movement_id FROM voids))
        ))`,
+    [venueId, dayIds],
+  );
+}
+
+/** Returns all the venue's late terminal payments and transfers, if `dayIds` received any. */
+export function listLateBankMovements(database, venueId, dayIds) {
+  return queryRows(
+    database,
+    `WITH payments AS (
+       SELECT ${COLUMNS} FROM movements
+       WHERE venue_id = $1 AND is_received_after_close AND method IN ('terminal', 'bank_transfer')
+     )
+     SELECT * FROM payments WHERE EXISTS (SELECT FROM payments WHERE day_id = ANY($2))`,
     [venueId, dayIds],
   );
 }

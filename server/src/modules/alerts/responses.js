@@ -12,3 +12,11 @@ export const alertSchema = z.object({
   revokedDeviceNumber: z.int().optional(),
   revokedDeviceLabel: z.string().optional(),
 });
+
+export const cashVoidSchema = alertSchema.pick({
+  staffId: true,
+  staffName: true,
+  amountMinor: true,
+  movementIds: true,
+  movementCount: true,
+});

@@ -1,10 +1,6 @@
-import { getDrawer, summarizeShifts } from "@naqra/domain/drawers";
-import {
-  explainLateCash,
-  isLateCash,
-  isSplitCash,
-  listLateMovements,
-} from "@naqra/domain/lateCash";
+import { listShiftSummaries } from "@naqra/domain/drawers";
+import { explainLateCash } from "@naqra/domain/explainLateCash";
+import { isLateCash, isSplitCash, listLateMovements } from "@naqra/domain/lateCash";
 import { mapValues, uniq } from "es-toolkit";
 import { getVenueBusinessDate } from "../../lib/venueTime.js";
 import { listTotalGroups } from "../days/totalsRepository.js";
@@ -36,12 +32,11 @@ async function loadShiftRecords(client, venueId, dayIds) {
   return { counts, movements: await listMovementsAfterCounts(client, venueId, dayIds) };
 }
 
-/** Reads the closed drawers that late cash predates. Returns `getShiftSummary`. */
+/** Reads the closed drawers that late cash predates. Returns `getShiftSummaries`. */
 async function loadShiftSummaries(client, venueId, records) {
   const lateMovements = listLateMovements(records);
-  const openDayIds = records.days.filter(({ status }) => status === "open").map(({ id }) => id);
   const dayIds = lateMovements
-    .filter((movement) => openDayIds.includes(movement.dayId) || isSplitCash(movement))
+    .filter((movement) => movement.isDayOpen || isSplitCash(movement))
     .map(({ closedDayId }) => closedDayId);
   const [totalRecords, shiftRecords, staff] = await Promise.all([
     loadGroupsAndEntries(client, { dayIds, groupColumns: DRAWER_GROUP_COLUMNS }),
@@ -49,8 +44,7 @@ async function loadShiftSummaries(client, venueId, records) {
     listStaff(client, venueId),
   ]);
   const cash = { ...totalRecords, ...shiftRecords, lateMovements };
-  return (dayId, staffId) =>
-    summarizeShifts(getDrawer(selectDayRecords(cash, dayId), { staffId, staff }));
+  return (dayId) => listShiftSummaries(selectDayRecords(cash, dayId), staff);
 }
 
 /** Returns all the `days` of a venue, and the result of `explainLateCash` as `lateMovements`. */
@@ -62,8 +56,8 @@ export async function loadLateCash(client, venueId) {
   ]);
   const getBusinessDate = (timeMs) => getVenueBusinessDate(venue, timeMs);
   const records = { movements, days, getBusinessDate };
-  const getShiftSummary = await loadShiftSummaries(client, venueId, records);
-  return { days, lateMovements: explainLateCash(records, getShiftSummary) };
+  const getShiftSummaries = await loadShiftSummaries(client, venueId, records);
+  return { days, lateMovements: explainLateCash(records, getShiftSummaries) };
 }
 
 /** Returns the `groups`, `entries` and `lateMovements` of `dayIds`, which give expected cash. */

@@ -41,6 +41,8 @@ const drawerSchema = z.object({
     cashExpectedMinor: z.int(),
     terminalMinor: z.int(),
     bankTransferMinor: z.int(),
+    lateTerminalMinor: z.int(),
+    lateBankTransferMinor: z.int(),
   }),
   entries: z.array(cashEntrySchema),
   shifts: z.array(
@@ -57,11 +59,16 @@ export const drawersSchema = z.object({
   office: entryTotalsSchema.extend({
     entries: z.array(cashEntrySchema),
     shiftCashMinor: z.int(),
+    unexplainedLateCashMinor: z.int(),
     expectedMinor: z.int(),
   }),
   drawers: z.array(drawerSchema),
   unexplainedLateCash: z.array(
-    z.object({ staffId: z.guid(), amountMinor: z.int(), movementIds: z.array(z.guid()) }),
+    z.object({
+      staffId: z.guid().nullable(),
+      amountMinor: z.int(),
+      movementIds: z.array(z.guid()),
+    }),
   ),
 });
 

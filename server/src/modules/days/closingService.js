@@ -1,7 +1,7 @@
 import { APPROVED } from "@naqra/domain/cardChecks";
 import { evaluateDayClosing, sumClosingTotals, sumExpectedCash } from "@naqra/domain/dayClosing";
 import { sumStandTotals } from "@naqra/domain/dayTotals";
-import { toUnexplainedLateCash } from "@naqra/domain/lateCash";
+import { toStoredLateCash } from "@naqra/domain/lateCash";
 import { sum } from "es-toolkit";
 import { readSnapshot } from "../../database/query.js";
 import { ApiError, requireRecord } from "../../errors.js";
@@ -48,8 +48,9 @@ async function applyClosing(client, caller, { day, dayCash, closing, unsyncedDev
   await freezeSettlement(client, day.venueId, day.id);
   return markDayClosed(client, day.id, {
     ...sumClosingTotals(dayCash),
+    ...toStoredLateCash(dayCash.lateMovements),
     cashCountedMinor: closing.cashCountedMinor,
-    unexplainedLateCash: toUnexplainedLateCash(dayCash.lateMovements),
+    bankReports: closing.bankReports,
     skippedDevices: unsyncedDevices,
     closedAtMs: nowMs,
     closedBy: caller.staffId,
@@ -123,7 +124,7 @@ export function closeEarlierDays({ pool, clock }, caller, { lastDate, syncedSinc
     for (const day of days) {
       const dayCash = await loadClosingCash(client, day);
       const cashExpectedMinor = sumExpectedCash(dayCash);
-      const closing = { ...override, cashExpectedMinor, cashCountedMinor: null };
+      const closing = { ...override, cashExpectedMinor, cashCountedMinor: null, bankReports: [] };
       const { unsyncedDevices } = getReadiness([day]);
       await applyClosing(client, caller, { day, dayCash, closing, unsyncedDevices, nowMs });
     }

@@ -7,6 +7,7 @@ const SAME_DATE_DAYS =
 
 const LISTED_DAY_COLUMNS = `
   id, venue_id, date, status, cash_expected_minor, cash_counted_minor, closed_at, closed_by,
+  bank_reports,
   (SELECT ${buildNameSql("staff.id", "staff.name")} FROM staff WHERE id = closed_by)
     AS closed_by_name,
   coalesce(jsonb_array_length(skipped_devices), 0) AS skipped_device_count,
@@ -87,7 +88,8 @@ export function markDayClosed(database, dayId, closing) {
     `UPDATE days SET
        status = 'closed', cash_expected_minor = $2, cash_counted_minor = $3,
        card_balance_change_minor = $4, skipped_devices = $5, closed_at = $6, closed_by = $7,
-       unexplained_late_cash = $8, close_sequence = nextval('former_names_sequence_seq')
+       unexplained_late_cash = $8, office_late_cash = $9, bank_reports = $10,
+       close_sequence = nextval('former_names_sequence_seq')
      WHERE id = $1 RETURNING ${DAY_COLUMNS}`,
     [
       dayId,
@@ -98,6 +100,8 @@ export function markDayClosed(database, dayId, closing) {
       new Date(closing.closedAtMs),
       closing.closedBy,
       JSON.stringify(closing.unexplainedLateCash),
+      JSON.stringify(closing.officeLateCash),
+      JSON.stringify(closing.bankReports),
     ],
   );
 }

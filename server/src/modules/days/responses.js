@@ -1,6 +1,7 @@
+import { bankReportSchema } from "@naqra/domain/schemas/cash";
 import { z } from "zod";
 import { createPageSchema } from "../../lib/responses.js";
-import { alertSchema } from "../alerts/responses.js";
+import { alertSchema, cashVoidSchema } from "../alerts/responses.js";
 import { listedDeviceSchema } from "../devices/responses.js";
 import { salesTotalsSchema, standTotalsSchema } from "../stands/responses.js";
 
@@ -26,6 +27,7 @@ export const daySchema = z.object({
   status: z.enum(["open", "closed"]),
   cashExpectedMinor: z.int(),
   cashCountedMinor: z.int().nullable(),
+  bankReports: z.array(bankReportSchema),
   skippedDevices: z.array(unsyncedDeviceSchema).nullable(),
   skippedDeviceCount: z.int(),
   closedAt: z.iso.datetime().nullable(),
@@ -77,6 +79,7 @@ export const dayDetailsSchema = readinessSchema.extend({
   day: daySchema,
   totals: dayTotalsSchema,
   alerts: z.array(alertSchema),
+  cashVoids: z.array(cashVoidSchema),
   stands: z.array(standTotalsSchema),
   cashByStaff: z.array(
     z.object({ staffId: z.guid(), name: z.string(), cashExpectedMinor: z.int() }),

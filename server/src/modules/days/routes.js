@@ -1,3 +1,4 @@
+import { bankReportListSchema } from "@naqra/domain/schemas/cash";
 import { idSchema } from "@naqra/domain/schemas/fields";
 import { z } from "zod";
 import { sendCsv } from "../../lib/csv.js";
@@ -19,6 +20,7 @@ const overrideSchema = readinessSchema.extend({
 const closeRequestSchema = overrideSchema.extend({
   cashExpectedMinor: z.int(),
   cashCountedMinor: z.int().min(0).nullable(),
+  bankReports: bankReportListSchema.default([]),
 });
 
 export default async function registerDayRoutes(app) {

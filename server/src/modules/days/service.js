@@ -3,7 +3,7 @@ import { sumStandTotals } from "@naqra/domain/dayTotals";
 import { readSnapshot } from "../../database/query.js";
 import { requireRecord } from "../../errors.js";
 import { createPage, PAGE_SIZE } from "../../lib/pagination.js";
-import { loadAlertMovements, loadAlerts } from "../alerts/loadAlerts.js";
+import { loadAlertMovements, loadAlerts, loadCashVoids } from "../alerts/loadAlerts.js";
 import { loadCashTotals, selectDayRecords } from "../cash/dayCash.js";
 import { countPendingReviews } from "../movements/repository.js";
 import { listStands } from "../stands/repository.js";
@@ -44,13 +44,15 @@ export function getDayDetails({ pool, clock }, { venueId }, dayId, { syncedSince
         loadAlertMovements(client, venue, [dayId]),
       ]);
     const { lateMovements } = dayCash;
-    const [cashByStaff, alerts] = await Promise.all([
+    const [cashByStaff, alerts, cashVoids] = await Promise.all([
       loadCashByStaff(client, day, dayCash),
       loadAlerts(client, venue, { day, dayIds: [dayId], movements, lateMovements, revokedDevices }),
+      loadCashVoids(client, venue, { day, movements }),
     ]);
     return {
       day: addExpectedCash(day, dayCash),
       alerts,
+      cashVoids,
       totals: sumTotalsWithCash(dayCash),
       stands: listStandTotals(stands, dayCash.groups),
       cashByStaff,

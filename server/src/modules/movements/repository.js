@@ -35,7 +35,7 @@ export function listCardMovements(database, cardId) {
 
 export function listMovements(database, venueId, filters) {
   const { ids, review, reviewReason, standId, cardIds, dayId, type, cursor, limit } = filters;
-  const { staffId, amountMinor, slipRef, startTime, endTime } = filters;
+  const { method, staffId, amountMinor, slipRef, startTime, endTime } = filters;
   const { filterSql, values } = buildFilterSql([venueId, limit], {
     "id = ANY(?)": ids,
     "review = ?": review,
@@ -44,6 +44,7 @@ export function listMovements(database, venueId, filters) {
     "card_id = ANY(?)": cardIds,
     "day_id = ?": dayId,
     "type = ?": type,
+    "method = ?": method,
     "staff_id = ?": staffId,
     "amount_minor = ?": amountMinor,
     "lower(slip_ref) = lower(?)": slipRef,

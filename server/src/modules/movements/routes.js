@@ -45,6 +45,7 @@ const filtersSchema = z.object({
   cardId: createOptionalParameter(idSchema),
   dayId: createOptionalParameter(idSchema),
   type: createOptionalParameter(z.enum(MOVEMENT_TYPES)),
+  method: createOptionalParameter(movementSchema.shape.method.unwrap()),
   staffId: createOptionalParameter(idSchema),
   amountMinor: createOptionalParameter(amountTextSchema),
   slipRef: createOptionalParameter(slipRefSchema),

@@ -1,5 +1,6 @@
+import { findBankReport } from "@naqra/domain/bankReports";
 import { getEntryChangeMinor, isVenueCash, sumShiftDifferences } from "@naqra/domain/drawers";
-import { sortBy, sumBy } from "es-toolkit";
+import { pick, sortBy, sumBy } from "es-toolkit";
 import { formatVenueTime } from "../../../lib/venueTime.js";
 import { createSheet, DAY_COLUMNS, listDayTotals, toDayCells } from "./createSheet.js";
 
@@ -22,6 +23,12 @@ function toCountCells(cashExpectedMinor, countedMinor) {
   return countedMinor === null
     ? { cashExpectedMinor, uncountedMinor: cashExpectedMinor }
     : { cashExpectedMinor, countedMinor, differenceMinor: countedMinor - cashExpectedMinor };
+}
+
+/** Without a report, the difference is unknown and its cell stays empty. */
+function getBankDifferenceMinor(day, method) {
+  const report = findBankReport(day, method);
+  return report && report.reportedMinor - report.expectedMinor;
 }
 
 /** Returns a sheet with the rows that `listRows(day)` gives for each day. */
@@ -50,8 +57,10 @@ export function createDaySheet({ venue, days }, text) {
       ["lateCashMinor", "amount"],
       ["terminalTopupMinor", "amount"],
       ["terminalRefundMinor", "amount"],
+      ["terminalDifferenceMinor", "amount"],
       ["bankTransferTopupMinor", "amount"],
       ["bankTransferRefundMinor", "amount"],
+      ["bankTransferDifferenceMinor", "amount"],
       ["chargedMinor", "amount"],
       ["tipMinor", "amount"],
       ["cashPartMinor", "amount"],
@@ -66,6 +75,8 @@ export function createDaySheet({ venue, days }, text) {
         ...day,
         ...day.totals,
         ...toCountCells(day.cashExpectedMinor, day.cashCountedMinor),
+        terminalDifferenceMinor: getBankDifferenceMinor(day, "terminal"),
+        bankTransferDifferenceMinor: getBankDifferenceMinor(day, "bank_transfer"),
         closedAt: day.closedAt && formatVenueTime(venue, day.closedAt),
       },
     ],
@@ -87,10 +98,18 @@ function toDrawerRow(drawer, text) {
 }
 
 /** Omits the cash that the office received from shifts, which is in their drawers' rows. */
-function toOfficeRow({ cashInMinor, cashOutMinor, entries }, text) {
-  const dayCashMinor = sumBy(entries, getEntryChangeMinor);
-  const countCells = toCountCells(dayCashMinor, null);
-  return { ...countCells, drawerName: text.office, cashInMinor, cashOutMinor, dayCashMinor };
+function toOfficeRow(office, text) {
+  const dayCashMinor = office.expectedMinor - office.shiftCashMinor;
+  return {
+    ...pick(office, ["cashInMinor", "cashOutMinor", "unexplainedLateCashMinor"]),
+    ...toCountCells(dayCashMinor, null),
+    drawerName: text.office,
+    dayCashMinor,
+  };
+}
+
+function hasOwnCash({ entries, unexplainedLateCashMinor }) {
+  return entries.length > 0 || unexplainedLateCashMinor !== 0;
 }
 
 function hasActivity({ totals, shifts }) {
@@ -113,7 +132,7 @@ export function createDrawerSheet({ days }, text) {
     ],
     listRows: ({ drawers, office }) => [
       ...drawers.filter(hasActivity).map((drawer) => toDrawerRow(drawer, text)),
-      ...(office.entries.length > 0 ? [toOfficeRow(office, text)] : []),
+      ...(hasOwnCash(office) ? [toOfficeRow(office, text)] : []),
     ],
   });
 }

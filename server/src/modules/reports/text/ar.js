@@ -67,6 +67,8 @@ export const ARABIC_TEXT = {
     lateCashMinor: "نقدية متأخرة عُدّت سابقًا",
     terminalTopupMinor: "الشحن ببطاقة بنكية",
     terminalRefundMinor: "الاسترداد إلى بطاقة بنكية",
+    terminalDifferenceMinor: "الفرق مع تقرير جهاز البنك",
+    bankTransferDifferenceMinor: "الفرق مع كشف البنك",
     bankTransferTopupMinor: "الشحن بحوالة بنكية",
     bankTransferRefundMinor: "الاسترداد بحوالة بنكية",
     cashPartMinor: "الباقي نقدًا",

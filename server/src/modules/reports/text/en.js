@@ -66,6 +66,8 @@ export const ENGLISH_TEXT = {
     lateCashMinor: "Late cash counted earlier",
     terminalTopupMinor: "Terminal top-ups",
     terminalRefundMinor: "Terminal refunds",
+    terminalDifferenceMinor: "Terminal report difference",
+    bankTransferDifferenceMinor: "Bank statement difference",
     bankTransferTopupMinor: "Bank transfer top-ups",
     bankTransferRefundMinor: "Bank transfer refunds",
     cashPartMinor: "Split cash",
