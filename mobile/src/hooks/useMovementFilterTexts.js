@@ -2,6 +2,7 @@ import { useDay } from "./queries/days.js";
 import { useStaff } from "./queries/staff.js";
 import { useAllStands } from "./queries/stands.js";
 import { useFormatters } from "./useFormatters.js";
+import { useLocale } from "./useLocale.js";
 import { usePeriodText } from "./usePeriodText.js";
 
 // An active filter stays visible while its name is not loaded.
@@ -14,7 +15,8 @@ function findName({ data: records }, recordId) {
 
 /** Returns the text of each filter's value by filter name, in display order. */
 export function useMovementFilterTexts(filters) {
-  const { card, amountMinor, hourStartMs, dayId, standId, staffId, type, slipRef } = filters;
+  const { card, amountMinor, hourStartMs, dayId, standId, staffId, type, method } = filters;
+  const { t } = useLocale();
   const { formatAmountWithSymbol, describeMovementType } = useFormatters();
   const { data: day } = useDay(dayId);
   const standsQuery = useAllStands();
@@ -28,6 +30,7 @@ export function useMovementFilterTexts(filters) {
     standId: standId && findName(standsQuery, standId),
     staffId: staffId && findName(staffQuery, staffId),
     type: type && describeMovementType(type),
-    slipRef,
+    method: method && t(`methods.${method}`),
+    slipRef: filters.slipRef,
   };
 }

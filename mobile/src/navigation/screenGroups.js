@@ -23,6 +23,7 @@ import LeftoverBalancesScreen from "../screens/manager/cards/LeftoverBalancesScr
 import RegisterCardsScreen from "../screens/manager/cards/RegisterCardsScreen.js";
 import CashCountScreen from "../screens/manager/cash/CashCountScreen.js";
 import CashEntryScreen from "../screens/manager/cash/CashEntryScreen.js";
+import CashVoidsScreen from "../screens/manager/cash/CashVoidsScreen.js";
 import DayScreen from "../screens/manager/cash/DayScreen.js";
 import DaysScreen from "../screens/manager/cash/DaysScreen.js";
 import DrawerScreen from "../screens/manager/cash/DrawerScreen.js";
@@ -123,6 +124,7 @@ export const SCREEN_GROUPS = {
     CashCount: CashCountScreen,
     Days: DaysScreen,
     Day: DayScreen,
+    CashVoids: CashVoidsScreen,
     EarlierDays: EarlierDaysScreen,
     Cards: CardsScreen,
     CardDetail: CardDetailScreen,

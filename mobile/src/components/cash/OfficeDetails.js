@@ -1,5 +1,5 @@
 import { useLocale } from "../../hooks/useLocale.js";
-import ValueRow from "../lists/ValueRow.js";
+import ValueRow, { renderNonZeroRow } from "../lists/ValueRow.js";
 import Panel from "../ui/Panel.js";
 import CashEntriesPanel from "./CashEntriesPanel.js";
 
@@ -10,6 +10,7 @@ export default function OfficeDetails({ office }) {
       <Panel hasRows>
         <ValueRow label={t("drawers.fromShifts")} amountMinor={office.shiftCashMinor} />
         <ValueRow label={t("cashEntry.types.cash_in")} amountMinor={office.cashInMinor} />
+        {renderNonZeroRow(t("drawers.officeLateCash"), office.unexplainedLateCashMinor)}
         <ValueRow label={t("cashEntry.types.cash_out")} amountMinor={-office.cashOutMinor} />
         <ValueRow label={t("drawers.inOffice")} amountMinor={office.expectedMinor} isTotal />
       </Panel>

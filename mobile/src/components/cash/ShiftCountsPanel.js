@@ -1,13 +1,25 @@
 import { useNavigation } from "@react-navigation/native";
-import { sumBy } from "es-toolkit";
+import { sortBy, sumBy } from "es-toolkit";
 import { useDrawers } from "../../hooks/queries/cash.js";
 import { useFormatters } from "../../hooks/useFormatters.js";
 import { useLocale } from "../../hooks/useLocale.js";
+import CollapsiblePanel from "../lists/CollapsiblePanel.js";
 import ListRow from "../lists/ListRow.js";
 import ValueRow from "../lists/ValueRow.js";
 import ErrorNotice from "../ui/ErrorNotice.js";
-import Panel from "../ui/Panel.js";
 import DifferencePill from "./DifferencePill.js";
+
+function hasDifference({ shifts }) {
+  return shifts.some(({ countedMinor, expectedMinor }) => countedMinor !== expectedMinor);
+}
+
+/** Drawers with a difference come first, so that a collapsed list shows them. */
+function selectDrawers(drawers) {
+  const listedDrawers = drawers.filter(
+    ({ role, shifts, isShiftOpen }) => shifts.length > 0 || (isShiftOpen && role !== "seller"),
+  );
+  return sortBy(listedDrawers, [(drawer) => (hasDifference(drawer) ? 0 : 1)]);
+}
 
 /** Lists a day's shift counts and uncounted cashiers. Renders nothing without any count. */
 export default function ShiftCountsPanel({ dayId }) {
@@ -36,15 +48,13 @@ export default function ShiftCountsPanel({ dayId }) {
   }
 
   return (
-    <Panel title={t("shift.counts")} hasRows>
-      {data.drawers
-        .filter(
-          ({ role, shifts, isShiftOpen }) =>
-            shifts.length > 0 || (isShiftOpen && role !== "seller"),
-        )
-        .map(renderDrawer)}
+    <CollapsiblePanel
+      title={t("shift.counts")}
+      records={selectDrawers(data.drawers)}
+      renderRecord={renderDrawer}
+    >
       <ValueRow label={t("drawers.inOffice")} amountMinor={data.office.expectedMinor} />
       <ListRow title={t("drawers.all")} onPress={() => navigation.navigate("Drawers", { dayId })} />
-    </Panel>
+    </CollapsiblePanel>
   );
 }

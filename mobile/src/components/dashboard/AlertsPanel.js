@@ -40,7 +40,7 @@ export default function AlertsPanel({ alerts }) {
         tone="warning"
         title={t([`alerts.types.${type}`, "alerts.alert"])}
         subtitle={joinParts(
-          staffName,
+          staffName ?? t("drawers.office"),
           formatAmountWithSymbol(amountMinor),
           ...alert.deviceNumbers.map(formatDeviceNumber),
         )}

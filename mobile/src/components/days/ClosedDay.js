@@ -56,7 +56,7 @@ export default function ClosedDay({ details }) {
       <AlertsPanel alerts={details.alerts} />
       <ShiftCountsPanel dayId={day.id} />
       <DevicesPanel title={t("day.skippedDevices")} devices={day.skippedDevices} />
-      <DayBreakdown details={details} />
+      <DayBreakdown details={details} bankReports={day.bankReports} />
     </ScreenLayout>
   );
 }

@@ -1,11 +1,15 @@
+import { BANK_METHODS, findBankReport } from "@naqra/domain/bankReports";
 import { useLocale } from "../../hooks/useLocale.js";
 import StandTotalsPanel from "../dashboard/StandTotalsPanel.js";
 import CollapsiblePanel from "../lists/CollapsiblePanel.js";
-import ValueRow, { renderNonZeroRow } from "../lists/ValueRow.js";
+import ValueRow from "../lists/ValueRow.js";
 import Panel from "../ui/Panel.js";
-import BankTransferPanel from "./BankTransferPanel.js";
+import BankComparison from "./BankComparison.js";
+import CashVoidsPanel from "./CashVoidsPanel.js";
 
-export default function DayBreakdown({ details: { day, totals, stands, cashByStaff } }) {
+/** `onReport(method, reportedMinor)` is omitted for a closed day. */
+export default function DayBreakdown({ details, bankReports, onReport }) {
+  const { day, totals, stands, cashByStaff, cashVoids } = details;
   const { t } = useLocale();
   const standsWithCash = stands.filter((stand) => stand.cashPartMinor !== 0);
   return (
@@ -17,20 +21,21 @@ export default function DayBreakdown({ details: { day, totals, stands, cashBySta
           <ValueRow key={staffId} label={name} amountMinor={cashExpectedMinor} />
         )}
       />
-      <Panel title={t("day.notInDrawer")} hasRows>
-        <ValueRow label={t("totals.terminalTopups")} amountMinor={totals.terminalTopupMinor} />
-        <ValueRow label={t("totals.terminalRefunds")} amountMinor={-totals.terminalRefundMinor} />
-        {renderNonZeroRow(t("totals.lateTerminal"), -totals.lateTerminalMinor)}
-        <ValueRow
-          label={t("totals.terminalTotal")}
-          amountMinor={
-            totals.terminalTopupMinor - totals.terminalRefundMinor - totals.lateTerminalMinor
-          }
-          isTotal
+      <CashVoidsPanel cashVoids={cashVoids} />
+      {totals.lateCashMinor !== 0 && (
+        <Panel title={t("day.notInDrawer")} hasRows>
+          <ValueRow label={t("totals.lateCash")} amountMinor={totals.lateCashMinor} />
+        </Panel>
+      )}
+      {BANK_METHODS.map((method) => (
+        <BankComparison
+          key={method}
+          details={details}
+          method={method}
+          reportedMinor={findBankReport({ bankReports }, method)?.reportedMinor}
+          onChange={onReport && ((reportedMinor) => onReport(method, reportedMinor))}
         />
-        {renderNonZeroRow(t("totals.lateCash"), totals.lateCashMinor)}
-      </Panel>
-      <BankTransferPanel totals={totals} />
+      ))}
       <CollapsiblePanel
         title={t("day.splitCash")}
         records={standsWithCash}

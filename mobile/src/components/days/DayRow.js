@@ -22,6 +22,12 @@ export default function DayRow({ day, sharing }) {
   const { dateText, numberText } = useDayName(day);
   const { cashExpectedMinor: expectedMinor, cashCountedMinor: countedMinor } = day;
   const isOpen = day.status === "open";
+  const hasBankDifference = day.bankReports.some(
+    (report) => report.reportedMinor !== report.expectedMinor,
+  );
+  // "No difference" would contradict a difference at the bank.
+  const showsCashDifference =
+    countedMinor !== null && (countedMinor !== expectedMinor || !hasBankDifference);
   const tone = isOpen ? "primary" : "neutral";
 
   const badges = (
@@ -30,7 +36,8 @@ export default function DayRow({ day, sharing }) {
       {!isOpen && countedMinor === null && (
         <StatusPill tone="neutral" label={t("day.notCounted")} />
       )}
-      {countedMinor !== null && <DifferencePill shifts={[{ expectedMinor, countedMinor }]} />}
+      {showsCashDifference && <DifferencePill shifts={[{ expectedMinor, countedMinor }]} />}
+      {hasBankDifference && <StatusPill tone="danger" label={t("bankReport.difference")} />}
     </View>
   );
 

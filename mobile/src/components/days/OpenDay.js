@@ -1,3 +1,4 @@
+import { getBankTotals } from "@naqra/domain/bankReports";
 import { MAX_CASH_INTEGER_DIGITS } from "@naqra/domain/schemas/cash";
 import { useState } from "react";
 import { useDayClosing } from "../../hooks/queries/days.js";
@@ -25,9 +26,19 @@ export default function OpenDay({ details, syncedSince, onRefresh }) {
   const requestConfirmation = useConfirmation();
   const closing = useDayClosing(day.id);
   const [cashCountedMinor, setCashCountedMinor] = useState(null);
+  const [reportedMinorByMethod, setReportedMinorByMethod] = useState({});
   const checks = useClosingChecks(details);
   const { numberText } = useDayName(day);
   const { cashExpectedMinor } = day;
+  const bankReports = Object.entries(reportedMinorByMethod).map(([method, reportedMinor]) => ({
+    method,
+    expectedMinor: getBankTotals(totals, method).expectedMinor,
+    reportedMinor,
+  }));
+
+  function setReportedMinor(method, reportedMinor) {
+    setReportedMinorByMethod({ ...reportedMinorByMethod, [method]: reportedMinor });
+  }
 
   async function confirmClosing() {
     const isConfirmed = await requestConfirmation({
@@ -42,7 +53,13 @@ export default function OpenDay({ details, syncedSince, onRefresh }) {
       confirmLabel: t("day.confirm"),
     });
     if (isConfirmed) {
-      closing.runAction({ cashExpectedMinor, cashCountedMinor, syncedSince, ...checks.override });
+      closing.runAction({
+        cashExpectedMinor,
+        cashCountedMinor,
+        bankReports,
+        syncedSince,
+        ...checks.override,
+      });
     }
   }
 
@@ -78,7 +95,7 @@ export default function OpenDay({ details, syncedSince, onRefresh }) {
       <AlertsPanel alerts={details.alerts} />
       <ShiftCountsPanel dayId={day.id} />
       <CommissionReminder standTotals={details.stands} />
-      <DayBreakdown details={details} />
+      <DayBreakdown details={details} bankReports={bankReports} onReport={setReportedMinor} />
     </ScreenLayout>
   );
 }

@@ -14,13 +14,15 @@ const COLLAPSED_ROW_COUNT = 5;
 
 /**
  * A panel with a row for each of `records`. A long list shows its first rows and a field that
- * searches `getSearchText(record)`. `renderRecord` returns an element with a key.
+ * searches `getSearchText(record)`. `renderRecord` returns an element with a key. `children` are
+ * rows that always follow.
  */
 export default function CollapsiblePanel({
   title,
   records,
   renderRecord,
   getSearchText = (record) => record.name,
+  children,
 }) {
   const { t } = useLocale();
   const { matches, isSearchable, fieldProps } = useRecordSearch(records, getSearchText);
@@ -30,6 +32,7 @@ export default function CollapsiblePanel({
     return (
       <Panel title={title} hasRows>
         {records.map(renderRecord)}
+        {children}
       </Panel>
     );
   }
@@ -58,6 +61,7 @@ export default function CollapsiblePanel({
           />
         </View>
       )}
+      {children}
     </Panel>
   );
 }

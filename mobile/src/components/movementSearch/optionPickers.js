@@ -1,4 +1,5 @@
 import { MOVEMENT_TYPES } from "@naqra/domain/movementTypes";
+import { PAYMENT_METHODS } from "@naqra/domain/operations/shared/payment";
 import { compareNames } from "@naqra/domain/text";
 import { millisecondsInDay, millisecondsInHour } from "date-fns/constants";
 import { range } from "es-toolkit";
@@ -6,6 +7,7 @@ import { useDay, useDays } from "../../hooks/queries/days.js";
 import { useStaff } from "../../hooks/queries/staff.js";
 import { useAllStands } from "../../hooks/queries/stands.js";
 import { useFormatters } from "../../hooks/useFormatters.js";
+import { useLocale } from "../../hooks/useLocale.js";
 import { usePeriodText } from "../../hooks/usePeriodText.js";
 import { useRuntime } from "../../hooks/useRuntime.js";
 import { useVenue } from "../../hooks/useVenue.js";
@@ -43,6 +45,12 @@ export function StaffPicker(pickerProps) {
 export function TypePicker(pickerProps) {
   const { describeMovementType } = useFormatters();
   const options = MOVEMENT_TYPES.map((value) => ({ value, label: describeMovementType(value) }));
+  return <OptionList {...pickerProps} options={options} />;
+}
+
+export function MethodPicker(pickerProps) {
+  const { t } = useLocale();
+  const options = PAYMENT_METHODS.map((value) => ({ value, label: t(`methods.${value}`) }));
   return <OptionList {...pickerProps} options={options} />;
 }
 

@@ -65,6 +65,7 @@ export default function MovementRow({ movement, showsCard, onPress }) {
   const timeLine = joinParts(
     formatTime(occurredAt),
     methodName || (role === "manager" ? formatStandName(standName) : note),
+    role === "manager" && movement.slipRef,
   );
   const cardLine =
     showsCard && joinParts(t("card.name", { name: movement.cardName }), movement.staffName);

@@ -7,6 +7,7 @@ import {
   typeDigits,
   waitForText,
 } from "../steps.js";
+import { createVenueWithDifferences } from "../createVenueWithDifferences.js";
 
 function enterAmount(labelKey, digits) {
   return runSteps(openPicker(labelKey), typeDigits(digits), pressControls("common.done"));
@@ -19,6 +20,36 @@ const saveCount = runSteps(
 );
 
 export const DRAWER_SCENARIOS = [
+  {
+    name: "differences",
+    role: "manager",
+    variantNames: ["ar-night", "en-night"],
+    createVenue: createVenueWithDifferences,
+    steps: {
+      dashboard: scrollToText("alerts.title"),
+      "office-alert": pressControls("alerts.types.unexplained_late_cash"),
+      "late-slip": pressControls("common.back", "alerts.types.unreported_late_payment"),
+      drawers: runSteps(
+        pressControls("common.back"),
+        openScreen("drawers.title"),
+        waitForText("drawers.splitTotalHint"),
+      ),
+      office: pressControls("drawers.office"),
+      days: runSteps(openScreen("days.title"), waitForText("bankReport.difference")),
+      report: runSteps(
+        pressControls("days.statuses.open"),
+        enterAmount("bankReport.terminal.reported", "50"),
+        scrollToText("bankReport.terminal.reported"),
+      ),
+      slips: pressControls("bankReport.checkSlips"),
+      "void-totals": runSteps(pressControls("common.back"), scrollToText("cashVoids.title")),
+      voids: (device) => device.pressLiteral(device.profile.managerNames[0]),
+      "closed-day": runSteps(
+        pressControls("common.back", "common.back", "days.statuses.closed"),
+        scrollToText("totals.terminalTopups"),
+      ),
+    },
+  },
   {
     name: "drawers",
     role: "manager",

@@ -53,7 +53,7 @@ export const RARE_STATE_SCENARIOS = [
       movement: pressControls("movements.badges.late"),
       "open-day": runSteps(
         openScreen("days.title", "days.statuses.open"),
-        scrollToText("day.notInDrawer"),
+        scrollToText("day.cashByStaff"),
       ),
       activity: openScreen("activity.title"),
       "unknown-type": runSteps(

@@ -1,8 +1,9 @@
-import { partition } from "es-toolkit";
+import { partition, sumBy } from "es-toolkit";
 import BriefcaseIcon from "lucide-react-native/icons/briefcase";
 import SearchIcon from "lucide-react-native/icons/search";
 import CashEntryButtons from "../../../components/cash/CashEntryButtons.js";
 import DrawerRow from "../../../components/cash/DrawerRow.js";
+import SplitCashTotal from "../../../components/cash/SplitCashTotal.js";
 import SearchField from "../../../components/fields/SearchField.js";
 import SelectField from "../../../components/fields/SelectField.js";
 import ListHeader from "../../../components/lists/ListHeader.js";
@@ -17,10 +18,18 @@ import { useFormatters } from "../../../hooks/useFormatters.js";
 import { useLocale } from "../../../hooks/useLocale.js";
 import { useRecordSearch } from "../../../hooks/useRecordSearch.js";
 
-/** Lists the office, the cashiers and then the stands' drawers. */
-function listRecords({ office, drawers }, officeName) {
-  const [standDrawers, cashierDrawers] = partition(drawers, ({ role }) => role === "seller");
-  return [{ ...office, staffId: null, name: officeName }, ...cashierDrawers, ...standDrawers];
+const isSellerDrawer = ({ role }) => role === "seller";
+
+/** Split cash is outside the day's expected cash, so sellers follow a total of their own. */
+function groupRecords(records, allDrawers) {
+  const [sellerRecords, otherRecords] = partition(records, isSellerDrawer);
+  if (sellerRecords.length === 0) return otherRecords;
+  const expectedMinor = sumBy(allDrawers.filter(isSellerDrawer), (drawer) => drawer.expectedMinor);
+  return [...otherRecords, { isSplitCashTotal: true, expectedMinor }, ...sellerRecords];
+}
+
+function getRecordKey({ isSplitCashTotal, staffId }) {
+  return isSplitCashTotal ? "splitCashTotal" : (staffId ?? "office");
 }
 
 export default function DrawersScreen({ navigation, route }) {
@@ -29,10 +38,14 @@ export default function DrawersScreen({ navigation, route }) {
   const { formatDay } = useFormatters();
   const query = useDrawers(dayId);
   const { data } = query;
-  const records = data && listRecords(data, t("drawers.office"));
+  const records = data && [
+    { ...data.office, staffId: null, name: t("drawers.office") },
+    ...data.drawers,
+  ];
   const search = useRecordSearch(records, ({ name, standName }) => `${name} ${standName ?? ""}`);
 
   function renderRecord(record) {
+    if (record.isSplitCashTotal) return <SplitCashTotal amountMinor={record.expectedMinor} />;
     const openDrawer = () =>
       navigation.navigate("Drawer", { dayId: data.day.id, staffId: record.staffId });
     if (record.staffId) return <DrawerRow drawer={record} onPress={openDrawer} />;
@@ -76,9 +89,9 @@ export default function DrawersScreen({ navigation, route }) {
       hasList
     >
       <RecordList
-        query={{ ...query, data: search.matches }}
+        query={{ ...query, data: data && groupRecords(search.matches, data.drawers) }}
         listHeader={header}
-        getKey={({ staffId }) => staffId ?? "office"}
+        getKey={getRecordKey}
         renderRecord={renderRecord}
         emptyProps={{ icon: SearchIcon, title: t("drawers.noMatch") }}
       />

@@ -2,6 +2,7 @@ import CardPicker from "../../../components/movementSearch/CardPicker.js";
 import {
   DayPicker,
   HourPicker,
+  MethodPicker,
   StaffPicker,
   StandPicker,
   TypePicker,
@@ -17,6 +18,7 @@ const PICKERS_BY_FILTER_NAME = {
   standId: StandPicker,
   staffId: StaffPicker,
   type: TypePicker,
+  method: MethodPicker,
   slipRef: SlipPicker,
 };
 

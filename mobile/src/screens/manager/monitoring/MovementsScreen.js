@@ -19,7 +19,7 @@ function toQueryParams({ card, hourStartMs, ...otherFilters }) {
 
 /**
  * The route params are the filters, each optional: `card` (`{ id, name }`), `amountMinor`,
- * `hourStartMs`, `dayId`, `standId`, `staffId`, `type` and `slipRef`.
+ * `hourStartMs`, `dayId`, `standId`, `staffId`, `type`, `method` and `slipRef`.
  */
 export default function MovementsScreen({ navigation, route: { params: filters = {} } }) {
   const { t } = useLocale();
