@@ -1,31 +1,8 @@
-import { useMemo } from "react";
-import { useTranslation } from "react-i18next";
-import { getDirection, isolateText } from "../utils/language.js";
-import { useVenue } from "./useVenue.js";
+import { createContext, use } from "react";
 
-function isolateValues(values, language) {
-  return Object.fromEntries(
-    Object.entries(values).map(([name, value]) => [
-      name,
-      typeof value === "string" ? isolateText(value, language) : value,
-    ]),
-  );
-}
+export const LocaleContext = createContext(null);
 
-/** `t` selects a key's `_night` wording at a night venue. */
+/** Returns `t`, `language`, `direction` and `isRtl` of the nearest LocaleProvider. */
 export function useLocale() {
-  const { t: translate, i18n } = useTranslation();
-  const { language } = i18n;
-  const venueType = useVenue()?.type;
-
-  return useMemo(() => {
-    const direction = getDirection(language);
-    return {
-      t: (key, values = {}) =>
-        translate(key, { ...isolateValues(values, language), context: venueType }),
-      language,
-      direction,
-      isRtl: direction === "rtl",
-    };
-  }, [translate, language, venueType]);
+  return use(LocaleContext);
 }

@@ -1,7 +1,8 @@
 import { useState } from "react";
-import { I18nextProvider, useTranslation } from "react-i18next";
+import { useLocale } from "../../hooks/useLocale.js";
 import { createI18n } from "../../lib/createI18n.js";
 import { getOtherLanguage } from "../../utils/language.js";
+import LocaleProvider from "../shell/LocaleProvider.js";
 import DirectionView from "../ui/DirectionView.js";
 
 /**
@@ -9,16 +10,16 @@ import DirectionView from "../ui/DirectionView.js";
  * every other screen, stay as they are.
  */
 export default function GuestLanguage({ initialLanguage, children }) {
-  const { i18n } = useTranslation();
-  const [guestI18n] = useState(() => createI18n(initialLanguage ?? i18n.language));
+  const { language } = useLocale();
+  const [guestI18n] = useState(() => createI18n(initialLanguage ?? language));
 
   function toggleLanguage() {
     guestI18n.changeLanguage(getOtherLanguage(guestI18n.language));
   }
 
   return (
-    <I18nextProvider i18n={guestI18n}>
+    <LocaleProvider i18n={guestI18n}>
       <DirectionView>{children(toggleLanguage)}</DirectionView>
-    </I18nextProvider>
+    </LocaleProvider>
   );
 }

@@ -1,6 +1,5 @@
 import { QueryClientProvider } from "@tanstack/react-query";
 import { useState } from "react";
-import { I18nextProvider } from "react-i18next";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { KeyboardProvider } from "react-native-keyboard-controller";
 import { initialWindowMetrics, SafeAreaProvider } from "react-native-safe-area-context";
@@ -8,6 +7,7 @@ import { PressGuardContext } from "../../hooks/useGuardedPress.js";
 import { RuntimeContext } from "../../hooks/useRuntime.js";
 import { createPressGuard } from "../../lib/createPressGuard.js";
 import DirectionView from "../ui/DirectionView.js";
+import LocaleProvider from "./LocaleProvider.js";
 import ThemeProvider from "./ThemeProvider.js";
 
 export default function AppProviders({ runtime, children }) {
@@ -15,7 +15,7 @@ export default function AppProviders({ runtime, children }) {
   return (
     <RuntimeContext value={runtime}>
       <QueryClientProvider client={runtime.queryClient}>
-        <I18nextProvider i18n={runtime.i18n}>
+        <LocaleProvider i18n={runtime.i18n}>
           <GestureHandlerRootView>
             <SafeAreaProvider initialMetrics={initialWindowMetrics}>
               <KeyboardProvider>
@@ -27,7 +27,7 @@ export default function AppProviders({ runtime, children }) {
               </KeyboardProvider>
             </SafeAreaProvider>
           </GestureHandlerRootView>
-        </I18nextProvider>
+        </LocaleProvider>
       </QueryClientProvider>
     </RuntimeContext>
   );

@@ -7,16 +7,14 @@ import { BACKSPACE_KEY, DECIMAL_KEY } from "../../utils/amountInput.js";
 import Touchable from "./Touchable.js";
 import Typography from "./Typography.js";
 
+const LABEL_KEYS = { [BACKSPACE_KEY]: "keypad.backspace", [DECIMAL_KEY]: "keypad.decimalPoint" };
+
 export default function NumberKey({ value, onKey, isDisabled }) {
   const { colors, styles } = useTheme(createStyles);
   const { t } = useLocale();
-  const labels = {
-    [BACKSPACE_KEY]: t("keypad.backspace"),
-    [DECIMAL_KEY]: t("keypad.decimalPoint"),
-  };
   return (
     <Touchable
-      label={labels[value] ?? value}
+      label={value in LABEL_KEYS ? t(LABEL_KEYS[value]) : value}
       isDisabled={isDisabled}
       onPress={() => onKey(value)}
       style={styles.key}
