@@ -2,9 +2,9 @@ import assert from "node:assert/strict";
 import { readFile } from "node:fs/promises";
 import { test } from "node:test";
 import { API_ERRORS } from "@naqra/server/errors";
-import { createApiClient, requireSuccess, setUpTestServer } from "../../support/server/index.js";
+import { createApiClient, requireSuccess, setUpSharedServer } from "../../support/server/index.js";
 
-const server = await setUpTestServer();
+const server = await setUpSharedServer();
 const markdown = await readFile(new URL("../../../docs/api.md", import.meta.url), "utf8");
 
 test("docs/api.md lists exactly the server's error codes, each with its status", () => {

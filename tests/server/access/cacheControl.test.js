@@ -3,10 +3,10 @@ import { test } from "node:test";
 import {
   createApiClient,
   createVenueWithCard,
-  setUpTestServer,
+  setUpSharedServer,
 } from "../../support/server/index.js";
 
-const server = await setUpTestServer();
+const server = await setUpSharedServer();
 
 for (const [description, sendRequest] of [
   ["a card lookup", ({ stand, card }) => stand.get(`/cards/${card.uid}`)],

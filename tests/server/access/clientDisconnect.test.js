@@ -5,9 +5,9 @@ import { test } from "node:test";
 import { buildApp } from "@naqra/server/app";
 import { noop } from "es-toolkit";
 import { z } from "zod";
-import { setUpTestServer, waitUntil } from "../../support/server/index.js";
+import { setUpSharedServer, waitUntil } from "../../support/server/index.js";
 
-const server = await setUpTestServer();
+const server = await setUpSharedServer();
 
 test("a client that disconnects before a compressed response is not reported", async (context) => {
   const reportError = context.mock.fn();

@@ -9,10 +9,10 @@ import {
   createTestVenue,
   createVenueWithCard,
   requireSuccess,
-  setUpTestServer,
+  setUpSharedServer,
 } from "../../support/server/index.js";
 
-const server = await setUpTestServer();
+const server = await setUpSharedServer();
 const { paths } = await requireSuccess(createApiClient(server).get("/openapi.json"));
 
 describe("the OpenAPI document", () => {

@@ -7,10 +7,10 @@ import {
   createVenueWithCard,
   createVenueWithCharge,
   requireSuccess,
-  setUpTestServer,
+  setUpSharedServer,
 } from "../../support/server/index.js";
 
-const server = await setUpTestServer();
+const server = await setUpSharedServer();
 
 async function listDevices({ manager }) {
   return (await requireSuccess(manager.get("/devices"))).devices;

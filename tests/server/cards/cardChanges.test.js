@@ -6,11 +6,11 @@ import {
   createTestVenue,
   createVenueWithCard,
   MINUTE_MS,
-  setUpTestServer,
+  setUpSharedServer,
   START_TIME,
 } from "../../support/server/index.js";
 
-const server = await setUpTestServer();
+const server = await setUpSharedServer();
 
 describe("registration", () => {
   test("creates a spare card with a normalized UID", async () => {

@@ -7,10 +7,10 @@ import {
   createVenueWithCard,
   listIds,
   requireSuccess,
-  setUpTestServer,
+  setUpSharedServer,
 } from "../../support/server/index.js";
 
-const server = await setUpTestServer();
+const server = await setUpSharedServer();
 
 async function createVenueWithReturnedCard() {
   const fixture = await createVenueWithCard(server);

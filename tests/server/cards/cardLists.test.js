@@ -5,10 +5,10 @@ import {
   assertFields,
   createTestVenue,
   requireSuccess,
-  setUpTestServer,
+  setUpSharedServer,
 } from "../../support/server/index.js";
 
-const server = await setUpTestServer();
+const server = await setUpSharedServer();
 
 async function createVenueWithSpare() {
   const venue = await createTestVenue(server);

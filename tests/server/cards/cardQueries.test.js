@@ -9,11 +9,11 @@ import {
   createVenueWithCharge,
   generateUid,
   listIds,
-  setUpTestServer,
+  setUpSharedServer,
   START_TIME,
 } from "../../support/server/index.js";
 
-const server = await setUpTestServer();
+const server = await setUpSharedServer();
 
 describe("lookup", () => {
   test("returns 404 unknown_card for an unregistered UID", async () => {

@@ -5,10 +5,10 @@ import {
   DAY_MS,
   listIds,
   requireSuccess,
-  setUpTestServer,
+  setUpSharedServer,
 } from "../../support/server/index.js";
 
-const server = await setUpTestServer();
+const server = await setUpSharedServer();
 
 async function searchCards(device, query) {
   return (await requireSuccess(device.get(`/cards?${new URLSearchParams({ query })}`))).cards;

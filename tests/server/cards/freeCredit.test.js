@@ -7,10 +7,10 @@ import {
   createTestVenue,
   createVenueWithCard,
   createVenueWithOverdraft,
-  setUpTestServer,
+  setUpSharedServer,
 } from "../../support/server/index.js";
 
-const server = await setUpTestServer();
+const server = await setUpSharedServer();
 
 /** The card holds a paid 10,000 and a free 5000. */
 async function createVenueWithGrant() {

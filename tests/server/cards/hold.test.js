@@ -4,10 +4,10 @@ import {
   assertFields,
   createVenueWithCard,
   requireSuccess,
-  setUpTestServer,
+  setUpSharedServer,
 } from "../../support/server/index.js";
 
-const server = await setUpTestServer();
+const server = await setUpSharedServer();
 
 function sendChanges(device, card, changes) {
   return device.patch(`/cards/${card.id}`, changes);

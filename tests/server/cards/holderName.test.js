@@ -4,10 +4,10 @@ import {
   assertFields,
   createVenueWithCard,
   requireSuccess,
-  setUpTestServer,
+  setUpSharedServer,
 } from "../../support/server/index.js";
 
-const server = await setUpTestServer();
+const server = await setUpSharedServer();
 
 async function createVenueWithHolder() {
   const fixture = await createVenueWithCard(server);

@@ -4,10 +4,10 @@ import {
   assertFields,
   createVenueWithCard,
   DAY_MS,
-  setUpTestServer,
+  setUpSharedServer,
 } from "../../support/server/index.js";
 
-const server = await setUpTestServer();
+const server = await setUpSharedServer();
 
 const TERMINAL = { method: "terminal", slipRef: "771" };
 

@@ -9,11 +9,11 @@ import {
   DAY_MS,
   generateUid,
   raceRequests,
-  setUpTestServer,
+  setUpSharedServer,
   START_TIME,
 } from "../../support/server/index.js";
 
-const server = await setUpTestServer();
+const server = await setUpSharedServer();
 
 function sendReplacement(entrance, oldCard, newCard) {
   return entrance.post(`/cards/${oldCard.id}/replace`, { newUid: newCard.uid });

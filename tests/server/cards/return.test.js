@@ -10,10 +10,10 @@ import {
   DAY_MS,
   MINUTE_MS,
   requireSuccess,
-  setUpTestServer,
+  setUpSharedServer,
 } from "../../support/server/index.js";
 
-const server = await setUpTestServer();
+const server = await setUpSharedServer();
 
 function sendReturn(device, card) {
   return device.post(`/cards/${card.id}/return`);

@@ -7,10 +7,10 @@ import {
   createVenueWithCard,
   MINUTE_MS,
   requireSuccess,
-  setUpTestServer,
+  setUpSharedServer,
 } from "../../support/server/index.js";
 
-const server = await setUpTestServer();
+const server = await setUpSharedServer();
 
 async function createVenueWithDeletedSpare() {
   const venue = await createTestVenue(server);

@@ -9,12 +9,12 @@ import {
   listIds,
   requireSuccess,
   runConcurrently,
-  setUpTestServer,
+  setUpSharedServer,
 } from "../../support/server/index.js";
 
 const BEFORE = "2027-02-07";
 
-const server = await setUpTestServer();
+const server = await setUpSharedServer();
 
 /** Moves the clock to the first business date on which a top-up at START_TIME has expired. */
 function expireCards() {

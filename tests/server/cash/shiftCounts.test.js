@@ -14,10 +14,10 @@ import {
   createVenueWithCard,
   DAY_MS,
   MINUTE_MS,
-  setUpTestServer,
+  setUpSharedServer,
 } from "../../support/server/index.js";
 
-const server = await setUpTestServer();
+const server = await setUpSharedServer();
 
 // In each test the cashier starts with one cash top-up of 10,000.
 

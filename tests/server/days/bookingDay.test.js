@@ -8,11 +8,11 @@ import {
   createVenueWithCharge,
   DAY_MS,
   requireSuccess,
-  setUpTestServer,
+  setUpSharedServer,
   START_TIME,
 } from "../../support/server/index.js";
 
-const server = await setUpTestServer();
+const server = await setUpSharedServer();
 const { clock } = server;
 
 async function listDays(manager) {

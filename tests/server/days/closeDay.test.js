@@ -11,11 +11,11 @@ import {
   HOUR_MS,
   listIds,
   requireSuccess,
-  setUpTestServer,
+  setUpSharedServer,
   START_TIME,
 } from "../../support/server/index.js";
 
-const server = await setUpTestServer();
+const server = await setUpSharedServer();
 const { clock } = server;
 
 /** Adds `sendClose(fields)` to a fixture, after both selling devices have synced. */

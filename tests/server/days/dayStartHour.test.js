@@ -3,10 +3,10 @@ import { describe, test } from "node:test";
 import {
   assertFields,
   createVenueWithCharge,
-  setUpTestServer,
+  setUpSharedServer,
 } from "../../support/server/index.js";
 
-const server = await setUpTestServer();
+const server = await setUpSharedServer();
 const { clock } = server;
 
 describe("changing dayStartHour from 6 to 16 at 15:00", () => {

@@ -9,10 +9,10 @@ import {
   HOUR_MS,
   listIds,
   requireSuccess,
-  setUpTestServer,
+  setUpSharedServer,
 } from "../../support/server/index.js";
 
-const server = await setUpTestServer();
+const server = await setUpSharedServer();
 const { clock } = server;
 
 /** Both devices sync, closing starts 10 s later, and then only the entrance syncs again. */

@@ -8,10 +8,10 @@ import {
   DAY_MS,
   listIds,
   requireSuccess,
-  setUpTestServer,
+  setUpSharedServer,
 } from "../../support/server/index.js";
 
-const server = await setUpTestServer();
+const server = await setUpSharedServer();
 const { clock } = server;
 
 /** Leaves 7 and 8 January open, each with one top-up. The current date, 9 January, is open too. */

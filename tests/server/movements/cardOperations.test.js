@@ -8,11 +8,11 @@ import {
   createVenueWithCard,
   createVenueWithCharge,
   DAY_MS,
-  setUpTestServer,
+  setUpSharedServer,
   START_TIME,
 } from "../../support/server/index.js";
 
-const server = await setUpTestServer();
+const server = await setUpSharedServer();
 
 describe("charge", () => {
   test("debits the card and returns the movement", async () => {

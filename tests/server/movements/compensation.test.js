@@ -10,10 +10,10 @@ import {
   DAY_MS,
   HOUR_MS,
   listIds,
-  setUpTestServer,
+  setUpSharedServer,
 } from "../../support/server/index.js";
 
-const server = await setUpTestServer();
+const server = await setUpSharedServer();
 const { clock } = server;
 
 describe("undo", () => {

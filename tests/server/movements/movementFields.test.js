@@ -6,7 +6,7 @@ import {
   buildCashPart,
   createVenueWithCard,
   createVenueWithCharge,
-  setUpTestServer,
+  setUpSharedServer,
 } from "../../support/server/index.js";
 
 const ITEMS = [
@@ -14,7 +14,7 @@ const ITEMS = [
   { name: "Tea", amountMinor: 500, quantity: 1 },
 ];
 
-const server = await setUpTestServer();
+const server = await setUpSharedServer();
 
 describe("items", () => {
   test("are stored with their charge, in order", async () => {

@@ -5,10 +5,10 @@ import { PAGE_TEXT } from "@naqra/server/modules/balancePage/pageText";
 import {
   copyMovement,
   createVenueWithCharge,
-  setUpTestServer,
+  setUpSharedServer,
 } from "../../support/server/index.js";
 
-const server = await setUpTestServer();
+const server = await setUpSharedServer();
 
 for (const type of MOVEMENT_TYPES) {
   test(`the SQL constraints accept a ${type} with the references that the table gives it`, async () => {

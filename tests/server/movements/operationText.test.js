@@ -5,12 +5,12 @@ import {
   assertFields,
   createVenueWithCard,
   createVenueWithCharge,
-  setUpTestServer,
+  setUpSharedServer,
 } from "../../support/server/index.js";
 
 const INVISIBLE_SLIP = { method: "terminal", slipRef: "\u200F" };
 
-const server = await setUpTestServer();
+const server = await setUpSharedServer();
 
 test("a charge is booked without the direction marks of its note and items", async () => {
   const { stand, card } = await createVenueWithCard(server);

@@ -6,10 +6,10 @@ import {
   createVenueWithCard,
   DAY_MS,
   requireSuccess,
-  setUpTestServer,
+  setUpSharedServer,
 } from "../../support/server/index.js";
 
-const server = await setUpTestServer();
+const server = await setUpSharedServer();
 const TRANSFER = { method: "bank_transfer", slipRef: "771" };
 
 async function createVenueWithTransfer() {

@@ -2,7 +2,7 @@ import assert from "node:assert/strict";
 import { once } from "node:events";
 import { createServer } from "node:http";
 import { text as readText } from "node:stream/consumers";
-import { test } from "node:test";
+import { after, test } from "node:test";
 import { fetchJson } from "../../support/server/chargeLoad.js";
 import {
   assertRecords,
@@ -52,20 +52,22 @@ async function causeServerErrors(context, { sqlState = "22000", requestCount = 1
   return { venueId: venue.id, events, output };
 }
 
+const serverError = await causeServerErrors({ after });
+
 test("a server error is logged with the venue id", async (context) => {
-  const { venueId, output } = await causeServerErrors(context);
+  const { venueId, output } = serverError;
 
   assert.match(output, new RegExp(`"venueId":"${venueId}".*Unexpected server error`));
 });
 
 test("a server error reaches Sentry with the venue id and route", async (context) => {
-  const { venueId, events } = await causeServerErrors(context);
+  const { venueId, events } = serverError;
 
   assertRecords(events, [{ tags: { venueId, statusCode: 500, method: "POST", route: "/cards" } }]);
 });
 
 test("neither Sentry nor the log receives a value of the request", async (context) => {
-  const { events, output } = await causeServerErrors(context);
+  const { events, output } = serverError;
 
   assert.doesNotMatch(JSON.stringify(events) + output, new RegExp(`${CARD_UID}|${CARD_LABEL}`));
 });

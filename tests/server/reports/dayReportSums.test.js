@@ -6,11 +6,11 @@ import {
   createVenueWithCard,
   getCsvRecords,
   parseCsvAmount,
-  setUpTestServer,
+  setUpSharedServer,
 } from "../../support/server/index.js";
 import { createVenueWithMixedTrade } from "../../support/server/mixedTrade.js";
 
-const server = await setUpTestServer();
+const server = await setUpSharedServer();
 const { venue, manager, dayId } = await createVenueWithMixedTrade(server);
 const records = await getCsvRecords(manager, `/days/${dayId}/report.csv`);
 const { day, totals, stands } = await venue.getDay(dayId);

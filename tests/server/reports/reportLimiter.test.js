@@ -2,9 +2,9 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 import { createReportLimiter, MAX_VENUE_REPORT_COUNT } from "@naqra/server/lib/createReportLimiter";
 import { range } from "es-toolkit";
-import { createVenueWithCard, setUpTestServer } from "../../support/server/index.js";
+import { createVenueWithCard, setUpSharedServer } from "../../support/server/index.js";
 
-const server = await setUpTestServer();
+const server = await setUpSharedServer();
 
 /** Starts one report for each of `venueIds`. None of them finishes before the test ends. */
 function startBlockedReports(context, venueIds) {

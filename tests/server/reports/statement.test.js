@@ -8,7 +8,7 @@ import {
   DAY_MS,
   getCsvRecords,
   requireSuccess,
-  setUpTestServer,
+  setUpSharedServer,
 } from "../../support/server/index.js";
 import { createVenueWithSettledDay } from "../../support/server/settledVenue.js";
 import {
@@ -20,7 +20,7 @@ import {
   recordStandEntry,
 } from "../../support/server/settlementActions.js";
 
-const server = await setUpTestServer();
+const server = await setUpSharedServer();
 const TEA = { name: "Tea", amountMinor: 500 };
 
 function sellTea({ stand, card }, quantity) {

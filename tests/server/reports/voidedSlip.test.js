@@ -1,9 +1,13 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import { createVenueWithCard, getCsvRecords, setUpTestServer } from "../../support/server/index.js";
+import {
+  createVenueWithCard,
+  getCsvRecords,
+  setUpSharedServer,
+} from "../../support/server/index.js";
 import { getWorkbook, readSheet } from "../../support/server/workbook.js";
 
-const server = await setUpTestServer();
+const server = await setUpSharedServer();
 const { manager, entrance, card, dayId } = await createVenueWithCard(server);
 const topup = await entrance.bookTopup(card, 100_000, { method: "terminal", slipRef: "7001" });
 await manager.bookCompensation("topup_void", topup, { correctedAmountMinor: 10_000 });

@@ -13,7 +13,7 @@ import {
   createTestVenue,
   createVenueWithCard,
   DAY_MS,
-  setUpTestServer,
+  setUpSharedServer,
 } from "../../support/server/index.js";
 import { createVenueWithMixedTrade } from "../../support/server/mixedTrade.js";
 import {
@@ -26,7 +26,7 @@ import {
 } from "../../support/server/settlementActions.js";
 import { getWorkbook, readSheet } from "../../support/server/workbook.js";
 
-const server = await setUpTestServer();
+const server = await setUpSharedServer();
 
 /** 7 January is closed 250 short. 8 January is open, with a `lateCharge` and three stand entries. */
 async function createVenueWithTwoDays() {

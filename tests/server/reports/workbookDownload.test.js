@@ -12,13 +12,13 @@ import {
   assertError,
   copyMovement,
   createVenueWithCharge,
-  setUpTestServer,
+  setUpSharedServer,
   waitUntil,
 } from "../../support/server/index.js";
 import { JANUARY } from "../../support/server/settlementActions.js";
 import { getWorkbook, parseWorkbook, readSheet } from "../../support/server/workbook.js";
 
-const server = await setUpTestServer();
+const server = await setUpSharedServer();
 
 function writeTextRows(rowBatches) {
   const columns = [{ key: "text", header: "Text", format: "text" }];

@@ -10,10 +10,10 @@ import {
   createVenueWithOverdraft,
   DAY_MS,
   runConcurrently,
-  setUpTestServer,
+  setUpSharedServer,
 } from "../../support/server/index.js";
 
-const server = await setUpTestServer();
+const server = await setUpSharedServer();
 
 function cancelOperation(device, target) {
   return device.sendQueue([device.buildCompensation("cancel", target)]);

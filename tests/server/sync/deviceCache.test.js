@@ -10,11 +10,11 @@ import {
   createVenueWithCard,
   listIds,
   requireSuccess,
-  setUpTestServer,
+  setUpSharedServer,
   START_TIME,
 } from "../../support/server/index.js";
 
-const server = await setUpTestServer();
+const server = await setUpSharedServer();
 
 function buildCacheRow({ venueId, uid, status, balanceMinor, validUntil, version, ...card }) {
   const uidHash = hash("sha256", `${venueId}:${uid}`).slice(0, 16);

@@ -6,10 +6,10 @@ import {
   DAY_MS,
   HOUR_MS,
   MINUTE_MS,
-  setUpTestServer,
+  setUpSharedServer,
 } from "../../support/server/index.js";
 
-const server = await setUpTestServer();
+const server = await setUpSharedServer();
 const { clock } = server;
 
 test("a top-up on the 8th from a clock set back to the closed 7th is booked on the 8th", async () => {

@@ -7,11 +7,11 @@ import {
   createVenueWithOverdraft,
   MINUTE_MS,
   requireSuccess,
-  setUpTestServer,
+  setUpSharedServer,
   START_TIME,
 } from "../../support/server/index.js";
 
-const server = await setUpTestServer();
+const server = await setUpSharedServer();
 
 /** A new guest has topped up 5000 offline, and `topup` is still queued a minute later. */
 async function createVenueWithQueuedTopup() {

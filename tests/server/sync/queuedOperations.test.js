@@ -11,10 +11,10 @@ import {
   DAY_MS,
   generateUid,
   requireSuccess,
-  setUpTestServer,
+  setUpSharedServer,
 } from "../../support/server/index.js";
 
-const server = await setUpTestServer();
+const server = await setUpSharedServer();
 const { clock } = server;
 
 describe("a queued operation", () => {

@@ -4,10 +4,10 @@ import {
   createVenueWithCard,
   MINUTE_MS,
   requireSuccess,
-  setUpTestServer,
+  setUpSharedServer,
 } from "../../support/server/index.js";
 
-const server = await setUpTestServer();
+const server = await setUpSharedServer();
 const { clock } = server;
 
 /** Advances the clock by one minute, runs `action`, and resolves with the time at which it ran. */

@@ -6,10 +6,10 @@ import {
   createVenueWithCard,
   createVenueWithCharge,
   listIds,
-  setUpTestServer,
+  setUpSharedServer,
 } from "../../support/server/index.js";
 
-const server = await setUpTestServer();
+const server = await setUpSharedServer();
 
 function syncStandDay(device, { operations = [], standDayHash = null } = {}) {
   return device.syncOperations(operations, { standDayHash });

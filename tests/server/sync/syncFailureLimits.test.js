@@ -6,10 +6,10 @@ import {
   createTestVenue,
   generateUid,
   requireSuccess,
-  setUpTestServer,
+  setUpSharedServer,
 } from "../../support/server/index.js";
 
-const server = await setUpTestServer();
+const server = await setUpSharedServer();
 
 function buildFailingCharges(device, chargeCount) {
   return Array.from({ length: chargeCount }, () => device.buildCharge({ uid: generateUid() }, 500));

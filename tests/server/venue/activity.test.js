@@ -9,11 +9,11 @@ import {
   DAY_MS,
   requireSuccess,
   runConcurrently,
-  setUpTestServer,
+  setUpSharedServer,
   START_TIME,
 } from "../../support/server/index.js";
 
-const server = await setUpTestServer();
+const server = await setUpSharedServer();
 
 async function listEntries(manager, cursor = "") {
   return (await requireSuccess(manager.get(`/activity?cursor=${cursor}`))).entries;

@@ -3,10 +3,10 @@ import {
   assertError,
   assertFields,
   createTestVenue,
-  setUpTestServer,
+  setUpSharedServer,
 } from "../../support/server/index.js";
 
-const server = await setUpTestServer();
+const server = await setUpSharedServer();
 
 test("a new venue has no allowance, deposit or contact phone", async () => {
   const { manager } = await createTestVenue(server);

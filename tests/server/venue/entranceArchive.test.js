@@ -4,11 +4,11 @@ import {
   assertError,
   createVenueWithCard,
   requireSuccess,
-  setUpTestServer,
+  setUpSharedServer,
 } from "../../support/server/index.js";
 import { changeStand } from "../../support/server/settlementActions.js";
 
-const server = await setUpTestServer();
+const server = await setUpSharedServer();
 
 const SENDERS_BY_CHANGE = {
   "a terms answer": ({ entrance, spareCard }) =>

@@ -4,10 +4,10 @@ import {
   assertError,
   assertFields,
   createTestVenue,
-  setUpTestServer,
+  setUpSharedServer,
 } from "../../support/server/index.js";
 
-const server = await setUpTestServer();
+const server = await setUpSharedServer();
 const TEA = { name: "Tea", amountMinor: 750 };
 const CAKE = { name: "Cake", amountMinor: 2000 };
 

@@ -8,10 +8,10 @@ import {
   createVenueWithCard,
   raceRequests,
   requireSuccess,
-  setUpTestServer,
+  setUpSharedServer,
 } from "../../support/server/index.js";
 
-const server = await setUpTestServer();
+const server = await setUpSharedServer();
 
 describe("a PIN", () => {
   async function createVenueWithSeller() {

@@ -10,7 +10,7 @@ import {
   createTestVenue,
   createVenueWithCharge,
   requireSuccess,
-  setUpTestServer,
+  setUpSharedServer,
 } from "../../support/server/index.js";
 import { createVenueWithSettledDay } from "../../support/server/settledVenue.js";
 import {
@@ -21,7 +21,7 @@ import {
   recordStandEntry,
 } from "../../support/server/settlementActions.js";
 
-const server = await setUpTestServer();
+const server = await setUpSharedServer();
 const FEBRUARY = "from=2027-02-01&to=2027-02-28";
 
 function requestPairingCode({ manager, stand }) {

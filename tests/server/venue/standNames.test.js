@@ -9,11 +9,11 @@ import {
   createApiClient,
   createTestVenue,
   requireSuccess,
-  setUpTestServer,
+  setUpSharedServer,
 } from "../../support/server/index.js";
 import { changeStand } from "../../support/server/settlementActions.js";
 
-const server = await setUpTestServer();
+const server = await setUpSharedServer();
 const TAKEN_NAME = "mulled  DRINKS";
 
 function assertDuplicate(response) {

@@ -10,10 +10,10 @@ import {
   createApiClient,
   createVenueWithCard,
   requireSuccess,
-  setUpTestServer,
+  setUpSharedServer,
 } from "../../support/server/index.js";
 
-const server = await setUpTestServer();
+const server = await setUpSharedServer();
 const anonymousClient = createApiClient(server);
 
 function requestPairingCode({ manager, stand }) {

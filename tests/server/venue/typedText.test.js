@@ -7,10 +7,10 @@ import {
   createTestVenue,
   createVenueWithCard,
   requireSuccess,
-  setUpTestServer,
+  setUpSharedServer,
 } from "../../support/server/index.js";
 
-const server = await setUpTestServer();
+const server = await setUpSharedServer();
 
 describe("a card search", async () => {
   const venue = await createTestVenue(server);

@@ -8,10 +8,10 @@ import {
   createTestVenue,
   requireSuccess,
   runConcurrently,
-  setUpTestServer,
+  setUpSharedServer,
 } from "../../support/server/index.js";
 
-const server = await setUpTestServer();
+const server = await setUpSharedServer();
 
 describe("venue settings", () => {
   test("have the documented defaults", async () => {

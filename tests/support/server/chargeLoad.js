@@ -1,9 +1,14 @@
 import assert from "node:assert/strict";
+import { verifyLedger } from "@naqra/server/admin/verifyLedger";
 import { createAuthHeaders } from "./apiClient.js";
-import { runConcurrently, waitUntil } from "./concurrency.js";
+import { listIds } from "./assertFields.js";
+import { countStatuses, runConcurrently, waitUntil } from "./concurrency.js";
+import { createTestVenue } from "./testVenue.js";
 
 const CLIENT_COUNT = 8;
 const MAX_CHARGE_COUNT = 20_000;
+const CARD_COUNT = 4;
+const CARD_BALANCE_MINOR = 100_000;
 
 /** Sends a request over HTTP. `status` is null when there is no complete response. */
 export async function fetchJson(url, device, body) {
@@ -72,4 +77,44 @@ export function startChargeLoad(context, { stand, cards, getUrl }) {
       return completion;
     },
   };
+}
+
+export async function createVenueForLoad(server) {
+  // The processes use the real clock, so the cards must be valid at the real date.
+  server.clock.setTime(Date.now());
+  const venue = await createTestVenue(server);
+  const cards = await runConcurrently(CARD_COUNT, () =>
+    venue.addActiveCard({ balanceMinor: CARD_BALANCE_MINOR }),
+  );
+  return { ...venue, cards };
+}
+
+export async function listChargeIds({ pool }, venue) {
+  const { rows } = await pool.query(
+    "SELECT id FROM movements WHERE venue_id = $1 AND type = 'charge'",
+    [venue.id],
+  );
+  return listIds(rows);
+}
+
+/** Asserts that the charges are exactly the acknowledged ones, and that verify-ledger passes. */
+export async function assertBookedOnce(context, { venue, loads, database }) {
+  await Promise.all(loads.map((load) => load.stopClients()));
+  const acknowledgedIds = loads.flatMap((load) => load.acknowledgedIds);
+
+  assert.deepEqual((await listChargeIds(database, venue)).sort(), acknowledgedIds.sort());
+  assert.deepEqual(await verifyLedger(database.pool), []);
+  const statusCounts = countStatuses(loads.flatMap((load) => load.responses));
+  context.diagnostic(`${acknowledgedIds.length} charges; statuses ${JSON.stringify(statusCounts)}`);
+}
+
+export function waitForLiveBalance(live, { acknowledgedIds }) {
+  const expectedMinor = CARD_COUNT * CARD_BALANCE_MINOR - acknowledgedIds.length;
+  return live.waitForDashboard(({ cardBalanceMinor }) => cardBalanceMinor === expectedMinor);
+}
+
+/** Without notifications, a reconnect and a heartbeat give at most two pushes within one wait. */
+export function waitForNotifiedPushes({ dashboards }) {
+  const expectedCount = dashboards.length + 3;
+  return waitUntil(() => dashboards.length >= expectedCount);
 }

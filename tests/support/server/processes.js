@@ -1,3 +1,4 @@
+import assert from "node:assert/strict";
 import { spawn } from "node:child_process";
 import { once } from "node:events";
 import { fileURLToPath } from "node:url";
@@ -39,7 +40,19 @@ export function runAdminCommand(database, args, input) {
   return spawnScript("admin/main.js", { args, environment, input }).exitPromise;
 }
 
-/** Runs `node server/src/main.js` on a free loopback port until the test of `context` ends. */
+/** Asserts exit status 1 with a single line of output, and therefore no stack trace. */
+export function assertFailure({ exitCode, output }, expectedMessage) {
+  assert.match(output, expectedMessage);
+  assert.deepEqual(
+    { exitCode, lineCount: output.trim().split("\n").length },
+    { exitCode: 1, lineCount: 1 },
+  );
+}
+
+/**
+ * Runs `node server/src/main.js` on a free loopback port until the test of `context` ends. With
+ * node:test's `{ after }` as `context`, it runs until the file ends.
+ */
 export async function startServerProcess(context, environment, logLevel = "info") {
   const { child, getOutput, exitPromise } = spawnScript("main.js", {
     environment: { ...environment, LOG_LEVEL: logLevel },

@@ -1,46 +1,24 @@
 import assert from "node:assert/strict";
 import { before, describe, test } from "node:test";
-import { fetchJson } from "../../support/server/chargeLoad.js";
 import {
+  assertFailure,
   assertFields,
   assertRecords,
   createApiClient,
-  createEmptyDatabase,
   createTestVenue,
   createVenueWithCard,
-  getServerEnvironment,
-  PUBLIC_URL,
   requireSuccess,
   runAdminCommand,
   runConcurrently,
-  runScript,
   setUpTestServer,
-  startServerProcess,
   TEST_PASSWORD,
-  TEST_PIN,
 } from "../../support/server/index.js";
 
 const server = await setUpTestServer();
 const { database } = server;
-const environment = getServerEnvironment(database);
-
-/** Asserts exit status 1 with a single line of output, and therefore no stack trace. */
-function assertFailure({ exitCode, output }, expectedMessage) {
-  assert.match(output, expectedMessage);
-  assert.deepEqual(
-    { exitCode, lineCount: output.trim().split("\n").length },
-    { exitCode: 1, lineCount: 1 },
-  );
-}
 
 function signIn(email, password) {
   return createApiClient(server).post("/auth/login", { email, password });
-}
-
-async function createEmptyEnvironment(context, options) {
-  const emptyDatabase = await createEmptyDatabase(options);
-  context.after(() => emptyDatabase.drop());
-  return getServerEnvironment(emptyDatabase);
 }
 
 // These tests mostly wait for a child process, so two run at a time.
@@ -174,96 +152,4 @@ describe("the admin command", { concurrency: 2 }, () => {
       new RegExp(`${card.id}.*9999.*10000`),
     );
   });
-});
-
-describe("the server exits with one message", { concurrency: 2 }, () => {
-  test("without DATABASE_URL and JWT_SECRET", async () => {
-    assertFailure(
-      await runScript("main.js", {}),
-      /DATABASE_URL: must be set.*JWT_SECRET: must be set/,
-    );
-  });
-
-  test("that names every invalid variable", async () => {
-    const variables = {
-      JWT_SECRET: "a".repeat(31),
-      PORT: "http",
-      PUBLIC_URL: "naqra",
-      TRUST_PROXY: "proxy",
-      LOG_LEVEL: "all",
-    };
-
-    const result = await runScript("main.js", { ...environment, ...variables });
-
-    assertFailure(result, new RegExp(Object.keys(variables).join(".*")));
-  });
-
-  test("when its database does not exist", async () => {
-    const DATABASE_URL = database.url.replace(database.name, `${database.name}_missing`);
-
-    assertFailure(
-      await runScript("main.js", { ...environment, DATABASE_URL }),
-      /DATABASE_URL.*_missing/,
-    );
-  });
-
-  test("when its database is not migrated", async (context) => {
-    assertFailure(
-      await runScript("main.js", await createEmptyEnvironment(context)),
-      /npm run migrate/,
-    );
-  });
-
-  test("when its port is in use", async () => {
-    const { port } = new URL(await server.listen());
-
-    assertFailure(await runScript("main.js", { ...environment, PORT: port }), /already in use/);
-  });
-});
-
-describe("migrate", () => {
-  test("applies each migration once when two commands run concurrently", async (context) => {
-    const emptyEnvironment = await createEmptyEnvironment(context);
-
-    const results = await runConcurrently(2, () => runScript("migrate.js", emptyEnvironment));
-
-    assertRecords(results, [{ exitCode: 0 }, { exitCode: 0 }]);
-    assert.equal(results.filter(({ output }) => output.includes("Applied")).length, 1);
-  });
-
-  test("refuses a LATIN1 database", async (context) => {
-    const latinEnvironment = await createEmptyEnvironment(context, { encoding: "LATIN1" });
-
-    assertFailure(await runScript("migrate.js", latinEnvironment), /must be UTF8, received LATIN1/);
-  });
-});
-
-test("the debug log of failing requests holds no UID, PIN, amount or token", async (context) => {
-  const { venue, manager, entrance, card } = await createVenueWithCard(server);
-  const amountMinor = 87_654_321;
-  await venue.changeSettings({ maxBalanceMinor: 99_999_999 });
-  // The detail of this constraint's error quotes the whole row.
-  await server.pool.query("ALTER TABLE movements ADD CHECK (amount_minor < 80000000)");
-  const balanceLink = await requireSuccess(entrance.post(`/cards/${card.id}/balance-link`));
-  const { url, stopProcess } = await startServerProcess(context, environment, "debug");
-
-  await fetchJson(`${url}/movements`, entrance, entrance.buildTopup(card, amountMinor));
-  await fetchJson(`${url}/staff`, manager, { pin: TEST_PIN });
-  await fetchJson(`${url}/auth/login`, {}, { email: "a@naqra.test", password: TEST_PASSWORD });
-  await fetchJson(balanceLink.url.replace(PUBLIC_URL, url), {});
-  for (const path of ["/cards/", "/cards?query=", "/cards/%", "/unknown/"]) {
-    await fetchJson(url + path + card.uid, entrance);
-  }
-  const { output } = await stopProcess("SIGTERM");
-
-  assert.match(output, /"route":"\/movements".*"code":"23514"/);
-  const secrets = [
-    card.uid,
-    TEST_PIN,
-    TEST_PASSWORD,
-    amountMinor,
-    entrance.token,
-    balanceLink.url.split("/").at(-1),
-  ];
-  assert.doesNotMatch(output, new RegExp(`(?<!\\d)(${secrets.join("|")})(?!\\d)`));
 });
