@@ -1,4 +1,4 @@
-import { isJSON } from "es-toolkit";
+import { isJSON, noop } from "es-toolkit";
 import { RequestError } from "./errors.js";
 
 export const REQUEST_TIMEOUT_MS = 10_000;
@@ -42,8 +42,8 @@ function toRequestError(response, isWrite) {
 
 /**
  * Returns an axios instance whose calls resolve with the response body or reject with a
- * RequestError. `onError(error, token)` sees every failure, with the token of its request.
- * `timers` provides `setTimeout` and `clearTimeout`.
+ * RequestError. `onError(error, token)` sees every failure, with the token of its request, and
+ * `onSuccess(path)` every successful JSON request. `timers` provides `setTimeout` and `clearTimeout`.
  */
 export function createApiClient({
   createHttpClient,
@@ -51,6 +51,7 @@ export function createApiClient({
   getToken,
   getStaffId,
   onError,
+  onSuccess = noop,
   timers = globalThis,
 }) {
   const httpConfig = { baseURL: apiUrl, validateStatus: null };
@@ -80,9 +81,12 @@ export function createApiClient({
     return { ...config, signal: abortController.signal, requestState: { token, deadlineTimer } };
   }
 
-  function settleRequest({ requestState, method, isRead }, response) {
+  function settleRequest({ requestState, method, url, isRead }, response) {
     timers.clearTimeout(requestState.deadlineTimer);
-    if (response && isApiSuccess(response)) return response.data;
+    if (response && isApiSuccess(response)) {
+      onSuccess(url);
+      return response.data;
+    }
     return throwRequestError(response, requestState.token, {
       isWrite: method !== "get" && !isRead,
     });

@@ -10,6 +10,7 @@ const MAX_RETRY_DELAY_MS = 60_000;
 export function createSyncScheduler({ runSync, onFailure, timers }) {
   let isStarted = false;
   let isSyncRequested = false;
+  let canSyncEarly = true;
   let activeRun = null;
   let failureCount = 0;
   let timer = null;
@@ -35,7 +36,12 @@ export function createSyncScheduler({ runSync, onFailure, timers }) {
       }
     }
     activeRun = null;
-    if (isStarted) timer = timers.setTimeout(requestSync, getDelayMs());
+    if (isStarted) timer = timers.setTimeout(runScheduledSync, getDelayMs());
+  }
+
+  function runScheduledSync() {
+    canSyncEarly = true;
+    return requestSync();
   }
 
   /** Resolves, and never rejects, once a sync that started after this call has ended. */
@@ -49,6 +55,14 @@ export function createSyncScheduler({ runSync, onFailure, timers }) {
 
   return {
     requestSync,
+    /**
+     * As `requestSync`, but only once between two scheduled syncs. A reconnection refetches every
+     * query, so one route that keeps failing would otherwise cause a request loop.
+     */
+    requestEarlySync() {
+      if (canSyncEarly) requestSync();
+      canSyncEarly = false;
+    },
     startSync() {
       isStarted = true;
       return requestSync();

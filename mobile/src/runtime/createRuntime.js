@@ -30,6 +30,9 @@ export function createRuntime(adapters) {
         offlineClient.requestSync();
       }
     },
+    onSuccess(path) {
+      if (path !== "/sync" && queueStore.getState().isOffline) offlineClient.requestEarlySync();
+    },
   });
 
   const accountClient = createApiClient({

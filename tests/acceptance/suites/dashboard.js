@@ -1,5 +1,6 @@
 import { randomUUID } from "node:crypto";
 import {
+  advanceTime,
   createVenueWithCard,
   MINUTE_MS,
   openDashboard,
@@ -73,6 +74,39 @@ describe("a connected dashboard", () => {
 
     await waitForLiveText("Live");
     expect(screen).not.toShow("Connecting");
+  });
+
+  describe("after an outage that ends before the next sync", () => {
+    const SOCKET_BACKOFF_MS = 4000;
+
+    beforeEach(async () => {
+      await setNetworkMode("server_down");
+      await waitForLiveText("Offline. Changes and totals need a connection.");
+      await setNetworkMode("online");
+    });
+
+    test("a successful request ends the offline state", async () => {
+      await pressButton("Movements");
+
+      expect(screen).not.toShow(/^Offline\./);
+    });
+
+    test("a dashboard message ends the offline state", async () => {
+      await venue.stand.bookCharge(card, 3500);
+
+      await advanceTime(SOCKET_BACKOFF_MS);
+
+      await waitForLiveText("Charged today · 1 sale");
+      expect(screen).not.toShow(/^Offline\./);
+    });
+  });
+
+  test("reports a reconnection without claiming that anything was sent", async () => {
+    await setNetworkMode("airplane");
+
+    await setNetworkMode("online");
+
+    expect(screen).toShow("Back online.");
   });
 
   test("reconnects when the app returns from the background", async () => {

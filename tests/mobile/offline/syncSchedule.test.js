@@ -93,6 +93,23 @@ test("drains the queue when the server becomes reachable without a NetInfo event
   expect(stand.client.getStatus().isOffline).toBe(false);
 });
 
+test.each([
+  [1, 14_999],
+  [3, 15_000],
+])(
+  "sends %i syncs for two requestEarlySync calls %i ms apart",
+  async (expectedSyncCount, delayMs) => {
+    const { stand } = await createTestVenue();
+    stand.client.requestEarlySync();
+    await advanceTime(delayMs);
+
+    stand.client.requestEarlySync();
+    await advanceTime(0);
+
+    expect(stand.requests).toHaveLength(expectedSyncCount);
+  },
+);
+
 test("sends nothing after stopSync", async () => {
   const { stand } = await createTestVenue();
 

@@ -45,11 +45,13 @@ export default function ConnectivityBar({ offlineMessage }) {
   if (!role || !isVisible) return null;
   const { background, foreground } = isOffline ? tones.warning : tones.primary;
   const Icon = isOffline ? WifiOffIcon : WifiIcon;
+  // A manager device has no queue, so a change that failed offline has not been sent.
+  const onlineKey = role === "manager" ? "connectivity.managerOnline" : "connectivity.online";
   return (
     <View style={[styles.bar, { backgroundColor: background }]} aria-live="polite">
       <Icon size={16} color={foreground} />
       <Typography variant="badge" color={foreground} isControl style={styles.message}>
-        {isOffline ? message : t("connectivity.online")}
+        {isOffline ? message : t(onlineKey)}
       </Typography>
     </View>
   );

@@ -25,7 +25,7 @@ export function useDashboard() {
 
 /** Feeds the dashboard query from the WebSocket. Returns true while it is connected. */
 export function useLiveUpdates() {
-  const { adapters, queryClient } = useRuntime();
+  const { adapters, offlineClient, queryClient } = useRuntime();
   const token = useSession((session) => session.deviceToken);
   const isOffline = useQueueStatus((status) => status.isOffline);
   const isInBackground = useIsInBackground();
@@ -38,6 +38,7 @@ export function useLiveUpdates() {
       token,
       async onDashboard(dashboard) {
         setIsLive(true);
+        if (isOffline) offlineClient.requestEarlySync();
         // A response that is still in flight could be older than this message.
         await queryClient.cancelQueries({ queryKey: queryKeys.dashboard });
         queryClient.setQueryData(queryKeys.dashboard, dashboard);
@@ -47,7 +48,7 @@ export function useLiveUpdates() {
         queryClient.invalidateQueries({ queryKey: queryKeys.dashboard });
       },
     });
-  }, [adapters, queryClient, token, isInBackground, isOffline]);
+  }, [adapters, offlineClient, queryClient, token, isInBackground, isOffline]);
 
   return isLive && !isOffline;
 }
