@@ -20,6 +20,11 @@ export function getCurrencySymbol(currency, language) {
   return CURRENCY_SYMBOLS[language][currency];
 }
 
+/** An Arabic sentence for a guest names the dinar in full. */
+export function getGuestCurrencyName(currency, language) {
+  return currency === "JOD" && language === "ar" ? "دينار" : getCurrencySymbol(currency, language);
+}
+
 function getMonthName(date, language) {
   return MONTH_NAMES[language].split(",")[Number(date.slice(5, 7)) - 1];
 }

@@ -5,6 +5,7 @@ import {
   formatFullDate,
   formatWeekdayDate,
   getCurrencySymbol,
+  getGuestCurrencyName,
 } from "@naqra/domain/localeFormat";
 import { translateStandName } from "@naqra/domain/standNames";
 import { isolateText } from "../utils/language.js";
@@ -23,10 +24,10 @@ export function useFormatters() {
     return formatAmount(amountMinor, currency).replace("-", "−");
   }
 
-  function formatAmountWithSymbol(amountMinor) {
+  function formatAmountWithUnit(amountMinor, unit) {
     // Without a right-to-left mark, ₪ joins the number's left-to-right run and changes sides.
     const mark = language === "ar" && currency === "ILS" ? "\u200F" : "";
-    return `${isolateText(formatNumber(amountMinor), language)}${mark}\u00A0${currencySymbol}`;
+    return `${isolateText(formatNumber(amountMinor), language)}${mark}\u00A0${unit}`;
   }
 
   /** Joins the non-empty `parts` of a subtitle. */
@@ -58,7 +59,9 @@ export function useFormatters() {
   return {
     currencySymbol,
     formatNumber,
-    formatAmountWithSymbol,
+    formatAmountWithSymbol: (amountMinor) => formatAmountWithUnit(amountMinor, currencySymbol),
+    formatGuestAmount: (amountMinor) =>
+      formatAmountWithUnit(amountMinor, getGuestCurrencyName(currency, language)),
     formatTime,
     formatSaleCount,
     joinParts,

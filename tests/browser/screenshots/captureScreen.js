@@ -20,21 +20,29 @@ function selectDisplays(widthList = Object.keys(DISPLAYS_BY_WIDTH).join()) {
 
 const DISPLAYS = selectDisplays(process.env.SCREENSHOT_WIDTHS);
 
+/** Calls `callback(displayName)` with the page at each display's size and text scale. */
+export async function runOnEachDisplay(device, callback) {
+  const { page } = device;
+  // Starting with the current viewport saves one layout per call.
+  const isFirstDisplay = page.viewportSize().width === DISPLAYS[0].width;
+  for (const { width, height, fontScale } of isFirstDisplay ? DISPLAYS : DISPLAYS.toReversed()) {
+    await page.setViewportSize({ width, height });
+    await device.waitUntilIdle();
+    await page.evaluate(setFontScale, fontScale);
+    await callback(`${width}x${height}`);
+    await page.evaluate(setFontScale, 1);
+  }
+}
+
 /**
  * Writes screenshots/<size>/<name>.png for each display. A defect fails the test without stopping
  * it. `options` are those of `findScreenDefects`.
  */
-export async function captureScreen(device, name, options) {
+export function captureScreen(device, name, options) {
   const { page } = device;
-  // Starting with the current viewport saves one layout per capture.
-  const isFirstDisplay = page.viewportSize().width === DISPLAYS[0].width;
-  for (const { width, height, fontScale } of isFirstDisplay ? DISPLAYS : DISPLAYS.toReversed()) {
-    const relativePath = `${width}x${height}/${name}.png`;
-    await page.setViewportSize({ width, height });
-    await device.waitUntilIdle();
-    await page.evaluate(setFontScale, fontScale);
+  return runOnEachDisplay(device, async (displayName) => {
+    const relativePath = `${displayName}/${name}.png`;
     await page.screenshot({ path: fileURLToPath(new URL(relativePath, OUTPUT_URL)) });
     expect.soft(await findScreenDefects(page, options), relativePath).toEqual([]);
-    await page.evaluate(setFontScale, 1);
-  }
+  });
 }

@@ -1,5 +1,6 @@
 import { expect } from "@playwright/test";
 import { chargeCard, openFromMenu } from "../support/actions.js";
+import { runOnEachDisplay } from "./captureScreen.js";
 
 // Each function returns a step: an async function of `(device, server)`.
 
@@ -62,20 +63,20 @@ export function scrollToText(key) {
     });
 }
 
-/** Asserts that the screen with the number keys fits 360x640. */
+/** Runs in the page. */
+function getScrollDistance(element) {
+  let scrollView = element.parentElement;
+  while (getComputedStyle(scrollView).overflowY !== "auto") scrollView = scrollView.parentElement;
+  return scrollView.scrollHeight - scrollView.clientHeight;
+}
+
+/** Asserts that the screen with the number keys fits each display. */
 export function expectKeypadWithoutScrolling() {
-  return async (device) => {
-    await device.page.setViewportSize({ width: 360, height: 640 });
-    await device.waitUntilIdle();
-    const scrollDistance = await device.getControl("0").evaluate((key) => {
-      let scrollView = key.parentElement;
-      while (getComputedStyle(scrollView).overflowY !== "auto") {
-        scrollView = scrollView.parentElement;
-      }
-      return scrollView.scrollHeight - scrollView.clientHeight;
+  return (device) =>
+    runOnEachDisplay(device, async (displayName) => {
+      const scrollDistance = await device.getControl("0").evaluate(getScrollDistance);
+      expect.soft(scrollDistance, `scroll distance at ${displayName}`).toBe(0);
     });
-    expect.soft(scrollDistance, "scroll distance at 360x640").toBe(0);
-  };
 }
 
 export function stallRequests() {

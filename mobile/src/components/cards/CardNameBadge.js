@@ -4,13 +4,16 @@ import { theme } from "../../constants/theme.js";
 import { useIsCompactScreen } from "../../hooks/useIsCompactScreen.js";
 import { useLocale } from "../../hooks/useLocale.js";
 import { useTheme } from "../../hooks/useTheme.js";
+import { isolateText } from "../../utils/language.js";
 import Typography from "../ui/Typography.js";
 
 /** Names the card that a screen acts on. A long label keeps its end, where labels differ. */
 export default function CardNameBadge({ card }) {
-  const { t } = useLocale();
+  const { t, language } = useLocale();
   const { colors, styles } = useTheme(createStyles);
   const isCompact = useIsCompactScreen();
+  const name = formatCardName(card);
+  const fullName = t("card.name", { name });
   return (
     <View style={styles.badge}>
       <Typography
@@ -19,8 +22,10 @@ export default function CardNameBadge({ card }) {
         color={colors.panel}
         numberOfLines={1}
         ellipsizeMode="middle"
+        aria-label={fullName}
       >
-        {t("card.name", { name: formatCardName(card) })}
+        {/* A UID is longer than a usual label, and would make the title bar wrap. */}
+        {isCompact && !card.label ? isolateText(name, language) : fullName}
       </Typography>
     </View>
   );

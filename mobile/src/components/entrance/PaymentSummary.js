@@ -1,11 +1,9 @@
-import { StyleSheet, useWindowDimensions, View } from "react-native";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { StyleSheet, View } from "react-native";
 import { theme } from "../../constants/theme.js";
+import { useIsShortScreen } from "../../hooks/useIsShortScreen.js";
 import { useTheme } from "../../hooks/useTheme.js";
 import AmountDisplay from "../ui/AmountDisplay.js";
 import Typography from "../ui/Typography.js";
-
-const SHORT_SCREEN_HEIGHT = 720;
 
 /**
  * Shows the amount, `refusalText` or else `detailText`, and `slipField` in one area. The amount
@@ -21,9 +19,7 @@ export default function PaymentSummary({
   slipField,
 }) {
   const { colors } = useTheme();
-  const { height } = useWindowDimensions();
-  const insets = useSafeAreaInsets();
-  const isShortScreen = height - insets.top - insets.bottom < SHORT_SCREEN_HEIGHT;
+  const isShortScreen = useIsShortScreen();
   const message = refusalText ?? detailText;
 
   function getAmountSize() {

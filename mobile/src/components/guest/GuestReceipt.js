@@ -2,6 +2,7 @@ import WifiOffIcon from "lucide-react-native/icons/wifi-off";
 import { StyleSheet, View } from "react-native";
 import { useBalanceUrl } from "../../hooks/queries/cards.js";
 import { useFormatters } from "../../hooks/useFormatters.js";
+import { useIsCompactScreen } from "../../hooks/useIsCompactScreen.js";
 import { useLocale } from "../../hooks/useLocale.js";
 import { useOfflineTopupText } from "../../hooks/useOfflineTopupText.js";
 import { useTheme } from "../../hooks/useTheme.js";
@@ -16,20 +17,21 @@ export default function GuestReceipt({ result: { operation, card, isOffline } })
   const { type, amountMinor, depositMinor, acceptedTermsLang } = operation;
   const { colors } = useTheme();
   const { t } = useLocale();
-  const { formatAmountWithSymbol } = useFormatters();
+  const { formatGuestAmount } = useFormatters();
+  const isCompact = useIsCompactScreen();
   const balanceUrl = useBalanceUrl(!isOffline && canShowBalanceLink(card, type) ? card.id : null);
   const offlineText = useOfflineTopupText({ acceptedTermsLang, isForGuest: true });
-  const amount = formatAmountWithSymbol(amountMinor);
+  const amount = formatGuestAmount(amountMinor);
 
   return (
     <>
       <View accessible>
-        <Typography variant="title" color={colors.primary} isCentered>
+        <Typography variant={isCompact ? "heading" : "title"} color={colors.primary} isCentered>
           {depositMinor > 0 ? t("guest.paid", { amount }) : t(`guest.done.${type}`, { amount })}
         </Typography>
         {depositMinor > 0 && (
           <Typography variant="badge" color={colors.secondaryStrong} isCentered isControl>
-            {t("guest.deposit", { amount: formatAmountWithSymbol(depositMinor) })}
+            {t("guest.deposit", { amount: formatGuestAmount(depositMinor) })}
           </Typography>
         )}
       </View>

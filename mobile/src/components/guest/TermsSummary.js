@@ -13,7 +13,7 @@ import Panel from "../ui/Panel.js";
 /** The terms that follow from the venue's settings, whatever its own text says. */
 export default function TermsSummary() {
   const { t, language } = useLocale();
-  const { formatAmountWithSymbol } = useFormatters();
+  const { formatGuestAmount } = useFormatters();
   const { name, validityDays, refundsAllowed, cardDepositMinor, contactPhone } = useVenue();
   return (
     <Panel hasRows>
@@ -30,7 +30,7 @@ export default function TermsSummary() {
       {cardDepositMinor > 0 && (
         <ListRow
           icon={ShieldCheckIcon}
-          title={t("terms.deposit", { amount: formatAmountWithSymbol(cardDepositMinor) })}
+          title={t("terms.deposit", { amount: formatGuestAmount(cardDepositMinor) })}
           subtitle={t("terms.depositHint")}
         />
       )}

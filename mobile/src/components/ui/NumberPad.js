@@ -1,6 +1,6 @@
 import { memo } from "react";
 import { StyleSheet, View } from "react-native";
-import { theme } from "../../constants/theme.js";
+import { useKeyGap } from "../../hooks/useKeyGap.js";
 import { BACKSPACE_KEY, DECIMAL_KEY } from "../../utils/amountInput.js";
 import NumberKey from "./NumberKey.js";
 
@@ -13,10 +13,11 @@ const KEY_ROWS = [
 
 /** Left to right in every language. With a stable `onKey`, a key press re-renders no key. */
 function NumberPad({ onKey, hasDecimalKey = true, isDisabled }) {
+  const gap = useKeyGap();
   return (
-    <View style={[styles.pad, { direction: "ltr" }]}>
+    <View style={[styles.pad, { gap, direction: "ltr" }]}>
       {KEY_ROWS.map((row) => (
-        <View key={row[0]} style={styles.row}>
+        <View key={row[0]} style={[styles.row, { gap }]}>
           {row.map((value) => (
             <View key={value} style={styles.cell}>
               {(hasDecimalKey || value !== DECIMAL_KEY) && (
@@ -33,7 +34,7 @@ function NumberPad({ onKey, hasDecimalKey = true, isDisabled }) {
 export default memo(NumberPad);
 
 const styles = StyleSheet.create({
-  pad: { flexGrow: 1, gap: theme.spacing.tight },
-  row: { flexGrow: 1, flexDirection: "row", gap: theme.spacing.tight },
+  pad: { flexGrow: 1 },
+  row: { flexGrow: 1, flexDirection: "row" },
   cell: { flex: 1 },
 });

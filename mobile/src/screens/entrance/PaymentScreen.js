@@ -5,12 +5,11 @@ import { evaluateOfflineOperation, evaluateOperation } from "@naqra/domain/opera
 import { getDefaultRefundMethod } from "@naqra/domain/refundMethod";
 import { useState } from "react";
 import CardNameBadge from "../../components/cards/CardNameBadge.js";
+import PaymentKeys from "../../components/entrance/PaymentKeys.js";
 import PaymentMethodControl from "../../components/entrance/PaymentMethodControl.js";
 import PaymentSummary from "../../components/entrance/PaymentSummary.js";
-import PresetChips from "../../components/entrance/PresetChips.js";
 import SlipField from "../../components/entrance/SlipField.js";
 import ScreenLayout from "../../components/shell/ScreenLayout.js";
-import NumberPad from "../../components/ui/NumberPad.js";
 import PillButton from "../../components/ui/PillButton.js";
 import { useCardLookup } from "../../hooks/queries/cards.js";
 import { useAmountInput } from "../../hooks/useAmountInput.js";
@@ -141,13 +140,13 @@ export default function PaymentScreen({ route }) {
         guestText={type === "topup" && isOffline ? t("payment.guestNote") : null}
         slipField={hasSlip && <SlipField control={control} isDisabled={isConfirmed} />}
       />
-      <PresetChips
+      <PaymentKeys
         presets={presets}
-        selectedIndex={presetIndex}
+        presetIndex={presetIndex}
         isDisabled={isConfirmed}
-        onSelect={handlePreset}
+        onPreset={handlePreset}
+        onKey={pressKey}
       />
-      <NumberPad onKey={pressKey} isDisabled={isConfirmed} />
     </ScreenLayout>
   );
 }

@@ -2,6 +2,7 @@ import { buildCardBatch, DEMO_PASSWORD } from "../../../../dev/demoData.js";
 import { setUpVenue } from "../../../../dev/seed/setUpVenue.js";
 import {
   callControl,
+  expectKeypadWithoutScrolling,
   fillField,
   pressControls,
   runSteps,
@@ -81,7 +82,11 @@ export const CARD_REUSE_SCENARIO = {
     ),
     "terms-offline": runSteps(tapCard(SECOND_SPARE_CARD), selectDeviceLanguage),
     "topup-offline": runSteps(pressControls("terms.accept"), typeDigits("50")),
-    "show-guest-offline": confirmPayment,
+    "topup-offline-terminal": runSteps(
+      pressControls("methods.terminal"),
+      expectKeypadWithoutScrolling(),
+    ),
+    "show-guest-offline": runSteps(pressControls("methods.cash"), confirmPayment),
   },
 };
 

@@ -22,6 +22,11 @@ export const ENTRANCE_SCENARIO = {
   steps: {
     home: waitForText("reader.tapCard"),
     "home-iphone": callControl("setRequiresSession", true),
+    "read-error-iphone": runSteps(
+      pressControls("reader.readCard"),
+      callControl("endSession", "busy"),
+      waitForText("reader.readErrors.busy"),
+    ),
     "card-iphone": runSteps(pressControls("reader.readCard"), tapCard(DEMO_CARDS.highBalance)),
     "card-on-hold": runSteps(callControl("setRequiresSession", false), tapCard(DEMO_CARDS.onHold)),
     "card-expired": tapCard(DEMO_CARDS.expired),
