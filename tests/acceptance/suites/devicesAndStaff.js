@@ -100,7 +100,7 @@ describe("Staff", () => {
 
     await addSeller("135790");
 
-    expect(screen).toShow(/^A disabled person here still has this PIN/);
+    expect(screen).toShow(/^A disabled staff account still has this PIN/);
   });
 
   test.each([
