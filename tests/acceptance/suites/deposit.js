@@ -35,6 +35,12 @@ test("Terms state the deposit, the refunds and contactPhone", () => {
   );
 });
 
+test("Arabic Terms name the dinar in full", async () => {
+  await pressButton("العربية");
+
+  expect(screen).toShow("تأمين البطاقة 1.000 دينار");
+});
+
 test("Top up itemizes the deposit before Confirm", async () => {
   await pressButtons("Accept", "10 JD");
 
