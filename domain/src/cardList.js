@@ -6,7 +6,7 @@ import { readUid } from "./cardList/rowKinds.js";
 import { MAX_CARD_LIST_ROWS } from "./cardList/rows.js";
 import { detectLayout, isUidColumnRounded } from "./cardList/sample.js";
 import { splitTable } from "./cardList/tableBounds.js";
-import { listWorkbookSources } from "./cardList/xlsx/workbook.js";
+import { listWorkbookSources } from "./cardList/workbook.js";
 import { labelSchema } from "./schemas/fields.js";
 import { isRandomUid, normalizeUid } from "./uid.js";
 
@@ -101,7 +101,8 @@ async function readCardList(options, progress) {
 }
 
 /**
- * Parses a supplier's card list in chunks, between which it yields to the event loop.
+ * Parses a supplier's card list in chunks, between which it yields to the event loop. Only the
+ * unpacking of an .xlsx file is not chunked.
  *
  * @param {object} options Has either `text` or `xlsxBytes`.
  * @param {string} options.sampleUid The UID of one card in the list.

@@ -1,8 +1,8 @@
 import assert from "node:assert/strict";
 import { describe, test } from "node:test";
-import { deflateRawSync } from "node:zlib";
 import { parseCardList } from "@naqra/domain/cardList";
-import { MAX_INFLATED_BYTES } from "@naqra/domain/cardList/xlsx/archive";
+import { MAX_INFLATED_BYTES } from "@naqra/domain/cardList/archive";
+import { reverseUidBytes } from "@naqra/domain/uid";
 import { range } from "es-toolkit";
 import { buildWorkbook, buildWorkbookParts, zipParts } from "../support/buildWorkbook.js";
 import { CARDS } from "./support/cardLists.js";
@@ -21,11 +21,17 @@ function buildWorkbookWithSheet(sheetXml) {
 
 /** Returns an archive whose one entry declares 1 byte and inflates to `byteCount`. */
 function buildUnderstatedArchive(byteCount) {
-  const data = deflateRawSync(Buffer.alloc(byteCount), { level: 1 });
-  const header = Buffer.from(zipParts({ [SHEET_PATH]: " " }).subarray(0, 30 + SHEET_PATH.length));
-  const compressedSizeOffset = 18;
-  header.writeUInt32LE(data.length, compressedSizeOffset);
-  return Buffer.concat([header, data]);
+  const bytes = Buffer.from(zipParts({ [SHEET_PATH]: " ".repeat(byteCount) }, { level: 1 }));
+  const directoryOffset = bytes.lastIndexOf("PK\x01\x02");
+  for (const sizeOffset of [22, directoryOffset + 24]) bytes.writeUInt32LE(1, sizeOffset);
+  return bytes;
+}
+
+/** Returns a workbook in which the compressed data of the sheet starts with zeros. */
+function buildWorkbookWithDamagedData() {
+  const bytes = Buffer.from(buildWorkbook(ROWS));
+  const dataOffset = bytes.indexOf(SHEET_PATH) + SHEET_PATH.length;
+  return bytes.fill(0, dataOffset, dataOffset + 20);
 }
 
 /** Returns an uncompressed workbook in which one digit of a UID differs from the checksummed one. */
@@ -39,7 +45,7 @@ test("reads every card of a workbook", async () => {
   assert.deepEqual((await parseWorkbook(buildWorkbook(ROWS))).cards, CARDS);
 });
 
-test("keeps Arabic labels that span two chunks", async () => {
+test("keeps the Arabic labels of a long list", async () => {
   const cards = range(1000, 4000).map((number) => ({
     uid: `04ABCDEF${number}81`,
     label: `ضيف الشرف & ${number}`,
@@ -67,6 +73,23 @@ describe("reads a numeric label as it is displayed:", () => {
   }
 });
 
+for (const formatCode of ["General", "0", "#,##0", "0.00E+00"]) {
+  test(`reads every digit of a decimal UID formatted ${formatCode}`, async () => {
+    const rows = CARDS.map(({ uid, label }) => [label, { number: BigInt(`0x${uid}`), formatCode }]);
+
+    assert.deepEqual((await parseWorkbook(buildWorkbook(rows))).cards, CARDS);
+  });
+}
+
+test("yields to the event loop after its first progress report and before unpacking", async () => {
+  const events = [];
+  const onProgress = () => setTimeout(() => events.push("rendered"));
+
+  await parseCardList({ xlsxBytes: Buffer.from("damaged"), sampleUid: SAMPLE_UID, onProgress });
+
+  assert.deepEqual(events, ["rendered"]);
+});
+
 test("skips a date cell below the cards", async () => {
   const dateRow = [null, { number: 46394, formatCode: "dd/mm/yyyy" }];
 
@@ -90,10 +113,10 @@ test("reads and names the sheet that has the sample card", async () => {
 });
 
 test("reads inline strings and formula results in prefixed cells without references", async () => {
-  const xlsxBytes = buildWorkbookWithSheet(`<x:worksheet><x:row>
+  const xlsxBytes = buildWorkbookWithSheet(`<x:worksheet><x:sheetData><x:row>
     <x:c t="inlineStr"><x:is><x:r><x:t>VIP </x:t></x:r><x:r><x:t>1</x:t></x:r></x:is></x:c>
     <x:c t="str"><x:f>UPPER(C1)</x:f><x:v>${SAMPLE_UID}</x:v></x:c>
-  </x:row></x:worksheet>`);
+  </x:row></x:sheetData></x:worksheet>`);
 
   assert.deepEqual((await parseWorkbook(xlsxBytes)).cards, [{ uid: SAMPLE_UID, label: "VIP 1" }]);
 });
@@ -106,6 +129,11 @@ describe("refuses", () => {
       () => buildWorkbook([[{ number: "3.60518873041469E+16" }]]),
       "rounded_uids",
     ],
+    [
+      "a UID stored as a number that a spreadsheet cannot hold",
+      () => buildWorkbook([[{ number: BigInt(`0x${reverseUidBytes(SAMPLE_UID)}`) }]]),
+      "rounded_uids",
+    ],
     ["a file that is not an archive", () => Buffer.from(`uid\n${SAMPLE_UID}`), "invalid_workbook"],
     [
       "an archive without a workbook",
@@ -113,10 +141,11 @@ describe("refuses", () => {
       "invalid_workbook",
     ],
     ["a part with a wrong checksum", buildCorruptedWorkbook, "invalid_workbook"],
+    ["a part with damaged compressed data", buildWorkbookWithDamagedData, "invalid_workbook"],
     ["a truncated archive", () => buildWorkbook(ROWS).subarray(0, 400), "invalid_workbook"],
     [
-      "malformed XML",
-      () => buildWorkbookWithSheet("<worksheet><row></worksheet>"),
+      "a sheet whose shared strings are missing",
+      () => zipParts({ ...buildWorkbookParts({ Cards: ROWS }), "xl/sharedStrings.xml": "<sst/>" }),
       "invalid_workbook",
     ],
     [
@@ -128,7 +157,7 @@ describe("refuses", () => {
       "a sheet over 200,000 rows",
       () =>
         buildWorkbookWithSheet(
-          `<worksheet>${"<row><c><v>1</v></c></row>".repeat(200_001)}</worksheet>`,
+          `<worksheet><sheetData>${'<row><c t="n"><v>1</v></c></row>'.repeat(200_001)}</sheetData></worksheet>`,
         ),
       "too_many_rows",
     ],

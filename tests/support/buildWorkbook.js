@@ -3,6 +3,15 @@ import { strToU8, zipSync } from "fflate";
 
 const FIRST_CUSTOM_FORMAT_ID = 164;
 
+const SCHEMA_URL = "http://schemas.openxmlformats.org";
+const WORKSHEET_TYPE = `${SCHEMA_URL}/officeDocument/2006/relationships/worksheet`;
+const CONTENT_TYPE_PREFIX = "application/vnd.openxmlformats-officedocument.spreadsheetml";
+const CONTENT_TYPES_XML = `<Types xmlns="${SCHEMA_URL}/package/2006/content-types">
+  <Override PartName="/xl/workbook.xml" ContentType="${CONTENT_TYPE_PREFIX}.sheet.main+xml"/>
+  <Override PartName="/xl/styles.xml" ContentType="${CONTENT_TYPE_PREFIX}.styles+xml"/>
+  <Override PartName="/xl/sharedStrings.xml" ContentType="${CONTENT_TYPE_PREFIX}.sharedStrings+xml"/>
+</Types>`;
+
 function joinElements(values, renderElement) {
   return values.map(renderElement).join("");
 }
@@ -42,7 +51,8 @@ export function buildWorkbookParts(rowsBySheetName) {
   );
   const relationshipsXml = joinElements(
     sheetNames,
-    (_, index) => `<Relationship Id="rId${index}" Target="worksheets/sheet${index + 1}.xml"/>`,
+    (_, index) =>
+      `<Relationship Id="rId${index}" Type="${WORKSHEET_TYPE}" Target="worksheets/sheet${index + 1}.xml"/>`,
   );
   const formatsXml = joinElements(
     formatCodes,
@@ -56,7 +66,9 @@ export function buildWorkbookParts(rowsBySheetName) {
   const stringsXml = joinElements(strings, (text) => `<si><t>${escape(text)}</t></si>`);
 
   return {
-    "xl/workbook.xml": `<workbook><sheets>${sheetsXml}</sheets></workbook>`,
+    "[Content_Types].xml": CONTENT_TYPES_XML,
+    "xl/workbook.xml": `<workbook xmlns="${SCHEMA_URL}/spreadsheetml/2006/main">
+      <sheets>${sheetsXml}</sheets></workbook>`,
     "xl/_rels/workbook.xml.rels": `<Relationships>${relationshipsXml}</Relationships>`,
     ...Object.fromEntries(sheetParts),
     "xl/styles.xml": `<styleSheet><numFmts>${formatsXml}</numFmts>

@@ -100,12 +100,25 @@ test("refuses an empty file at once", async () => {
   expect(screen).toShow(/^This file is empty/);
 });
 
-test("previews an .xlsx file with its labels as they are displayed", async () => {
+async function pickWorkbook() {
   const bytes = buildWorkbook([[{ number: 7, formatCode: "0000" }, NEW_UIDS[0]]]);
   device.controls.setPickedFile({ name: "Cards.XLSX", bytes });
   await pressButtons("Import cards", "Choose the file");
+}
+
+test("says that an .xlsx file is being read before the reading blocks the screen", async () => {
+  await pickWorkbook();
 
   await tapCard({ uid: NEW_UIDS[0] });
+
+  expect(screen).toShow("Reading the file", /^A large Excel file can take/);
+});
+
+test("previews an .xlsx file with its labels as they are displayed", async () => {
+  await pickWorkbook();
+
+  await tapCard({ uid: NEW_UIDS[0] });
+  while (screen.queryByText("Reading the file")) await advanceTime(100);
 
   expect(screen).toShow("0007", NEW_UIDS[0], "Import 1 card");
 });

@@ -119,7 +119,14 @@ export default function ImportCardsScreen({ navigation }) {
     }
     if (previewAction.isPending || writeAction.isPending) {
       const stage = writeAction.isPending ? "saving" : previewAction.progress.stage;
-      return <EmptyNotice icon={FileUpIcon} title={t(`cardImport.stages.${stage}`)} />;
+      const isReadingWorkbook = stage === "parsing" && Boolean(file.content.xlsxBytes);
+      return (
+        <EmptyNotice
+          icon={FileUpIcon}
+          title={t(`cardImport.stages.${stage}`)}
+          message={isReadingWorkbook && t("cardImport.workbookHint")}
+        />
+      );
     }
     if (previewAction.error) {
       return (
