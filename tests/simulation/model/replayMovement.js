@@ -99,7 +99,7 @@ function findTappedRow(model, movement, operation) {
   return { tappedRow, isReissued: tappedRow !== earliestRow, isBackdated: tappedRow !== datedRow };
 }
 
-function replayCardOperation(model, movement, operation) {
+function replayCardOperation(model, movement, { operation, submittedAtMs }) {
   const { settings } = model;
   const timeMs = Date.parse(movement.occurredAt);
   const { tappedRow, isReissued, isBackdated } = findTappedRow(model, movement, operation);
@@ -114,7 +114,7 @@ function replayCardOperation(model, movement, operation) {
   const changes = getFundChanges(row, operation);
   const booking = addBooking(model, movement, {
     row,
-    tappedRow,
+    isOtherGuest: tappedRow !== findRowAtTime(model, operation.cardUid, submittedAtMs),
     isBackdated,
     changes,
     timeMs,
@@ -191,7 +191,7 @@ function acceptCoveredCharges(row) {
 function replayBooking(model, movement) {
   if (movement.refMovementId) return replayCompensation(model, movement);
   if (movement.correctedMovementId) return replayRebookedTopup(model, movement);
-  return replayCardOperation(model, movement, model.submissionsById.get(movement.id).operation);
+  return replayCardOperation(model, movement, model.submissionsById.get(movement.id));
 }
 
 /** Applies a movement with the amounts that the screens showed for it. */
