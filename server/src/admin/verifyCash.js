@@ -1,3 +1,5 @@
+import { getBankTotals } from "@naqra/domain/bankReports";
+import { sumDayTotals } from "@naqra/domain/dayTotals";
 import {
   getClosingDifferenceMinor,
   getReceivedMinor,
@@ -73,4 +75,12 @@ export function findLateCashMismatches(cash) {
     ...findExcessiveOfficeParts(cash.lateMovements),
     ...findOverusedDifferences(cash),
   ];
+}
+
+export function findBankReportMismatches(day, groups) {
+  return day.bankReports.flatMap(({ method, expectedMinor }) => {
+    const sumMinor = getBankTotals(sumDayTotals(groups), method).expectedMinor;
+    if (sumMinor === expectedMinor) return [];
+    return `Day ${day.id}: its ${method} report expects ${expectedMinor}, its movements give ${sumMinor}`;
+  });
 }

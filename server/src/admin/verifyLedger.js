@@ -3,7 +3,7 @@ import { getAccountChangeMinor } from "@naqra/domain/movementTypes";
 import { groupBy, sumBy } from "es-toolkit";
 import { queryRows, readSnapshot } from "../database/query.js";
 import { findCardMismatches } from "./verifyCards.js";
-import { findLateCashMismatches, loadAllCash } from "./verifyCash.js";
+import { findBankReportMismatches, findLateCashMismatches, loadAllCash } from "./verifyCash.js";
 import { findCorrectionMismatches } from "./verifyCorrections.js";
 import { findSettlementMismatches } from "./verifySettlement.js";
 
@@ -111,9 +111,10 @@ async function findClosedDayMismatches(client, { entries, lateMovements }) {
       lateMovements: lateMovementsByDayId[day.id],
     };
     const expectedTotals = sumClosingTotals(dayCash);
-    return Object.entries(expectedTotals)
+    const totalMismatches = Object.entries(expectedTotals)
       .filter(([field, sum]) => day[field] !== sum)
       .map(([field, sum]) => `Day ${day.id}: ${field} is ${day[field]}, its movements give ${sum}`);
+    return [...totalMismatches, ...findBankReportMismatches(day, dayCash.groups)];
   });
 }
 

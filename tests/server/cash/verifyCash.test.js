@@ -1,6 +1,6 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import { findLateCashMismatches } from "@naqra/server/admin/verifyCash";
+import { findBankReportMismatches, findLateCashMismatches } from "@naqra/server/admin/verifyCash";
 
 /** A late top-up of 50 follows a close with a surplus of 48. */
 function buildCash(unexplainedMinor, unexplainedLateCash = { topup: unexplainedMinor }) {
@@ -38,4 +38,13 @@ test("reports an office's part that exceeds the unexplained part", () => {
 
 test("accepts any late cash in a day that release 1.0 closed", () => {
   assert.deepEqual(findLateCashMismatches(buildCash(0, null)), []);
+});
+
+test("reports a bank report whose expectedMinor differs from its movements", () => {
+  const day = { id: "first", bankReports: [{ method: "terminal", expectedMinor: 40 }] };
+  const groups = [{ type: "topup", method: "terminal", amountMinor: 50 }];
+
+  assert.deepEqual(findBankReportMismatches(day, groups), [
+    "Day first: its terminal report expects 40, its movements give 50",
+  ]);
 });
