@@ -1,4 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
+import { memo } from "react";
 import { MENU_GROUPS_BY_ROLE } from "../../constants/menuLinks.js";
 import { useLocale } from "../../hooks/useLocale.js";
 import ListRow from "../lists/ListRow.js";
@@ -6,7 +7,7 @@ import Panel from "../ui/Panel.js";
 import Typography from "../ui/Typography.js";
 
 /** The manager's menu, with one panel for each group. */
-export default function ManagerLinks() {
+function ManagerLinks() {
   const { t } = useLocale();
   const navigation = useNavigation();
 
@@ -34,3 +35,6 @@ export default function ManagerLinks() {
     </>
   );
 }
+
+// The dashboard renders again for each live update.
+export default memo(ManagerLinks);
