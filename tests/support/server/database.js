@@ -35,9 +35,15 @@ export async function createEmptyDatabase({ encoding } = {}) {
   };
 }
 
-/** Creates a migrated database. */
-export async function createTestDatabase(options) {
-  const database = await createEmptyDatabase(options);
+/**
+ * Creates a migrated database. No test crashes PostgreSQL, so a commit waits for the disk only with
+ * `isDurable`, which benchmarks set.
+ */
+export async function createTestDatabase({ encoding, isDurable } = {}) {
+  const database = await createEmptyDatabase({ encoding });
+  if (!isDurable) {
+    await queryMaintenanceDatabase(`ALTER DATABASE ${database.name} SET synchronous_commit = off`);
+  }
   await applyMigrations(database.pool);
   return database;
 }

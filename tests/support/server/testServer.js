@@ -21,7 +21,7 @@ export function getServerEnvironment(database) {
  * configuration variables. The caller must call `close()`, which drops the database.
  */
 export async function startTestServer({ environment, clock = createFakeClock(), ...options } = {}) {
-  const database = options.database ?? (await createTestDatabase());
+  const database = options.database ?? (await createTestDatabase(options));
   const { pool } = database;
   const config = readConfig({ ...getServerEnvironment(database), ...environment });
   const app = await buildApp({ pool, config, clock });
