@@ -5,9 +5,8 @@ const TRANSPILED_PACKAGE_PREFIXES = [
   "@react-navigation",
   "expo",
   "@expo",
-  "@sentry",
+  "@sentry/react-native",
   "@shopify/flash-list",
-  "lucide-react-native",
   "saxen",
   "standard-navigation",
 ];
@@ -18,7 +17,9 @@ function createProject(platform, testDirectories) {
     preset: `jest-expo/${platform}`,
     testMatch: testDirectories.map((directory) => `<rootDir>/tests/${directory}/**/*.test.js`),
     setupFilesAfterEnv: ["<rootDir>/tests/support/setupJest.js"],
-    transform: { "\\.mjs$": "babel-jest" },
+    moduleNameMapper: { "^lucide-react-native/icons/": "<rootDir>/tests/support/IconMock.js" },
+    // Reading a global is slow in Jest's sandbox, and React reads these for every element.
+    sandboxInjectedGlobals: ["Array", "Error", "JSON", "Math", "Object", "String", "Symbol"],
     transformIgnorePatterns: [`/node_modules/(?!${TRANSPILED_PACKAGE_PREFIXES.join("|")})`],
   };
 }
@@ -31,5 +32,6 @@ export default {
   ],
   // The two acceptance suites dominate. On 2 cores, the default would run them one after the other.
   maxWorkers: 2,
+  testSequencer: "./tests/support/AcceptanceFirstSequencer.js",
   testTimeout: 60_000,
 };

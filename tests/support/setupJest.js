@@ -3,8 +3,8 @@ import { format } from "node:util";
 // Hermes has no Intl.PluralRules. Removing it here makes a missing polyfill fail a test.
 delete Intl.PluralRules;
 
-// React's development build captures a stack for each element, and Jest's limit is 100 frames.
-Error.stackTraceLimit = 10;
+// React reads this clock for every component, and the preset's `jest.fn(Date.now)` stores each call.
+performance.now = Date.now;
 
 // A test that expects a message replaces the console method with `jest.spyOn`.
 const unexpectedMessages = [];

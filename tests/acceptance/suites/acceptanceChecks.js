@@ -12,9 +12,9 @@ import {
   getBackgroundColor,
   getSharedCsvLines,
   killApp,
+  launchAndUnlock,
   launchApp,
   openEntrance,
-  openHomeScreen,
   openStand,
   openStandWithQueue,
   pressButton,
@@ -53,7 +53,11 @@ async function setUpFirstStand(pin) {
 }
 
 async function enterTerminalTopup() {
-  const fixture = await openEntrance({ balanceMinor: 0, settings: { validityDays: 10 } });
+  const fixture = await openEntrance({
+    entersPin: true,
+    balanceMinor: 0,
+    settings: { validityDays: 10 },
+  });
   await enterTopup(fixture.card, "10");
   await pressButton("Terminal");
   return fixture;
@@ -75,7 +79,7 @@ test("acceptance check 1: a 5-digit PIN is rejected", async () => {
 });
 
 test("acceptance check 2: a spare card shows Arabic terms, and Accept opens Top up", async () => {
-  const { venue } = await openEntrance();
+  const { venue } = await openEntrance({ entersPin: true });
   const spareCard = await venue.addSpareCard();
 
   await tapCard(spareCard);
@@ -115,7 +119,7 @@ test("acceptance check 3: Show the guest has the amount and today + validityDays
 });
 
 test("acceptance check 4: charging 3.500 of 10.000 is green and leaves 6.500", async () => {
-  const { venue, card } = await openStand();
+  const { venue, card } = await openStand({ entersPin: true });
 
   await chargeCard(card, "3.5");
 
@@ -126,7 +130,7 @@ test("acceptance check 4: charging 3.500 of 10.000 is green and leaves 6.500", a
 });
 
 test("acceptance check 5: Undo within 60 s restores the balance", async () => {
-  const { venue, card } = await openStand();
+  const { venue, card } = await openStand({ entersPin: true });
   await chargeCard(card, "3.5");
   await advanceTime(59_000);
 
@@ -138,7 +142,7 @@ test("acceptance check 5: Undo within 60 s restores the balance", async () => {
 });
 
 test("acceptance check 5: Undo is gone after 61 s", async () => {
-  const { card } = await openStand();
+  const { card } = await openStand({ entersPin: true });
   await chargeCard(card, "3.5");
   expect(screen).toShow("Undo 1:00");
 
@@ -149,7 +153,7 @@ test("acceptance check 5: Undo is gone after 61 s", async () => {
 });
 
 test("acceptance check 6: a split empties the card and records the cash part", async () => {
-  const { venue, card } = await openStand({ type: "night", balanceMinor: 2000 });
+  const { venue, card } = await openStand({ entersPin: true, type: "night", balanceMinor: 2000 });
   await chargeCard(card, "5");
   expect(screen).toShow("Short balance", "On the card", "2.000");
 
@@ -162,7 +166,7 @@ test("acceptance check 6: a split empties the card and records the cash part", a
 });
 
 test("acceptance check 7: a held card is red On hold, with a next step", async () => {
-  const { venue, card } = await openStand();
+  const { venue, card } = await openStand({ entersPin: true });
   await venue.holdCard(card);
 
   await chargeCard(card, "1");
@@ -173,7 +177,7 @@ test("acceptance check 7: a held card is red On hold, with a next step", async (
 });
 
 test("acceptance check 8: Check card lists 10 of 12 movements and adds none", async () => {
-  const { venue, card } = await openStand();
+  const { venue, card } = await openStand({ entersPin: true });
   for (let index = 0; index < 11; index += 1) await venue.stand.bookCharge(card, 100);
 
   await pressButton("Check card");
@@ -186,13 +190,13 @@ test("acceptance check 8: Check card lists 10 of 12 movements and adds none", as
 });
 
 test("acceptance check 9: two offline charges reach the dashboard once each", async () => {
-  const { venue, card } = await openStandWithQueue();
+  const { venue, card } = await openStandWithQueue({ entersPin: true });
   await chargeCard(card, "2");
   await setTime("2027-01-07T12:05:00Z");
 
   await setNetworkMode("online");
   killApp();
-  await openHomeScreen(venue.manager);
+  await launchAndUnlock(venue.manager);
 
   expect(screen).toShow("Charged today · 2 sales", "5.500");
   expect([countTexts("−3.500"), countTexts("−2.000")]).toEqual([1, 1]);
@@ -202,7 +206,7 @@ test("acceptance check 9: two offline charges reach the dashboard once each", as
 });
 
 test("acceptance check 10: replacing a lost card moves its 4.000 to the spare", async () => {
-  const { venue, card } = await openEntrance({ balanceMinor: 4000 });
+  const { venue, card } = await openEntrance({ entersPin: true, balanceMinor: 4000 });
   const spareCard = await venue.addSpareCard({ label: "B-0002" });
 
   await findLostCard(card.uid);
@@ -218,7 +222,7 @@ describe("acceptance check 11: counted cash that is 1.000 short", () => {
   beforeEach(async () => {
     const { venue, card } = await createVenueWithCard();
     await venue.stand.bookCharge(card, 3500);
-    await openHomeScreen(venue.manager);
+    await launchAndUnlock(venue.manager);
     await countCash("9");
     await syncSellingDevices(venue);
     await advanceTime(SYNC_INTERVAL_MS);
@@ -250,7 +254,7 @@ describe("acceptance check 11: counted cash that is 1.000 short", () => {
 });
 
 test("acceptance check 12: Today shows no movement of another stand", async () => {
-  const { venue, card } = await openStand();
+  const { venue, card } = await openStand({ entersPin: true });
   const otherStand = await venue.addStand({ name: "Toys" });
   await venue.stand.bookCharge(card, 1000);
   await otherStand.bookCharge(card, 2000);

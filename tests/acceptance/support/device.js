@@ -6,6 +6,7 @@ import { createFakeFileStorage } from "../../../dev/fakes/createFakeFileStorage.
 import { createFakeSecureStorage } from "../../../dev/fakes/createFakeSecureStorage.js";
 import { setLayoutDirection } from "../../../mobile/src/adapters/setLayoutDirection.js";
 import App from "../../../mobile/src/App.js";
+import { getRuntime } from "../../../mobile/src/runtime/sharedRuntime.js";
 import { createPreferencesStore } from "../../../mobile/src/stores/createPreferencesStore.js";
 import { createSessionStore } from "../../../mobile/src/stores/createSessionStore.js";
 import { createNodeCrypto } from "../../simulation/support/connectOfflineClient.js";
@@ -16,6 +17,8 @@ import { createTransport } from "./transport.js";
 // A response reaches the screen through a zero-delay timer, and that render can start a request.
 const IDLE_ROUND_COUNT = 3;
 const CLOCK_STEP_MS = 100;
+// React's development build captures a stack for each element. Raise this to debug an app error.
+const APP_STACK_TRACE_LIMIT = 1;
 
 /** The running app's `adapters`, `controls`, `transport`, `files` and `secureItems`. */
 export const device = {};
@@ -28,17 +31,27 @@ export async function setTime(time) {
   await server.setTime(timeMs);
 }
 
-/** Runs `action`, and resolves when every request that it causes has ended and been rendered. */
-export async function runUntilIdle(action = () => {}) {
-  await act(async () => {
-    action();
-  });
+async function waitUntilIdle() {
   let idleRoundCount = 0;
   while (idleRoundCount < IDLE_ROUND_COUNT) {
     await act(async () => jest.advanceTimersByTime(1));
     const tasks = device.transport.takeNewTasks();
     if (tasks.length > 0) await act(() => Promise.allSettled(tasks));
     idleRoundCount = tasks.length > 0 ? 0 : idleRoundCount + 1;
+  }
+}
+
+/** Runs `action`, and resolves when every request that it causes has ended and been rendered. */
+export async function runUntilIdle(action = () => {}) {
+  const { stackTraceLimit } = Error;
+  Error.stackTraceLimit = APP_STACK_TRACE_LIMIT;
+  try {
+    await act(async () => {
+      action();
+    });
+    await waitUntilIdle();
+  } finally {
+    Error.stackTraceLimit = stackTraceLimit;
   }
 }
 
@@ -74,7 +87,12 @@ export function setNetworkMode(networkMode) {
   return runUntilIdle(() => device.controls.setNetworkMode(networkMode));
 }
 
-async function renderApp({ files, secureItems, settings }) {
+/** Returns the ref of a host component. Jest computes no layout, so no callback is called. */
+function createNodeMock() {
+  return { measure() {}, measureLayout() {} };
+}
+
+async function renderApp({ files, secureItems, settings, staffId }) {
   const transport = createTransport();
   const { adapters, controls } = createFakeAdapters({
     apiUrl: server.url,
@@ -94,12 +112,16 @@ async function renderApp({ files, secureItems, settings }) {
   AppState.addEventListener.mockImplementation((_type, listener) =>
     DeviceEventEmitter.addListener("appStateChange", listener),
   );
-  render(<App adapters={adapters} />);
+  if (staffId) getRuntime(adapters).sessionStore.getState().unlockDevice(staffId);
+  render(<App adapters={adapters} />, { createNodeMock });
   await runUntilIdle();
 }
 
-/** Starts a new installation. `binding` is a device of a test venue, such as `venue.stand`. */
-export async function launchApp({ binding, preferences = { language: "en" } } = {}) {
+/**
+ * Starts a new installation. `binding` is a device of a test venue, such as `venue.stand`. With
+ * `staffId`, that staff member is signed in and PIN lock is skipped.
+ */
+export async function launchApp({ binding, staffId, preferences = { language: "en" } } = {}) {
   const files = new Map();
   const secureItems = new Map();
   const storage = {
@@ -111,7 +133,8 @@ export async function launchApp({ binding, preferences = { language: "en" } } = 
     const { token, standId } = binding;
     await createSessionStore(storage).getState().saveBinding({ token, standId });
   }
-  await renderApp({ files, secureItems, settings: { requiresSession: Platform.OS === "ios" } });
+  const settings = { requiresSession: Platform.OS === "ios" };
+  await renderApp({ files, secureItems, settings, staffId });
 }
 
 export function killApp() {

@@ -12,10 +12,10 @@ export const SYNC_INTERVAL_MS = 15_000;
 export const UNKNOWN_CARD = { uid: "04DEADBEEF0001" };
 export const BANK_CARD = { uid: "08A1B2C3" };
 
-/** Launches the app as the device `binding`, and unlocks it. */
-export async function openHomeScreen(binding, externalReader = null) {
-  await launchApp({ binding, preferences: { language: "en", externalReader } });
-  await pressKeys(TEST_PIN);
+/** Launches the app as the device `binding`, with its staff member signed in. */
+export function openHomeScreen(binding, externalReader = null) {
+  const preferences = { language: "en", externalReader };
+  return launchApp({ binding, staffId: binding.staffId, preferences });
 }
 
 export async function restartAndUnlock() {
@@ -29,9 +29,16 @@ export async function restoreInternet() {
   await advanceTime(MAX_SYNC_BACKOFF_MS);
 }
 
-async function openRole(role, { hasReader, ...options } = {}) {
+/** Like `openHomeScreen`, but through PIN lock. */
+export async function launchAndUnlock(binding, externalReader = null) {
+  await launchApp({ binding, preferences: { language: "en", externalReader } });
+  await pressKeys(TEST_PIN);
+}
+
+async function openRole(role, { hasReader, entersPin, ...options } = {}) {
   const fixture = await createVenueWithCard(options);
-  await openHomeScreen(fixture.venue[role], hasReader ? FAKE_READERS.standard : null);
+  const openDevice = entersPin ? launchAndUnlock : openHomeScreen;
+  await openDevice(fixture.venue[role], hasReader ? FAKE_READERS.standard : null);
   return fixture;
 }
 
@@ -75,8 +82,8 @@ export function dismissResult() {
 }
 
 /** Ends on Keypad, in airplane mode, with a charge of 3.500 in the queue. */
-export async function openStandWithQueue() {
-  const fixture = await openStand();
+export async function openStandWithQueue(options) {
+  const fixture = await openStand(options);
   await setNetworkMode("airplane");
   await chargeCard(fixture.card, "3.5");
   await dismissResult();
