@@ -25,10 +25,17 @@ function getEarliestTimeMs(reading, uptimeMs) {
   return reading.timeMs + Math.max(uptimeMs - reading.uptimeMs, 0);
 }
 
-/** Returns 0 for an empty queue. A damaged entry has no time. */
-function getNewestEntryTimeMs(entries) {
-  const entry = entries.findLast(({ operation }) => operation.createdAtDevice);
-  return entry ? Date.parse(entry.operation.createdAtDevice) : 0;
+/** Returns the time in the newest operation that has `fieldName`, or 0. A damaged entry has none. */
+function getNewestEntryTimeMs(entries, fieldName) {
+  const entry = entries.findLast(({ operation }) => operation[fieldName]);
+  return entry ? Date.parse(entry.operation[fieldName]) : 0;
+}
+
+/** Returns the latest time that storage proves at launch. After a reboot, the queue may hold it. */
+function restoreProvenReading(state, queuedEntries, uptimeMs) {
+  const syncReading = { timeMs: state.lastServerTimeMs, uptimeMs: state.lastSyncUptimeMs };
+  const queueTimeMs = getNewestEntryTimeMs(queuedEntries, "earliestAt");
+  return { timeMs: Math.max(getEarliestTimeMs(syncReading, uptimeMs), queueTimeMs), uptimeMs };
 }
 
 /**
@@ -39,7 +46,11 @@ export function openServerClock({ fileStorage, clock, uptimeClock }, { profile, 
   const storedState = openStoredValue(fileStorage, "clock");
   const getUptimeMs = () => Math.floor(uptimeClock.now());
   let state = { ...UNSYNCED_STATE, ...storedState.getValue() };
-  let latestReading = { timeMs: getNewestEntryTimeMs(queuedEntries), uptimeMs: getUptimeMs() };
+  let provenReading = restoreProvenReading(state, queuedEntries, getUptimeMs());
+  let latestReading = {
+    timeMs: getNewestEntryTimeMs(queuedEntries, "createdAtDevice"),
+    uptimeMs: getUptimeMs(),
+  };
 
   /**
    * Returns `{ timeMs, minTimeMs, isClockSetBack }`. No setting of `clock` affects `minTimeMs`, and
@@ -48,8 +59,7 @@ export function openServerClock({ fileStorage, clock, uptimeClock }, { profile, 
   function readTime() {
     const uptimeMs = getUptimeMs();
     const clockTimeMs = clock.now() + state.offsetMs;
-    const syncReading = { timeMs: state.lastServerTimeMs, uptimeMs: state.lastSyncUptimeMs };
-    const minTimeMs = getEarliestTimeMs(syncReading, uptimeMs);
+    const minTimeMs = getEarliestTimeMs(provenReading, uptimeMs);
     const timeMs = Math.max(clockTimeMs, minTimeMs, getEarliestTimeMs(latestReading, uptimeMs));
     latestReading = { timeMs, uptimeMs };
 
@@ -98,7 +108,8 @@ export function openServerClock({ fileStorage, clock, uptimeClock }, { profile, 
         utcOffsetMinutes,
         queueLagMs: hasRemainingOperations ? state.queueLagMs + timeMs - getTimeMs() : 0,
       };
-      latestReading = { timeMs, uptimeMs };
+      provenReading = { timeMs, uptimeMs };
+      latestReading = provenReading;
       // A failed write does not fail the sync. A restart then uses the previous offsetMs.
       tryWrite(() => storedState.saveValue(state));
     },

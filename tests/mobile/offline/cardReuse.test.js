@@ -89,3 +89,38 @@ test.each([
     ]);
   },
 );
+
+describe("a stand that has been offline since before a card's reissue", () => {
+  let server, stand;
+
+  beforeEach(async () => {
+    const venue = await createTestVenue({ venue: { refundsAllowed: false } });
+    ({ server, stand } = venue);
+    await advanceTime(10 * millisecondsInMinute);
+    stand.disconnectNetwork();
+    await advanceTime(millisecondsInMinute);
+    server.returnCard(venue.card);
+    await advanceTime(millisecondsInMinute);
+    await venue.entrance.submitTopup(5000, { acceptedTermsLang: "ar" });
+  });
+
+  test("charges without a review once its uptime since a reboot passes the return", async () => {
+    await stand.rebootDevice();
+    await advanceTime(2 * millisecondsInMinute);
+
+    await stand.submitCharge(1000);
+    await stand.reconnectNetwork();
+
+    expect(server.listMovements().at(-1)).toMatchObject({ amountMinor: 1000, review: "none" });
+  });
+
+  test("charges without a review after a reboot when a queued sale follows the return", async () => {
+    await stand.submitCharge(500);
+    await stand.rebootDevice();
+
+    await stand.submitCharge(1000);
+    await stand.reconnectNetwork();
+
+    expect(server.listMovements().at(-1)).toMatchObject({ amountMinor: 1000, review: "none" });
+  });
+});

@@ -53,6 +53,7 @@ export function createTestDevice({ server, crypto }, binding) {
     fileStorage: createFakeFileStorage(files),
     transport: deliverRequest,
     clockOffsetMs: 0,
+    bootTimeMs: 0,
     requests: [],
     client: null,
     beforeStorageStep() {},
@@ -77,7 +78,7 @@ export function createTestDevice({ server, crypto }, binding) {
         crypto,
         fileStorage: observeStorageSteps(device),
         clock: { now: () => Date.now() + device.clockOffsetMs },
-        uptimeClock: { now: () => performance.now() },
+        uptimeClock: { now: () => performance.now() - device.bootTimeMs },
         createHttpClient: createHttpClientFactory(sendRequest),
         crashReporter: { captureException: device.captureException },
       },
@@ -87,6 +88,10 @@ export function createTestDevice({ server, crypto }, binding) {
 
   return Object.assign(device, createOperationActions(device), {
     restartApp,
+    rebootDevice() {
+      device.bootTimeMs = performance.now();
+      return restartApp();
+    },
     disconnectNetwork() {
       device.transport = loseRequest;
       device.client.markOffline();
