@@ -144,6 +144,12 @@ describe("refuses", () => {
     ["a part with damaged compressed data", buildWorkbookWithDamagedData, "invalid_workbook"],
     ["a truncated archive", () => buildWorkbook(ROWS).subarray(0, 400), "invalid_workbook"],
     [
+      "a sheet whose XML is truncated",
+      () => buildWorkbookWithSheet(buildWorkbookParts({ Cards: ROWS })[SHEET_PATH].slice(0, -40)),
+      "invalid_workbook",
+    ],
+    ["a sheet that is not XML", () => buildWorkbookWithSheet(SAMPLE_UID), "invalid_workbook"],
+    [
       "a sheet whose shared strings are missing",
       () => zipParts({ ...buildWorkbookParts({ Cards: ROWS }), "xl/sharedStrings.xml": "<sst/>" }),
       "invalid_workbook",

@@ -8,6 +8,7 @@ import { MAX_CARD_LIST_ROWS, MAX_COLUMN_COUNT } from "./rows.js";
 
 const READ_OPTIONS = {
   dense: true,
+  bookFiles: true,
   cellDates: true,
   cellNF: true,
   cellFormula: false,
@@ -15,6 +16,10 @@ const READ_OPTIONS = {
 };
 // SheetJS reads the locale of a number format, such as [$-2000000] for Arabic, as a dollar sign.
 const FORMAT_LOCALE = /\[\$-[^\]]*\]/g;
+
+const WORKSHEET_PATH = /^xl\/worksheets\/[^/]+\.xml$/;
+const WORKSHEET_END_TAG = /<\/(\w+:)?worksheet>/;
+const WORKSHEET_END_BYTES = 256;
 
 /** Returns a number as the spreadsheet shows it, such as 0011, unless that omits a digit. */
 function formatNumberCell({ v: number, z: formatCode = "General", w: formattedText }) {
@@ -57,12 +62,20 @@ function readWorkbook(bytes) {
   }
 }
 
+/** SheetJS reads a worksheet whose XML is cut off as an empty sheet. */
+function isTruncatedWorksheet([path, { content }]) {
+  if (!WORKSHEET_PATH.test(path)) return false;
+  return !WORKSHEET_END_TAG.test(String.fromCharCode(...content.slice(-WORKSHEET_END_BYTES)));
+}
+
 /** Returns a RowSource for each visible sheet of an .xlsx file. Both of its steps block the thread. */
 export async function listWorkbookSources(bytes, progress) {
   await progress.reportBeforeBlocking(0);
   await verifyArchive(bytes);
   await progress.reportBeforeBlocking(0.3);
-  const workbook = readWorkbook(bytes);
+  // An OpenDocument file that is named .xlsx has no `files`.
+  const { files = {}, ...workbook } = readWorkbook(bytes);
+  if (Object.entries(files).some(isTruncatedWorksheet)) throw new CardListError("invalid_workbook");
 
   const isVisible = (name, index) => !workbook.Workbook?.Sheets?.[index].Hidden;
   const sheetNames = workbook.SheetNames.filter(isVisible);
