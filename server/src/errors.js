@@ -26,6 +26,7 @@ export const API_ERRORS = {
   card_expired: [409, "The card's validUntil is before the business date"],
   card_not_spare: [409, "The card's status is not spare, or it has a movement"],
   card_returned: [409, "The card has been returned"],
+  card_reissued: [409, "The card has been returned since earliestAt"],
   card_not_empty: [409, "The card has a refundable balance or deposit"],
   card_disputed: [409, "The card's holdReason is disputed"],
   deposit_not_due: [409, "depositMinor needs a card whose isDepositDue is true"],

@@ -6,6 +6,9 @@ import { bookOperation } from "./bookOperation.js";
 import { getEarliestTimestamp, isClockSetForward } from "./earliestTime.js";
 import { findCardAtTime, listCardMovements } from "./state.js";
 
+/** The reasons that a movement on a held card can have: `card_reissued` overrides every other. */
+export const HOLD_REVIEW_REASONS = ["card_on_hold", "card_reissued"];
+
 function hasReusedId(ledger, operation) {
   const ids = listOperationIds(operation);
   return uniq(ids).length < ids.length || ids.some((id) => ledger.movementsById.has(id));
@@ -46,7 +49,7 @@ export function applyCardOperation(ledger, ledgerCommand) {
   const { card, mayBeEarlierGuest } = findTappedCard(ledger, ledgerCommand);
   if (!card) return { status: "rejected", code: "unknown_card" };
   if (hasReusedId(ledger, operation)) return { status: "rejected", code: "id_conflict" };
-  if (mayBeEarlierGuest && !isQueued) return { status: "rejected", code: "card_returned" };
+  if (mayBeEarlierGuest && !isQueued) return { status: "rejected", code: "card_reissued" };
   if (isDuplicateSlip(ledger, ledgerCommand, card)) {
     return { status: "rejected", code: "duplicate_slip", card: { ...card } };
   }

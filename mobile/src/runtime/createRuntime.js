@@ -11,6 +11,9 @@ import { createResultStore } from "../stores/createResultStore.js";
 import { createSaleStore } from "../stores/createSaleStore.js";
 import { createSessionStore } from "../stores/createSessionStore.js";
 
+/** The refusals that show a change since the device's last sync. */
+const STALE_STATE_CODES = ["staff_disabled", "refund_not_permitted", "card_reissued"];
+
 /** Builds the stores, API clients and offline client from the adapters. */
 export function createRuntime(adapters) {
   const { createHttpClient, apiUrl } = adapters;
@@ -26,9 +29,7 @@ export function createRuntime(adapters) {
     onError(error, token) {
       if (!error.isRefusal) offlineClient.markOffline();
       if (error.code === "invalid_token") getSession().discardDeviceToken(token);
-      if (["staff_disabled", "refund_not_permitted"].includes(error.code)) {
-        offlineClient.requestSync();
-      }
+      if (STALE_STATE_CODES.includes(error.code)) offlineClient.requestSync();
     },
     onSuccess(path) {
       if (path !== "/sync" && queueStore.getState().isOffline) offlineClient.requestEarlySync();

@@ -1,15 +1,19 @@
 import QRCode from "react-native-qrcode-svg";
 import {
+  chargeCard,
   device,
+  dismissResult,
   doublePressButton,
   fillFields,
   getButton,
   openEntrance,
+  openStand,
   pressButton,
   pressButtons,
   restartAndUnlock,
   restoreInternet,
   screen,
+  server,
   setNetworkMode,
   syncOfflineCharge,
   tapCard,
@@ -183,5 +187,27 @@ describe("New guest", () => {
 
     expect(screen).toShow(UNKNOWN_TEXT);
     expect(getButton("Top up")).toBeDisabled();
+  });
+});
+
+describe("a sale at a stand that slept through the card's reissue", () => {
+  beforeEach(async () => {
+    ({ venue, card } = await openStand({ balanceMinor: 0 }));
+    await server.setTime(Date.parse("2027-01-07T13:00:00Z"));
+    await venue.entrance.post(`/cards/${card.id}/return`);
+    await venue.entrance.bookTopup(card, 5000, { acceptedTermsLang: "en" });
+    await chargeCard(card, "3.5");
+  });
+
+  test("is refused without saying that the card is returned", () => {
+    expect(screen).toShow("Not charged", "3.500", "JD", /^This phone had old details for the card/);
+  });
+
+  test("succeeds at the next attempt", async () => {
+    await dismissResult();
+
+    await chargeCard(card, "3.5");
+
+    expect(screen).toShow("Charged", "3.500", "JD", "Balance left", "1.500");
   });
 });

@@ -118,6 +118,20 @@ test.each([
   },
 );
 
+test("a charge that may be the previous guest's also shows its card's hold", async () => {
+  await venue.entrance.bookRefund(card, 1000);
+  await venue.entrance.post(`/cards/${card.id}/return`);
+  await setTime("2027-01-07T12:10:00Z");
+  await venue.entrance.bookTopup(card, 5000, { acceptedTermsLang: "en" });
+  await venue.holdCard(await venue.getCard(card));
+  const fields = { earliestAt: "2027-01-07T12:00:00.000Z" };
+  await venue.stand.syncOperations([await venue.stand.buildCharge(card, 500, fields)]);
+
+  await openReview();
+
+  expect(screen).toShow(/^The card passed to a new guest/, /^Card put on hold: 15:10/);
+});
+
 test.each([
   ["card", /Card A-0001 now holds/, "Put on hold"],
   ["movement", /Mulled Drinks/, "Movement"],

@@ -105,7 +105,7 @@ test("an online charge that was in transit during the return is refused", async 
   const { stand, card, lastSyncAt } = await createVenueWithReissuedCard();
   const charge = stand.buildCharge(card, 500, { earliestAt: lastSyncAt });
 
-  assertError(await stand.post("/movements", charge), 409, "card_returned");
+  assertError(await stand.post("/movements", charge), 409, "card_reissued");
 });
 
 test("the next guest's page omits a charge that may be the first guest's, with its tip and undo", async () => {

@@ -21,6 +21,7 @@ export default function ReviewItem({ movement, acceptance }) {
   const { describeAcceptance, describeReversal } = useReviewText();
   const navigation = useNavigation();
   const { id, type, reviewReason, isReversible } = movement;
+  const isCardBlocked = Boolean(movement.cardHeldAt || movement.cardReplacedAt);
   return (
     <View style={styles.review}>
       <ListRow
@@ -34,14 +35,13 @@ export default function ReviewItem({ movement, acceptance }) {
         hasChevron
         onPress={() => navigation.navigate("MovementDetail", { movementId: id })}
       />
-      {movement.cardHeldAt || movement.cardReplacedAt ? (
-        <CardBlockTimes movement={movement} />
-      ) : (
+      {(!isCardBlocked || reviewReason === "card_reissued") && (
         <Notice
           tone="warning"
           message={t([`review.reasons.${reviewReason}`, "review.otherReason"])}
         />
       )}
+      {isCardBlocked && <CardBlockTimes movement={movement} />}
       <ListRow
         title={t("review.currentBalance", { name: movement.cardName })}
         endElement={<Amount amountMinor={movement.cardBalanceMinor} />}

@@ -1,9 +1,10 @@
+import { HOLD_REVIEW_REASONS } from "@naqra/domain/ledger/cardOperation";
 import { groupBy, takeRightWhile } from "es-toolkit";
 import { listCardActivityEntries } from "../activity/repository.js";
 
-/** Returns the id of the held or replaced card that caused the movement's review, or null. */
+/** Returns the id of the card whose hold or replacement concerns the movement's review, or null. */
 function getBlockedCardId({ reviewReason, cardId, replacedCardId }) {
-  return reviewReason === "card_on_hold" ? cardId : replacedCardId;
+  return replacedCardId ?? (HOLD_REVIEW_REASONS.includes(reviewReason) ? cardId : null);
 }
 
 /** `entries` are the activity entries of one card, oldest first. */
