@@ -11,6 +11,7 @@ export const ALERT_TYPES = [
   "refund_after_renewal",
   "refund_cancelled",
   "cash_voided",
+  "slip_voided",
   "unexplained_late_cash",
   "uncounted_split_cash",
   "unreported_late_payment",
@@ -102,9 +103,8 @@ function sumFindings(findings) {
 
 /** Returns the cash by which each staff member's voids lowered `dayIds`, with or without an alert. */
 export function listCashVoids({ dayIds, movements }) {
-  return sumFindings(
-    listVoidFindings(movements, { isInDay: ({ dayId }) => dayIds.includes(dayId) }),
-  );
+  const findings = listVoidFindings(movements, { isInDay: ({ dayId }) => dayIds.includes(dayId) });
+  return sumFindings(findings.filter(({ type }) => type === "cash_voided"));
 }
 
 /**
@@ -112,7 +112,7 @@ export function listCashVoids({ dayIds, movements }) {
  * `movements` are in booking order, and may omit those that no alert depends on.
  *
  * - A refund needs its card's earlier movements other than charges.
- * - A void of cash needs the payments and refunds of its target's card, and the days' `counts`.
+ * - A payment's void needs the payments and refunds of its target's card, and the days' `counts`.
  * - A late terminal payment or transfer needs all of them, all `days`, and `getBusinessDate`.
  */
 export function listAlerts({

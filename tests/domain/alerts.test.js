@@ -16,6 +16,7 @@ function listTodayAlerts(rows, currency = "JOD") {
     ...defaults,
     id: index,
     sequence: index,
+    createdAtDevice: "2027-01-07T12:00:00.000Z",
     type,
     amountMinor,
     ...fields,

@@ -6,6 +6,11 @@ const VOIDED_TOPUP = [
   ["topup", 50],
   ["topup_void", 50, { refMovementId: 0 }],
 ];
+const TERMINAL = { method: "terminal" };
+const VOIDED_SLIP = [
+  ["topup", 50, TERMINAL],
+  ["topup_void", 50, { ...TERMINAL, refMovementId: 0 }],
+];
 const CORRECTED_TOPUP = [
   ["topup", 50],
   ["topup_void", 50, { refMovementId: 0, deviceId: "office", staffId: "manager" }],
@@ -55,6 +60,22 @@ for (const [description, nextRow, expectedAmounts] of [
     assert.deepEqual(listFindingAmounts([...VOIDED_TOPUP, nextRow]), expectedAmounts);
   });
 }
+
+for (const [description, nextRow, expectedAmounts] of [
+  ["the same amount in cash is not reported", ["topup", 50], []],
+  ["a smaller slip reports the difference", ["topup", 5, TERMINAL], [45]],
+  ["a slip of another card is reported", ["topup", 50, { ...TERMINAL, cardId: "other" }], [50]],
+]) {
+  test(`a voided slip followed by ${description}`, () => {
+    assert.deepEqual(listFindingAmounts([...VOIDED_SLIP, nextRow]), expectedAmounts);
+  });
+}
+
+test("hasSecondPerson is true with a colleague's refund of a halved slip", () => {
+  const [finding] = listFindings([...VOIDED_SLIP, ["topup", 25, TERMINAL], COLLEAGUE_REFUND]);
+
+  assert.equal(finding.hasSecondPerson, true);
+});
 
 test("a void of the re-entry is reported", () => {
   const rows = [...VOIDED_TOPUP, ["topup", 50], ["topup_void", 50, { refMovementId: 2 }]];

@@ -2,89 +2,102 @@ import { compact, groupBy, keyBy } from "es-toolkit";
 import { omitCompensated } from "./refundAlerts.js";
 
 // A void lowers expected cash, so a drawer balances whether or not the guest got the cash back. A
-// typo and a theft book the same movements, and only a second person can tell them apart.
+// voided slip hides cash too, once another guest's cash is recorded in its place. A typo and a
+// theft book the same movements, and only a second person can tell them apart.
 
 /** A payment that follows a void within this time, on the same card and device, is its re-entry. */
 export const REENTRY_WINDOW_MS = 5 * 60_000;
 
-/** A guest could overlook the loss of a smaller share of their top-up. */
-const MIN_NOTICEABLE_SHARE = 0.5;
+/** A guest could overlook a re-entry above this share of their payment. */
+const MAX_NOTICEABLE_REENTRY_SHARE = 0.5;
 
-export function isCashVoid({ type, method }) {
-  return ["topup_void", "cash_part_void"].includes(type) && method === "cash";
+function isPaymentVoid({ type }) {
+  return ["topup_void", "cash_part_void"].includes(type);
 }
 
-function findReentry(cashVoid, payment, cardMovements) {
+export function isCashVoid(movement) {
+  return isPaymentVoid(movement) && movement.method === "cash";
+}
+
+/** Staff void only on the payment's own device, and a correction books its top-up on a manager's. */
+function isManagerVoid(paymentVoid, payment) {
+  return payment.deviceId !== paymentVoid.deviceId || Boolean(payment.correctedMovementId);
+}
+
+function findReentry(paymentVoid, payment, cardMovements) {
   const nextPayment = cardMovements.find(
     ({ type, deviceId, sequence }) =>
       type === payment.type && deviceId === payment.deviceId && sequence > payment.sequence,
   );
-  if (nextPayment?.dayId !== cashVoid.dayId) return null;
-  const delayMs = Date.parse(nextPayment.createdAtDevice) - Date.parse(cashVoid.createdAtDevice);
+  if (nextPayment?.dayId !== paymentVoid.dayId) return null;
+  const delayMs = Date.parse(nextPayment.createdAtDevice) - Date.parse(paymentVoid.createdAtDevice);
   return delayMs >= 0 && delayMs <= REENTRY_WINDOW_MS ? nextPayment : null;
 }
 
-/** Returns the cash of a top-up, or of a charge's `cash_part`. */
-function getPaymentCashMinor(payment, cardMovements) {
+/** Any method makes up for a voided slip. Only a cash top-up or `cash_part` makes up for cash. */
+function getReenteredMinor(paymentVoid, reentry, cardMovements) {
+  if (!reentry) return 0;
+  if (!isCashVoid(paymentVoid)) return reentry.amountMinor;
   const cashMovement = cardMovements.find(
     ({ id, parentMovementId, method }) =>
-      method === "cash" && (parentMovementId ?? id) === payment.id,
+      method === "cash" && (parentMovementId ?? id) === reentry.id,
   );
   return cashMovement?.amountMinor ?? 0;
 }
 
 /** True when the guest took a refund from another cashier, and so accepted the lower balance. */
-function isAcceptedByGuest(cashVoid, reentry, cardMovements) {
-  if (reentry?.method !== "cash") return false;
-  if (1 - reentry.amountMinor / cashVoid.amountMinor < MIN_NOTICEABLE_SHARE) return false;
-  const involvedStaffIds = [cashVoid.reportingStaffId, cashVoid.staffId, reentry.staffId];
-  return omitCompensated(cardMovements.filter(({ dayId }) => dayId === cashVoid.dayId)).some(
+function isAcceptedByGuest(paymentVoid, reentry, cardMovements) {
+  if (reentry?.method !== paymentVoid.method) return false;
+  if (reentry.amountMinor > paymentVoid.amountMinor * MAX_NOTICEABLE_REENTRY_SHARE) return false;
+  const involvedStaffIds = [paymentVoid.reportingStaffId, paymentVoid.staffId, reentry.staffId];
+  return omitCompensated(cardMovements.filter(({ dayId }) => dayId === paymentVoid.dayId)).some(
     ({ type, sequence, staffId }) =>
       type === "refund" && sequence > reentry.sequence && !involvedStaffIds.includes(staffId),
   );
 }
 
-/** True when the manager who voided `target` also counted its cash, and so had it in hand. */
-function isCountedByManager(cashVoid, target, counts) {
+/** True when the manager who voided `payment` also counted its cash, and so had it in hand. */
+function isCountedByManager(cashVoid, payment, counts) {
   return counts.some(
     ({ dayId, staffId, createdBy, sequence }) =>
       dayId === cashVoid.dayId &&
       staffId === cashVoid.reportingStaffId &&
       createdBy === cashVoid.staffId &&
-      sequence > target.sequence,
+      sequence > payment.sequence,
   );
 }
 
-function evaluateStaffVoid(cashVoid, { payment, cardMovements }) {
-  const reentry = findReentry(cashVoid, payment, cardMovements);
-  const hasSecondPerson = isAcceptedByGuest(cashVoid, reentry, cardMovements);
-  return { staffId: cashVoid.reportingStaffId, reentry, hasSecondPerson };
+function evaluateStaffVoid(paymentVoid, { payment, cardMovements }) {
+  const reentry = findReentry(paymentVoid, payment, cardMovements);
+  const hasSecondPerson = isAcceptedByGuest(paymentVoid, reentry, cardMovements);
+  return { staffId: paymentVoid.reportingStaffId, reentry, hasSecondPerson };
 }
 
-function evaluateManagerVoid(cashVoid, { payment, cardMovements, counts }) {
+function evaluateManagerVoid(paymentVoid, { payment, cardMovements, counts }) {
   const reentry = cardMovements.find(
     ({ correctedMovementId }) => correctedMovementId === payment.id,
   );
-  const hasSecondPerson = !isCountedByManager(cashVoid, payment, counts);
-  return { staffId: cashVoid.staffId, reentry, hasSecondPerson };
+  const hasHeldCash = isCashVoid(paymentVoid) && isCountedByManager(paymentVoid, payment, counts);
+  return { staffId: paymentVoid.staffId, reentry, hasSecondPerson: !hasHeldCash };
 }
 
-function toVoidFinding(cashVoid, { movementsById, movementsByCardId, counts }) {
-  const target = movementsById[cashVoid.refMovementId];
+function toVoidFinding(paymentVoid, { movementsById, movementsByCardId, counts }) {
+  const target = movementsById[paymentVoid.refMovementId];
   const payment = movementsById[target.parentMovementId] ?? target;
   const cardMovements = movementsByCardId[payment.cardId];
-  const isManagerVoid = target.deviceId !== cashVoid.deviceId || target.correctedMovementId;
-  const evaluateVoid = isManagerVoid ? evaluateManagerVoid : evaluateStaffVoid;
-  const { reentry, ...fields } = evaluateVoid(cashVoid, { payment, cardMovements, counts });
+  const evaluateVoid = isManagerVoid(paymentVoid, payment)
+    ? evaluateManagerVoid
+    : evaluateStaffVoid;
+  const { reentry, ...fields } = evaluateVoid(paymentVoid, { payment, cardMovements, counts });
   return {
     ...fields,
-    type: "cash_voided",
-    amountMinor: cashVoid.amountMinor - (reentry ? getPaymentCashMinor(reentry, cardMovements) : 0),
-    movementIds: compact([cashVoid, payment, reentry]).map(({ id }) => id),
+    type: isCashVoid(paymentVoid) ? "cash_voided" : "slip_voided",
+    amountMinor: paymentVoid.amountMinor - getReenteredMinor(paymentVoid, reentry, cardMovements),
+    movementIds: compact([paymentVoid, payment, reentry]).map(({ id }) => id),
   };
 }
 
-/** Returns one finding, with `hasSecondPerson`, for each void or correction that lowered cash. */
+/** Returns one finding, with `hasSecondPerson`, for each void or correction that lowered a payment. */
 export function listVoidFindings(movements, { isInDay, counts = [] }) {
   const indexes = {
     movementsById: keyBy(movements, ({ id }) => id),
@@ -92,7 +105,7 @@ export function listVoidFindings(movements, { isInDay, counts = [] }) {
   };
   return movements
     .filter(isInDay)
-    .filter(isCashVoid)
-    .map((cashVoid) => toVoidFinding(cashVoid, { ...indexes, counts }))
+    .filter(isPaymentVoid)
+    .map((paymentVoid) => toVoidFinding(paymentVoid, { ...indexes, counts }))
     .filter(({ amountMinor }) => amountMinor > 0);
 }

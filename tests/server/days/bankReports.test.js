@@ -121,3 +121,36 @@ test("a drawer has the late part of its terminal total", async () => {
   const { totals } = await getStaffDrawer(fixture.manager, fixture.entrance);
   assertFields(totals, { terminalMinor: 57_000, lateTerminalMinor: 50_000 });
 });
+
+test("cash that is booked in place of a voided slip raises an alert, though both totals match", async () => {
+  const fixture = await createVenueWithCard(server);
+  const { venue, entrance, card, dayId } = fixture;
+  await entrance.bookCompensation("topup_void", await entrance.bookTopup(card, 50_000, TERMINAL));
+  await entrance.bookTopup(await venue.addActiveCard(), 50_000, TERMINAL);
+
+  await requireSuccess(sendClosing(fixture, [buildReport(50_000, 50_000)]));
+
+  const { alerts, cashVoids } = await venue.getDay(dayId);
+  assertRecords(alerts, [{ type: "slip_voided", staffId: entrance.staffId, amountMinor: 50_000 }]);
+  assert.deepEqual(cashVoids, []);
+});
+
+test("a closed day's voids and alerts survive a later refund and a late slip", async () => {
+  const fixture = await createVenueWithCard(server);
+  const { venue, entrance, card, dayId } = fixture;
+  const otherEntrance = await venue.addStand({ name: "North Gate", kind: "entrance" });
+  await entrance.bookCompensation("topup_void", await entrance.bookTopup(card, 50_000, TERMINAL));
+  await entrance.bookTopup(card, 5000, TERMINAL);
+  await entrance.bookCompensation("topup_void", await entrance.bookTopup(card, 20_000));
+  await closeAndStartNextDay(fixture, [buildReport(5000, 5000)]);
+
+  await otherEntrance.bookRefund(card, 15_000);
+  await syncLateTopup(fixture, "1");
+
+  const { alerts, cashVoids } = await venue.getDay(dayId);
+  assertRecords(alerts, [
+    { type: "slip_voided", amountMinor: 45_000 },
+    { type: "cash_voided", amountMinor: 20_000 },
+  ]);
+  assertRecords(cashVoids, [{ amountMinor: 20_000 }]);
+});

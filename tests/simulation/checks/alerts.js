@@ -48,6 +48,18 @@ function listRefundsAfterRenewal({ activeMovements, bookingsById }) {
   });
 }
 
+/** Returns the slips that their own cashier voided, and after which that card got no top-up. */
+function listVoidedSlips({ movements, allMovements }) {
+  return selectType(movements, "topup_void")
+    .filter(({ method }) => method !== "cash")
+    .filter(({ refMovementId, staffId }) => {
+      const topupIndex = allMovements.findIndex(({ id }) => id === refMovementId);
+      const [topup, ...laterMovements] = allMovements.slice(topupIndex);
+      const laterTopups = selectType(selectCard(laterMovements, topup), "topup");
+      return topup.staffId === staffId && laterTopups.length === 0;
+    });
+}
+
 /** Nobody else has an alert of these types. */
 const EXACT_RULES_BY_TYPE = {
   repeated_slip: listRepeatedSlips,
@@ -57,10 +69,11 @@ const EXACT_RULES_BY_TYPE = {
     [...cashierDrawers, office].filter(({ totals }) => totals.unexplainedLateCashMinor !== 0),
 };
 
-/** These types have further causes: earlier days, voided top-ups and disabled staff. */
+/** These types have further causes: earlier days, voided or lowered top-ups and disabled staff. */
 const MINIMUM_RULES_BY_TYPE = {
   cash_refund_of_non_cash: listCashRefundsOfNonCash,
   refund_after_renewal: listRefundsAfterRenewal,
+  slip_voided: listVoidedSlips,
   unreliable_device: ({ movements }) => movements.filter(({ isClockSetBack }) => isClockSetBack),
 };
 

@@ -13,7 +13,7 @@ import {
   listLateBankMovements,
   listRefundedCardMovements,
   listRepeatedSlipMovements,
-  listVoidedCashMovements,
+  listVoidedPaymentMovements,
 } from "./repository.js";
 
 export async function loadAlertMovements(client, venue, dayIds) {
@@ -21,7 +21,7 @@ export async function loadAlertMovements(client, venue, dayIds) {
   const movementLists = await Promise.all([
     listRepeatedSlipMovements(client, venue.id, dayIds),
     listRefundedCardMovements(client, venue.id, { dayIds, toleranceMinor }),
-    listVoidedCashMovements(client, venue.id, dayIds),
+    listVoidedPaymentMovements(client, venue.id, dayIds),
     listLateBankMovements(client, venue.id, dayIds),
     listFlaggedMovements(client, venue.id, dayIds),
   ]);

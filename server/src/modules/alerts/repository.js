@@ -50,14 +50,13 @@ export function listRefundedCardMovements(database, venueId, { dayIds, tolerance
   );
 }
 
-/** Returns the voids of cash payments, and the payments and refunds of their targets' cards. */
-export function listVoidedCashMovements(database, venueId, dayIds) {
+/** Returns the voids of payments, and the payments and refunds of their targets' cards. */
+export function listVoidedPaymentMovements(database, venueId, dayIds) {
   return queryRows(
     database,
     `WITH voids AS (
        SELECT ${COLUMNS} FROM movements
-       WHERE venue_id = $1 AND day_id = ANY($2) AND method = 'cash'
-         AND type IN ('topup_void', 'cash_part_void')
+       WHERE venue_id = $1 AND day_id = ANY($2) AND type IN ('topup_void', 'cash_part_void')
      )
      SELECT * FROM voids
      UNION ALL
