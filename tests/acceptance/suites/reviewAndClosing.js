@@ -135,7 +135,7 @@ describe("with an unsynced stand device", () => {
 
     await pressButton("Yes, close");
 
-    expect(screen).toShow(/^The expected cash has just changed/);
+    expect(screen).toShow(/^The totals have just changed/);
     expect(screen).toShow("Expected cash", "15.000");
   });
 });

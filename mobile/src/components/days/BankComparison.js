@@ -4,6 +4,7 @@ import { useLocale } from "../../hooks/useLocale.js";
 import AmountField from "../fields/AmountField.js";
 import ValueRow, { renderNonZeroRow } from "../lists/ValueRow.js";
 import Panel from "../ui/Panel.js";
+import PillButton from "../ui/PillButton.js";
 import BankDrawersPanel from "./BankDrawersPanel.js";
 import CashDifference from "./CashDifference.js";
 
@@ -62,6 +63,13 @@ export default function BankComparison({ details, method, reportedMinor = null, 
       )}
       {isReported && (
         <CashDifference cashExpectedMinor={expectedMinor} cashCountedMinor={reportedMinor} />
+      )}
+      {isReported && onChange && (
+        <PillButton
+          variant="outline"
+          label={t("bankReport.remove")}
+          onPress={() => onChange(null)}
+        />
       )}
       {isReported && reportedMinor !== expectedMinor && (
         <BankDrawersPanel dayId={details.day.id} method={method} />

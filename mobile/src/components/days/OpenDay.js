@@ -1,7 +1,7 @@
-import { getBankTotals } from "@naqra/domain/bankReports";
 import { MAX_CASH_INTEGER_DIGITS } from "@naqra/domain/schemas/cash";
 import { useState } from "react";
 import { useDayClosing } from "../../hooks/queries/days.js";
+import { useBankReports } from "../../hooks/useBankReports.js";
 import { useClosingChecks } from "../../hooks/useClosingChecks.js";
 import { useConfirmation } from "../../hooks/useConfirmation.js";
 import { useDayName } from "../../hooks/useDayName.js";
@@ -26,30 +26,20 @@ export default function OpenDay({ details, syncedSince, onRefresh }) {
   const requestConfirmation = useConfirmation();
   const closing = useDayClosing(day.id);
   const [cashCountedMinor, setCashCountedMinor] = useState(null);
-  const [reportedMinorByMethod, setReportedMinorByMethod] = useState({});
+  const { bankReports, differenceTexts, setReportedMinor } = useBankReports(totals);
   const checks = useClosingChecks(details);
   const { numberText } = useDayName(day);
   const { cashExpectedMinor } = day;
-  const bankReports = Object.entries(reportedMinorByMethod).map(([method, reportedMinor]) => ({
-    method,
-    expectedMinor: getBankTotals(totals, method).expectedMinor,
-    reportedMinor,
-  }));
-
-  function setReportedMinor(method, reportedMinor) {
-    setReportedMinorByMethod({ ...reportedMinorByMethod, [method]: reportedMinor });
-  }
 
   async function confirmClosing() {
+    const cashText = t("day.confirmMessage", {
+      expected: formatAmountWithSymbol(cashExpectedMinor),
+      counted: formatAmountWithSymbol(cashCountedMinor),
+      difference: formatAmountWithSymbol(cashCountedMinor - cashExpectedMinor),
+    });
     const isConfirmed = await requestConfirmation({
       title: t("day.confirmTitle", { date: formatDay(day.date) }),
-      message: checks.addOverrideWarning(
-        t("day.confirmMessage", {
-          expected: formatAmountWithSymbol(cashExpectedMinor),
-          counted: formatAmountWithSymbol(cashCountedMinor),
-          difference: formatAmountWithSymbol(cashCountedMinor - cashExpectedMinor),
-        }),
-      ),
+      message: checks.addOverrideWarning([...differenceTexts, cashText].join("\n\n")),
       confirmLabel: t("day.confirm"),
     });
     if (isConfirmed) {

@@ -41,7 +41,8 @@ export const DRAWER_SCENARIOS = [
         enterAmount("bankReport.terminal.reported", "50"),
         scrollToText("bankReport.terminal.reported"),
       ),
-      slips: pressControls("bankReport.checkSlips"),
+      confirmation: pressControls("day.override", "day.close"),
+      slips: pressControls("common.cancel", "bankReport.checkSlips"),
       "void-totals": runSteps(pressControls("common.back"), scrollToText("cashVoids.title")),
       voids: (device) => device.pressLiteral(device.profile.managerNames[0]),
       "closed-day": runSteps(

@@ -1,0 +1,46 @@
+import {
+  fillAmountField,
+  openDashboard,
+  pressButton,
+  pressButtons,
+  screen,
+} from "../support/index.js";
+
+const REPORT_LABEL = "Total on the terminal's report";
+
+let venue, card, dayId;
+
+beforeEach(async () => {
+  ({ venue, card } = await openDashboard());
+  const topup = await venue.entrance.bookTopup(card, 27_000, { method: "terminal", slipRef: "A1" });
+  ({ dayId } = await venue.getMovement(topup));
+  await pressButton("Close the day");
+  await fillAmountField("Counted cash", "10");
+  await pressButton(/^Close without these phones/);
+});
+
+test("the confirmation of a close names a terminal total that differs", async () => {
+  await fillAmountField(REPORT_LABEL, "20");
+
+  await pressButton("Close the day");
+
+  expect(screen).toShow(/Total on the terminal's report: 20\.000 JD, but 27\.000 JD is expected/);
+});
+
+test("a terminal total that is removed again is not stored", async () => {
+  await fillAmountField(REPORT_LABEL, "20");
+
+  await pressButtons("Remove this total", "Close the day", "Yes, close");
+
+  expect((await venue.getDay(dayId)).day).toMatchObject({ status: "closed", bankReports: [] });
+});
+
+test("a terminal top-up during the confirmation does not blame the expected cash", async () => {
+  await fillAmountField(REPORT_LABEL, "27");
+  await pressButton("Close the day");
+  await venue.entrance.bookTopup(card, 5000, { method: "terminal", slipRef: "A2" });
+
+  await pressButton("Yes, close");
+
+  expect(screen).toShow(/^The totals have just changed/);
+});
