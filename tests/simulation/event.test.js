@@ -50,10 +50,10 @@ describe("a small honest market", () => {
     assert.deepEqual(honestOutcome.ledgerProblems, []);
   });
 
-  test("raises an alert only for the refund of a replacement card", () => {
+  test("raises an alert only for the refund of a replacement card and a mistyped slip", () => {
     const alertTypes = uniq(honestOutcome.alerts.map(({ type }) => type)).sort();
 
-    assert.deepEqual(alertTypes, ["refund_after_replacement"]);
+    assert.deepEqual(alertTypes, ["refund_after_replacement", "slip_voided"]);
   });
 });
 
