@@ -1,9 +1,12 @@
 import {
+  doublePressButton,
   fillAmountField,
   openDashboard,
   pressButton,
   pressButtons,
+  restoreInternet,
   screen,
+  setNetworkMode,
 } from "../support/index.js";
 
 const REPORT_LABEL = "Total on the terminal's report";
@@ -43,4 +46,16 @@ test("a terminal top-up during the confirmation does not blame the expected cash
   await pressButton("Yes, close");
 
   expect(screen).toShow(/^The totals have just changed/);
+});
+
+test("a close that is pressed twice and loses its response shows the stored total", async () => {
+  await fillAmountField(REPORT_LABEL, "20");
+  await pressButton("Close the day");
+  await setNetworkMode("responses_lost");
+  await doublePressButton("Yes, close");
+
+  await restoreInternet();
+
+  expect(screen).toShow("Closed day");
+  expect(screen).toShow(REPORT_LABEL, "20.000", "Shortage", "7.000");
 });

@@ -41,8 +41,11 @@ export const DRAWER_SCENARIOS = [
         enterAmount("bankReport.terminal.reported", "50"),
         scrollToText("bankReport.terminal.reported"),
       ),
-      confirmation: pressControls("day.override", "day.close"),
-      slips: pressControls("common.cancel", "bankReport.checkSlips"),
+      confirmation: runSteps(
+        enterAmount("day.countedCash", "55"),
+        pressControls("day.override", "day.close"),
+      ),
+      slips: pressControls("common.goBack", "bankReport.checkSlips"),
       "void-totals": runSteps(pressControls("common.back"), scrollToText("cashVoids.title")),
       voids: (device) => device.pressLiteral(device.profile.managerNames[0]),
       "closed-day": runSteps(
