@@ -3,6 +3,8 @@ import { findChromium } from "../support/findChromium.js";
 
 export default defineConfig({
   globalSetup: "./support/globalSetup.js",
+  // The fixtures import the server, which Node runs without compilation.
+  build: { external: ["**/domain/src/**", "**/server/src/**"] },
   outputDir: "../../test-results",
   reporter: "list",
   fullyParallel: true,

@@ -1,5 +1,6 @@
 import assert from "node:assert/strict";
 import { after, test } from "node:test";
+import { difference, once } from "es-toolkit";
 import { startMemoryBackend, startPostgresBackend } from "./backends.js";
 import { listReachedCases } from "./coverage.js";
 import { runSimulation } from "./runSimulation.js";
@@ -84,19 +85,21 @@ async function recordTrace(backend, seed) {
   return lines;
 }
 
+/** Resolves with the name of each case that a seed reached. Two tests share the one run. */
+const runMemorySeeds = once(async () => {
+  const caseNames = [];
+  for (let seed = 1; seed <= MEMORY_SEED_COUNT; seed += 1) {
+    caseNames.push(...listReachedCases(await runSimulation(memoryBackend, seed)));
+  }
+  return caseNames;
+});
+
 test("the ledger agrees with every screen on the in-memory server", async () => {
-  for (let seed = 1; seed <= MEMORY_SEED_COUNT; seed += 1) await runSimulation(memoryBackend, seed);
+  await assert.doesNotReject(runMemorySeeds);
 });
 
 test("the fixed seeds reach every required case", async () => {
-  const missingCases = new Set(REQUIRED_CASES);
-
-  for (let seed = 1; seed <= MEMORY_SEED_COUNT && missingCases.size > 0; seed += 1) {
-    const reachedCases = listReachedCases(await runSimulation(memoryBackend, seed));
-    for (const name of reachedCases) missingCases.delete(name);
-  }
-
-  assert.deepEqual([...missingCases], []);
+  assert.deepEqual(difference(REQUIRED_CASES, await runMemorySeeds()), []);
 });
 
 test("power loss fails the simulation when nothing is flushed", async () => {

@@ -7,13 +7,15 @@ import path from "node:path";
 import { promisify } from "node:util";
 
 const EXPO_CLI_PATH = createRequire(import.meta.url).resolve("expo/bin/cli");
+// On 2 cores, Metro would start one worker.
+const EXPORT_OPTIONS = ["--platform", "web", "--no-minify", "--max-workers", "2"];
 const CONTENT_TYPES = { ".html": "text/html", ".js": "text/javascript", ".css": "text/css" };
 
 /** Bundles the development entry point for the browser into `outputDirectory`. */
 export function exportWebApp(outputDirectory) {
   return promisify(execFile)(
     process.execPath,
-    [EXPO_CLI_PATH, "export", "--platform", "web", "--no-minify", "--output-dir", outputDirectory],
+    [EXPO_CLI_PATH, "export", ...EXPORT_OPTIONS, "--output-dir", outputDirectory],
     {
       cwd: new URL("../../../dev", import.meta.url),
       env: { ...process.env, EXPO_NO_DOTENV: "1", EXPO_NO_TELEMETRY: "1", EXPO_OFFLINE: "1" },

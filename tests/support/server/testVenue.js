@@ -1,5 +1,7 @@
 import { randomBytes, randomUUID } from "node:crypto";
 import { getDeviceRole } from "@naqra/domain/roles";
+import { normalizeUid } from "@naqra/domain/uid";
+import { queryRow } from "@naqra/server/database/query";
 import { signAccountToken } from "@naqra/server/lib/tokens";
 import { createApiClient, requireSuccess } from "./apiClient.js";
 import { seedVenue, TEST_PASSWORD, TEST_PIN } from "./seedVenue.js";
@@ -70,13 +72,21 @@ function createSetupActions(server, accountRow) {
   return { getAccountClient, bindDevice, addDevice, addStand, addStaffMember };
 }
 
-function createCardActions({ manager, entrance }) {
+function createCardActions({ pool }, { venueId, manager, entrance }) {
   const requireCard = async (response) => (await requireSuccess(response)).card;
   const getCard = ({ uid }) => requireCard(manager.get(`/cards/${uid}`));
 
-  async function addSpareCard({ uid = generateUid(), label } = {}) {
+  /** Resolves with the new card's `{ id, uid }`. */
+  async function registerCard({ uid = generateUid(), label } = {}) {
     await requireSuccess(manager.post("/cards", { cards: [{ uid, label }] }));
-    return getCard({ uid });
+    return queryRow(pool, "SELECT id, uid FROM cards WHERE venue_id = $1 AND uid = $2", [
+      venueId,
+      normalizeUid(uid),
+    ]);
+  }
+
+  async function addSpareCard(fields) {
+    return getCard(await registerCard(fields));
   }
 
   return {
@@ -86,14 +96,14 @@ function createCardActions({ manager, entrance }) {
     holdCard: (card) => requireCard(manager.patch(`/cards/${card.id}`, { status: "hold" })),
     /** Registers a card, accepts the terms and tops it up in cash. */
     async addActiveCard({ balanceMinor = 0, ...fields } = {}) {
-      const { id } = await addSpareCard(fields);
+      const { id } = await registerCard(fields);
       const terms = { termsAnswer: "accepted", termsLang: "ar" };
       const card = await requireCard(entrance.post(`/cards/${id}/terms`, terms));
       return balanceMinor > 0 ? requireCard(entrance.sendTopup(card, balanceMinor)) : card;
     },
     /** Resolves with the new card. */
     async replaceCard(card) {
-      const { uid } = await addSpareCard();
+      const { uid } = await registerCard();
       return requireCard(entrance.post(`/cards/${card.id}/replace`, { newUid: uid }));
     },
   };
@@ -132,7 +142,7 @@ export async function createTestVenue(server, fields) {
     email: accountRow.email,
     password: TEST_PASSWORD,
     ...createSetupActions(server, accountRow),
-    ...createCardActions({ manager, entrance }),
+    ...createCardActions(server, { venueId: record.id, manager, entrance }),
     ...createManagerActions(manager),
     manager,
     entrance,
