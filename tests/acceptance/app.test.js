@@ -17,6 +17,7 @@ const PLATFORM_DEPENDENT_SUITES = [
   "quickSale.js",
   "randomInput.js",
   "readers.js",
+  "refundAmount.js",
   "saleResults.js",
   "tips.js",
 ];

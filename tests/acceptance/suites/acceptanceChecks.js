@@ -78,20 +78,29 @@ test("acceptance check 1: a 5-digit PIN is rejected", async () => {
   expect(pressSpy).toHaveBeenCalledTimes(3);
 });
 
-test("acceptance check 2: a spare card shows Arabic terms, and Accept opens Top up", async () => {
-  const { venue } = await openEntrance({ entersPin: true });
-  const spareCard = await venue.addSpareCard();
+describe("acceptance check 2: a spare card", () => {
+  let venue, spareCard;
 
-  await tapCard(spareCard);
-  expect(screen).toShow("شروط البطاقة");
-  await pressButton("أوافق");
-
-  expect(screen).toShow("Top up", /^Balance 0.000 JD/);
-  expect(await venue.getCard(spareCard)).toMatchObject({
-    termsAnswer: "accepted",
-    termsLang: "ar",
+  beforeEach(async () => {
+    ({ venue } = await openEntrance({ entersPin: true }));
+    spareCard = await venue.addSpareCard();
+    await tapCard(spareCard);
   });
-  expect(pressSpy).toHaveBeenCalledTimes(7 + SCAN_PRESS_COUNT);
+
+  test("shows Arabic terms", () => {
+    expect(screen).toShow("شروط البطاقة");
+  });
+
+  test("opens Top up after Accept", async () => {
+    await pressButton("أوافق");
+
+    expect(screen).toShow("Top up", /^Balance 0.000 JD/);
+    expect(await venue.getCard(spareCard)).toMatchObject({
+      termsAnswer: "accepted",
+      termsLang: "ar",
+    });
+    expect(pressSpy).toHaveBeenCalledTimes(7 + SCAN_PRESS_COUNT);
+  });
 });
 
 test("acceptance check 3: a terminal top-up without a slip reference is blocked", async () => {
@@ -141,10 +150,17 @@ test("acceptance check 5: Undo within 60 s restores the balance", async () => {
   expect(pressSpy).toHaveBeenCalledTimes(11);
 });
 
+test("acceptance check 5: Undo starts at 60 s", async () => {
+  const { card } = await openStand({ entersPin: true });
+
+  await chargeCard(card, "3.5");
+
+  expect(screen).toShow("Undo 1:00");
+});
+
 test("acceptance check 5: Undo is gone after 61 s", async () => {
   const { card } = await openStand({ entersPin: true });
   await chargeCard(card, "3.5");
-  expect(screen).toShow("Undo 1:00");
 
   await advanceTime(61_000);
 
@@ -152,17 +168,26 @@ test("acceptance check 5: Undo is gone after 61 s", async () => {
   expect(pressSpy).toHaveBeenCalledTimes(10);
 });
 
-test("acceptance check 6: a split empties the card and records the cash part", async () => {
-  const { venue, card } = await openStand({ entersPin: true, type: "night", balanceMinor: 2000 });
-  await chargeCard(card, "5");
-  expect(screen).toShow("Short balance", "On the card", "2.000");
+describe("acceptance check 6: a charge above the balance", () => {
+  let venue, card;
 
-  await pressButton("Split: card + cash");
+  beforeEach(async () => {
+    ({ venue, card } = await openStand({ entersPin: true, type: "night", balanceMinor: 2000 }));
+    await chargeCard(card, "5");
+  });
 
-  expect(screen).toShow("Charged", "Collect in cash", "3.000");
-  expect(await venue.getBalance(card)).toBe(0);
-  expect(await venue.listMovements("type=cash_part")).toMatchObject([{ amountMinor: 3000 }]);
-  expect(pressSpy).toHaveBeenCalledTimes(9);
+  test("shows the short balance", () => {
+    expect(screen).toShow("Short balance", "On the card", "2.000");
+  });
+
+  test("empties the card and records the cash part when it is split", async () => {
+    await pressButton("Split: card + cash");
+
+    expect(screen).toShow("Charged", "Collect in cash", "3.000");
+    expect(await venue.getBalance(card)).toBe(0);
+    expect(await venue.listMovements("type=cash_part")).toMatchObject([{ amountMinor: 3000 }]);
+    expect(pressSpy).toHaveBeenCalledTimes(9);
+  });
 });
 
 test("acceptance check 7: a held card is red On hold, with a next step", async () => {
@@ -189,20 +214,27 @@ test("acceptance check 8: Check card lists 10 of 12 movements and adds none", as
   expect(pressSpy).toHaveBeenCalledTimes(7);
 });
 
-test("acceptance check 9: two offline charges reach the dashboard once each", async () => {
-  const { venue, card } = await openStandWithQueue({ entersPin: true });
-  await chargeCard(card, "2");
-  await setTime("2027-01-07T12:05:00Z");
+describe("acceptance check 9: two offline charges", () => {
+  beforeEach(async () => {
+    const { venue, card } = await openStandWithQueue({ entersPin: true });
+    await chargeCard(card, "2");
+    await setTime("2027-01-07T12:05:00Z");
+    await setNetworkMode("online");
+    killApp();
+    await launchAndUnlock(venue.manager);
+  });
 
-  await setNetworkMode("online");
-  killApp();
-  await launchAndUnlock(venue.manager);
+  test("reach the dashboard once each", () => {
+    expect(screen).toShow("Charged today · 2 sales", "5.500");
+    expect([countTexts("−3.500"), countTexts("−2.000")]).toEqual([1, 1]);
+  });
 
-  expect(screen).toShow("Charged today · 2 sales", "5.500");
-  expect([countTexts("−3.500"), countTexts("−2.000")]).toEqual([1, 1]);
-  await pressButton("Devices and staff");
-  expect(screen).toShow("Phone 3 · Mulled Drinks", /Last sync 15:05$/);
-  expect(pressSpy).toHaveBeenCalledTimes(20);
+  test("update the device's last sync", async () => {
+    await pressButton("Devices and staff");
+
+    expect(screen).toShow("Phone 3 · Mulled Drinks", /Last sync 15:05$/);
+    expect(pressSpy).toHaveBeenCalledTimes(20);
+  });
 });
 
 test("acceptance check 10: replacing a lost card moves its 4.000 to the spare", async () => {

@@ -153,16 +153,6 @@ describe("while Confirm waits for its response", () => {
     await refundCardA();
   });
 
-  test.each(["0", "Whole balance: 10.000 JD", "Terminal"])("%s is disabled", (name) => {
-    expect(getButton(name)).toBeDisabled();
-  });
-
-  test("a refreshed balance does not change the amount", async () => {
-    await tapCardOnReader(cardA);
-
-    expect(screen).toShow("Confirm 10.000 JD");
-  });
-
   test("another card does not hide the result", async () => {
     await tapCardOnReader(cardB);
 
@@ -219,25 +209,6 @@ describe("with two spare cards", () => {
     await runUntilIdle(resumeResponses);
 
     expect(screen).toShow("Card B-0002", "Active");
-  });
-});
-
-describe("Whole balance", () => {
-  test("includes a charge made after the tap", async () => {
-    await venue.stand.bookCharge(cardA, 3000);
-
-    await pressButton("Refund");
-
-    expect(screen).toShow("Whole balance: 7.000 JD");
-  });
-
-  test("includes a charge made while Refund is open", async () => {
-    await pressButton("Refund");
-    await venue.stand.bookCharge(cardA, 3000);
-
-    await pressButton(/^Whole balance/);
-
-    expect(getButton("Confirm 7.000 JD")).toBeEnabled();
   });
 });
 

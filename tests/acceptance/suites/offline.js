@@ -147,38 +147,52 @@ describe("with an empty queue", () => {
     expect(screen).toShow("Waiting to send", "2.000", "Charge", /^15:00/, "1.000");
   });
 
-  test("a charge without a response succeeds offline after 10 s", async () => {
-    await setNetworkMode("internet_down");
-    await chargeCard(card, "3.5");
-    await advanceTime(9000);
-    expect(screen).toShow("One moment");
+  describe("a charge without a response", () => {
+    beforeEach(async () => {
+      await setNetworkMode("internet_down");
+      await chargeCard(card, "3.5");
+      await advanceTime(9000);
+    });
 
-    await advanceTime(1000);
+    test("is pending after 9 s", () => {
+      expect(screen).toShow("One moment");
+    });
 
-    expect(screen).toShow("Charged", "3.500", "JD", "Last known balance", "6.500");
+    test("succeeds offline after 10 s", async () => {
+      await advanceTime(1000);
+
+      expect(screen).toShow("Charged", "3.500", "JD", "Last known balance", "6.500");
+    });
   });
 
-  test("a charge whose response is lost is booked once, without a NetInfo event", async () => {
-    await setNetworkMode("responses_lost");
-    await chargeCard(card, "3.5");
-    await dismissResult();
-    expect(screen).toShow(ONE_WAITING);
+  describe("a charge whose response is lost", () => {
+    beforeEach(async () => {
+      await setNetworkMode("responses_lost");
+      await chargeCard(card, "3.5");
+      await dismissResult();
+    });
 
-    await restoreInternet();
+    test("is queued", () => {
+      expect(screen).toShow(ONE_WAITING);
+    });
 
-    expect(screen).not.toShow(ONE_WAITING);
-    expect(await venue.getBalance(card)).toBe(6500);
+    test("is booked once, without a NetInfo event", async () => {
+      await restoreInternet();
+
+      expect(screen).not.toShow(ONE_WAITING);
+      expect(await venue.getBalance(card)).toBe(6500);
+    });
   });
 
   test("a kill during a charge cancels it and tells the seller the amount", async () => {
     device.transport.pauseResponses("/movements");
     await chargeCard(card, "3.5");
-    expect(await venue.getBalance(card)).toBe(6500);
+    const balanceBeforeKill = await venue.getBalance(card);
 
     await restartAndUnlock();
 
     expect(screen).toShow("Sale cancelled", "Not charged", "3.500", "JD", /Charge again/);
-    expect(await venue.getBalance(card)).toBe(10_000);
+    expect([balanceBeforeKill, await venue.getBalance(card)]).toEqual([6500, 10_000]);
   });
 
   test("a kill during an undo completes it and tells the seller the amount", async () => {

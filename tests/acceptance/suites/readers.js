@@ -192,15 +192,22 @@ describe("a paired reader", () => {
     ({ card } = await openStand({ hasReader: true }));
   });
 
-  test("that is lost while armed completes the charge after it reconnects", async () => {
-    await armCharge("3.5");
-    await runUntilIdle(() => device.controls.setReaderLost(true));
-    expect(screen).toShow("To pay", "3.500", "JD", /^Reader lost/);
+  describe("that is lost while armed", () => {
+    beforeEach(async () => {
+      await armCharge("3.5");
+      await runUntilIdle(() => device.controls.setReaderLost(true));
+    });
 
-    await runUntilIdle(() => device.controls.setReaderLost(false));
-    await tapCardOnReader(card);
+    test("is reported beside the amount", () => {
+      expect(screen).toShow("To pay", "3.500", "JD", /^Reader lost/);
+    });
 
-    expect(screen).toShow("Charged", "3.500");
+    test("completes the charge after it reconnects", async () => {
+      await runUntilIdle(() => device.controls.setReaderLost(false));
+      await tapCardOnReader(card);
+
+      expect(screen).toShow("Charged", "3.500");
+    });
   });
 
   test("is disconnected by Forget", async () => {

@@ -81,15 +81,22 @@ describe("a refund", () => {
     expect(getButton(/^Confirm/)).toBeDisabled();
   });
 
-  test("whose response is lost is shown as refused, and cancelled", async () => {
-    await pressKeys("4");
-    await setNetworkMode("responses_lost");
+  describe("whose response is lost", () => {
+    beforeEach(async () => {
+      await pressKeys("4");
+      await setNetworkMode("responses_lost");
+      await pressButton(/^Confirm/);
+    });
 
-    await pressButton(/^Confirm/);
-    expect(screen).toShow("Not refunded", "4.000");
-    await restoreInternet();
+    test("is shown as refused", () => {
+      expect(screen).toShow("Not refunded", "4.000");
+    });
 
-    expect(await venue.getBalance(card)).toBe(10_000);
+    test("is cancelled when the connection returns", async () => {
+      await restoreInternet();
+
+      expect(await venue.getBalance(card)).toBe(10_000);
+    });
   });
 });
 

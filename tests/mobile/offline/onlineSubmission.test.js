@@ -59,14 +59,23 @@ describe("without a response", () => {
     expect(stand.getQueuedCount()).toBe(1);
   });
 
-  test("waits exactly 10 s for the response", async () => {
+  test("has no result 1 ms before the timeout of 10 s", async () => {
     const { stand } = await createTestVenue();
     stand.transport = hangRequest;
     stand.submitCharge(3500);
 
     await advanceTime(9999);
+
     expect(stand.client.getPendingResult()).toBeNull();
-    await advanceTime(1);
+  });
+
+  test("has an offline result after 10 s without a response", async () => {
+    const { stand } = await createTestVenue();
+    stand.transport = hangRequest;
+    stand.submitCharge(3500);
+
+    await advanceTime(10_000);
+
     expect(stand.client.getPendingResult()).toMatchObject({ errorCode: null, isOffline: true });
   });
 

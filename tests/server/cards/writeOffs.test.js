@@ -6,89 +6,26 @@ import {
   assertFields,
   buildNewCards,
   createTestVenue,
-  listIds,
   requireSuccess,
   runConcurrently,
   setUpSharedServer,
 } from "../../support/server/index.js";
-
-const BEFORE = "2027-02-07";
+import {
+  BEFORE,
+  createVenueWithExpiredCards,
+  expireCards,
+  getLeftoverTotals,
+} from "../../support/server/expiredCards.js";
 
 const server = await setUpSharedServer();
-
-/** Moves the clock to the first business date on which a top-up at START_TIME has expired. */
-function expireCards() {
-  server.clock.setTime(`${BEFORE}T12:00:00Z`);
-}
-
-/** Creates a venue with expired cards of 1000, 2000 and 4000. */
-async function createVenueWithExpiredCards() {
-  const venue = await createTestVenue(server);
-  const cards = [];
-  for (const balanceMinor of [1000, 2000, 4000]) {
-    cards.push(await venue.addActiveCard({ balanceMinor }));
-  }
-  expireCards();
-  return { venue, cards };
-}
 
 function sendWriteOff({ manager }, fields) {
   return manager.post("/write-offs", { id: randomUUID(), before: BEFORE, ...fields });
 }
 
-function getLeftoverTotals({ manager }, before = BEFORE) {
-  return requireSuccess(manager.get(`/leftover-cards/totals?before=${before}`));
-}
-
-describe("the leftover cards", () => {
-  test("exclude held, replaced and renewed cards", async () => {
-    const { venue, cards } = await createVenueWithExpiredCards();
-    await venue.holdCard(cards[0]);
-    await venue.entrance.bookTopup(cards[1], 1);
-    const expiredReplacement = await venue.replaceCard(cards[2]);
-
-    const { body } = await venue.manager.get(`/leftover-cards?before=${BEFORE}`);
-
-    assert.deepEqual(listIds(body.cards), [expiredReplacement.id]);
-  });
-
-  test("exclude a card that is valid through the date of before", async () => {
-    const { venue } = await createVenueWithExpiredCards();
-
-    assertFields(await getLeftoverTotals(venue, "2027-02-06"), { cardCount: 0, balanceMinor: 0 });
-  });
-
-  for (const [localTime, cardCount] of [
-    ["05:59", 1],
-    ["06:00", 0],
-  ]) {
-    test(`count ${cardCount} for a return at ${localTime} of a date that starts at 06:00`, async () => {
-      const venue = await createTestVenue(server);
-      await venue.changeSettings({ refundsAllowed: false, dayStartHour: 6 });
-      const card = await venue.addActiveCard({ balanceMinor: 1000 });
-      server.clock.setTime(`2027-01-10T${localTime}:00+03:00`);
-      await requireSuccess(venue.entrance.post(`/cards/${card.id}/return`));
-      server.clock.setTime("2027-01-10T12:00:00Z");
-
-      assertFields(await getLeftoverTotals(venue, "2027-01-10"), { cardCount });
-    });
-  }
-
-  test("are exported as CSV with a holder name that stays text", async () => {
-    const venue = await createTestVenue(server);
-    const card = await venue.addActiveCard({ balanceMinor: 1500, label: "A-1" });
-    await venue.manager.patch(`/cards/${card.id}`, { holderName: "=1+1" });
-    expireCards();
-
-    const { body } = await venue.manager.get(`/leftover-cards.csv?before=${BEFORE}`);
-
-    assert.equal(body.split("\r\n")[1], `${card.uid},A-1,'=1+1,2027-02-06,,1.500,0.000,0.000`);
-  });
-});
-
 describe("a write-off", () => {
   test("reports the count and total, and turns each card into a spare", async () => {
-    const { venue, cards } = await createVenueWithExpiredCards();
+    const { venue, cards } = await createVenueWithExpiredCards(server);
 
     const { body } = await sendWriteOff(venue);
 
@@ -104,7 +41,7 @@ describe("a write-off", () => {
     ]);
     await venue.changeSettings({ cardDepositMinor: 1000 });
     await venue.entrance.bookTopup(await venue.addActiveCard(), 4000, { depositMinor: 1000 });
-    expireCards();
+    expireCards(server);
 
     const { body } = await sendWriteOff(venue);
 
@@ -113,7 +50,7 @@ describe("a write-off", () => {
   });
 
   test("books each card once for 5 concurrent requests with one id", async () => {
-    const { venue } = await createVenueWithExpiredCards();
+    const { venue } = await createVenueWithExpiredCards(server);
     const fields = { id: randomUUID(), expectedCardCount: 3 };
 
     const responses = await runConcurrently(5, () => sendWriteOff(venue, fields));
@@ -126,7 +63,7 @@ describe("a write-off", () => {
   });
 
   test("adds no card when it is repeated", async () => {
-    const { venue, cards } = await createVenueWithExpiredCards();
+    const { venue, cards } = await createVenueWithExpiredCards(server);
     const id = randomUUID();
     await venue.holdCard(cards[0]);
     await sendWriteOff(venue, { id });
@@ -143,7 +80,7 @@ describe("a write-off", () => {
     const cards = buildNewCards(501);
     await manager.post("/cards", { cards });
     await Promise.all(cards.map((card) => manager.bookOperation(manager.buildGrant(card, 10))));
-    expireCards();
+    expireCards(server);
 
     const { body } = await sendWriteOff(venue);
 
@@ -151,7 +88,7 @@ describe("a write-off", () => {
   });
 
   test("stops after maxCardCount cards", async () => {
-    const { venue } = await createVenueWithExpiredCards();
+    const { venue } = await createVenueWithExpiredCards(server);
 
     const { body } = await sendWriteOff(venue, { maxCardCount: 2 });
 
@@ -164,7 +101,7 @@ describe("a write-off", () => {
     ["charged offline", ({ stand }, card) => stand.syncOperations([stand.buildCharge(card, 1)])],
   ]) {
     test(`skips a card that was ${description} between two chunks`, async () => {
-      const { venue } = await createVenueWithExpiredCards();
+      const { venue } = await createVenueWithExpiredCards(server);
       const id = randomUUID();
       await sendWriteOff(venue, { id, maxCardCount: 2 });
       const { cards } = (await venue.manager.get(`/leftover-cards?before=${BEFORE}`)).body;
@@ -177,7 +114,7 @@ describe("a write-off", () => {
   }
 
   test("deletes the unprocessed cards of an abandoned write-off", async () => {
-    const { venue } = await createVenueWithExpiredCards();
+    const { venue } = await createVenueWithExpiredCards(server);
     const abandonedId = randomUUID();
     await requireSuccess(sendWriteOff(venue, { id: abandonedId, maxCardCount: 1 }));
 
@@ -188,7 +125,7 @@ describe("a write-off", () => {
   });
 
   test("has one activity entry with the total of its chunks", async () => {
-    const { venue } = await createVenueWithExpiredCards();
+    const { venue } = await createVenueWithExpiredCards(server);
     const id = randomUUID();
     await sendWriteOff(venue, { id, maxCardCount: 1 });
 
@@ -203,7 +140,7 @@ describe("a write-off", () => {
 
   for (const confirmation of [{ expectedCardCount: 2 }, { expectedBalanceMinor: 6999 }]) {
     test(`books nothing for a stale ${Object.keys(confirmation)}`, async () => {
-      const { venue } = await createVenueWithExpiredCards();
+      const { venue } = await createVenueWithExpiredCards(server);
 
       const response = await sendWriteOff(venue, confirmation);
 
@@ -213,13 +150,13 @@ describe("a write-off", () => {
   }
 
   test("refuses a date after the business date", async () => {
-    const { venue } = await createVenueWithExpiredCards();
+    const { venue } = await createVenueWithExpiredCards(server);
 
     assertError(await sendWriteOff(venue, { before: "2027-02-08" }), 400, "invalid_input");
   });
 
   test("refuses its id with another date", async () => {
-    const { venue } = await createVenueWithExpiredCards();
+    const { venue } = await createVenueWithExpiredCards(server);
     const id = randomUUID();
     await sendWriteOff(venue, { id, before: "2027-01-01" });
 
@@ -227,7 +164,7 @@ describe("a write-off", () => {
   });
 
   test("leaves another venue's cards alone", async () => {
-    const { venue } = await createVenueWithExpiredCards();
+    const { venue } = await createVenueWithExpiredCards(server);
 
     await sendWriteOff(await createTestVenue(server));
 
@@ -238,7 +175,7 @@ describe("a write-off", () => {
 describe("a charge that is reversed after its debt was written off", () => {
   /** A charge of 5000 leaves a debt of 4000 on the card. */
   async function createVenueWithReversedDebt() {
-    const { venue, cards } = await createVenueWithExpiredCards();
+    const { venue, cards } = await createVenueWithExpiredCards(server);
     const charge = venue.stand.buildCharge(cards[0], 5000);
     await venue.stand.syncOperations([charge]);
     await requireSuccess(sendWriteOff(venue));

@@ -1,5 +1,5 @@
 import assert from "node:assert/strict";
-import { test } from "node:test";
+import { after, describe, test } from "node:test";
 import {
   assertBookedOnce,
   createVenueForLoad,
@@ -26,6 +26,47 @@ import {
 const server = await setUpTestServer();
 const { database } = server;
 const environment = getServerEnvironment(database);
+
+async function causeOutagesUnderLoad(context) {
+  const venue = await createVenueForLoad(server);
+  const proxy = await startDatabaseProxy(context, database);
+  const { url } = await startServerProcess(context, getServerEnvironment(proxy));
+  const live = await openLiveDashboard(context, url, venue.manager);
+  const load = startChargeLoad(context, { ...venue, getUrl: () => url });
+  const healthResponses = [];
+  for (let outageIndex = 0; outageIndex < 3; outageIndex += 1) {
+    await load.waitForCharges(50);
+    proxy.startOutage();
+    healthResponses.push(await fetchJson(`${url}/health`, {}));
+    await waitUntil(() => countStatuses(load.responses)[503] > 100 * (outageIndex + 1));
+    proxy.endOutage();
+  }
+  await waitForNotifiedPushes(live);
+  await load.stopClients();
+  return { venue, live, load, healthResponses };
+}
+
+const outages = await causeOutagesUnderLoad({ after });
+
+describe("losing every database connection under load", () => {
+  const { venue, live, load, healthResponses } = outages;
+
+  test("fails the health check", () => {
+    for (const response of healthResponses) assertError(response, 503, "database_unavailable");
+  });
+
+  test("returns no error other than 503", () => {
+    assert.ok(load.responses.every(({ status }) => [200, 201, 503].includes(status)));
+  });
+
+  test("loses and duplicates no charge", async (context) => {
+    await assertBookedOnce(context, { venue, loads: [load], database });
+  });
+
+  test("leaves the live totals current", async () => {
+    await assert.doesNotReject(waitForLiveBalance(live, load));
+  });
+});
 
 test("20 SIGKILLs under load lose and duplicate no charge", async (context) => {
   const venue = await createVenueForLoad(server);
@@ -72,25 +113,4 @@ test("SIGTERM under load finishes the requests in flight and exits 0", async (co
   assert.ok(load.acknowledgedIds.length > acknowledgedCountAtSignal);
   processes.shift();
   await assertBookedOnce(context, { venue, loads: [load], database });
-});
-
-test("losing every database connection returns 503s, then charges and live totals resume", async (context) => {
-  const venue = await createVenueForLoad(server);
-  const proxy = await startDatabaseProxy(context, database);
-  const { url } = await startServerProcess(context, getServerEnvironment(proxy));
-  const live = await openLiveDashboard(context, url, venue.manager);
-  const load = startChargeLoad(context, { ...venue, getUrl: () => url });
-
-  for (let outageIndex = 0; outageIndex < 3; outageIndex += 1) {
-    await load.waitForCharges(50);
-    proxy.startOutage();
-    assertError(await fetchJson(`${url}/health`, {}), 503, "database_unavailable");
-    await waitUntil(() => countStatuses(load.responses)[503] > 100 * (outageIndex + 1));
-    proxy.endOutage();
-  }
-  await waitForNotifiedPushes(live);
-
-  await assertBookedOnce(context, { venue, loads: [load], database });
-  await waitForLiveBalance(live, load);
-  assert.ok(load.responses.every(({ status }) => [200, 201, 503].includes(status)));
 });
