@@ -33,7 +33,7 @@ export function bookOperation(ledger, ledgerCommand, booking) {
   const currentCard = getCurrentCard(ledger, card.id);
   const bookingContext = { ...context, card: currentCard };
   const [ownDraft, ...otherDrafts] = listMovements(bookingContext);
-  const replacedCardId = reviewReason === "card_replaced" ? card.id : null;
+  const replacedCardId = reviewReason && card.replacedBy ? card.id : null;
   const drafts = [{ ...ownDraft, reviewReason, replacedCardId }, ...otherDrafts];
   const cardChanges = getCardChanges(bookingContext);
   const [movement] = bookMovements(ledger, ledgerCommand, currentCard, drafts);

@@ -41,7 +41,7 @@
  * @property {boolean} isReceivedAfterClose true when it occurred before a close and arrived after it
  * @property {boolean} isClockSetBack true when it was queued while its device's clock was set back
  * @property {"none" | "pending" | "accepted" | "reversed"} review
- * @property {string | null} replacedCardId the tapped card, when the review is for `card_replaced`
+ * @property {string | null} replacedCardId the tapped card of a reviewed movement, if it was replaced
  * @property {string | null} fingerprint null unless `id` is an operation's id
  */
 

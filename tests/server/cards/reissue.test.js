@@ -92,6 +92,19 @@ test("a charge that may precede a return is reviewed on the next row when the cl
   });
 });
 
+test("a card_reissued review names the replacement of the next guest's card", async () => {
+  const { venue, stand, nextCard, lastSyncAt } = await createVenueWithReissuedCard();
+  await venue.replaceCard(nextCard);
+  const charge = stand.buildCharge(nextCard, 500, { earliestAt: lastSyncAt });
+
+  await stand.sendQueue([charge]);
+
+  assertFields(await venue.getMovement(charge), {
+    reviewReason: "card_reissued",
+    cardReplacedAt: clock.getTimestamp(),
+  });
+});
+
 test("a charge whose earliestAt follows the return is the next guest's, whatever the clock", async () => {
   const { venue, stand, nextCard } = await createVenueWithReissuedCard();
   const charge = stand.buildCharge(nextCard, 500, { earliestAt: clock.getTimestamp() });
