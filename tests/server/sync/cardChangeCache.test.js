@@ -3,6 +3,7 @@ import { test } from "node:test";
 import { fromCacheRow } from "@naqra/domain/cacheRow";
 import { listCacheRows } from "@naqra/server/modules/cards/repository";
 import { createCardChangeCache } from "@naqra/server/modules/sync/createCardChangeCache";
+import { toSerializedCard } from "@naqra/server/modules/sync/serializeSyncResponse";
 import * as fc from "fast-check";
 import { buildNewCards, createTestVenue, setUpTestServer } from "../../support/server/index.js";
 
@@ -75,9 +76,10 @@ test("returns the database's rows for any changes and concurrent requests", asyn
         limit,
       }));
 
+      const rowLists = await Promise.all(pages.map((page) => listCacheRows(pool, venue.id, page)));
       assert.deepEqual(
         await Promise.all(pages.map((page) => cache.listChangedCards(venue, page))),
-        await Promise.all(pages.map((page) => listCacheRows(pool, venue.id, page))),
+        rowLists.map((rows) => rows.map(toSerializedCard)),
       );
     }
   }

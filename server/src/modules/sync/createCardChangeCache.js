@@ -1,5 +1,5 @@
-import { fromCacheRow } from "@naqra/domain/cacheRow";
 import { listCacheRows } from "../cards/repository.js";
+import { toSerializedCard } from "./serializeSyncResponse.js";
 
 const DEFAULT_LIMITS = { minRowCount: 100, maxRowCount: 20_000, maxVenueCount: 10 };
 
@@ -7,33 +7,33 @@ const DEFAULT_LIMITS = { minRowCount: 100, maxRowCount: 20_000, maxVenueCount: 1
 // as of `endVersion`. Versions follow commit order, so the rows above `endVersion` complete it.
 
 function createRange(startVersion) {
-  return { startVersion, endVersion: startVersion, entriesByUidHash: new Map() };
+  return { startVersion, endVersion: startVersion, cardsByUidHash: new Map() };
 }
 
-function appendRows(range, rows, maxRowCount) {
-  const { entriesByUidHash } = range;
-  for (const row of rows) {
-    const { uidHash, version } = fromCacheRow(row);
-    // A concurrent request has already appended this row, or a newer one.
+function appendCards(range, cards, maxRowCount) {
+  const { cardsByUidHash } = range;
+  for (const card of cards) {
+    const { uidHash, version } = card;
+    // A concurrent request has already appended this version, or a newer one.
     if (version <= range.endVersion) continue;
-    entriesByUidHash.delete(uidHash);
-    entriesByUidHash.set(uidHash, { version, row });
+    cardsByUidHash.delete(uidHash);
+    cardsByUidHash.set(uidHash, card);
     range.endVersion = version;
   }
-  for (const [uidHash, { version }] of entriesByUidHash) {
-    if (entriesByUidHash.size <= maxRowCount) break;
-    entriesByUidHash.delete(uidHash);
+  for (const [uidHash, { version }] of cardsByUidHash) {
+    if (cardsByUidHash.size <= maxRowCount) break;
+    cardsByUidHash.delete(uidHash);
     range.startVersion = version;
   }
 }
 
-function selectRows(range, { afterVersion, limit }) {
-  const rows = [];
-  for (const { version, row } of range.entriesByUidHash.values()) {
-    if (version > afterVersion) rows.push(row);
-    if (rows.length === limit) break;
+function selectCards(range, { afterVersion, limit }) {
+  const cards = [];
+  for (const card of range.cardsByUidHash.values()) {
+    if (card.version > afterVersion) cards.push(card);
+    if (cards.length === limit) break;
   }
-  return rows;
+  return cards;
 }
 
 /**
@@ -43,31 +43,35 @@ function selectRows(range, { afterVersion, limit }) {
  */
 export function createCardChangeCache(getPoolShare, limits = DEFAULT_LIMITS) {
   const rangesByCacheId = new Map();
-  const readRows = (venue, page) => listCacheRows(getPoolShare(venue.id), venue.id, page);
+
+  async function readCards(venue, page) {
+    const rows = await listCacheRows(getPoolShare(venue.id), venue.id, page);
+    return rows.map(toSerializedCard);
+  }
 
   /** Returns null when the venue's range cannot provide the page. */
   async function readFromRange(venue, { afterVersion, limit }) {
     const range = rangesByCacheId.get(venue.cardCacheId);
     if (!range || afterVersion < range.startVersion) return null;
-    const newRows = await readRows(venue, { afterVersion: range.endVersion, limit });
-    appendRows(range, newRows, limits.maxRowCount);
-    const isComplete = newRows.length < limit && afterVersion >= range.startVersion;
-    return isComplete ? selectRows(range, { afterVersion, limit }) : null;
+    const newCards = await readCards(venue, { afterVersion: range.endVersion, limit });
+    appendCards(range, newCards, limits.maxRowCount);
+    const isComplete = newCards.length < limit && afterVersion >= range.startVersion;
+    return isComplete ? selectCards(range, { afterVersion, limit }) : null;
   }
 
   /** A last page with `minRowCount` rows or more starts a new range. */
   async function readFromDatabase(venue, { afterVersion, limit }) {
-    const rows = await readRows(venue, { afterVersion, limit });
-    if (rows.length < limits.minRowCount || rows.length === limit) return rows;
+    const cards = await readCards(venue, { afterVersion, limit });
+    if (cards.length < limits.minRowCount || cards.length === limit) return cards;
     const range = createRange(afterVersion);
-    appendRows(range, rows, limits.maxRowCount);
+    appendCards(range, cards, limits.maxRowCount);
     rangesByCacheId.set(venue.cardCacheId, range);
     const [oldestCacheId] = rangesByCacheId.keys();
     if (rangesByCacheId.size > limits.maxVenueCount) rangesByCacheId.delete(oldestCacheId);
-    return rows;
+    return cards;
   }
 
-  /** Returns the same rows as `listCacheRows`. */
+  /** Returns the `toSerializedCard` of each row of `listCacheRows`. */
   async function listChangedCards(venue, page) {
     return (await readFromRange(venue, page)) ?? readFromDatabase(venue, page);
   }

@@ -1,17 +1,20 @@
-import { memoize } from "es-toolkit";
+import { getRowUidHash, getRowVersion } from "@naqra/domain/cacheRow";
 import { createSerializer } from "../../lib/responses.js";
 import { syncResponseSchema } from "./responses.js";
 
+const serializeRow = createSerializer(syncResponseSchema.shape.cards.element);
 const serializeOtherFields = createSerializer(syncResponseSchema.omit({ cards: true }));
 
-// The card change cache gives every device the same row objects, so each is serialized once.
-const serializeRow = memoize(createSerializer(syncResponseSchema.shape.cards.element), {
-  cache: new WeakMap(),
-});
+/** Serializes a cache row once, for every response that includes it. */
+export function toSerializedCard(row) {
+  return { uidHash: getRowUidHash(row), version: getRowVersion(row), json: serializeRow(row) };
+}
 
-/** Returns the JSON that `createSerializer(syncResponseSchema)` would, with `cards` first. */
-export function serializeSyncResponse(response) {
-  const rowsJson = response.cards.map((row) => serializeRow(row)).join(",");
-  const otherFieldsJson = serializeOtherFields(response).slice(1, -1);
-  return `{"cards":[${rowsJson}],${otherFieldsJson}}`;
+/** Returns the JSON of `syncResponseSchema` as a Buffer. `cards` are results of `toSerializedCard`. */
+export function serializeSyncResponse({ cards, ...otherFields }) {
+  const cardsJson = cards.map(({ json }) => json).join(",");
+  const otherFieldsJson = serializeOtherFields(otherFields).slice(1, -1);
+  // The cards are ASCII, and take twice as long to encode in one string with Arabic text.
+  const parts = ['{"cards":[', cardsJson, `],${otherFieldsJson}}`];
+  return Buffer.concat(parts.map((part) => Buffer.from(part)));
 }

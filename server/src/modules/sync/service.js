@@ -1,4 +1,4 @@
-import { getRowUidHash, getRowVersion, toCacheRow } from "@naqra/domain/cacheRow";
+import { toCacheRow } from "@naqra/domain/cacheRow";
 import { computeFingerprint } from "../../lib/sha256.js";
 import {
   getUtcOffsetMinutes,
@@ -10,13 +10,14 @@ import { listDeviceStaff } from "../staff/repository.js";
 import { findStand } from "../stands/repository.js";
 import { findVenue } from "../venues/repository.js";
 import { bookQueuedOperations } from "./queuedOperations.js";
+import { toSerializedCard } from "./serializeSyncResponse.js";
 import { getStandDayUpdate } from "./standDay.js";
 
-function addTouchedCards(pageRows, touchedCards) {
-  if (touchedCards.length === 0) return pageRows;
+function addTouchedCards(pageCards, touchedCards) {
+  if (touchedCards.length === 0) return pageCards;
   const extraRowsByUidHash = new Map(touchedCards.map((card) => [card.uidHash, toCacheRow(card)]));
-  for (const row of pageRows) extraRowsByUidHash.delete(getRowUidHash(row));
-  return [...pageRows, ...extraRowsByUidHash.values()];
+  for (const { uidHash } of pageCards) extraRowsByUidHash.delete(uidHash);
+  return [...pageCards, ...[...extraRowsByUidHash.values()].map(toSerializedCard)];
 }
 
 async function getCardPage(
@@ -28,12 +29,12 @@ async function getCardPage(
 
   const afterVersion = cardCursor ?? 0;
   const limit = cardLimit + 1;
-  const rows = await cardChangeCache.listChangedCards(venue, { afterVersion, limit });
-  const pageRows = rows.slice(0, cardLimit);
+  const cards = await cardChangeCache.listChangedCards(venue, { afterVersion, limit });
+  const pageCards = cards.slice(0, cardLimit);
   return {
-    cards: addTouchedCards(pageRows, touchedCards),
-    cardCursor: pageRows.length > 0 ? getRowVersion(pageRows.at(-1)) : afterVersion,
-    hasMoreCards: rows.length > cardLimit,
+    cards: addTouchedCards(pageCards, touchedCards),
+    cardCursor: pageCards.at(-1)?.version ?? afterVersion,
+    hasMoreCards: cards.length > cardLimit,
   };
 }
 
