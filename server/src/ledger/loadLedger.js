@@ -31,7 +31,7 @@ const selectParts = createKeyLookup("movements", "parent_movement_id");
 const selectRefusals = createKeyLookup("refusals", "id");
 const selectStaff = createKeyLookup("staff", "id", {
   columns: `id, stand_id, active, can_refund,
-    (SELECT archived FROM stands WHERE id = stand_id) AS is_stand_archived`,
+    stand_id IN (SELECT id FROM stands WHERE venue_id = $1 AND archived) AS is_stand_archived`,
 });
 const selectCardsById = createKeyLookup("cards", "id", { columns: CARD_COLUMNS });
 const selectCardsByUid = createKeyLookup("cards", "uid", {
@@ -46,6 +46,12 @@ const selectReturnedCards = createKeyLookup("cards", "uid", {
 const selectHistory = createKeyLookup("movements", "card_id", {
   condition: "type <> 'charge' OR review <> 'none'",
 });
+
+// Most batches have only new ids, and the driver's cost for a statement grows with its columns.
+const SELECT_USED_IDS = prepareStatement(`
+  SELECT id FROM movements WHERE venue_id = $1 AND id = ANY($2)
+  UNION ALL
+  SELECT id FROM refusals WHERE venue_id = $1 AND id = ANY($2)`);
 
 const SELECT_DAYS = prepareStatement(`
   SELECT id, date, status, closed_at FROM days
@@ -91,20 +97,22 @@ function listHistoryCardIds(ledger, { targets, historyUids }) {
 export async function loadLedger(client, venueId, keys) {
   const { operationIds = [], targetIds = [], staffIds = [], closedSince = null } = keys;
   const { cardIds = [], cardUids = [], historyUids = [], delayedUids = [], returnedSince } = keys;
-  const ids = [...operationIds, ...targetIds];
   // The statements share a round trip and run in order, so every read follows the lock.
-  const [venue, movements, compensations, parts, refusals, staff, days, ...cardLists] =
-    await Promise.all([
-      lockVenue(client, venueId),
-      selectMovements(client, venueId, ids),
-      selectCompensations(client, venueId, targetIds),
-      selectParts(client, venueId, targetIds),
-      selectRefusals(client, venueId, ids),
-      selectStaff(client, venueId, staffIds),
-      queryRows(client, SELECT_DAYS, [venueId, closedSince]),
-      selectCardsByUid(client, venueId, cardUids),
-      selectReturnedCards(client, venueId, delayedUids, returnedSince),
-    ]);
+  const [venue, usedIdRows, compensations, parts, staff, days, ...cardLists] = await Promise.all([
+    lockVenue(client, venueId),
+    queryRows(client, SELECT_USED_IDS, [venueId, compact([...operationIds, ...targetIds])]),
+    selectCompensations(client, venueId, targetIds),
+    selectParts(client, venueId, targetIds),
+    selectStaff(client, venueId, staffIds),
+    queryRows(client, SELECT_DAYS, [venueId, closedSince]),
+    selectCardsByUid(client, venueId, cardUids),
+    selectReturnedCards(client, venueId, delayedUids, returnedSince),
+  ]);
+  const usedIds = usedIdRows.map(({ id }) => id);
+  const [movements, refusals] = await Promise.all([
+    selectMovements(client, venueId, usedIds),
+    selectRefusals(client, venueId, usedIds),
+  ]);
   const tappedCards = cardLists.flat();
   tappedCards.push(...(await selectDeletedCards(client, venueId, delayedUids, tappedCards)));
   const relatedCardIds = [...cardIds, ...movements.map((movement) => movement.cardId)];
