@@ -100,7 +100,7 @@ export function listMovements(context) {
 }
 
 function addBalanceChange(context) {
-  return { ...context, balanceChangeMinor: sumBalanceChanges(listMovements(context)) };
+  return { balanceChangeMinor: sumBalanceChanges(listMovements(context)), ...context };
 }
 
 /** The check of the server for an online operation. */

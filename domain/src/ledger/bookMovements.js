@@ -85,7 +85,7 @@ export function bookMovements(ledger, ledgerCommand, card, drafts) {
   for (const draft of drafts) {
     const { isPart } = getMovementType(draft.type);
     const parentMovementId = isPart ? parent.id : null;
-    const movement = bookMovement(ledger, ledgerCommand, card, { ...draft, parentMovementId });
+    const movement = bookMovement(ledger, ledgerCommand, card, { parentMovementId, ...draft });
     if (!isPart) parent = movement;
     movements.push(movement);
   }

@@ -34,7 +34,7 @@ export function bookOperation(ledger, ledgerCommand, booking) {
   const bookingContext = { ...context, card: currentCard };
   const [ownDraft, ...otherDrafts] = listMovements(bookingContext);
   const replacedCardId = reviewReason && card.replacedBy ? card.id : null;
-  const drafts = [{ ...ownDraft, reviewReason, replacedCardId }, ...otherDrafts];
+  const drafts = [{ reviewReason, replacedCardId, ...ownDraft }, ...otherDrafts];
   const cardChanges = getCardChanges(bookingContext);
   const [movement] = bookMovements(ledger, ledgerCommand, currentCard, drafts);
   Object.assign(currentCard, cardChanges);

@@ -13,7 +13,7 @@ function needsCardHistory({ operation, isQueued }) {
 function listDelayedTaps(ledgerCommands, receivedAtMs) {
   return ledgerCommands.flatMap((ledgerCommand) => {
     const { cardUid, createdAtDevice } = ledgerCommand.operation;
-    const earliestAt = getEarliestTimestamp({ ...ledgerCommand, receivedAtMs });
+    const earliestAt = getEarliestTimestamp({ receivedAtMs, ...ledgerCommand });
     if (!earliestAt && !ledgerCommand.isQueued) return [];
     return [{ cardUid, earliestAt: earliestAt ?? createdAtDevice }];
   });
@@ -41,7 +41,7 @@ export function commitLedgerCommands({ pool, clock }, venueId, ledgerCommands) {
   function applyCommands(ledger) {
     const receivedAtMs = clock.now();
     return ledgerCommands.map((ledgerCommand) =>
-      applyOperation(ledger, { ...ledgerCommand, receivedAtMs }),
+      applyOperation(ledger, { receivedAtMs, ...ledgerCommand }),
     );
   }
 
