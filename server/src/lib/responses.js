@@ -3,6 +3,10 @@ import { z } from "zod";
 // Response schemas check types only. Limits on input belong to request schemas, because a stored
 // value must stay readable after a limit changes.
 
+export const responseIdSchema = z.string().meta({ format: "uuid" });
+
+export const responseTimeSchema = z.string().meta({ format: "date-time" });
+
 export const NO_CONTENT_RESPONSE = { 204: z.undefined().describe("No content") };
 
 /** Returns the `response` option of a route that sends something other than JSON. */

@@ -1,18 +1,18 @@
 import { z } from "zod";
-import { createPageSchema } from "../../lib/responses.js";
+import { createPageSchema, responseIdSchema, responseTimeSchema } from "../../lib/responses.js";
 
 const activityEntrySchema = z.object({
   sequence: z.int(),
   action: z.string(),
   details: z.record(z.string(), z.unknown()).describe("The keys depend on action"),
-  createdAt: z.iso.datetime(),
-  staffId: z.guid().nullable(),
+  createdAt: responseTimeSchema,
+  staffId: responseIdSchema.nullable(),
   staffName: z.string().nullable(),
 });
 
 const staffCorrectionsSchema = z.object({
   date: z.iso.date(),
-  staffId: z.guid(),
+  staffId: responseIdSchema,
   staffName: z.string(),
   standName: z.string().nullable(),
   salesMinor: z.int().describe("The charges or top-ups that the staff member booked"),

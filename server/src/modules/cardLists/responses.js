@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { responseIdSchema } from "../../lib/responses.js";
 
 const namedCardSchema = z.object({ uid: z.string(), label: z.string().nullable() });
 
@@ -9,7 +10,9 @@ export const cardRegistrationSchema = z.object({
 });
 
 export const cardComparisonSchema = z.object({
-  registeredCards: z.array(namedCardSchema.extend({ id: z.guid(), isUnusedSpare: z.boolean() })),
+  registeredCards: z.array(
+    namedCardSchema.extend({ id: responseIdSchema, isUnusedSpare: z.boolean() }),
+  ),
   sameLabelCards: z.array(namedCardSchema).describe("One other card for each label that is in use"),
 });
 

@@ -1,12 +1,12 @@
 import { HOLD_REASONS } from "@naqra/domain/cardLifecycle";
 import { languageSchema } from "@naqra/domain/schemas/fields";
 import { z } from "zod";
-import { createPageSchema } from "../../lib/responses.js";
+import { createPageSchema, responseIdSchema, responseTimeSchema } from "../../lib/responses.js";
 import { listedMovementSchema, redactedMovementSchema } from "../movements/responses.js";
 
 export const cardSchema = z.object({
-  id: z.guid(),
-  venueId: z.guid(),
+  id: responseIdSchema,
+  venueId: responseIdSchema,
   uid: z.string(),
   uidHash: z.string(),
   label: z.string().nullable(),
@@ -17,12 +17,12 @@ export const cardSchema = z.object({
   isDepositDue: z.boolean(),
   holderName: z.string().nullish().describe("Never sent to a stand"),
   holdReason: z.enum(HOLD_REASONS).nullable(),
-  returnedAt: z.iso.datetime().nullable(),
+  returnedAt: responseTimeSchema.nullable(),
   validUntil: z.iso.date().nullable(),
   termsAnswer: z.enum(["none", "accepted", "declined"]),
   termsLang: languageSchema.nullable(),
-  termsAt: z.iso.datetime().nullable(),
-  replacedBy: z.guid().nullable(),
+  termsAt: responseTimeSchema.nullable(),
+  replacedBy: responseIdSchema.nullable(),
   version: z.int(),
 });
 

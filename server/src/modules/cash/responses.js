@@ -1,35 +1,36 @@
 import { STAFF_ROLES } from "@naqra/domain/roles";
 import { cashEntryTypeSchema } from "@naqra/domain/schemas/cash";
 import { z } from "zod";
+import { responseIdSchema, responseTimeSchema } from "../../lib/responses.js";
 import { daySchema } from "../days/responses.js";
 
 const cashRecordSchema = z.object({
-  id: z.guid(),
-  dayId: z.guid(),
-  createdAt: z.iso.datetime(),
-  createdBy: z.guid(),
+  id: responseIdSchema,
+  dayId: responseIdSchema,
+  createdAt: responseTimeSchema,
+  createdBy: responseIdSchema,
   createdByName: z.string(),
 });
 
 export const cashEntrySchema = cashRecordSchema.extend({
-  staffId: z.guid().nullable(),
+  staffId: responseIdSchema.nullable(),
   type: cashEntryTypeSchema,
   amountMinor: z.int(),
   reason: z.string().nullable(),
-  countId: z.guid().nullable(),
+  countId: responseIdSchema.nullable(),
 });
 
 export const cashCountSchema = cashRecordSchema.extend({
-  staffId: z.guid(),
+  staffId: responseIdSchema,
   expectedMinor: z.int(),
   countedMinor: z.int(),
-  replacesCountId: z.guid().nullable(),
+  replacesCountId: responseIdSchema.nullable(),
 });
 
 const entryTotalsSchema = z.object({ cashInMinor: z.int(), cashOutMinor: z.int() });
 
 const drawerSchema = z.object({
-  staffId: z.guid(),
+  staffId: responseIdSchema,
   name: z.string(),
   role: z.enum(STAFF_ROLES),
   standName: z.string().nullable(),
@@ -53,7 +54,7 @@ const drawerSchema = z.object({
 });
 
 export const drawersSchema = z.object({
-  day: daySchema.pick({ date: true, status: true }).extend({ id: z.guid().nullable() }),
+  day: daySchema.pick({ date: true, status: true }).extend({ id: responseIdSchema.nullable() }),
   otherOpenDays: z.array(daySchema.pick({ id: true, date: true })),
   cashExpectedMinor: z.int(),
   office: entryTotalsSchema.extend({
@@ -65,14 +66,16 @@ export const drawersSchema = z.object({
   drawers: z.array(drawerSchema),
   unexplainedLateCash: z.array(
     z.object({
-      staffId: z.guid().nullable(),
+      staffId: responseIdSchema.nullable(),
       amountMinor: z.int(),
-      movementIds: z.array(z.guid()),
+      movementIds: z.array(responseIdSchema),
     }),
   ),
 });
 
 export const ownShiftsSchema = z.object({
-  openShifts: z.array(z.object({ dayId: z.guid(), date: z.iso.date(), shiftIndex: z.int() })),
+  openShifts: z.array(
+    z.object({ dayId: responseIdSchema, date: z.iso.date(), shiftIndex: z.int() }),
+  ),
   lastCount: cashCountSchema.nullable(),
 });

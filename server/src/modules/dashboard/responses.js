@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { responseTimeSchema } from "../../lib/responses.js";
 import { alertSchema } from "../alerts/responses.js";
 import { daySchema, dayTotalsSchema } from "../days/responses.js";
 import { listedMovementSchema } from "../movements/responses.js";
@@ -10,7 +11,7 @@ export const dashboardSchema = z.object({
   alerts: z.array(alertSchema),
   stands: z.array(standTotalsSchema),
   movements: z.array(listedMovementSchema),
-  hourlyCharges: z.array(z.object({ hourStart: z.iso.datetime(), chargedMinor: z.int() })),
+  hourlyCharges: z.array(z.object({ hourStart: responseTimeSchema, chargedMinor: z.int() })),
   lateMovementCount: z.int(),
   openDays: z.array(daySchema.pick({ id: true, date: true })),
   closedDays: z.array(daySchema.pick({ id: true, closedAt: true })),

@@ -1,6 +1,6 @@
 import { bankReportSchema } from "@naqra/domain/schemas/cash";
 import { z } from "zod";
-import { createPageSchema } from "../../lib/responses.js";
+import { createPageSchema, responseIdSchema, responseTimeSchema } from "../../lib/responses.js";
 import { alertSchema, cashVoidSchema } from "../alerts/responses.js";
 import { listedDeviceSchema } from "../devices/responses.js";
 import { salesTotalsSchema, standTotalsSchema } from "../stands/responses.js";
@@ -17,11 +17,11 @@ const unsyncedDeviceSchema = listedDeviceSchema
     lastStaffName: true,
   })
   .partial({ number: true, lastStaffName: true })
-  .extend({ revokedAt: z.iso.datetime().nullish(), lastStaffId: z.guid().nullish() });
+  .extend({ revokedAt: responseTimeSchema.nullish(), lastStaffId: responseIdSchema.nullish() });
 
 export const daySchema = z.object({
-  id: z.guid(),
-  venueId: z.guid(),
+  id: responseIdSchema,
+  venueId: responseIdSchema,
   date: z.iso.date(),
   dayNumber: z.int().describe("The position among the days of this date, from 1"),
   status: z.enum(["open", "closed"]),
@@ -30,8 +30,8 @@ export const daySchema = z.object({
   bankReports: z.array(bankReportSchema),
   skippedDevices: z.array(unsyncedDeviceSchema).nullable(),
   skippedDeviceCount: z.int(),
-  closedAt: z.iso.datetime().nullable(),
-  closedBy: z.guid().nullable(),
+  closedAt: responseTimeSchema.nullable(),
+  closedBy: responseIdSchema.nullable(),
   closedByName: z.string().nullable(),
 });
 
@@ -82,7 +82,7 @@ export const dayDetailsSchema = readinessSchema.extend({
   cashVoids: z.array(cashVoidSchema),
   stands: z.array(standTotalsSchema),
   cashByStaff: z.array(
-    z.object({ staffId: z.guid(), name: z.string(), cashExpectedMinor: z.int() }),
+    z.object({ staffId: responseIdSchema, name: z.string(), cashExpectedMinor: z.int() }),
   ),
   revokedDevices: z.array(unsyncedDeviceSchema),
 });

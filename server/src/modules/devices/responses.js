@@ -1,16 +1,17 @@
 import { z } from "zod";
+import { responseIdSchema, responseTimeSchema } from "../../lib/responses.js";
 import { DEVICE_ROLES } from "../../lib/routeOptions.js";
 
 export const deviceSchema = z.object({
-  id: z.guid(),
-  venueId: z.guid(),
-  standId: z.guid().nullable(),
+  id: responseIdSchema,
+  venueId: responseIdSchema,
+  standId: responseIdSchema.nullable(),
   role: z.enum(DEVICE_ROLES),
   number: z.int(),
   label: z.string(),
   appVersion: z.string(),
-  firstBoundAt: z.iso.datetime(),
-  lastSyncAt: z.iso.datetime().nullable(),
+  firstBoundAt: responseTimeSchema,
+  lastSyncAt: responseTimeSchema.nullable(),
   queuedOperationCount: z.int(),
 });
 

@@ -1,17 +1,17 @@
 import { MOVEMENT_TYPES } from "@naqra/domain/movementTypes";
 import { z } from "zod";
-import { createPageSchema } from "../../lib/responses.js";
+import { createPageSchema, responseIdSchema, responseTimeSchema } from "../../lib/responses.js";
 
 const saleItemSchema = z.object({ name: z.string(), amountMinor: z.int(), quantity: z.int() });
 
 export const movementSchema = z.object({
-  id: z.guid(),
-  venueId: z.guid(),
-  dayId: z.guid(),
-  cardId: z.guid(),
-  standId: z.guid().nullable(),
-  staffId: z.guid(),
-  deviceId: z.guid(),
+  id: responseIdSchema,
+  venueId: responseIdSchema,
+  dayId: responseIdSchema,
+  cardId: responseIdSchema,
+  standId: responseIdSchema.nullable(),
+  staffId: responseIdSchema,
+  deviceId: responseIdSchema,
   type: z.enum(MOVEMENT_TYPES),
   amountMinor: z.int(),
   balanceChangeMinor: z.int(),
@@ -21,13 +21,13 @@ export const movementSchema = z.object({
   note: z.string().nullable(),
   reason: z.string().nullable(),
   items: z.array(saleItemSchema).nullable(),
-  parentMovementId: z.guid().nullable(),
-  refMovementId: z.guid().nullable(),
-  correctedMovementId: z.guid().nullable(),
+  parentMovementId: responseIdSchema.nullable(),
+  refMovementId: responseIdSchema.nullable(),
+  correctedMovementId: responseIdSchema.nullable(),
   isCancel: z.boolean(),
-  createdAtDevice: z.iso.datetime(),
-  occurredAt: z.iso.datetime(),
-  receivedAt: z.iso.datetime(),
+  createdAtDevice: responseTimeSchema,
+  occurredAt: responseTimeSchema,
+  receivedAt: responseTimeSchema,
   offline: z.boolean(),
   isReceivedAfterClose: z.boolean(),
   isClockSetBack: z.boolean(),
@@ -56,11 +56,11 @@ export const managerMovementSchema = listedMovementSchema.extend({
   cardBalanceMinor: z.int(),
   cardPromoMinor: z.int(),
   heldDepositMinor: z.int().describe("The deposit of a top-up that its void would cancel"),
-  cardHeldAt: z.iso.datetime().nullable(),
-  cardReplacedAt: z.iso.datetime().nullable(),
+  cardHeldAt: responseTimeSchema.nullable(),
+  cardReplacedAt: responseTimeSchema.nullable(),
   cashPartMinor: z.int(),
   tipMinor: z.int(),
-  compensationId: z.guid().nullable(),
+  compensationId: responseIdSchema.nullable(),
   isDayOpen: z.boolean(),
   isReversible: z.boolean(),
 });

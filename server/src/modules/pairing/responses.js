@@ -1,20 +1,21 @@
 import { z } from "zod";
+import { responseIdSchema, responseTimeSchema } from "../../lib/responses.js";
 import { boundDeviceSchema } from "../devices/responses.js";
 import { standSchema } from "../stands/responses.js";
 import { venueSchema } from "../venues/responses.js";
 
 const pairingCodeRecordSchema = z.object({
-  id: z.guid(),
+  id: responseIdSchema,
   role: z.enum(["stand", "entrance"]),
-  standId: z.guid().nullable(),
+  standId: responseIdSchema.nullable(),
   standName: z.string().nullable(),
   codeSuffix: z.string().nullable(),
-  createdAt: z.iso.datetime(),
-  expiresAt: z.iso.datetime(),
+  createdAt: responseTimeSchema,
+  expiresAt: responseTimeSchema,
 });
 
 const usedPairingCodeSchema = pairingCodeRecordSchema.extend({
-  deviceId: z.guid(),
+  deviceId: responseIdSchema,
   deviceNumber: z.int(),
   deviceLabel: z.string(),
 });
@@ -36,7 +37,7 @@ export const pairingTargetSchema = z.object({
 });
 
 export const pairedDeviceSchema = boundDeviceSchema.extend({
-  firstStaffId: z.guid().optional(),
+  firstStaffId: responseIdSchema.optional(),
   earlierSetup: z
     .object({ standName: z.string(), staffName: z.string().nullable() })
     .optional()

@@ -1,8 +1,9 @@
 import { MOVEMENT_TYPES } from "@naqra/domain/movementTypes";
 import { z } from "zod";
+import { responseIdSchema } from "../../lib/responses.js";
 
 export const reviewGroupSchema = z.object({
-  standId: z.guid(),
+  standId: responseIdSchema,
   standName: z.string(),
   reviewReason: z.string(),
   type: z.enum(MOVEMENT_TYPES),

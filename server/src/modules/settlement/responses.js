@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { responseIdSchema } from "../../lib/responses.js";
 import { standEntrySchema } from "../standEntries/responses.js";
 import { listedStandSchema, salesTotalsSchema } from "../stands/responses.js";
 import { venueSchema } from "../venues/responses.js";
@@ -18,7 +19,7 @@ const accountSchema = earningsSchema.extend({
 });
 
 const settledDaySchema = earningsSchema.extend({
-  dayId: z.guid(),
+  dayId: responseIdSchema,
   date: z.iso.date(),
   commissionBasisPoints: z.int(),
 });
@@ -66,6 +67,6 @@ export const statementSchema = reportRangeSchema.extend({
   items: z.array(
     z.object({ name: z.string(), amountMinor: z.int(), quantity: z.int(), totalMinor: z.int() }),
   ),
-  tips: z.array(z.object({ staffId: z.guid(), name: z.string(), tipMinor: z.int() })),
+  tips: z.array(z.object({ staffId: responseIdSchema, name: z.string(), tipMinor: z.int() })),
   entries: z.array(standEntrySchema),
 });

@@ -1,10 +1,11 @@
 import { STAFF_ROLES } from "@naqra/domain/roles";
 import { z } from "zod";
+import { responseIdSchema } from "../../lib/responses.js";
 
 export const staffMemberSchema = z.object({
-  id: z.guid(),
-  venueId: z.guid(),
-  standId: z.guid().nullable(),
+  id: responseIdSchema,
+  venueId: responseIdSchema,
+  standId: responseIdSchema.nullable(),
   name: z.string(),
   role: z.enum(STAFF_ROLES),
   active: z.boolean(),

@@ -1,9 +1,10 @@
 import { PAYOUT_METHODS, STAND_ENTRY_TYPES } from "@naqra/domain/standAccount";
 import { z } from "zod";
+import { responseIdSchema, responseTimeSchema } from "../../lib/responses.js";
 
 export const standEntrySchema = z.object({
-  id: z.guid(),
-  standId: z.guid(),
+  id: responseIdSchema,
+  standId: responseIdSchema,
   date: z.iso.date(),
   type: z.enum(STAND_ENTRY_TYPES),
   amountMinor: z.int(),
@@ -11,10 +12,10 @@ export const standEntrySchema = z.object({
   reference: z.string().nullable(),
   reason: z.string().nullable(),
   isFromDayCash: z.boolean(),
-  createdAt: z.iso.datetime(),
+  createdAt: responseTimeSchema,
   createdByName: z.string(),
   isVoided: z.boolean(),
   voidReason: z.string().nullable(),
-  voidedAt: z.iso.datetime().nullable(),
+  voidedAt: responseTimeSchema.nullable(),
   voidedByName: z.string().nullable(),
 });

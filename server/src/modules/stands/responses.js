@@ -1,16 +1,17 @@
 import { standKindSchema } from "@naqra/domain/schemas/venue";
 import { z } from "zod";
+import { responseIdSchema, responseTimeSchema } from "../../lib/responses.js";
 import { listedMovementSchema } from "../movements/responses.js";
 import { staffMemberSchema } from "../staff/responses.js";
 
 const standFieldsSchema = z.object({
-  id: z.guid(),
-  venueId: z.guid(),
+  id: responseIdSchema,
+  venueId: responseIdSchema,
   name: z.string(),
   kind: standKindSchema,
   commissionBasisPoints: z.int(),
   archived: z.boolean(),
-  createdAt: z.iso.datetime(),
+  createdAt: responseTimeSchema,
 });
 
 export const listedStandSchema = standFieldsSchema.extend({
@@ -33,7 +34,7 @@ export const salesTotalsSchema = z.object({
 });
 
 export const standTotalsSchema = salesTotalsSchema.extend({
-  id: z.guid(),
+  id: responseIdSchema,
   name: z.string(),
   displayName: z.string(),
 });

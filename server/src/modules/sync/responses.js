@@ -1,6 +1,7 @@
 import { toCacheRow } from "@naqra/domain/cacheRow";
 import { mapValues } from "es-toolkit";
 import { z } from "zod";
+import { responseTimeSchema } from "../../lib/responses.js";
 import { cardSchema } from "../cards/responses.js";
 import { deviceSchema } from "../devices/responses.js";
 import { listedMovementSchema } from "../movements/responses.js";
@@ -30,7 +31,7 @@ const standDayMovementSchema = listedMovementSchema
   .extend({ chargedMinor: z.int(), cashPartMinor: z.int(), tipMinor: z.int() });
 
 const utcOffsetTransitionSchema = z.object({
-  startsAt: z.iso.datetime(),
+  startsAt: responseTimeSchema,
   utcOffsetMinutes: z.number(),
 });
 
@@ -49,6 +50,6 @@ export const syncResponseSchema = z.object({
   minimumAppVersion: z.string().nullable(),
   standDay: standDaySchema.extend({ movements: z.array(standDayMovementSchema) }).optional(),
   standDayHash: z.string().optional(),
-  serverTime: z.iso.datetime(),
+  serverTime: responseTimeSchema,
   utcOffsetMinutes: z.number(),
 });

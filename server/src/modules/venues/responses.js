@@ -1,9 +1,10 @@
 import { CURRENCIES } from "@naqra/domain/amount";
 import { VENUE_TYPES } from "@naqra/domain/schemas/venue";
 import { z } from "zod";
+import { responseIdSchema, responseTimeSchema } from "../../lib/responses.js";
 
 export const venueSchema = z.object({
-  id: z.guid(),
+  id: responseIdSchema,
   name: z.string(),
   type: z.enum(VENUE_TYPES),
   currency: z.enum(Object.keys(CURRENCIES)),
@@ -24,6 +25,6 @@ export const venueSchema = z.object({
   contactPhone: z.string().nullable(),
   bankTransferAlias: z.string().nullable(),
   isSuspended: z.boolean(),
-  cardCacheId: z.guid(),
-  createdAt: z.iso.datetime(),
+  cardCacheId: responseIdSchema,
+  createdAt: responseTimeSchema,
 });
