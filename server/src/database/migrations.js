@@ -1,7 +1,6 @@
 import { readdir } from "node:fs/promises";
 import { parse } from "node:path";
 import { fileURLToPath } from "node:url";
-import { runner } from "node-pg-migrate";
 import { acquireClient, queryRow, queryRows } from "./query.js";
 
 const MIGRATIONS_DIRECTORY = fileURLToPath(new URL("../../migrations", import.meta.url));
@@ -21,6 +20,8 @@ async function assertSupportedEncoding(pool) {
 
 /** Applies the pending migrations in one transaction and returns their names. */
 export async function applyMigrations(pool) {
+  // Imported here, so that a running server does not hold it in memory.
+  const { runner } = await import("node-pg-migrate");
   await assertSupportedEncoding(pool);
   const client = await acquireClient(pool);
   try {

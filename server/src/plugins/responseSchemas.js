@@ -18,18 +18,22 @@ const errorSchema = z
   .describe("An error");
 
 /** Applies to every response and error body that has a `card`. */
-async function omitHolderNameForStand({ caller }, _reply, body) {
+function omitHolderNameForStand(body, caller) {
   if (caller?.role !== "stand" || !body.card) return body;
   return { ...body, card: { ...body.card, holderName: undefined } };
 }
 
 /** Requires `schema.response` of each route, and sends only the fields that it lists. */
 export default fastifyPlugin(async function registerResponseSchemas(app) {
-  // Every route shares errorSchema, which is compiled once.
+  // A schema is compiled at its first use, which keeps the memory of rarely used routes free.
   const getSerializer = memoize(createSerializer);
-  app.setSerializerCompiler(({ schema }) => getSerializer(schema));
+  app.setSerializerCompiler(function createLazySerializer({ schema }) {
+    return (body) => getSerializer(schema)(body);
+  });
 
-  app.addHook("preSerialization", omitHolderNameForStand);
+  app.addHook("preSerialization", ({ caller }, _reply, body, done) => {
+    done(null, omitHolderNameForStand(body, caller));
+  });
 
   app.addHook("onRoute", (route) => {
     if (!route.schema?.response) {
