@@ -7,7 +7,6 @@ const TRANSPILED_PACKAGE_PREFIXES = [
   "@expo",
   "@sentry/react-native",
   "@shopify/flash-list",
-  "saxen",
   "standard-navigation",
 ];
 
