@@ -1,13 +1,10 @@
-import { setImmediate as waitForNextTurn } from "node:timers/promises";
 import { serializeOperation } from "@naqra/domain/schemas/operation";
-import { chunk } from "es-toolkit";
 import { ApiError } from "../errors.js";
 import { computeFingerprint } from "../lib/sha256.js";
 import { commitLedgerCommands } from "./commitLedgerCommands.js";
 
 const TARGET_BATCH_OPERATION_COUNT = 500;
 const MAX_WAITING_OPERATION_COUNT = 20_000;
-const RESOLVED_JOB_COUNT_PER_TURN = 8;
 
 /** Removes whole jobs from the front of `queue` until the batch reaches its target size. */
 function takeBatch(queue) {
@@ -23,17 +20,6 @@ function takeBatch(queue) {
 }
 
 /**
- * Resolves a few jobs in each turn of the event loop. The next batch's statements then do not wait
- * until all of this batch's responses are written.
- */
-async function resolveJobs(jobs, results) {
-  for (const turnJobs of chunk(jobs, RESOLVED_JOB_COUNT_PER_TURN)) {
-    await waitForNextTurn();
-    for (const job of turnJobs) job.resolve(results.splice(0, job.ledgerCommands.length));
-  }
-}
-
-/**
  * Group-commits operations. A job holds the operations of one HTTP request. Each venue has one
  * transaction in flight, and the jobs that arrive during it share the next transaction.
  */
@@ -44,7 +30,10 @@ export function createLedgerWriter({ pool, clock }) {
     try {
       const ledgerCommands = jobs.flatMap((job) => job.ledgerCommands);
       const results = await commitLedgerCommands({ pool, clock }, venueId, ledgerCommands);
-      resolveJobs(jobs, results);
+      // Deferred, so that PostgreSQL starts the next batch while this one's responses are written.
+      setImmediate(() => {
+        for (const job of jobs) job.resolve(results.splice(0, job.ledgerCommands.length));
+      });
     } catch (error) {
       if (jobs.length === 1 || error.code === "database_unavailable") {
         for (const job of jobs) job.reject(error);
