@@ -4,12 +4,33 @@ import { evaluateSignedInStaff } from "@naqra/domain/ledger/permission";
 import { idSchema } from "@naqra/domain/schemas/fields";
 import DataLoader from "dataloader";
 import fastifyPlugin from "fastify-plugin";
+import { LruMap } from "toad-cache";
 import { ApiError } from "../errors.js";
 import { findAccount } from "../modules/auth/repository.js";
 import { findActiveDevices, updateLastStaffId } from "../modules/devices/repository.js";
 import { findStaffMember } from "../modules/staff/repository.js";
 
 const READ_METHODS = ["GET", "HEAD"];
+const MAX_VERIFIED_TOKEN_COUNT = 5000;
+
+/** Checks the signature of each token once. The caller checks expiry and revocation every time. */
+function createTokenVerifier(jwt) {
+  const claimsByAuthorization = new LruMap(MAX_VERIFIED_TOKEN_COUNT);
+
+  function verifyNewToken(request) {
+    try {
+      const claims = jwt.verify(jwt.lookupToken(request));
+      claimsByAuthorization.set(request.headers.authorization, claims);
+      return claims;
+    } catch {
+      throw new ApiError("invalid_token");
+    }
+  }
+
+  return function verifyToken(request) {
+    return claimsByAuthorization.get(request.headers.authorization) ?? verifyNewToken(request);
+  };
+}
 
 /** Reads the device rows of concurrent requests in one query. No row is cached. */
 function createDeviceLoader(pool) {
@@ -32,17 +53,10 @@ export default fastifyPlugin(async function registerAuthentication(app, { pool, 
   await app.register(fastifyJwt, {
     secret: config.jwtSecret,
     // authenticateAccount checks the expiry against `clock`. Device tokens do not expire.
-    verify: { algorithms: ["HS256"], ignoreExpiration: true, cache: 5000 },
+    verify: { algorithms: ["HS256"], ignoreExpiration: true },
   });
+  const verifyToken = createTokenVerifier(app.jwt);
   const deviceLoader = createDeviceLoader(pool);
-
-  function verifyToken(request) {
-    try {
-      return app.jwt.verify(app.jwt.lookupToken(request));
-    } catch {
-      throw new ApiError("invalid_token");
-    }
-  }
 
   async function authenticateAccount(claims) {
     const account = await findAccount(pool, claims.accountId);
