@@ -52,8 +52,11 @@ export async function executeStatement(database, statement, values) {
 export async function queryRows(database, statement, values) {
   const { fields, rows } = await executeStatement(database, statement, values);
   const keys = fields.map((field) => toRecordKey(field.name));
-  return rows.map((row) => {
-    const record = {};
+  // V8 stores an object as a slow hash table when many keys are added to it one by one.
+  const emptyRecord = Object.fromEntries(keys.map((key) => [key, null]));
+  // The driver keeps `rows` reachable until the next full garbage collection, so it is emptied.
+  return rows.splice(0).map((row) => {
+    const record = { ...emptyRecord };
     keys.forEach((key, index) => {
       record[key] = row[index];
     });
