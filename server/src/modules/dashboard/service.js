@@ -25,7 +25,8 @@ function listHourlyCharges(hourGroups) {
     .sort((first, second) => first.hourStart.localeCompare(second.hourStart));
 }
 
-async function getTodayTotals(client, venueId, businessDate) {
+async function getTodayTotals(client, venue, businessDate) {
+  const venueId = venue.id;
   const days = await listDaysOfDate(client, venueId, businessDate);
   const dayIds = days.map(({ id }) => id);
   const [dayCash, hourGroups, stands, movements] = await Promise.all([
@@ -44,14 +45,15 @@ async function getTodayTotals(client, venueId, businessDate) {
     movements: movements.map((movement) => toDeviceMovement(movement, { role: "manager" })),
     hourlyCharges: listHourlyCharges(hourGroups),
     closedDays: days.filter(({ status }) => status === "closed"),
-    alerts: await loadDayAlerts(client, venueId, { dayIds, lateMovements: dayCash.lateMovements }),
+    alerts: await loadDayAlerts(client, venue, { days, lateMovements: dayCash.lateMovements }),
     lateMovementCount: sumBy(lateGroups, (group) => group.movementCount),
   };
 }
 
 export function getDashboard({ pool, clock }, venueId) {
   return readSnapshot(pool, async (client) => {
-    const businessDate = getVenueBusinessDate(await findVenue(client, venueId), clock.now());
+    const venue = await findVenue(client, venueId);
+    const businessDate = getVenueBusinessDate(venue, clock.now());
     const [
       todayTotals,
       openDays,
@@ -61,7 +63,7 @@ export function getDashboard({ pool, clock }, venueId) {
       hasCards,
       setupProgress,
     ] = await Promise.all([
-      getTodayTotals(client, venueId, businessDate),
+      getTodayTotals(client, venue, businessDate),
       listOpenDays(client, venueId),
       countPendingReviews(client, venueId),
       countSyncFailures(client, venueId),

@@ -1,14 +1,9 @@
 import { loadAlertMovements, loadAlerts } from "../alerts/loadAlerts.js";
-import { findVenue } from "../venues/repository.js";
 import { listRevokedDevices } from "./deviceReadiness.js";
-import { findDay } from "./repository.js";
 
 /** Returns the alerts of several days together, their revoked devices included. */
-export async function loadDayAlerts(client, venueId, { dayIds, lateMovements }) {
-  const [venue, ...days] = await Promise.all([
-    findVenue(client, venueId),
-    ...dayIds.map((dayId) => findDay(client, venueId, dayId)),
-  ]);
+export async function loadDayAlerts(client, venue, { days, lateMovements }) {
+  const dayIds = days.map(({ id }) => id);
   const [movements, ...deviceLists] = await Promise.all([
     loadAlertMovements(client, venue, dayIds),
     ...days.map((day) => listRevokedDevices(client, { venue, day })),

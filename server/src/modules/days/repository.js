@@ -64,13 +64,18 @@ export function listOpenDaysBefore(database, venueId, date) {
 export function listDaysOfDate(database, venueId, date) {
   return queryRows(
     database,
-    "SELECT id, status, closed_at FROM days WHERE venue_id = $1 AND date = $2 ORDER BY sequence",
+    `SELECT ${DAY_COLUMNS} FROM days WHERE venue_id = $1 AND date = $2 ORDER BY sequence`,
     [venueId, date],
   );
 }
 
 export async function listDayIdsOfDate(database, venueId, date) {
-  return (await listDaysOfDate(database, venueId, date)).map((day) => day.id);
+  const days = await queryRows(
+    database,
+    "SELECT id FROM days WHERE venue_id = $1 AND date = $2 ORDER BY sequence",
+    [venueId, date],
+  );
+  return days.map(({ id }) => id);
 }
 
 export function freezeCommissions(database, venueId, dayId) {
