@@ -8,6 +8,7 @@ import {
   createApiClient,
   createTestVenue,
   createVenueWithCard,
+  createVenueWithOverdraft,
   requireSuccess,
   setUpSharedServer,
 } from "../../support/server/index.js";
@@ -91,6 +92,39 @@ describe("a route", () => {
       assertError(response, 500, "internal_error");
     });
   }
+});
+
+describe("a movement's internal fields", async () => {
+  const INTERNAL_FIELD =
+    /"(sequence|fingerprint|reporting\w+|earliestAt|replacedCardId|previousCard|isBalanceRenewal)"/;
+  const { manager, entrance, stand, card, charge } = await createVenueWithOverdraft(server);
+
+  for (const [route, sendRequest] of [
+    ["POST /movements", () => entrance.sendTopup(card, 1)],
+    ["GET /movements", () => manager.get("/movements")],
+    ["GET /movements/:id", () => manager.get(`/movements/${charge.id}`)],
+    ["POST /movements/:id/accept", () => manager.post(`/movements/${charge.id}/accept`)],
+    ["a manager's GET /cards/:uid", () => manager.get(`/cards/${card.uid}`)],
+    ["a stand's GET /cards/:uid", () => stand.get(`/cards/${card.uid}`)],
+    ["GET /dashboard", () => manager.get("/dashboard")],
+    ["GET /stands/:id/today", () => stand.get(`/stands/${stand.standId}/today`)],
+    ["POST /sync", () => stand.post("/sync", { standDayHash: null })],
+  ]) {
+    test(`are omitted from ${route}`, async () => {
+      const json = JSON.stringify(await requireSuccess(sendRequest()));
+
+      assert.match(json, /"occurredAt"/);
+      assert.doesNotMatch(json, INTERNAL_FIELD);
+    });
+  }
+});
+
+test("POST /sync declares its charset", async () => {
+  const { stand } = await createTestVenue(server);
+
+  const { headers } = await stand.post("/sync", {});
+
+  assert.equal(headers["content-type"], "application/json; charset=utf-8");
 });
 
 test("GET /devices omits tokenVersion", async () => {

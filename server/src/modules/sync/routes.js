@@ -27,7 +27,7 @@ export default async function registerSyncRoutes(app) {
     schema: { body: syncRequestSchema, response: { 200: syncResponseSchema } },
     async handler({ context, caller, body }, reply) {
       const json = serializeSyncResponse(await syncDevice(context, caller, body));
-      return reply.type("application/json").send(json);
+      return reply.type("application/json; charset=utf-8").send(json);
     },
   });
 }
