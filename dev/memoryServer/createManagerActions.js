@@ -4,13 +4,13 @@ import { answerTerms, changeCardStatus } from "@naqra/domain/cardLifecycle";
 import { evaluateDayClosing, sumExpectedCash, sumTotalsWithCash } from "@naqra/domain/dayClosing";
 import { sumStandTotals } from "@naqra/domain/dayTotals";
 import { toStoredLateCash } from "@naqra/domain/lateCash";
-import { toPublicMovement } from "@naqra/domain/ledger/publicMovement";
 import { replaceCard } from "@naqra/domain/ledger/replaceCard";
 import { deleteSpareCard, returnCard } from "@naqra/domain/ledger/returnCard";
 import { writeOffCard } from "@naqra/domain/ledger/writeOffCard";
 import { MANAGER_COMPENSATION_TYPES } from "@naqra/domain/movementTypes";
 import { sumBy } from "es-toolkit";
 import { getDayCash } from "./createCashActions.js";
+import { toResponseMovement } from "./toResponseMovement.js";
 
 /** Returns what the `manager` device reads and changes, as direct calls without HTTP. */
 export function createManagerActions(state, manager) {
@@ -75,7 +75,7 @@ export function createManagerActions(state, manager) {
     listSyncFailures: () => [...state.syncFailuresByKey.values()],
 
     /** Returns the movements, oldest first. */
-    listMovements: () => movements.map(toPublicMovement),
+    listMovements: () => movements.map(toResponseMovement),
 
     /** Returns the days, oldest first. */
     listDays: () => [...ledger.days].sort((first, second) => first.date.localeCompare(second.date)),

@@ -3,10 +3,10 @@ import { sumStandTotals } from "@naqra/domain/dayTotals";
 import { isSyncFailure } from "@naqra/domain/ledger/applyOperation";
 import { isDeviceTimeBehind } from "@naqra/domain/ledger/bookingDay";
 import { isDeviceTimeAhead } from "@naqra/domain/ledger/earliestTime";
-import { toPublicMovement } from "@naqra/domain/ledger/publicMovement";
 import { operationSchema } from "@naqra/domain/schemas/operation";
 import { toStandDayMovements, STAND_DAY_MOVEMENT_COUNT } from "@naqra/domain/standDay";
 import { UTC_OFFSET_MINUTES } from "./createVenueState.js";
+import { toResponseMovement } from "./toResponseMovement.js";
 
 const CARD_HISTORY_LENGTH = 10;
 
@@ -21,14 +21,14 @@ function postMovement(state, caller, body) {
   const { movement, card } = result;
   if (!movement) return createErrorResponse(409, result.code, card);
   const status = result.status === "applied" ? 201 : 200;
-  return { status, body: { movement: toPublicMovement(movement), card } };
+  return { status, body: { movement: toResponseMovement(movement), card } };
 }
 
 function getCard({ ledger, movements }, uid) {
   const card = ledger.cardsByUid.get(uid);
   if (!card) return createErrorResponse(404, "unknown_card");
   const history = movements.filter(({ cardId }) => cardId === card.id).slice(-CARD_HISTORY_LENGTH);
-  return { status: 200, body: { card, movements: history.reverse().map(toPublicMovement) } };
+  return { status: 200, body: { card, movements: history.reverse().map(toResponseMovement) } };
 }
 
 function bookQueuedOperation(state, caller, operation) {
@@ -76,7 +76,7 @@ function getStandDayUpdate({ ledger, movements, clock }, { stand }, knownHash) {
   const totals = sumStandTotals(
     dayMovements.map((movement) => ({ ...movement, movementCount: 1 })),
   );
-  const latestMovements = dayMovements.slice(-STAND_DAY_MOVEMENT_COUNT).map(toPublicMovement);
+  const latestMovements = dayMovements.slice(-STAND_DAY_MOVEMENT_COUNT).map(toResponseMovement);
   const standDay = {
     businessDate,
     ...totals,

@@ -1,4 +1,4 @@
-import { toPublicMovement } from "@naqra/domain/ledger/publicMovement";
+import { addApiFields } from "@naqra/domain/ledger/addApiFields";
 import { MOVEMENT_TYPES } from "@naqra/domain/movementTypes";
 import {
   amountSchema,
@@ -75,7 +75,7 @@ export default async function registerMovementRoutes(app) {
       const { status, code, movement, card } = result;
       if (!movement) throw new ApiError(code, { card });
       reply.code(status === "applied" ? 201 : 200);
-      return { movement: toPublicMovement(movement), card };
+      return { movement: addApiFields(movement), card };
     },
   });
 

@@ -1,9 +1,9 @@
-import { toPublicMovement } from "@naqra/domain/ledger/publicMovement";
+import { addApiFields } from "@naqra/domain/ledger/addApiFields";
 import { formatCardName } from "@naqra/domain/uid";
 
-/** Returns what `device` may see of a movement row that has display fields. */
+/** Redacts a listed movement row for `device`. The response schema omits its internal fields. */
 export function toDeviceMovement(row, device) {
-  const { cardUid, cardLabel, ...movement } = toPublicMovement(row);
+  const { cardUid, cardLabel, ...movement } = addApiFields(row);
   const cardName = formatCardName({ uid: cardUid, label: cardLabel });
   if (device.role === "manager") return { ...movement, cardName, cardUid };
   if (movement.standId === device.standId) return { ...movement, cardName };

@@ -1,7 +1,7 @@
 import { getBalanceChangeMinor } from "../movementTypes.js";
 
-/** Returns a Movement with the fields that the API derives. Response schemas omit the internal ones. */
-export function toPublicMovement(movement) {
+/** Adds the derived fields to a Movement. Its internal fields remain, for a response schema to omit. */
+export function addApiFields(movement) {
   return {
     balanceChangeMinor: getBalanceChangeMinor(movement),
     ...movement,
