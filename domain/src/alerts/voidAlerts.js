@@ -1,4 +1,5 @@
 import { compact, groupBy, keyBy } from "es-toolkit";
+import { getMovementType, MOVEMENT_TYPES } from "../movementTypes.js";
 import { omitCompensated } from "./refundAlerts.js";
 
 // A void lowers expected cash, so a drawer balances whether or not the guest got the cash back. A
@@ -11,8 +12,14 @@ export const REENTRY_WINDOW_MS = 5 * 60_000;
 /** A guest could overlook a re-entry above this share of their payment. */
 const MAX_NOTICEABLE_REENTRY_SHARE = 0.5;
 
+/** The compensations that return a payment to the guest. */
+export const PAYMENT_VOID_TYPES = MOVEMENT_TYPES.filter((type) => {
+  const { isCompensation, to } = getMovementType(type);
+  return isCompensation && to === "tender";
+});
+
 function isPaymentVoid({ type }) {
-  return ["topup_void", "cash_part_void"].includes(type);
+  return PAYMENT_VOID_TYPES.includes(type);
 }
 
 export function isCashVoid(movement) {

@@ -1,3 +1,4 @@
+import { PAYMENT_VOID_TYPES } from "@naqra/domain/alerts/voidAlerts";
 import { queryRows } from "../../database/query.js";
 
 // Each statement narrows a day to the movements that can raise an alert, through a partial index.
@@ -56,7 +57,7 @@ export function listVoidedPaymentMovements(database, venueId, dayIds) {
     database,
     `WITH voids AS (
        SELECT ${COLUMNS} FROM movements
-       WHERE venue_id = $1 AND day_id = ANY($2) AND type IN ('topup_void', 'cash_part_void')
+       WHERE venue_id = $1 AND day_id = ANY($2) AND type = ANY($3)
      )
      SELECT * FROM voids
      UNION ALL
@@ -66,7 +67,7 @@ export function listVoidedPaymentMovements(database, venueId, dayIds) {
          SELECT card_id FROM movements
          WHERE venue_id = $1 AND id = ANY(ARRAY(SELECT ref_movement_id FROM voids))
        ))`,
-    [venueId, dayIds],
+    [venueId, dayIds, PAYMENT_VOID_TYPES],
   );
 }
 
