@@ -1,4 +1,5 @@
 import { sumBy } from "es-toolkit";
+import { getPaidBalanceMinor } from "./cardChecks.js";
 
 // An item is one line of a sale: { name, amountMinor, quantity }. `amountMinor` is the unit price.
 
@@ -22,6 +23,13 @@ export function getCardTotalMinor({ amountMinor, tipMinor }) {
 /** Returns everything that the guest pays in a `charge` operation: the sale and its tip. */
 export function getPaymentTotalMinor(operation) {
   return getSaleTotalMinor(operation) + (operation.tipMinor ?? 0);
+}
+
+/** Returns the top-up that `card` needs for a `charge` operation. Free credit cannot pay the tip. */
+export function getMissingMinor({ operation, card }) {
+  const missingMinor = getPaymentTotalMinor(operation) - card.balanceMinor;
+  if (!operation.tipMinor) return missingMinor;
+  return Math.max(missingMinor, operation.tipMinor - getPaidBalanceMinor(card));
 }
 
 /** Returns the fields of a `charge` that takes `balanceMinor` from the card and the rest in cash. */

@@ -1,13 +1,16 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
+import { DEVICE_COMPENSATION_TYPES } from "@naqra/domain/movementTypes";
 import {
   applyOperationToCard,
   canQueueOperation,
   evaluateOperation,
   getReviewReason,
   listMovements,
+  OPERATION_MODULES,
   toTargetMovement,
 } from "@naqra/domain/operations";
+import { getMissingMinor } from "@naqra/domain/saleItems";
 import { buildCard, NIGHT_VENUE } from "./support/testLedger.js";
 
 const TOPUP = { id: "topup", type: "topup", method: "cash", amountMinor: 5000 };
@@ -94,3 +97,23 @@ test("a refund cannot be queued", () => {
 test("listMovements throws for an unknown operation type", () => {
   assert.throws(() => listMovements(buildContext({ type: "voucher" })), /received voucher/);
 });
+
+test("a cancel can compensate each card operation of a stand or an entrance", () => {
+  const types = OPERATION_MODULES.filter(
+    ({ schema, onlineRoles }) =>
+      schema.shape.cardUid && onlineRoles.some((role) => role !== "manager"),
+  ).map(({ schema }) => schema.shape.type.value);
+
+  assert.deepEqual(new Set(types), new Set(Object.keys(DEVICE_COMPENSATION_TYPES)));
+});
+
+for (const [description, cardFields, expectedMinor] of [
+  ["the sale and its tip less the balance", { balanceMinor: 1000 }, 1500],
+  ["the tip less the paid balance", { balanceMinor: 5100, promoMinor: 5000 }, 400],
+]) {
+  test(`getMissingMinor returns ${description}`, () => {
+    const operation = { type: "charge", amountMinor: 2000, tipMinor: 500 };
+
+    assert.equal(getMissingMinor(buildContext(operation, cardFields)), expectedMinor);
+  });
+}

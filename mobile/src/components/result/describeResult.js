@@ -1,7 +1,8 @@
-import { getPaidBalanceMinor, isSplitAllowed } from "@naqra/domain/cardChecks";
+import { isSplitAllowed } from "@naqra/domain/cardChecks";
 import { TOPUP_COVERED_CODES } from "@naqra/domain/offlineAllowance";
 import {
   getCardTotalMinor,
+  getMissingMinor,
   getPaymentTotalMinor,
   getSaleTotalMinor,
 } from "@naqra/domain/saleItems";
@@ -32,13 +33,6 @@ const REFUSAL_ICONS = {
 
 function listTipRows({ tipMinor }, t) {
   return tipMinor > 0 ? [{ label: t("tip.included"), amountMinor: tipMinor }] : [];
-}
-
-/** Returns the top-up that `card` needs for a charge. Free credit cannot pay the tip. */
-function getMissingMinor({ operation, card }) {
-  const missingMinor = getPaymentTotalMinor(operation) - card.balanceMinor;
-  if (!operation.tipMinor) return missingMinor;
-  return Math.max(missingMinor, operation.tipMinor - getPaidBalanceMinor(card));
 }
 
 function describeCharge({ operation, card, isOffline }, { t, balanceRow }) {
