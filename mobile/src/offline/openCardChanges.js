@@ -1,4 +1,4 @@
-import { RequestError, StorageError } from "../lib/errors.js";
+import { AppError, RequestError, StorageError } from "../lib/errors.js";
 import { cacheCard } from "./localCard.js";
 import { openStoredValue } from "./openStoredValue.js";
 import { tryWrite } from "./tryWrite.js";
@@ -59,7 +59,7 @@ export function openCardChanges(state, { fileStorage, cardApi, submitOperation, 
    * and is booked first. The change stays listed when it has a refund or no outcome.
    */
   async function submitChange(change, refund = null) {
-    if (state.connectivity.isOffline()) throw new RequestError("no_connection");
+    if (state.connectivity.isOffline()) throw new AppError("no_connection");
     inFlightChange = { ...change, outcome: null, isRefundPending: refund !== null };
     try {
       if (!saveChanges()) throw new StorageError();

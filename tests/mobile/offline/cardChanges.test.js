@@ -11,8 +11,8 @@ const STATE = {
 
 let fileStorage, returnCard;
 
-function openChanges() {
-  return openCardChanges(STATE, { fileStorage, cardApi: { returnCard }, onChange() {} });
+function openChanges(state = STATE) {
+  return openCardChanges(state, { fileStorage, cardApi: { returnCard }, onChange() {} });
 }
 
 beforeEach(() => {
@@ -26,6 +26,14 @@ test("sends nothing when the change cannot be saved", async () => {
 
   await expect(cardChanges.submitChange(RETURN)).rejects.toMatchObject({ code: "storage_failed" });
   expect(returnCard).not.toHaveBeenCalled();
+});
+
+test("refuses a change with a local error while the device is offline", async () => {
+  const cardChanges = openChanges({ ...STATE, connectivity: { isOffline: () => true } });
+
+  const submission = cardChanges.submitChange(RETURN);
+
+  await expect(submission).rejects.toMatchObject({ name: "AppError", code: "no_connection" });
 });
 
 test("keeps a change without an outcome when it is dismissed", async () => {
