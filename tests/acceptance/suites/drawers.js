@@ -67,6 +67,16 @@ describe("Drawers", () => {
     expect((await getDrawers(venue.manager)).cashExpectedMinor).toBe(60_000);
   });
 
+  test("records a float whose optional reason is only U+200F", async () => {
+    const { venue } = await openDashboard();
+    await enterFloat("50");
+    await fillFields({ "Reason (optional)": "\u200F" });
+
+    await pressButton("Save");
+
+    expect((await getDrawers(venue.manager)).cashExpectedMinor).toBe(60_000);
+  });
+
   test("adds a forgotten float to the ended shift", async () => {
     const { venue } = await openDashboard();
     await endShift(venue.entrance, 60_000);

@@ -1,3 +1,4 @@
+import { normalizeText } from "@naqra/domain/text";
 import { useNavigation } from "@react-navigation/native";
 import { View } from "react-native";
 import { useFormatters } from "../../hooks/useFormatters.js";
@@ -21,7 +22,7 @@ export default function OrderSummary({ isBusy, style }) {
   const draft = useSale((sale) => sale.draft);
   const isDraftUnpaid = useSale((sale) => sale.isDraftUnpaid);
   const items = listOrderedItems(draft);
-  const note = draft.note.trim();
+  const note = normalizeText(draft.note);
 
   if (items.length === 0) {
     return (

@@ -1,4 +1,5 @@
 import { MAX_NOTE_LENGTH } from "@naqra/domain/limits";
+import { normalizeText } from "@naqra/domain/text";
 import CircleXIcon from "lucide-react-native/icons/circle-x";
 import PencilIcon from "lucide-react-native/icons/pencil";
 import { useState } from "react";
@@ -22,7 +23,7 @@ export default function SaleDetails({ hasPrices, isBusy }) {
   const setNote = useSale((sale) => sale.setNote);
   const clearSale = useSale((sale) => sale.clearSale);
   const [isEditingNote, setIsEditingNote] = useState(false);
-  const note = draft.note.trim();
+  const note = normalizeText(draft.note);
   const hasInput = Boolean(note || draft.amountText) || listOrderedItems(draft).length > 0;
   const noteButtonProps = {
     label: note || t("keypad.addNote"),

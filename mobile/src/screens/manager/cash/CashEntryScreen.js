@@ -2,6 +2,7 @@ import { zodResolver } from "@hookform/resolvers/zod";
 import { isSplitAllowed } from "@naqra/domain/cardChecks";
 import { MAX_REASON_LENGTH } from "@naqra/domain/limits";
 import { MAX_CASH_INTEGER_DIGITS, newCashEntrySchema } from "@naqra/domain/schemas/cash";
+import { normalizeText } from "@naqra/domain/text";
 import { partition } from "es-toolkit";
 import { useState } from "react";
 import { useController, useForm } from "react-hook-form";
@@ -30,7 +31,7 @@ const formSchema = z.object({
   amountMinor: newCashEntrySchema.shape.amountMinor,
   reason: z
     .string()
-    .transform((text) => text.trim() || null)
+    .transform((text) => normalizeText(text) || null)
     .pipe(newCashEntrySchema.shape.reason),
 });
 
