@@ -1,20 +1,20 @@
 // Each function takes the outcome of runEvent.
 import assert from "node:assert/strict";
 import { groupBy, mapValues, sumBy, union, uniq } from "es-toolkit";
-import { sumModelFigures } from "./sumModelFigures.js";
-import { sumWorkbookFigures } from "./sumWorkbookFigures.js";
+import { sumModelTotals } from "./sumModelTotals.js";
+import { sumWorkbookTotals } from "./sumWorkbookTotals.js";
 
-/** Returns the number of compared figures, and those in which workbook and model differ. */
+/** Returns the number of compared totals, and those in which workbook and model differ. */
 export function compareWorkbook({ model, sheets }) {
-  const modelFigures = sumModelFigures(model);
-  const workbookFigures = sumWorkbookFigures(sheets);
-  const comparisons = union(modelFigures.listNames(), workbookFigures.listNames()).map((name) => ({
+  const modelTotals = sumModelTotals(model);
+  const workbookTotals = sumWorkbookTotals(sheets);
+  const comparisons = union(modelTotals.listNames(), workbookTotals.listNames()).map((name) => ({
     name,
-    expected: modelFigures.getValue(name),
-    actual: workbookFigures.getValue(name),
+    expected: modelTotals.getValue(name),
+    actual: workbookTotals.getValue(name),
   }));
   return {
-    figureCount: comparisons.length,
+    totalCount: comparisons.length,
     differences: comparisons.filter(({ expected, actual }) => expected !== actual),
   };
 }

@@ -50,8 +50,8 @@ function printOutcome(outcome) {
 }
 
 function checkHonestOutcome(outcome) {
-  const { figureCount, differences } = compareWorkbook(outcome);
-  console.log(`\n${differences.length} of ${figureCount} figures differ from the model`);
+  const { totalCount, differences } = compareWorkbook(outcome);
+  console.log(`\n${differences.length} of ${totalCount} totals differ from the model`);
   assert.deepEqual(differences.slice(0, MAX_PRINTED_DIFFERENCE_COUNT), []);
   assertNothingOwed(outcome);
   assert.deepEqual(outcome.ledgerProblems, []);
@@ -78,7 +78,7 @@ function checkAlertRate(outcome) {
   console.log(`\n${rateText}`);
 }
 
-/** Runs the full honest market and a small dishonest one, and prints their figures. */
+/** Runs the full honest market and a small dishonest one, and prints their totals. */
 export async function rehearseEvent(seed) {
   const startedAtMs = performance.now();
   const getSeconds = () => Math.round((performance.now() - startedAtMs) / 1000);

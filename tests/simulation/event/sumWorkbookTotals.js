@@ -1,5 +1,5 @@
 import { pick } from "es-toolkit";
-import { createFigures } from "./createFigures.js";
+import { createTotals } from "./createTotals.js";
 
 const COUNT_COLUMNS = ["Expected cash", "Counted", "Difference"];
 const CASH_COLUMNS = ["Cash in", "Cash out", ...COUNT_COLUMNS];
@@ -59,19 +59,19 @@ function addMovement({ addValues }, row) {
   }
 }
 
-/** Returns the figures of `sheets`, under the names that sumModelFigures gives them. */
-export function sumWorkbookFigures(sheets) {
-  const figures = createFigures();
+/** Returns the totals of `sheets`, under the names that sumModelTotals gives them. */
+export function sumWorkbookTotals(sheets) {
+  const totals = createTotals();
 
   function addColumns(sheetName, keyColumns, valueColumns) {
     for (const row of sheets[sheetName]) {
       const path = [sheetName, ...keyColumns.map((column) => row[column])];
-      figures.addValues(path, pick(row, valueColumns));
+      totals.addValues(path, pick(row, valueColumns));
     }
   }
 
   for (const row of sheets.Reconciliation) {
-    figures.addValues(["Reconciliation"], { [row.Line]: row.Amount ?? row["For information"] });
+    totals.addValues(["Reconciliation"], { [row.Line]: row.Amount ?? row["For information"] });
   }
   addColumns("Days", ["Date"], DAY_COLUMNS);
   addColumns("Stands", ["Stand"], STAND_COLUMNS);
@@ -80,6 +80,6 @@ export function sumWorkbookFigures(sheets) {
   addColumns("Drawers", ["Date", "Drawer"], DRAWER_COLUMNS);
   addColumns("Cash records", ["Date", "Drawer"], ["Amount", ...COUNT_COLUMNS]);
   addColumns("Items", ["Stand", "Item"], ["Quantity", "Total"]);
-  for (const row of sheets.Movements) addMovement(figures, row);
-  return figures;
+  for (const row of sheets.Movements) addMovement(totals, row);
+  return totals;
 }

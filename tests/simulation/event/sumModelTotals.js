@@ -1,4 +1,4 @@
-import { createFigures } from "./createFigures.js";
+import { createTotals } from "./createTotals.js";
 
 const METHOD_LABELS = { cash: "Cash", terminal: "Terminal", bank_transfer: "Bank transfer" };
 const DRAWER_COLUMNS_BY_METHOD = {
@@ -86,12 +86,12 @@ function addVendor({ addValues }, { name, sales, payouts, getTotals }) {
   }
 }
 
-/** Returns the figures that the workbook must show, according to `model`. */
-export function sumModelFigures(model) {
-  const figures = createFigures();
-  for (const cashDay of model.cashDays) addCashDay(figures, cashDay);
-  for (const receipt of model.bankReceipts) addBankReceipt(figures, receipt);
-  for (const guest of model.guests) addGuest(figures, guest);
-  for (const vendor of model.vendors) addVendor(figures, vendor);
-  return figures;
+/** Returns the totals that the workbook must show, according to `model`. */
+export function sumModelTotals(model) {
+  const totals = createTotals();
+  for (const cashDay of model.cashDays) addCashDay(totals, cashDay);
+  for (const receipt of model.bankReceipts) addBankReceipt(totals, receipt);
+  for (const guest of model.guests) addGuest(totals, guest);
+  for (const vendor of model.vendors) addVendor(totals, vendor);
+  return totals;
 }
