@@ -7,7 +7,7 @@ import ScreenLayout from "../shell/ScreenLayout.js";
 import Panel from "../ui/Panel.js";
 import PillButton from "../ui/PillButton.js";
 
-/** The screen of a saved count. `children` follow its figures. */
+/** The screen of a saved count. `children` follow its amounts. */
 export default function CountResult({ count, staffName, children }) {
   const { expectedMinor, countedMinor, createdAt, createdByName } = count;
   const { t } = useLocale();
