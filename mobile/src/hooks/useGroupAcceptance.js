@@ -25,9 +25,14 @@ export function useGroupAcceptance() {
 
   async function confirmAcceptance(group) {
     const amount = formatAmountWithSymbol(group.amountMinor);
+    const paragraphs = [
+      describeGroup(group),
+      group.shortfallCount > 0 && t("review.groupShortfalls", { total: group.shortfallCount }),
+      t("review.acceptGroupMessage"),
+    ];
     const isConfirmed = await requestConfirmation({
       title: t("review.acceptGroupTitle", { count: group.movementCount, amount }),
-      message: `${describeGroup(group)}\n\n${t("review.acceptGroupMessage")}`,
+      message: paragraphs.filter(Boolean).join("\n\n"),
       confirmLabel: t("review.acceptGroupConfirm"),
     });
     if (isConfirmed) acceptance.runAction(group, showResult);

@@ -19,6 +19,7 @@ export function listVenueGroups(standGroups) {
     standName: null,
     standCount: groups.length,
     movementCount: countMovements(groups),
+    shortfallCount: sumBy(groups, (group) => group.shortfallCount),
     amountMinor: sumBy(groups, (group) => group.amountMinor),
     lastSequence: Math.max(...groups.map((group) => group.lastSequence)),
   }));

@@ -118,18 +118,35 @@ test.each([
   },
 );
 
-test("a charge that may be the previous guest's also shows its card's hold", async () => {
-  await venue.entrance.bookRefund(card, 1000);
-  await venue.entrance.post(`/cards/${card.id}/return`);
-  await setTime("2027-01-07T12:10:00Z");
-  await venue.entrance.bookTopup(card, 5000, { acceptedTermsLang: "en" });
-  await venue.holdCard(await venue.getCard(card));
+describe("a charge that may be the previous guest's", () => {
   const fields = { earliestAt: "2027-01-07T12:00:00.000Z" };
-  await venue.stand.syncOperations([await venue.stand.buildCharge(card, 500, fields)]);
+  const buildCharge = (amountMinor) => venue.stand.buildCharge(card, amountMinor, fields);
 
-  await openReview();
+  beforeEach(async () => {
+    await venue.entrance.bookRefund(card, 1000);
+    await venue.entrance.post(`/cards/${card.id}/return`);
+    await setTime("2027-01-07T12:10:00Z");
+    await venue.entrance.bookTopup(card, 5000, { acceptedTermsLang: "en" });
+  });
 
-  expect(screen).toShow(/^The card passed to a new guest/, /^Card put on hold: 15:10/);
+  test("also shows its card's hold", async () => {
+    await venue.holdCard(await venue.getCard(card));
+    await venue.stand.syncOperations([await buildCharge(500)]);
+
+    await openReview();
+
+    expect(screen).toShow(/^The card passed to a new guest/, /^Card put on hold: 15:10/);
+  });
+
+  test("shows its shortfall on the item and in its group's confirmation", async () => {
+    await venue.stand.syncOperations([await buildCharge(500), await buildCharge(6000)]);
+    await openReview();
+
+    await pressButton("Accept all (2)");
+
+    expect(screen).toShow(/It was 1\.500 JD short\.$/);
+    expect(screen).toShow(/balance didn't cover: 1\./);
+  });
 });
 
 test.each([

@@ -3,6 +3,7 @@ import { test } from "node:test";
 import {
   assertError,
   assertFields,
+  assertRecords,
   createApiClient,
   createVenueWithCard,
   DAY_MS,
@@ -90,6 +91,24 @@ test("a charge that may precede a return is reviewed on the next row when the cl
     cardId: nextCard.id,
     reviewReason: "card_reissued",
   });
+});
+
+test("shortfallMinor is the part of a card_reissued charge and its tip that was not covered", async () => {
+  const { venue, entrance, stand, nextCard, lastSyncAt } = await createVenueWithReissuedCard();
+  const { balanceMinor } = await venue.getCard(nextCard);
+  await stand.sendQueue([
+    stand.buildCharge(nextCard, balanceMinor - 200, { earliestAt: lastSyncAt }),
+    stand.buildCharge(nextCard, 500, { earliestAt: lastSyncAt, tipMinor: 100 }),
+    stand.buildCharge(nextCard, 700, { earliestAt: lastSyncAt }),
+  ]);
+
+  await entrance.bookTopup(nextCard, 5000);
+
+  assertRecords(await venue.listMovements("review=pending"), [
+    { shortfallMinor: 700 },
+    { shortfallMinor: 400 },
+    { shortfallMinor: 0 },
+  ]);
 });
 
 test("a card_reissued review names the replacement of the next guest's card", async () => {

@@ -13,6 +13,7 @@ import Notice from "../ui/Notice.js";
 import PillButton from "../ui/PillButton.js";
 import Typography from "../ui/Typography.js";
 import CardBlockTimes from "./CardBlockTimes.js";
+import ShortfallNotice from "./ShortfallNotice.js";
 
 /** One pending movement. `acceptance` is the result of useMovementAcceptance. */
 export default function ReviewItem({ movement, acceptance }) {
@@ -41,6 +42,7 @@ export default function ReviewItem({ movement, acceptance }) {
           message={t([`review.reasons.${reviewReason}`, "review.otherReason"])}
         />
       )}
+      <ShortfallNotice movement={movement} />
       {isCardBlocked && <CardBlockTimes movement={movement} />}
       <ListRow
         title={t("review.currentBalance", { name: movement.cardName })}

@@ -56,6 +56,9 @@ export const managerMovementSchema = listedMovementSchema.extend({
   cardBalanceMinor: z.int(),
   cardPromoMinor: z.int(),
   heldDepositMinor: z.int().describe("The deposit of a top-up that its void would cancel"),
+  shortfallMinor: z
+    .int()
+    .describe("The amount by which a card_reissued movement overdrew its card"),
   cardHeldAt: responseTimeSchema.nullable(),
   cardReplacedAt: responseTimeSchema.nullable(),
   cashPartMinor: z.int(),

@@ -8,6 +8,7 @@ import { listCurrentCards, listHistoryCardIds } from "../cards/repository.js";
 import { listOpenDays } from "../days/repository.js";
 import { findMovementDevices } from "../devices/repository.js";
 import { listCardBlockTimes } from "../reviews/cardHistory.js";
+import { listShortfalls } from "../reviews/shortfalls.js";
 import { findMovement, listMovements, listReferringMovements } from "./repository.js";
 import { resolveTimeRange } from "./timeRange.js";
 import { toDeviceMovement } from "./views.js";
@@ -16,12 +17,13 @@ import { toDeviceMovement } from "./views.js";
 async function addManagerDetails(database, { venueId, device }, rows) {
   const movementIds = rows.map((row) => row.id);
   const cardIds = rows.map((row) => row.cardId);
-  const [referringMovements, currentCards, openDays, blockTimes, devicesByMovementId] =
+  const [referringMovements, currentCards, openDays, blockTimes, shortfalls, devicesByMovementId] =
     await Promise.all([
       listReferringMovements(database, venueId, movementIds),
       listCurrentCards(database, cardIds),
       listOpenDays(database, venueId),
       listCardBlockTimes(database, venueId, rows),
+      listShortfalls(database, venueId, rows),
       findMovementDevices(database, venueId, movementIds),
     ]);
 
@@ -37,6 +39,7 @@ async function addManagerDetails(database, { venueId, device }, rows) {
       ...devicesByMovementId.get(row.id),
       cardBalanceMinor: card.balanceMinor,
       cardPromoMinor: card.promoMinor,
+      shortfallMinor: shortfalls[index],
       heldDepositMinor: deposit?.amountMinor ?? 0,
       cashPartMinor: parts.find(({ type }) => type === "cash_part")?.amountMinor ?? 0,
       tipMinor: parts.find(({ type }) => type === "tip" || type === "tip_void")?.amountMinor ?? 0,

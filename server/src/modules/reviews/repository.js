@@ -30,3 +30,31 @@ export function listGroupMovements(database, venueId, group) {
     values,
   );
 }
+
+export function listPendingReissuedMovements(database, venueId) {
+  return queryRows(
+    database,
+    `SELECT id, stand_id, review_reason, type FROM movements
+     WHERE venue_id = $1 AND review = 'pending' AND review_reason = 'card_reissued'`,
+    [venueId],
+  );
+}
+
+/**
+ * Sums the card's movements by type, up to and including each of `movementIds`. `isOwn` is true for
+ * that movement and its parts.
+ */
+export function listCardTotalsAtMovements(database, venueId, movementIds) {
+  return queryRows(
+    database,
+    `SELECT
+       target.id AS movement_id, movement.type, movement.sequence >= target.sequence AS is_own,
+       sum(movement.amount_minor)::bigint AS amount_minor
+     FROM movements AS target
+     JOIN movements AS movement ON movement.card_id = target.card_id
+       AND (movement.sequence <= target.sequence OR movement.parent_movement_id = target.id)
+     WHERE target.venue_id = $1 AND target.id = ANY ($2)
+     GROUP BY target.id, movement.type, is_own`,
+    [venueId, movementIds],
+  );
+}

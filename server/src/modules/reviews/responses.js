@@ -8,6 +8,7 @@ export const reviewGroupSchema = z.object({
   reviewReason: z.string(),
   type: z.enum(MOVEMENT_TYPES),
   movementCount: z.int(),
+  shortfallCount: z.int().describe("The number of its movements with a shortfallMinor above 0"),
   amountMinor: z.int(),
   lastSequence: z.int().describe("The position of the group's newest movement in the ledger"),
 });

@@ -2,9 +2,8 @@ import { MOVEMENT_TYPES } from "@naqra/domain/movementTypes";
 import { idSchema } from "@naqra/domain/schemas/fields";
 import { z } from "zod";
 import { codeSchema } from "../../lib/routeOptions.js";
-import { listReviewGroups } from "./repository.js";
 import { reviewGroupSchema } from "./responses.js";
-import { acceptReviewGroup } from "./service.js";
+import { acceptReviewGroup, getReviewGroups } from "./service.js";
 
 const acceptanceSchema = z.object({
   standId: idSchema.nullable().describe("Null for every stand"),
@@ -20,7 +19,7 @@ export default async function registerReviewRoutes(app) {
     config: { roles: ["manager"] },
     schema: { response: { 200: z.object({ reviewGroups: z.array(reviewGroupSchema) }) } },
     async handler({ context, caller }) {
-      return { reviewGroups: await listReviewGroups(context.pool, caller.venueId) };
+      return { reviewGroups: await getReviewGroups(context, caller) };
     },
   });
 

@@ -4,7 +4,27 @@ import { resolveReviews } from "../../ledger/saveChanges.js";
 import { runWithVenueLock } from "../../ledger/venueLock.js";
 import { insertActivityEntry } from "../activity/repository.js";
 import { findStand } from "../stands/repository.js";
-import { listGroupMovements } from "./repository.js";
+import {
+  listGroupMovements,
+  listPendingReissuedMovements,
+  listReviewGroups,
+} from "./repository.js";
+import { listShortfalls } from "./shortfalls.js";
+
+function isInGroup({ standId, reviewReason, type }, group) {
+  return standId === group.standId && reviewReason === group.reviewReason && type === group.type;
+}
+
+export async function getReviewGroups({ pool }, { venueId }) {
+  const groups = await listReviewGroups(pool, venueId);
+  const movements = await listPendingReissuedMovements(pool, venueId);
+  const shortfalls = await listShortfalls(pool, venueId, movements);
+  const shortMovements = movements.filter((_, index) => shortfalls[index] > 0);
+  return groups.map((group) => ({
+    ...group,
+    shortfallCount: shortMovements.filter((movement) => isInGroup(movement, group)).length,
+  }));
+}
 
 /**
  * Accepts exactly the reviews that the manager confirmed. Movements are booked under the venue

@@ -18,7 +18,7 @@ async function syncChargeOnReissuedCard(context, client, earliestAt) {
   const [charge] = buildCharges(REISSUED_CARD, 1);
   await client.submitOperation(charge);
   await context.manager.sendRequest("POST", `/cards/${card.id}/return`);
-  await issueCard(context, uid, 10_000);
+  await issueCard(context, uid, 2000);
   await client.syncOperations([{ ...charge, earliestAt }]);
 }
 

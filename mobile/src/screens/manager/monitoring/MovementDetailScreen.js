@@ -9,6 +9,7 @@ import ListRow from "../../../components/lists/ListRow.js";
 import MovementActions from "../../../components/movements/MovementActions.js";
 import MovementFields from "../../../components/movements/MovementFields.js";
 import CardBlockTimes from "../../../components/review/CardBlockTimes.js";
+import ShortfallNotice from "../../../components/review/ShortfallNotice.js";
 import ItemList from "../../../components/sale/ItemList.js";
 import ScreenLayout from "../../../components/shell/ScreenLayout.js";
 import Amount from "../../../components/ui/Amount.js";
@@ -46,6 +47,7 @@ export default function MovementDetailScreen({ navigation, route }) {
         {!isDayOpen && <Notice icon={LockIcon} message={t("movement.dayClosed")} />}
         {movement.isReceivedAfterClose && <Notice icon={ClockIcon} message={t("movement.late")} />}
         {movement.isClockSetBack && <Notice tone="warning" message={t("review.clockSetBack")} />}
+        <ShortfallNotice movement={movement} />
         {(movement.cardHeldAt || movement.cardReplacedAt) && <CardBlockTimes movement={movement} />}
         <Panel hasRows>
           <ListRow
