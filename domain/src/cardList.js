@@ -109,11 +109,12 @@ async function readCardList(options, progress) {
  * @param {number | null} [options.labelColumnIndex] Defaults to the likeliest column. Null selects
  *   no labels.
  * @param {(fraction: number) => void} [options.onProgress]
+ * @param {AbortSignal} [options.signal] Ends the parsing with the file error `aborted`.
  * @returns {Promise<CardList>}
  */
-export async function parseCardList({ onProgress, ...options }) {
+export async function parseCardList({ onProgress, signal, ...options }) {
   try {
-    return await readCardList(options, createProgress(onProgress));
+    return await readCardList(options, createProgress({ onProgress, signal }));
   } catch (error) {
     if (!(error instanceof CardListError)) throw error;
     return { cards: [], errors: [{ lineNumber: null, code: error.code }] };

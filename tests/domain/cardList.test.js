@@ -206,10 +206,10 @@ describe("a long list, on a clock that ends a time slice at every chunk,", () =>
   }));
   const text = longCards.map(({ uid, label }) => `${uid},"${label}"`).join("\n");
 
-  function parseInSlices(context, listText, onProgress) {
+  function parseInSlices(context, listText, onProgress, signal) {
     let timeMs = 0;
     context.mock.method(Date, "now", () => (timeMs += 1000));
-    return parseText(listText, { sampleUid: longCards.at(-1).uid, onProgress });
+    return parseText(listText, { sampleUid: longCards.at(-1).uid, onProgress, signal });
   }
 
   test("keeps the rows that span two chunks", async (context) => {
@@ -232,6 +232,16 @@ describe("a long list, on a clock that ends a time slice at every chunk,", () =>
       fractions.toSorted((first, second) => first - second),
     );
     assert.ok(fractions[0] < 0.1 && fractions.at(-1) > 0.9 && fractions.at(-1) <= 1);
+  });
+
+  test("stops at the first yield after its signal is aborted", async (context) => {
+    const abortController = new AbortController();
+    const onProgress = context.mock.fn(() => abortController.abort());
+
+    const { errors } = await parseInSlices(context, text, onProgress, abortController.signal);
+
+    assert.deepEqual(errors, [{ lineNumber: null, code: "aborted" }]);
+    assert.equal(onProgress.mock.callCount(), 1);
   });
 
   test("lets other tasks run before it finishes", async (context) => {

@@ -1,4 +1,5 @@
 import { delay } from "es-toolkit";
+import { CardListError } from "./errors.js";
 
 const TIME_SLICE_MS = 50;
 const ROWS_PER_CHUNK = 200;
@@ -6,14 +7,16 @@ const ROWS_PER_CHUNK = 200;
 /**
  * Tracks a long task. Once per time slice, `report(fraction)` calls `onProgress` and yields to the
  * event loop, so that the app can render. `reportBeforeBlocking(fraction)` always does so, and
- * waits for a whole slice. `createStage(start, end)` tracks a part of the task.
+ * waits for a whole slice. `createStage(start, end)` tracks a part of the task. Once `signal` is
+ * aborted, the next report that yields rejects.
  */
-export function createProgress(onProgress) {
+export function createProgress({ onProgress, signal }) {
   let sliceStartTimeMs = Date.now();
 
   async function endSlice(fraction, delayMs) {
     onProgress?.(fraction);
     await delay(delayMs);
+    if (signal?.aborted) throw new CardListError("aborted");
     sliceStartTimeMs = Date.now();
   }
 

@@ -9,9 +9,13 @@ import { useToast } from "./useToast.js";
  * Wraps a write. `runAction(input, onSuccess)` ignores calls while one is in flight, and shows a
  * failure as a toast unless `isErrorInline` is true. The queries under the key prefixes in
  * `invalidates` are refetched after a failure too, because a write without a response may apply.
- * `isResultUnknown` is true from such a write until the next success.
+ * `isResultUnknown` is true from such a write until the next success. Back navigation is blocked
+ * while the action is in flight, unless `allowsBack` is true.
  */
-export function useAction(performAction, { invalidates = [], isErrorInline = false } = {}) {
+export function useAction(
+  performAction,
+  { invalidates = [], isErrorInline = false, allowsBack = false } = {},
+) {
   const { queryClient, adapters } = useRuntime();
   const { describeError } = useFormatters();
   const showToast = useToast();
@@ -21,6 +25,7 @@ export function useAction(performAction, { invalidates = [], isErrorInline = fal
 
   const { mutate, isPending, error, variables, reset } = useMutation({
     mutationFn: (input) => performAction(input),
+    meta: { allowsBack },
     onSuccess: () => setIsResultUnknown(false),
     onError(actionError) {
       if (actionError.isResultUnknown) setIsResultUnknown(true);

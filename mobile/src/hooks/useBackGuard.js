@@ -6,7 +6,7 @@ import { BackHandler, Platform } from "react-native";
 /** Blocks the Android back button and the iOS swipe during a write. Returns true while it does. */
 export function useBackGuard() {
   const navigation = useNavigation();
-  const isBusy = useIsMutating() > 0;
+  const isBusy = useIsMutating({ predicate: ({ meta }) => !meta?.allowsBack }) > 0;
 
   useEffect(() => {
     if (!isBusy) return undefined;

@@ -1,12 +1,14 @@
 import { MAX_CARDS_PER_REQUEST } from "@naqra/domain/limits";
 import { chunk, sumBy } from "es-toolkit";
 import { READ_CONFIG } from "../lib/createApiClient.js";
+import { AppError } from "../lib/errors.js";
 
 /** Each method sends a list of any length, calls `onProgress(sentCount)`, and is safe to repeat. */
 export function createCardListApi(client) {
-  async function postInChunks({ path, items, buildBody, onProgress, config }) {
+  async function postInChunks({ path, items, buildBody, onProgress, config, signal }) {
     const responses = [];
     for (const chunkItems of chunk(items, MAX_CARDS_PER_REQUEST)) {
+      if (signal?.aborted) throw new AppError("request_cancelled");
       onProgress(responses.length * MAX_CARDS_PER_REQUEST);
       responses.push(await client.post(path, buildBody(chunkItems), config));
     }
@@ -14,7 +16,8 @@ export function createCardListApi(client) {
   }
 
   return {
-    async compareCards(items, onProgress) {
+    /** Rejects before its next request once `signal` is aborted. */
+    async compareCards(items, onProgress, signal) {
       const buildBody = (cards) => ({ cards });
       const responses = await postInChunks({
         path: "/cards/compare",
@@ -22,6 +25,7 @@ export function createCardListApi(client) {
         items,
         buildBody,
         onProgress,
+        signal,
       });
       return {
         registeredCards: responses.flatMap(({ registeredCards }) => registeredCards),

@@ -114,6 +114,17 @@ test("says that an .xlsx file is being read before the reading blocks the screen
   expect(screen).toShow("Reading the file", /^A large Excel file can take/);
 });
 
+test("Back cancels the reading of a file", async () => {
+  await pickWorkbook();
+  await tapCard({ uid: NEW_UIDS[0] });
+
+  await pressButton("Back");
+  await advanceTime(1000);
+
+  expect(screen).not.toShow("Reading the file");
+  expect(device.transport.requestPaths).not.toContain("/cards/compare");
+});
+
 test("previews an .xlsx file with its labels as they are displayed", async () => {
   await pickWorkbook();
 
