@@ -5,10 +5,10 @@ import { useRuntime } from "./useRuntime.js";
 const GUEST_RESULT_TYPES = ["topup", "refund"];
 
 /** Shows `result` directly above the home screen, so that leaving it returns there. */
-function showResult(navigation, result) {
+function showResult(navigation, result, { isRestored = false } = {}) {
   const isForGuest = !result.errorCode && GUEST_RESULT_TYPES.includes(result.operation.type);
   const [homeRoute] = navigation.getState().routes;
-  const resultRoute = { name: isForGuest ? "ShowGuest" : "Result", params: { result } };
+  const resultRoute = { name: isForGuest ? "ShowGuest" : "Result", params: { result, isRestored } };
   navigation.reset({ index: 1, routes: [homeRoute, resultRoute] });
 }
 
@@ -23,7 +23,9 @@ export function useResultNavigation() {
   useEffect(() => {
     const isOwnResult = ({ operation }) => operation.staffId === sessionStore.getState().staffId;
     const pendingResult = offlineClient.getPendingResult();
-    if (pendingResult && isOwnResult(pendingResult)) showResult(navigation, pendingResult);
+    if (pendingResult && isOwnResult(pendingResult)) {
+      showResult(navigation, pendingResult, { isRestored: true });
+    }
 
     return resultStore.subscribe(({ lastResult }, previousState) => {
       if (lastResult === previousState.lastResult) return;

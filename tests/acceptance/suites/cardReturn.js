@@ -105,8 +105,8 @@ describe("the return of a card with 10.000", () => {
       await restartAndUnlock();
     });
 
-    test("repeats the payout, and says that the return is unknown", () => {
-      expect(screen).toShow(PAYOUT_TEXT, UNKNOWN_TEXT);
+    test("repeats the payout as conditional, and says that the return is unknown", () => {
+      expect(screen).toShow("If you haven't yet, give the guest 10.000 JD in cash", UNKNOWN_TEXT);
     });
 
     test("is completed on reconnection", async () => {

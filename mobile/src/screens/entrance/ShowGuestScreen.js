@@ -27,7 +27,7 @@ import { useTheme } from "../../hooks/useTheme.js";
 
 export default function ShowGuestScreen({ navigation, route }) {
   const { statusBarStyle, styles } = useTheme(createStyles);
-  const { result } = route.params;
+  const { result, isRestored } = route.params;
   const { operation, card } = result;
   const { t } = useLocale();
   const { formatAmountWithSymbol } = useFormatters();
@@ -40,6 +40,8 @@ export default function ShowGuestScreen({ navigation, route }) {
   );
   const hasToast = useOverlay((overlay) => Boolean(overlay.toast));
   const amount = formatAmountWithSymbol(operation.amountMinor);
+  // The cash may have been paid before the restart or lock that interrupted this screen.
+  const payoutKey = isRestored && operation.method === "cash" ? "cashIfUnpaid" : operation.method;
   useBackGuard();
   useResultPresentation(result, {
     feedbackKind: "success",
@@ -85,7 +87,7 @@ export default function ShowGuestScreen({ navigation, route }) {
           <Notice
             tone="warning"
             icon={HandCoinsIcon}
-            message={t(`guest.payOut.${operation.method}`, { amount })}
+            message={t(`guest.payOut.${payoutKey}`, { amount })}
           />
         )}
         {cardReturn && <CardChangeNotice change={cardReturn} />}
