@@ -40,17 +40,28 @@ test("a correction retried after a lost response is booked once", async () => {
   expect(await venue.getBalance(card)).toBe(1500);
 });
 
-test("an edited retry after a lost response says that the first correction applies", async () => {
+async function submitEditedRetry() {
   await enterCorrection("5");
   await setNetworkMode("responses_lost");
   await pressButton("Confirm correction");
   await setNetworkMode("online");
   await fillFields({ Reason: "Paid less" });
-
   await pressButton("Confirm correction");
+}
+
+test("an edited retry after a lost response says that the first correction applies", async () => {
+  await submitEditedRetry();
 
   expect(screen).toShow(/^An earlier attempt was already saved/);
   expect(await venue.getBalance(card)).toBe(1500);
+});
+
+test("Back asks nothing once the first correction is known to be saved", async () => {
+  await submitEditedRetry();
+
+  await pressButton("Back");
+
+  expect(screen).toShow("This movement was taken back");
 });
 
 describe("the instruction to give cash back", () => {

@@ -152,7 +152,9 @@ export default function ImportCardsScreen({ navigation }) {
     return (
       <>
         <ErrorNotice error={writeAction.error} />
-        {writeAction.error && <Notice tone="warning" message={t("cardImport.interrupted")} />}
+        {writeAction.error && writeAction.sentCount > 0 && (
+          <Notice tone="warning" message={t("cardImport.interrupted")} />
+        )}
         <CardListPreview
           {...preview}
           onLabelColumnChange={(labelColumnIndex) => reloadPreview({ labelColumnIndex })}
