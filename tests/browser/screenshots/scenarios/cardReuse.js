@@ -23,6 +23,11 @@ function selectDeviceLanguage(device) {
   return device.pressControls(`languages.${device.language}`);
 }
 
+async function waitForCompactTermsText(device) {
+  await device.page.setViewportSize({ width: 320, height: 568 });
+  await device.waitForText("payment.offline.compactTerms.allowance");
+}
+
 /** Creates a venue with a deposit, an offline allowance and a card with free credit. */
 async function createDepositVenue(server, demoProfile) {
   const settings = {
@@ -81,7 +86,11 @@ export const CARD_REUSE_SCENARIO = {
       callControl("setNetworkMode", "airplane"),
     ),
     "terms-offline": runSteps(tapCard(SECOND_SPARE_CARD), selectDeviceLanguage),
-    "topup-offline": runSteps(pressControls("terms.accept"), typeDigits("50")),
+    "topup-offline": runSteps(
+      pressControls("terms.accept"),
+      typeDigits("50"),
+      waitForCompactTermsText,
+    ),
     "topup-offline-terminal": runSteps(
       pressControls("methods.terminal"),
       expectKeypadWithoutScrolling(),
