@@ -7,15 +7,17 @@ import { useToast } from "./useToast.js";
 
 /**
  * Wraps a write. `runAction(input, onSuccess)` ignores calls while one is in flight, and shows a
- * failure as a toast unless `isErrorInline` is true. The queries under the key prefixes in
- * `invalidates` are refetched after a failure too, because a write without a response may apply.
- * `isResultUnknown` is true from such a write until the next success. Back navigation is blocked
- * while the action is in flight, unless `allowsBack` is true.
+ * failure as a toast. `isResultUnknown` is true from a write without a response until the next
+ * success.
+ *
+ * @param {unknown[][]} [options.invalidates] The key prefixes of the queries to refetch, also after
+ *   a failure, because a write without a response may apply.
+ * @param {boolean} [options.isErrorInline] Omits the toast, because the caller renders `error`.
+ * @param {boolean} [options.isUnknownResultInline] The same, only for an unknown result.
+ * @param {boolean} [options.allowsBack] Keeps back navigation enabled while the action is in flight.
  */
-export function useAction(
-  performAction,
-  { invalidates = [], isErrorInline = false, allowsBack = false } = {},
-) {
+export function useAction(performAction, options = {}) {
+  const { invalidates = [], isErrorInline, isUnknownResultInline, allowsBack } = options;
   const { queryClient, adapters } = useRuntime();
   const { describeError } = useFormatters();
   const showToast = useToast();
@@ -32,7 +34,8 @@ export function useAction(
       if (!(actionError instanceof AppError)) {
         adapters.crashReporter.captureException(actionError);
       }
-      if (!isErrorInline) showToast(describeError(getErrorCode(actionError)), "danger");
+      if (isErrorInline || (isUnknownResultInline && actionError.isResultUnknown)) return;
+      showToast(describeError(getErrorCode(actionError)), "danger");
     },
     onSettled() {
       isInFlightRef.current = false;

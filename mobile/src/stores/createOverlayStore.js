@@ -6,7 +6,7 @@ export function createOverlayStore() {
     /** `{ message, tone }` */
     toast: null,
     toastHeight: 0,
-    /** `{ title, message, confirmLabel, isDestructive, resolve }` */
+    /** `{ title, message, confirmLabel, isDestructive, ownerId, resolve }` */
     confirmation: null,
     /** `{ byteCount, isComplete, cancel }` */
     download: null,
@@ -25,6 +25,9 @@ export function createOverlayStore() {
     answerConfirmation(isConfirmed) {
       get().confirmation?.resolve(isConfirmed);
       set({ confirmation: null });
+    },
+    cancelConfirmation(ownerId) {
+      if (get().confirmation?.ownerId === ownerId) get().answerConfirmation(false);
     },
 
     setDownload: (download) => set({ download }),

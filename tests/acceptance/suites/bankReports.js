@@ -1,4 +1,5 @@
 import {
+  advanceTime,
   doublePressButton,
   fillAmountField,
   openDashboard,
@@ -58,4 +59,22 @@ test("a close that is pressed twice and loses its response shows the stored tota
 
   expect(screen).toShow("Closed day");
   expect(screen).toShow(REPORT_LABEL, "20.000", "Shortage", "7.000");
+  expect(screen).not.toShow(/^No answer arrived|weren't saved/);
+});
+
+test("a close on another phone cancels the confirmation, and reports the unsaved total", async () => {
+  await fillAmountField(REPORT_LABEL, "20");
+  await pressButton("Close the day");
+
+  await venue.closeDay(dayId);
+  await advanceTime(2000);
+
+  expect(screen).toShow(/^The figures you entered weren't saved/, /^Closed by/);
+  expect(screen).not.toShow("Yes, close");
+});
+
+test("Back asks before it discards the count", async () => {
+  await pressButton("Back");
+
+  expect(screen).toShow("Leave without saving?");
 });

@@ -46,6 +46,16 @@ describe("End shift", () => {
     expect(screen).toShow(/^Hand the cash to the office/);
   });
 
+  test("says that a count was not saved when another phone counted first", async () => {
+    const { venue } = await openEntrance();
+    await openMenuItem("End shift");
+    await endShift(venue.entrance, 9000);
+
+    await saveCount("10");
+
+    expect(screen).toShow(/^Your count of 10\.000 JD wasn't saved/);
+  });
+
   test("offers no second count of an ended shift", async () => {
     const { venue } = await openEntrance();
     await endShift(venue.entrance, 10_000);

@@ -2,6 +2,7 @@ import { MAX_CASH_INTEGER_DIGITS } from "@naqra/domain/schemas/cash";
 import { useState } from "react";
 import { useConfirmation } from "../../hooks/useConfirmation.js";
 import { useFormatters } from "../../hooks/useFormatters.js";
+import { useFormGuard } from "../../hooks/useFormGuard.js";
 import { useLocale } from "../../hooks/useLocale.js";
 import AmountField from "../fields/AmountField.js";
 import ScreenLayout from "../shell/ScreenLayout.js";
@@ -15,6 +16,7 @@ export default function CountForm({ title, subtitle, creation, isBlocked, onSubm
   const { formatAmountWithSymbol } = useFormatters();
   const requestConfirmation = useConfirmation();
   const [countedMinor, setCountedMinor] = useState(null);
+  useFormGuard(countedMinor !== null, creation);
 
   async function confirmCount() {
     const isConfirmed = await requestConfirmation({

@@ -16,7 +16,7 @@ import DayBreakdown from "./DayBreakdown.js";
 import DevicesPanel from "./DevicesPanel.js";
 import ExpectedCashPanel from "./ExpectedCashPanel.js";
 
-export default function ClosedDay({ details }) {
+export default function ClosedDay({ details, hasUnsavedValues }) {
   const { day, totals } = details;
   const { t } = useLocale();
   const { formatTime, joinParts } = useFormatters();
@@ -36,6 +36,7 @@ export default function ClosedDay({ details }) {
         />
       }
     >
+      {hasUnsavedValues && <Notice tone="warning" message={t("day.valuesNotSaved")} />}
       <Notice
         icon={LockIcon}
         message={joinParts(

@@ -43,7 +43,7 @@ export default function EarlierDays({ summary, syncedSince, onRefresh }) {
     <ClosingFooter
       label={t("earlierDays.close")}
       blockingText={checks.blockingText}
-      isLoading={closing.isPending}
+      closing={closing}
       onPress={confirmClosing}
     />
   );

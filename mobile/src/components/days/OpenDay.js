@@ -1,10 +1,9 @@
 import { MAX_CASH_INTEGER_DIGITS } from "@naqra/domain/schemas/cash";
-import { useState } from "react";
 import { useDayClosing } from "../../hooks/queries/days.js";
-import { useBankReports } from "../../hooks/useBankReports.js";
 import { useClosingChecks } from "../../hooks/useClosingChecks.js";
 import { useConfirmation } from "../../hooks/useConfirmation.js";
 import { useDayName } from "../../hooks/useDayName.js";
+import { useFormGuard } from "../../hooks/useFormGuard.js";
 import { useFormatters } from "../../hooks/useFormatters.js";
 import { useLocale } from "../../hooks/useLocale.js";
 import AddedCashPrompt from "../cash/AddedCashPrompt.js";
@@ -19,17 +18,18 @@ import CommissionReminder from "./CommissionReminder.js";
 import DayBreakdown from "./DayBreakdown.js";
 import ExpectedCashPanel from "./ExpectedCashPanel.js";
 
-export default function OpenDay({ details, syncedSince, onRefresh }) {
+/** `form` is the result of `useClosingForm`. */
+export default function OpenDay({ details, form, syncedSince, onRefresh }) {
   const { day, totals } = details;
   const { t } = useLocale();
   const { formatDay, formatAmountWithSymbol, joinParts } = useFormatters();
   const requestConfirmation = useConfirmation();
   const closing = useDayClosing(day.id);
-  const [cashCountedMinor, setCashCountedMinor] = useState(null);
-  const { bankReports, differenceTexts, setReportedMinor } = useBankReports(totals);
+  const { cashCountedMinor, bankReports, differenceTexts } = form;
   const checks = useClosingChecks(details);
   const { numberText } = useDayName(day);
   const { cashExpectedMinor } = day;
+  useFormGuard(form.hasUnsavedValues, closing);
 
   async function confirmClosing() {
     const cashText = t("day.confirmMessage", {
@@ -57,7 +57,7 @@ export default function OpenDay({ details, syncedSince, onRefresh }) {
     <ClosingFooter
       label={t("day.close")}
       blockingText={checks.blockingText ?? (cashCountedMinor === null ? t("day.enterCount") : null)}
-      isLoading={closing.isPending}
+      closing={closing}
       onPress={confirmClosing}
     />
   );
@@ -76,7 +76,7 @@ export default function OpenDay({ details, syncedSince, onRefresh }) {
         size="headline"
         maxIntegerDigits={MAX_CASH_INTEGER_DIGITS}
         amountMinor={cashCountedMinor}
-        onChange={setCashCountedMinor}
+        onChange={form.setCashCountedMinor}
       />
       {cashCountedMinor !== null && (
         <CashDifference cashExpectedMinor={cashExpectedMinor} cashCountedMinor={cashCountedMinor} />
@@ -85,7 +85,7 @@ export default function OpenDay({ details, syncedSince, onRefresh }) {
       <AlertsPanel alerts={details.alerts} />
       <ShiftCountsPanel dayId={day.id} />
       <CommissionReminder standTotals={details.stands} />
-      <DayBreakdown details={details} bankReports={bankReports} onReport={setReportedMinor} />
+      <DayBreakdown details={details} bankReports={bankReports} onReport={form.setReportedMinor} />
     </ScreenLayout>
   );
 }

@@ -15,6 +15,7 @@ const CLOSING_QUERY_KEYS = [
   queryKeys.movements,
   queryKeys.settlement,
 ];
+const CLOSING_OPTIONS = { invalidates: CLOSING_QUERY_KEYS, isUnknownResultInline: true };
 
 /** Advances `request.syncedSince` on a screen that stayed open, since trade may have continued. */
 function limitSyncAge({ serverClock }, request) {
@@ -54,12 +55,14 @@ export function useDayDetails(dayId, syncedSince) {
   });
 }
 
+/** Caches the closed day for `useDayDetails`, because the refetch that follows can fail. */
 export function useDayClosing(dayId) {
-  const { services, offlineClient } = useRuntime();
-  return useAction(
-    (closing) => services.dayApi.closeDay(dayId, limitSyncAge(offlineClient, closing)),
-    { invalidates: CLOSING_QUERY_KEYS },
-  );
+  const { services, offlineClient, queryClient } = useRuntime();
+  return useAction(async (closing) => {
+    const { day } = await services.dayApi.closeDay(dayId, limitSyncAge(offlineClient, closing));
+    const queryKey = [...queryKeys.days, dayId, closing.syncedSince];
+    queryClient.setQueryData(queryKey, (details) => details && { ...details, day });
+  }, CLOSING_OPTIONS);
 }
 
 export function useEarlierDays(syncedSince) {
@@ -75,7 +78,7 @@ export function useEarlierDaysClosing() {
   const { services, offlineClient } = useRuntime();
   return useAction(
     (closing) => services.dayApi.closeEarlierDays(limitSyncAge(offlineClient, closing)),
-    { invalidates: CLOSING_QUERY_KEYS },
+    CLOSING_OPTIONS,
   );
 }
 

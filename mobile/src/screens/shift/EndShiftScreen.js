@@ -20,7 +20,7 @@ function getBlockingKey({ isOffline, queuedOperationCount }) {
 
 export default function EndShiftScreen({ navigation }) {
   const { t } = useLocale();
-  const { formatDay, joinParts } = useFormatters();
+  const { formatAmountWithSymbol, formatDay, joinParts } = useFormatters();
   const staffMember = useSignedInStaff();
   const blockingKey = useQueueStatus(getBlockingKey);
   const query = useOwnShifts();
@@ -43,9 +43,16 @@ export default function EndShiftScreen({ navigation }) {
 
   if (count) {
     const isSubmittedHere = Boolean(savedCount ?? creation.error);
+    const submittedMinor = creation.input?.countedMinor ?? count.countedMinor;
     const otherShift = openShifts.find(({ dayId }) => dayId !== count.dayId);
     return (
       <CountResult count={count} staffName={staffMember?.name}>
+        {submittedMinor !== count.countedMinor && (
+          <Notice
+            tone="warning"
+            message={t("shift.notSaved", { amount: formatAmountWithSymbol(submittedMinor) })}
+          />
+        )}
         {isSubmittedHere && staffMember?.role === "entrance" && (
           <Notice message={t("shift.handOver")} />
         )}

@@ -49,7 +49,7 @@ export const DRAWER_SCENARIOS = [
       "void-totals": runSteps(pressControls("common.back"), scrollToText("cashVoids.title")),
       voids: (device) => device.pressLiteral(device.profile.managerNames[0]),
       "closed-day": runSteps(
-        pressControls("common.back", "common.back", "days.statuses.closed"),
+        pressControls("common.back", "common.back", "discard.confirm", "days.statuses.closed"),
         scrollToText("totals.terminalTopups"),
       ),
     },
