@@ -6,8 +6,11 @@ import { bookOperation } from "./bookOperation.js";
 import { getEarliestTimestamp, isClockSetForward } from "./earliestTime.js";
 import { findCardAtTime, listCardMovements } from "./state.js";
 
-/** The reasons that a movement on a held card can have: `card_reissued` overrides every other. */
-export const HOLD_REVIEW_REASONS = ["card_on_hold", "card_reissued"];
+/** The review reason that overrides every other. */
+export const REISSUE_REVIEW_REASON = "card_reissued";
+
+/** The reasons that a movement on a held card can have. */
+export const HOLD_REVIEW_REASONS = ["card_on_hold", REISSUE_REVIEW_REASON];
 
 function hasReusedId(ledger, operation) {
   const ids = listOperationIds(operation);
@@ -54,7 +57,7 @@ export function applyCardOperation(ledger, ledgerCommand) {
     return { status: "rejected", code: "duplicate_slip", card: { ...card } };
   }
 
-  const reviewReason = mayBeEarlierGuest && !card.returnedAt ? "card_reissued" : null;
+  const reviewReason = mayBeEarlierGuest && !card.returnedAt ? REISSUE_REVIEW_REASON : null;
   const result = bookOperation(ledger, ledgerCommand, { card, reviewReason });
   if (result.movement?.type === "refund" && card.balanceMinor === 0) {
     ledger.changes.emptiedCardIds.push(card.id);

@@ -13,15 +13,14 @@ export function useOfflineTopupText({ acceptedTermsLang, isForGuest }) {
   const isCompact = useIsCompactScreen();
   const { offlineAllowanceMinor = 0 } = useVenue();
 
-  function getText(name) {
-    return isForGuest
-      ? t(`guest.offline.${name}`, { amount: formatGuestAmount(offlineAllowanceMinor) })
-      : t(`payment.offline.${name}`, { amount: formatAmountWithSymbol(offlineAllowanceMinor) });
-  }
+  const formatAmount = isForGuest ? formatGuestAmount : formatAmountWithSymbol;
+  const values = { amount: formatAmount(offlineAllowanceMinor) };
+  const getSentence = (name) =>
+    t(isForGuest ? `guest.offline.${name}` : `payment.offline.${name}`, values);
 
   const queueName = acceptedTermsLang ? "termsAndTopup" : "topup";
   const spendingName = offlineAllowanceMinor > 0 ? "allowance" : "spendableLater";
-  if (isCompact && !acceptedTermsLang) return getText(spendingName);
-  if (isCompact && !isForGuest) return getText(`compactTerms.${spendingName}`);
-  return `${getText(queueName)} ${getText(spendingName)}`;
+  if (isCompact && !acceptedTermsLang) return getSentence(spendingName);
+  if (isCompact && !isForGuest) return t(`payment.offline.compactTerms.${spendingName}`, values);
+  return `${getSentence(queueName)} ${getSentence(spendingName)}`;
 }

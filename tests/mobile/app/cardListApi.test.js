@@ -19,3 +19,17 @@ test("reports the number of sent items before each request", async () => {
 
   expect(onProgress.mock.calls).toEqual([[0], [MAX_CARDS_PER_REQUEST]]);
 });
+
+test("compareCards sends no further request once its signal is aborted", async () => {
+  const abortController = new AbortController();
+  const post = jest.fn(async () => abortController.abort());
+
+  const comparison = createCardListApi({ post }).compareCards(
+    CARD_IDS,
+    noop,
+    abortController.signal,
+  );
+
+  await expect(comparison).rejects.toMatchObject({ code: "request_cancelled" });
+  expect(post).toHaveBeenCalledTimes(1);
+});

@@ -1,4 +1,5 @@
 import { sumBalanceChanges } from "@naqra/domain/dayTotals";
+import { REISSUE_REVIEW_REASON } from "@naqra/domain/ledger/cardOperation";
 import { groupBy } from "es-toolkit";
 import { listCardTotalsAtMovements } from "./repository.js";
 
@@ -15,7 +16,7 @@ function getShortfallMinor(cardTotals) {
  */
 export async function listShortfalls(database, venueId, movements) {
   const movementIds = movements
-    .filter(({ reviewReason }) => reviewReason === "card_reissued")
+    .filter(({ reviewReason }) => reviewReason === REISSUE_REVIEW_REASON)
     .map(({ id }) => id);
   const totals =
     movementIds.length > 0 ? await listCardTotalsAtMovements(database, venueId, movementIds) : [];
