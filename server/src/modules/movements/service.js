@@ -1,5 +1,5 @@
 import { isPartCompensable } from "@naqra/domain/ledger/compensation";
-import { MANAGER_COMPENSATION_TYPES } from "@naqra/domain/movementTypes";
+import { getMovementType, MANAGER_COMPENSATION_TYPES } from "@naqra/domain/movementTypes";
 import { ApiError, requireRecord } from "../../errors.js";
 import { resolveReviews } from "../../ledger/saveChanges.js";
 import { runWithVenueLock } from "../../ledger/venueLock.js";
@@ -33,6 +33,7 @@ async function addManagerDetails(database, { venueId, device }, rows) {
     const isDayOpen = openDays.some((day) => day.id === row.dayId);
     const card = currentCards.find(({ originalId }) => originalId === row.cardId);
     const deposit = parts.find((part) => part.type === "deposit" && isPartCompensable(part, card));
+    const tip = parts.find(({ type }) => getMovementType(type).baseType === "tip");
     return {
       ...toDeviceMovement(row, device),
       ...blockTimes[index],
@@ -42,7 +43,7 @@ async function addManagerDetails(database, { venueId, device }, rows) {
       shortfallMinor: shortfalls[index],
       heldDepositMinor: deposit?.amountMinor ?? 0,
       cashPartMinor: parts.find(({ type }) => type === "cash_part")?.amountMinor ?? 0,
-      tipMinor: parts.find(({ type }) => type === "tip" || type === "tip_void")?.amountMinor ?? 0,
+      tipMinor: tip?.amountMinor ?? 0,
       compensationId: compensation?.id ?? null,
       isDayOpen,
       isReversible: row.type in MANAGER_COMPENSATION_TYPES && !compensation && isDayOpen,
