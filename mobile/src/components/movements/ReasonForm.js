@@ -1,12 +1,11 @@
 import { zodResolver } from "@hookform/resolvers/zod";
-import { MAX_REASON_LENGTH } from "@naqra/domain/limits";
 import { reasonSchema } from "@naqra/domain/schemas/fields";
 import { useForm } from "react-hook-form";
 import { z } from "zod";
 import { useLocale } from "../../hooks/useLocale.js";
 import { useManagerOperation } from "../../hooks/useManagerOperation.js";
 import { useTheme } from "../../hooks/useTheme.js";
-import FormField from "../fields/FormField.js";
+import ReasonField from "../fields/ReasonField.js";
 import ButtonRow from "../ui/ButtonRow.js";
 import Panel from "../ui/Panel.js";
 import PillButton from "../ui/PillButton.js";
@@ -39,14 +38,7 @@ export default function ReasonForm({
       <Typography variant="badge" color={colors.secondaryStrong}>
         {description}
       </Typography>
-      <FormField
-        control={control}
-        name="reason"
-        label={t("movement.reason")}
-        errorText={t("validation.reason")}
-        maxLength={MAX_REASON_LENGTH}
-        autoFocus
-      />
+      <ReasonField control={control} autoFocus />
       <ButtonRow>
         <PillButton
           variant="outline"

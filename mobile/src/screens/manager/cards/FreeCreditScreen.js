@@ -1,11 +1,10 @@
 import { zodResolver } from "@hookform/resolvers/zod";
-import { MAX_REASON_LENGTH } from "@naqra/domain/limits";
 import { amountSchema, reasonSchema } from "@naqra/domain/schemas/fields";
 import NfcIcon from "lucide-react-native/icons/nfc";
 import { useController, useForm } from "react-hook-form";
 import { z } from "zod";
 import AmountField from "../../../components/fields/AmountField.js";
-import FormField from "../../../components/fields/FormField.js";
+import ReasonField from "../../../components/fields/ReasonField.js";
 import ScreenLayout from "../../../components/shell/ScreenLayout.js";
 import SuspensionNotice from "../../../components/shell/SuspensionNotice.js";
 import OutdatedPhonesNotice from "../../../components/team/OutdatedPhonesNotice.js";
@@ -77,14 +76,7 @@ export default function FreeCreditScreen({ navigation }) {
             onChange={amountField.onChange}
           />
         )}
-        <FormField
-          control={control}
-          name="reason"
-          label={t("movement.reason")}
-          errorText={t("validation.reason")}
-          maxLength={MAX_REASON_LENGTH}
-          enterKeyHint="done"
-        />
+        <ReasonField control={control} enterKeyHint="done" />
       </Panel>
       <Notice message={t(`freeCredit.hints.${typeField.value}`)} />
       {isGrant && <OutdatedPhonesNotice featureVersion="1.1.0" />}

@@ -1,6 +1,5 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { isSplitAllowed } from "@naqra/domain/cardChecks";
-import { MAX_REASON_LENGTH } from "@naqra/domain/limits";
 import { MAX_CASH_INTEGER_DIGITS, newCashEntrySchema } from "@naqra/domain/schemas/cash";
 import { normalizeText } from "@naqra/domain/text";
 import { partition } from "es-toolkit";
@@ -8,7 +7,7 @@ import { useState } from "react";
 import { useController, useForm } from "react-hook-form";
 import { z } from "zod";
 import AmountField from "../../../components/fields/AmountField.js";
-import FormField from "../../../components/fields/FormField.js";
+import ReasonField from "../../../components/fields/ReasonField.js";
 import SelectField from "../../../components/fields/SelectField.js";
 import SwitchRow from "../../../components/fields/SwitchRow.js";
 import ScreenLayout from "../../../components/shell/ScreenLayout.js";
@@ -122,13 +121,7 @@ export default function CashEntryScreen({ route }) {
               amountMinor={amount.field.value}
               onChange={amount.field.onChange}
             />
-            <FormField
-              control={control}
-              name="reason"
-              label={t("cashEntry.reason")}
-              errorText={t("validation.reason")}
-              maxLength={MAX_REASON_LENGTH}
-            />
+            <ReasonField control={control} label={t("cashEntry.reason")} />
             {lastCount && (
               <SwitchRow
                 title={t("cashEntry.forEndedShift", { time: formatTime(lastCount.createdAt) })}

@@ -1,10 +1,9 @@
 import { zodResolver } from "@hookform/resolvers/zod";
-import { MAX_REASON_LENGTH } from "@naqra/domain/limits";
 import { reasonSchema } from "@naqra/domain/schemas/fields";
 import { useController, useForm } from "react-hook-form";
 import { z } from "zod";
 import AmountField from "../../../components/fields/AmountField.js";
-import FormField from "../../../components/fields/FormField.js";
+import ReasonField from "../../../components/fields/ReasonField.js";
 import ValueRow from "../../../components/lists/ValueRow.js";
 import ScreenLayout from "../../../components/shell/ScreenLayout.js";
 import ErrorNotice from "../../../components/ui/ErrorNotice.js";
@@ -80,13 +79,7 @@ export default function CorrectTopupScreen({ route }) {
           amountMinor={field.value}
           onChange={field.onChange}
         />
-        <FormField
-          control={control}
-          name="reason"
-          label={t("movement.reason")}
-          errorText={t("validation.reason")}
-          maxLength={MAX_REASON_LENGTH}
-        />
+        <ReasonField control={control} />
       </Panel>
       <Panel hasRows>
         <ValueRow label={t("correction.recorded")} amountMinor={movement.amountMinor} />

@@ -1,11 +1,10 @@
 import { zodResolver } from "@hookform/resolvers/zod";
-import { MAX_REASON_LENGTH } from "@naqra/domain/limits";
 import { MAX_CASH_INTEGER_DIGITS } from "@naqra/domain/schemas/cash";
 import { adjustmentSchema } from "@naqra/domain/schemas/standEntry";
 import StoreIcon from "lucide-react-native/icons/store";
 import { useController, useForm } from "react-hook-form";
 import AmountField from "../../../components/fields/AmountField.js";
-import FormField from "../../../components/fields/FormField.js";
+import ReasonField from "../../../components/fields/ReasonField.js";
 import ListRow from "../../../components/lists/ListRow.js";
 import ScreenLayout from "../../../components/shell/ScreenLayout.js";
 import ErrorNotice from "../../../components/ui/ErrorNotice.js";
@@ -70,14 +69,7 @@ export default function StandAdjustmentScreen({ route }) {
           amountMinor={amount.field.value}
           onChange={amount.field.onChange}
         />
-        <FormField
-          control={control}
-          name="reason"
-          label={t("movement.reason")}
-          hint={t("standEntry.reasonHint")}
-          errorText={t("validation.reason")}
-          maxLength={MAX_REASON_LENGTH}
-        />
+        <ReasonField control={control} hint={t("standEntry.reasonHint")} />
       </Panel>
     </ScreenLayout>
   );

@@ -1,7 +1,6 @@
-import { MAX_REASON_LENGTH } from "@naqra/domain/limits";
 import { reasonSchema } from "@naqra/domain/schemas/fields";
 import { z } from "zod";
-import FormField from "../../../components/fields/FormField.js";
+import ReasonField from "../../../components/fields/ReasonField.js";
 import ListRow from "../../../components/lists/ListRow.js";
 import StandEntryRow from "../../../components/settlement/StandEntryRow.js";
 import ScreenLayout from "../../../components/shell/ScreenLayout.js";
@@ -40,13 +39,10 @@ export default function VoidStandEntryScreen({ route }) {
         <StandEntryRow entry={entry} />
       </Panel>
       <Panel>
-        <FormField
+        <ReasonField
           control={form.control}
-          name="reason"
           label={t("standEntry.voidReason")}
           hint={t("standEntry.voidHint")}
-          errorText={t("validation.reason")}
-          maxLength={MAX_REASON_LENGTH}
         />
       </Panel>
       {entry.isFromDayCash && <Notice message={t("standEntry.voidReturnsCash")} />}
