@@ -6,6 +6,7 @@ import { StyleSheet, View } from "react-native";
 import { theme } from "../../constants/theme.js";
 import { useDeviceRole } from "../../hooks/useDeviceRole.js";
 import { useIosAnnouncement } from "../../hooks/useIosAnnouncement.js";
+import { useIsCompactScreen } from "../../hooks/useIsCompactScreen.js";
 import { useLocale } from "../../hooks/useLocale.js";
 import { useQueueStatus } from "../../hooks/useQueueStatus.js";
 import { useTheme } from "../../hooks/useTheme.js";
@@ -13,10 +14,15 @@ import Typography from "../ui/Typography.js";
 
 const BACK_ONLINE_DURATION_MS = 3000;
 
-function getOfflineMessage(t, { role, queuedOperationCount }) {
+function getOfflineMessage(t, { role, queuedOperationCount, isCompact }) {
   if (role === "manager") return t("connectivity.manager");
-  if (queuedOperationCount > 0) return t("connectivity.waiting", { count: queuedOperationCount });
-  return role === "entrance" ? t("connectivity.entrance") : t("connectivity.offline");
+  if (queuedOperationCount === 0) {
+    return role === "entrance" ? t("connectivity.entrance") : t("connectivity.offline");
+  }
+  // On a compact screen, the full text wraps and moves the keys below it.
+  return isCompact
+    ? t("connectivity.waitingShort", { total: queuedOperationCount })
+    : t("connectivity.waiting", { count: queuedOperationCount });
 }
 
 /** `offlineMessage` replaces the message of the device's role. */
@@ -24,6 +30,7 @@ export default function ConnectivityBar({ offlineMessage }) {
   const { tones } = useTheme();
   const { t } = useLocale();
   const role = useDeviceRole();
+  const isCompact = useIsCompactScreen();
   const isOffline = useQueueStatus((status) => status.isOffline);
   const isStorageFull = useQueueStatus((status) => status.isStorageFull);
   const queuedOperationCount = useQueueStatus((status) => status.queuedOperationCount);
@@ -33,7 +40,7 @@ export default function ConnectivityBar({ offlineMessage }) {
   const isFocused = useIsFocused();
   const message = isStorageFull
     ? t("errors.storage_failed")
-    : (offlineMessage ?? getOfflineMessage(t, { role, queuedOperationCount }));
+    : (offlineMessage ?? getOfflineMessage(t, { role, queuedOperationCount, isCompact }));
   useIosAnnouncement(role && isOffline && isFocused && message);
 
   useEffect(() => {

@@ -76,7 +76,8 @@ export const SALE_SCENARIO = {
       submitCharge(DEMO_CARDS.highBalance, "5"),
       waitForText("result.charged"),
     ),
-    "stand-day-offline": pressControls("result.nextSale", "standDay.title"),
+    "keypad-queued": runSteps(pressControls("result.nextSale"), expectKeypadWithoutScrolling()),
+    "stand-day-offline": pressControls("standDay.title"),
     "check-card-offline": runSteps(openScreen("checkCard.title"), tapCard(DEMO_CARDS.highBalance)),
     "settings-offline": openScreen("settings.title"),
     "back-online": runSteps(
