@@ -29,6 +29,8 @@ export async function runOnEachDisplay(device, callback) {
     await page.setViewportSize({ width, height });
     await device.waitUntilIdle();
     await page.evaluate(setFontScale, fontScale);
+    // Lists and toasts measure the scaled text in a later frame.
+    await device.waitUntilIdle();
     await callback(`${width}x${height}`);
     await page.evaluate(setFontScale, 1);
   }

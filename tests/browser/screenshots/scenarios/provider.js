@@ -34,7 +34,7 @@ export const PROVIDER_SCENARIOS = [
     steps: {
       suspended: suspendVenue,
       devices: runSteps(
-        executeSql("UPDATE devices SET app_version = '1.0.0' WHERE role <> 'manager'"),
+        executeSql("UPDATE devices SET app_version = '1.0.0' WHERE number = 1"),
         openScreen("team.title"),
       ),
       settings: runSteps(

@@ -110,10 +110,12 @@ export const SETTLEMENT_SCENARIOS = [
         pressControls("dateRange.presets.custom"),
         openPicker("dateRange.from"),
       ),
-      selection: runSteps(
+      rules: runSteps(
         pressControls("common.cancel"),
-        openScreen("settlement.title", "standEntry.actions.fee", "stands.selectAll"),
+        openScreen("settlement.title", "settlement.totals"),
+        scrollToText("settlement.rules"),
       ),
+      selection: pressControls("standEntry.actions.fee", "stands.selectAll"),
       fee: pressControls("standEntry.continue"),
       "archive-dialog": openScreen(
         "stands.title",
