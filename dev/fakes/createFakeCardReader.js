@@ -11,7 +11,7 @@ export const FAKE_READERS = {
 };
 
 /** The interval at which a card that is left on a reader is detected. */
-export const DETECTION_INTERVAL_MS = 250;
+const DETECTION_INTERVAL_MS = 250;
 
 const ERROR_CODE_BY_BLUETOOTH_STATUS = { off: "bluetooth_off", denied: "bluetooth_denied" };
 
