@@ -5,7 +5,8 @@ import { useVenue } from "./useVenue.js";
 
 /**
  * Says what an offline top-up waits for and when it can be spent, to staff or to the guest. A
- * compact screen omits that the top-up is queued, and shortens the staff's text about the terms.
+ * compact screen has room for the second sentence only, or for a shorter text that also tells staff
+ * of a queued acceptance. The guest has read that on Terms.
  */
 export function useOfflineTopupText({ acceptedTermsLang, isForGuest }) {
   const { t } = useLocale();
@@ -20,7 +21,7 @@ export function useOfflineTopupText({ acceptedTermsLang, isForGuest }) {
 
   const queueName = acceptedTermsLang ? "termsAndTopup" : "topup";
   const spendingName = offlineAllowanceMinor > 0 ? "allowance" : "spendableLater";
-  if (isCompact && !acceptedTermsLang) return getSentence(spendingName);
-  if (isCompact && !isForGuest) return t(`payment.offline.compactTerms.${spendingName}`, values);
-  return `${getSentence(queueName)} ${getSentence(spendingName)}`;
+  if (!isCompact) return `${getSentence(queueName)} ${getSentence(spendingName)}`;
+  if (isForGuest || !acceptedTermsLang) return getSentence(spendingName);
+  return t(`payment.offline.compactTerms.${spendingName}`, values);
 }
