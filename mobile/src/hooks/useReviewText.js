@@ -32,7 +32,7 @@ export function useReviewText() {
   }
 
   function getGroupStandName({ standName }) {
-    return formatStandName(standName) ?? t("review.allStands");
+    return formatStandName(standName) ?? t("review.allLocations");
   }
 
   function getReasonLabel({ reviewReason }) {

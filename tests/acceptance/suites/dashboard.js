@@ -136,7 +136,7 @@ describe("with a charge of 3.500", () => {
   });
 
   test.each([
-    { filter: "Stand: All", option: "Mulled Drinks", shown: "−3.500", hidden: "+10.000" },
+    { filter: "Location: All", option: "Mulled Drinks", shown: "−3.500", hidden: "+10.000" },
     { filter: "Type: All", option: "Top-up", shown: "+10.000", hidden: "−3.500" },
   ])("Movements filters by $option", async ({ filter, option, shown, hidden }) => {
     await pressButtons("Movements", filter, option);

@@ -106,13 +106,13 @@ describe("from a day's stand", () => {
   beforeEach(() => pressButtons("Close the day", "Mulled Drinks"));
 
   test("the day and the stand are shown as filters", () => {
-    expect(screen).toShow(/^Date: .*7 Jan/, "Stand: Mulled Drinks");
+    expect(screen).toShow(/^Date: .*7 Jan/, "Location: Mulled Drinks");
   });
 
   test("clearing one filter keeps the other", async () => {
-    await pressButton("Clear the filter: Stand");
+    await pressButton("Clear the filter: Location");
 
-    expect(screen).toShow(/^Date: .*7 Jan/, "Stand");
+    expect(screen).toShow(/^Date: .*7 Jan/, "Location");
     expect(listRowAmounts()).toHaveLength(3);
   });
 });

@@ -51,7 +51,7 @@ describe("the device of an archived stand", () => {
 
     await chargeCard(card, "3.5");
 
-    expect(screen).toShow(/This stand is archived/);
+    expect(screen).toShow(/This location is archived/);
     expect(await venue.getBalance(card)).toBe(10_000);
   });
 });

@@ -239,6 +239,6 @@ for (const sheetName of ["Drawers", "Movements"]) {
 
     const { rows } = readSheet(await getWorkbook(server, fixture.manager), sheetName);
 
-    assert.equal(rows[0].Stand, "Entrance");
+    assert.equal(rows[0].Location, "Entrance");
   });
 }

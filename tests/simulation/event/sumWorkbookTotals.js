@@ -52,7 +52,7 @@ function addMovement({ addValues }, row) {
   const kind = RECEIPT_KINDS_BY_TYPE[row.Type] ?? row.Type;
   addValues(["Movements", row.Date, row.Card], { [kind]: row["Change in card balances"] });
   if (kind === "sale" || kind === "tip") {
-    addValues(["Movements", row.Date, row.Stand], { [kind]: row.Amount });
+    addValues(["Movements", row.Date, row.Location], { [kind]: row.Amount });
   }
   if (row.Method === "Terminal" || row.Method === "Bank transfer") {
     addValues(["Movements", row.Date, row.Method], { [row["Slip reference"]]: row.Amount });

@@ -11,7 +11,7 @@ export default function MovementFields({ movement }) {
   const fields = [
     [t("movement.time"), formatTime(movement.occurredAt)],
     [t("movement.receivedOffline"), movement.offline && formatTime(movement.receivedAt)],
-    [t("movements.stand"), formatStandName(movement.standName)],
+    [t("movement.location"), formatStandName(movement.standName)],
     [t("movement.staff"), movement.staffName],
     [t("team.device"), joinParts(formatDeviceNumber(movement.deviceNumber), movement.deviceLabel)],
     [t("payment.method"), movement.method && t(`methods.${movement.method}`)],

@@ -89,7 +89,7 @@ function toDrawerRow(drawer, text) {
   return {
     ...totals,
     drawerName: drawer.name,
-    standName: text.formatStandName(drawer.standName),
+    locationName: text.formatStandName(drawer.standName),
     countedMinor: isCounted ? sumBy(shifts, (shift) => shift.countedMinor) : null,
     differenceMinor: isCounted ? sumShiftDifferences(drawer) : null,
     uncountedMinor: drawer.expectedMinor,
@@ -121,7 +121,7 @@ export function createDrawerSheet({ days }, text) {
     sheetKey: "drawers",
     columns: [
       ["drawerName", "text", 18],
-      ["standName", "text"],
+      ["locationName", "text"],
       ...EXPECTED_CASH_TERM_COLUMNS,
       ["cashPartMinor", "amount"],
       ...COUNT_COLUMNS,

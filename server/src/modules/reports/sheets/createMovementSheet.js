@@ -1,18 +1,13 @@
 import { getBalanceChangeMinor, getReportAmountMinor } from "@naqra/domain/movementTypes";
 import { formatCardName } from "@naqra/domain/uid";
 import { formatVenueTime } from "../../../lib/venueTime.js";
-import {
-  createSheet,
-  DAY_COLUMNS,
-  listDayTotals,
-  STAND_COLUMNS,
-  toDayCells,
-} from "./createSheet.js";
+import { createSheet, DAY_COLUMNS, listDayTotals, toDayCells } from "./createSheet.js";
 
 const COLUMNS = [
   ...DAY_COLUMNS,
   ["time", "time"],
-  ...STAND_COLUMNS,
+  ["locationName", "text", 26],
+  ["standNumber", "ordinal"],
   ["staffName", "text", 18],
   ["card", "text", 20],
   ["type", "text", 26],
@@ -35,7 +30,7 @@ export function createMovementSheet({ venue, days, standsById }, text, movementB
       id: movement.id,
       relatedId: movement.relatedId,
       time: formatVenueTime(venue, movement.occurredAt),
-      standName: text.formatStandName(movement.standName),
+      locationName: text.formatStandName(movement.standName),
       standNumber: standsById.get(movement.standId)?.number,
       staffName: movement.staffName,
       card: formatCardName({ uid: movement.cardUid, label: movement.cardLabel }),

@@ -75,6 +75,7 @@ export const ARABIC_TEXT = {
     balanceChangeMinor: "التغيّر في أرصدة البطاقات",
     closedAt: "وقت الإغلاق",
     closedByName: "أغلقه",
+    locationName: "الموقع",
     standName: "الكشك",
     standNumber: "رقم الكشك",
     chargeCount: "عدد المبيعات",

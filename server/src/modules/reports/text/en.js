@@ -74,6 +74,7 @@ export const ENGLISH_TEXT = {
     balanceChangeMinor: "Change in card balances",
     closedAt: "Closed at",
     closedByName: "Closed by",
+    locationName: "Location",
     standName: "Stand",
     standNumber: "Stand no.",
     chargeCount: "Sales",
