@@ -11,6 +11,7 @@ import ValueRow from "../lists/ValueRow.js";
 import ScreenLayout from "../shell/ScreenLayout.js";
 import Notice from "../ui/Notice.js";
 import PillButton from "../ui/PillButton.js";
+import BankComparisons from "./BankComparisons.js";
 import CashDifference from "./CashDifference.js";
 import DayBreakdown from "./DayBreakdown.js";
 import DevicesPanel from "./DevicesPanel.js";
@@ -54,10 +55,11 @@ export default function ClosedDay({ details, hasUnsavedValues }) {
           cashCountedMinor={day.cashCountedMinor}
         />
       )}
+      <BankComparisons details={details} bankReports={day.bankReports} />
       <AlertsPanel alerts={details.alerts} />
       <ShiftCountsPanel dayId={day.id} />
       <DevicesPanel title={t("day.skippedDevices")} devices={day.skippedDevices} />
-      <DayBreakdown details={details} bankReports={day.bankReports} />
+      <DayBreakdown details={details} />
     </ScreenLayout>
   );
 }

@@ -1,14 +1,11 @@
-import { BANK_METHODS, findBankReport } from "@naqra/domain/bankReports";
 import { useLocale } from "../../hooks/useLocale.js";
 import StandTotalsPanel from "../dashboard/StandTotalsPanel.js";
 import CollapsiblePanel from "../lists/CollapsiblePanel.js";
 import ValueRow from "../lists/ValueRow.js";
 import Panel from "../ui/Panel.js";
-import BankComparison from "./BankComparison.js";
 import CashVoidsPanel from "./CashVoidsPanel.js";
 
-/** `onReport(method, reportedMinor)` is omitted for a closed day. */
-export default function DayBreakdown({ details, bankReports, onReport }) {
+export default function DayBreakdown({ details }) {
   const { day, totals, stands, cashByStaff, cashVoids } = details;
   const { t } = useLocale();
   const standsWithCash = stands.filter((stand) => stand.cashPartMinor !== 0);
@@ -27,15 +24,6 @@ export default function DayBreakdown({ details, bankReports, onReport }) {
           <ValueRow label={t("totals.lateCash")} amountMinor={totals.lateCashMinor} />
         </Panel>
       )}
-      {BANK_METHODS.map((method) => (
-        <BankComparison
-          key={method}
-          details={details}
-          method={method}
-          reportedMinor={findBankReport({ bankReports }, method)?.reportedMinor}
-          onChange={onReport && ((reportedMinor) => onReport(method, reportedMinor))}
-        />
-      ))}
       <CollapsiblePanel
         title={t("day.splitCash")}
         records={standsWithCash}

@@ -11,6 +11,7 @@ import ShiftCountsPanel from "../cash/ShiftCountsPanel.js";
 import AlertsPanel from "../dashboard/AlertsPanel.js";
 import AmountField from "../fields/AmountField.js";
 import ScreenLayout from "../shell/ScreenLayout.js";
+import BankComparisons from "./BankComparisons.js";
 import CashDifference from "./CashDifference.js";
 import CloseReadiness from "./CloseReadiness.js";
 import ClosingFooter from "./ClosingFooter.js";
@@ -81,11 +82,16 @@ export default function OpenDay({ details, form, syncedSince, onRefresh }) {
       {cashCountedMinor !== null && (
         <CashDifference cashExpectedMinor={cashExpectedMinor} cashCountedMinor={cashCountedMinor} />
       )}
+      <BankComparisons
+        details={details}
+        bankReports={bankReports}
+        onReport={form.setReportedMinor}
+      />
       <CloseReadiness readiness={details} checks={checks} />
       <AlertsPanel alerts={details.alerts} />
       <ShiftCountsPanel dayId={day.id} />
       <CommissionReminder standTotals={details.stands} />
-      <DayBreakdown details={details} bankReports={bankReports} onReport={form.setReportedMinor} />
+      <DayBreakdown details={details} />
     </ScreenLayout>
   );
 }
