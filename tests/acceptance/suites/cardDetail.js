@@ -1,4 +1,5 @@
 import {
+  device,
   fillAmountField,
   fillFields,
   openDashboard,
@@ -8,6 +9,7 @@ import {
   pressButtons,
   screen,
   searchCards,
+  setNetworkMode,
   tapCard,
 } from "../support/index.js";
 
@@ -50,6 +52,25 @@ describe("a manager", () => {
     await pressButtons("Put on hold", "Disputed");
 
     expect(await venue.getCard(card)).toMatchObject({ status: "hold", holdReason: "disputed" });
+  });
+
+  test("is not warned about a hold that applied without a response", async () => {
+    await openCard(card);
+    device.transport.loseResponses(`/cards/${card.id}`);
+
+    await pressButtons("Put on hold", "Disputed");
+
+    expect(screen).toShow("Reactivate");
+    expect(screen).not.toShow(/isn't known/);
+  });
+
+  test("is warned about a hold that no lookup confirms", async () => {
+    await openCard(card);
+    await setNetworkMode("responses_lost");
+
+    await pressButtons("Put on hold", "Disputed");
+
+    expect(screen).toShow("Put on hold", /isn't known/);
   });
 
   test("pages back to the top-up of the card that was replaced", async () => {

@@ -11,6 +11,7 @@ export function createTransport() {
   const socketEvents = new EventEmitter();
   let pause = null;
   let droppedPath = null;
+  let lostResponsePath = null;
   let transformBody = (text) => text;
 
   async function sendRequest(config) {
@@ -20,6 +21,9 @@ export function createTransport() {
     newTasks.push(request);
     requestPaths.push(config.url);
     const response = await request;
+    if (config.url === lostResponsePath) {
+      throw new axios.AxiosError("Network Error", axios.AxiosError.ERR_NETWORK, config);
+    }
     if (pause?.matchesRequest(config)) await pause.promise;
     return { ...response, data: transformBody(response.data) };
   }
@@ -50,6 +54,11 @@ export function createTransport() {
     /** Requests to `path` never reach the server, and never end. */
     dropRequests(path) {
       droppedPath = path;
+    },
+
+    /** The server applies requests to `path`, but the app gets a network error. */
+    loseResponses(path) {
+      lostResponsePath = path;
     },
 
     /**

@@ -19,7 +19,7 @@ const formSchema = z.object({ label: labelSchema, holderName: labelSchema });
 export default function CardNamesForm({ card }) {
   const { t } = useLocale();
   const showToast = useToast();
-  const cardUpdate = useCardUpdate(card.id);
+  const cardUpdate = useCardUpdate(card);
   const {
     control,
     handleSubmit,

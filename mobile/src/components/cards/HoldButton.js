@@ -10,7 +10,7 @@ import PillButton from "../ui/PillButton.js";
 /** Asks for a hold reason, then holds an active card or changes the reason of a held one. */
 export default function HoldButton({ card }) {
   const { t } = useLocale();
-  const { runAction, isPending } = useCardUpdate(card.id);
+  const { runAction, isPending } = useCardUpdate(card);
   const [isDialogOpen, setIsDialogOpen] = useState(false);
   const isHeld = card.status === "hold";
 

@@ -52,11 +52,25 @@ export function useCardSearch(params, { isEnabled }) {
   });
 }
 
-export function useCardUpdate(cardId) {
+/** An update without a response succeeds when a lookup shows that `card` has the changes. */
+export function useCardUpdate(card) {
   const { cardApi } = useRuntime().services;
-  return useAction((changes) => cardApi.updateCard(cardId, changes), {
-    invalidates: [queryKeys.cards],
-  });
+
+  async function hasChanges(changes) {
+    const lookup = await cardApi.lookUpCard(card.uid, card.id).catch(ignoreAppError);
+    return Object.entries(changes).every(([name, value]) => lookup?.card[name] === value);
+  }
+
+  async function updateCard(changes) {
+    try {
+      await cardApi.updateCard(card.id, changes);
+    } catch (error) {
+      const isApplied = error.isResultUnknown && (await hasChanges(changes));
+      if (!isApplied) throw error;
+    }
+  }
+
+  return useAction(updateCard, { invalidates: [queryKeys.cards] });
 }
 
 /** Returns a function that stores the card of a write's response in its lookup and offline cache. */

@@ -17,7 +17,7 @@ export default function HolderNameScreen({ route }) {
   const { form, saveButtonProps } = useEditForm({
     schema: formSchema,
     defaultValues: { holderName: card.holderName ?? "" },
-    action: useCardUpdate(card.id),
+    action: useCardUpdate(card),
   });
 
   return (

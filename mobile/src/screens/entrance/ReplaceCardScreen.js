@@ -35,7 +35,7 @@ export default function ReplaceCardScreen({ navigation, route }) {
   const spareCheck = useSpareCardCheck();
   const replacement = useCardChange("replacement");
   const card = lookup.data?.card;
-  const cardUpdate = useCardUpdate(card?.id);
+  const cardUpdate = useCardUpdate(card);
   const isServerCard = Boolean(card?.id) && !isOffline;
 
   /** Entrance home reports an unknown result, for which `newCard` is null. */

@@ -20,7 +20,7 @@ export default function CardDetailScreen({ route, navigation }) {
   const { queryClient } = useRuntime();
   const lookup = useCardLookup(route.params.uid, route.params.cardId);
   const card = lookup.data?.card;
-  const cardUpdate = useCardUpdate(card?.id);
+  const cardUpdate = useCardUpdate(card);
 
   function refetchCard() {
     return Promise.all([

@@ -21,10 +21,10 @@ import { useRecordSearch } from "../../../hooks/useRecordSearch.js";
 const isSellerDrawer = ({ role }) => role === "seller";
 
 /** Split cash is outside the day's expected cash, so sellers follow a total of their own. */
-function groupRecords(records, allDrawers) {
+function groupRecords(records) {
   const [sellerRecords, otherRecords] = partition(records, isSellerDrawer);
   if (sellerRecords.length === 0) return otherRecords;
-  const expectedMinor = sumBy(allDrawers.filter(isSellerDrawer), (drawer) => drawer.expectedMinor);
+  const expectedMinor = sumBy(sellerRecords, (drawer) => drawer.expectedMinor);
   return [...otherRecords, { isSplitCashTotal: true, expectedMinor }, ...sellerRecords];
 }
 
@@ -43,6 +43,8 @@ export default function DrawersScreen({ navigation, route }) {
     ...data.drawers,
   ];
   const search = useRecordSearch(records, ({ name, standName }) => `${name} ${standName ?? ""}`);
+  // With the keyboard open, the split cash total would push the matches out of view.
+  const listedRecords = data && !search.isSearching ? groupRecords(records) : search.matches;
 
   function renderRecord(record) {
     if (record.isSplitCashTotal) return <SplitCashTotal amountMinor={record.expectedMinor} />;
@@ -89,7 +91,7 @@ export default function DrawersScreen({ navigation, route }) {
       hasList
     >
       <RecordList
-        query={{ ...query, data: data && groupRecords(search.matches, data.drawers) }}
+        query={{ ...query, data: listedRecords }}
         listHeader={header}
         getKey={getRecordKey}
         renderRecord={renderRecord}
