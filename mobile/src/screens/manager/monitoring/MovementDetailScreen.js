@@ -53,7 +53,7 @@ export default function MovementDetailScreen({ navigation, route }) {
           <ListRow
             icon={CreditCardIcon}
             title={t("card.name", { name: movement.cardName })}
-            subtitle={t("payment.balance", {
+            subtitle={t("movement.currentBalance", {
               amount: formatAmountWithSymbol(movement.cardBalanceMinor),
             })}
             onPress={() =>
