@@ -43,6 +43,18 @@ describe("Drawers", () => {
     );
   });
 
+  test("omits the total of split cash from search results", async () => {
+    const { venue, card } = await openDashboard({ type: "night" });
+    await venue.stand.bookCharge(card, 10_000, buildCashPart(2000));
+    await addNineCashiers(venue);
+    await pressButton("Drawers");
+
+    await fillFields({ "Search by name": "samir" });
+
+    expect(screen).toShow("Samir");
+    expect(screen).not.toShow("Split cash held at the outlets");
+  });
+
   test("filters ten drawers by name", async () => {
     const { venue } = await openDashboard();
     await addNineCashiers(venue);
