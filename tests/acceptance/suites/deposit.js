@@ -87,6 +87,12 @@ describe("Return card after a charge of 2.500", () => {
     expect(screen).toShow("To pay out", "7.500", "JD", "Balance", "6.500", "Card deposit", "1.000");
   });
 
+  test("names the dinar in full on the Arabic receipt", async () => {
+    await pressButtons("Confirm 7.500 JD", "العربية");
+
+    expect(screen).toShow("تم استرداد 7.500 دينار");
+  });
+
   test("pays the deposit back", async () => {
     await pressButton("Confirm 7.500 JD");
 

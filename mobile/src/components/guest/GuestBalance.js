@@ -12,7 +12,7 @@ import Typography from "../ui/Typography.js";
 export default function GuestBalance({ card, isOffline }) {
   const { secondaryStrong } = useTheme().colors;
   const { t } = useLocale();
-  const { formatDate, formatAmountWithSymbol, joinParts } = useFormatters();
+  const { formatDate, formatGuestAmount, joinParts } = useFormatters();
   const isCompact = useIsCompactScreen();
   const venue = useVenue();
   const businessDate = useBusinessDate();
@@ -28,8 +28,8 @@ export default function GuestBalance({ card, isOffline }) {
         {card.promoMinor > 0 && (
           <Typography variant="badge" color={secondaryStrong} isCentered>
             {joinParts(
-              t("card.refundablePart", { amount: formatAmountWithSymbol(refundableMinor) }),
-              t("card.freePart", { amount: formatAmountWithSymbol(card.promoMinor) }),
+              t("card.refundablePart", { amount: formatGuestAmount(refundableMinor) }),
+              t("card.freePart", { amount: formatGuestAmount(card.promoMinor) }),
             )}
           </Typography>
         )}

@@ -1,6 +1,7 @@
 import { getPaidBalanceMinor } from "@naqra/domain/cardChecks";
 import { StyleSheet } from "react-native";
 import { useFormatters } from "../../hooks/useFormatters.js";
+import { useIsCompactScreen } from "../../hooks/useIsCompactScreen.js";
 import { useLocale } from "../../hooks/useLocale.js";
 import { useTheme } from "../../hooks/useTheme.js";
 import ValueRow from "../lists/ValueRow.js";
@@ -12,7 +13,8 @@ export default function ReturnReceipt({ result: { operation, card } }) {
   const { amountMinor, depositMinor } = operation;
   const { colors } = useTheme();
   const { t } = useLocale();
-  const { formatAmountWithSymbol } = useFormatters();
+  const { formatGuestAmount } = useFormatters();
+  const isCompact = useIsCompactScreen();
   const balancePartMinor = amountMinor - depositMinor;
   const rows = [
     {
@@ -26,8 +28,8 @@ export default function ReturnReceipt({ result: { operation, card } }) {
 
   return (
     <>
-      <Typography variant="title" color={colors.primary} isCentered>
-        {t("guest.done.refund", { amount: formatAmountWithSymbol(amountMinor) })}
+      <Typography variant={isCompact ? "heading" : "title"} color={colors.primary} isCentered>
+        {t("guest.done.refund", { amount: formatGuestAmount(amountMinor) })}
       </Typography>
       <Panel hasRows style={styles.rows}>
         {rows.map((row) => (
