@@ -15,6 +15,7 @@ import { useCardLookup } from "../../hooks/queries/cards.js";
 import { useAmountInput } from "../../hooks/useAmountInput.js";
 import { useBusinessDate } from "../../hooks/useBusinessDate.js";
 import { useFormatters } from "../../hooks/useFormatters.js";
+import { useIsCompactScreen } from "../../hooks/useIsCompactScreen.js";
 import { useLocale } from "../../hooks/useLocale.js";
 import { useOfflineTopupText } from "../../hooks/useOfflineTopupText.js";
 import { useOperationSubmission } from "../../hooks/useOperationSubmission.js";
@@ -31,7 +32,8 @@ const TOPUP_PRESETS = { JOD: ["5", "10", "20", "50"], ILS: ["20", "50", "100", "
 export default function PaymentScreen({ route }) {
   const { type, card: initialCard, acceptedTermsLang } = route.params;
   const { t } = useLocale();
-  const { formatAmountWithSymbol, describeError, currencySymbol } = useFormatters();
+  const { formatNumber, formatAmountWithSymbol, describeError, currencySymbol } = useFormatters();
+  const isCompact = useIsCompactScreen();
   const venue = useVenue();
   const businessDate = useBusinessDate();
   const isOffline = useQueueStatus((status) => status.isOffline);
@@ -95,9 +97,11 @@ export default function PaymentScreen({ route }) {
   }
 
   const refusalText = getRefusalText();
+  // On a compact screen, the currency symbols do not fit beside the slip field.
+  const formatDetailAmount = isCompact ? formatNumber : formatAmountWithSymbol;
   const depositText = t("payment.depositDetail", {
-    deposit: formatAmountWithSymbol(depositMinor),
-    amount: formatAmountWithSymbol(Math.max(amountMinor - depositMinor, 0)),
+    deposit: formatDetailAmount(depositMinor),
+    amount: formatDetailAmount(Math.max(amountMinor - depositMinor, 0)),
   });
   const defaultRefundMethod = getDefaultRefundMethod({
     paymentTotals: lookup.data?.paymentTotals,
