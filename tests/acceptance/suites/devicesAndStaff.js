@@ -154,7 +154,7 @@ describe("Staff", () => {
 
     await fillFields({ Name: "samir" });
 
-    expect(screen).toShow(/^Someone else has this name \(Mulled Drinks\)/);
+    expect(screen).toShow(/^Someone else \(Mulled Drinks\) has this name/);
   });
 
   test("refuses to disable the last manager", async () => {

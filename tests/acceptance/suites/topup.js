@@ -37,6 +37,15 @@ describe("Entrance home", () => {
     expect(screen).toShow("Active", "10.000", "JD", "Valid until 6 February 2027");
   });
 
+  test("states an expired card's valid-until date in the past tense", async () => {
+    const { card } = await openEntrance();
+    await suspendApp(31 * DAY_MS);
+
+    await tapCard(card);
+
+    expect(screen).toShow("Expired", "10.000", "JD", "Was valid until 6 February 2027");
+  });
+
   test.each([
     ["another venue's card", UNKNOWN_CARD],
     ["a bank card", BANK_CARD],

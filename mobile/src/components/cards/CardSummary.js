@@ -1,3 +1,4 @@
+import { isCardExpired } from "@naqra/domain/cardChecks";
 import { getRefundableBalanceMinor } from "@naqra/domain/cardFunds";
 import { formatCardName } from "@naqra/domain/uid";
 import CalendarIcon from "lucide-react-native/icons/calendar";
@@ -44,6 +45,9 @@ export default function CardSummary({ card, replacementName, isOffline }) {
   const { formatDate, formatAmountWithSymbol } = useFormatters();
   const venue = useVenue();
   const businessDate = useBusinessDate();
+  const validityKey = isCardExpired(card, businessDate)
+    ? "card.wasValidUntilDate"
+    : "card.validUntilDate";
 
   function renderAmountLine(icon, textKey, amountMinor) {
     return (
@@ -91,7 +95,7 @@ export default function CardSummary({ card, replacementName, isOffline }) {
       {card.validUntil && card.status !== "replaced" && (
         <DetailLine
           icon={CalendarIcon}
-          text={t("card.validUntilDate", { date: formatDate(card.validUntil) })}
+          text={t(validityKey, { date: formatDate(card.validUntil) })}
         />
       )}
     </Panel>
