@@ -1,6 +1,7 @@
 import { changeStand } from "../../support/server/settlementActions.js";
 import {
   chargeCard,
+  getButton,
   getTotals,
   openDashboard,
   openMenuItem,
@@ -19,6 +20,15 @@ test("archived stands leave the list of active stands", async () => {
 
   expect(screen).toShow("Active", "Archived", "Main Gate");
   expect(screen).not.toShow("Mulled Drinks");
+});
+
+test("Archive stands is disabled when only an entrance is active", async () => {
+  const { venue } = await openDashboard();
+  await changeStand(venue, { archived: true });
+
+  await openMenuItem("Stands");
+
+  expect(getButton("Archive stands")).toBeDisabled();
 });
 
 test("a restored stand returns to the list", async () => {

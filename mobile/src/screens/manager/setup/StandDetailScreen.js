@@ -53,8 +53,8 @@ export default function StandDetailScreen({ navigation, route }) {
 
   return (
     <ScreenLayout
-      title={archived ? t("archive.archived") : t("stands.title")}
-      subtitle={displayName}
+      title={displayName}
+      subtitle={archived && t("archive.archived")}
       footer={<PillButton {...saveButtonProps} />}
     >
       {displayName !== name && <SharedNameNotice standId={id} />}

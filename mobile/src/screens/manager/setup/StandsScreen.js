@@ -22,6 +22,9 @@ export default function StandsScreen({ navigation }) {
   const query = useAllStands();
   const [isArchiveSelected, setIsArchiveSelected] = useState(false);
   const hasArchive = Boolean(query.data?.some(({ archived }) => archived));
+  const hasArchivableStand = query.data?.some(
+    ({ kind, archived }) => kind !== "entrance" && !archived,
+  );
   const stands = query.data?.filter(
     ({ archived }) => archived === (hasArchive && isArchiveSelected),
   );
@@ -60,6 +63,7 @@ export default function StandsScreen({ navigation }) {
             variant="outline"
             icon={ArchiveIcon}
             label={t("archive.many")}
+            isDisabled={!hasArchivableStand}
             onPress={() => navigation.navigate("ArchiveStands")}
           />
         </ButtonRow>
