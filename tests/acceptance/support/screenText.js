@@ -1,9 +1,10 @@
 import { screen } from "@testing-library/react-native";
 
-const DIRECTIONAL_ISOLATES = /[\u2068\u2069]/g;
+// The word joiner and the directional isolates.
+const FORMAT_CHARACTERS = /[\u2060\u2068\u2069]/g;
 
 export function normalizeScreenText(text) {
-  return text.replace(DIRECTIONAL_ISOLATES, "").replace(/\s/g, " ");
+  return text.replace(FORMAT_CHARACTERS, "").replace(/\s/g, " ");
 }
 
 function joinText(node) {

@@ -55,6 +55,8 @@ export default function HourlyChart({ hourlyCharges }) {
         height={height}
         rx={Math.min(8, barWidth / 3)}
         fill={fill}
+        // `tintBorder` alone has a contrast below 3:1 on `panel`.
+        stroke={colors.accent}
       />
     );
   }

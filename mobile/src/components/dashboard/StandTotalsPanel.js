@@ -13,17 +13,18 @@ export default function StandTotalsPanel({ stands, dayId }) {
   const navigation = useNavigation();
 
   function renderStand({ id, displayName, chargedMinor, chargeCount, cashPartMinor, tipMinor }) {
+    const salesLine = joinParts(
+      formatSaleCount(chargeCount),
+      cashPartMinor !== 0 &&
+        t("totals.splitCashAmount", { amount: formatAmountWithSymbol(cashPartMinor) }),
+    );
+    const tipLine = t("tip.total", { amount: formatAmountWithSymbol(tipMinor) });
     return (
       <ListRow
         key={id}
         icon={StoreIcon}
         title={displayName}
-        subtitle={joinParts(
-          formatSaleCount(chargeCount),
-          cashPartMinor !== 0 &&
-            t("totals.splitCashAmount", { amount: formatAmountWithSymbol(cashPartMinor) }),
-          tipMinor !== 0 && t("tip.total", { amount: formatAmountWithSymbol(tipMinor) }),
-        )}
+        subtitle={tipMinor === 0 ? salesLine : `${salesLine}\n${tipLine}`}
         endElement={<Amount amountMinor={chargedMinor} />}
         onPress={() => navigation.navigate("Movements", { standId: id, dayId })}
       />
