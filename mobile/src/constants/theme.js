@@ -95,6 +95,7 @@ export const theme = {
     gradient: ["#064E3B", "#7F1D1D"],
     foreground: WHITE,
     lights: ["#FDE68A", WHITE, "#FCA5A5"],
+    tree: "#34D399",
     wire: "rgba(255, 255, 255, 0.35)",
   },
   // One family per weight: on Android, fontWeight on a loaded font selects the system font.

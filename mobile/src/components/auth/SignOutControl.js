@@ -1,4 +1,5 @@
 import LogOutIcon from "lucide-react-native/icons/log-out";
+import { StyleSheet, View } from "react-native";
 import { useSignOut } from "../../hooks/queries/account.js";
 import { useConfirmation } from "../../hooks/useConfirmation.js";
 import { useLocale } from "../../hooks/useLocale.js";
@@ -6,6 +7,15 @@ import { useQueueStatus } from "../../hooks/useQueueStatus.js";
 import ErrorNotice from "../ui/ErrorNotice.js";
 import Notice from "../ui/Notice.js";
 import PillButton from "../ui/PillButton.js";
+
+function SignOutIcon(iconProps) {
+  const { isRtl } = useLocale();
+  return (
+    <View style={isRtl && styles.mirrored}>
+      <LogOutIcon {...iconProps} />
+    </View>
+  );
+}
 
 /** A locked device passes `credentialsForm`, which must hold the venue's email and password. */
 export default function SignOutControl({ credentialsForm }) {
@@ -33,7 +43,7 @@ export default function SignOutControl({ credentialsForm }) {
       <ErrorNotice error={signOut.error} />
       <PillButton
         variant="dangerOutline"
-        icon={LogOutIcon}
+        icon={SignOutIcon}
         label={t("settings.signOutDevice")}
         isDisabled={hasQueuedOperations}
         isLoading={signOut.isPending}
@@ -42,3 +52,5 @@ export default function SignOutControl({ credentialsForm }) {
     </>
   );
 }
+
+const styles = StyleSheet.create({ mirrored: { transform: [{ scaleX: -1 }] } });

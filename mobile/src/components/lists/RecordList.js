@@ -61,6 +61,7 @@ const styles = StyleSheet.create({
   header: {
     gap: theme.spacing.tight,
     paddingTop: theme.spacing.gap,
+    paddingBottom: 4,
     paddingHorizontal: theme.spacing.screen,
   },
   content: { paddingVertical: theme.spacing.gap, paddingHorizontal: theme.spacing.screen },

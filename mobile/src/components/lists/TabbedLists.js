@@ -15,5 +15,9 @@ export default function TabbedLists({ label, tabs, value, onChange }) {
 }
 
 const styles = StyleSheet.create({
-  tabs: { paddingTop: theme.spacing.gap, paddingHorizontal: theme.spacing.screen },
+  tabs: {
+    paddingTop: theme.spacing.gap,
+    paddingBottom: 4,
+    paddingHorizontal: theme.spacing.screen,
+  },
 });

@@ -4,6 +4,7 @@ import BanknoteIcon from "lucide-react-native/icons/banknote";
 import EraserIcon from "lucide-react-native/icons/eraser";
 import GiftIcon from "lucide-react-native/icons/gift";
 import HandCoinsIcon from "lucide-react-native/icons/hand-coins";
+import HeartIcon from "lucide-react-native/icons/heart";
 import PlusIcon from "lucide-react-native/icons/plus";
 import ReceiptTextIcon from "lucide-react-native/icons/receipt-text";
 import ShieldCheckIcon from "lucide-react-native/icons/shield-check";
@@ -20,6 +21,7 @@ import StatusPill from "../ui/StatusPill.js";
 
 const APPEARANCE_BY_TYPE = {
   charge: { icon: ShoppingBagIcon, tone: "neutral" },
+  tip: { icon: HeartIcon, tone: "neutral" },
   topup: { icon: PlusIcon, tone: "primary" },
   refund: { icon: HandCoinsIcon, tone: "info" },
   cash_part: { icon: BanknoteIcon, tone: "neutral" },

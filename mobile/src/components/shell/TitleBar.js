@@ -92,7 +92,13 @@ export default function TitleBar({
       {endElement}
       {isFestive && !endElement && (
         <View aria-hidden>
-          <TreePineIcon size={24} color={color} />
+          {/* An outline in the icon buttons' colour resembles a notification button. */}
+          <TreePineIcon
+            size={28}
+            color={theme.festive.tree}
+            fill={theme.festive.tree}
+            strokeWidth={1}
+          />
         </View>
       )}
       {isMenuOpen && <MenuPanel onClose={closeModals} />}

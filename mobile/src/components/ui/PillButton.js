@@ -49,7 +49,7 @@ export default function PillButton({
       isDisabled={isDisabled}
       onPress={onPress}
       style={[
-        selectStyles(styles, "button", { withIcon: Icon, large: isLarge }),
+        selectStyles(styles, "button", { padded: Icon || !isCompact, large: isLarge }),
         { backgroundColor: background, borderColor: border },
         style,
       ]}
@@ -82,7 +82,7 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: theme.radii.round,
   },
-  withIcon: { paddingHorizontal: theme.spacing.gap },
+  padded: { paddingHorizontal: theme.spacing.gap },
   large: { minHeight: sizes.mainAction, paddingHorizontal: theme.spacing.screen },
   label: { flexShrink: 1 },
 });

@@ -4,6 +4,7 @@ import { SELLING_STAND_KINDS } from "@naqra/domain/schemas/venue";
 import { useState } from "react";
 import { useForm } from "react-hook-form";
 import NewPinFields from "../../components/auth/NewPinFields.js";
+import FieldLayout from "../../components/fields/FieldLayout.js";
 import NameField from "../../components/fields/NameField.js";
 import ScreenLayout from "../../components/shell/ScreenLayout.js";
 import Panel from "../../components/ui/Panel.js";
@@ -80,15 +81,17 @@ export default function StandSetupScreen({ route }) {
       <Panel>
         {hasNameField && <NameField control={control} name="standName" label={t("stands.name")} />}
         {hasStandFields && venue?.type === "night" && (
-          <SegmentedControl
-            label={t("standSetup.kind")}
-            options={SELLING_STAND_KINDS.map((value) => ({
-              value,
-              label: t(`standKinds.${value}`),
-            }))}
-            value={kind}
-            onChange={setKind}
-          />
+          <FieldLayout label={t("standSetup.kind")}>
+            <SegmentedControl
+              label={t("standSetup.kind")}
+              options={SELLING_STAND_KINDS.map((value) => ({
+                value,
+                label: t(`standKinds.${value}`),
+              }))}
+              value={kind}
+              onChange={setKind}
+            />
+          </FieldLayout>
         )}
         <NameField control={control} name="staffName" label={t(`standSetup.staffNames.${role}`)} />
         <NewPinFields control={control} />

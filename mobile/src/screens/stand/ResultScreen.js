@@ -7,11 +7,13 @@ import ResultHeader from "../../components/result/ResultHeader.js";
 import ResultSummary from "../../components/result/ResultSummary.js";
 import UndoButton from "../../components/result/UndoButton.js";
 import PillButton from "../../components/ui/PillButton.js";
+import { selectStyles } from "../../components/ui/selectStyles.js";
 import Touchable from "../../components/ui/Touchable.js";
 import { theme } from "../../constants/theme.js";
 import { useAutoDismissal } from "../../hooks/useAutoDismissal.js";
 import { useBackGuard } from "../../hooks/useBackGuard.js";
 import { useFormatters } from "../../hooks/useFormatters.js";
+import { useIsShortScreen } from "../../hooks/useIsShortScreen.js";
 import { useLocale } from "../../hooks/useLocale.js";
 import { useOperationSubmission } from "../../hooks/useOperationSubmission.js";
 import { usePreferences } from "../../hooks/usePreferences.js";
@@ -29,6 +31,7 @@ export default function ResultScreen({ navigation, route }) {
   const { t } = useLocale();
   const { formatAmountWithSymbol, describeError } = useFormatters();
   const insets = useSafeAreaInsets();
+  const isShortScreen = useIsShortScreen();
   const venue = useVenue();
   const isQuickSale = usePreferences((preferences) => preferences.isQuickSale);
   const staffId = useSession((session) => session.staffId);
@@ -97,7 +100,7 @@ export default function ResultScreen({ navigation, route }) {
           <ResultSummary description={visibleDescription} />
         </Touchable>
       </ScrollView>
-      <View style={styles.actions}>
+      <View style={selectStyles(styles, "actions", { shortActions: isShortScreen })}>
         <RefusalActions
           result={result}
           description={visibleDescription}
@@ -122,5 +125,6 @@ const styles = StyleSheet.create({
   screen: { flex: 1 },
   scrollContent: { flexGrow: 1 },
   body: { flexGrow: 1, paddingBottom: theme.spacing.tight, paddingHorizontal: 24 },
-  actions: { gap: 4, paddingHorizontal: 24, paddingBottom: 4 },
+  actions: { gap: theme.spacing.gap, paddingHorizontal: 24, paddingBottom: 4 },
+  shortActions: { gap: 4 },
 });

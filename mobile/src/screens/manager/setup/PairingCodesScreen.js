@@ -1,5 +1,4 @@
 import KeyRoundIcon from "lucide-react-native/icons/key-round";
-import PlusIcon from "lucide-react-native/icons/plus";
 import SmartphoneIcon from "lucide-react-native/icons/smartphone";
 import ListRow from "../../../components/lists/ListRow.js";
 import RecordList from "../../../components/lists/RecordList.js";
@@ -70,7 +69,7 @@ export default function PairingCodesScreen({ navigation }) {
       hasList
       footer={
         <PillButton
-          icon={PlusIcon}
+          icon={KeyRoundIcon}
           label={t("pairing.new")}
           onPress={() => navigation.navigate("NewPairingCode")}
         />
