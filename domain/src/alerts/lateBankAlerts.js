@@ -7,6 +7,13 @@ export function isLateBankPayment({ method, isReceivedAfterClose }) {
   return isReceivedAfterClose && BANK_METHODS.includes(method);
 }
 
+/** Keeps all of an earlier day's `payments`, because its corrections can be booked at any time. */
+function omitLaterDays(payments, isInDay) {
+  const earlierPayments = payments.slice(0, payments.findLastIndex(isInDay) + 1);
+  const dayIds = new Set(earlierPayments.map(({ dayId }) => dayId));
+  return payments.filter(({ dayId }) => dayIds.has(dayId));
+}
+
 /**
  * Returns the late payments that raise a closed day's total above its bank report. A total does
  * not say which slip it lacks, so they include those that an earlier day received.
@@ -19,8 +26,7 @@ export function listUnreportedPayments(movements, { isInDay, days, getBusinessDa
     const [{ closedDayId, method }] = reportPayments;
     const report = closedDayId && findBankReport(daysById[closedDayId], method);
     if (!report) return [];
-    // Later days change no alert of this one.
-    const history = reportPayments.slice(0, reportPayments.findLastIndex(isInDay) + 1);
+    const history = omitLaterDays(reportPayments, isInDay);
     if (report.expectedMinor + sumBy(history, getReceivedMinor) <= report.reportedMinor) return [];
     return omitCompensated(history).filter((payment) => getReceivedMinor(payment) > 0);
   });

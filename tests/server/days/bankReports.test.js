@@ -111,6 +111,21 @@ test("an alert also lists the late slip that used up the report on an earlier da
   assertRecords((await fixture.venue.getDay(dayId)).alerts, [{ movementIds: [firstTopup.id, id] }]);
 });
 
+test("a late slip that is corrected on an earlier day no longer counts against the report", async () => {
+  const fixture = await createVenueWithCard(server);
+  await closeAndStartNextDay(fixture, [buildReport(0, 50_000)]);
+  const mistypedTopup = await syncLateTopup(fixture, "1");
+  clock.advanceTime(DAY_MS);
+  const { dayId } = await syncLateTopup(fixture, "2");
+
+  await fixture.manager.bookCompensation("topup_void", mistypedTopup, {
+    correctedAmountMinor: 0,
+    reason: "The terminal declined it",
+  });
+
+  assert.deepEqual((await fixture.venue.getDay(dayId)).alerts, []);
+});
+
 test("a drawer has the late part of its terminal total", async () => {
   const fixture = await createVenueWithCard(server);
   await closeAndStartNextDay(fixture);
