@@ -1,4 +1,4 @@
-import { camelCase, memoize } from "es-toolkit";
+import { camelCase } from "es-toolkit";
 import pg from "pg";
 import { ApiError } from "../errors.js";
 import { computeFingerprint } from "../lib/sha256.js";
@@ -8,7 +8,6 @@ import { computeFingerprint } from "../lib/sha256.js";
 const UNAVAILABLE_SQLSTATE = /^(08|28|55000|3D|53|57|58|25006|40|25P03|55P03)/;
 const FAILED_TRANSACTION_SQLSTATE = "25P02";
 
-const toRecordKey = memoize(camelCase);
 const latestErrorsByClient = new WeakMap();
 
 /**
@@ -51,12 +50,10 @@ export async function executeStatement(database, statement, values) {
 /** Returns the rows of a statement as objects with camelCase keys. */
 export async function queryRows(database, statement, values) {
   const { fields, rows } = await executeStatement(database, statement, values);
-  const keys = fields.map((field) => toRecordKey(field.name));
-  // V8 stores an object as a slow hash table when many keys are added to it one by one.
-  const emptyRecord = Object.fromEntries(keys.map((key) => [key, null]));
+  const keys = fields.map((field) => camelCase(field.name));
   // The driver keeps `rows` reachable until the next full garbage collection, so it is emptied.
   return rows.splice(0).map((row) => {
-    const record = { ...emptyRecord };
+    const record = {};
     keys.forEach((key, index) => {
       record[key] = row[index];
     });

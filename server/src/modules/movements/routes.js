@@ -60,9 +60,8 @@ export default async function registerMovementRoutes(app) {
   app.post("/movements", {
     // The ledger checks the staff member after deduplication, so a replay always succeeds.
     config: { roles: DEVICE_ROLES, skipStaffCheck: true },
-    // No browser renders the response, and the security headers add 9% to a charge's CPU time.
+    // No browser renders the response, which is about one packet. docs/performance.md has the gain.
     helmet: false,
-    // The response is about one packet, and gzip adds 15% to a charge's CPU time.
     compress: false,
     schema: {
       body: z.compile(operationSchema),
