@@ -5,17 +5,15 @@ import { fileURLToPath } from "node:url";
 import { waitUntil } from "./concurrency.js";
 
 const PROCESS_TIMEOUT_MS = 120_000;
-// A server that lives for a second gains nothing from V8's background threads.
-const SERVER_NODE_OPTIONS = ["--no-opt", "--single-threaded-gc"];
 
 /** `exitPromise` resolves with `{ exitCode, output }`, where `output` has both output streams. */
-function spawnScript(scriptPath, { nodeOptions = [], args = [], environment, input }) {
+function spawnScript(scriptPath, { args = [], environment, input }) {
   const filePath = fileURLToPath(new URL(`../../../server/src/${scriptPath}`, import.meta.url));
   // Only PostgreSQL's own variables are inherited, so the caller's configuration has no effect.
   const inheritedEntries = Object.entries(process.env).filter(([name]) =>
     /^(PG|USER$|HOME$)/.test(name),
   );
-  const child = spawn(process.execPath, [...nodeOptions, filePath, ...args], {
+  const child = spawn(process.execPath, [filePath, ...args], {
     env: { ...Object.fromEntries(inheritedEntries), ...environment },
     timeout: PROCESS_TIMEOUT_MS,
     killSignal: "SIGKILL",
@@ -57,7 +55,6 @@ export function assertFailure({ exitCode, output }, expectedMessage) {
  */
 export async function startServerProcess(context, environment, logLevel = "info") {
   const { child, getOutput, exitPromise } = spawnScript("main.js", {
-    nodeOptions: SERVER_NODE_OPTIONS,
     environment: { ...environment, LOG_LEVEL: logLevel },
   });
 
