@@ -98,7 +98,7 @@ function findShiftMovement(movement, { movementsById, managerIds }) {
 
 /**
  * Lists a drawer's changes as `{ amountMinor, shiftIndex, datedShiftIndex }`. `datedShiftIndex` is
- * set when a queued movement was booked in one shift, but dated in an earlier one.
+ * set when a queued movement was booked in one shift, but dated in an earlier one of the same day.
  */
 function listCashChanges({ entries, lateMovements, movements }, { chains, managerIds }) {
   const movementsById = keyBy([...movements, ...lateMovements], ({ id }) => id);
@@ -108,10 +108,10 @@ function listCashChanges({ entries, lateMovements, movements }, { chains, manage
   function locateMovement(movement) {
     const shiftMovement = findShiftMovement(movement, { movementsById, managerIds });
     if (!shiftMovement) return { shiftIndex: 0 };
-    const { offline, occurredAt } = shiftMovement;
+    const { offline, occurredAt, isReceivedAfterClose } = shiftMovement;
     const shiftIndex = getShiftIndex(shiftMovement);
     const datedShiftIndex = chains.filter(([count]) => count.createdAt <= occurredAt).length;
-    return offline && datedShiftIndex < shiftIndex
+    return offline && !isReceivedAfterClose && datedShiftIndex < shiftIndex
       ? { shiftIndex, datedShiftIndex }
       : { shiftIndex };
   }
@@ -125,7 +125,7 @@ function listCashChanges({ entries, lateMovements, movements }, { chains, manage
     })),
     ...lateMovements.map((movement) => ({
       amountMinor: getDrawerLateMinor(movement),
-      shiftIndex: locateMovement(movement).shiftIndex,
+      ...locateMovement(movement),
     })),
     ...movements.filter(isOwnDayCash).map((movement) => ({
       amountMinor: getReceivedMinor(movement),

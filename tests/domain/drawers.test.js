@@ -17,8 +17,8 @@ function buildCount(sequence, countedMinor) {
   return { id: `count-${sequence}`, sequence, staffId: "cashier", countedMinor };
 }
 
-function getCashierDrawer(movements, counts = []) {
-  const dayCash = { groups: movements, movements, counts, entries: [], lateMovements: [] };
+function getCashierDrawer(movements, counts = [], lateMovements = []) {
+  const dayCash = { groups: movements, movements, counts, entries: [], lateMovements };
   return getDrawer(dayCash, { staffId: "cashier", staff: STAFF });
 }
 
@@ -36,6 +36,26 @@ test("a void and a top-up with correctedMovementId both count in their target's 
   ]);
 
   assert.deepEqual([...shifts.map((shift) => shift.expectedMinor), expectedMinor], [0, 10_000, 0]);
+});
+
+test("a manager's void of a closed day's cash leaves today's ended shift balanced", () => {
+  const count = { ...buildCount(1, 6500), createdAt: "2027-01-08T09:00:00.000Z" };
+  const queuedTopup = buildTopup(2, 6500, {
+    offline: true,
+    occurredAt: "2027-01-08T08:00:00.000Z",
+  });
+  const lateTopup = buildTopup(3, 250, {
+    offline: true,
+    occurredAt: "2027-01-07T12:00:00.000Z",
+    isReceivedAfterClose: true,
+  });
+  const voidFields = { type: "topup_void", staffId: "manager", refMovementId: lateTopup.id };
+  const movements = [queuedTopup, lateTopup, buildTopup(4, 250, voidFields)];
+  const lateMovements = [{ ...lateTopup, unexplainedMinor: 0, officeMinor: 0 }];
+
+  const { shifts, expectedMinor } = getCashierDrawer(movements, [count], lateMovements);
+
+  assert.deepEqual([shifts[0].expectedMinor, expectedMinor], [6500, -250]);
 });
 
 test("a bank transfer has its own total and is not cash", () => {
