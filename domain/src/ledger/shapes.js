@@ -57,7 +57,8 @@
 /**
  * @typedef {object} LedgerCommand An operation with its sender and its time of receipt.
  * @property {object} operation a value parsed by `operationSchema`
- * @property {object} device has `id`, `role`, `standId`, `firstBoundAt` and `lastSyncAt`
+ * @property {object} device has `id`, `role` and `standId`; if `isQueued`, also `firstBoundAt` and
+ *   `lastSyncAt`
  * @property {string} fingerprint the result of `serializeOperation`, or a hash of it
  * @property {boolean} isQueued true when the operation comes from a device's offline queue
  * @property {boolean} [isDeviceClockBehind] true when the sync that carried it found the clock behind

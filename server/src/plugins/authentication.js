@@ -5,6 +5,7 @@ import { idSchema } from "@naqra/domain/schemas/fields";
 import DataLoader from "dataloader";
 import fastifyPlugin from "fastify-plugin";
 import { LruMap } from "toad-cache";
+import { z } from "zod";
 import { ApiError } from "../errors.js";
 import { findAccount } from "../modules/auth/repository.js";
 import { findActiveDevices, updateLastStaffId } from "../modules/devices/repository.js";
@@ -12,6 +13,8 @@ import { findStaffMember } from "../modules/staff/repository.js";
 
 const READ_METHODS = ["GET", "HEAD"];
 const MAX_VERIFIED_TOKEN_COUNT = 5000;
+
+const staffIdSchema = z.compile(idSchema);
 
 /** Checks the signature of each token once. The caller checks expiry and revocation every time. */
 function createTokenVerifier(jwt) {
@@ -76,7 +79,7 @@ export default fastifyPlugin(async function registerAuthentication(app, { pool, 
   async function authenticateDevice(claims, staffIdHeader) {
     const device = claims.deviceId && (await deviceLoader.load(claims.deviceId));
     if (!device || device.tokenVersion !== claims.tokenVersion) throw new ApiError("invalid_token");
-    const staffId = staffIdHeader ? (idSchema.safeParse(staffIdHeader).data ?? null) : null;
+    const staffId = staffIdHeader ? (staffIdSchema.safeParse(staffIdHeader).data ?? null) : null;
     return { venueId: device.venueId, role: device.role, device, staffId };
   }
 

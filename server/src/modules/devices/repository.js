@@ -1,14 +1,21 @@
 import { compareNames } from "@naqra/domain/text";
 import { executeStatement, prepareStatement, queryRow, queryRows } from "../../database/query.js";
 
+// Every request runs this statement, so the columns that only a sync needs have their own.
 const SELECT_ACTIVE_DEVICES = prepareStatement(`
-  SELECT
-    id, venue_id, stand_id, role, number, label, last_staff_id, token_version,
-    first_bound_at, last_sync_at
+  SELECT id, venue_id, stand_id, role, last_staff_id, token_version
   FROM devices WHERE id = ANY($1) AND revoked_at IS NULL`);
+
+const SELECT_SYNC_DETAILS = prepareStatement(
+  "SELECT number, label, first_bound_at, last_sync_at FROM devices WHERE id = $1",
+);
 
 export function findActiveDevices(database, deviceIds) {
   return queryRows(database, SELECT_ACTIVE_DEVICES, [deviceIds]);
+}
+
+export function findDeviceSyncDetails(database, deviceId) {
+  return queryRow(database, SELECT_SYNC_DETAILS, [deviceId]);
 }
 
 export function findDevice(database, venueId, deviceId) {

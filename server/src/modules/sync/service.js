@@ -5,7 +5,7 @@ import {
   getVenueBusinessDate,
   listUtcOffsetTransitions,
 } from "../../lib/venueTime.js";
-import { markDeviceSynced } from "../devices/repository.js";
+import { findDeviceSyncDetails, markDeviceSynced } from "../devices/repository.js";
 import { listDeviceStaff } from "../staff/repository.js";
 import { findStand } from "../stands/repository.js";
 import { findVenue } from "../venues/repository.js";
@@ -64,8 +64,12 @@ async function getProfile({ pool, config, clock }, { device, venue, knownProfile
 
 export async function syncDevice(context, caller, request) {
   const { pool, clock, cardChangeCache } = context;
-  const { device } = caller;
-  const { results, touchedCards } = await bookQueuedOperations(context, caller, request);
+  const device = { ...caller.device, ...(await findDeviceSyncDetails(pool, caller.device.id)) };
+  const { results, touchedCards } = await bookQueuedOperations(
+    context,
+    { ...caller, device },
+    request,
+  );
 
   const venue = await findVenue(pool, caller.venueId);
   const businessDate = getVenueBusinessDate(venue, clock.now());
