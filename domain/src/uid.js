@@ -13,10 +13,15 @@ export function stripUidFormatting(text) {
     .toUpperCase();
 }
 
+/** `uid` is a result of `stripUidFormatting`. */
+export function isValidUid(uid) {
+  return /^[0-9A-F]+$/.test(uid) && UID_BYTE_LENGTHS.includes(uid.length / 2);
+}
+
 /** Returns the UID as upper-case hexadecimal, or null when `text` is not a UID. */
 export function normalizeUid(text) {
   const uid = stripUidFormatting(text);
-  return /^[0-9A-F]+$/.test(uid) && UID_BYTE_LENGTHS.includes(uid.length / 2) ? uid : null;
+  return isValidUid(uid) ? uid : null;
 }
 
 /** Phones and some bank cards generate a 4-byte UID with the prefix 08 for each read. */

@@ -8,10 +8,9 @@ import { getEarliestTimestamp } from "./earliestTime.js";
 import { indexMovement } from "./state.js";
 
 /** Returns the time at which hourly totals count the movement. */
-function getReportingTime(ledgerCommand, target, { dayId, isDatedByReceipt }) {
+function getReportingTime({ occurredAt, receivedAt }, target, { dayId, isDatedByReceipt }) {
   if (target?.dayId === dayId) return target.reportingTime;
-  const timeMs = isDatedByReceipt ? ledgerCommand.receivedAtMs : getMovementTimeMs(ledgerCommand);
-  return new Date(timeMs).toISOString();
+  return isDatedByReceipt ? receivedAt : occurredAt;
 }
 
 function toStoredText(text) {
@@ -30,6 +29,8 @@ function bookMovement(ledger, ledgerCommand, card, draft) {
   const isTopup = draft.type === "topup";
   const original = target ?? correctedTopup;
   const bookingDay = selectBookingDay(ledger, ledgerCommand, original);
+  const occurredAt = new Date(getMovementTimeMs(ledgerCommand)).toISOString();
+  const receivedAt = new Date(ledgerCommand.receivedAtMs).toISOString();
   const movement = {
     id,
     venueId: ledger.venue.id,
@@ -54,8 +55,8 @@ function bookMovement(ledger, ledgerCommand, card, draft) {
     isCancel: draft.isCancel ?? false,
     createdAtDevice: operation.createdAtDevice,
     earliestAt: getEarliestTimestamp(ledgerCommand),
-    occurredAt: new Date(getMovementTimeMs(ledgerCommand)).toISOString(),
-    receivedAt: new Date(ledgerCommand.receivedAtMs).toISOString(),
+    occurredAt,
+    receivedAt,
     offline: ledgerCommand.isQueued,
     // A correction restates its target's payment, so it is late exactly when the target is.
     isReceivedAfterClose: (isCorrection(operation) ? original : bookingDay).isReceivedAfterClose,
@@ -66,7 +67,7 @@ function bookMovement(ledger, ledgerCommand, card, draft) {
     replacedCardId: draft.replacedCardId ?? null,
     // A void lowers the expected cash of the staff member who recorded the top-up.
     reportingStaffId: original?.staffId ?? operation.staffId,
-    reportingTime: getReportingTime(ledgerCommand, original, bookingDay),
+    reportingTime: getReportingTime({ occurredAt, receivedAt }, original, bookingDay),
     fingerprint: id === operation.id ? ledgerCommand.fingerprint : null,
   };
 

@@ -10,7 +10,7 @@ import {
 import { normalizePairingCode, PAIRING_CODE_LENGTH } from "../pairingCode.js";
 import { PIN_LENGTH } from "../pin.js";
 import { normalizeText } from "../text.js";
-import { isRandomUid, normalizeUid, stripUidFormatting } from "../uid.js";
+import { isRandomUid, isValidUid, stripUidFormatting } from "../uid.js";
 
 // PostgreSQL text holds neither NUL nor a lone surrogate.
 const UNSTORABLE_CHARACTER = /[\0\uD800-\uDFFF]/u;
@@ -76,8 +76,8 @@ export const pairingCodeSchema = z
 
 export const uidSchema = z
   .string()
-  .refine((text) => normalizeUid(text) !== null, "must be 4, 7, 8 or 10 hexadecimal bytes")
-  .overwrite(stripUidFormatting);
+  .overwrite(stripUidFormatting)
+  .refine(isValidUid, "must be 4, 7, 8 or 10 hexadecimal bytes");
 
 export const registrableUidSchema = uidSchema.refine(
   (uid) => !isRandomUid(uid),
