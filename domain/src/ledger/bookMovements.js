@@ -4,7 +4,6 @@ import { getAccountChangeMinor, getMovementType } from "../movementTypes.js";
 import { isCorrection } from "../operations/topupVoid.js";
 import { normalizeText } from "../text.js";
 import { getMovementTimeMs, isClockSetBack, selectBookingDay } from "./bookingDay.js";
-import { getEarliestTimestamp } from "./earliestTime.js";
 import { indexMovement } from "./state.js";
 
 /** Returns the time at which hourly totals count the movement. */
@@ -54,7 +53,7 @@ function bookMovement(ledger, ledgerCommand, card, draft) {
     isBalanceRenewal: isTopup && hasExpiredBalance(ledger, ledgerCommand, card),
     isCancel: draft.isCancel ?? false,
     createdAtDevice: operation.createdAtDevice,
-    earliestAt: getEarliestTimestamp(ledgerCommand),
+    earliestAt: operation.earliestAt ?? null,
     occurredAt,
     receivedAt,
     offline: ledgerCommand.isQueued,

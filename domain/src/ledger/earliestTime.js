@@ -4,8 +4,6 @@ import { getMovementTimeMs } from "./bookingDay.js";
 
 // More than the drift of a clock during several days offline.
 const MAX_DEVICE_TIME_LEAD_MS = 60_000;
-// Two request timeouts: for the response that gave the device its time, and for the operation.
-const MAX_TRANSIT_MS = 20_000;
 
 /** True when a sync shows that the device's clock is ahead, or has stepped back since it was read. */
 export function isDeviceTimeAhead({ receivedAtMs, deviceTimeMs = receivedAtMs, isClockSetBack }) {
@@ -24,9 +22,8 @@ export function isClockSetForward({ operation, isQueued, isDeviceClockAhead, rec
  * movement's time. Without `earliestAt`, a clock that was set forward has the last sync as its bound.
  */
 export function getEarliestTimestamp(ledgerCommand) {
-  const { operation, device, isQueued } = ledgerCommand;
+  const { operation, device } = ledgerCommand;
   if (!operation.earliestAt && !isClockSetForward(ledgerCommand)) return null;
   const earliestAt = operation.earliestAt ?? device.lastSyncAt ?? device.firstBoundAt;
-  const uncertaintyMs = getMovementTimeMs(ledgerCommand) - Date.parse(earliestAt);
-  return uncertaintyMs > (isQueued ? 0 : MAX_TRANSIT_MS) ? earliestAt : null;
+  return Date.parse(earliestAt) < getMovementTimeMs(ledgerCommand) ? earliestAt : null;
 }

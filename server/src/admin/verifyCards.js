@@ -80,7 +80,8 @@ async function findUnreviewedReissues(client) {
      FROM movements
      JOIN cards ON cards.id = card_id
      JOIN cards AS earlier ON (earlier.uid, earlier.venue_id) = (cards.uid, cards.venue_id)
-     WHERE offline AND review = 'none' AND type IN ('charge', 'topup')
+     WHERE review = 'none' AND type IN ('charge', 'topup', 'refund') AND corrected_movement_id IS NULL
+       AND earliest_at < occurred_at
        AND earlier.version < cards.version AND earlier.returned_at >= earliest_at`,
   );
   return rows.map(

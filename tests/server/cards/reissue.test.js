@@ -169,3 +169,83 @@ test("the page after an emptying refund omits a charge that may precede that ref
 
   assert.deepEqual(await listPageAmounts(await getBalancePath(entrance, card)), ["+2.500"]);
 });
+
+test("an online charge is refused when its card changed hands within a second of the tap", async () => {
+  const { entrance, stand, card } = await createVenueWithCard(server);
+  await stand.bookCharge(card, 10_000);
+  const charge = stand.buildCharge(card, 500, { earliestAt: clock.getTimestamp() });
+  clock.advanceTime(500);
+  const { card: nextCard } = await requireSuccess(entrance.post(`/cards/${card.id}/return`));
+  await entrance.bookTopup(nextCard, 2500, { acceptedTermsLang: "en" });
+
+  assertError(await stand.post("/movements", charge), 409, "card_reissued");
+});
+
+test("the page after an emptying refund omits an online charge that was in transit during it", async () => {
+  const { entrance, stand, card } = await createVenueWithCard(server);
+  const charge = stand.buildCharge(card, 500, { earliestAt: clock.getTimestamp() });
+  clock.advanceTime(500);
+  await entrance.bookRefund(card, 10_000);
+  await entrance.bookTopup(card, 2500);
+
+  await requireSuccess(stand.post("/movements", charge));
+
+  assert.deepEqual(await listPageAmounts(await getBalancePath(entrance, card)), ["+2.500"]);
+});
+
+test("the page after an emptying refund omits repeated corrections of an earlier top-up", async () => {
+  const { entrance, manager, card } = await createVenueWithCard(server);
+  const topup = await entrance.bookTopup(card, 9000);
+  await entrance.bookRefund(card, 19_000);
+  await entrance.bookTopup(card, 2500);
+
+  await manager.bookCompensation("topup_void", topup, { correctedAmountMinor: 8000 });
+  const { movements } = await requireSuccess(manager.get(`/movements?cardId=${card.id}`));
+  await manager.bookCompensation("topup_void", movements[0], { correctedAmountMinor: 7000 });
+
+  assert.deepEqual(await listPageAmounts(await getBalancePath(entrance, card)), ["+2.500"]);
+});
+
+test("the next guest's page omits a queued charge without earliestAt", async () => {
+  const { entrance, stand, nextCard } = await createVenueWithReissuedCard();
+
+  await stand.sendQueue([stand.buildCharge(nextCard, 500)]);
+
+  assert.deepEqual(await listPageAmounts(await getBalancePath(entrance, nextCard)), ["+2.500"]);
+});
+
+test("the next guest's page omits an online charge without earliestAt that is dated before the return", async () => {
+  const { entrance, stand, nextCard, lastSyncAt } = await createVenueWithReissuedCard();
+
+  await stand.bookCharge(nextCard, 500, { createdAtDevice: lastSyncAt });
+
+  assert.deepEqual(await listPageAmounts(await getBalancePath(entrance, nextCard)), ["+2.500"]);
+});
+
+test("the next guest's page lists a queued charge whose earliestAt follows the return", async () => {
+  const { entrance, stand, nextCard } = await createVenueWithReissuedCard();
+
+  await stand.sendQueue([stand.buildCharge(nextCard, 500, { earliestAt: clock.getTimestamp() })]);
+
+  const amounts = await listPageAmounts(await getBalancePath(entrance, nextCard));
+  assert.deepEqual(amounts, ["−0.500", "+2.500"]);
+});
+
+test("the next guest's page lists a queued undo without earliestAt with its online charge", async () => {
+  const { entrance, stand, nextCard } = await createVenueWithReissuedCard();
+  const charge = await stand.bookCharge(nextCard, 500);
+
+  await stand.sendQueue([stand.buildCompensation("undo", charge)]);
+
+  const amounts = await listPageAmounts(await getBalancePath(entrance, nextCard));
+  assert.deepEqual(amounts, ["+0.500", "−0.500", "+2.500"]);
+});
+
+test("the page of a card's first guest lists a queued charge without earliestAt", async () => {
+  const { entrance, stand, card } = await createVenueWithCard(server);
+
+  await stand.sendQueue([stand.buildCharge(card, 500)]);
+
+  const amounts = await listPageAmounts(await getBalancePath(entrance, card));
+  assert.deepEqual(amounts, ["−0.500", "+10.000"]);
+});

@@ -18,31 +18,48 @@ export function findBalanceLink(database, token) {
 }
 
 /**
- * Lists the latest movements of `cardIds` since the refund that ended their previous link. It omits
- * each that may be another guest's, with its parts and compensations: a late movement that may
- * precede that refund, and one that may be from the other side of a return.
+ * Lists the latest movements of `cardIds` that provably follow the previous guest: after the return
+ * that created the tapped row, and after the refund that ended the previous link. Only `earliest_at`
+ * proves a queued movement's time. Parts, compensations and corrections follow their origin.
  */
 export function listGuestMovements(database, cardIds) {
   return queryRows(
     database,
-    `WITH history AS (SELECT * FROM movements WHERE card_id = ANY($1)),
+    `WITH RECURSIVE history AS (
+       SELECT *,
+         coalesce(ref_movement_id, corrected_movement_id, parent_movement_id) AS origin_id,
+         coalesce(earliest_at, CASE WHEN offline THEN '-infinity' ELSE created_at_device END)
+           AS proven_at
+       FROM movements WHERE card_id = ANY($1)
+     ),
      link_start AS (
        SELECT sequence, occurred_at FROM history
        WHERE sequence = (SELECT max(link_start_sequence) FROM cards WHERE id = ANY($1))
      ),
+     earlier_returns AS (
+       SELECT cards.id AS card_id, earlier.returned_at
+       FROM cards JOIN cards AS earlier USING (uid, venue_id)
+       WHERE cards.id = ANY($1) AND earlier.returned_at IS NOT NULL
+         AND earlier.version < cards.version
+     ),
      own AS (
-       SELECT *, coalesce(ref_movement_id, corrected_movement_id) AS target_id FROM history
-       WHERE NOT EXISTS (
-         SELECT FROM link_start
-         WHERE history.sequence <= link_start.sequence
-           OR coalesce(history.earliest_at, history.occurred_at) < link_start.occurred_at
-       ) AND coalesce(parent_movement_id, id) NOT IN (
-         SELECT id FROM history WHERE review_reason IN ('card_returned', 'card_reissued')
-       )
+       SELECT * FROM history
+       WHERE origin_id IS NULL
+         AND coalesce(review_reason, '') NOT IN ('card_returned', 'card_reissued')
+         AND NOT EXISTS (
+           SELECT FROM link_start
+           WHERE history.sequence <= link_start.sequence OR proven_at < link_start.occurred_at
+         )
+         AND NOT EXISTS (
+           SELECT FROM earlier_returns
+           WHERE earlier_returns.card_id = coalesce(replaced_card_id, history.card_id)
+             AND proven_at < returned_at
+         )
+       UNION ALL
+       SELECT history.* FROM own JOIN history ON history.origin_id = own.id
      )
      SELECT type, amount_minor, occurred_at, stands.name AS stand_name
      FROM own LEFT JOIN stands ON stands.id = stand_id
-     WHERE target_id IS NULL OR target_id IN (SELECT id FROM own)
      ORDER BY own.sequence DESC LIMIT $2`,
     [cardIds, MOVEMENT_COUNT],
   );
