@@ -50,7 +50,8 @@ function findRefundAfterRenewal({ history, activeMovements, refunds }) {
       const isLater = ({ sequence }) => sequence >= renewal.sequence;
       const movements = activeMovements.filter(isLater);
       // An expired card's deposit is refundable without a renewal.
-      const refundableMinor = sumType(movements, "topup") + sumType(movements, "deposit_return");
+      const depositMinor = sumType(movements, "deposit_return") - sumType(movements, "deposit");
+      const refundableMinor = sumType(movements, "topup") + depositMinor;
       const isExceeded = sumType(movements, "refund") > refundableMinor;
       return isExceeded && { refunds: refunds.filter(isLater), causes: [renewal] };
     })

@@ -99,6 +99,17 @@ test("an expired balance, renewed with a small top-up and refunded, raises an al
   await assertCashierAlerts(fixture, { refund_after_renewal: 10_100 });
 });
 
+test("a deposit that is paid with the renewal hides no refund of an expired balance", async () => {
+  const fixture = await createVenueWithCard(server);
+  const { venue, entrance, card } = fixture;
+  clock.advanceTime((venue.validityDays + 1) * DAY_MS);
+  await entrance.syncOperations([entrance.buildTopup(card, 5000, { depositMinor: 1000 })]);
+
+  await entrance.bookRefund(card, 6000, { depositMinor: 1000 });
+
+  await assertCashierAlerts(fixture, { refund_after_renewal: 6000 });
+});
+
 test("a cash top-up that its cashier voids raises an alert", async () => {
   const fixture = await createVenueWithCard(server);
   const { entrance, card } = fixture;

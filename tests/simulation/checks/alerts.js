@@ -43,7 +43,8 @@ function listRefundsAfterRenewal({ activeMovements, bookingsById }) {
   return activeMovements.flatMap((renewal, index) => {
     if (!bookingsById.get(renewal.id)?.isBalanceRenewal) return [];
     const movements = selectCard(activeMovements.slice(index), renewal);
-    const refundableMinor = sumType(movements, "topup") + sumType(movements, "deposit_return");
+    const depositMinor = sumType(movements, "deposit_return") - sumType(movements, "deposit");
+    const refundableMinor = sumType(movements, "topup") + depositMinor;
     return sumType(movements, "refund") > refundableMinor ? selectType(movements, "refund") : [];
   });
 }

@@ -33,8 +33,8 @@ export function listRefundedCardMovements(database, venueId, { dayIds, tolerance
   return queryRows(
     database,
     `SELECT ${COLUMNS} FROM movements
-     WHERE type IN ('topup', 'topup_void', 'refund', 'refund_void', 'deposit_return',
-         'deposit_return_void', 'transfer_in')
+     WHERE type IN ('topup', 'topup_void', 'refund', 'refund_void', 'deposit', 'deposit_void',
+         'deposit_return', 'deposit_return_void', 'transfer_in')
        AND card_id = ANY(ARRAY(
          SELECT card_id FROM movements
          WHERE venue_id = $1 AND day_id = ANY($2) AND type = 'refund' AND method = 'cash'
