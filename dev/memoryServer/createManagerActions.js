@@ -141,6 +141,7 @@ export function createManagerActions(state, manager) {
       Object.assign(day, {
         status: "closed",
         closedAt: getTimestamp(),
+        closedBy: manager.staffId,
         cashExpectedMinor,
         cashCountedMinor: countedMinor === undefined ? cashExpectedMinor : countedMinor,
         bankReports,

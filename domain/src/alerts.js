@@ -112,7 +112,7 @@ export function listCashVoids({ dayIds, movements }) {
  * `movements` are in booking order, and may omit those that no alert depends on.
  *
  * - A refund needs its card's earlier movements other than charges.
- * - A payment's void needs the payments and refunds of its target's card, and the days' `counts`.
+ * - A payment's void needs the payments and refunds of its target's card, `days` and their `counts`.
  * - A late terminal payment or transfer needs all of them, all `days`, and `getBusinessDate`.
  */
 export function listAlerts({
@@ -131,7 +131,7 @@ export function listAlerts({
     ...listRepeatedSlips(dayMovements),
     ...listRefundFindings(movements, { isInDay, currency }),
     ...listCancelledRefunds(dayMovements),
-    ...listVoidFindings(movements, { isInDay, counts }).filter(
+    ...listVoidFindings(movements, { isInDay, counts, days }).filter(
       (finding) => !finding.hasSecondPerson,
     ),
     ...listUnexplainedCashByStaff(lateMovements).map((finding) => ({

@@ -24,7 +24,7 @@ const UNDONE_SPLIT = [
 ];
 
 /** Each of `rows` is `[type, amountMinor, fields]`, and its index is its id. */
-function listFindings(rows, counts) {
+function listFindings(rows, counts, days) {
   const movements = rows.map(([type, amountMinor, { timeMs = 0, ...fields } = {}], index) => ({
     id: index,
     sequence: index,
@@ -39,7 +39,7 @@ function listFindings(rows, counts) {
     amountMinor,
     ...fields,
   }));
-  return listVoidFindings(movements, { isInDay: ({ dayId }) => dayId === "today", counts });
+  return listVoidFindings(movements, { isInDay: ({ dayId }) => dayId === "today", counts, days });
 }
 
 function listFindingAmounts(rows) {
@@ -133,6 +133,25 @@ for (const [description, countFields, isExpected] of [
     const count = { dayId: "today", staffId: "cashier", createdBy: "manager", sequence: 3 };
 
     const [finding] = listFindings(CORRECTED_TOPUP, [{ ...count, ...countFields }]);
+
+    assert.equal(finding.hasSecondPerson, isExpected);
+  });
+}
+
+const REVERSED_SPLIT = [
+  ...UNDONE_SPLIT.slice(0, 2),
+  ["cash_part_void", 50, { refMovementId: 1, deviceId: "office", staffId: "manager" }],
+];
+const CASHIER_COUNT = { dayId: "today", staffId: "cashier", createdBy: "cashier", sequence: 3 };
+
+for (const [description, rows, counts, closedBy, isExpected] of [
+  ["a correction that only its manager's close counts", CORRECTED_TOPUP, [], "manager", false],
+  ["a correction that another manager's close counts", CORRECTED_TOPUP, [], "owner", true],
+  ["a correction that its cashier counted", CORRECTED_TOPUP, [CASHIER_COUNT], "manager", true],
+  ["a reversed split, which no close counts", REVERSED_SPLIT, [], "manager", true],
+]) {
+  test(`hasSecondPerson is ${isExpected} after the close for ${description}`, () => {
+    const [finding] = listFindings(rows, counts, [{ id: "today", closedBy }]);
 
     assert.equal(finding.hasSecondPerson, isExpected);
   });

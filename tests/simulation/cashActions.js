@@ -133,6 +133,6 @@ export async function handBackCash(simulation, { id, dayId, receivedAt }) {
   const location = locatePayment(simulation, { payment, day, receivedAt });
   addMoney(location, payment.method, -payment.amountMinor);
   if (payment.method !== "cash") return;
-  physicalCash.managerVoids.push({ paymentId: id, shift: location.shift });
+  physicalCash.managerVoids.push({ paymentId: id, ...location });
   if (location.shift.countId) await countShift(simulation, location);
 }

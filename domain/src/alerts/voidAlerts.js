@@ -1,4 +1,5 @@
 import { compact, groupBy, keyBy } from "es-toolkit";
+import { isSplitCash } from "../lateCash.js";
 import { getMovementType, MOVEMENT_TYPES } from "../movementTypes.js";
 import { omitCompensated } from "./refundAlerts.js";
 
@@ -63,15 +64,21 @@ function isAcceptedByGuest(paymentVoid, reentry, cardMovements) {
   );
 }
 
-/** True when the manager who voided `payment` also counted its cash, and so had it in hand. */
-function isCountedByManager(cashVoid, payment, counts) {
-  return counts.some(
-    ({ dayId, staffId, createdBy, sequence }) =>
+/**
+ * True when the manager who voided `payment` also counted its cash, and so had it in hand. The
+ * close counts the cash of a shift that has no count, other than split cash.
+ */
+function isCountedByManager(cashVoid, payment, { counts, days }) {
+  const drawerCounts = counts.filter(
+    ({ dayId, staffId, sequence }) =>
       dayId === cashVoid.dayId &&
       staffId === cashVoid.reportingStaffId &&
-      createdBy === cashVoid.staffId &&
       sequence > payment.sequence,
   );
+  if (drawerCounts.length > 0 || isSplitCash(cashVoid)) {
+    return drawerCounts.some(({ createdBy }) => createdBy === cashVoid.staffId);
+  }
+  return days.some(({ id, closedBy }) => id === cashVoid.dayId && closedBy === cashVoid.staffId);
 }
 
 function evaluateStaffVoid(paymentVoid, { payment, cardMovements }) {
@@ -80,22 +87,27 @@ function evaluateStaffVoid(paymentVoid, { payment, cardMovements }) {
   return { staffId: paymentVoid.reportingStaffId, reentry, hasSecondPerson };
 }
 
-function evaluateManagerVoid(paymentVoid, { payment, cardMovements, counts }) {
+function evaluateManagerVoid(paymentVoid, { payment, cardMovements, countRecords }) {
   const reentry = cardMovements.find(
     ({ correctedMovementId }) => correctedMovementId === payment.id,
   );
-  const hasHeldCash = isCashVoid(paymentVoid) && isCountedByManager(paymentVoid, payment, counts);
+  const hasHeldCash =
+    isCashVoid(paymentVoid) && isCountedByManager(paymentVoid, payment, countRecords);
   return { staffId: paymentVoid.staffId, reentry, hasSecondPerson: !hasHeldCash };
 }
 
-function toVoidFinding(paymentVoid, { movementsById, movementsByCardId, counts }) {
+function toVoidFinding(paymentVoid, { movementsById, movementsByCardId, countRecords }) {
   const target = movementsById[paymentVoid.refMovementId];
   const payment = movementsById[target.parentMovementId] ?? target;
   const cardMovements = movementsByCardId[payment.cardId];
   const evaluateVoid = isManagerVoid(paymentVoid, payment)
     ? evaluateManagerVoid
     : evaluateStaffVoid;
-  const { reentry, ...fields } = evaluateVoid(paymentVoid, { payment, cardMovements, counts });
+  const { reentry, ...fields } = evaluateVoid(paymentVoid, {
+    payment,
+    cardMovements,
+    countRecords,
+  });
   return {
     ...fields,
     type: isCashVoid(paymentVoid) ? "cash_voided" : "slip_voided",
@@ -105,7 +117,7 @@ function toVoidFinding(paymentVoid, { movementsById, movementsByCardId, counts }
 }
 
 /** Returns one finding, with `hasSecondPerson`, for each void or correction that lowered a payment. */
-export function listVoidFindings(movements, { isInDay, counts = [] }) {
+export function listVoidFindings(movements, { isInDay, counts = [], days = [] }) {
   const indexes = {
     movementsById: keyBy(movements, ({ id }) => id),
     movementsByCardId: groupBy(movements, ({ cardId }) => cardId),
@@ -113,6 +125,8 @@ export function listVoidFindings(movements, { isInDay, counts = [] }) {
   return movements
     .filter(isInDay)
     .filter(isPaymentVoid)
-    .map((paymentVoid) => toVoidFinding(paymentVoid, { ...indexes, counts }))
+    .map((paymentVoid) =>
+      toVoidFinding(paymentVoid, { ...indexes, countRecords: { counts, days } }),
+    )
     .filter(({ amountMinor }) => amountMinor > 0);
 }

@@ -39,6 +39,12 @@ test("a terminal total that is removed again is not stored", async () => {
   expect((await venue.getDay(dayId)).day).toMatchObject({ status: "closed", bankReports: [] });
 });
 
+test("a day that closed without a terminal total says that it was not checked", async () => {
+  await pressButtons("Close the day", "Yes, close");
+
+  expect(screen).toShow("Not checked");
+});
+
 test("a terminal top-up during the confirmation does not blame the expected cash", async () => {
   await fillAmountField(REPORT_LABEL, "27");
   await pressButton("Close the day");

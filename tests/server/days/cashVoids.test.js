@@ -40,6 +40,16 @@ test("a manager who corrects a top-up and recounts its surplus away raises an al
   ]);
 });
 
+test("a manager who corrects a top-up and closes its uncounted shift raises an alert", async () => {
+  const { venue, manager, dayId } = await createVenueWithCorrection();
+
+  await venue.closeDay(dayId);
+
+  assertRecords((await venue.getDay(dayId)).alerts, [
+    { type: "cash_voided", staffId: manager.staffId, amountMinor: 45_000 },
+  ]);
+});
+
 test("a lowered top-up that another cashier refunds is listed without an alert", async () => {
   const { venue, entrance, card, dayId } = await createVenueWithCard(server);
   const otherEntrance = await venue.addStand({ name: "North Gate", kind: "entrance" });

@@ -35,15 +35,16 @@ function checkVoidThefts({ physicalCash, reversedIds }, ledger) {
   }
 }
 
-/** The manager enters every count, and could keep the cash that they take from a counted shift. */
+/** The manager enters every count and close, and could keep the voided cash that those count. */
 function checkManagerVoids({ physicalCash }, ledger) {
-  for (const { paymentId, shift } of physicalCash.managerVoids) {
+  for (const { paymentId, shift, drawer } of physicalCash.managerVoids) {
     const { staffId } = ledger.movements.findLast(
       ({ refMovementId }) => refMovementId === paymentId,
     );
     const managerVoid = { name: "manager's void of", staffId, paymentId };
     assertReported(listCashVoids(ledger), managerVoid, "cashVoids");
-    if (shift.countId) assertReported(listVoidAlerts(ledger), managerVoid, "cash_voided");
+    const isCounted = shift.countId || (drawer.role === "entrance" && drawer.cashDay.closedDayId);
+    if (isCounted) assertReported(listVoidAlerts(ledger), managerVoid, "cash_voided");
   }
 }
 

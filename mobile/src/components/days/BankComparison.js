@@ -47,8 +47,13 @@ export default function BankComparison({ details, method, reportedMinor = null, 
         <ValueRow label={t(keys.refunds)} amountMinor={-refundMinor} />
         {renderNonZeroRow(t("totals.lateTerminal"), -lateMinor)}
         <ValueRow label={t(keys.total)} amountMinor={expectedMinor} isTotal />
-        {!onChange && isReported && (
-          <ValueRow label={reportLabel} amountMinor={reportedMinor} isTotal />
+        {!onChange && (
+          <ValueRow
+            label={reportLabel}
+            amountMinor={reportedMinor}
+            value={isReported ? undefined : t("bankReport.notChecked")}
+            isTotal
+          />
         )}
       </Panel>
       {onChange && (

@@ -54,9 +54,10 @@ export function loadCashVoids(client, venue, { day, movements }) {
  */
 export async function loadAlerts(client, venue, { day, ...records }) {
   const { dayIds, movements } = records;
+  const hasCashVoid = movements.some(isCashVoid);
   const [counts, days] = await Promise.all([
-    movements.some(isCashVoid) ? listCashCounts(client, dayIds) : [],
-    movements.some(isLateBankPayment) ? listDayClosings(client, venue.id) : [],
+    hasCashVoid ? listCashCounts(client, dayIds) : [],
+    hasCashVoid || movements.some(isLateBankPayment) ? listDayClosings(client, venue.id) : [],
   ]);
   const getBusinessDate = (timeMs) => getVenueBusinessDate(venue, timeMs);
   const alerts = listAlerts({

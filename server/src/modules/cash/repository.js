@@ -90,8 +90,8 @@ export function listDayClosings(database, venueId) {
   return queryRows(
     database,
     `SELECT
-       id, date, status, closed_at, cash_expected_minor, cash_counted_minor, unexplained_late_cash,
-       office_late_cash, bank_reports
+       id, date, status, closed_at, closed_by, cash_expected_minor, cash_counted_minor,
+       unexplained_late_cash, office_late_cash, bank_reports
      FROM days WHERE venue_id = $1 ORDER BY sequence`,
     [venueId],
   );
