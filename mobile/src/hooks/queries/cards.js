@@ -32,6 +32,12 @@ export function useCardLookup(uid, cardId) {
   return useQuery({ ...options, enabled: Boolean(uid) });
 }
 
+/** Returns the card that another screen's lookup of `uid` has loaded, if any. Sends no request. */
+export function useLoadedCard(uid) {
+  const options = getLookupOptions(useCardSource(), uid);
+  return useQuery({ ...options, enabled: false }).data?.card;
+}
+
 /** Returns a function that refreshes a lookup and resolves with its data, or null on a failure. */
 export function useCardRefresh() {
   const { offlineClient, queryClient } = useRuntime();

@@ -18,11 +18,11 @@ import { useLocale } from "../../hooks/useLocale.js";
 import { useOperationSubmission } from "../../hooks/useOperationSubmission.js";
 import { usePreferences } from "../../hooks/usePreferences.js";
 import { useQueueStatus } from "../../hooks/useQueueStatus.js";
+import { useResultCardName } from "../../hooks/useResultCardName.js";
 import { useResultPresentation } from "../../hooks/useResultPresentation.js";
 import { useSession } from "../../hooks/useSession.js";
 import { useUndoWindows } from "../../hooks/useUndoWindows.js";
 import { useVenue } from "../../hooks/useVenue.js";
-import { getResultCardName } from "../../utils/resultCardName.js";
 
 /** `unarmedTap` is `{ cardName, timestamp }` of another card's tap, which covers the result. */
 export default function ResultScreen({ navigation, route }) {
@@ -33,6 +33,7 @@ export default function ResultScreen({ navigation, route }) {
   const insets = useSafeAreaInsets();
   const isShortScreen = useIsShortScreen();
   const venue = useVenue();
+  const cardName = useResultCardName(result);
   const isQuickSale = usePreferences((preferences) => preferences.isQuickSale);
   const staffId = useSession((session) => session.staffId);
   const undoWindow = useUndoWindows().find((entry) => entry.operation.id === operation.id);
@@ -74,7 +75,7 @@ export default function ResultScreen({ navigation, route }) {
     >
       <StatusBar style={tone === "warning" ? "dark" : "light"} />
       <ResultHeader
-        cardName={unarmedTap?.cardName ?? getResultCardName(result)}
+        cardName={unarmedTap?.cardName ?? cardName}
         timestamp={unarmedTap?.timestamp ?? operation.createdAtDevice}
         isOtherStaff={!unarmedTap && operation.staffId !== staffId}
         color={foreground}
