@@ -16,11 +16,15 @@ const PARTIAL_LINE_TIMEOUT_MS = 1000;
 export default function KeyboardReaderInput({ isInModal = false }) {
   const { cardReader } = useAdapters();
   const { isKeyboardMode } = useReaderState();
-  const isFocusTaken = useOverlay((overlay) => overlay.focusedFieldId !== null);
-  const { handleFocus, handleBlur } = useFieldFocus();
+  const focusedFieldId = useOverlay((overlay) => overlay.focusedFieldId);
+  // A modal takes the focus from a field that it covers, but not from a field that it contains.
+  const [coveredFieldId] = useState(isInModal ? focusedFieldId : null);
+  // A blur is not recorded, or the screen's instance could take the focus before the pressed field.
+  const { isFocused, handleFocus } = useFieldFocus();
   const [text, setText] = useState("");
   const inputRef = useRef(null);
-  const needsFocus = isKeyboardMode && (isInModal || !isFocusTaken);
+  const isFocusTaken = focusedFieldId !== null && focusedFieldId !== coveredFieldId && !isFocused;
+  const needsFocus = isKeyboardMode && !isFocusTaken;
 
   useEffect(() => {
     if (!needsFocus) return undefined;
@@ -58,7 +62,6 @@ export default function KeyboardReaderInput({ isInModal = false }) {
       value={text}
       onChangeText={setText}
       onFocus={isInModal ? handleFocus : undefined}
-      onBlur={handleBlur}
       onSubmitEditing={submitLine}
       style={styles.input}
     />
