@@ -23,6 +23,7 @@ import { ORDER_SCENARIO } from "./scenarios/order.js";
 import { RARE_STATE_SCENARIOS } from "./scenarios/rareStates.js";
 import { KEYBOARD_READER_SCENARIO, READER_SCENARIO } from "./scenarios/reader.js";
 import { REVIEW_SCENARIO } from "./scenarios/review.js";
+import { SELECT_SEARCH_SCENARIO } from "./scenarios/selectSearch.js";
 import { SETTLEMENT_SCENARIOS } from "./scenarios/settlement.js";
 import { NEW_VENUE_SCENARIO, SETUP_SCENARIO } from "./scenarios/setup.js";
 import { SALE_SCENARIO, SPLIT_SCENARIO } from "./scenarios/stand.js";
@@ -67,6 +68,7 @@ const SCENARIOS = [
   ORDER_SCENARIO,
   TIP_SCENARIO,
   MOVEMENT_SEARCH_SCENARIO,
+  SELECT_SEARCH_SCENARIO,
   REVIEW_SCENARIO,
   SPLIT_SCENARIO,
   CARD_REUSE_SCENARIO,

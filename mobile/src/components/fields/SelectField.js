@@ -1,22 +1,11 @@
 import ChevronDownIcon from "lucide-react-native/icons/chevron-down";
 import { useState } from "react";
-import { View } from "react-native";
 import { useLocale } from "../../hooks/useLocale.js";
-import OptionRow from "../lists/OptionRow.js";
-import DialogFrame from "../ui/DialogFrame.js";
-import PillButton from "../ui/PillButton.js";
 import PickerField from "./PickerField.js";
+import SelectDialog from "./SelectDialog.js";
 
-/** Each of `options` is `{ value, label }`. `listFooter` follows the options in the dialog. */
-export default function SelectField({
-  label,
-  hint,
-  errorText,
-  options,
-  value,
-  onChange,
-  listFooter,
-}) {
+/** Each of `options` is `{ value, label }`. */
+export default function SelectField({ label, hint, errorText, options, value, onChange }) {
   const { t } = useLocale();
   const [isOpen, setIsOpen] = useState(false);
   const selectedOption = options.find((option) => option.value === value);
@@ -38,29 +27,13 @@ export default function SelectField({
         onPress={() => setIsOpen(true)}
       />
       {isOpen && (
-        <DialogFrame
+        <SelectDialog
           title={label}
-          footer={
-            <PillButton
-              variant="outline"
-              label={t("common.cancel")}
-              onPress={() => setIsOpen(false)}
-            />
-          }
+          options={options}
+          selectedOption={selectedOption}
+          onSelect={selectOption}
           onClose={() => setIsOpen(false)}
-        >
-          <View role="radiogroup">
-            {options.map((option) => (
-              <OptionRow
-                key={option.value}
-                option={option}
-                isSelected={option === selectedOption}
-                onPress={() => selectOption(option)}
-              />
-            ))}
-          </View>
-          {listFooter}
-        </DialogFrame>
+        />
       )}
     </>
   );
