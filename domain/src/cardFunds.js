@@ -26,15 +26,21 @@ export function hasFunds({ balanceMinor, promoMinor, depositMinor }) {
 
 /** Returns the part of a MovementDraft's amount that is free credit. A charge spends it first. */
 export function getDraftPromoMinor(card, draft) {
-  if (draft.type === "charge") return Math.min(draft.amountMinor, card.promoMinor);
+  const { type, amountMinor, laterPromoMinor = 0 } = draft;
+  if (type === "charge") return Math.min(amountMinor, card.promoMinor - laterPromoMinor);
   return (draft.target ?? draft).promoMinor ?? 0;
+}
+
+/** Returns the signed amount by which a movement changes its card's `promoMinor`. */
+export function getPromoChangeMinor({ type, promoMinor }) {
+  return getBalanceChangeMinor({ type, amountMinor: promoMinor });
 }
 
 /** Returns `balanceMinor` and `promoMinor` of `card` after a MovementDraft. */
 export function getBalancesAfter(card, draft) {
-  const promoPart = { type: draft.type, amountMinor: getDraftPromoMinor(card, draft) };
+  const promoMinor = getDraftPromoMinor(card, draft);
   return {
     balanceMinor: card.balanceMinor + getBalanceChangeMinor(draft),
-    promoMinor: card.promoMinor + getBalanceChangeMinor(promoPart),
+    promoMinor: card.promoMinor + getPromoChangeMinor({ type: draft.type, promoMinor }),
   };
 }

@@ -19,6 +19,7 @@ import { undo } from "./operations/undo.js";
  * @property {object} venue
  * @property {string} businessDate the business date of the operation
  * @property {string} [occurredAt] the time that the ledger gives the operation
+ * @property {number} [laterPromoMinor] the card's free credit that was granted after `occurredAt`
  * @property {object} [target] the movement that the operation compensates, with its `parts`
  */
 
@@ -28,6 +29,7 @@ import { undo } from "./operations/undo.js";
  * @property {number} amountMinor
  * @property {string} [id] the ledger creates an id when the operation gives none
  * @property {string} [method]
+ * @property {number} [laterPromoMinor] the free credit that a charge must not spend
  * @property {object} [target] the movement that it compensates
  * @property {object} [correctedTopup] the top-up whose correction books it
  */

@@ -75,6 +75,19 @@ testInvariant(
   },
 );
 
+testInvariant("no charge has spent free credit that was granted after it", ({ movements }) => {
+  for (const { occurredAt } of movements.filter(({ type }) => type === "charge")) {
+    const earlierMovements = movements.filter((movement) => movement.occurredAt <= occurredAt);
+    const compensatedIds = movements.map(({ refMovementId }) => refMovementId);
+    const activeMovements = earlierMovements.filter(({ id }) => !compensatedIds.includes(id));
+
+    assert.ok(
+      sumAmounts(activeMovements, ["charge"], "promoMinor") <=
+        sumAmounts(earlierMovements, ["promo_grant"]),
+    );
+  }
+});
+
 testInvariant("no operation has reached a later guest without a review", ({ outcomes }) => {
   assert.deepEqual(
     outcomes.filter(({ isLaterGuest, actual }) => isLaterGuest && actual !== "reviewed"),

@@ -26,8 +26,10 @@ function listMovementCases(movement, { cards }) {
   ];
 }
 
-function listBookingCases({ isCovered, isBackdated, reviewReason, skippedDepositMinor }) {
+function listBookingCases(booking) {
+  const { isCovered, isBackdated, hasLaterPromo, reviewReason, skippedDepositMinor } = booking;
   return [
+    hasLaterPromo && "charge precedes a grant",
     isBackdated && "earlier row for a clock set forward",
     isCovered && `automatic acceptance of ${reviewReason}`,
     skippedDepositMinor > 0 && "void skips a deposit",

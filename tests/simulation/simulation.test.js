@@ -24,6 +24,7 @@ const REQUIRED_CASES = [
   "cancel booked as refund_void",
   "cancel booked as topup_void",
   "cancel booked as undo",
+  "charge precedes a grant",
   "clock set back",
   "corrected late topup",
   "corrected topup",

@@ -9,6 +9,7 @@ import {
 import { getMovementTimeMs } from "./bookingDay.js";
 import { bookMovements } from "./bookMovements.js";
 import { acceptCoveredReviews } from "./coveredReviews.js";
+import { getLaterPromoMinor } from "./laterPromo.js";
 import { getCurrentCard } from "./state.js";
 
 /**
@@ -22,7 +23,10 @@ export function bookOperation(ledger, ledgerCommand, booking) {
   const timeMs = getMovementTimeMs(ledgerCommand);
   const businessDate = ledger.getBusinessDate(timeMs);
   const occurredAt = new Date(timeMs).toISOString();
-  const context = { operation, card, target, venue: ledger.venue, businessDate, occurredAt };
+  const currentCard = getCurrentCard(ledger, card.id);
+  const laterPromoMinor = isQueued ? getLaterPromoMinor(ledger, currentCard, occurredAt) : 0;
+  const { venue } = ledger;
+  const context = { operation, card, target, venue, businessDate, occurredAt, laterPromoMinor };
 
   // A queued operation has already happened, so a failed check leads to a review, not a refusal.
   const outcome = isQueued ? APPROVED : evaluateOperation(context);
@@ -30,7 +34,6 @@ export function bookOperation(ledger, ledgerCommand, booking) {
   if (outcome !== APPROVED) return { status: "rejected", code: outcome, card: { ...card } };
   const reviewReason = isQueued ? (booking.reviewReason ?? getReviewReason(context)) : null;
 
-  const currentCard = getCurrentCard(ledger, card.id);
   const bookingContext = { ...context, card: currentCard };
   const [ownDraft, ...otherDrafts] = listMovements(bookingContext);
   const replacedCardId = reviewReason && card.replacedBy ? card.id : null;

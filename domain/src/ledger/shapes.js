@@ -36,7 +36,7 @@
  * @property {boolean} isStaffDisabled true when it arrived after its staff member was disabled
  * @property {boolean} isCancel true when a `cancel` operation booked it
  * @property {{ name: string, amountMinor: number, quantity: number }[] | null} items
- * @property {string | null} earliestAt its operation's, which is optional
+ * @property {string | null} earliestAt the time before which it cannot have occurred, if proven
  * @property {boolean} offline true when it came from a device's queue
  * @property {boolean} isReceivedAfterClose true when it occurred before a close and arrived after it
  * @property {boolean} isClockSetBack true when it was queued while its device's clock was set back

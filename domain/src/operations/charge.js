@@ -64,12 +64,27 @@ export const charge = {
     return context.operation.cashPart ? evaluateSplit(context) : evaluateChargeWithTip(context);
   },
 
-  evaluateQueuedOperation: evaluateChargeWithTip,
+  evaluateQueuedOperation({ card, laterPromoMinor = 0, ...context }) {
+    const balanceMinor = card.balanceMinor - laterPromoMinor;
+    const promoMinor = card.promoMinor - laterPromoMinor;
+    return evaluateChargeWithTip({ ...context, card: { ...card, balanceMinor, promoMinor } });
+  },
 
   listPartIds: ({ cashPart }) => (cashPart ? [cashPart.id] : []),
 
-  listMovements({ operation: { id, amountMinor, note, items, cashPart, tipMinor } }) {
-    const movement = { id, type: "charge", amountMinor, method: "card", note, items };
+  listMovements({
+    operation: { id, amountMinor, note, items, cashPart, tipMinor },
+    laterPromoMinor,
+  }) {
+    const movement = {
+      id,
+      type: "charge",
+      amountMinor,
+      method: "card",
+      note,
+      items,
+      laterPromoMinor,
+    };
     if (cashPart) return [movement, { ...cashPart, type: "cash_part", method: "cash" }];
     return tipMinor ? [movement, { type: "tip", amountMinor: tipMinor }] : [movement];
   },

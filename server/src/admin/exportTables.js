@@ -36,4 +36,5 @@ export const EXCLUDED_TABLE_NAMES = [
   "card_search_keys", // An index of cards.
   "slip_counts", // An index of movements.
   "migrations", // Belongs to no venue.
+  "rule_starts", // Belongs to no venue.
 ];

@@ -90,6 +90,24 @@ async function findUnreviewedReissues(client) {
   );
 }
 
+/** A replacement is left out, because its free credit can have been granted to an earlier card. */
+async function findLaterPromoCharges(client) {
+  const rows = await queryRows(
+    client,
+    `SELECT charge.id, card_id
+     FROM movements AS charge JOIN cards ON cards.id = card_id
+     WHERE type = 'charge' AND offline AND charge.promo_minor > 0 AND replaces_card_id IS NULL
+       AND sequence > (SELECT after_sequence FROM rule_starts WHERE name = 'later_promo')
+       AND charge.promo_minor > (
+         SELECT coalesce(sum(amount_minor), 0) FROM movements
+         WHERE card_id = charge.card_id AND type = 'promo_grant' AND occurred_at <= charge.occurred_at
+       )`,
+  );
+  return rows.map(
+    ({ id, cardId }) => `Card ${cardId}: charge ${id} spends free credit that was granted after it`,
+  );
+}
+
 /** Returns one line for each stored card field that contradicts the movements or another row. */
 export async function findCardMismatches(client) {
   const lineLists = await Promise.all([
@@ -98,6 +116,7 @@ export async function findCardMismatches(client) {
     findVersionMismatches(client),
     findReplacementMismatches(client),
     findUnreviewedReissues(client),
+    findLaterPromoCharges(client),
   ]);
   return lineLists.flat();
 }

@@ -10,7 +10,7 @@ function needsCardHistory({ operation, isQueued }) {
 }
 
 /** Returns `{ cardUid, earliestAt }` for each operation that may have occurred before `receivedAtMs`. */
-function listDelayedTaps(ledgerCommands, receivedAtMs) {
+function listEarliestTaps(ledgerCommands, receivedAtMs) {
   return ledgerCommands.flatMap((ledgerCommand) => {
     const { cardUid, createdAtDevice } = ledgerCommand.operation;
     const earliestAt = getEarliestTimestamp({ receivedAtMs, ...ledgerCommand });
@@ -22,14 +22,15 @@ function listDelayedTaps(ledgerCommands, receivedAtMs) {
 function getLedgerKeys(ledgerCommands, receivedAtMs) {
   const operations = ledgerCommands.map((ledgerCommand) => ledgerCommand.operation);
   const queuedCommands = ledgerCommands.filter((ledgerCommand) => ledgerCommand.isQueued);
-  const delayedTaps = listDelayedTaps(ledgerCommands, receivedAtMs);
+  const earliestTaps = listEarliestTaps(ledgerCommands, receivedAtMs);
   return {
     operationIds: operations.flatMap(listOperationIds),
     targetIds: operations.map((operation) => operation.refMovementId),
     cardUids: operations.map((operation) => operation.cardUid),
     historyUids: ledgerCommands.filter(needsCardHistory).map(({ operation }) => operation.cardUid),
-    delayedUids: delayedTaps.map(({ cardUid }) => cardUid),
-    returnedSince: delayedTaps.map(({ earliestAt }) => earliestAt).sort()[0],
+    promoHistoryUids: queuedCommands.map(({ operation }) => operation.cardUid),
+    reissueUids: earliestTaps.map(({ cardUid }) => cardUid),
+    returnedSince: earliestTaps.map(({ earliestAt }) => earliestAt).sort()[0],
     staffIds: operations.map((operation) => operation.staffId),
     // Only a day that closed after a device was first bound can make its queued operation late.
     closedSince: queuedCommands.map((ledgerCommand) => ledgerCommand.device.firstBoundAt).sort()[0],

@@ -1,6 +1,7 @@
 import { randomUUID } from "node:crypto";
 import {
   createLedgerState,
+  getCurrentCard,
   indexMovement,
   listFullReplacementChain,
 } from "@naqra/domain/ledger/state";
@@ -42,9 +43,9 @@ const selectReturnedCards = createKeyLookup("cards", "uid", {
   columns: CARD_COLUMNS,
   condition: "returned_at >= $3",
 });
-// No rule reads a card's unreviewed charges, which are most of its movements. A spare has none.
+// No rule reads a card's unreviewed, paid charges, which are most of its movements. A spare has none.
 const selectHistory = createKeyLookup("movements", "card_id", {
-  condition: "type <> 'charge' OR review <> 'none'",
+  condition: "type <> 'charge' OR review <> 'none' OR promo_minor > 0",
 });
 
 // Most batches have only new ids, and the driver's cost for a statement grows with its columns.
@@ -79,9 +80,13 @@ function selectDeletedCards(client, venueId, uids, cards) {
   return selectReturnedCards(client, venueId, missingUids, "-infinity");
 }
 
-function listHistoryCardIds(ledger, { targets, historyUids }) {
+function listHistoryCardIds(ledger, { targets, historyUids, promoHistoryUids }) {
   const uids = new Set(historyUids);
-  const cards = [...ledger.cardsById.values()].filter(({ uid }) => uids.has(uid));
+  const promoUids = new Set(promoHistoryUids);
+  const cards = [...ledger.cardsById.values()].filter(
+    ({ id, uid }) =>
+      uids.has(uid) || (promoUids.has(uid) && getCurrentCard(ledger, id).promoMinor > 0),
+  );
   return [...cards.map(({ id }) => id), ...targets.map(({ cardId }) => cardId)]
     .flatMap((cardId) => listFullReplacementChain(ledger, cardId))
     .map(({ id }) => id);
@@ -92,11 +97,13 @@ function listHistoryCardIds(ledger, { targets, historyUids }) {
  *
  * - `targetIds`: the movements to compensate, with their parts, compensations and card history.
  * - `historyUids`: the `cardUids` whose history is read too.
- * - `delayedUids`: the `cardUids` whose rows returned since `returnedSince` are read too.
+ * - `promoHistoryUids`: the `cardUids` whose history is read if they hold free credit.
+ * - `reissueUids`: the `cardUids` whose rows returned since `returnedSince` are read too.
  */
 export async function loadLedger(client, venueId, keys) {
   const { operationIds = [], targetIds = [], staffIds = [], closedSince = null } = keys;
-  const { cardIds = [], cardUids = [], historyUids = [], delayedUids = [], returnedSince } = keys;
+  const { cardIds = [], cardUids = [], reissueUids = [], returnedSince } = keys;
+  const { historyUids = [], promoHistoryUids = [] } = keys;
   // The statements share a round trip and run in order, so every read follows the lock.
   const [venue, usedIdRows, compensations, parts, staff, days, ...cardLists] = await Promise.all([
     lockVenue(client, venueId),
@@ -106,7 +113,7 @@ export async function loadLedger(client, venueId, keys) {
     selectStaff(client, venueId, staffIds),
     queryRows(client, SELECT_DAYS, [venueId, closedSince]),
     selectCardsByUid(client, venueId, cardUids),
-    selectReturnedCards(client, venueId, delayedUids, returnedSince),
+    selectReturnedCards(client, venueId, reissueUids, returnedSince),
   ]);
   const usedIds = usedIdRows.map(({ id }) => id);
   const [movements, refusals] = await Promise.all([
@@ -114,7 +121,7 @@ export async function loadLedger(client, venueId, keys) {
     selectRefusals(client, venueId, usedIds),
   ]);
   const tappedCards = cardLists.flat();
-  tappedCards.push(...(await selectDeletedCards(client, venueId, delayedUids, tappedCards)));
+  tappedCards.push(...(await selectDeletedCards(client, venueId, reissueUids, tappedCards)));
   const relatedCardIds = [...cardIds, ...movements.map((movement) => movement.cardId)];
 
   const ledger = createLedgerState({
@@ -128,7 +135,7 @@ export async function loadLedger(client, venueId, keys) {
   });
 
   const targets = movements.filter(({ id }) => targetIds.includes(id));
-  const historyCardIds = listHistoryCardIds(ledger, { targets, historyUids });
+  const historyCardIds = listHistoryCardIds(ledger, { targets, historyUids, promoHistoryUids });
   const history = await selectHistory(client, venueId, historyCardIds);
   const allMovements = uniqBy(
     [...movements, ...compensations, ...parts, ...history],

@@ -86,7 +86,14 @@ function runCardOperation(run, step) {
     createdAtDevice: dating.createdAtDevice,
     earliestAt: dating.earliestAt,
   });
-  const fields = { ...step, amountMinor, depositMinor, refundsAllowed, day: getDayNumber(timeMs) };
+  const fields = {
+    ...step,
+    amountMinor,
+    depositMinor,
+    refundsAllowed,
+    timeMs,
+    day: getDayNumber(timeMs),
+  };
   return {
     operation,
     isQueued,

@@ -22,6 +22,8 @@ export function createModelRow(uid) {
     replacement: null,
     // The top-ups and grants, each as `{ lastValidDay, isVoided }`.
     renewals: [],
+    // The changes of freeMinor that are in effect, each as `{ timeMs, changeMinor }`.
+    freeChanges: [],
   };
 }
 
@@ -51,6 +53,24 @@ function addAmounts(row, changes) {
   const currentRow = getCurrentRow(row);
   for (const [field, change] of Object.entries(changes)) currentRow[field] += change;
   currentRow.hasMovement = true;
+}
+
+function addFreeChange(row, timeMs, changeMinor) {
+  const freeChange = { timeMs, changeMinor };
+  getCurrentRow(row).freeChanges.push(freeChange);
+  return freeChange;
+}
+
+/** Returns the free money that is left from the grants up to `timeMs`. The oldest is spent first. */
+function getEarlierFreeMinor(row, timeMs) {
+  const { freeChanges, freeMinor } = getCurrentRow(row);
+  const changes = freeChanges.toSorted((first, second) => first.timeMs - second.timeMs);
+  const amountsBeforeLaterGrants = changes.flatMap((change, index) =>
+    change.changeMinor > 0 && change.timeMs > timeMs
+      ? changes.slice(0, index).reduce((sum, { changeMinor }) => sum + changeMinor, 0)
+      : [],
+  );
+  return Math.max(Math.min(freeMinor, ...amountsBeforeLaterGrants), 0);
 }
 
 function addRenewal(row, day) {
@@ -111,19 +131,23 @@ export const MODEL_RULES = {
     };
   },
 
-  charge: (row, { amountMinor, tipMinor, day }) => ({
+  charge: (row, { amountMinor, tipMinor, day, timeMs }) => ({
     isValid:
       isActive(row) &&
       !isExpired(row, day) &&
-      amountMinor + tipMinor <= row.paidMinor + row.freeMinor &&
+      amountMinor + tipMinor <= row.paidMinor + getEarlierFreeMinor(row, timeMs) &&
       canPay(row, tipMinor),
     applyChanges() {
-      const freeMinor = Math.min(getCurrentRow(row).freeMinor, amountMinor);
+      const freeMinor = Math.min(getEarlierFreeMinor(row, timeMs), amountMinor);
+      const freeChange = addFreeChange(row, timeMs, -freeMinor);
       const paidMinor = amountMinor - freeMinor + tipMinor;
       addAmounts(row, { freeMinor: -freeMinor, paidMinor: -paidMinor });
       return () => ({
         isValid: true,
-        applyChanges: () => addAmounts(row, { freeMinor, paidMinor }),
+        applyChanges() {
+          addAmounts(row, { freeMinor, paidMinor });
+          freeChange.changeMinor = 0;
+        },
       });
     },
   }),
@@ -146,17 +170,21 @@ export const MODEL_RULES = {
     };
   },
 
-  promo_grant: (row, { amountMinor, day }) => ({
+  promo_grant: (row, { amountMinor, day, timeMs }) => ({
     isValid: (isActive(row) || isSpare(row)) && canHold(row, amountMinor),
     applyChanges() {
       addAmounts(row, { freeMinor: amountMinor });
+      addFreeChange(row, timeMs, amountMinor);
       addRenewal(row, day);
     },
   }),
 
-  promo_revoke: (row, { amountMinor }) => ({
+  promo_revoke: (row, { amountMinor, timeMs }) => ({
     isValid: amountMinor <= row.freeMinor,
-    applyChanges: () => addAmounts(row, { freeMinor: -amountMinor }),
+    applyChanges() {
+      addAmounts(row, { freeMinor: -amountMinor });
+      addFreeChange(row, timeMs, -amountMinor);
+    },
   }),
 
   changeStatus: (row, { status, holdReason }) => ({
@@ -170,7 +198,10 @@ export const MODEL_RULES = {
     const isPermitted = role === "manager" || isActive(row) || isSpare(row);
     return {
       isValid: isPermitted && !isBalancePayable && !isDepositPayable,
-      applyChanges: () => Object.assign(row, { freeMinor: 0, returnedAtMs: timeMs }),
+      applyChanges() {
+        addFreeChange(row, timeMs, -row.freeMinor);
+        Object.assign(row, { freeMinor: 0, returnedAtMs: timeMs });
+      },
     };
   },
 
@@ -183,13 +214,14 @@ export const MODEL_RULES = {
       isSpare(spareRow) &&
       !spareRow.hasMovement,
     applyChanges() {
-      const { paidMinor, freeMinor, renewals } = row;
+      const { paidMinor, freeMinor, renewals, freeChanges } = row;
       Object.assign(spareRow, {
         status: "active",
         isReplacement: true,
         paidMinor,
         freeMinor,
         renewals,
+        freeChanges,
       });
       Object.assign(row, {
         status: "replaced",
@@ -208,6 +240,7 @@ export const MODEL_RULES = {
       (isExpired(row, day) || (isReturned(row) && row.returnedAtMs < dayStartMs)),
     applyChanges() {
       row.isWrittenOff ||= row.paidMinor !== 0;
+      addFreeChange(row, timeMs, -row.freeMinor);
       Object.assign(row, { paidMinor: 0, freeMinor: 0, depositMinor: 0 });
       row.returnedAtMs ??= timeMs;
     },

@@ -7,6 +7,7 @@ import {
   createTestVenue,
   createVenueWithCard,
   createVenueWithOverdraft,
+  MINUTE_MS,
   setUpSharedServer,
 } from "../../support/server/index.js";
 
@@ -108,4 +109,50 @@ test("a replacement takes over both free credit and a debt", async () => {
   await manager.bookGrant(card, 5000);
 
   assertFields(await venue.replaceCard(card), { balanceMinor: 3000, promoMinor: 5000 });
+});
+
+/** The stand sells offline from a paid 10,000, and a minute later the manager grants 5000. */
+async function createVenueWithLateCharge(amountMinor) {
+  const fixture = await createVenueWithCard(server);
+  const charge = fixture.stand.buildCharge(fixture.card, amountMinor);
+  server.clock.advanceTime(MINUTE_MS);
+  await fixture.manager.bookGrant(fixture.card, 5000);
+  return { ...fixture, charge };
+}
+
+test("a queued charge spends no free credit that was granted after it", async () => {
+  const { venue, stand, card, charge } = await createVenueWithLateCharge(10_000);
+
+  await stand.sendQueue([charge]);
+
+  assertFields(await venue.getCard(card), { balanceMinor: 5000, promoMinor: 5000 });
+});
+
+test("a queued charge spends no later free credit of a replacement card", async () => {
+  const { venue, stand, card, charge } = await createVenueWithLateCharge(10_000);
+  const newCard = await venue.replaceCard(card);
+
+  await stand.sendQueue([charge]);
+
+  assertFields(await venue.getCard(newCard), { balanceMinor: 5000, promoMinor: 5000 });
+});
+
+test("a queued charge that only later free credit would cover is reviewed", async () => {
+  const { venue, stand, charge } = await createVenueWithLateCharge(12_000);
+
+  await stand.sendQueue([charge]);
+
+  assertFields(await venue.getMovement(charge), { reviewReason: "short_balance" });
+});
+
+test("a queued charge spends what is left of the free credit that was granted before it", async () => {
+  const { venue, manager, stand, card } = await createVenueWithGrant();
+  const charge = stand.buildCharge(card, 4000);
+  server.clock.advanceTime(MINUTE_MS);
+  await stand.bookCharge(card, 2000);
+  await manager.bookGrant(card, 7000);
+
+  await stand.sendQueue([charge]);
+
+  assertFields(await venue.getMovement(charge), { promoMinor: 3000 });
 });

@@ -53,6 +53,18 @@ test("verifyLedger reports an unreviewed movement that may precede its card's re
   assert.match((await listMismatches(body.card)).join(), /may be an earlier guest's/);
 });
 
+test("verifyLedger reports a queued charge that spends free credit of a later grant", async () => {
+  const { manager, stand, card } = await createVenueWithCard(server);
+  const charge = stand.buildCharge(card, 500);
+  server.clock.advanceTime(MINUTE_MS);
+  await manager.bookGrant(card, 5000);
+  await stand.sendQueue([charge]);
+
+  await copyMovement(server.pool, charge, { promo_minor: 500 });
+
+  assert.match((await listMismatches(card)).join(), /free credit that was granted after it/);
+});
+
 test("verifyLedger reports a transfer without its counterpart", async () => {
   const { venue, charge } = await createVenueWithCharge(server);
 

@@ -1,3 +1,4 @@
+import { sortBy, sumBy } from "es-toolkit";
 import { getValidUntil } from "./rules.js";
 
 /** A row is one guest's use of one card. The rows of a replacement chain share their `guest`. */
@@ -19,7 +20,7 @@ export function createSpareRow({ id, uid }) {
     hasMovements: false,
     /** The charges, top-ups and refunds that were booked on this row. */
     bookings: [],
-    guest: { renewals: [], emptyingRefundId: null },
+    guest: { renewals: [], promoChanges: [], emptyingRefundId: null },
   };
 }
 
@@ -49,6 +50,23 @@ export function addFunds(row, { balanceMinor = 0, promoMinor = 0, depositMinor =
   row.promoMinor += promoMinor;
   row.depositMinor += depositMinor;
   row.hasMovements = true;
+}
+
+/** Records a grant or revocation, or the free credit that a charge's `booking` spent. */
+export function addPromoChange(row, { timeMs, changeMinor, booking = null }) {
+  row.guest.promoChanges.push({ timeMs, changeMinor, booking });
+}
+
+/** Returns the free credit that is left from the grants up to `timeMs`. */
+export function getEarlierPromoMinor({ guest, promoMinor }, timeMs) {
+  const activeChanges = guest.promoChanges.filter(({ booking }) => !booking?.isCompensated);
+  const changes = sortBy(activeChanges, ["timeMs"]);
+  const amountsBeforeLaterGrants = changes.flatMap((change, index) =>
+    change.changeMinor > 0 && change.timeMs > timeMs
+      ? sumBy(changes.slice(0, index), ({ changeMinor }) => changeMinor)
+      : [],
+  );
+  return Math.max(Math.min(promoMinor, ...amountsBeforeLaterGrants), 0);
 }
 
 /** Extends the validity for a top-up's `booking`, or for a grant, which has none. */

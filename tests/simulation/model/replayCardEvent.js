@@ -2,7 +2,7 @@
 // and returns false when the rules refuse it.
 import assert from "node:assert/strict";
 import { pick, sumBy } from "es-toolkit";
-import { addFunds, createSpareRow, hasFunds, renewRow } from "./cardRows.js";
+import { addFunds, addPromoChange, createSpareRow, hasFunds, renewRow } from "./cardRows.js";
 import { getBusinessDate, getMaxRefundMinor, getPaidMinor } from "./rules.js";
 
 const NO_FUNDS = { balanceMinor: 0, promoMinor: 0, depositMinor: 0 };
@@ -33,13 +33,15 @@ function grantPromo({ settings }, { row, amountMinor, timeMs }) {
   if (row.status === "hold" || row.status === "replaced") return false;
   if (row.balanceMinor + amountMinor > settings.maxBalanceMinor) return false;
   addFunds(row, { balanceMinor: amountMinor, promoMinor: amountMinor });
+  addPromoChange(row, { timeMs, changeMinor: amountMinor });
   renewRow(row, { timeMs, settings });
   return true;
 }
 
-function revokePromo(model, { row, amountMinor }) {
+function revokePromo(model, { row, amountMinor, timeMs }) {
   if (amountMinor > row.promoMinor) return false;
   addFunds(row, { balanceMinor: -amountMinor, promoMinor: -amountMinor });
+  addPromoChange(row, { timeMs, changeMinor: -amountMinor });
   return true;
 }
 

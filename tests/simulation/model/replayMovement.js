@@ -1,8 +1,10 @@
 import assert from "node:assert/strict";
 import {
   addFunds,
+  addPromoChange,
   findRowAtTime,
   getCurrentRow,
+  getEarlierPromoMinor,
   isDepositDue,
   renewRow,
   restoreValidUntil,
@@ -23,7 +25,8 @@ export const COVERABLE_CODES = ["short_balance", "card_expired", "card_not_activ
 function evaluateCharge(row, { operation: { amountMinor, tipMinor = 0 }, timeMs }) {
   if (row.status !== "active") return CODES_BY_STATUS[row.status];
   if (isExpired(row, timeMs)) return "card_expired";
-  const isShort = amountMinor + tipMinor > row.balanceMinor || exceedsPaidBalance(row, -tipMinor);
+  const spendableMinor = getPaidMinor(row) + getEarlierPromoMinor(row, timeMs);
+  const isShort = amountMinor + tipMinor > spendableMinor || exceedsPaidBalance(row, -tipMinor);
   return isShort ? "short_balance" : null;
 }
 
@@ -59,14 +62,14 @@ function assertOutcome({ id, type, offline, reviewReason }, code) {
   assert.ok(reviewReason === code, `${type} ${id} has review ${reviewReason}, expected ${code}`);
 }
 
-function getFundChanges(row, { type, amountMinor, depositMinor = 0, tipMinor = 0 }) {
+function getFundChanges(row, { type, amountMinor, depositMinor = 0, tipMinor = 0 }, timeMs) {
   const balanceMinor = getSignedAmount({
     type,
     amountMinor: amountMinor + tipMinor - depositMinor,
   });
   return {
     balanceMinor,
-    promoMinor: type === "charge" ? -Math.min(amountMinor, row.promoMinor) : 0,
+    promoMinor: type === "charge" ? -Math.min(amountMinor, getEarlierPromoMinor(row, timeMs)) : 0,
     depositMinor: type === "refund" ? -depositMinor : depositMinor,
   };
 }
@@ -111,11 +114,13 @@ function replayCardOperation(model, movement, { operation, submittedAtMs }) {
   assertOutcome(movement, tappedRow.returnedAt ? "card_returned" : code);
 
   const row = getCurrentRow(tappedRow);
-  const changes = getFundChanges(row, operation);
+  const changes = getFundChanges(row, operation, timeMs);
   const booking = addBooking(model, movement, {
     row,
     isOtherGuest: tappedRow !== findRowAtTime(model, operation.cardUid, submittedAtMs),
     isBackdated,
+    hasLaterPromo:
+      operation.type === "charge" && getEarlierPromoMinor(row, timeMs) < row.promoMinor,
     changes,
     timeMs,
     slipKey,
@@ -123,6 +128,7 @@ function replayCardOperation(model, movement, { operation, submittedAtMs }) {
     isBalanceRenewal: operation.type === "topup" && row.balanceMinor > 0 && isExpired(row, timeMs),
   });
   row.bookings.push(booking);
+  addPromoChange(row, { timeMs, changeMinor: changes.promoMinor, booking });
   if (operation.type === "topup") renewRow(row, { timeMs, settings, booking });
   if (operation.acceptedTermsLang && row.status === "spare") {
     Object.assign(row, { status: "active", termsAnswer: "accepted" });

@@ -1,5 +1,5 @@
 const COPIED_COLUMNS = `
-  venue_id, day_id, card_id, stand_id, staff_id, device_id, type, amount_minor, method, reason,
+  venue_id, day_id, card_id, stand_id, staff_id, device_id, type, amount_minor, promo_minor, method, reason,
   ref_movement_id, created_at_device, earliest_at, occurred_at, received_at, offline, is_received_after_close,
   parent_movement_id, is_cancel, review, reporting_staff_id, reporting_time`;
 
