@@ -24,11 +24,15 @@ function postMovement(state, caller, body) {
   return { status, body: { movement: toResponseMovement(movement), card } };
 }
 
-function getCard({ ledger, movements }, uid) {
+function getCard({ clock, ledger, movements }, uid) {
   const card = ledger.cardsByUid.get(uid);
   if (!card) return createErrorResponse(404, "unknown_card");
   const history = movements.filter(({ cardId }) => cardId === card.id).slice(-CARD_HISTORY_LENGTH);
-  return { status: 200, body: { card, movements: history.reverse().map(toResponseMovement) } };
+  const serverTime = new Date(clock.now()).toISOString();
+  return {
+    status: 200,
+    body: { card, movements: history.reverse().map(toResponseMovement), serverTime },
+  };
 }
 
 function bookQueuedOperation(state, caller, operation) {

@@ -113,8 +113,10 @@ export function createOfflineClient({
     if (connectivity.isOffline()) return lookUpLocalCard(uid);
     const cacheResponseCard = prepareCardCaching(state);
     try {
-      const { card, replacementName, movements, paymentTotals } = await cardApi.lookUpCard(uid);
+      const response = await cardApi.lookUpCard(uid);
+      const { card, replacementName, movements, paymentTotals } = response;
       if (!card) throw new RequestError("no_connection");
+      serverClock.recordResponseTime(response);
       cacheResponseCard(card);
       return { card, replacementName, movements, paymentTotals, isOffline: false };
     } catch (error) {

@@ -43,6 +43,7 @@ export function openCardChanges(state, { fileStorage, cardApi, submitOperation, 
       const response = await (type === "return"
         ? cardApi.returnCard(card.id)
         : cardApi.replaceCard(card.id, newCard.uid));
+      state.serverClock.recordResponseTime(response);
       if (response.oldCard) cacheCard(state, response.oldCard);
       cacheCard(state, response.card);
       return { errorCode: null, card: response.card };

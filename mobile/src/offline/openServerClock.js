@@ -14,6 +14,8 @@ const UNSYNCED_STATE = {
 
 // Automatic time adjustments move a clock back by less than this.
 const SET_BACK_TOLERANCE_MS = millisecondsInMinute;
+// Longer than a sync's response can take. An older reading would only add the drift of the uptime.
+const RESPONSE_READING_MAX_AGE_MS = millisecondsInMinute;
 // A smaller step back is never followed, so that it cannot reopen an undo window.
 const MIN_CORRECTION_MS = millisecondsInHour;
 
@@ -47,6 +49,7 @@ export function openServerClock({ fileStorage, clock, uptimeClock }, { profile, 
   const getUptimeMs = () => Math.floor(uptimeClock.now());
   let state = { ...UNSYNCED_STATE, ...storedState.getValue() };
   let provenReading = restoreProvenReading(state, queuedEntries, getUptimeMs());
+  let responseReading = null;
   let latestReading = {
     timeMs: getNewestEntryTimeMs(queuedEntries, "createdAtDevice"),
     uptimeMs: getUptimeMs(),
@@ -59,7 +62,10 @@ export function openServerClock({ fileStorage, clock, uptimeClock }, { profile, 
   function readTime() {
     const uptimeMs = getUptimeMs();
     const clockTimeMs = clock.now() + state.offsetMs;
-    const minTimeMs = getEarliestTimeMs(provenReading, uptimeMs);
+    const minTimeMs = Math.max(
+      getEarliestTimeMs(provenReading, uptimeMs),
+      getEarliestTimeMs(responseReading ?? provenReading, uptimeMs),
+    );
     const timeMs = Math.max(clockTimeMs, minTimeMs, getEarliestTimeMs(latestReading, uptimeMs));
     latestReading = { timeMs, uptimeMs };
 
@@ -98,6 +104,11 @@ export function openServerClock({ fileStorage, clock, uptimeClock }, { profile, 
       });
     },
 
+    /** A card's response proves a later time than a sync that was slow, or that preceded a sleep. */
+    recordResponseTime({ serverTime }) {
+      if (serverTime) responseReading = { timeMs: Date.parse(serverTime), uptimeMs: getUptimeMs() };
+    },
+
     saveServerTime({ serverTime, utcOffsetMinutes }, { hasRemainingOperations }) {
       const timeMs = Date.parse(serverTime);
       const uptimeMs = getUptimeMs();
@@ -110,6 +121,9 @@ export function openServerClock({ fileStorage, clock, uptimeClock }, { profile, 
       };
       provenReading = { timeMs, uptimeMs };
       latestReading = provenReading;
+      if (responseReading && uptimeMs - responseReading.uptimeMs > RESPONSE_READING_MAX_AGE_MS) {
+        responseReading = null;
+      }
       // A failed write does not fail the sync. A restart then uses the previous offsetMs.
       tryWrite(() => storedState.saveValue(state));
     },

@@ -1,12 +1,15 @@
 import { createStore } from "zustand";
 
+/** The answer of a confirmation whose `alternativeLabel` was pressed. Any other is a boolean. */
+export const ALTERNATIVE_ANSWER = "alternative";
+
 /** Holds the state of what the app renders once, above every screen. */
 export function createOverlayStore() {
   return createStore((set, get) => ({
     /** `{ message, tone }` */
     toast: null,
     toastHeight: 0,
-    /** `{ title, message, confirmLabel, isDestructive, ownerId, resolve }` */
+    /** `{ title, message, confirmLabel, alternativeLabel, isDestructive, ownerId, resolve }` */
     confirmation: null,
     /** `{ byteCount, isComplete, cancel }` */
     download: null,
@@ -22,8 +25,8 @@ export function createOverlayStore() {
       get().answerConfirmation(false);
       return new Promise((resolve) => set({ confirmation: { ...options, resolve } }));
     },
-    answerConfirmation(isConfirmed) {
-      get().confirmation?.resolve(isConfirmed);
+    answerConfirmation(answer) {
+      get().confirmation?.resolve(answer);
       set({ confirmation: null });
     },
     cancelConfirmation(ownerId) {

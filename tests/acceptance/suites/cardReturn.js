@@ -170,6 +170,17 @@ describe("New guest", () => {
     expect(newCard.id).not.toBe(card.id);
   });
 
+  test("tops up at once on a phone that has slept since its last sync", async () => {
+    await tapCard(card);
+    await server.setTime(Date.now() + 30_000);
+    await pressButton("New guest");
+    await server.setTime(Date.now() + 35_000);
+
+    await pressButtons("English", "Accept", "5 JD", "Confirm 5.000 JD");
+
+    expect(await venue.getBalance(card)).toBe(5000);
+  });
+
   test("asks to confirm a debt", async () => {
     await syncOfflineCharge(venue, card, 2000);
     await tapCard(card);

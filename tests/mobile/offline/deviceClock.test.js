@@ -1,5 +1,11 @@
 import { millisecondsInHour, millisecondsInMinute } from "date-fns/constants";
-import { advanceTime, createTestVenue } from "./support/index.js";
+import {
+  advanceTime,
+  CARD_UID,
+  createSlowTransport,
+  createTestVenue,
+  deliverRequest,
+} from "./support/index.js";
 
 function resetClockTo1970(device) {
   device.clockOffsetMs = -Date.now();
@@ -38,6 +44,20 @@ test("earliestAt follows the uptime when the clock moved an hour ahead offline",
   const { operation } = await stand.submitCharge(1000);
 
   expect(operation.earliestAt).toBe("2027-01-07T12:00:05.000Z");
+});
+
+test("earliestAt follows a lookup that a slow sync's response overlaps", async () => {
+  const { entrance } = await createTestVenue();
+  entrance.transport = createSlowTransport(7000);
+  entrance.client.requestSync();
+  await advanceTime(5000);
+  entrance.transport = deliverRequest;
+  await entrance.client.lookUpCard(CARD_UID);
+  await advanceTime(3000);
+
+  const { operation } = await entrance.submitTopup(1000);
+
+  expect(operation.earliestAt).toBe("2027-01-07T12:00:08.000Z");
 });
 
 test("dates a charge at the last serverTime when the clock moved an hour back offline", async () => {

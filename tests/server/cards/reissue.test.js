@@ -249,3 +249,37 @@ test("the page of a card's first guest lists a queued charge without earliestAt"
   const amounts = await listPageAmounts(await getBalancePath(entrance, card));
   assert.deepEqual(amounts, ["−0.500", "+10.000"]);
 });
+
+const OMISSION_NOTICE = /movements that this page does not list/;
+
+async function getEnglishPage(entrance, card) {
+  const path = await getBalancePath(entrance, card);
+  return (await createApiClient(server).get(`${path}?lang=en`)).body;
+}
+
+test("a page says that its balance includes a movement that it omits", async () => {
+  const { entrance, stand, nextCard } = await createVenueWithReissuedCard();
+
+  await stand.sendQueue([stand.buildCharge(nextCard, 500)]);
+
+  assert.match(await getEnglishPage(entrance, nextCard), OMISSION_NOTICE);
+});
+
+test("a page whose guest has more movements than it lists reports no omission", async () => {
+  const { entrance, stand, nextCard } = await createVenueWithReissuedCard();
+
+  for (let index = 0; index < 12; index += 1) await stand.bookCharge(nextCard, 100);
+
+  assert.doesNotMatch(await getEnglishPage(entrance, nextCard), OMISSION_NOTICE);
+});
+
+test("a return's serverTime proves that the next top-up follows it", async () => {
+  const { entrance, card } = await createVenueWithCard(server, { balanceMinor: 0 });
+  const { serverTime } = await requireSuccess(entrance.post(`/cards/${card.id}/return`));
+  clock.advanceTime(2000);
+  const earliestAt = new Date(Date.parse(serverTime) + 1000).toISOString();
+
+  const response = await entrance.sendTopup(card, 2500, { acceptedTermsLang: "en", earliestAt });
+
+  assert.equal(response.status, 201);
+});

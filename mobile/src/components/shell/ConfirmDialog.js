@@ -1,6 +1,7 @@
 import { useLocale } from "../../hooks/useLocale.js";
 import { useOverlay } from "../../hooks/useOverlay.js";
 import { useTheme } from "../../hooks/useTheme.js";
+import { ALTERNATIVE_ANSWER } from "../../stores/createOverlayStore.js";
 import DialogFrame from "../ui/DialogFrame.js";
 import PillButton from "../ui/PillButton.js";
 import Typography from "../ui/Typography.js";
@@ -13,7 +14,7 @@ export default function ConfirmDialog() {
   const answerConfirmation = useOverlay((overlay) => overlay.answerConfirmation);
   if (!confirmation) return null;
 
-  const { title, message, confirmLabel, isDestructive } = confirmation;
+  const { title, message, confirmLabel, alternativeLabel, isDestructive } = confirmation;
   const footer = (
     <>
       <PillButton
@@ -21,6 +22,13 @@ export default function ConfirmDialog() {
         label={confirmLabel}
         onPress={() => answerConfirmation(true)}
       />
+      {alternativeLabel && (
+        <PillButton
+          variant="outline"
+          label={alternativeLabel}
+          onPress={() => answerConfirmation(ALTERNATIVE_ANSWER)}
+        />
+      )}
       <PillButton
         variant="outline"
         label={t("common.goBack")}

@@ -20,9 +20,11 @@ import { useCardChangeRetries } from "../../hooks/queries/cardChanges.js";
 import { useCardLookup } from "../../hooks/queries/cards.js";
 import { useBusinessDate } from "../../hooks/useBusinessDate.js";
 import { useCanRefund } from "../../hooks/useCanRefund.js";
+import { useCardReissue } from "../../hooks/useCardReissue.js";
 import { useCardSelection } from "../../hooks/useCardSelection.js";
 import { useEntrance } from "../../hooks/useEntrance.js";
 import { useFormatters } from "../../hooks/useFormatters.js";
+import { useGuestChangeCheck } from "../../hooks/useGuestChangeCheck.js";
 import { useKeepAwake } from "../../hooks/useKeepAwake.js";
 import { useLocale } from "../../hooks/useLocale.js";
 import { useOperationSubmission } from "../../hooks/useOperationSubmission.js";
@@ -50,6 +52,8 @@ export default function EntranceHomeScreen({ navigation }) {
   const isOffline = useQueueStatus((status) => status.isOffline);
   const hasCardChanges = useQueueStatus((status) => status.cardChanges.length > 0);
   const evaluateAnyTopup = useTopupCheck();
+  const mayHaveNewGuest = useGuestChangeCheck();
+  const { offerReissue } = useCardReissue();
   useKeepAwake();
   useResultNavigation();
   useCardSelection();
@@ -72,8 +76,12 @@ export default function EntranceHomeScreen({ navigation }) {
   }
 
   function startTopup() {
+    const openPayment = () => navigation.navigate("Payment", { type: "topup", card });
+    // A return needs a connection and the id of an online lookup.
+    const canReissue = !isOffline && Boolean(card.id);
     if (card.status === "spare") navigation.navigate("Terms", { card });
-    else navigation.navigate("Payment", { type: "topup", card });
+    else if (canReissue && mayHaveNewGuest(lookup.data)) offerReissue(card, openPayment);
+    else openPayment();
   }
 
   function startReplacement() {

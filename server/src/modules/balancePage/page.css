@@ -86,3 +86,6 @@ li > b {
 .terms {
   white-space: pre-line;
 }
+.amount {
+  white-space: nowrap;
+}

@@ -47,7 +47,7 @@ function isUidInLabel({ label, uid }) {
 
 function renderAmountLine(label, amountMinor, { currency }, language) {
   const amountHtml = `<bdi dir="ltr">${formatAmount(amountMinor, currency)}</bdi>`;
-  return `<p>${label}: <b>${amountHtml} ${getCurrencySymbol(currency, language)}</b></p>`;
+  return `<p>${label}: <b class="amount">${amountHtml} ${getCurrencySymbol(currency, language)}</b></p>`;
 }
 
 function listCardDetails(content, language) {
@@ -100,12 +100,15 @@ function renderMovement(movement, venue, language) {
   </li>`;
 }
 
-function renderMovements({ venue, movements }, language) {
+function renderMovements({ venue, movements, hasOmittedMovements }, language) {
   const text = PAGE_TEXT[language];
   const rowsHtml = movements.map((movement) => renderMovement(movement, venue, language)).join("");
+  const emptyNotice = movements.length === 0 && text.noMovements;
+  const notice = hasOmittedMovements ? text.omittedMovements : emptyNotice;
   return `<section>
     <h2>${text.movements}</h2>
-    ${movements.length > 0 ? `<ul>${rowsHtml}</ul>` : `<p>${text.noMovements}</p>`}
+    ${movements.length > 0 ? `<ul>${rowsHtml}</ul>` : ""}
+    ${notice ? `<p>${notice}</p>` : ""}
     <small>${text.delayNotice}</small>
   </section>`;
 }

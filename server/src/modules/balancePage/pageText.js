@@ -13,6 +13,7 @@ export const PAGE_TEXT = {
     depositHeld: "تأمين بطاقتك",
     movements: "آخر الحركات",
     noMovements: "لا توجد حركات بعد.",
+    omittedMovements: "يشمل الرصيد حركات لا تظهر في هذه الصفحة. اسأل عنها عند المدخل.",
     delayNotice: "قد يتأخر ظهور الحركات التي تمت أثناء انقطاع الإنترنت.",
     terms: "شروط البطاقة",
     moneyHolder: "الجهة التي تحتفظ بالرصيد",
@@ -63,6 +64,8 @@ export const PAGE_TEXT = {
     depositHeld: "Your deposit",
     movements: "Latest movements",
     noMovements: "No movements yet.",
+    omittedMovements:
+      "The balance includes movements that this page does not list. Ask about them at the entrance.",
     delayNotice: "Payments made while the internet was down can take a while to appear.",
     terms: "Card terms",
     moneyHolder: "Who holds the money",

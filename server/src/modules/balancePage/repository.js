@@ -1,7 +1,5 @@
 import { queryRow, queryRows } from "../../database/query.js";
 
-const MOVEMENT_COUNT = 10;
-
 /** Returns the card's existing token, or stores and returns `newToken`. */
 export async function upsertBalanceToken(database, cardId, newToken) {
   const { token } = await queryRow(
@@ -18,9 +16,10 @@ export function findBalanceLink(database, token) {
 }
 
 /**
- * Lists the latest movements of `cardIds` that provably follow the previous guest: after the return
- * that created the tapped row, and after the refund that ended the previous link. Only `earliest_at`
- * proves a queued movement's time. Parts, compensations and corrections follow their origin.
+ * Lists the movements of `cardIds` that follow the previous guest, the latest first: after the return
+ * that created the tapped row, and after the refund that ended the previous link. A queued movement
+ * without `earliest_at` can have any time. Parts, compensations and corrections follow
+ * their origin.
  */
 export function listGuestMovements(database, cardIds) {
   return queryRows(
@@ -29,7 +28,7 @@ export function listGuestMovements(database, cardIds) {
        SELECT *,
          coalesce(ref_movement_id, corrected_movement_id, parent_movement_id) AS origin_id,
          coalesce(earliest_at, CASE WHEN offline THEN '-infinity' ELSE created_at_device END)
-           AS proven_at
+           AS earliest_tap_at
        FROM movements WHERE card_id = ANY($1)
      ),
      link_start AS (
@@ -42,25 +41,25 @@ export function listGuestMovements(database, cardIds) {
        WHERE cards.id = ANY($1) AND earlier.returned_at IS NOT NULL
          AND earlier.version < cards.version
      ),
-     own AS (
+     guest_movements AS (
        SELECT * FROM history
        WHERE origin_id IS NULL
          AND coalesce(review_reason, '') NOT IN ('card_returned', 'card_reissued')
          AND NOT EXISTS (
            SELECT FROM link_start
-           WHERE history.sequence <= link_start.sequence OR proven_at < link_start.occurred_at
+           WHERE history.sequence <= link_start.sequence OR earliest_tap_at < link_start.occurred_at
          )
          AND NOT EXISTS (
            SELECT FROM earlier_returns
            WHERE earlier_returns.card_id = coalesce(replaced_card_id, history.card_id)
-             AND proven_at < returned_at
+             AND earliest_tap_at < returned_at
          )
        UNION ALL
-       SELECT history.* FROM own JOIN history ON history.origin_id = own.id
+       SELECT history.* FROM guest_movements JOIN history ON history.origin_id = guest_movements.id
      )
      SELECT type, amount_minor, occurred_at, stands.name AS stand_name
-     FROM own LEFT JOIN stands ON stands.id = stand_id
-     ORDER BY own.sequence DESC LIMIT $2`,
-    [cardIds, MOVEMENT_COUNT],
+     FROM guest_movements LEFT JOIN stands ON stands.id = stand_id
+     ORDER BY guest_movements.sequence DESC`,
+    [cardIds],
   );
 }

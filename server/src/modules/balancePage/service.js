@@ -1,4 +1,5 @@
 import { randomBytes } from "node:crypto";
+import { sumBalanceChanges } from "@naqra/domain/dayTotals";
 import { readSnapshot } from "../../database/query.js";
 import { ApiError, requireRecord } from "../../errors.js";
 import { getVenueBusinessDate } from "../../lib/venueTime.js";
@@ -6,6 +7,7 @@ import { findCard, listCurrentCards, listHistoryCardIds } from "../cards/reposit
 import { findVenue } from "../venues/repository.js";
 import { findBalanceLink, listGuestMovements, upsertBalanceToken } from "./repository.js";
 
+const MOVEMENT_COUNT = 10;
 const TOKEN_BYTE_LENGTH = 16;
 const TOKEN_PATTERN = /^[\w-]{22}$/;
 
@@ -29,6 +31,12 @@ export async function getBalanceContent({ pool, clock }, token) {
       listHistoryCardIds(client, card.id),
     ]);
     const movements = await listGuestMovements(client, cardIds);
-    return { venue, card, movements, businessDate: getVenueBusinessDate(venue, clock.now()) };
+    return {
+      venue,
+      card,
+      movements: movements.slice(0, MOVEMENT_COUNT),
+      hasOmittedMovements: sumBalanceChanges(movements) !== card.balanceMinor,
+      businessDate: getVenueBusinessDate(venue, clock.now()),
+    };
   });
 }

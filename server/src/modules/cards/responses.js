@@ -51,6 +51,9 @@ export const cardLookupSchema = z.object({
     .describe("Names the card of replacedBy, except to a stand"),
   movements: z.array(z.union([listedMovementSchema, redactedMovementSchema])),
   paymentTotals: paymentTotalsSchema.nullable().describe("Null except for an entrance"),
+  serverTime: responseTimeSchema,
 });
+
+export const cardReturnSchema = z.object({ card: cardSchema, serverTime: responseTimeSchema });
 
 export const cardReplacementSchema = z.object({ card: cardSchema, oldCard: cardSchema });

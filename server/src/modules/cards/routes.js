@@ -23,6 +23,7 @@ import {
   cardLookupSchema,
   cardPageSchema,
   cardReplacementSchema,
+  cardReturnSchema,
   cardSchema,
 } from "./responses.js";
 import { findMatchingCards, getCardCounts } from "./searchService.js";
@@ -95,9 +96,10 @@ export default async function registerCardRoutes(app) {
 
   app.post("/cards/:id/return", {
     config: { roles: ["entrance", "manager"] },
-    schema: { params: idParamsSchema, response: { 200: z.object({ card: cardSchema }) } },
+    schema: { params: idParamsSchema, response: { 200: cardReturnSchema } },
     async handler({ context, caller, params }) {
-      return { card: await returnUsedCard(context, caller, params.id) };
+      const card = await returnUsedCard(context, caller, params.id);
+      return { card, serverTime: new Date(context.clock.now()).toISOString() };
     },
   });
 

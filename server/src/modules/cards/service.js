@@ -5,9 +5,11 @@ import { toDeviceMovement } from "../movements/views.js";
 import { findCard, findCardByUid, getPaymentTotals } from "./repository.js";
 
 /** `cardId` selects one of the rows of `uid`, which may be a returned one. */
-export async function lookUpCard({ pool }, { venueId, device }, { uid, cardId }) {
+export async function lookUpCard({ pool, clock }, { venueId, device }, { uid, cardId }) {
   const isStand = device.role === "stand";
   if (cardId && isStand) throw new ApiError("wrong_role");
+  // It precedes the read, so a later return is later than `serverTime` too.
+  const serverTime = new Date(clock.now()).toISOString();
   const card = await (cardId ? findCard(pool, venueId, cardId) : findCardByUid(pool, venueId, uid));
   if (card?.uid !== uid) throw new ApiError("unknown_card", { statusCode: 404 });
 
@@ -21,5 +23,6 @@ export async function lookUpCard({ pool }, { venueId, device }, { uid, cardId })
     replacementName: replacement && formatCardName(replacement),
     movements: movements.map((movement) => toDeviceMovement(movement, device)),
     paymentTotals,
+    serverTime,
   };
 }

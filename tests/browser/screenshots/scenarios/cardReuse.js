@@ -63,7 +63,11 @@ export const CARD_REUSE_SCENARIO = {
   createVenue: createDepositVenue,
   steps: {
     "empty-card": tapCard(EMPTY_CARD),
-    terms: runSteps(pressControls("cardReturn.newGuest"), selectDeviceLanguage),
+    "whose-card": runSteps(
+      pressControls("payment.titles.topup"),
+      waitForText("cardReturn.whoseCard.message"),
+    ),
+    terms: runSteps(pressControls("cardReturn.whoseCard.newGuest"), selectDeviceLanguage),
     topup: runSteps(pressControls("terms.accept"), typeDigits("50")),
     "topup-terminal": pressControls("methods.terminal"),
     "show-guest": runSteps(pressControls("methods.cash"), confirmPayment),
