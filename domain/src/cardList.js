@@ -101,8 +101,7 @@ async function readCardList(options, progress) {
 }
 
 /**
- * Parses a supplier's card list in chunks, between which it yields to the event loop. Only the
- * unpacking of an .xlsx file is not chunked.
+ * Parses a supplier's card list in chunks, between which it yields to the event loop.
  *
  * @param {object} options Has either `text` or `xlsxBytes`.
  * @param {string} options.sampleUid The UID of one card in the list.

@@ -6,29 +6,24 @@ const ROWS_PER_CHUNK = 200;
 
 /**
  * Tracks a long task. Once per time slice, `report(fraction)` calls `onProgress` and yields to the
- * event loop, so that the app can render. `reportBeforeBlocking(fraction)` always does so, and
- * waits for a whole slice. `createStage(start, end)` tracks a part of the task. Once `signal` is
- * aborted, the next report that yields rejects.
+ * event loop, so that the app can render. `createStage(start, end)` tracks a part of the task. Once
+ * `signal` is aborted, the next report that yields rejects.
  */
 export function createProgress({ onProgress, signal }) {
   let sliceStartTimeMs = Date.now();
 
-  async function endSlice(fraction, delayMs) {
+  async function report(fraction) {
+    if (Date.now() - sliceStartTimeMs < TIME_SLICE_MS) return;
     onProgress?.(fraction);
-    await delay(delayMs);
+    await delay(0);
     if (signal?.aborted) throw new CardListError("aborted");
     sliceStartTimeMs = Date.now();
-  }
-
-  async function report(fraction) {
-    if (Date.now() - sliceStartTimeMs >= TIME_SLICE_MS) await endSlice(fraction, 0);
   }
 
   function createStage(start, end) {
     const scaleFraction = (fraction) => start + fraction * (end - start);
     return {
       report: (fraction) => report(scaleFraction(fraction)),
-      reportBeforeBlocking: (fraction) => endSlice(scaleFraction(fraction), TIME_SLICE_MS),
       createStage: (from, to) => createStage(scaleFraction(from), scaleFraction(to)),
     };
   }

@@ -1,14 +1,19 @@
 // The mini build of SheetJS omits the legacy formats, which would double its size in the app.
 import XLSX from "@e965/xlsx/dist/xlsx.mini.min.js";
 import { normalizeText } from "../text.js";
-import { verifyArchive } from "./archive.js";
-import { forEachRow } from "./createProgress.js";
+import { unzipParts, zipParts } from "./archive.js";
 import { CardListError } from "./errors.js";
 import { MAX_CARD_LIST_ROWS, MAX_COLUMN_COUNT } from "./rows.js";
+import {
+  buildBatchParts,
+  CONTENT_TYPES_PATH,
+  iterateBatches,
+  splitRows,
+  splitSharedTables,
+} from "./sheetBatches.js";
 
 const READ_OPTIONS = {
   dense: true,
-  bookFiles: true,
   cellDates: true,
   cellNF: true,
   cellFormula: false,
@@ -17,6 +22,7 @@ const READ_OPTIONS = {
 // SheetJS reads the locale of a number format, such as [$-2000000] for Arabic, as a dollar sign.
 const FORMAT_LOCALE = /\[\$-[^\]]*\]/g;
 
+const WORKBOOK_PATH = /workbook\d*\.xml(\.rels)?$/;
 const WORKSHEET_PATH = /^xl\/worksheets\/[^/]+\.xml$/;
 const WORKSHEET_END_TAG = /<\/(\w+:)?worksheet>/;
 const WORKSHEET_END_BYTES = 256;
@@ -39,22 +45,18 @@ function getCellText(cell = {}) {
   return type === "e" ? formattedText : String(value);
 }
 
-async function readRows(sheet, progress) {
-  const rows = [];
-  function addRow(sheetCells = [], rowIndex) {
+/** Returns the non-empty rows of a SheetJS sheet, whose `!data` is a sparse array. */
+function listRows(sheet) {
+  return Object.entries(sheet["!data"]).flatMap(([rowIndex, sheetCells]) => {
     const cells = Array.from(sheetCells.slice(0, MAX_COLUMN_COUNT), (cell) =>
       normalizeText(getCellText(cell)),
     );
-    if (cells.some(Boolean)) rows.push({ cells, lineNumber: rowIndex + 1 });
-    if (rows.length > MAX_CARD_LIST_ROWS) throw new CardListError("too_many_rows");
-  }
-
-  // A chart sheet has no cells.
-  await forEachRow(sheet["!data"] ?? [], addRow, progress);
-  return rows;
+    return cells.some(Boolean) ? [{ cells, lineNumber: Number(rowIndex) + 1 }] : [];
+  });
 }
 
-function readWorkbook(bytes) {
+async function parseWorkbook(parts) {
+  const bytes = await zipParts(parts);
   try {
     return XLSX.read(bytes, READ_OPTIONS);
   } catch (cause) {
@@ -62,30 +64,66 @@ function readWorkbook(bytes) {
   }
 }
 
-/** SheetJS reads a worksheet whose XML is cut off as an empty sheet. */
-function isTruncatedWorksheet([path, { content }]) {
-  if (!WORKSHEET_PATH.test(path)) return false;
-  return !WORKSHEET_END_TAG.test(String.fromCharCode(...content.slice(-WORKSHEET_END_BYTES)));
+function getSheet(workbook, name) {
+  // SheetJS omits a sheet that it cannot parse.
+  const sheet = workbook.Sheets[name];
+  if (!sheet) throw new CardListError("invalid_workbook");
+  return sheet;
 }
 
-/** Returns a RowSource for each visible sheet of an .xlsx file. Both of its steps block the thread. */
-export async function listWorkbookSources(bytes, progress) {
-  await progress.reportBeforeBlocking(0);
-  await verifyArchive(bytes);
-  await progress.reportBeforeBlocking(0.3);
-  // An OpenDocument file that is named .xlsx has no `files`.
-  const { files = {}, ...workbook } = readWorkbook(bytes);
-  if (Object.entries(files).some(isTruncatedWorksheet)) throw new CardListError("invalid_workbook");
+async function readRows(sheetXml, tables, progress) {
+  const rowElements = await splitRows(sheetXml, progress.createStage(0, 0.05));
+  const batchProgress = progress.createStage(0.05, 1);
+  const rows = [];
+  for (const { rowsXml, startIndex } of iterateBatches(rowElements)) {
+    await batchProgress.report(startIndex / rowElements.length);
+    const workbook = await parseWorkbook(buildBatchParts(rowsXml, tables));
+    rows.push(...listRows(getSheet(workbook, workbook.SheetNames[0])));
+    if (rows.length > MAX_CARD_LIST_ROWS) throw new CardListError("too_many_rows");
+  }
+  return rows;
+}
 
-  const isVisible = (name, index) => !workbook.Workbook?.Sheets?.[index].Hidden;
-  const sheetNames = workbook.SheetNames.filter(isVisible);
-  return sheetNames.map((name) => {
-    // SheetJS omits a sheet that it cannot parse.
-    const sheet = workbook.Sheets[name];
-    if (!sheet) throw new CardListError("invalid_workbook");
-    return {
-      sheetName: sheetNames.length > 1 ? name : null,
-      readRows: (stage) => readRows(sheet, stage),
-    };
+/**
+ * Returns the visible sheets as `{ name, xml }`, and the date system, without parsing any row.
+ * SheetJS does not report which part holds a sheet. So it parses the workbook with each other part
+ * replaced by a stub sheet, whose one cell is the index of that part.
+ */
+async function readOutline(parts) {
+  const entries = [...parts];
+  const workbook = await parseWorkbook(
+    entries.map(([path, content], index) => {
+      const isOutlinePart = path === CONTENT_TYPES_PATH || WORKBOOK_PATH.test(path);
+      const stubXml = `<sheetData><row><c t="n"><v>${index}</v></c></row></sheetData>`;
+      return [path, isOutlinePart ? content : stubXml];
+    }),
+  );
+  const { Sheets: sheetProperties, WBProps: workbookProperties } = workbook.Workbook;
+  const visibleNames = workbook.SheetNames.filter((name, index) => !sheetProperties[index].Hidden);
+  const sheets = visibleNames.map((name) => {
+    // A chart sheet has no cells.
+    const stubCell = getSheet(workbook, name)["!data"]?.[0][0];
+    return { name, xml: stubCell ? entries[stubCell.v][1] : "" };
   });
+  return { sheets, isDate1904: Boolean(workbookProperties.date1904) };
+}
+
+/** A worksheet whose XML is cut off would be read as an empty sheet. */
+function isTruncatedWorksheet([path, content]) {
+  return WORKSHEET_PATH.test(path) && !WORKSHEET_END_TAG.test(content.slice(-WORKSHEET_END_BYTES));
+}
+
+/** Returns a RowSource for each visible sheet of an .xlsx file. */
+export async function listWorkbookSources(bytes, progress) {
+  const parts = await unzipParts(bytes, progress.createStage(0, 0.9));
+  if (!parts.has(CONTENT_TYPES_PATH) || [...parts].some(isTruncatedWorksheet)) {
+    throw new CardListError("invalid_workbook");
+  }
+
+  const { sheets, isDate1904 } = await readOutline(parts);
+  const tables = { ...(await splitSharedTables(parts, progress.createStage(0.9, 1))), isDate1904 };
+  return sheets.map(({ name, xml }) => ({
+    sheetName: sheets.length > 1 ? name : null,
+    readRows: (stage) => readRows(xml, tables, stage),
+  }));
 }

@@ -106,17 +106,25 @@ async function pickWorkbook() {
   await pressButtons("Import cards", "Choose the file");
 }
 
-test("says that an .xlsx file is being read before the reading blocks the screen", async () => {
+/** Advances the clock on each read, so that the parsing ends a time slice and waits for a timer. */
+async function tapSampleCardAndPauseParsing() {
+  let timeMs = Date.now();
+  const nowSpy = jest.spyOn(Date, "now").mockImplementation(() => (timeMs += 50));
+  await tapCard({ uid: NEW_UIDS[0] });
+  nowSpy.mockRestore();
+}
+
+test("shows progress while an .xlsx file is read", async () => {
   await pickWorkbook();
 
-  await tapCard({ uid: NEW_UIDS[0] });
+  await tapSampleCardAndPauseParsing();
 
-  expect(screen).toShow("Reading the file", /^A large Excel file can take/);
+  expect(screen).toShow("Reading the file", /^\d+%$/);
 });
 
 test("Back cancels the reading of a file", async () => {
   await pickWorkbook();
-  await tapCard({ uid: NEW_UIDS[0] });
+  await tapSampleCardAndPauseParsing();
 
   await pressButton("Back");
   await advanceTime(1000);

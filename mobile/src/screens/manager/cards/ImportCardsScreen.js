@@ -119,14 +119,7 @@ export default function ImportCardsScreen({ navigation }) {
     }
     if (previewAction.isPending || writeAction.isPending) {
       const stage = writeAction.isPending ? "saving" : previewAction.progress.stage;
-      const isReadingWorkbook = stage === "parsing" && Boolean(file.content.xlsxBytes);
-      return (
-        <EmptyNotice
-          icon={FileUpIcon}
-          title={t(`cardImport.stages.${stage}`)}
-          message={isReadingWorkbook && t("cardImport.workbookHint")}
-        />
-      );
+      return <EmptyNotice icon={FileUpIcon} title={t(`cardImport.stages.${stage}`)} />;
     }
     if (previewAction.error) {
       return (
