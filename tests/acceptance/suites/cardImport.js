@@ -123,7 +123,7 @@ test("shows progress while an .xlsx file is read", async () => {
 });
 
 test("Back cancels the reading of a file", async () => {
-  await pickWorkbook();
+  await pickFile(`${NEW_UIDS[0]}\n`.repeat(20_000));
   await tapSampleCardAndPauseParsing();
 
   await pressButton("Back");
