@@ -79,20 +79,22 @@ async function readLayout({ text, xlsxBytes, sampleUid }, progress) {
   if (uid === null) throw new CardListError("sample_not_found");
 
   if (!xlsxBytes) return detectLayout(listTextSources(text), uid, progress);
-  const sources = await listWorkbookSources(xlsxBytes, progress.createStage(0, 0.3));
-  return detectLayout(sources, uid, progress.createStage(0.3, 1));
+  const sources = await listWorkbookSources(xlsxBytes, progress.createStage(0, 0.25));
+  return detectLayout(sources, uid, progress.createStage(0.25, 1));
 }
 
 async function readCardList(options, progress) {
-  const layout = await readLayout(options, progress.createStage(0, 0.6));
-  const table = await splitTable(layout, progress.createStage(0.6, 0.65));
+  const layoutTimeShare = options.xlsxBytes ? 0.9 : 0.6;
+  const layout = await readLayout(options, progress.createStage(0, layoutTimeShare));
+  const rowProgress = progress.createStage(layoutTimeShare, 1);
+  const table = await splitTable(layout, rowProgress.createStage(0, 0.1));
   const { cardRows } = table;
   if (isUidColumnRounded(cardRows, layout)) throw new CardListError("rounded_uids");
 
   const { labelColumns, defaultColumnIndex } = findLabelColumns(table, layout);
   const { labelColumnIndex = defaultColumnIndex } = options;
   return {
-    ...(await readCards({ cardRows, layout, labelColumnIndex }, progress.createStage(0.65, 1))),
+    ...(await readCards({ cardRows, layout, labelColumnIndex }, rowProgress.createStage(0.1, 1))),
     skippedRows: table.skippedRows.map(({ lineNumber, cells }) => ({ lineNumber, cells })),
     labelColumns,
     labelColumnIndex,

@@ -184,7 +184,7 @@ describe("a sheet of many batches", () => {
     label: `ضيف الشرف & ${number}`,
   }));
   const longRows = longCards.map(({ uid, label }) => [label, uid]);
-  const sampleUid = longCards[0].uid;
+  const sampleUid = longCards.at(-1).uid;
 
   /** Makes every progress report end a time slice. */
   function parseInSlices(context, xlsxBytes, options) {

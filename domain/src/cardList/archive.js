@@ -10,7 +10,8 @@ import { CardListError } from "./errors.js";
 // 200,000 rows of three columns take about 65 MB as LibreOffice writes them.
 export const MAX_INFLATED_BYTES = 100 * 1024 * 1024;
 
-const DIRECTORY_HEADER_SIGNATURE = [0x50, 0x4b, 0x01, 0x02];
+const DIRECTORY_HEADER_SIGNATURE = 0x02014b50;
+const DIRECTORY_HEADER_MIN_BYTES = 46;
 const DIRECTORY_HEADER_CHECKSUM_OFFSET = 16;
 
 /** A part's path is case-insensitive, and some programs write it with backslashes. */
@@ -23,26 +24,26 @@ function createInvalidWorkbookError(cause) {
 }
 
 /**
- * Returns the CRC-32 of each header in the archive's central directory. JSZip does not expose them,
- * and its `checkCRC32` option inflates the whole archive without yielding.
+ * Returns the CRC-32 of each entry from the central directory, which ends the archive. JSZip does
+ * not expose them, and its `checkCRC32` option inflates the whole archive without yielding.
  */
-function readChecksums(bytes) {
+function readChecksums(bytes, entryCount) {
   const view = new DataView(bytes.buffer, bytes.byteOffset, bytes.length);
-  const checksums = new Set();
-  let offset = bytes.indexOf(DIRECTORY_HEADER_SIGNATURE[0]);
-  while (offset !== -1 && offset + DIRECTORY_HEADER_CHECKSUM_OFFSET + 4 <= bytes.length) {
-    if (DIRECTORY_HEADER_SIGNATURE.every((byte, index) => bytes[offset + index] === byte)) {
-      checksums.add(view.getInt32(offset + DIRECTORY_HEADER_CHECKSUM_OFFSET, true));
+  const checksums = [];
+  let offset = bytes.length - DIRECTORY_HEADER_MIN_BYTES;
+  while (offset >= 0 && checksums.length < entryCount) {
+    if (view.getUint32(offset, true) === DIRECTORY_HEADER_SIGNATURE) {
+      checksums.push(view.getInt32(offset + DIRECTORY_HEADER_CHECKSUM_OFFSET, true));
     }
-    offset = bytes.indexOf(DIRECTORY_HEADER_SIGNATURE[0], offset + 1);
+    offset -= 1;
   }
-  return checksums;
+  return new Set(checksums);
 }
 
 /** Resolves with the entry's `{ content, checksum }`, or rejects once it exceeds `maxByteCount`. */
 function inflateEntry(entry, maxByteCount, progress) {
   return new Promise((resolve, reject) => {
-    const stream = entry.internalStream("binarystring");
+    const stream = entry.internalStream("uint8array");
     const chunks = [];
     let byteCount = 0;
     let checksum = 0;
@@ -59,9 +60,9 @@ function inflateEntry(entry, maxByteCount, progress) {
 
     // A paused stream still emits the remaining output of its current input block.
     stream.on("data", (chunk, { percent }) => {
-      chunks.push(chunk);
+      chunks.push(String.fromCharCode.apply(null, chunk));
       byteCount += chunk.length;
-      checksum = CRC32.bstr(chunk, checksum);
+      checksum = CRC32.buf(chunk, checksum);
       if (!isPaused) pauseForReport(percent / 100).catch(reject);
     });
     stream.on("end", () => resolve({ content: chunks.join(""), checksum }));
@@ -80,7 +81,7 @@ export async function unzipParts(bytes, progress) {
     throw createInvalidWorkbookError(cause);
   });
   const entries = Object.values(archive.files).filter((entry) => !entry.dir);
-  const expectedChecksums = readChecksums(bytes);
+  const expectedChecksums = readChecksums(bytes, Object.keys(archive.files).length);
   const parts = new Map();
   let remainingByteCount = MAX_INFLATED_BYTES;
 

@@ -34,7 +34,9 @@ function formatNumberCell({ v: number, z: formatCode = "General", w: formattedTe
   const digits = String(number);
   // SheetJS gives no text under a format that it does not support.
   if (!formattedText) return digits;
-  const displayedText = XLSX.SSF.format(formatCode.replace(FORMAT_LOCALE, ""), number);
+  const neutralCode = formatCode.replace(FORMAT_LOCALE, "");
+  const displayedText =
+    neutralCode === formatCode ? formattedText : XLSX.SSF.format(neutralCode, number);
   return displayedText.replace(/\D/g, "").includes(digits) ? displayedText : digits;
 }
 
