@@ -1,5 +1,6 @@
 import { APPROVED, evaluateCharge, getPaidBalanceMinor } from "../cardChecks.js";
 import { TOPUP_COVERED_CODES } from "../offlineAllowance.js";
+import { getLaterPromoMinor } from "./laterPromo.js";
 import { listCardMovements } from "./state.js";
 
 function isAwaitingTopup({ type, review, reviewReason }) {
@@ -29,8 +30,9 @@ export function acceptCoveredReviews(ledger, card) {
   );
   for (const charge of movements.filter(isAwaitingTopup)) {
     const businessDate = ledger.getBusinessDate(Date.parse(charge.occurredAt));
-    // A charge of 0 is approved when the card is active, valid and not negative.
-    const outcome = evaluateCharge({ card, amountMinor: 0, businessDate });
+    // This is approved when the card is active, valid, and not negative without later free credit.
+    const amountMinor = getLaterPromoMinor(ledger, card, charge.occurredAt);
+    const outcome = evaluateCharge({ card, amountMinor, businessDate });
     const isCovered = outcome === APPROVED && !hasUnpaidTip(movements, charge, card);
     if (isCovered && hasDelayedTopup(movements, charge)) {
       charge.review = "accepted";

@@ -7,12 +7,16 @@ import { useBusinessDate } from "./useBusinessDate.js";
 import { useConfirmation } from "./useConfirmation.js";
 import { useLocale } from "./useLocale.js";
 import { useReturnNotes } from "./useReturnNotes.js";
+import { useRuntime } from "./useRuntime.js";
+import { useToast } from "./useToast.js";
 import { useVenue } from "./useVenue.js";
 
 /** Returns a card that has nothing to pay out, and opens the terms for its next guest. */
 export function useCardReissue() {
   const { t } = useLocale();
   const navigation = useNavigation();
+  const { offlineClient, entranceStore } = useRuntime();
+  const showToast = useToast();
   const venue = useVenue();
   const businessDate = useBusinessDate();
   const requestConfirmation = useConfirmation();
@@ -26,6 +30,12 @@ export function useCardReissue() {
   }
 
   function submitReturn(card) {
+    // The connection can be lost during a question, and a top-up would then reach the old row.
+    if (offlineClient.getStatus().isOffline) {
+      entranceStore.getState().deselectCard();
+      showToast(t("cardReturn.useSpare"), "warning");
+      return;
+    }
     runAction({ card }, (spareCard) => {
       if (spareCard?.status === "spare") navigation.navigate("Terms", { card: spareCard });
     });

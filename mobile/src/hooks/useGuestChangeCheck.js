@@ -1,5 +1,6 @@
 import { getPaidBalanceMinor } from "@naqra/domain/cardChecks";
 import { isCardReissuable } from "@naqra/domain/cardLifecycle";
+import { maxBy } from "es-toolkit";
 import { useBusinessDate } from "./useBusinessDate.js";
 import { useEntrance } from "./useEntrance.js";
 import { useRuntime } from "./useRuntime.js";
@@ -16,7 +17,11 @@ export function useGuestChangeCheck() {
   const isSelectedByUndo = useEntrance((entrance) => entrance.isSelectedByUndo);
 
   return function mayHaveNewGuest({ card, movements }) {
-    const lastMovement = movements.find(({ parentMovementId }) => !parentMovementId);
+    // A sale from an offline stand can be booked after a refund that followed it.
+    const lastMovement = maxBy(
+      movements.filter(({ parentMovementId }) => !parentMovementId),
+      ({ occurredAt }) => Date.parse(occurredAt),
+    );
     if (!lastMovement || isSelectedByUndo || card.depositMinor > 0) return false;
     if (["refund", "topup_void"].includes(lastMovement.type)) return getPaidBalanceMinor(card) <= 0;
     const lastDate = serverClock.getBusinessDate(venue, Date.parse(lastMovement.occurredAt));

@@ -106,7 +106,10 @@ export function openServerClock({ fileStorage, clock, uptimeClock }, { profile, 
 
     /** A card's response proves a later time than a sync that was slow, or that preceded a sleep. */
     recordResponseTime({ serverTime }) {
-      if (serverTime) responseReading = { timeMs: Date.parse(serverTime), uptimeMs: getUptimeMs() };
+      if (!serverTime) return;
+      const timeMs = Date.parse(serverTime);
+      responseReading = { timeMs, uptimeMs: getUptimeMs() };
+      state = { ...state, offsetMs: Math.max(state.offsetMs, timeMs - clock.now()) };
     },
 
     saveServerTime({ serverTime, utcOffsetMinutes }, { hasRemainingOperations }) {

@@ -1,12 +1,14 @@
 import {
   DAY_MS,
   dismissResult,
+  getButton,
   openEntrance,
   pressButton,
   pressButtons,
   restartAndUnlock,
   screen,
   server,
+  setNetworkMode,
   tapCard,
   topUpCard,
 } from "../support/index.js";
@@ -46,6 +48,15 @@ describe("Top up after a full refund", () => {
 
     const expectedFields = { id: card.id, holderName: "Ali", balanceMinor: 5000 };
     expect(await venue.getCard(card)).toMatchObject(expectedFields);
+  });
+
+  test("asks for a spare when the connection is lost during the question", async () => {
+    await setNetworkMode("airplane");
+
+    await pressButton("A new guest");
+
+    expect(screen).toShow(/Give the new guest a spare card/);
+    expect(getButton("Top up")).toBeDisabled();
   });
 
   test("returns no card when another card is tapped during the question", async () => {
@@ -97,6 +108,18 @@ describe("Top up of a card that was spent to 0", () => {
 
     expect(screen).toShow(QUESTION);
   });
+});
+
+test("Top up asks after a full refund although an earlier sale has arrived since", async () => {
+  ({ venue, card } = await openEntrance());
+  const createdAtDevice = new Date().toISOString();
+  await server.setTime(Date.now() + 5000);
+  await venue.entrance.bookRefund(card, 10_000);
+  await venue.stand.sendQueue([await venue.stand.buildCharge(card, 4000, { createdAtDevice })]);
+
+  await startTopup();
+
+  expect(screen).toShow(QUESTION);
 });
 
 test("Top up asks after a refund that left only free credit", async () => {

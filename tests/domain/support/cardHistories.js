@@ -53,10 +53,12 @@ function dateOperation(run, { uid, transitMs, clockLeadMs, sleepMs, isClockResto
   const isDeviceClockAhead = clockLeadMs > 0 && !isClockRestored;
   const earliestRow = findRow(run, uid, trueTimeMs - sleepMs);
   const isLeadEvident = isDeviceClockAhead || deviceTimeMs > nowMs;
-  const row = isLeadEvident ? earliestRow : findRow(run, uid, timeMs);
+  const likeliestTimeMs = isLeadEvident ? trueTimeMs - sleepMs : timeMs;
+  const row = findRow(run, uid, likeliestTimeMs);
   return {
     row,
     timeMs,
+    likeliestTimeMs,
     isDeviceClockAhead,
     isGuestUncertain: row !== earliestRow,
     isLaterGuest: run.rows.indexOf(row) > run.rows.indexOf(findRow(run, uid, trueTimeMs)),
@@ -70,7 +72,7 @@ function runCardOperation(run, step) {
   const { action: type, uid } = step;
   const isQueued = step.isQueued && (type === "topup" || type === "charge");
   const dating = dateOperation(run, isQueued ? step : { uid, ...ONLINE_TIMING });
-  const { row, timeMs, isDeviceClockAhead } = dating;
+  const { row, timeMs, likeliestTimeMs, isDeviceClockAhead } = dating;
   const isFullRefund = type === "refund" && step.index % 2 === 0;
   const depositMinor = isFullRefund ? row.depositMinor : step.depositMinor;
   const amountMinor = isFullRefund ? Math.max(row.paidMinor + depositMinor, 1) : step.amountMinor;
@@ -92,6 +94,7 @@ function runCardOperation(run, step) {
     depositMinor,
     refundsAllowed,
     timeMs,
+    likeliestTimeMs,
     day: getDayNumber(timeMs),
   };
   return {

@@ -131,14 +131,14 @@ export const MODEL_RULES = {
     };
   },
 
-  charge: (row, { amountMinor, tipMinor, day, timeMs }) => ({
+  charge: (row, { amountMinor, tipMinor, day, timeMs, likeliestTimeMs }) => ({
     isValid:
       isActive(row) &&
       !isExpired(row, day) &&
-      amountMinor + tipMinor <= row.paidMinor + getEarlierFreeMinor(row, timeMs) &&
+      amountMinor + tipMinor <= row.paidMinor + getEarlierFreeMinor(row, likeliestTimeMs) &&
       canPay(row, tipMinor),
     applyChanges() {
-      const freeMinor = Math.min(getEarlierFreeMinor(row, timeMs), amountMinor);
+      const freeMinor = Math.min(getEarlierFreeMinor(row, likeliestTimeMs), amountMinor);
       const freeChange = addFreeChange(row, timeMs, -freeMinor);
       const paidMinor = amountMinor - freeMinor + tipMinor;
       addAmounts(row, { freeMinor: -freeMinor, paidMinor: -paidMinor });

@@ -60,6 +60,22 @@ test("earliestAt follows a lookup that a slow sync's response overlaps", async (
   expect(operation.earliestAt).toBe("2027-01-07T12:00:08.000Z");
 });
 
+test("a lookup after a sync that was delayed by a sleep reports no step back", async () => {
+  const { entrance } = await createTestVenue();
+  entrance.transport = (callServer) => {
+    const response = callServer();
+    jest.setSystemTime(Date.now() + 90_000);
+    return response;
+  };
+  await entrance.client.requestSync();
+  entrance.transport = deliverRequest;
+  await entrance.client.lookUpCard(CARD_UID);
+
+  const { operation } = await entrance.submitTopup(1000);
+
+  expect(operation.isClockSetBack).toBeUndefined();
+});
+
 test("dates a charge at the last serverTime when the clock moved an hour back offline", async () => {
   const { stand } = await createTestVenue();
   stand.disconnectNetwork();

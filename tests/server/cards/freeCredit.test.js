@@ -7,6 +7,7 @@ import {
   createTestVenue,
   createVenueWithCard,
   createVenueWithOverdraft,
+  HOUR_MS,
   MINUTE_MS,
   setUpSharedServer,
 } from "../../support/server/index.js";
@@ -155,4 +156,23 @@ test("a queued charge spends what is left of the free credit that was granted be
   await stand.sendQueue([charge]);
 
   assertFields(await venue.getMovement(charge), { promoMinor: 3000 });
+});
+
+test("a queued charge from a clock that is ahead spends no free credit that may be later", async () => {
+  const { venue, stand, card, charge } = await createVenueWithLateCharge(10_000);
+  const createdAtDevice = new Date(server.clock.now() + HOUR_MS).toISOString();
+
+  await stand.sendQueue([{ ...charge, createdAtDevice, earliestAt: charge.createdAtDevice }]);
+
+  assertFields(await venue.getCard(card), { balanceMinor: 5000, promoMinor: 5000 });
+});
+
+test("later free credit does not help a delayed top-up to accept a review", async () => {
+  const { venue, entrance, stand, card, charge } = await createVenueWithLateCharge(14_000);
+  const topup = entrance.buildTopup(card, 1000, { createdAtDevice: charge.createdAtDevice });
+  await stand.sendQueue([charge]);
+
+  await entrance.sendQueue([topup]);
+
+  assertFields(await venue.getMovement(charge), { review: "pending" });
 });
