@@ -27,6 +27,8 @@ export const MAX_CARD_LIST_BYTES = 20 * 1024 * 1024;
 // Decoding UTF-16 or a Windows code page as UTF-8 produces these characters.
 const WRONG_ENCODING_CHARACTERS = ["\0", "\uFFFD"];
 
+const FORMULA_ERROR_TEXT = /^#(N\/A|NAME\?|(REF|VALUE|NUM|NULL|DIV\/0|SPILL|CALC)!)$/;
+
 /** Returns the code of an error that shows without a sample card, or null. */
 export function getFileErrorCode({ text, xlsxBytes }) {
   const content = xlsxBytes ?? text.trim();
@@ -44,6 +46,7 @@ function getRowErrorCode({ uid, label }, row, cardsByUid) {
   if (row.hasUnclosedQuote) return "unclosed_quote";
   if (uid === null) return "invalid_uid";
   if (isRandomUid(uid)) return "random_uid";
+  if (FORMULA_ERROR_TEXT.test(label ?? "")) return "formula_error";
   if (label?.includes("\n") || !labelSchema.safeParse(label).success) return "invalid_label";
   if (cardsByUid.has(uid) && cardsByUid.get(uid).label !== label) return "duplicate_uid";
   return null;

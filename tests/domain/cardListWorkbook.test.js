@@ -323,3 +323,27 @@ describe("refuses", () => {
     });
   }
 });
+
+describe("reports the line of a label that is", () => {
+  for (const [description, cellXml] of [
+    ["a formula's error", '<c r="A2" t="e"><f>VLOOKUP(B2,C:D,2)</f><v>#N/A</v></c>'],
+    ["a formula without a stored result", '<c r="A2"><f>ROW()</f><v></v></c>'],
+  ]) {
+    test(description, async () => {
+      const edit = { path: SHEET_PATH, searchValue: /<c r="A2".*?<\/c>/, replacement: cellXml };
+
+      const { errors } = await parseWorkbook(buildEditedWorkbook({ Cards: ROWS }, edit));
+
+      assert.deepEqual(errors, [{ lineNumber: 2, code: "formula_error" }]);
+    });
+  }
+});
+
+test("reads a text label with the prefix of its format", async () => {
+  const rows = [[{ number: "7", formatCode: '"A-"@' }, SAMPLE_UID]];
+  const edit = { path: SHEET_PATH, searchValue: "><v>7<", replacement: ' t="str"><v>0007<' };
+
+  const { cards } = await parseWorkbook(buildEditedWorkbook({ Cards: rows }, edit));
+
+  assert.equal(cards[0].label, "A-0007");
+});

@@ -16,11 +16,13 @@ const READ_OPTIONS = {
   dense: true,
   cellDates: true,
   cellNF: true,
-  cellFormula: false,
+  sheetStubs: true,
   cellHTML: false,
 };
 // SheetJS reads the locale of a number format, such as [$-2000000] for Arabic, as a dollar sign.
 const FORMAT_LOCALE = /\[\$-[^\]]*\]/g;
+
+const MISSING_RESULT_TEXT = "#N/A";
 
 const WORKBOOK_PATH = /workbook\d*\.xml(\.rels)?$/;
 const WORKSHEET_PATH = /^xl\/worksheets\/[^/]+\.xml$/;
@@ -41,10 +43,12 @@ function formatNumberCell({ v: number, z: formatCode = "General", w: formattedTe
 }
 
 function getCellText(cell = {}) {
-  const { t: type, v: value = "", w: formattedText = "" } = cell;
+  const { t: type, v: value = "", w: formattedText, f: formula } = cell;
+  // A program that does not calculate stores a formula without its result.
+  if (type === "z") return formula ? MISSING_RESULT_TEXT : "";
   if (type === "n") return formatNumberCell(cell);
   if (type === "d") return value.toJSON()?.slice(0, 10) ?? "";
-  return type === "e" ? formattedText : String(value);
+  return formattedText || String(value);
 }
 
 /** Returns the non-empty rows of a SheetJS sheet, whose `!data` is a sparse array. */
