@@ -7,7 +7,10 @@ export function isLateBankPayment({ method, isReceivedAfterClose }) {
   return isReceivedAfterClose && BANK_METHODS.includes(method);
 }
 
-/** Keeps all of an earlier day's `payments`, because its corrections can be booked at any time. */
+/**
+ * Returns the `payments` of each day that received one no later than the last that `isInDay`
+ * accepts. It includes such a day's later payments, because a correction can follow at any time.
+ */
 function omitLaterDays(payments, isInDay) {
   const earlierPayments = payments.slice(0, payments.findLastIndex(isInDay) + 1);
   const dayIds = new Set(earlierPayments.map(({ dayId }) => dayId));

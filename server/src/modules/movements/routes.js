@@ -60,8 +60,9 @@ export default async function registerMovementRoutes(app) {
   app.post("/movements", {
     // The ledger checks the staff member after deduplication, so a replay always succeeds.
     config: { roles: DEVICE_ROLES, skipStaffCheck: true },
-    // No browser renders the response, which is about one packet. docs/performance.md has the gain.
+    // Security headers cost CPU time, and no browser renders this response.
     helmet: false,
+    // The response is about one packet, so compression would only cost CPU time.
     compress: false,
     schema: {
       body: z.compile(operationSchema),
