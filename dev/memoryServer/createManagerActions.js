@@ -3,6 +3,7 @@ import { APPROVED } from "@naqra/domain/cardChecks";
 import { answerTerms, changeCardStatus } from "@naqra/domain/cardLifecycle";
 import { evaluateDayClosing, sumExpectedCash, sumTotalsWithCash } from "@naqra/domain/dayClosing";
 import { sumStandTotals } from "@naqra/domain/dayTotals";
+import { listCountedDrawers } from "@naqra/domain/drawers";
 import { toStoredLateCash } from "@naqra/domain/lateCash";
 import { replaceCard } from "@naqra/domain/ledger/replaceCard";
 import { deleteSpareCard, returnCard } from "@naqra/domain/ledger/returnCard";
@@ -20,7 +21,7 @@ export function createManagerActions(state, manager) {
   function getDay(dayId) {
     const day = ledger.days.find(({ id }) => id === dayId);
     const dayCash = getDayCash(state, dayId);
-    const { groups, lateMovements, counts } = dayCash;
+    const { groups, lateMovements } = dayCash;
     const totals = sumTotalsWithCash(dayCash);
     const stands = [...devicesById.values()]
       .filter(({ role }) => role === "stand")
@@ -29,7 +30,8 @@ export function createManagerActions(state, manager) {
         ...sumStandTotals(groups.filter(({ standId }) => standId === stand.id)),
       }));
     const { days, getBusinessDate, venue } = ledger;
-    const records = { dayIds: [dayId], movements, lateMovements, counts, days, getBusinessDate };
+    const drawers = listCountedDrawers(dayCash, [...ledger.staffById.values()]);
+    const records = { dayIds: [dayId], movements, lateMovements, drawers, days, getBusinessDate };
     const alerts = listAlerts({ ...records, currency: venue.currency });
     const cashVoids = listCashVoids(records);
     const cashExpectedMinor = sumExpectedCash(dayCash);

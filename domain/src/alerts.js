@@ -1,5 +1,7 @@
 import { groupBy, orderBy, sumBy, uniq } from "es-toolkit";
 import { listUnreportedPayments } from "./alerts/lateBankAlerts.js";
+import { listRaisedTopupFindings } from "./alerts/raisedTopupAlerts.js";
+import { listRefundAfterTopupFindings } from "./alerts/refundAfterTopupAlerts.js";
 import { listRefundFindings, omitCompensated } from "./alerts/refundAlerts.js";
 import { listVoidFindings } from "./alerts/voidAlerts.js";
 import { listUnexplainedCashByStaff } from "./lateCash.js";
@@ -9,9 +11,11 @@ export const ALERT_TYPES = [
   "refund_after_replacement",
   "cash_refund_of_non_cash",
   "refund_after_renewal",
+  "refund_after_topup",
   "refund_cancelled",
   "cash_voided",
   "slip_voided",
+  "topup_raised",
   "unexplained_late_cash",
   "uncounted_split_cash",
   "unreported_late_payment",
@@ -38,6 +42,19 @@ function listRepeatedSlips(dayMovements) {
       const ids = slipTopups.slice(0, MAX_ALERT_MOVEMENT_COUNT).map(({ id }) => id);
       return slipTopups.map((topup) => toFinding("repeated_slip", topup, ids));
     });
+}
+
+/** Each of these findings lists the movement that it reports first, and then its causes. */
+function listSlipAndRefundFindings(movements, { isInDay, currency }) {
+  const findings = [
+    ...listRepeatedSlips(movements.filter(isInDay)),
+    ...listRefundFindings(movements, { isInDay, currency }),
+  ];
+  const reportedIds = new Set(findings.map(({ movementIds }) => movementIds[0]));
+  return [
+    ...findings,
+    ...listRefundAfterTopupFindings(movements, { isInDay, currency, reportedIds }),
+  ];
 }
 
 /** The alert names who made the refund, whoever was signed in when the device cancelled it. */
@@ -111,15 +128,17 @@ export function listCashVoids({ dayIds, movements }) {
  * Returns the alerts of `dayIds`: the MAX_ALERT_COUNT largest, then one for each revoked device.
  * `movements` are in booking order, and may omit those that no alert depends on.
  *
- * - A refund needs its card's earlier movements other than charges.
- * - A payment's void needs the payments and refunds of its target's card, `days` and their `counts`.
+ * - A refund needs its card's earlier movements, and the charges only if it follows a top-up by
+ *   its cashier within REENTRY_WINDOW_MS.
+ * - A payment's void needs the payments and refunds of its own card and of its target's.
+ * - A manager's cash void also needs `days`, and its drawer of `listCountedDrawers` in `drawers`.
  * - A late terminal payment or transfer needs all of them, all `days`, and `getBusinessDate`.
  */
 export function listAlerts({
   dayIds,
   movements,
   lateMovements,
-  counts,
+  drawers = [],
   days = [],
   getBusinessDate,
   revokedDevices = [],
@@ -128,12 +147,12 @@ export function listAlerts({
   const isInDay = ({ dayId }) => dayIds.includes(dayId);
   const dayMovements = movements.filter(isInDay);
   const findings = [
-    ...listRepeatedSlips(dayMovements),
-    ...listRefundFindings(movements, { isInDay, currency }),
+    ...listSlipAndRefundFindings(movements, { isInDay, currency }),
     ...listCancelledRefunds(dayMovements),
-    ...listVoidFindings(movements, { isInDay, counts, days }).filter(
+    ...listVoidFindings(movements, { isInDay, drawers, days }).filter(
       (finding) => !finding.hasSecondPerson,
     ),
+    ...listRaisedTopupFindings(dayMovements, drawers),
     ...listUnexplainedCashByStaff(lateMovements).map((finding) => ({
       ...finding,
       type: "unexplained_late_cash",

@@ -1,4 +1,4 @@
-import { groupBy, keyBy, sumBy, uniqBy } from "es-toolkit";
+import { compact, groupBy, keyBy, sumBy, uniqBy } from "es-toolkit";
 import { sumNet } from "./dayTotals.js";
 import {
   getDrawerLateMinor,
@@ -96,40 +96,43 @@ function findShiftMovement(movement, { movementsById, managerIds }) {
   return target && findShiftMovement(target, { movementsById, managerIds });
 }
 
+function getShiftIndex({ sequence }, chains) {
+  return chains.filter(([count]) => count.sequence < sequence).length;
+}
+
 /**
- * Lists a drawer's changes as `{ amountMinor, shiftIndex, datedShiftIndex }`. `datedShiftIndex` is
- * set when a queued movement was booked in one shift, but dated in an earlier one of the same day.
+ * Returns `{ shiftIndex, datedShiftIndex }`. `datedShiftIndex` is set when a queued movement was
+ * booked in one shift, but dated in an earlier one of the same day.
  */
+function locateMovement(movement, { chains, movementsById, managerIds = [] }) {
+  const shiftMovement = findShiftMovement(movement, { movementsById, managerIds });
+  if (!shiftMovement) return { shiftIndex: 0 };
+  const { offline, occurredAt, isReceivedAfterClose } = shiftMovement;
+  const shiftIndex = getShiftIndex(shiftMovement, chains);
+  const datedShiftIndex = chains.filter(([count]) => count.createdAt <= occurredAt).length;
+  return offline && !isReceivedAfterClose && datedShiftIndex < shiftIndex
+    ? { shiftIndex, datedShiftIndex }
+    : { shiftIndex };
+}
+
+/** Lists a drawer's changes, each with `amountMinor` and the fields of `locateMovement`. */
 function listCashChanges({ entries, lateMovements, movements }, { chains, managerIds }) {
   const movementsById = keyBy([...movements, ...lateMovements], ({ id }) => id);
-  const getShiftIndex = ({ sequence }) =>
-    chains.filter(([count]) => count.sequence < sequence).length;
-
-  function locateMovement(movement) {
-    const shiftMovement = findShiftMovement(movement, { movementsById, managerIds });
-    if (!shiftMovement) return { shiftIndex: 0 };
-    const { offline, occurredAt, isReceivedAfterClose } = shiftMovement;
-    const shiftIndex = getShiftIndex(shiftMovement);
-    const datedShiftIndex = chains.filter(([count]) => count.createdAt <= occurredAt).length;
-    return offline && !isReceivedAfterClose && datedShiftIndex < shiftIndex
-      ? { shiftIndex, datedShiftIndex }
-      : { shiftIndex };
-  }
-
+  const context = { chains, movementsById, managerIds };
   return [
     ...entries.map((entry) => ({
       amountMinor: getEntryChangeMinor(entry),
       shiftIndex: entry.countId
         ? chains.findIndex((chain) => chain.some(({ id }) => id === entry.countId))
-        : getShiftIndex(entry),
+        : getShiftIndex(entry, chains),
     })),
     ...lateMovements.map((movement) => ({
       amountMinor: getDrawerLateMinor(movement),
-      ...locateMovement(movement),
+      ...locateMovement(movement, context),
     })),
     ...movements.filter(isOwnDayCash).map((movement) => ({
       amountMinor: getReceivedMinor(movement),
-      ...locateMovement(movement),
+      ...locateMovement(movement, context),
     })),
   ].filter(({ amountMinor }) => amountMinor !== 0);
 }
@@ -184,8 +187,34 @@ export function getDrawer(dayCash, { staffId, staff }) {
   };
 }
 
+export function getShiftDifferenceMinor({ countedMinor, expectedMinor }) {
+  return countedMinor - expectedMinor;
+}
+
 export function sumShiftDifferences({ shifts }) {
-  return sumBy(shifts, ({ countedMinor, expectedMinor }) => countedMinor - expectedMinor);
+  return sumBy(shifts, getShiftDifferenceMinor);
+}
+
+/** Returns each drawer that has a count, with its `dayId`. */
+export function listCountedDrawers(dayCash, staff) {
+  return uniqBy(dayCash.counts, ({ staffId }) => staffId).map(({ dayId, staffId }) => ({
+    dayId,
+    ...getDrawer(dayCash, { staffId, staff }),
+  }));
+}
+
+/**
+ * Returns the ended shifts that `payment` counts in: the one in which its cash was taken, followed
+ * by the one that booked it if it was queued past a count. `drawers` are of `listCountedDrawers`.
+ */
+export function listPaymentShifts(payment, { drawers, movementsById }) {
+  const drawer = drawers.find(
+    ({ dayId, staffId }) => dayId === payment.dayId && staffId === payment.reportingStaffId,
+  );
+  if (!drawer) return [];
+  const chains = drawer.shifts.map(({ counts }) => counts);
+  const { shiftIndex, datedShiftIndex } = locateMovement(payment, { chains, movementsById });
+  return compact([drawer.shifts[datedShiftIndex], drawer.shifts[shiftIndex]]);
 }
 
 /** Returns what each counted drawer of a closed day says about cash that arrives late. */

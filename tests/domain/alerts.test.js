@@ -1,6 +1,8 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import { listAlerts, MAX_ALERT_COUNT, MAX_ALERT_MOVEMENT_COUNT } from "@naqra/domain/alerts";
+import { REENTRY_WINDOW_MS } from "@naqra/domain/alerts/voidAlerts";
+import { millisecondsInHour } from "date-fns/constants";
 import { range } from "es-toolkit";
 import fc from "fast-check";
 import { assertProperty } from "./support/property.js";
@@ -8,8 +10,9 @@ import { assertProperty } from "./support/property.js";
 const TERMINAL = { method: "terminal", slipRef: "771" };
 const RENEWAL = { isBalanceRenewal: true };
 const YESTERDAY = { dayId: "yesterday" };
+const AT_ONCE = { timeMs: 0 };
 
-/** Each of `rows` is `[type, amountMinor, fields]`, and its index is its id. */
+/** Each of `rows` is `[type, amountMinor, fields]`. Its index is its id and its default hour. */
 function listTodayAlerts(rows, currency = "JOD") {
   const defaults = { dayId: "today", cardId: "card", staffId: "cashier", method: "cash" };
   const movements = rows.map(([type, amountMinor, fields], index) => ({
@@ -17,6 +20,7 @@ function listTodayAlerts(rows, currency = "JOD") {
     id: index,
     sequence: index,
     createdAtDevice: "2027-01-07T12:00:00.000Z",
+    occurredAt: new Date(fields?.timeMs ?? index * millisecondsInHour).toISOString(),
     type,
     amountMinor,
     ...fields,
@@ -99,6 +103,72 @@ testAlertTypes(
   ["topup", 5, RENEWAL],
   ["refund", 5],
   ["topup_void", 5, { refMovementId: 0 }],
+);
+
+for (const [description, refundFields, expectedTypes] of [
+  ["at the end of the window", { timeMs: REENTRY_WINDOW_MS }, ["refund_after_topup"]],
+  ["after the window", { timeMs: REENTRY_WINDOW_MS + 1 }, []],
+  ["at once on the terminal", { ...AT_ONCE, ...TERMINAL }, ["refund_after_topup"]],
+  ["at once by a colleague", { ...AT_ONCE, staffId: "colleague" }, []],
+]) {
+  testAlertTypes(
+    `a top-up refunded ${description}`,
+    expectedTypes,
+    ["topup", 50_000],
+    ["refund", 45_000, refundFields],
+  );
+}
+testAlertTypes("20 JOD refunded at once", [], ["topup", 50_000], ["refund", 20_000, AT_ONCE]);
+testAlertTypes(
+  "a cashier's second top-up of 15 JOD refunded at once",
+  ["refund_after_topup"],
+  ["topup", 15_000],
+  ["refund", 15_000, AT_ONCE],
+  ["topup", 15_000, { ...AT_ONCE, cardId: "other" }],
+  ["refund", 15_000, { ...AT_ONCE, cardId: "other" }],
+);
+testAlertTypes(
+  "a second cashier's top-up of 15 JOD refunded at once",
+  [],
+  ["topup", 15_000],
+  ["refund", 15_000, AT_ONCE],
+  ["topup", 15_000, { ...AT_ONCE, staffId: "colleague" }],
+  ["refund", 15_000, { ...AT_ONCE, staffId: "colleague" }],
+);
+testAlertTypes(
+  "a refund at once after a top-up and a charge",
+  [],
+  ["topup", 50_000],
+  ["charge", 5000, { ...AT_ONCE, method: "card" }],
+  ["refund", 45_000, AT_ONCE],
+);
+testAlertTypes(
+  "a refund at once that is cancelled",
+  ["refund_cancelled"],
+  ["topup", 50_000],
+  ["refund", 45_000, AT_ONCE],
+  ["refund_void", 45_000, { refMovementId: 1 }],
+);
+testAlertTypes(
+  "a terminal top-up refunded at once in cash",
+  ["cash_refund_of_non_cash"],
+  ["topup", 50_000, TERMINAL],
+  ["refund", 45_000, AT_ONCE],
+);
+testAlertTypes(
+  "a repeated slip refunded at once",
+  ["repeated_slip"],
+  ["topup", 25_000, TERMINAL],
+  ["topup", 25_000, { ...AT_ONCE, ...TERMINAL }],
+  ["refund", 50_000, { ...AT_ONCE, ...TERMINAL }],
+);
+testAlertTypes(
+  "a cash top-up refunded at once after a small repeated slip",
+  ["refund_after_topup", "repeated_slip"],
+  ["topup", 50_000],
+  ["topup", 5, { ...AT_ONCE, ...TERMINAL }],
+  ["topup", 5, { ...AT_ONCE, ...TERMINAL }],
+  ["refund", 45_000, AT_ONCE],
 );
 
 test("the tolerance in shekels is 100", () => {

@@ -1,4 +1,5 @@
 import { compact, groupBy, keyBy } from "es-toolkit";
+import { getShiftDifferenceMinor, listPaymentShifts } from "../drawers.js";
 import { isSplitCash } from "../lateCash.js";
 import { getMovementType, MOVEMENT_TYPES } from "../movementTypes.js";
 import { omitCompensated } from "./refundAlerts.js";
@@ -7,7 +8,10 @@ import { omitCompensated } from "./refundAlerts.js";
 // voided slip hides cash too, once another guest's cash is recorded in its place. A typo and a
 // theft book the same movements, and only a second person can tell them apart.
 
-/** A payment that follows a void within this time, on the same card and device, is its re-entry. */
+/**
+ * A payment that follows a void within this time, on the same card and device, is its re-entry.
+ * The SQL function `follows_own_topup` repeats the value.
+ */
 export const REENTRY_WINDOW_MS = 5 * 60_000;
 
 /** A guest could overlook a re-entry above this share of their payment. */
@@ -64,69 +68,75 @@ function isAcceptedByGuest(paymentVoid, reentry, cardMovements) {
   );
 }
 
-/**
- * True when the manager who voided `payment` also counted its cash, and so had it in hand. The
- * close counts the cash of a shift that has no count, other than split cash.
- */
-function isCountedByManager(cashVoid, payment, { counts, days }) {
-  const drawerCounts = counts.filter(
-    ({ dayId, staffId, sequence }) =>
-      dayId === cashVoid.dayId &&
-      staffId === cashVoid.reportingStaffId &&
-      sequence > payment.sequence,
-  );
-  if (drawerCounts.length > 0 || isSplitCash(cashVoid)) {
-    return drawerCounts.some(({ createdBy }) => createdBy === cashVoid.staffId);
-  }
-  return days.some(({ id, closedBy }) => id === cashVoid.dayId && closedBy === cashVoid.staffId);
+/** A count confirms no void that it contradicts, or whose manager had the cash in hand. */
+function isConfirmedByShift(cashVoid, shift) {
+  const isCountedByManager = shift.counts.some(({ createdBy }) => createdBy === cashVoid.staffId);
+  return !isCountedByManager && getShiftDifferenceMinor(shift) <= 0;
 }
 
-function evaluateStaffVoid(paymentVoid, { payment, cardMovements }) {
+/** A close with a count covers the shifts that have none, other than their split cash. */
+function isCountedAtOwnClose(cashVoid, days) {
+  const day = days.find(({ id }) => id === cashVoid.dayId);
+  if (day?.closedBy !== cashVoid.staffId) return false;
+  return day.cashCountedMinor !== null && !isSplitCash(cashVoid);
+}
+
+function isManagerVoidConfirmed(paymentVoid, payment, { movementsById, drawers, days }) {
+  if (!isCashVoid(paymentVoid)) return true;
+  const [shift] = listPaymentShifts(payment, { drawers, movementsById });
+  return shift ? isConfirmedByShift(paymentVoid, shift) : !isCountedAtOwnClose(paymentVoid, days);
+}
+
+function evaluateStaffVoid(paymentVoid, payment, { movementsByCardId }) {
+  const cardMovements = movementsByCardId[payment.cardId];
   const reentry = findReentry(paymentVoid, payment, cardMovements);
-  const hasSecondPerson = isAcceptedByGuest(paymentVoid, reentry, cardMovements);
-  return { staffId: paymentVoid.reportingStaffId, reentry, hasSecondPerson };
+  return {
+    staffId: paymentVoid.reportingStaffId,
+    reentry,
+    reenteredMinor: getReenteredMinor(paymentVoid, reentry, cardMovements),
+    hasSecondPerson: isAcceptedByGuest(paymentVoid, reentry, cardMovements),
+  };
 }
 
-function evaluateManagerVoid(paymentVoid, { payment, cardMovements, countRecords }) {
-  const reentry = cardMovements.find(
+/** A correction books its top-up on the card of its void, which can be a replacement. */
+function evaluateManagerVoid(paymentVoid, payment, context) {
+  const reentry = context.movementsByCardId[paymentVoid.cardId].find(
     ({ correctedMovementId }) => correctedMovementId === payment.id,
   );
-  const hasHeldCash =
-    isCashVoid(paymentVoid) && isCountedByManager(paymentVoid, payment, countRecords);
-  return { staffId: paymentVoid.staffId, reentry, hasSecondPerson: !hasHeldCash };
+  return {
+    staffId: paymentVoid.staffId,
+    reentry,
+    reenteredMinor: reentry?.amountMinor ?? 0,
+    hasSecondPerson: isManagerVoidConfirmed(paymentVoid, payment, context),
+  };
 }
 
-function toVoidFinding(paymentVoid, { movementsById, movementsByCardId, countRecords }) {
-  const target = movementsById[paymentVoid.refMovementId];
-  const payment = movementsById[target.parentMovementId] ?? target;
-  const cardMovements = movementsByCardId[payment.cardId];
+function toVoidFinding(paymentVoid, context) {
+  const target = context.movementsById[paymentVoid.refMovementId];
+  const payment = context.movementsById[target.parentMovementId] ?? target;
   const evaluateVoid = isManagerVoid(paymentVoid, payment)
     ? evaluateManagerVoid
     : evaluateStaffVoid;
-  const { reentry, ...fields } = evaluateVoid(paymentVoid, {
-    payment,
-    cardMovements,
-    countRecords,
-  });
+  const { reentry, reenteredMinor, ...fields } = evaluateVoid(paymentVoid, payment, context);
   return {
     ...fields,
     type: isCashVoid(paymentVoid) ? "cash_voided" : "slip_voided",
-    amountMinor: paymentVoid.amountMinor - getReenteredMinor(paymentVoid, reentry, cardMovements),
+    amountMinor: paymentVoid.amountMinor - reenteredMinor,
     movementIds: compact([paymentVoid, payment, reentry]).map(({ id }) => id),
   };
 }
 
 /** Returns one finding, with `hasSecondPerson`, for each void or correction that lowered a payment. */
-export function listVoidFindings(movements, { isInDay, counts = [], days = [] }) {
-  const indexes = {
+export function listVoidFindings(movements, { isInDay, drawers = [], days = [] }) {
+  const context = {
     movementsById: keyBy(movements, ({ id }) => id),
     movementsByCardId: groupBy(movements, ({ cardId }) => cardId),
+    drawers,
+    days,
   };
   return movements
     .filter(isInDay)
     .filter(isPaymentVoid)
-    .map((paymentVoid) =>
-      toVoidFinding(paymentVoid, { ...indexes, countRecords: { counts, days } }),
-    )
+    .map((paymentVoid) => toVoidFinding(paymentVoid, context))
     .filter(({ amountMinor }) => amountMinor > 0);
 }

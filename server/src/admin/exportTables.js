@@ -34,6 +34,7 @@ export const EXPORTED_TABLES = {
 export const EXCLUDED_TABLE_NAMES = [
   "balance_links", // Secret tokens.
   "card_search_keys", // An index of cards.
+  "refunds_after_topup", // An index of movements.
   "slip_counts", // An index of movements.
   "migrations", // Belongs to no venue.
   "rule_starts", // Belongs to no venue.

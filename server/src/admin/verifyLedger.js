@@ -91,6 +91,24 @@ async function findHourMismatches(client) {
   );
 }
 
+async function findRefundAfterTopupMismatches(client) {
+  const rows = await queryRows(
+    client,
+    `SELECT day_id, card_id
+     FROM (
+       SELECT day_id, card_id FROM refunds_after_topup
+       UNION ALL
+       SELECT DISTINCT day_id, card_id FROM movements
+       WHERE type = 'refund' AND follows_own_topup(movements)
+     ) AS terms
+     GROUP BY day_id, card_id HAVING count(*) = 1`,
+  );
+  return rows.map(
+    ({ dayId, cardId }) =>
+      `Day ${dayId}: refunds_after_topup differs from the movements of card ${cardId}`,
+  );
+}
+
 async function findClosedDayMismatches(client, { entries, lateMovements }) {
   const days = await queryRows(client, "SELECT * FROM days WHERE status = 'closed'");
   const groups = await queryRows(
@@ -132,6 +150,7 @@ export function verifyLedger(pool) {
     ...(await findCorrectionMismatches(client)),
     ...(await findTotalMismatches(client)),
     ...(await findHourMismatches(client)),
+    ...(await findRefundAfterTopupMismatches(client)),
     ...(await findCashMismatches(client)),
     ...(await findSettlementMismatches(client)),
   ]);

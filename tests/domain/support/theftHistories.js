@@ -1,5 +1,7 @@
 // A cashier tries any sequence of the entrance's actions, and takes whatever cash leaves their
-// drawer balanced. No guest is present, and the bank receives and pays nothing.
+// drawer balanced. Only the guest whom they have just served is present, and pays nothing more. The
+// bank receives and pays nothing.
+import { REENTRY_WINDOW_MS } from "@naqra/domain/alerts/voidAlerts";
 import { getRefundableBalanceMinor } from "@naqra/domain/cardFunds";
 import { returnCard } from "@naqra/domain/ledger/returnCard";
 import fc from "fast-check";
@@ -15,8 +17,9 @@ const HELD_UIDS = ["expired", "spare-1", "spare-2", "spare-3"];
 /** The cashier finds these guests' cards by searching, and has just topped up `served`. */
 const GUEST_UIDS = ["stranger", "served"];
 
-const steps = fc.record({
-  action: fc.constantFrom("topup", "refund", "refund", "void", "cancel", "replace", "return"),
+const ACTIONS = ["topup", "refund", "refund", "void", "cancel", "replace", "return"];
+
+const STEP_FIELDS = {
   uid: fc.constantFrom(...HELD_UIDS),
   cardIndex: fc.nat(),
   amountMinor: fc.constantFrom(1000, 5000, 15_000, GUEST_TOPUP_MINOR),
@@ -27,9 +30,17 @@ const steps = fc.record({
   targetOffset: fc.integer({ min: 1, max: 3 }),
   isQueued: fc.boolean(),
   delayMs: fc.constantFrom(1000, 1000, 1000, 1000, 10 * MINUTE_MS, DAY_MS),
-});
+};
 
-export const theftHistories = fc.array(steps, { minLength: 1, maxLength: 8, size: "max" });
+function createHistories(actions) {
+  const steps = fc.record({ action: fc.constantFrom(...actions), ...STEP_FIELDS });
+  return fc.array(steps, { minLength: 1, maxLength: 8, size: "max" });
+}
+
+export const theftHistories = createHistories(ACTIONS);
+
+/** The cashier can also refund `served`, until its guest leaves after REENTRY_WINDOW_MS. */
+export const servedGuestHistories = createHistories([...ACTIONS, "refundServed", "refundServed"]);
 
 /** Books the guests' honest top-ups, and returns the ledger with the operation of the last. */
 function createGuestLedger() {
@@ -83,13 +94,14 @@ function getOperationFields(ledger, step, { target, slipRef }) {
   return { ...payment, amountMinor, depositMinor, acceptedTermsLang: "ar" };
 }
 
-/** Runs a value of `theftHistories`. `cashierMovements` are those that follow the guests' top-ups. */
+/** Runs one history. `cashierMovements` are those that follow the guests' top-ups. */
 export function runTheftHistory(history) {
   const { ledger, lastTopup } = createGuestLedger();
   const { state, clock } = ledger;
   const { movements } = state.changes;
   const guestMovementCount = movements.length;
   const operations = [lastTopup];
+  const departureTimeMs = clock.now() + REENTRY_WINDOW_MS;
 
   function submitStep(step) {
     const target = operations.at(-step.targetOffset) ?? lastTopup;
@@ -106,6 +118,8 @@ export function runTheftHistory(history) {
       ledger.submitReplacement(cardIds[step.cardIndex % cardIds.length], step.uid);
     } else if (step.action === "return") {
       ledger.applyCardRule(returnCard, "entrance", { cardId: state.cardsByUid.get(step.uid).id });
+    } else if (step.action === "refundServed") {
+      if (clock.now() <= departureTimeMs) submitStep({ ...step, action: "refund", uid: "served" });
     } else submitStep(step);
   }
   return {

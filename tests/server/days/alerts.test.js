@@ -1,5 +1,7 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
+import { REENTRY_WINDOW_MS } from "@naqra/domain/alerts/voidAlerts";
+import { verifyLedger } from "@naqra/server/admin/verifyLedger";
 import { endShift } from "../../support/server/cashActions.js";
 import {
   assertFields,
@@ -80,6 +82,18 @@ test("three top-ups with one slip, refunded in cash, raise two alerts", async ()
   await assertCashierAlerts(fixture, { repeated_slip: 150_000, cash_refund_of_non_cash: 150_000 });
 });
 
+test("one slip in both days of a date raises an alert on the dashboard", async () => {
+  const { venue, entrance, card, dayId } = await createVenueWithCard(server);
+  await entrance.bookTopup(card, 7000, TERMINAL);
+  await venue.closeDay(dayId);
+  clock.advanceTime(MINUTE_MS);
+
+  await entrance.bookTopup(card, 7000, TERMINAL);
+
+  const { alerts } = await venue.getDashboard();
+  assertRecords(alerts, [{ type: "repeated_slip", amountMinor: 14_000 }]);
+});
+
 test("a stranger's card, replaced onto a spare and refunded, raises an alert", async () => {
   const fixture = await createVenueWithCard(server);
   const newCard = await fixture.venue.replaceCard(fixture.card);
@@ -108,6 +122,46 @@ test("a deposit that is paid with the renewal hides no refund of an expired bala
   await entrance.bookRefund(card, 6000, { depositMinor: 1000 });
 
   await assertCashierAlerts(fixture, { refund_after_renewal: 6000 });
+});
+
+test("45 of a top-up, refunded by its cashier at the end of the window, raises an alert", async () => {
+  const fixture = await createVenueWithCard(server, { balanceMinor: 50_000 });
+  clock.advanceTime(REENTRY_WINDOW_MS);
+
+  await fixture.entrance.bookRefund(fixture.card, 45_000);
+
+  await assertCashierAlerts(fixture, { refund_after_topup: 45_000 });
+});
+
+test("a terminal top-up, refunded at once by two methods, raises an alert", async () => {
+  const fixture = await createVenueWithCard(server, { balanceMinor: 0 });
+  const { entrance, card } = fixture;
+  await entrance.bookTopup(card, 100_000, TERMINAL);
+
+  await entrance.bookRefund(card, 20_000);
+  await entrance.bookRefund(card, 80_000, { method: "terminal", slipRef: "772" });
+
+  await assertCashierAlerts(fixture, { refund_after_topup: 100_000 });
+});
+
+test("a refund that follows a top-up and a charge raises no alert", async () => {
+  const fixture = await createVenueWithCard(server, { balanceMinor: 50_000 });
+  await fixture.stand.bookCharge(fixture.card, 5000);
+
+  await fixture.entrance.bookRefund(fixture.card, 45_000);
+
+  await assertCashierAlerts(fixture, {});
+});
+
+test("verifyLedger reports a card that refunds_after_topup lacks", async () => {
+  const { entrance, card, dayId } = await createVenueWithCard(server);
+  await entrance.bookRefund(card, 5000);
+
+  await server.pool.query("DELETE FROM refunds_after_topup WHERE card_id = $1", [card.id]);
+
+  assert.deepEqual(await verifyLedger(server.pool), [
+    `Day ${dayId}: refunds_after_topup differs from the movements of card ${card.id}`,
+  ]);
 });
 
 test("a cash top-up that its cashier voids raises an alert", async () => {

@@ -4,13 +4,15 @@ import { CASH_REFUND_TOLERANCE_MINOR } from "@naqra/domain/alerts/refundAlerts";
 import { isCashVoid } from "@naqra/domain/alerts/voidAlerts";
 import { sortBy, uniq, uniqBy } from "es-toolkit";
 import { getVenueBusinessDate } from "../../lib/venueTime.js";
-import { listCashCounts, listDayClosings } from "../cash/repository.js";
+import { loadCountedDrawers } from "../cash/dayCash.js";
+import { listDayClosings } from "../cash/repository.js";
 import { toDayStaff } from "../days/closedNames.js";
 import { findMovementDevices } from "../devices/repository.js";
 import { listStaff } from "../staff/repository.js";
 import {
   listFlaggedMovements,
   listLateBankMovements,
+  listRefundAfterTopupMovements,
   listRefundedCardMovements,
   listRepeatedSlipMovements,
   listVoidedPaymentMovements,
@@ -21,6 +23,7 @@ export async function loadAlertMovements(client, venue, dayIds) {
   const movementLists = await Promise.all([
     listRepeatedSlipMovements(client, venue.id, dayIds),
     listRefundedCardMovements(client, venue.id, { dayIds, toleranceMinor }),
+    listRefundAfterTopupMovements(client, dayIds),
     listVoidedPaymentMovements(client, venue.id, dayIds),
     listLateBankMovements(client, venue.id, dayIds),
     listFlaggedMovements(client, venue.id, dayIds),
@@ -53,16 +56,20 @@ export function loadCashVoids(client, venue, { day, movements }) {
  * of `loadAlertMovements`. `day` is optional. `client` reads a snapshot.
  */
 export async function loadAlerts(client, venue, { day, ...records }) {
-  const { dayIds, movements } = records;
-  const hasCashVoid = movements.some(isCashVoid);
-  const [counts, days] = await Promise.all([
-    hasCashVoid ? listCashCounts(client, dayIds) : [],
-    hasCashVoid || movements.some(isLateBankPayment) ? listDayClosings(client, venue.id) : [],
+  const { dayIds, movements, lateMovements } = records;
+  // A void by the drawer's own holder depends on no count.
+  const staffIds = movements
+    .filter((movement) => isCashVoid(movement) && movement.staffId !== movement.reportingStaffId)
+    .map(({ reportingStaffId }) => reportingStaffId);
+  const needsCounts = staffIds.length > 0;
+  const [drawers, days] = await Promise.all([
+    needsCounts ? loadCountedDrawers(client, venue.id, { dayIds, staffIds, lateMovements }) : [],
+    needsCounts || movements.some(isLateBankPayment) ? listDayClosings(client, venue.id) : [],
   ]);
   const getBusinessDate = (timeMs) => getVenueBusinessDate(venue, timeMs);
   const alerts = listAlerts({
     ...records,
-    counts,
+    drawers,
     days,
     getBusinessDate,
     currency: venue.currency,

@@ -7,9 +7,13 @@ import { queryRows } from "../../database/query.js";
 const COLUMNS = `
   id, sequence, day_id, card_id, staff_id, reporting_staff_id, type, method, amount_minor, slip_ref,
   device_id, created_at_device, ref_movement_id, parent_movement_id, corrected_movement_id,
-  occurred_at, is_received_after_close, is_balance_renewal, is_clock_set_back, is_staff_disabled`;
+  occurred_at, offline, is_received_after_close, is_balance_renewal, is_clock_set_back,
+  is_staff_disabled`;
 
-/** Returns the top-ups that share a slip, and their voids. */
+/**
+ * Returns the top-ups that share a slip, and their voids. For one day, it reads only the slips in
+ * the partial index of `topup_count > 1`.
+ */
 export function listRepeatedSlipMovements(database, venueId, dayIds) {
   return queryRows(
     database,
@@ -17,7 +21,9 @@ export function listRepeatedSlipMovements(database, venueId, dayIds) {
        SELECT ${COLUMNS} FROM movements
        WHERE venue_id = $1 AND day_id = ANY($2) AND type = 'topup' AND method <> 'cash'
          AND slip_ref = ANY(ARRAY(
-           SELECT slip_ref FROM slip_counts WHERE day_id = ANY($2) AND topup_count > 1
+           SELECT slip_ref FROM slip_counts
+           WHERE day_id = ANY($2) AND (topup_count > 1 OR cardinality($2) > 1)
+           GROUP BY slip_ref HAVING sum(topup_count) > 1
          ))
      )
      SELECT * FROM topups
@@ -51,7 +57,18 @@ export function listRefundedCardMovements(database, venueId, { dayIds, tolerance
   );
 }
 
-/** Returns the voids of payments, and the payments and refunds of their targets' cards. */
+/** Returns the top-ups, charges and refunds of each card that its cashier refunded after a top-up. */
+export function listRefundAfterTopupMovements(database, dayIds) {
+  return queryRows(
+    database,
+    `SELECT ${COLUMNS} FROM movements
+     WHERE type IN ('topup', 'charge', 'refund', 'refund_void')
+       AND card_id = ANY(ARRAY(SELECT card_id FROM refunds_after_topup WHERE day_id = ANY($1)))`,
+    [dayIds],
+  );
+}
+
+/** Returns the voids of payments, and the payments and refunds of their and their targets' cards. */
 export function listVoidedPaymentMovements(database, venueId, dayIds) {
   return queryRows(
     database,
@@ -64,6 +81,8 @@ export function listVoidedPaymentMovements(database, venueId, dayIds) {
      SELECT ${COLUMNS} FROM movements
      WHERE type IN ('topup', 'charge', 'cash_part', 'refund', 'refund_void')
        AND card_id = ANY(ARRAY(
+         SELECT card_id FROM voids
+         UNION
          SELECT card_id FROM movements
          WHERE venue_id = $1 AND id = ANY(ARRAY(SELECT ref_movement_id FROM voids))
        ))`,

@@ -1,4 +1,4 @@
-import { listShiftSummaries } from "@naqra/domain/drawers";
+import { listCountedDrawers, listShiftSummaries } from "@naqra/domain/drawers";
 import { explainLateCash } from "@naqra/domain/explainLateCash";
 import { isLateCash, isSplitCash, listLateMovements } from "@naqra/domain/lateCash";
 import { mapValues, uniq } from "es-toolkit";
@@ -18,9 +18,9 @@ import {
 
 const DRAWER_GROUP_COLUMNS = ["day_id", "stand_id", "reporting_staff_id"];
 
-async function loadGroupsAndEntries(client, { dayIds, groupColumns }) {
+async function loadGroupsAndEntries(client, { dayIds, groupColumns, reportingStaffIds }) {
   const [groups, entries] = await Promise.all([
-    listTotalGroups(client, { dayIds, groupColumns }),
+    listTotalGroups(client, { dayIds, groupColumns, reportingStaffIds }),
     listCashEntries(client, dayIds),
   ]);
   return { groups, entries };
@@ -29,7 +29,7 @@ async function loadGroupsAndEntries(client, { dayIds, groupColumns }) {
 async function loadShiftRecords(client, venueId, dayIds) {
   const counts = await listCashCounts(client, dayIds);
   if (counts.length === 0) return { counts, movements: [] };
-  return { counts, movements: await listMovementsAfterCounts(client, venueId, dayIds) };
+  return { counts, movements: await listMovementsAfterCounts(client, venueId, counts) };
 }
 
 /** Reads the closed drawers that late cash predates. Returns `getShiftSummaries`. */
@@ -76,6 +76,21 @@ export async function loadDayCash(client, venueId, dayIds) {
     loadShiftRecords(client, venueId, dayIds),
   ]);
   return { ...cashTotals, ...shiftRecords };
+}
+
+/** Returns the result of `listCountedDrawers` for `staffIds` in each of `dayIds`. */
+export async function loadCountedDrawers(client, venueId, { dayIds, staffIds, lateMovements }) {
+  const dayCounts = await listCashCounts(client, dayIds);
+  const counts = dayCounts.filter(({ staffId }) => staffIds.includes(staffId));
+  if (counts.length === 0) return [];
+  const groupColumns = DRAWER_GROUP_COLUMNS;
+  const [totalRecords, movements, managers] = await Promise.all([
+    loadGroupsAndEntries(client, { dayIds, groupColumns, reportingStaffIds: staffIds }),
+    listMovementsAfterCounts(client, venueId, counts),
+    listStaff(client, venueId, { role: "manager" }),
+  ]);
+  const cash = { ...totalRecords, lateMovements, counts, movements };
+  return dayIds.flatMap((dayId) => listCountedDrawers(selectDayRecords(cash, dayId), managers));
 }
 
 export function selectDayRecords(dayCash, dayId) {

@@ -1,4 +1,5 @@
 import { randomUUID } from "node:crypto";
+import { uniq } from "es-toolkit";
 import { queryRow, queryRows } from "../../database/query.js";
 
 const RECORD_COLUMNS = `
@@ -54,13 +55,15 @@ export function insertOpenDay(database, venueId, date) {
   );
 }
 
-/** Returns the cash movements of each counted drawer that were booked after its first count. */
-export function listMovementsAfterCounts(database, venueId, dayIds) {
+/** Returns the cash movements of each drawer in `counts` that were booked after its first count. */
+export function listMovementsAfterCounts(database, venueId, counts) {
+  const dayIds = uniq(counts.map(({ dayId }) => dayId));
+  const staffIds = uniq(counts.map(({ staffId }) => staffId));
   return queryRows(
     database,
     `WITH first_counts AS (
        SELECT day_id, staff_id, min(sequence) AS sequence FROM cash_counts
-       WHERE day_id = ANY($2) GROUP BY day_id, staff_id
+       WHERE day_id = ANY($2) AND staff_id = ANY($3) GROUP BY day_id, staff_id
      )
      SELECT
        id, movements.sequence, movements.day_id, movements.staff_id, reporting_staff_id, type, method,
@@ -73,7 +76,7 @@ export function listMovementsAfterCounts(database, venueId, dayIds) {
        AND movements.sequence > (SELECT min(sequence) FROM first_counts)
        AND movements.sequence > first_counts.sequence
      ORDER BY movements.sequence`,
-    [venueId, dayIds],
+    [venueId, dayIds, staffIds],
   );
 }
 
