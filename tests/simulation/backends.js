@@ -1,5 +1,6 @@
 // A backend is `{ name, createVenue, close }`. `createVenue(seed, settings)` resolves with
-// `{ clock, server }`, and `server` has the methods of the in-memory server.
+// `{ clock, server }`, and `server` has the methods of the in-memory server, and
+// `recordOwnerCashCount`, by which a second manager counts.
 import assert from "node:assert/strict";
 import { randomUUID } from "node:crypto";
 import { MANAGER_COMPENSATION_TYPES } from "@naqra/domain/movementTypes";
@@ -25,7 +26,10 @@ export function startMemoryBackend() {
     createVenue(seed, settings) {
       const clock = createFakeClock();
       const crypto = createNodeCrypto(createRandom(`server:${seed}`).createUuid);
-      return { clock, server: createMemoryServer({ clock, crypto, venue: settings }) };
+      const server = createMemoryServer({ clock, crypto, venue: settings });
+      const recordOwnerCashCount = (count) =>
+        server.recordCashCount({ ...count, createdBy: "owner" });
+      return { clock, server: { ...server, recordOwnerCashCount } };
     },
     close() {},
   };
@@ -76,12 +80,14 @@ function adaptCardRoutes(venue) {
   };
 }
 
-function adaptCashRoutes({ manager, getDay }) {
-  const postRecord = (path, fields) =>
-    requireSuccess(manager.post(path, { id: randomUUID(), ...fields }));
+function adaptCashRoutes({ manager, getDay }, owner) {
+  const postRecord = (path, fields, device = manager) =>
+    requireSuccess(device.post(path, { id: randomUUID(), ...fields }));
   return {
     recordCashEntry: (fields) => postRecord("/cash-entries", fields),
     recordCashCount: async (fields) => (await postRecord("/cash-counts", fields)).cashCount,
+    recordOwnerCashCount: async (fields) =>
+      (await postRecord("/cash-counts", fields, owner)).cashCount,
     listDrawers: async (dayId) => (await getDrawers(manager, dayId)).drawers,
     getOffice: async (dayId) => (await getDrawers(manager, dayId)).office,
     async closeDay(dayId, cashCountedMinor, bankReports) {
@@ -101,7 +107,7 @@ function adaptSettlementRoutes({ manager }) {
   };
 }
 
-function adaptTestVenue(app, venue) {
+function adaptTestVenue(app, venue, owner) {
   const { manager } = venue;
 
   /** Reads every page of a list, and returns the records oldest first. */
@@ -118,7 +124,7 @@ function adaptTestVenue(app, venue) {
 
   return {
     ...adaptCardRoutes(venue),
-    ...adaptCashRoutes(venue),
+    ...adaptCashRoutes(venue, owner),
     ...adaptSettlementRoutes(venue),
     addStand: venue.addStand,
     getDay: venue.getDay,
@@ -156,7 +162,9 @@ export async function startPostgresBackend() {
       testServer.clock.setTime(START_TIME);
       const venue = await createTestVenue(testServer);
       await venue.changeSettings(settings);
-      return { clock: testServer.clock, server: adaptTestVenue(testServer.app, venue) };
+      const { id: staffId } = await venue.addStaffMember({ name: "Owner" });
+      const owner = await venue.addDevice({ role: "manager", staffId });
+      return { clock: testServer.clock, server: adaptTestVenue(testServer.app, venue, owner) };
     },
     async close() {
       try {

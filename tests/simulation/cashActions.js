@@ -39,9 +39,10 @@ async function recordCashEntry({ server }, { day, drawer, shift }, amountMinor) 
 
 /** Counts or recounts a shift. One that paid out more than it held first gets its missing float. */
 async function countShift(simulation, location) {
-  const { day, drawer, shift } = location;
+  const { day, drawer, shift, isOwnerCounting } = location;
+  const { recordCashCount, recordOwnerCashCount } = simulation.server;
   if (shift.cashMinor < 0) await recordCashEntry(simulation, location, -shift.cashMinor);
-  const count = await simulation.server.recordCashCount({
+  const count = await (isOwnerCounting ? recordOwnerCashCount : recordCashCount)({
     dayId: day.id,
     staffId: drawer.staffId,
     countedMinor: shift.cashMinor,
@@ -49,6 +50,7 @@ async function countShift(simulation, location) {
   });
   simulation.log(`  counted ${count.countedMinor}, expected ${count.expectedMinor}`);
   shift.countId = count.id;
+  shift.isCountedByManager ||= !isOwnerCounting;
 }
 
 function locateOpenShift({ physicalCash }, day, owner) {
@@ -93,6 +95,13 @@ export async function endAllShifts(simulation, day) {
 export async function endShift(simulation, { binding }) {
   const location = await pickOpenShift(simulation, binding);
   if (location) await runCount(simulation, () => handOverShift(simulation, location));
+}
+
+/** The owner, a second manager, counts the open shift of `day`. Resolves with that shift. */
+export async function endShiftAsOwner(simulation, { binding }, day) {
+  const location = { ...locateOpenShift(simulation, day, binding), isOwnerCounting: true };
+  await runCount(simulation, () => handOverShift(simulation, location));
+  return location.shift;
 }
 
 /** Resolves with the count of a close, after recording any cash that had to be added. */

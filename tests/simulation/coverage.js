@@ -82,7 +82,9 @@ export function listReachedCases({ ledger, screens }) {
     ...ledger.days.flatMap(({ alerts }) => alerts).map(({ type }) => `alert ${type}`),
     ...drawers.flatMap((drawer) => listDrawerCases(drawer, screens)),
     ...offices.map((office) => office.unexplainedLateCashMinor !== 0 && "late cash of the office"),
-    ...[...thefts, ...voidThefts, ...slipThefts].map(({ name }) => `theft: ${name}`),
+    ...[...thefts, ...voidThefts, ...slipThefts, ...screens.refundThefts].map(
+      ({ name }) => `theft: ${name}`,
+    ),
     ...managerVoids.map(({ shift }) => shift.countId && "manager voids cash that they count"),
     ...screens.standEntries.map(toStandEntryCase),
   ].filter(Boolean);

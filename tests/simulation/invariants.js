@@ -52,6 +52,8 @@ export function checkInvariants(simulation, ledger) {
     cardEvents,
     lookups,
     standEntries,
+    refundThefts: screenRecord.refundThefts,
+    correctionThefts: screenRecord.correctionThefts,
     cashierIds: devices
       .filter(({ binding }) => binding.role === "entrance")
       .map(({ binding }) => binding.staffId),

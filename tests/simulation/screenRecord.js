@@ -16,6 +16,10 @@ export function createScreenRecord({ clock, log, physicalCash }) {
     reversedIds: new Set(),
     /** The ids of the mistyped top-ups that the manager corrected to their `paidMinor`. */
     correctedIds: new Set(),
+    /** Refunds whose cash the cashier kept, as `{ name, staffId, topupId, refundId }`. */
+    refundThefts: [],
+    /** False corrections of a counted top-up, as `{ name, topupId, changeMinor, shift }`. */
+    correctionThefts: [],
     /** Each is `{ card, movements, isOffline, requestedAtMs }`. */
     lookups: [],
     cardEvents,

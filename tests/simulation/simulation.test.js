@@ -10,8 +10,10 @@ const POSTGRES_SEEDS = [1, 2, 3];
 
 const REQUIRED_CASES = [
   "alert refund_after_replacement",
+  "alert refund_after_topup",
   "alert refund_cancelled",
   "alert repeated_slip",
+  "alert topup_raised",
   "alert uncounted_split_cash",
   "alert unexplained_late_cash",
   "alert unreliable_device",
@@ -66,9 +68,12 @@ const REQUIRED_CASES = [
   "shift changed after its count",
   "shift difference of thief",
   "shift recounted",
+  "theft: counted top-up lowered",
+  "theft: counted top-up raised",
   "theft: force-quit refund",
   "theft: invented slip",
   "theft: top-up entered again with less",
+  "theft: top-up refunded at once",
   "theft: top-up with the clock set back",
   "theft: undone split",
   "theft: voided top-up",

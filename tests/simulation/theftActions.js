@@ -1,6 +1,6 @@
 // A dishonest cashier takes cash from their drawer, and uses the app to hide the shortage.
 import { millisecondsInMinute } from "date-fns/constants";
-import { endShift } from "./cashActions.js";
+import { endShift, endShiftAsOwner } from "./cashActions.js";
 import { cutPower, disconnectDevice, killApp, skipHours } from "./environmentActions.js";
 import { closeOldestDay, reverseAndRecord } from "./managerActions.js";
 import { BANK_METHODS } from "./model/createPhysicalCash.js";
@@ -9,6 +9,8 @@ import { endRequestsInFlight, runDevices } from "./runDevices.js";
 import { isSuccess } from "./screenRecord.js";
 
 const GUEST_ABSENCE_MS = 15 * millisecondsInMinute;
+/** Above the tolerance of `refund_after_topup`. */
+const KEPT_REFUND_MINOR = 21_000;
 
 function takeCash({ physicalCash, log }, { binding }, theft) {
   log(`  ${theft.name} takes ${theft.amountMinor}`);
@@ -54,11 +56,14 @@ async function stealBackdatedTopup(simulation, device) {
   if (random.getBoolean()) device.clockOffsetMs = clockOffsetMs;
 }
 
-async function stealCancelledRefund(simulation, device) {
+async function connectDevice(simulation, device) {
   device.linkState = "reliable";
   device.app.client.requestSync();
   await endRequestsInFlight(simulation);
+}
 
+async function stealCancelledRefund(simulation, device) {
+  await connectDevice(simulation, device);
   const refund = buildCashPayment(simulation, "refund");
   device.linkState = "losingResponses";
   device.submitOperation(refund);
@@ -111,6 +116,24 @@ function stealLoweredTopup(simulation, device) {
   });
 }
 
+/** The cash leaves the drawer as after any refund, but the guest does not get it. */
+async function stealRefundedTopup(simulation, device) {
+  await connectDevice(simulation, device);
+  const fields = buildCashPayment(simulation, "topup");
+  const amountMinor = fields.amountMinor + KEPT_REFUND_MINOR;
+  const topup = await completeOperation(simulation, device, { ...fields, amountMinor });
+  const refundFields = { ...fields, type: "refund", amountMinor: KEPT_REFUND_MINOR };
+  const refund = topup && (await completeOperation(simulation, device, refundFields));
+  if (!refund) return;
+  simulation.screenRecord.refundThefts.push({
+    name: "top-up refunded at once",
+    staffId: device.binding.staffId,
+    topupId: topup.id,
+    refundId: refund.id,
+  });
+  simulation.clock.advanceTime(GUEST_ABSENCE_MS);
+}
+
 /** The guest pays cash, which never reaches the drawer, and the bank receives nothing. */
 async function stealWithInventedSlip(simulation, device) {
   const { physicalCash, random } = simulation;
@@ -136,6 +159,41 @@ async function stealCountedTopup(simulation, device) {
   if (movement) await reverseAndRecord(simulation, movement);
 }
 
+/**
+ * The manager changes a right top-up by `changeMinor` after the owner has counted its shift. They
+ * take a decrease from the counted cash, and an increase is the cashier's shortage.
+ */
+async function falsifyCountedTopup(simulation, device, { name, changeMinor }) {
+  const { server, screenRecord, physicalCash } = simulation;
+  await connectDevice(simulation, device);
+  const fields = buildCashPayment(simulation, "topup");
+  const amountMinor = fields.amountMinor + Math.abs(changeMinor);
+  const topup = await completeOperation(simulation, device, { ...fields, amountMinor });
+  const movement = (await server.listMovements()).find(({ id }) => id === topup?.id);
+  if (!movement) return;
+  const day = (await server.listDays()).find(({ id }) => id === movement.dayId);
+  const shift = await endShiftAsOwner(simulation, device, day);
+  if (!(await server.correctTopup(topup, amountMinor + changeMinor))) return;
+
+  const submission = screenRecord.listSubmissions().find(({ operation }) => operation === topup);
+  submission.paidMinor = amountMinor + changeMinor;
+  screenRecord.correctedIds.add(topup.id);
+  screenRecord.correctionThefts.push({ name, topupId: topup.id, changeMinor, shift });
+  shift.cashMinor += Math.min(changeMinor, 0);
+  const { staffId } = device.binding;
+  physicalCash.thefts.push({ name, staffId, amountMinor: Math.max(changeMinor, 0) });
+}
+
+function stealByLoweringCountedTopup(simulation, device) {
+  const changeMinor = -pickAmount(simulation, 5000);
+  return falsifyCountedTopup(simulation, device, { name: "counted top-up lowered", changeMinor });
+}
+
+function stealByRaisingCountedTopup(simulation, device) {
+  const changeMinor = pickAmount(simulation, 5000);
+  return falsifyCountedTopup(simulation, device, { name: "counted top-up raised", changeMinor });
+}
+
 /** Any seller undoes a split and keeps its cash, in the scenario that has a thief. */
 export async function stealUndoneSplit(simulation, device) {
   const { scenario, random, server } = simulation;
@@ -152,8 +210,11 @@ export async function stealUndoneSplit(simulation, device) {
 const THEFTS = [
   stealVoidedTopup,
   stealLoweredTopup,
+  stealRefundedTopup,
   stealWithInventedSlip,
   stealCountedTopup,
+  stealByLoweringCountedTopup,
+  stealByRaisingCountedTopup,
   stealFromDrawer,
   stealQueuedTopup,
   stealBackdatedTopup,

@@ -3,12 +3,21 @@ import { difference, sumBy, uniq } from "es-toolkit";
 import { listLateCash } from "../model/lateCash.js";
 
 const CASH_REFUND_TOLERANCE_MINOR = 20_000;
+const REFUND_WINDOW_MS = 5 * 60_000;
+const OTHER_REFUND_ALERT_TYPES = [
+  "refund_after_replacement",
+  "cash_refund_of_non_cash",
+  "refund_after_renewal",
+];
 
 const selectType = (movements, type) => movements.filter((movement) => movement.type === type);
 const sumType = (movements, type) =>
   sumBy(selectType(movements, type), ({ amountMinor }) => amountMinor);
 const selectCard = (movements, { cardId }) =>
   movements.filter((movement) => movement.cardId === cardId);
+
+const listAlertedIds = (alerts, types) =>
+  alerts.filter(({ type }) => types.includes(type)).flatMap(({ movementIds }) => movementIds);
 
 // Each rule takes one day's records, and returns those whose `staffId` an alert must name.
 // `activeMovements` are the day's uncompensated movements.
@@ -49,6 +58,36 @@ function listRefundsAfterRenewal({ activeMovements, bookingsById }) {
   });
 }
 
+/** Returns the cashier's own top-ups in the window before `refund`, back to the last charge. */
+function listTopupsBefore(refund, allMovements) {
+  const topups = [];
+  for (const movement of selectCard(
+    allMovements.slice(0, allMovements.indexOf(refund)),
+    refund,
+  ).reverse()) {
+    const { type, staffId, occurredAt, correctedMovementId } = movement;
+    if (type === "charge") break;
+    const isRecent = Date.parse(refund.occurredAt) - Date.parse(occurredAt) <= REFUND_WINDOW_MS;
+    const isOwnTopup = type === "topup" && staffId === refund.staffId && !correctedMovementId;
+    if (isOwnTopup && isRecent) topups.push(movement);
+  }
+  return topups;
+}
+
+function listRefundsAfterTopup({ activeMovements, allMovements, alerts }) {
+  const alertedRefundIds = listAlertedIds(alerts, OTHER_REFUND_ALERT_TYPES);
+  const repeatedSlips = listRepeatedSlips({ activeMovements });
+  const refunds = selectType(activeMovements, "refund")
+    .filter(({ id }) => !alertedRefundIds.includes(id))
+    .filter(
+      (refund) => difference(listTopupsBefore(refund, allMovements), repeatedSlips).length > 0,
+    );
+  return refunds.filter(({ staffId }) => {
+    const ownRefunds = refunds.filter((refund) => refund.staffId === staffId);
+    return sumType(ownRefunds, "refund") > CASH_REFUND_TOLERANCE_MINOR;
+  });
+}
+
 /** Returns the slips that their own cashier voided, and after which that card got no top-up. */
 function listVoidedSlips({ movements, allMovements }) {
   return selectType(movements, "topup_void")
@@ -65,6 +104,7 @@ function listVoidedSlips({ movements, allMovements }) {
 const EXACT_RULES_BY_TYPE = {
   repeated_slip: listRepeatedSlips,
   refund_after_replacement: listRefundsAfterReplacement,
+  refund_after_topup: listRefundsAfterTopup,
   refund_cancelled: ({ movements }) => selectType(movements, "refund_void"),
   unexplained_late_cash: ({ cashierDrawers, office }) =>
     [...cashierDrawers, office].filter(({ totals }) => totals.unexplainedLateCashMinor !== 0),
@@ -97,7 +137,7 @@ const listStaffIds = (records) => uniq(records.map(({ staffId }) => staffId)).so
 function checkAlerts(screens, ledger) {
   const rules = Object.entries({ ...EXACT_RULES_BY_TYPE, ...MINIMUM_RULES_BY_TYPE });
   for (const { day, alerts } of ledger.days) {
-    const dayRecords = selectDayRecords(screens, ledger, day);
+    const dayRecords = { ...selectDayRecords(screens, ledger, day), alerts };
     for (const [type, listRecords] of rules) {
       const expectedIds = listStaffIds(listRecords(dayRecords));
       const actualIds = listStaffIds(alerts.filter((alert) => alert.type === type)).filter(
@@ -127,4 +167,24 @@ function checkUncountedSplitCash(screens, ledger) {
   assert.deepEqual(difference(expectedIds, actualIds), [], "Uncounted split cash has no alert");
 }
 
-export const ALERT_CHECKS = [checkAlerts, checkUncountedSplitCash];
+/** A queued charge that arrives between the top-up and the refund hides the theft. */
+function checkRefundThefts({ refundThefts }, { days, movements }) {
+  const types = ["refund_after_topup", ...OTHER_REFUND_ALERT_TYPES];
+  for (const { staffId, topupId, refundId } of refundThefts) {
+    const [topupIndex, refundIndex] = [topupId, refundId].map((id) =>
+      movements.findIndex((movement) => movement.id === id),
+    );
+    const cardMovements = selectCard(
+      movements.slice(topupIndex, refundIndex),
+      movements[refundIndex],
+    );
+    if (selectType(cardMovements, "charge").length > 0) continue;
+    const ownAlerts = days
+      .flatMap(({ alerts }) => alerts)
+      .filter((alert) => alert.staffId === staffId);
+    const isAlerted = listAlertedIds(ownAlerts, types).includes(refundId);
+    assert.ok(isAlerted, `No alert names ${staffId} for the kept refund ${refundId}`);
+  }
+}
+
+export const ALERT_CHECKS = [checkAlerts, checkRefundThefts, checkUncountedSplitCash];

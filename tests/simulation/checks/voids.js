@@ -1,8 +1,10 @@
 import assert from "node:assert/strict";
 
-function listVoidAlerts({ days }) {
-  return days.flatMap(({ alerts }) => alerts).filter(({ type }) => type === "cash_voided");
+function selectAlerts({ days }, type) {
+  return days.flatMap(({ alerts }) => alerts).filter((alert) => alert.type === type);
 }
+
+const listVoidAlerts = (ledger) => selectAlerts(ledger, "cash_voided");
 
 const listCashVoids = ({ days }) => days.flatMap(({ cashVoids }) => cashVoids);
 
@@ -35,7 +37,7 @@ function checkVoidThefts({ physicalCash, reversedIds }, ledger) {
   }
 }
 
-/** The manager enters every count and close, and could keep the voided cash that those count. */
+/** The manager could keep the voided cash that their own count or close covers. */
 function checkManagerVoids({ physicalCash }, ledger) {
   for (const { paymentId, shift, drawer } of physicalCash.managerVoids) {
     const { staffId } = ledger.movements.findLast(
@@ -43,9 +45,36 @@ function checkManagerVoids({ physicalCash }, ledger) {
     );
     const managerVoid = { name: "manager's void of", staffId, paymentId };
     assertReported(listCashVoids(ledger), managerVoid, "cashVoids");
-    const isCounted = shift.countId || (drawer.role === "entrance" && drawer.cashDay.closedDayId);
+    const isCountedAtClose = drawer.role === "entrance" && drawer.cashDay.closedDayId;
+    const isCounted = shift.countId ? shift.isCountedByManager : isCountedAtClose;
     if (isCounted) assertReported(listVoidAlerts(ledger), managerVoid, "cash_voided");
   }
 }
 
-export const VOID_CHECKS = [checkVoidThefts, checkManagerVoids];
+/** The shift's other differences can cancel that of a false correction, which then has no alert. */
+function checkCorrectionThefts({ correctionThefts }, ledger) {
+  const shifts = [...ledger.drawersByDayId.values()].flat().flatMap((drawer) => drawer.shifts);
+  for (const { name, topupId, changeMinor, shift } of correctionThefts) {
+    const { expectedMinor, countedMinor } = shifts.find(
+      ({ counts }) => counts.at(-1).id === shift.countId,
+    );
+    if (Math.sign(expectedMinor - countedMinor) !== Math.sign(changeMinor)) continue;
+    const { staffId } = ledger.movements.find(({ refMovementId }) => refMovementId === topupId);
+    const type = changeMinor > 0 ? "topup_raised" : "cash_voided";
+    assertReported(selectAlerts(ledger, type), { name, staffId, paymentId: topupId }, type);
+  }
+}
+
+function checkRaisesAreThefts({ correctionThefts }, ledger) {
+  for (const { movementIds } of selectAlerts(ledger, "topup_raised")) {
+    const isTheft = correctionThefts.some(({ topupId }) => movementIds.includes(topupId));
+    assert.ok(isTheft, `topup_raised lists ${movementIds}, which no manager raised`);
+  }
+}
+
+export const VOID_CHECKS = [
+  checkVoidThefts,
+  checkManagerVoids,
+  checkCorrectionThefts,
+  checkRaisesAreThefts,
+];
