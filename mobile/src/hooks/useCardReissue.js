@@ -1,6 +1,6 @@
 import { formatCardName } from "@naqra/domain/uid";
 import { useNavigation } from "@react-navigation/native";
-import { ALTERNATIVE_ANSWER } from "../stores/createOverlayStore.js";
+import { ALTERNATIVE_ANSWER } from "../constants/confirmation.js";
 import { getReturnAmounts } from "../utils/returnAmounts.js";
 import { useCardChange } from "./queries/cardChanges.js";
 import { useBusinessDate } from "./useBusinessDate.js";

@@ -34,9 +34,11 @@ export function createEntranceStore() {
       const { lastTappedUid, isTapDeferred, deselectCard } = get();
       if (errorCode || isTapDeferred) return;
       // An undone top-up is usually followed by the correct amount on the same card.
-      if (target?.cardUid === lastTappedUid)
+      if (target?.cardUid === lastTappedUid) {
         set({ selectedUid: lastTappedUid, isSelectedByUndo: true });
-      else deselectCard();
+      } else {
+        deselectCard();
+      }
     },
   }));
 }

@@ -1,8 +1,5 @@
 import { createStore } from "zustand";
 
-/** The answer of a confirmation whose `alternativeLabel` was pressed. Any other is a boolean. */
-export const ALTERNATIVE_ANSWER = "alternative";
-
 /** Holds the state of what the app renders once, above every screen. */
 export function createOverlayStore() {
   return createStore((set, get) => ({

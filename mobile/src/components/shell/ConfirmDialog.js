@@ -1,7 +1,7 @@
+import { ALTERNATIVE_ANSWER } from "../../constants/confirmation.js";
 import { useLocale } from "../../hooks/useLocale.js";
 import { useOverlay } from "../../hooks/useOverlay.js";
 import { useTheme } from "../../hooks/useTheme.js";
-import { ALTERNATIVE_ANSWER } from "../../stores/createOverlayStore.js";
 import DialogFrame from "../ui/DialogFrame.js";
 import PillButton from "../ui/PillButton.js";
 import Typography from "../ui/Typography.js";
