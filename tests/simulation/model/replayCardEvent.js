@@ -62,6 +62,7 @@ function returnCard({ settings }, { row, role, timeMs }) {
   if (role === "entrance" && (row.status === "hold" || row.status === "replaced")) return false;
   const { depositMinor } = row;
   if (getMaxRefundMinor(row, { depositMinor, timeMs, settings }) > 0) return false;
+  addPromoChange(row, { timeMs, changeMinor: -row.promoMinor });
   Object.assign(row, { balanceMinor: getPaidMinor(row), promoMinor: 0 });
   markReturned(row, timeMs);
   return true;
@@ -85,6 +86,7 @@ function writeOffCards({ rows }, { before, totals, timeMs }) {
     balanceMinor: sumBy(leftoverRows, ({ balanceMinor }) => balanceMinor),
   });
   for (const row of leftoverRows) {
+    addPromoChange(row, { timeMs, changeMinor: -row.promoMinor });
     row.isWrittenOff ||= getPaidMinor(row) !== 0;
     markReturned(Object.assign(row, NO_FUNDS), timeMs);
   }
