@@ -339,11 +339,28 @@ describe("reports the line of a label that is", () => {
   }
 });
 
-test("reads a text label with the prefix of its format", async () => {
-  const rows = [[{ number: "7", formatCode: '"A-"@' }, SAMPLE_UID]];
-  const edit = { path: SHEET_PATH, searchValue: "><v>7<", replacement: ' t="str"><v>0007<' };
+/** Returns a workbook of `row`, in which the cell with the number 7 holds `text` instead. */
+function buildWorkbookWithFormattedText(row, text) {
+  const edit = { path: SHEET_PATH, searchValue: "><v>7<", replacement: ` t="str"><v>${text}<` };
+  return buildEditedWorkbook({ Cards: [row] }, edit);
+}
 
-  const { cards } = await parseWorkbook(buildEditedWorkbook({ Cards: rows }, edit));
+for (const [formatCode, expectedLabel] of [
+  ['"A-"@', "A-0007"],
+  ["[$-2000401]@", "0007"],
+  ["@*.", "0007"],
+]) {
+  test(`reads a text label that is formatted ${formatCode} as ${expectedLabel}`, async () => {
+    const bytes = buildWorkbookWithFormattedText([{ number: "7", formatCode }, SAMPLE_UID], "0007");
 
-  assert.equal(cards[0].label, "A-0007");
+    assert.equal((await parseWorkbook(bytes)).cards[0].label, expectedLabel);
+  });
+}
+
+test("reads a text UID without the prefix of its format", async () => {
+  const row = ["0007", { number: "7", formatCode: '"UID "@' }];
+
+  const { cards } = await parseWorkbook(buildWorkbookWithFormattedText(row, SAMPLE_UID));
+
+  assert.deepEqual(cards, [{ uid: SAMPLE_UID, label: "0007" }]);
 });

@@ -1,6 +1,7 @@
 // The mini build of SheetJS omits the legacy formats, which would double its size in the app.
 import XLSX from "@e965/xlsx/dist/xlsx.mini.min.js";
 import { normalizeText } from "../text.js";
+import { normalizeUid } from "../uid.js";
 import { unzipParts, zipParts } from "./archive.js";
 import { CardListError } from "./errors.js";
 import { MAX_CARD_LIST_ROWS, MAX_COLUMN_COUNT } from "./rows.js";
@@ -22,6 +23,7 @@ const READ_OPTIONS = {
 // SheetJS reads the locale of a number format, such as [$-2000000] for Arabic, as a dollar sign.
 const FORMAT_LOCALE = /\[\$-[^\]]*\]/g;
 
+const TEXT_FORMAT_AFFIXES = /^(?:"([^"]*)")?@(?:"([^"]*)")?$/;
 const MISSING_RESULT_TEXT = "#N/A";
 
 const WORKBOOK_PATH = /workbook\d*\.xml(\.rels)?$/;
@@ -42,11 +44,19 @@ function formatNumberCell({ v: number, z: formatCode = "General", w: formattedTe
   return displayedText.replace(/\D/g, "").includes(digits) ? displayedText : digits;
 }
 
+/** Returns a text with the quoted prefix and suffix of its format, as in "A-"@, unless it is a UID. */
+function formatTextCell({ v: text, z: formatCode = "" }) {
+  const [, prefix = "", suffix = ""] = formatCode.match(TEXT_FORMAT_AFFIXES) ?? [];
+  const hasAffix = text && (prefix || suffix);
+  return hasAffix && normalizeUid(text) === null ? prefix + text + suffix : text;
+}
+
 function getCellText(cell = {}) {
   const { t: type, v: value = "", w: formattedText, f: formula } = cell;
   // A program that does not calculate stores a formula without its result.
   if (type === "z") return formula ? MISSING_RESULT_TEXT : "";
   if (type === "n") return formatNumberCell(cell);
+  if (type === "s") return formatTextCell(cell) ?? "";
   if (type === "d") return value.toJSON()?.slice(0, 10) ?? "";
   return formattedText || String(value);
 }
