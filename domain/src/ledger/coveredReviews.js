@@ -17,6 +17,11 @@ function hasDelayedTopup(movements, charge) {
     );
 }
 
+/** A movement does not store whether its clock was set forward. */
+function getEarliestPossibleTimestamp({ earliestAt, occurredAt }) {
+  return earliestAt && earliestAt < occurredAt ? earliestAt : occurredAt;
+}
+
 /** Free credit cannot cover a tip. */
 function hasUnpaidTip(movements, charge, card) {
   const isTip = ({ type, parentMovementId }) => type === "tip" && parentMovementId === charge.id;
@@ -31,7 +36,7 @@ export function acceptCoveredReviews(ledger, card) {
   for (const charge of movements.filter(isAwaitingTopup)) {
     const businessDate = ledger.getBusinessDate(Date.parse(charge.occurredAt));
     // This is approved when the card is active, valid, and not negative without later free credit.
-    const amountMinor = getLaterPromoMinor(ledger, card, charge.occurredAt);
+    const amountMinor = getLaterPromoMinor(ledger, card, getEarliestPossibleTimestamp(charge));
     const outcome = evaluateCharge({ card, amountMinor, businessDate });
     const isCovered = outcome === APPROVED && !hasUnpaidTip(movements, charge, card);
     if (isCovered && hasDelayedTopup(movements, charge)) {

@@ -109,6 +109,7 @@ export function openServerClock({ fileStorage, clock, uptimeClock }, { profile, 
       if (!serverTime) return;
       const timeMs = Date.parse(serverTime);
       responseReading = { timeMs, uptimeMs: getUptimeMs() };
+      // Otherwise `clock` would seem to have been set back by the delay of that sync.
       state = { ...state, offsetMs: Math.max(state.offsetMs, timeMs - clock.now()) };
     },
 

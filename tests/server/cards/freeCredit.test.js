@@ -176,3 +176,14 @@ test("later free credit does not help a delayed top-up to accept a review", asyn
 
   assertFields(await venue.getMovement(charge), { review: "pending" });
 });
+
+test("later free credit does not help to accept the review of a clock that is ahead", async () => {
+  const { venue, entrance, stand, card, charge } = await createVenueWithLateCharge(14_000);
+  const createdAtDevice = new Date(server.clock.now() + HOUR_MS).toISOString();
+  const topup = entrance.buildTopup(card, 1000, { createdAtDevice: charge.createdAtDevice });
+  await stand.sendQueue([{ ...charge, createdAtDevice, earliestAt: charge.createdAtDevice }]);
+
+  await entrance.sendQueue([topup]);
+
+  assertFields(await venue.getMovement(charge), { review: "pending" });
+});

@@ -135,6 +135,7 @@ function replayCardOperation(model, movement, { operation, submittedAtMs }) {
       operation.type === "charge" && getEarlierPromoMinor(row, timeMs) < row.promoMinor,
     changes,
     timeMs,
+    earliestTimeMs: Math.min(Date.parse(operation.earliestAt), timeMs),
     slipKey,
     hasTip: operation.tipMinor > 0,
     isBalanceRenewal: operation.type === "topup" && row.balanceMinor > 0 && isExpired(row, timeMs),
@@ -197,7 +198,7 @@ function acceptCoveredCharges(row) {
   for (const [index, charge] of row.bookings.entries()) {
     if (charge.type !== "charge" || charge.review !== "pending") continue;
     if (!COVERABLE_CODES.includes(charge.reviewReason) || isExpired(row, charge.timeMs)) continue;
-    if (getPaidMinor(row) + getEarlierPromoMinor(row, charge.timeMs) < 0) continue;
+    if (getPaidMinor(row) + getEarlierPromoMinor(row, charge.earliestTimeMs) < 0) continue;
     if (charge.hasTip && getPaidMinor(row) < 0) continue;
     const isDelayedTopup = ({ type, offline, isCompensated, timeMs }) =>
       type === "topup" && offline && !isCompensated && timeMs <= charge.timeMs;
