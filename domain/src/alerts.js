@@ -149,9 +149,9 @@ export function listAlerts({
   const findings = [
     ...listSlipAndRefundFindings(movements, { isInDay, currency }),
     ...listCancelledRefunds(dayMovements),
-    ...listVoidFindings(movements, { isInDay, drawers, days }).filter(
-      (finding) => !finding.hasSecondPerson,
-    ),
+    ...listVoidFindings(movements, { isInDay, drawers, days })
+      .filter(({ unconfirmedMinor }) => unconfirmedMinor > 0)
+      .map((finding) => ({ ...finding, amountMinor: finding.unconfirmedMinor })),
     ...listRaisedTopupFindings(dayMovements, drawers),
     ...listUnexplainedCashByStaff(lateMovements).map((finding) => ({
       ...finding,

@@ -71,10 +71,10 @@ for (const [description, nextRow, expectedAmounts] of [
   });
 }
 
-test("hasSecondPerson is true with a colleague's refund of a halved slip", () => {
+test("a second person is present with a colleague's refund of a halved slip", () => {
   const [finding] = listFindings([...VOIDED_SLIP, ["topup", 25, TERMINAL], COLLEAGUE_REFUND]);
 
-  assert.equal(finding.hasSecondPerson, true);
+  assert.equal(finding.unconfirmedMinor === 0, true);
 });
 
 test("a void of the re-entry is reported", () => {
@@ -110,10 +110,10 @@ for (const [description, nextRows, isExpected] of [
     false,
   ],
 ]) {
-  test(`hasSecondPerson is ${isExpected} with ${description}`, () => {
+  test(`a second person is ${isExpected ? "present" : "absent"} with ${description}`, () => {
     const [finding] = listFindings([...VOIDED_TOPUP, ...nextRows]);
 
-    assert.equal(finding.hasSecondPerson, isExpected);
+    assert.equal(finding.unconfirmedMinor === 0, isExpected);
   });
 }
 
@@ -137,10 +137,10 @@ for (const [description, drawerFields, isExpected] of [
   ["a surplus in its cashier's count", { countedMinor: 6 }, false],
   ["a shortage in its cashier's count", { countedMinor: 4 }, true],
 ]) {
-  test(`hasSecondPerson is ${isExpected} for a correction with ${description}`, () => {
+  test(`a second person is ${isExpected ? "present" : "absent"} for a correction with ${description}`, () => {
     const [finding] = listFindings(CORRECTED_TOPUP, [buildDrawer(drawerFields)]);
 
-    assert.equal(finding.hasSecondPerson, isExpected);
+    assert.equal(finding.unconfirmedMinor === 0, isExpected);
   });
 }
 
@@ -155,10 +155,10 @@ for (const [description, rows, drawers, closedBy, isExpected] of [
   ["a correction that its cashier counted", CORRECTED_TOPUP, [buildDrawer()], "manager", true],
   ["a reversed split, which no close counts", REVERSED_SPLIT, [], "manager", true],
 ]) {
-  test(`hasSecondPerson is ${isExpected} after the close for ${description}`, () => {
+  test(`a second person is ${isExpected ? "present" : "absent"} after the close for ${description}`, () => {
     const [finding] = listFindings(rows, drawers, [{ id: "today", closedBy, cashCountedMinor: 5 }]);
 
-    assert.equal(finding.hasSecondPerson, isExpected);
+    assert.equal(finding.unconfirmedMinor === 0, isExpected);
   });
 }
 

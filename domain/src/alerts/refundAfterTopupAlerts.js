@@ -5,12 +5,12 @@ import { REENTRY_WINDOW_MS } from "./voidAlerts.js";
 // A cashier can lower a top-up with a refund instead of a void, while the card is still at the
 // counter. A guest who changes their mind books the same movements, so a small total is tolerated.
 
-/** Returns the top-ups that the cashier of `refund` entered just before it, since the last charge. */
+/** Returns the unvoided top-ups that the cashier of `refund` entered just before it, since the last charge. */
 function listPrecedingTopups(refund, cardMovements) {
   const history = cardMovements.slice(0, cardMovements.indexOf(refund));
   const earliestTimeMs = Date.parse(refund.occurredAt) - REENTRY_WINDOW_MS;
-  return history
-    .slice(history.findLastIndex(({ type }) => type === "charge") + 1)
+  const sinceLastCharge = history.slice(history.findLastIndex(({ type }) => type === "charge") + 1);
+  return omitCompensated(sinceLastCharge)
     .filter(({ type, correctedMovementId }) => type === "topup" && !correctedMovementId)
     .filter(({ staffId }) => staffId === refund.staffId)
     .filter(({ occurredAt }) => Date.parse(occurredAt) >= earliestTimeMs);

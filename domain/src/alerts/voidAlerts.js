@@ -68,12 +68,6 @@ function isAcceptedByGuest(paymentVoid, reentry, cardMovements) {
   );
 }
 
-/** A count confirms no void that it contradicts, or whose manager had the cash in hand. */
-function isConfirmedByShift(cashVoid, shift) {
-  const isCountedByManager = shift.counts.some(({ createdBy }) => createdBy === cashVoid.staffId);
-  return !isCountedByManager && getShiftDifferenceMinor(shift) <= 0;
-}
-
 /** A close with a count covers the shifts that have none, other than their split cash. */
 function isCountedAtOwnClose(cashVoid, days) {
   const day = days.find(({ id }) => id === cashVoid.dayId);
@@ -81,10 +75,18 @@ function isCountedAtOwnClose(cashVoid, days) {
   return day.cashCountedMinor !== null && !isSplitCash(cashVoid);
 }
 
-function isManagerVoidConfirmed(paymentVoid, payment, { movementsById, drawers, days }) {
-  if (!isCashVoid(paymentVoid)) return true;
-  const [shift] = listPaymentShifts(payment, { drawers, movementsById });
-  return shift ? isConfirmedByShift(paymentVoid, shift) : !isCountedAtOwnClose(paymentVoid, days);
+/**
+ * Returns how much of a manager's void can be unconfirmed: all of it when that manager had the cash
+ * in hand, and otherwise the surplus of the counts that can hold the payment.
+ */
+function getManagerVoidLimitMinor(paymentVoid, payment, { movementsById, drawers, days }) {
+  if (!isCashVoid(paymentVoid)) return 0;
+  const shifts = listPaymentShifts(payment, { drawers, movementsById });
+  const isCountedByManager =
+    shifts.length > 0
+      ? shifts[0].counts.some(({ createdBy }) => createdBy === paymentVoid.staffId)
+      : isCountedAtOwnClose(paymentVoid, days);
+  return isCountedByManager ? Infinity : Math.max(0, ...shifts.map(getShiftDifferenceMinor));
 }
 
 function evaluateStaffVoid(paymentVoid, payment, { movementsByCardId }) {
@@ -94,7 +96,7 @@ function evaluateStaffVoid(paymentVoid, payment, { movementsByCardId }) {
     staffId: paymentVoid.reportingStaffId,
     reentry,
     reenteredMinor: getReenteredMinor(paymentVoid, reentry, cardMovements),
-    hasSecondPerson: isAcceptedByGuest(paymentVoid, reentry, cardMovements),
+    unconfirmedLimitMinor: isAcceptedByGuest(paymentVoid, reentry, cardMovements) ? 0 : Infinity,
   };
 }
 
@@ -107,7 +109,7 @@ function evaluateManagerVoid(paymentVoid, payment, context) {
     staffId: paymentVoid.staffId,
     reentry,
     reenteredMinor: reentry?.amountMinor ?? 0,
-    hasSecondPerson: isManagerVoidConfirmed(paymentVoid, payment, context),
+    unconfirmedLimitMinor: getManagerVoidLimitMinor(paymentVoid, payment, context),
   };
 }
 
@@ -117,16 +119,25 @@ function toVoidFinding(paymentVoid, context) {
   const evaluateVoid = isManagerVoid(paymentVoid, payment)
     ? evaluateManagerVoid
     : evaluateStaffVoid;
-  const { reentry, reenteredMinor, ...fields } = evaluateVoid(paymentVoid, payment, context);
+  const { staffId, reentry, reenteredMinor, unconfirmedLimitMinor } = evaluateVoid(
+    paymentVoid,
+    payment,
+    context,
+  );
+  const amountMinor = paymentVoid.amountMinor - reenteredMinor;
   return {
-    ...fields,
+    staffId,
     type: isCashVoid(paymentVoid) ? "cash_voided" : "slip_voided",
-    amountMinor: paymentVoid.amountMinor - reenteredMinor,
+    amountMinor,
+    unconfirmedMinor: Math.min(amountMinor, unconfirmedLimitMinor),
     movementIds: compact([paymentVoid, payment, reentry]).map(({ id }) => id),
   };
 }
 
-/** Returns one finding, with `hasSecondPerson`, for each void or correction that lowered a payment. */
+/**
+ * Returns one finding for each void or correction that lowered a payment. `unconfirmedMinor` is the
+ * part of its amount that no second person confirms.
+ */
 export function listVoidFindings(movements, { isInDay, drawers = [], days = [] }) {
   const context = {
     movementsById: keyBy(movements, ({ id }) => id),

@@ -260,3 +260,14 @@ test("an alert's movementIds list the movements behind it", async () => {
     ["refund", "transfer_in"],
   );
 });
+
+test("a refund after a top-up that was undone raises no refund_after_topup", async () => {
+  const fixture = await createVenueWithCard(server, { balanceMinor: 30_000 });
+  const { entrance, card } = fixture;
+  clock.advanceTime(10 * MINUTE_MS);
+  await entrance.bookCompensation("topup_void", await entrance.bookTopup(card, 30_000));
+
+  await entrance.bookRefund(card, 30_000);
+
+  await assertCashierAlerts(fixture, { cash_voided: 30_000 });
+});

@@ -231,3 +231,33 @@ test("a correction on a replacement card deducts the top-up that it books", asyn
 
   assertRecords((await fixture.venue.getDay(topup.dayId)).cashVoids, [{ amountMinor: 90_000 }]);
 });
+
+test("a count that confirms all but 50 of a lowered top-up raises an alert for 50", async () => {
+  const fixture = await createVenueWithCorrection();
+
+  await endShift(fixture.entrance, 15_050);
+
+  await assertManagerAlerts(fixture, { cash_voided: 50 });
+});
+
+test("a count that confirms all but 50 of a raised top-up raises an alert for 50", async () => {
+  const fixture = await createVenueWithOwner();
+  await correctTopup(fixture, await fixture.entrance.bookTopup(fixture.card, 1000), 10_000);
+
+  await endShift(fixture.entrance, 9950);
+
+  await assertManagerAlerts(fixture, { topup_raised: 50 });
+});
+
+test("a lowered top-up whose cash is in the count after its own raises an alert", async () => {
+  const fixture = await createVenueWithOwner();
+  const { entrance, card } = fixture;
+  await entrance.bookTopup(card, 1000);
+  const counts = { counter: entrance, amountMinor: 50_000, countedMinor: 1000 };
+  const topup = await syncTopupAfterCount(fixture, counts);
+  await endShift(entrance, 50_000);
+
+  await correctTopup(fixture, topup, 5000);
+
+  await assertManagerAlerts(fixture, { cash_voided: 45_000 });
+});

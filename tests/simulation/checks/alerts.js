@@ -61,12 +61,15 @@ function listRefundsAfterRenewal({ activeMovements, bookingsById }) {
 /** Returns the cashier's own top-ups in the window before `refund`, back to the last charge. */
 function listTopupsBefore(refund, allMovements) {
   const topups = [];
+  const voidedIds = [];
   for (const movement of selectCard(
     allMovements.slice(0, allMovements.indexOf(refund)),
     refund,
   ).reverse()) {
     const { type, staffId, occurredAt, correctedMovementId } = movement;
     if (type === "charge") break;
+    voidedIds.push(movement.refMovementId);
+    if (voidedIds.includes(movement.id)) continue;
     const isRecent = Date.parse(refund.occurredAt) - Date.parse(occurredAt) <= REFUND_WINDOW_MS;
     const isOwnTopup = type === "topup" && staffId === refund.staffId && !correctedMovementId;
     if (isOwnTopup && isRecent) topups.push(movement);

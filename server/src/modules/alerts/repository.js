@@ -62,7 +62,7 @@ export function listRefundAfterTopupMovements(database, dayIds) {
   return queryRows(
     database,
     `SELECT ${COLUMNS} FROM movements
-     WHERE type IN ('topup', 'charge', 'refund', 'refund_void')
+     WHERE type IN ('topup', 'topup_void', 'charge', 'refund', 'refund_void')
        AND card_id = ANY(ARRAY(SELECT card_id FROM refunds_after_topup WHERE day_id = ANY($1)))`,
     [dayIds],
   );
