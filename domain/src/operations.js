@@ -19,7 +19,7 @@ import { undo } from "./operations/undo.js";
  * @property {object} venue
  * @property {string} businessDate the business date of the operation
  * @property {string} [occurredAt] the time that the ledger gives the operation
- * @property {number} [laterPromoMinor] the card's free credit that was granted after `occurredAt`
+ * @property {number} [laterPromoMinor] the card's free credit that may have been granted after it
  * @property {object} [target] the movement that the operation compensates, with its `parts`
  */
 

@@ -9,7 +9,7 @@ import {
 import { getMovementTimeMs } from "./bookingDay.js";
 import { bookMovements } from "./bookMovements.js";
 import { acceptCoveredReviews } from "./coveredReviews.js";
-import { getLikeliestTimestamp } from "./earliestTime.js";
+import { getEarliestTimestamp } from "./earliestTime.js";
 import { getLaterPromoMinor } from "./laterPromo.js";
 import { getCurrentCard } from "./state.js";
 
@@ -26,7 +26,7 @@ export function bookOperation(ledger, ledgerCommand, booking) {
   const occurredAt = new Date(timeMs).toISOString();
   const currentCard = getCurrentCard(ledger, card.id);
   const laterPromoMinor = isQueued
-    ? getLaterPromoMinor(ledger, currentCard, getLikeliestTimestamp(ledgerCommand))
+    ? getLaterPromoMinor(ledger, currentCard, getEarliestTimestamp(ledgerCommand) ?? occurredAt)
     : 0;
   const { venue } = ledger;
   const context = { operation, card, target, venue, businessDate, occurredAt, laterPromoMinor };

@@ -17,7 +17,6 @@ function hasDelayedTopup(movements, charge) {
     );
 }
 
-/** A movement does not store whether its clock was set forward. */
 function getEarliestPossibleTimestamp({ earliestAt, occurredAt }) {
   return earliestAt && earliestAt < occurredAt ? earliestAt : occurredAt;
 }

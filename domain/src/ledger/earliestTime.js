@@ -27,9 +27,3 @@ export function getEarliestTimestamp(ledgerCommand) {
   const earliestAt = operation.earliestAt ?? device.lastSyncAt ?? device.firstBoundAt;
   return Date.parse(earliestAt) < getMovementTimeMs(ledgerCommand) ? earliestAt : null;
 }
-
-/** Returns the operation's time, or its earliest time when its clock was set forward. */
-export function getLikeliestTimestamp(ledgerCommand) {
-  const earliestAt = isClockSetForward(ledgerCommand) && getEarliestTimestamp(ledgerCommand);
-  return earliestAt || new Date(getMovementTimeMs(ledgerCommand)).toISOString();
-}

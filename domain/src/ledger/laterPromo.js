@@ -12,15 +12,15 @@ function listPromoMovements(ledger, card) {
 }
 
 /**
- * Returns the part of the card's `promoMinor` that was granted after `occurredAt`. A charge of that
+ * Returns the part of the card's `promoMinor` that was granted after `timestamp`. A charge of that
  * time must not spend it, because the paid money that it spared could then be refunded.
  */
-export function getLaterPromoMinor(ledger, card, occurredAt) {
+export function getLaterPromoMinor(ledger, card, timestamp) {
   if (card.promoMinor === 0) return 0;
   let spendableMinor = card.promoMinor;
   let runningPromoMinor = 0;
   for (const movement of listPromoMovements(ledger, card)) {
-    if (movement.type === "promo_grant" && movement.occurredAt > occurredAt) {
+    if (movement.type === "promo_grant" && movement.occurredAt > timestamp) {
       spendableMinor = Math.min(spendableMinor, runningPromoMinor);
     }
     runningPromoMinor += getPromoChangeMinor(movement);

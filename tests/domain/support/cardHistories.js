@@ -53,12 +53,11 @@ function dateOperation(run, { uid, transitMs, clockLeadMs, sleepMs, isClockResto
   const isDeviceClockAhead = clockLeadMs > 0 && !isClockRestored;
   const earliestRow = findRow(run, uid, trueTimeMs - sleepMs);
   const isLeadEvident = isDeviceClockAhead || deviceTimeMs > nowMs;
-  const likeliestTimeMs = isLeadEvident ? trueTimeMs - sleepMs : timeMs;
-  const row = findRow(run, uid, likeliestTimeMs);
+  const row = isLeadEvident ? earliestRow : findRow(run, uid, timeMs);
   return {
     row,
     timeMs,
-    likeliestTimeMs,
+    earliestTimeMs: trueTimeMs - sleepMs,
     isDeviceClockAhead,
     isGuestUncertain: row !== earliestRow,
     isLaterGuest: run.rows.indexOf(row) > run.rows.indexOf(findRow(run, uid, trueTimeMs)),
@@ -72,7 +71,7 @@ function runCardOperation(run, step) {
   const { action: type, uid } = step;
   const isQueued = step.isQueued && (type === "topup" || type === "charge");
   const dating = dateOperation(run, isQueued ? step : { uid, ...ONLINE_TIMING });
-  const { row, timeMs, likeliestTimeMs, isDeviceClockAhead } = dating;
+  const { row, timeMs, earliestTimeMs, isDeviceClockAhead } = dating;
   const isFullRefund = type === "refund" && step.index % 2 === 0;
   const depositMinor = isFullRefund ? row.depositMinor : step.depositMinor;
   const amountMinor = isFullRefund ? Math.max(row.paidMinor + depositMinor, 1) : step.amountMinor;
@@ -94,7 +93,7 @@ function runCardOperation(run, step) {
     depositMinor,
     refundsAllowed,
     timeMs,
-    likeliestTimeMs,
+    earliestTimeMs,
     day: getDayNumber(timeMs),
   };
   return {

@@ -131,14 +131,14 @@ export const MODEL_RULES = {
     };
   },
 
-  charge: (row, { amountMinor, tipMinor, day, timeMs, likeliestTimeMs }) => ({
+  charge: (row, { amountMinor, tipMinor, day, timeMs, earliestTimeMs }) => ({
     isValid:
       isActive(row) &&
       !isExpired(row, day) &&
-      amountMinor + tipMinor <= row.paidMinor + getEarlierFreeMinor(row, likeliestTimeMs) &&
+      amountMinor + tipMinor <= row.paidMinor + getEarlierFreeMinor(row, earliestTimeMs) &&
       canPay(row, tipMinor),
     applyChanges() {
-      const freeMinor = Math.min(getEarlierFreeMinor(row, likeliestTimeMs), amountMinor);
+      const freeMinor = Math.min(getEarlierFreeMinor(row, earliestTimeMs), amountMinor);
       const freeChange = addFreeChange(row, timeMs, -freeMinor);
       const paidMinor = amountMinor - freeMinor + tipMinor;
       addAmounts(row, { freeMinor: -freeMinor, paidMinor: -paidMinor });

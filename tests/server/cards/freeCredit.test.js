@@ -167,6 +167,16 @@ test("a queued charge from a clock that is ahead spends no free credit that may 
   assertFields(await venue.getCard(card), { balanceMinor: 5000, promoMinor: 5000 });
 });
 
+test("a queued charge spends no free credit that only its clock puts before it", async () => {
+  const { venue, stand, card, charge } = await createVenueWithLateCharge(10_000);
+  server.clock.advanceTime(MINUTE_MS);
+  const createdAtDevice = server.clock.getTimestamp();
+
+  await stand.sendQueue([{ ...charge, createdAtDevice, earliestAt: charge.createdAtDevice }]);
+
+  assertFields(await venue.getCard(card), { balanceMinor: 5000, promoMinor: 5000 });
+});
+
 test("later free credit does not help a delayed top-up to accept a review", async () => {
   const { venue, entrance, stand, card, charge } = await createVenueWithLateCharge(14_000);
   const topup = entrance.buildTopup(card, 1000, { createdAtDevice: charge.createdAtDevice });

@@ -22,10 +22,10 @@ export const COVERABLE_CODES = ["short_balance", "card_expired", "card_not_activ
 
 // Each evaluate function returns the code of the first check that fails, or null.
 
-function evaluateCharge(row, { operation: { amountMinor, tipMinor = 0 }, timeMs, promoTimeMs }) {
+function evaluateCharge(row, { operation: { amountMinor, tipMinor = 0 }, timeMs, earliestTimeMs }) {
   if (row.status !== "active") return CODES_BY_STATUS[row.status];
   if (isExpired(row, timeMs)) return "card_expired";
-  const spendableMinor = getPaidMinor(row) + getEarlierPromoMinor(row, promoTimeMs);
+  const spendableMinor = getPaidMinor(row) + getEarlierPromoMinor(row, earliestTimeMs);
   const isShort = amountMinor + tipMinor > spendableMinor || exceedsPaidBalance(row, -tipMinor);
   return isShort ? "short_balance" : null;
 }
@@ -102,31 +102,29 @@ function findTappedRow(model, movement, operation) {
   return { tappedRow, isReissued: tappedRow !== earliestRow, isBackdated: tappedRow !== datedRow };
 }
 
-/**
- * Returns the time up to which a charge spent grants: its own, or its `earliestAt` when the server
- * distrusted the device's clock, which shows as less free credit spent.
- */
-function getPromoTimeMs(row, movement, { type, amountMinor, earliestAt }) {
-  const timeMs = Date.parse(movement.occurredAt);
-  if (type !== "charge" || !movement.offline) return timeMs;
-  const datedPromoMinor = Math.min(amountMinor, getEarlierPromoMinor(row, timeMs));
-  return movement.promoMinor < datedPromoMinor ? Date.parse(earliestAt) : timeMs;
-}
-
 function replayCardOperation(model, movement, { operation, submittedAtMs }) {
   const { settings } = model;
   const timeMs = Date.parse(movement.occurredAt);
   const { tappedRow, isReissued, isBackdated } = findTappedRow(model, movement, operation);
   const slipKey = getSlipKey(movement);
   const row = getCurrentRow(tappedRow);
-  const promoTimeMs = getPromoTimeMs(row, movement, operation);
-  const context = { operation, timeMs, promoTimeMs, settings, isQueued: movement.offline, slipKey };
+  const earliestTimeMs = movement.offline
+    ? Math.min(Date.parse(operation.earliestAt), timeMs)
+    : timeMs;
+  const context = {
+    operation,
+    timeMs,
+    earliestTimeMs,
+    settings,
+    isQueued: movement.offline,
+    slipKey,
+  };
   const code = isReissued
     ? "card_reissued"
     : EVALUATORS_BY_TYPE[operation.type](tappedRow, context);
   assertOutcome(movement, tappedRow.returnedAt ? "card_returned" : code);
 
-  const changes = getFundChanges(row, operation, promoTimeMs);
+  const changes = getFundChanges(row, operation, earliestTimeMs);
   const booking = addBooking(model, movement, {
     row,
     isOtherGuest: tappedRow !== findRowAtTime(model, operation.cardUid, submittedAtMs),
@@ -135,7 +133,7 @@ function replayCardOperation(model, movement, { operation, submittedAtMs }) {
       operation.type === "charge" && getEarlierPromoMinor(row, timeMs) < row.promoMinor,
     changes,
     timeMs,
-    earliestTimeMs: Math.min(Date.parse(operation.earliestAt), timeMs),
+    earliestTimeMs,
     slipKey,
     hasTip: operation.tipMinor > 0,
     isBalanceRenewal: operation.type === "topup" && row.balanceMinor > 0 && isExpired(row, timeMs),
