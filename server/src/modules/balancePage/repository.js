@@ -18,8 +18,7 @@ export function findBalanceLink(database, token) {
 /**
  * Lists the movements of `cardIds` that follow the previous guest, the latest first: after the return
  * that created the tapped row, and after the refund that ended the previous link. A queued movement
- * without `earliest_at` can have any time. Parts, compensations and corrections follow
- * their origin.
+ * without `earliest_at` can have any time. Parts, compensations and corrections follow their origin.
  */
 export function listGuestMovements(database, cardIds) {
   return queryRows(
